@@ -1,0 +1,14 @@
+const merge = require('deepmerge');
+
+// Each file holds what one feature needs of the two platforms.
+module.exports = merge.all([
+  require('./config/base'),
+  require('./config/brand'),
+  require('./config/reminders'),
+  require('./config/lock'),
+  require('./config/backup'),
+  require('./config/studio'),
+  require('./config/billing'),
+  require('./config/cloud'),
+  require('./config/widgets'),
+]);

@@ -1,0 +1,42 @@
+const { version } = require('../package.json');
+
+const APP_ID = 'app.countdownmemory';
+
+module.exports = {
+  name: 'Countdown Memory',
+  slug: 'countdown-memory',
+  version,
+  scheme: 'countdownmemory',
+  platforms: ['ios', 'android'],
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  experiments: { reactCompiler: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APP_ID,
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    ['expo-localization', { supportedLocales: ['en', 'zh-Hans'] }],
+    [
+      'expo-image-picker',
+      { photosPermission: false, cameraPermission: false, microphonePermission: false },
+    ],
+    [
+      'expo-audio',
+      {
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        enableBackgroundRecording: false,
+        enableBackgroundPlayback: false,
+      },
+    ],
+  ],
+};
