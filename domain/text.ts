@@ -1,0 +1,28 @@
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+
+// No emoji or script needs more; without a bound, one "character" could fill the disk.
+const MOST_UNITS_PER_CHARACTER = 20;
+
+/** Characters as people see them: a family emoji is one. */
+export function characterCount(text: string): number {
+  return countGraphemes(text);
+}
+
+export function fitsLimit(text: string, limit: number): boolean {
+  if (text.length <= limit) return true;
+  return text.length <= limit * MOST_UNITS_PER_CHARACTER && characterCount(text) <= limit;
+}
+
+/** SQLite would cut a string short at a NUL. */
+export function withoutNul(text: string): string {
+  return text.replaceAll('\0', '');
+}
+
+/** The form in which search compares text: no case, no accents. */
+export function foldForSearch(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, '')
+    .replaceAll('ς', 'σ');
+}
