@@ -1,0 +1,6 @@
+import type { Billing } from '@/services/ports/billing';
+
+// TODO: not built yet.
+export function createBilling(): Billing {
+  return {};
+}

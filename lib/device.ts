@@ -1,0 +1,22 @@
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
+import { openSettings } from 'expo-linking';
+import { Platform } from 'react-native';
+
+import type { Device } from '@/services/ports/device';
+
+import { readLocale } from './locale';
+
+export function createDevice(): Device {
+  return {
+    randomId: () => randomUUID(),
+    locale: readLocale,
+    async openSettings(page) {
+      if (Platform.OS !== 'android' || page === 'app') return openSettings();
+      await startActivityAsync(ActivityAction.APP_NOTIFICATION_SETTINGS, {
+        extra: { 'android.provider.extra.APP_PACKAGE': Constants.expoConfig?.android?.package },
+      });
+    },
+  };
+}

@@ -1,0 +1,29 @@
+import type { TextKey, TextValues, Translate } from '@/services/language/translate';
+
+/** A refusal or failure whose explanation is in the string catalogue. */
+export class AppError extends Error {
+  constructor(
+    readonly key: TextKey,
+    readonly values?: TextValues,
+    options?: ErrorOptions,
+  ) {
+    super(key, options);
+  }
+}
+
+// How SQLite, Android, iOS and browsers each say it.
+const DISK_FULL =
+  /disk is full|SQLITE_FULL|ENOSPC|no space left|out of space|enough space|QuotaExceededError/i;
+
+/** Words a failed schema rule, such as `tooLong:40`. */
+export function describeInvalid(t: Translate, rule: string): string {
+  const [name, limit = 0] = rule.split(':');
+  return t(`invalid.${name}` as TextKey, { limit: +limit, defaultValue: t('invalid.format') });
+}
+
+export function describeError(t: Translate, error: unknown): string {
+  if (error instanceof AppError) return t(error.key, error.values);
+  if (DISK_FULL.test(String(error))) return t('errors.diskFull');
+  if (!(error instanceof Error)) return String(error);
+  return error.name === 'ValidationError' ? describeInvalid(t, error.message) : error.message;
+}

@@ -1,0 +1,66 @@
+import type { IsoDate } from '@/domain/calendar/iso-date';
+import type { TimeOfDay } from '@/domain/calendar/local-time';
+import type { DateOrder } from '@/domain/calendar/written-date';
+import type { DeviceLocale } from '@/services/ports/device';
+
+const DATE_STYLES = {
+  /** Sun, 17 Jan 2027 */
+  full: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
+  /** 17 Jan 2027 */
+  medium: { day: 'numeric', month: 'short', year: 'numeric' },
+  /** Sunday, 17 January 2027 */
+  spoken: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
+  /** Sun 17 Jan */
+  noYear: { weekday: 'short', day: 'numeric', month: 'short' },
+  /** Sunday 17 January */
+  heading: { weekday: 'long', day: 'numeric', month: 'long' },
+  /** 17/01/2027 */
+  numeric: { day: '2-digit', month: '2-digit', year: 'numeric' },
+  monthAndYear: { month: 'long', year: 'numeric' },
+  month: { month: 'long' },
+  shortMonth: { month: 'short' },
+  weekday: { weekday: 'long' },
+  weekdayInitial: { weekday: 'narrow' },
+} as const satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DateStyle = keyof typeof DATE_STYLES;
+
+export interface Format extends Pick<DeviceLocale, 'firstWeekday' | 'uses24Hours'> {
+  date(date: IsoDate, style: DateStyle): string;
+  /** Shows seconds when `time` has them. */
+  time(time: TimeOfDay): string;
+  number(value: number): string;
+  dateOrder(): DateOrder;
+}
+
+export function createFormat(tag: string, { firstWeekday, uses24Hours }: DeviceLocale): Format {
+  const formatters = new Map<string, Intl.DateTimeFormat>();
+  let numbers: Intl.NumberFormat | undefined;
+
+  // Wall-clock values are printed as UTC, so the engine's idea of the zone never matters.
+  function print(wall: string, name: string, options: Intl.DateTimeFormatOptions): string {
+    const formatter =
+      formatters.get(name) ??
+      new Intl.DateTimeFormat(`${tag}-u-ca-gregory`, { ...options, timeZone: 'UTC' });
+    formatters.set(name, formatter);
+    return formatter.format(Date.parse(`${wall}Z`));
+  }
+
+  const date: Format['date'] = (day, style) => print(`${day}T12:00`, style, DATE_STYLES[style]);
+
+  return {
+    firstWeekday,
+    uses24Hours,
+    date,
+    time: (time) =>
+      print(`2000-01-01T${time}`, `time${time.length}`, {
+        ...(uses24Hours
+          ? { hour: '2-digit', hourCycle: 'h23' }
+          : { hour: 'numeric', hourCycle: 'h12' }),
+        minute: '2-digit',
+        ...(time.length > 5 && { second: '2-digit' }),
+      }),
+    number: (value) => (numbers ??= new Intl.NumberFormat(tag.slice(0, 2))).format(value),
+    dateOrder: () => (/22.*11/.test(date('2000-11-22', 'numeric')) ? 'dayFirst' : 'monthFirst'),
+  };
+}

@@ -1,0 +1,94 @@
+import { wordsOf } from '@/domain/records/items';
+import { isItemKind, type Item, type Kind, type RecordOf } from '@/domain/records/kinds';
+import { foldForSearch } from '@/domain/text';
+import type { SqlValue } from '@/services/ports/database';
+
+type Storage = 'plain' | 'flag' | 'json';
+export type Row = Record<string, SqlValue>;
+
+const plain = <Name extends string>(...names: Name[]) =>
+  Object.fromEntries(names.map((name) => [name, 'plain'])) as Record<NoInfer<Name>, Storage>;
+
+const stamped = plain('id', 'updatedAt', 'updatedBy');
+const item = {
+  ...stamped,
+  ...plain('state', 'trashedAt', 'trashedFrom', 'stateAt', 'stateBy'),
+  contentSeen: 'json',
+} as const;
+
+export const TABLES: Record<Kind, string> = {
+  category: 'categories',
+  day: 'days',
+  moment: 'moments',
+  timeline: 'timelines',
+  entry: 'entries',
+  photo: 'photos',
+  goal: 'goals',
+  checkIn: 'check_ins',
+  cardStyle: 'card_styles',
+  lockRequest: 'lock_requests',
+};
+
+// Typed by the schemas, so a field without a column does not compile.
+const COLUMNS: { [K in Kind]: Record<keyof RecordOf<K>, Storage> } = {
+  category: { ...stamped, ...plain('name', 'color', 'sortIndex') },
+  day: {
+    ...item,
+    ...plain('title', 'date', 'lunarMonth', 'lunarDay', 'repeat'),
+    ...plain('categoryId', 'coverImageId', 'note', 'sortIndex'),
+    yearKnown: 'flag',
+    isLunar: 'flag',
+    lunarLeap: 'flag',
+    pinned: 'flag',
+    remindMilestones: 'flag',
+    reminderOffsets: 'json',
+  },
+  moment: { ...item, ...plain('title', 'targetAt', 'startedAt', 'sound', 'note') },
+  timeline: { ...stamped, ...plain('name', 'icon', 'sortIndex'), isDefault: 'flag' },
+  entry: { ...item, ...plain('timelineId', 'date', 'text'), photoIds: 'json' },
+  photo: { ...stamped, ...plain('localUri', 'cloudAssetRef', 'width', 'height') },
+  goal: { ...item, ...plain('title', 'icon', 'reminderTime', 'startDate', 'sortIndex') },
+  checkIn: { ...stamped, ...plain('goalId', 'day', 'createdAt') },
+  cardStyle: { ...stamped, ...plain('layout', 'textColor', 'backdrop') },
+  lockRequest: stamped,
+};
+
+/** The columns that `decodeRows` needs. */
+export function readColumns(kind: Kind): string[] {
+  return [...Object.keys(COLUMNS[kind]), 'extra'];
+}
+
+/** The columns that `encodeRecords` fills, in its order. */
+export function writeColumns(kind: Kind): string[] {
+  return isItemKind(kind) ? [...readColumns(kind), 'searchText'] : readColumns(kind);
+}
+
+export function decodeRows<K extends Kind>(kind: K, rows: readonly Row[]): RecordOf<K>[] {
+  const columns = Object.entries<Storage>(COLUMNS[kind]);
+  return rows.map((row) => {
+    const record: Record<string, unknown> = row.extra ? JSON.parse(String(row.extra)) : {};
+    for (const [name, storage] of columns) {
+      const value = row[name];
+      if (storage === 'plain') record[name] = value;
+      else record[name] = storage === 'flag' ? value === 1 : JSON.parse(String(value));
+    }
+    return record as RecordOf<K>;
+  });
+}
+
+/** One JSON array of rows, so that a whole batch crosses to SQLite as a single parameter. */
+export function encodeRecords<K extends Kind>(kind: K, records: readonly RecordOf<K>[]): string {
+  const columns = COLUMNS[kind];
+  const names = Object.keys(columns);
+  return JSON.stringify(
+    records.map((record: Readonly<Record<string, unknown>>) => {
+      const row = names.map((name) => record[name]);
+      const unknown = Object.keys(record).filter((name) => !Object.hasOwn(columns, name));
+      row.push(
+        unknown.length ? Object.fromEntries(unknown.map((name) => [name, record[name]])) : null,
+      );
+      if (isItemKind(kind)) row.push(foldForSearch(wordsOf(record as Item)));
+      return row;
+    }),
+  );
+}

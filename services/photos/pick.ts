@@ -1,0 +1,28 @@
+import type { Core } from '@/services/core';
+
+import type { NewPhoto } from './index';
+
+export interface PickOutcome {
+  /** How many more were chosen than there was room for. */
+  readonly leftOut: number;
+  /** Why each of the pictures that could not be copied failed. */
+  readonly failures: readonly unknown[];
+}
+
+/** Hands over each photo as soon as it is copied, so one bad picture loses no other. */
+export async function copyPictures(
+  { photos }: Core,
+  uris: readonly string[],
+  room: number,
+  onPhoto: (photo: NewPhoto) => void,
+): Promise<PickOutcome> {
+  const failures: unknown[] = [];
+  for (const uri of uris.slice(0, room)) {
+    await photos.copyIn(uri).then(onPhoto, (error: unknown) => failures.push(error));
+  }
+  return { leftOut: Math.max(0, uris.length - room), failures };
+}
+
+export function choosePictures({ ports, lock }: Core, room: number) {
+  return lock.duringSystemPrompt(() => ports.pictures.pick(room));
+}

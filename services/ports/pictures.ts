@@ -1,0 +1,28 @@
+import type { FilePath } from './files';
+
+export interface PixelSize {
+  readonly width: number;
+  readonly height: number;
+}
+
+export interface JpegOptions {
+  readonly longSide: number;
+  /** From 0 to 1. */
+  readonly quality: number;
+}
+
+export interface Pictures {
+  /** Temporary addresses of the chosen pictures; none when the owner cancels. */
+  pick(limit: number): Promise<string[] | 'denied'>;
+  /** What the owner had picked when Android killed the app behind the picker. */
+  recoverPicked(): Promise<string[]>;
+  /** Writes an upright JPEG with no metadata, so no location. */
+  writeJpeg(sourceUri: string, to: FilePath, options: JpegOptions): Promise<PixelSize>;
+}
+
+/** Never enlarges. */
+export function fitWithin({ width, height }: PixelSize, longSide: number): PixelSize {
+  const scale = Math.min(1, longSide / Math.max(width, height));
+  const scaled = (side: number) => Math.max(1, Math.round(side * scale));
+  return { width: scaled(width), height: scaled(height) };
+}

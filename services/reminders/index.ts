@@ -1,0 +1,12 @@
+import type { Core } from '@/services/core';
+import type { Stop } from '@/services/ports/clock';
+
+export interface Reminders {
+  start(): Stop;
+  requestPermission(): Promise<unknown>;
+}
+
+// TODO: not built yet.
+export function createReminders(_: Core): Reminders {
+  return { start: () => () => undefined, requestPermission: async () => undefined };
+}
