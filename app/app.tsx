@@ -1,0 +1,36 @@
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import NoticeBar from '@/components/ui/notice-bar';
+import QuestionDialog from '@/components/ui/question-dialog';
+import ThemeProvider from '@/components/ui/theme-provider';
+import { HandoverContext, type Handover } from '@/hooks/use-services';
+
+import Opening from './opening';
+
+/** Builds the root component around what an entry hands over. */
+export function createApp(handover: Handover) {
+  void preventAutoHideAsync();
+  return function App() {
+    return (
+      <HandoverContext value={handover}>
+        <GestureHandlerRootView style={styles.root}>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <KeyboardProvider>
+              <ThemeProvider>
+                <Opening />
+                <QuestionDialog />
+                <NoticeBar />
+              </ThemeProvider>
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </HandoverContext>
+    );
+  };
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,24 @@
+import { useArchiveWatch } from '@/hooks/start-up/use-archive-watch';
+import { useCloudSync } from '@/hooks/start-up/use-cloud-sync';
+import { useDraftRecovery } from '@/hooks/start-up/use-draft-recovery';
+import { useHousekeeping } from '@/hooks/start-up/use-housekeeping';
+import { useIncomingFiles } from '@/hooks/start-up/use-incoming-files';
+import { usePackWatch } from '@/hooks/start-up/use-pack-watch';
+import { useReminderSchedule } from '@/hooks/start-up/use-reminder-schedule';
+import { useReminderTaps } from '@/hooks/start-up/use-reminder-taps';
+import { useTimeWatch } from '@/hooks/start-up/use-time-watch';
+import { useWidgetFeed } from '@/hooks/start-up/use-widget-feed';
+
+export default function BackgroundDuties() {
+  useTimeWatch();
+  usePackWatch();
+  useReminderSchedule();
+  useCloudSync();
+  useWidgetFeed();
+  useReminderTaps();
+  useHousekeeping();
+  useArchiveWatch();
+  useIncomingFiles();
+  useDraftRecovery();
+  return null;
+}

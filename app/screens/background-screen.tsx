@@ -1,0 +1,5 @@
+import BackgroundPicker from '@/components/settings/background-picker';
+
+export default function BackgroundScreen() {
+  return <BackgroundPicker />;
+}

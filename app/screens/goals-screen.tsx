@@ -1,0 +1,5 @@
+import GoalList from '@/components/goals/goal-list';
+
+export default function GoalsScreen() {
+  return <GoalList />;
+}

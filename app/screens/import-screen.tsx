@@ -1,0 +1,5 @@
+import ImportPage from '@/components/import/import-page';
+
+export default function ImportScreen() {
+  return <ImportPage />;
+}

@@ -1,0 +1,5 @@
+import LicenceList from '@/components/about/licence-list';
+
+export default function LicencesScreen() {
+  return <LicenceList />;
+}

@@ -1,0 +1,5 @@
+import MoreSettings from '@/components/settings/more-settings';
+
+export default function MoreScreen() {
+  return <MoreSettings />;
+}

@@ -1,0 +1,5 @@
+import NewGoal from '@/components/goals/new-goal';
+
+export default function NewGoalScreen() {
+  return <NewGoal />;
+}

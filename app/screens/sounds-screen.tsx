@@ -1,0 +1,5 @@
+import SoundSettings from '@/components/settings/sound-settings';
+
+export default function SoundsScreen() {
+  return <SoundSettings />;
+}

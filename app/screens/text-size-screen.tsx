@@ -1,0 +1,5 @@
+import TextSizePicker from '@/components/settings/text-size-picker';
+
+export default function TextSizeScreen() {
+  return <TextSizePicker />;
+}

@@ -1,0 +1,7 @@
+import TimelineView from '@/components/timeline/timeline-view';
+
+import type { ScreenProps } from './screen-props';
+
+export default function TimelineScreen({ route }: ScreenProps<'Timeline'>) {
+  return <TimelineView {...route.params} />;
+}

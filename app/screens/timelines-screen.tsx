@@ -1,0 +1,5 @@
+import TimelineHome from '@/components/timeline/timeline-home';
+
+export default function TimelinesScreen() {
+  return <TimelineHome />;
+}

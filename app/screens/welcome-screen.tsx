@@ -1,0 +1,5 @@
+import WelcomeFlow from '@/components/welcome/welcome-flow';
+
+export default function WelcomeScreen() {
+  return <WelcomeFlow />;
+}

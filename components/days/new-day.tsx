@@ -1,0 +1,4 @@
+// TODO: not built yet.
+export default function NewDay(_: { readonly date?: string }) {
+  return null;
+}

@@ -1,0 +1,4 @@
+// TODO: not built yet.
+export default function NewEntry(_: { readonly timelineId?: string; readonly date?: string }) {
+  return null;
+}

@@ -1,0 +1,79 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
+import { useTheme } from '@/hooks/use-theme';
+
+import Icon, { type IconName } from './icon';
+import Text from './text';
+import Touch from './touch';
+
+const LOOKS = {
+  primary: { fill: 'accent', edge: 'accent', ink: 'onAccent' },
+  secondary: { fill: 'page', edge: 'outline', ink: 'ink' },
+  quiet: { fill: 'clear', edge: 'clear', ink: 'accent' },
+  danger: { fill: 'danger', edge: 'danger', ink: 'onAccent' },
+} as const;
+
+interface Props {
+  readonly label: string;
+  readonly look?: keyof typeof LOOKS;
+  readonly icon?: IconName;
+  readonly pill?: boolean;
+  /** Shares a row's spare width with its neighbours. */
+  readonly grow?: boolean;
+  readonly busy?: boolean;
+  readonly disabled?: boolean;
+  readonly onPress: () => void;
+}
+
+export default function Button({
+  label,
+  look = 'primary',
+  icon,
+  pill,
+  grow,
+  busy,
+  disabled,
+  onPress,
+}: Props) {
+  const { colors } = useTheme();
+  const { fill, edge, ink } = LOOKS[look];
+  return (
+    <Touch
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        pill && styles.pill,
+        grow && styles.grow,
+        { backgroundColor: colors[fill], borderColor: colors[edge] },
+      ]}
+    >
+      {busy && <ActivityIndicator aria-hidden color={colors[ink]} />}
+      {icon && !busy && <Icon name={icon} size={SIZE.smallIcon} tone={ink} />}
+      <Text variant="label" tone={ink} centered style={styles.label}>
+        {label}
+      </Text>
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: SIZE.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.page,
+    borderWidth: SIZE.line,
+    maxWidth: '100%',
+  },
+  pill: { minHeight: SIZE.touch, borderRadius: RADIUS.round, paddingHorizontal: SPACE.xl },
+  grow: { flexGrow: 1 },
+  label: { flexShrink: 1 },
+});

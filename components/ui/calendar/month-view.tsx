@@ -1,0 +1,117 @@
+import { createContext, use, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Calendar, type DateData } from 'react-native-calendars';
+
+import Icon from '@/components/ui/icon';
+import IconButton from '@/components/ui/icon-button';
+import Text from '@/components/ui/text';
+import Touch from '@/components/ui/touch';
+import { PALETTES, SIZE, SPACE } from '@/constants/tokens';
+import { addDays, addMonths, monthStart, type IsoDate } from '@/domain/calendar/iso-date';
+import { useLanguage } from '@/hooks/use-language';
+
+import MonthJump from './month-jump';
+
+const A_SUNDAY: IsoDate = '2023-01-01';
+// The calendar library writes a year with as many digits as it has.
+const [FIRST_MONTH, LAST_MONTH] = ['1000-01-01', '9999-12-01'];
+
+type DrawDay = (date: IsoDate) => ReactNode;
+
+interface Props {
+  /** Any date in the month to show. */
+  readonly month: IsoDate;
+  /** Gets the month's first day. */
+  readonly onMonthChange: (month: IsoDate) => void;
+  /** The years to offer in the jump; 1900 to 2100 without it. */
+  readonly years?: readonly number[];
+  /** Usually draws a `DayCell`. */
+  readonly drawDay: DrawDay;
+}
+
+// The library memoises its cells, so they get their content from here and not through it.
+const DrawDayContext = createContext<DrawDay>(() => null);
+
+function DaySlot({ date }: { readonly date?: DateData }) {
+  return date && use(DrawDayContext)(date.dateString);
+}
+
+function Weekdays() {
+  const { format } = useLanguage();
+  return (
+    <View aria-hidden style={styles.weekdays}>
+      {Array.from({ length: 7 }, (_, place) => (
+        <Text key={place} variant="tiny" tone="muted" centered style={styles.grow}>
+          {format.date(addDays(A_SUNDAY, format.firstWeekday + place), 'weekdayInitial')}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+/** A month's grid, with arrows and a jump to any year. */
+export default function MonthView({ month, onMonthChange, years, drawDay }: Props) {
+  const { t, format } = useLanguage();
+  const [jumping, setJumping] = useState(false);
+  const shown = month < FIRST_MONTH ? FIRST_MONTH : monthStart(month);
+  const title = format.date(shown, 'monthAndYear');
+
+  const jumpTo = (next: IsoDate) => {
+    setJumping(false);
+    onMonthChange(next);
+  };
+
+  return (
+    <View>
+      <View style={styles.bar}>
+        <Touch
+          aria-label={t('picker.jump', { month: title })}
+          aria-expanded={jumping}
+          onPress={() => setJumping(!jumping)}
+          style={[styles.bar, styles.grow]}
+        >
+          <Text variant="label" style={styles.title}>
+            {title}
+          </Text>
+          <Icon name={jumping ? 'menu-up' : 'menu-down'} />
+        </Touch>
+        <IconButton
+          icon="chevron-left"
+          label={t('picker.previousMonth')}
+          disabled={shown === FIRST_MONTH}
+          onPress={() => jumpTo(addMonths(shown, -1))}
+        />
+        <IconButton
+          icon="chevron-right"
+          label={t('picker.nextMonth')}
+          disabled={shown === LAST_MONTH}
+          onPress={() => jumpTo(addMonths(shown, 1))}
+        />
+      </View>
+      {jumping ? (
+        <MonthJump month={shown} years={years} onPick={jumpTo} />
+      ) : (
+        <DrawDayContext value={drawDay}>
+          <Calendar
+            key={shown}
+            current={shown}
+            firstDay={format.firstWeekday}
+            hideExtraDays
+            customHeader={Weekdays}
+            dayComponent={DaySlot}
+            theme={{ calendarBackground: PALETTES.light.clear, weekVerticalMargin: 0 }}
+            style={styles.grid}
+          />
+        </DrawDayContext>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { minHeight: SIZE.touch, flexDirection: 'row', alignItems: 'center' },
+  title: { flexShrink: 1 },
+  grow: { flex: 1 },
+  weekdays: { flexDirection: 'row', paddingBottom: SPACE.xs },
+  grid: { paddingLeft: 0, paddingRight: 0 },
+});

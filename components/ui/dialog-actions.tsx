@@ -1,0 +1,12 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACE } from '@/constants/tokens';
+
+import Wrap from './wrap';
+
+export default function DialogActions({ children }: PropsWithChildren) {
+  return <Wrap style={styles.actions}>{children}</Wrap>;
+}
+
+const styles = StyleSheet.create({ actions: { justifyContent: 'flex-end', marginTop: SPACE.sm } });

@@ -1,0 +1,19 @@
+import { useState } from 'react';
+
+import ActionSheet, { type MenuAction } from './action-sheet';
+import IconButton from './icon-button';
+
+interface Props {
+  readonly label: string;
+  readonly actions: readonly MenuAction[];
+}
+
+export default function MenuButton({ label, actions }: Props) {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <IconButton icon="dots-vertical" label={label} onPress={() => setOpen(true)} />
+      {open && <ActionSheet title={label} actions={actions} onDismiss={() => setOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import { StyleSheet } from 'react-native';
+import { Portal, Snackbar } from 'react-native-paper';
+
+import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
+import { useAppStore } from '@/hooks/use-services';
+import { noticeStore } from '@/stores/notice-store';
+
+import Text from './text';
+
+const SHOWN_FOR_MS = 7000;
+
+/** Shows what `useNotice` says, above the tab bar and the add button. The root mounts it once. */
+export default function NoticeBar() {
+  const { notice, shown, dismiss } = useAppStore(noticeStore, (notices) => notices);
+  if (!notice) return null;
+  return (
+    <Portal key={shown}>
+      <Snackbar
+        visible
+        duration={SHOWN_FOR_MS}
+        action={notice.action && { ...notice.action, contentStyle: styles.action }}
+        onDismiss={() => dismiss(notice)}
+        wrapperStyle={styles.place}
+        style={styles.bar}
+      >
+        <Text variant="small" tone="page">
+          {notice.message}
+        </Text>
+      </Snackbar>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: {
+    bottom: SIZE.tabBar + SIZE.addButton + SPACE.lg,
+    maxWidth: SIZE.column,
+    alignSelf: 'center',
+  },
+  bar: { borderRadius: RADIUS.page, marginHorizontal: SPACE.lg },
+  action: { minHeight: SIZE.touch },
+});

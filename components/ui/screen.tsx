@@ -1,0 +1,28 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SIZE, SPACE } from '@/constants/tokens';
+
+import Backdrop from './backdrop';
+
+/** The desk: the backdrop, and one column clear of the status bar and the notch. */
+export default function Screen({ children }: PropsWithChildren) {
+  const { top, left, right } = useSafeAreaInsets();
+  return (
+    <View
+      style={[
+        styles.desk,
+        { paddingTop: Math.max(top, SPACE.lg), paddingLeft: left, paddingRight: right },
+      ]}
+    >
+      <Backdrop />
+      <View style={styles.column}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  desk: { flex: 1, alignItems: 'center', overflow: 'hidden' },
+  column: { flex: 1, width: '100%', maxWidth: SIZE.column },
+});

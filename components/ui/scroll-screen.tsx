@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { SIZE, SPACE } from '@/constants/tokens';
+import { useBottomInset } from '@/hooks/use-bottom-inset';
+
+import Screen from './screen';
+import TopBar, { type TopBarProps } from './top-bar';
+
+interface Props extends TopBarProps {
+  /** Stays in view between the top bar and the pages. */
+  readonly banner?: ReactNode;
+  readonly children: ReactNode;
+}
+
+/** A top bar over pages that scroll, and that keep a focused field above the keyboard. */
+export default function ScrollScreen({ banner, children, ...topBar }: Props) {
+  const bottom = useBottomInset();
+  return (
+    <Screen>
+      <TopBar {...topBar} />
+      {banner}
+      <KeyboardAwareScrollView
+        bottomOffset={SIZE.row}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.pages, { paddingBottom: bottom + SPACE.xl }]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  pages: { flexGrow: 1, gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs },
+});

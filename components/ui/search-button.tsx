@@ -1,0 +1,16 @@
+import { useNavigator } from '@/hooks/navigation/use-navigator';
+import { useLanguage } from '@/hooks/use-language';
+
+import IconButton from './icon-button';
+
+export default function SearchButton() {
+  const { t } = useLanguage();
+  const navigator = useNavigator();
+  return (
+    <IconButton
+      icon="magnify"
+      label={t('screens.search')}
+      onPress={() => navigator.navigate('Search')}
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import { StatusBar } from 'expo-status-bar';
+import type { PropsWithChildren } from 'react';
+import { useColorScheme } from 'react-native';
+import {
+  configureFonts,
+  MD3DarkTheme,
+  MD3LightTheme,
+  PaperProvider,
+  type MD3Theme,
+} from 'react-native-paper';
+
+import { accentOf, themeFor, type Theme } from '@/constants/theme';
+import { FONTS } from '@/constants/tokens';
+import { useSetting } from '@/hooks/use-setting';
+import { useStillness } from '@/hooks/use-stillness';
+import { ThemeContext } from '@/hooks/use-theme';
+
+function toPaperTheme({ scheme, colors }: Theme, accent: string, still: boolean): MD3Theme {
+  const stock = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
+  const { page } = colors;
+  return {
+    ...stock,
+    animation: { scale: still ? 0 : 1 },
+    fonts: configureFonts({ config: { fontFamily: FONTS.semiBold, fontWeight: 'normal' } }),
+    colors: {
+      ...stock.colors,
+      primary: colors.accent,
+      onPrimary: colors.onAccent,
+      inversePrimary: accentOf(accent)[scheme === 'dark' ? 'light' : 'dark'],
+      background: colors.desk,
+      surface: page,
+      onSurface: colors.ink,
+      onSurfaceVariant: colors.muted,
+      inverseSurface: colors.ink,
+      inverseOnSurface: page,
+      outline: colors.outline,
+      error: colors.danger,
+      backdrop: colors.scrim,
+      elevation: {
+        level0: colors.clear,
+        level1: page,
+        level2: page,
+        level3: page,
+        level4: page,
+        level5: page,
+      },
+    },
+  };
+}
+
+export default function ThemeProvider({ children }: PropsWithChildren) {
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const appearance = useSetting('appearance');
+  const accent = useSetting('accent');
+  const textScale = useSetting('textScale');
+  const still = useStillness();
+  const scheme = appearance === 'system' ? systemScheme : appearance;
+  const theme = themeFor(scheme, accent, textScale);
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <PaperProvider theme={toPaperTheme(theme, accent, still)}>{children}</PaperProvider>
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '@/constants/tokens';
+import { useNavigator } from '@/hooks/navigation/use-navigator';
+import { useLanguage } from '@/hooks/use-language';
+
+import IconButton from './icon-button';
+import Text from './text';
+
+export interface TopBarProps {
+  readonly title?: string;
+  readonly exit?: 'back' | 'close';
+  readonly actions?: ReactNode;
+}
+
+export default function TopBar({ title, exit = 'back', actions }: TopBarProps) {
+  const { t } = useLanguage();
+  const navigator = useNavigator();
+  return (
+    <View style={styles.bar}>
+      <IconButton
+        icon={exit === 'back' ? 'arrow-left' : 'close'}
+        label={t(`common.${exit}`)}
+        onPress={navigator.goBack}
+      />
+      <View style={styles.title}>
+        {title ? (
+          <Text variant="heading" role="heading" maxFontSizeMultiplier={1.5}>
+            {title}
+          </Text>
+        ) : null}
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', padding: SPACE.sm },
+  title: { flex: 1 },
+});

@@ -1,0 +1,24 @@
+import type { Move } from '@/domain/records/items';
+import type { ItemRef } from '@/domain/records/kinds';
+import { useAction } from '@/hooks/use-action';
+import { useLanguage } from '@/hooks/use-language';
+import { useNotice } from '@/hooks/use-notice';
+import { moveItem } from '@/services/items/move';
+
+/** Archives, unarchives, trashes or restores an item, and offers Undo. */
+export function useMoveItem() {
+  const { t } = useLanguage();
+  const run = useAction();
+  const notify = useNotice();
+  return (ref: ItemRef, move: Move) =>
+    run(
+      async (services) => {
+        const undo = await moveItem(services, ref, move);
+        notify({
+          message: t(`item.moved.${move}`),
+          action: { label: t('common.undo'), onPress: () => run(undo, 'undo') },
+        });
+      },
+      move === 'trash' || move === 'archive' ? 'remove' : 'undo',
+    );
+}

@@ -1,0 +1,61 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+import type { IsoDate } from '@/domain/calendar/iso-date';
+import type { ItemRef } from '@/domain/records/kinds';
+
+type ById = { id: string };
+
+export type DaysRoutes = { Days: undefined; Day: ById };
+export type MomentsRoutes = { Moments: undefined; Moment: ById };
+export type TimelineRoutes = { Timelines: undefined; Timeline: ById; Entry: ById };
+export type GoalsRoutes = { Goals: undefined; Goal: ById };
+
+export type TabRoutes = {
+  DaysTab: NavigatorScreenParams<DaysRoutes> | undefined;
+  MomentsTab: NavigatorScreenParams<MomentsRoutes> | undefined;
+  TimelineTab: NavigatorScreenParams<TimelineRoutes> | undefined;
+  GoalsTab: NavigatorScreenParams<GoalsRoutes> | undefined;
+  Settings: undefined;
+};
+
+export type RootRoutes = {
+  Welcome: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  /** An item's detail over a screen outside the tabs, such as Search or the Archive. */
+  Item: ItemRef;
+  NewDay: { date?: IsoDate } | undefined;
+  EditDay: ById;
+  NewMoment: undefined;
+  EditMoment: ById;
+  NewEntry: { timelineId?: string; date?: IsoDate } | undefined;
+  EditEntry: ById;
+  NewGoal: undefined;
+  EditGoal: ById;
+  PhotoViewer: ById & { index: number };
+  Studio: ItemRef;
+  Categories: undefined;
+  Calculator: undefined;
+  Calendar: undefined;
+  Search: undefined;
+  Archive: undefined;
+  Trash: undefined;
+  Backup: undefined;
+  Import: undefined;
+  Reminders: undefined;
+  Cloud: undefined;
+  Paywall: undefined;
+  More: undefined;
+  Background: undefined;
+  Sounds: undefined;
+  TextSize: undefined;
+  About: undefined;
+  Licences: undefined;
+  NotFound: undefined;
+};
+
+export type AllRoutes = RootRoutes &
+  TabRoutes &
+  DaysRoutes &
+  MomentsRoutes &
+  TimelineRoutes &
+  GoalsRoutes;

@@ -1,0 +1,8 @@
+import { useEffect } from 'react';
+
+import { useServices } from '@/hooks/use-services';
+
+export function useWidgetFeed(): void {
+  const { widgets } = useServices();
+  useEffect(() => widgets.start(), [widgets]);
+}

@@ -1,0 +1,52 @@
+// Hermes lacks Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
+
+import { registerRootComponent } from 'expo';
+
+import { createApp } from '@/app/app';
+import { createBilling } from '@/lib/billing';
+import { createClock } from '@/lib/clock';
+import { createDatabase } from '@/lib/database';
+import { createDevice } from '@/lib/device';
+import { createDeviceLock } from '@/lib/device-lock';
+import { createDocuments } from '@/lib/documents';
+import { createFiles } from '@/lib/files';
+import { createKeyValue } from '@/lib/key-value';
+import { createLifecycle } from '@/lib/lifecycle';
+import { createNotifier } from '@/lib/notifier';
+import { createPhotoAlbum } from '@/lib/photo-album';
+import { createPictures } from '@/lib/pictures';
+import { createSharing } from '@/lib/sharing';
+import { createSpeaker } from '@/lib/speaker';
+import { createSyncStore } from '@/lib/sync-store';
+import { createWidgetHost } from '@/lib/widget-host';
+import TimePicker from '@/lib/time-picker';
+import { createServices } from '@/services';
+import { registerWidgets } from '@/widgets/register';
+
+const basics = {
+  clock: createClock(),
+  device: createDevice(),
+  files: createFiles(),
+  keyValue: createKeyValue(),
+};
+
+// Built once, so the app and Android's widget handler share one write queue.
+const services = createServices({
+  ...basics,
+  billing: createBilling(),
+  database: createDatabase(),
+  deviceLock: createDeviceLock(),
+  documents: createDocuments(),
+  lifecycle: createLifecycle(),
+  notifier: createNotifier(),
+  photoAlbum: createPhotoAlbum(),
+  pictures: createPictures(),
+  sharing: createSharing(),
+  speaker: createSpeaker(),
+  syncStore: createSyncStore(basics),
+  widgetHost: createWidgetHost(),
+});
+
+registerRootComponent(createApp({ services, TimePicker }));
+registerWidgets({ services, TimePicker });

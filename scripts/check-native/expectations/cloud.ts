@@ -1,0 +1,4 @@
+import type { NativeProjects } from '@/scripts/check-native/projects';
+
+// TODO: not built yet.
+export function expectCloud(_: NativeProjects): void {}

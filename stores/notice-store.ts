@@ -1,0 +1,30 @@
+import { describeError } from '@/services/errors';
+
+import { defineStore } from './define-store';
+
+export interface Notice {
+  readonly message: string;
+  readonly action?: { readonly label: string; readonly onPress: () => void };
+}
+
+interface Notices {
+  readonly notice: Notice | null;
+  /** Tells two notices with the same words apart. */
+  readonly shown: number;
+  show(notice: Notice): void;
+  dismiss(notice: Notice): void;
+}
+
+export const noticeStore = defineStore<Notices>(({ events, language }, set, get) => {
+  const show = (notice: Notice) => set(({ shown }) => ({ notice, shown: shown + 1 }));
+  events.on('problem', ({ title, error }) => {
+    const { t } = language();
+    show({ message: `${t(title)}\n${describeError(t, error)}` });
+  });
+  return {
+    notice: null,
+    shown: 0,
+    show,
+    dismiss: (notice) => get().notice === notice && set({ notice: null }),
+  };
+});

@@ -1,0 +1,27 @@
+import { defineStore } from './define-store';
+
+export interface Question {
+  readonly title: string;
+  readonly message?: string;
+  readonly confirmLabel: string;
+  readonly cancelLabel?: string;
+  readonly destructive?: boolean;
+}
+
+interface Questions {
+  readonly open: (Question & { answer(confirmed: boolean): void }) | null;
+  ask(question: Question): Promise<boolean>;
+}
+
+export const questionStore = defineStore<Questions>((_, set, get) => ({
+  open: null,
+  ask: (question) =>
+    new Promise((resolve) => {
+      get().open?.answer(false);
+      const answer = (confirmed: boolean) => {
+        set({ open: null });
+        resolve(confirmed);
+      };
+      set({ open: { ...question, answer } });
+    }),
+}));
