@@ -1,0 +1,18 @@
+import { registerRootComponent } from 'expo';
+
+import { createApp } from '@/app/app';
+import { createServices } from '@/services';
+
+import { mountPanel } from './panel/mount';
+import { chooseDevPorts } from './settings';
+import TimePicker from './stand-ins/time-picker';
+import { createWorkbench } from './workbench';
+
+const ports = chooseDevPorts();
+const services = createServices(ports);
+const workbench = createWorkbench(services, ports);
+
+registerRootComponent(createApp({ services, TimePicker }));
+mountPanel(workbench);
+// For the browser's console and the browser tests.
+Object.assign(window, { dev: workbench });

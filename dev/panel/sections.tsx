@@ -1,0 +1,25 @@
+import type { Workbench } from '@/dev/workbench';
+
+import ClockSection from './clock-section';
+import CloudSection from './cloud-section';
+import LockSection from './lock-section';
+import NotificationsSection from './notifications-section';
+import PhotosSection from './photos-section';
+import SampleSection from './sample-section';
+import StoreSection from './store-section';
+import WidgetsSection from './widgets-section';
+
+export default function Sections(workbench: Workbench) {
+  return (
+    <>
+      <SampleSection {...workbench} />
+      <ClockSection {...workbench} />
+      <PhotosSection />
+      <NotificationsSection {...workbench} />
+      <LockSection {...workbench} />
+      <StoreSection {...workbench} />
+      <CloudSection {...workbench} />
+      <WidgetsSection {...workbench} />
+    </>
+  );
+}

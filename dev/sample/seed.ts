@@ -1,0 +1,96 @@
+import { ACCENTS } from '@/constants/tokens';
+import { isoInstant } from '@/domain/calendar/local-time';
+import { chunks } from '@/domain/chunks';
+import { SORT_GAP } from '@/domain/ordering';
+import { BLANK_DAY, BLANK_ENTRY, BLANK_GOAL, BLANK_MOMENT } from '@/domain/records/blanks';
+import { checkInId } from '@/domain/records/ids';
+import { KINDS, type Kind, type Unstamped } from '@/domain/records/kinds';
+import type { Core } from '@/services/core';
+import { photoFileName, photoPath } from '@/services/photos/paths';
+
+export const SCENE_SIZE = { width: 960, height: 720 };
+const FILES_AT_ONCE = 50;
+
+type Given<K extends Kind, Needed extends keyof Unstamped<K>> = readonly (Partial<Unstamped<K>> &
+  Pick<Unstamped<K>, Needed>)[];
+
+/** Records with only the fields that matter to whoever asks for them. */
+export interface Seed {
+  readonly categories?: Given<'category', 'name'>;
+  readonly timelines?: Given<'timeline', 'name'>;
+  readonly photos?: Given<'photo', 'id'>;
+  readonly days?: Given<'day', 'title' | 'date'>;
+  readonly moments?: Given<'moment', 'title' | 'targetAt'>;
+  readonly entries?: Given<'entry', 'date'>;
+  readonly goals?: Given<'goal', 'title'>;
+  readonly checkIns?: Given<'checkIn', 'goalId' | 'day'>;
+}
+
+export function completeSeed({ ports, time }: Core, given: Seed): { [K in Kind]?: Unstamped<K>[] } {
+  const now = isoInstant(time.now());
+  const named = () => ({ id: ports.device.randomId() });
+  const placed = (index: number) => ({ ...named(), sortIndex: (index + 1) * SORT_GAP });
+  return {
+    category: given.categories?.map((one, index) => ({
+      ...placed(index),
+      color: ACCENTS[0].light,
+      ...one,
+    })),
+    timeline: given.timelines?.map((one, index) => ({
+      ...placed(index),
+      icon: 'airplane',
+      isDefault: false,
+      ...one,
+    })),
+    photo: given.photos?.map((one) => ({
+      ...SCENE_SIZE,
+      localUri: photoFileName(one.id),
+      cloudAssetRef: null,
+      ...one,
+    })),
+    day: given.days?.map((one, index) => ({ ...BLANK_DAY, ...placed(index), ...one })),
+    moment: given.moments?.map((one) => ({ ...BLANK_MOMENT, ...named(), startedAt: now, ...one })),
+    entry: given.entries?.map((one) => ({ ...BLANK_ENTRY, ...named(), ...one })),
+    goal: given.goals?.map((one, index) => ({
+      ...BLANK_GOAL,
+      ...placed(index),
+      startDate: time.today(),
+      ...one,
+    })),
+    checkIn: given.checkIns?.map((one) => ({
+      id: checkInId(one.goalId, one.day),
+      createdAt: now,
+      ...one,
+    })),
+  };
+}
+
+/** Gives each photo one of `pictures` as its file, and keeps the sweep off them during `commit`. */
+export async function withPhotoFiles(
+  { ports, photos }: Core,
+  given: Seed,
+  pictures: readonly Uint8Array[],
+  commit: () => Promise<void>,
+): Promise<void> {
+  const ids = pictures.length > 0 ? (given.photos ?? []).map(({ id }) => id) : [];
+  const release = photos.hold(ids);
+  for (const batch of chunks([...ids.entries()], FILES_AT_ONCE)) {
+    await Promise.all(
+      batch.map(([index, id]) =>
+        ports.files.write(photoPath(id), pictures[index % pictures.length]!),
+      ),
+    );
+  }
+  await commit().finally(release);
+}
+
+/** Stores records through the write path, past the lock and the pack, and returns them. */
+export async function seed(core: Core, given: Seed, pictures: readonly Uint8Array[] = []) {
+  const records = completeSeed(core, given);
+  await withPhotoFiles(core, given, pictures, () =>
+    core.library.write(async (tx) => {
+      for (const kind of KINDS) await tx.saveAll<Kind>(kind, records[kind] ?? []);
+    }, 'import'),
+  );
+  return records;
+}

@@ -1,0 +1,43 @@
+import { createLifecycle } from '@/lib/lifecycle';
+import { createSpeaker } from '@/lib/speaker';
+import { createKeyValue } from '@/lib/key-value';
+import type { Ports } from '@/services/ports';
+
+import { createDevBilling } from './stand-ins/billing';
+import { createDevClock } from './stand-ins/clock';
+import { createDevDatabase } from './stand-ins/database';
+import { createDevDevice } from './stand-ins/device';
+import { createDevDeviceLock } from './stand-ins/device-lock';
+import { createDevDocuments } from './stand-ins/documents';
+import { createDevFiles } from './stand-ins/files';
+import { createDevNotifier } from './stand-ins/notifier';
+import { createDevPhotoAlbum } from './stand-ins/photo-album';
+import { createDevPictures } from './stand-ins/pictures';
+import { createDevSharing } from './stand-ins/sharing';
+import { createDevSyncStore } from './stand-ins/sync-store';
+import { createDevWidgetHost } from './stand-ins/widget-host';
+
+/** Chooses the version of each port: the shipped adapter where a browser can run it, else a stand-in. */
+export function chooseDevPorts() {
+  const basics = {
+    clock: createDevClock(),
+    device: createDevDevice(),
+    files: createDevFiles(),
+    keyValue: createKeyValue(),
+    lifecycle: createLifecycle(),
+    speaker: createSpeaker(),
+  };
+  return {
+    ...basics,
+    database: createDevDatabase(),
+    billing: createDevBilling(basics),
+    deviceLock: createDevDeviceLock(basics),
+    documents: createDevDocuments(basics),
+    notifier: createDevNotifier(basics),
+    photoAlbum: createDevPhotoAlbum(basics),
+    pictures: createDevPictures(basics),
+    sharing: createDevSharing(basics),
+    syncStore: createDevSyncStore(basics),
+    widgetHost: createDevWidgetHost(basics),
+  } satisfies Ports;
+}

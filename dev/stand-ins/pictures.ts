@@ -1,0 +1,37 @@
+import { PALETTES } from '@/constants/tokens';
+import { pickPictures } from '@/lib/picture-picker';
+import { fitWithin, type Pictures } from '@/services/ports/pictures';
+
+import type { Basics } from './basics';
+import { createKnob } from './knob';
+
+export const PHOTO_ACCESS = ['granted', 'denied'] as const;
+
+/** One switch for picking photos and for saving to them. */
+export const photoAccess = createKnob<(typeof PHOTO_ACCESS)[number]>('photoAccess', 'granted');
+
+export async function encodeJpeg(canvas: OffscreenCanvas, quality: number): Promise<Uint8Array> {
+  const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality });
+  return new Uint8Array(await jpeg.arrayBuffer());
+}
+
+export function createDevPictures({ files }: Basics): Pictures {
+  return {
+    pick: async (limit) => (photoAccess.get() === 'denied' ? 'denied' : pickPictures(limit)),
+    // A browser is never killed behind its picker.
+    recoverPicked: async () => [],
+    async writeJpeg(sourceUri, to, { longSide, quality }) {
+      const upright = await createImageBitmap(await (await fetch(sourceUri)).blob());
+      const { width, height } = fitWithin(upright, longSide);
+      const canvas = new OffscreenCanvas(width, height);
+      const pen = canvas.getContext('2d')!;
+      pen.fillStyle = PALETTES.light.page;
+      pen.fillRect(0, 0, width, height);
+      pen.imageSmoothingQuality = 'high';
+      pen.drawImage(upright, 0, 0, width, height);
+      upright.close();
+      await files.write(to, await encodeJpeg(canvas, quality));
+      return { width, height };
+    },
+  };
+}
