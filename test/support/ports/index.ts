@@ -1,0 +1,42 @@
+import { createTestBilling } from './billing';
+import { createTestClock } from './clock';
+import { createTestDatabase } from './database';
+import { createTestDevice } from './device';
+import { createTestDeviceLock } from './device-lock';
+import { createTestDocuments } from './documents';
+import { createTestFiles } from './files';
+import { createTestKeyValue } from './key-value';
+import { createTestLifecycle } from './lifecycle';
+import { createTestNotifier } from './notifier';
+import { createTestPhotoAlbum } from './photo-album';
+import { createTestPictures } from './pictures';
+import { createTestSharing } from './sharing';
+import { createTestSpeaker } from './speaker';
+import { createTestSyncStore } from './sync-store';
+import { createTestWidgetHost } from './widget-host';
+
+/** Any port in `given` replaces the usual one. */
+export function createTestPorts({ folder, now, zone, name }, given = {}) {
+  const basics = {
+    clock: createTestClock(now, zone),
+    database: createTestDatabase(folder),
+    device: createTestDevice(name),
+    files: createTestFiles(folder),
+    keyValue: createTestKeyValue(),
+    lifecycle: createTestLifecycle(),
+    ...given,
+  };
+  return {
+    billing: createTestBilling(basics),
+    deviceLock: createTestDeviceLock(basics),
+    documents: createTestDocuments(basics),
+    notifier: createTestNotifier(basics),
+    photoAlbum: createTestPhotoAlbum(basics),
+    pictures: createTestPictures(basics),
+    sharing: createTestSharing(basics),
+    speaker: createTestSpeaker(basics),
+    syncStore: createTestSyncStore(basics),
+    widgetHost: createTestWidgetHost(basics),
+    ...basics,
+  };
+}

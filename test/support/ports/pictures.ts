@@ -1,0 +1,16 @@
+import { readFileSync } from 'node:fs';
+
+/** Copies bytes as they are. Decoding and turning pictures is tested in the browser. */
+export function createTestPictures({ files }) {
+  const pictures = {
+    /** Paths of the files that the owner will pick. */
+    nextPick: [],
+    pick: async () => pictures.nextPick,
+    recoverPicked: async () => [],
+    async writeJpeg(sourcePath, to) {
+      await files.write(to, readFileSync(sourcePath));
+      return { width: 4, height: 3 };
+    },
+  };
+  return pictures;
+}
