@@ -18,11 +18,13 @@ export function withoutNul(text: string): string {
   return text.replaceAll('\0', '');
 }
 
-/** The form in which search compares text: no case, no accents. */
+/** The form in which search compares text: no case, no accents, and straight quotes. */
 export function foldForSearch(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
     .replaceAll('ς', 'σ');
 }

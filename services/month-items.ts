@@ -1,0 +1,88 @@
+import { addDays, dateParts, monthEnd, type IsoDate } from '@/domain/calendar/iso-date';
+import { instantAt, isoInstant, localTime } from '@/domain/calendar/local-time';
+import { DAY_MS } from '@/constants/time';
+import { countDay } from '@/domain/days/count';
+import { nextOccurrence } from '@/domain/days/occurrences';
+import type { Day, KindedItem, Moment } from '@/domain/records/kinds';
+
+import type { Core } from './core';
+import { readActiveGoals } from './goals/standings';
+
+const ACTIVE = "WHERE state = 'active'";
+const OF_ACTIVE_GOALS = `FROM check_ins WHERE goalId IN (SELECT id FROM goals ${ACTIVE})`;
+
+export type ItemsByDate = Readonly<Partial<Record<IsoDate, readonly KindedItem[]>>>;
+
+function occurrencesWithin(day: Day, first: IsoDate, last: IsoDate): IsoDate[] {
+  const next = nextOccurrence(day, first);
+  if (next === null || next > last) return [];
+  return next === last ? [next] : [next, ...occurrencesWithin(day, addDays(next, 1), last)];
+}
+
+function dateOfMoment({ time }: Core, { targetAt }: Moment): IsoDate {
+  return localTime(Date.parse(targetAt), time.zone).date;
+}
+
+/** The active items on each date of the month that starts on `first`. A Goal stands on its checked days. */
+export function readMonthItems(core: Core, first: IsoDate): Promise<ItemsByDate> {
+  const last = monthEnd(first);
+  const dayBefore = isoInstant(instantAt(first, '00:00', core.time.zone) - DAY_MS);
+  const byDate: Partial<Record<IsoDate, KindedItem[]>> = {};
+  const place = (date: IsoDate, item: KindedItem) => (byDate[date] ??= []).push(item);
+
+  return core.library.read(async (reader) => {
+    for (const item of await reader.select(
+      'day',
+      `${ACTIVE} ORDER BY pinned DESC, sortIndex, id`,
+    )) {
+      for (const date of occurrencesWithin(item, first, last)) place(date, { kind: 'day', item });
+    }
+    for (const item of await reader.select(
+      'moment',
+      `${ACTIVE} AND targetAt > ? ORDER BY targetAt`,
+      [dayBefore],
+    )) {
+      const date = dateOfMoment(core, item);
+      if (date >= first && date <= last) place(date, { kind: 'moment', item });
+    }
+    for (const item of await reader.select('entry', `${ACTIVE} AND date BETWEEN ? AND ?`, [
+      first,
+      last,
+    ])) {
+      place(item.date, { kind: 'entry', item });
+    }
+    const checkIns = await reader.all<{ goalId: string; day: IsoDate }>(
+      `SELECT goalId, day ${OF_ACTIVE_GOALS} AND day BETWEEN ? AND ?`,
+      [first, last],
+    );
+    for (const item of await readActiveGoals(reader)) {
+      for (const { goalId, day } of checkIns)
+        if (goalId === item.id) place(day, { kind: 'goal', item });
+    }
+    return byDate;
+  });
+}
+
+/** This year, and every year in which an active item starts, falls or next repeats. */
+export function readYearsWithItems(core: Core): Promise<number[]> {
+  const today = core.time.today();
+  return core.library.read(async (reader) => {
+    const days = await reader.select('day', ACTIVE);
+    const moments = await reader.select('moment', ACTIVE);
+    const written = await reader.all<{ year: string }>(
+      `SELECT substr(date, 1, 4) AS year FROM entries ${ACTIVE}
+       UNION SELECT substr(day, 1, 4) ${OF_ACTIVE_GOALS}`,
+    );
+    const dates = [
+      today,
+      ...days.filter(({ yearKnown }) => yearKnown).map(({ date }) => date),
+      ...days.map((day) => countDay(day, today).target),
+      ...moments.map((moment) => dateOfMoment(core, moment)),
+    ];
+    const years = [
+      ...dates.map((date) => dateParts(date).year),
+      ...written.map(({ year }) => +year),
+    ];
+    return [...new Set(years)].sort((one, other) => one - other);
+  });
+}
