@@ -1,10 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
+import DisclosureRow from '@/components/ui/disclosure-row';
 import FieldError from '@/components/ui/field-error';
-import Icon from '@/components/ui/icon';
-import Row from '@/components/ui/row';
-import { SIZE, SPACE } from '@/constants/tokens';
+import { SPACE } from '@/constants/tokens';
 import type { IsoDate } from '@/domain/calendar/iso-date';
 import { useLanguage } from '@/hooks/use-language';
 import { useToday } from '@/hooks/use-today';
@@ -15,71 +14,83 @@ import TypedDate from './typed-date';
 
 interface Props {
   readonly label: string;
-  /** Empty while there is no date, or while the typed text is not one. */
+  /** Empty while there is no date, or while the typed text does not parse. */
   readonly value: IsoDate;
-  /** In place of the plain date at the right of the row. */
+  /** Replaces the formatted date at the right of the row. */
   readonly valueText?: string;
   readonly placeholder?: string;
   readonly showLunar?: boolean;
   readonly startsOpen?: boolean;
+  /** Collapses the picker when a day is tapped or a typed date is submitted. */
+  readonly closesOnPick?: boolean;
   /** The failed schema rule, if any. */
   readonly error?: string;
   readonly onChange: (date: IsoDate) => void;
-  /** Further ways to choose, shown under the calendar. */
+  /** Extra controls, rendered under the calendar while it is expanded. */
   readonly children?: ReactNode;
 }
 
-/** A row that opens into a calendar and a field for typing the date. */
-export default function DateField(props: Props) {
-  const {
-    label,
-    value,
-    valueText,
-    placeholder,
-    showLunar,
-    startsOpen = false,
-    error,
-    onChange,
-    children,
-  } = props;
+/** A row that expands into a calendar and a text field for the date. */
+export default function DateField({
+  label,
+  value,
+  valueText,
+  placeholder,
+  showLunar,
+  startsOpen = false,
+  closesOnPick,
+  error,
+  onChange,
+  children,
+}: Props) {
   const { t, format } = useLanguage();
   const today = useToday();
-  const [open, setOpen] = useState(startsOpen);
-  const [shown, setShown] = useState({ value, month: value || today });
-  if (value !== shown.value) setShown({ value, month: value || shown.month });
+  const [isExpanded, setExpanded] = useState(startsOpen);
+  const [visibleMonth, setVisibleMonth] = useState(value || today);
+  const [previousValue, setPreviousValue] = useState(value);
+  if (value !== previousValue) {
+    setPreviousValue(value);
+    if (value) setVisibleMonth(value);
+  }
+
+  function pickDate(date: IsoDate) {
+    Keyboard.dismiss();
+    onChange(date);
+    if (closesOnPick) setExpanded(false);
+  }
 
   return (
     <>
-      <Row
+      <DisclosureRow
         label={label}
         value={
           value ? (valueText ?? format.date(value, 'full')) : (placeholder ?? t('picker.noDate'))
         }
-        aria-expanded={open}
-        onPress={() => setOpen(!open)}
-        end={
-          <Icon name={open ? 'chevron-up' : 'chevron-down'} size={SIZE.smallIcon} tone="muted" />
-        }
+        isExpanded={isExpanded}
+        onChange={setExpanded}
       />
-      {open && (
-        <View style={styles.picker}>
-          <MonthView
-            month={shown.month}
-            onMonthChange={(month) => setShown({ value, month })}
-            drawDay={(date) => (
-              <DayCell
-                date={date}
-                filled={date === value}
-                showLunar={showLunar}
-                onPress={onChange}
-              />
-            )}
-          />
-          <TypedDate value={value} onChange={onChange} />
-        </View>
+      {isExpanded ? (
+        <>
+          <View style={styles.picker}>
+            <MonthView
+              month={visibleMonth}
+              onMonthChange={setVisibleMonth}
+              drawDay={(date) => (
+                <DayCell
+                  date={date}
+                  filled={date === value}
+                  showLunar={showLunar}
+                  onPress={pickDate}
+                />
+              )}
+            />
+            <TypedDate value={value} error={error} onChange={onChange} onSubmit={pickDate} />
+          </View>
+          {children}
+        </>
+      ) : (
+        <FieldError rule={error} />
       )}
-      <FieldError rule={error} />
-      {open && children}
     </>
   );
 }

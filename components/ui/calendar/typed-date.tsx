@@ -5,40 +5,52 @@ import type { IsoDate } from '@/domain/calendar/iso-date';
 import { readWrittenDate } from '@/domain/calendar/written-date';
 import { useLanguage } from '@/hooks/use-language';
 
-const EXAMPLE: IsoDate = '1990-12-31';
+const EXAMPLE_DATE: IsoDate = '1990-12-31';
 
 interface Props {
   readonly value: IsoDate;
-  /** Gets an empty string while the text is not a date, so that a form refuses to save it. */
+  /** The failed schema rule, if any. */
+  readonly error?: string;
+  /** Receives an empty string while the text does not parse, so that a form refuses to save. */
   readonly onChange: (date: IsoDate) => void;
+  /** Called by the return key when `value` is a date. */
+  readonly onSubmit: (date: IsoDate) => void;
 }
 
-export default function TypedDate({ value, onChange }: Props) {
+export default function TypedDate({ value, error, onChange, onSubmit }: Props) {
   const { t, format } = useLanguage();
-  const [typed, setTyped] = useState({ text: '', date: value, before: value });
-  const [finished, setFinished] = useState(false);
-  // A date chosen in any other way replaces what was typed.
-  const text = typed.date === value ? typed.text : '';
+  const [input, setInput] = useState({ text: '', parsedDate: value, initialDate: value });
+  const [isSubmitted, setSubmitted] = useState(false);
+  // A date from another control clears the typed text.
+  const text = input.parsedDate === value ? input.text : '';
+  const isInvalid = isSubmitted && text !== '' && !value;
 
-  function read(next: string) {
-    const before = text ? typed.before : value;
-    const date = next.trim() ? (readWrittenDate(next)?.[format.dateOrder()] ?? '') : before;
-    setTyped({ text: next, date, before });
-    setFinished(false);
-    onChange(date);
+  function parseInput(nextText: string) {
+    const initialDate = text ? input.initialDate : value;
+    const parsedDate = nextText.trim()
+      ? (readWrittenDate(nextText)?.[format.dateOrder()] ?? '')
+      : initialDate;
+    setInput({ text: nextText, parsedDate, initialDate });
+    setSubmitted(false);
+    onChange(parsedDate);
+  }
+
+  function submitInput() {
+    setSubmitted(true);
+    if (value) onSubmit(value);
   }
 
   return (
     <TextField
       label={t('picker.typeDate')}
-      placeholder={t('picker.example', { date: format.date(EXAMPLE, 'numeric') })}
+      placeholder={t('picker.example', { date: format.date(EXAMPLE_DATE, 'numeric') })}
       keyboardType="numbers-and-punctuation"
       autoCorrect={false}
       returnKeyType="done"
       value={text}
-      error={finished && text && !value ? 'typedDate' : undefined}
-      onChange={read}
-      onSubmitEditing={() => setFinished(true)}
+      error={isInvalid ? 'typedDate' : error}
+      onChange={parseInput}
+      onSubmitEditing={submitInput}
     />
   );
 }
