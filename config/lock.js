@@ -1,2 +1,10 @@
-// TODO: not built yet.
-module.exports = {};
+module.exports = {
+  // expo-screen-capture declares this permission for screenshot detection, which is unused.
+  android: { blockedPermissions: ['android.permission.READ_MEDIA_IMAGES'] },
+  plugins: [
+    [
+      'expo-local-authentication',
+      { faceIDPermission: 'Countdown Memory uses Face ID to unlock your Archive.' },
+    ],
+  ],
+};

@@ -34,7 +34,11 @@ export function createCore(ports: Ports): Core {
     time: createTime(ports, events),
     photos: createPhotos(ports, events),
     language: followLanguage(ports.device, settings, events),
-    open: once(() => Promise.all([library.open(), settings.load()])),
+    open: once(async () => {
+      await Promise.all([library.open(), settings.load()]);
+      await lock.refresh();
+    }),
   };
-  return { ...unguarded, lock: createArchiveLock(unguarded) };
+  const lock: ArchiveLock = createArchiveLock(unguarded);
+  return { ...unguarded, lock };
 }

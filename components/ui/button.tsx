@@ -11,6 +11,7 @@ const LOOKS = {
   primary: { fill: 'accent', edge: 'accent', ink: 'onAccent' },
   secondary: { fill: 'page', edge: 'outline', ink: 'ink' },
   quiet: { fill: 'clear', edge: 'clear', ink: 'accent' },
+  quietDanger: { fill: 'clear', edge: 'clear', ink: 'danger' },
   danger: { fill: 'danger', edge: 'danger', ink: 'onAccent' },
 } as const;
 

@@ -1,2 +1,8 @@
-// TODO: not built yet.
-export function useArchiveWatch(): void {}
+import { useEffect } from 'react';
+
+import { useServices } from '@/hooks/use-services';
+
+export function useArchiveWatch(): void {
+  const { lock } = useServices();
+  useEffect(() => lock.start(), [lock]);
+}

@@ -1,22 +1,102 @@
 import { belongsToArchive, type Placement } from '@/domain/records/items';
 import type { Core } from '@/services/core';
+import { AppError } from '@/services/errors';
+import type { Stop } from '@/services/ports/clock';
 
+import { isArchiveEdit } from './guard';
+import { createLockRequirement } from './requirement';
+import { createLockSession } from './session';
+
+/** Methods that prompt do so only while locked, and reject when the device cannot authenticate. */
 export interface ArchiveLock {
   isLocked(): boolean;
-  /** Whether the lock stands between the owner and this item now. */
+  /** Whether `item` is inaccessible until the user authenticates. */
   hides(item: Placement): boolean;
-  /** Asks the owner to authenticate if that is needed. False when they cancel. */
+  /** Authenticates and unlocks the screens. False on cancel. */
   unlock(): Promise<boolean>;
-  /** A prompt, picker or share sheet of ours takes the app off screen without relocking. */
+  relock(): void;
+  /** Authenticates, then runs `job` past the write guard. The screens stay locked. */
+  runAuthenticated<Result>(job: () => Promise<Result>): Promise<Result | 'cancelled'>;
+  /** Held by a focused screen that can show archived items. Releasing the last hold relocks. */
+  retainSession(): Stop;
+  /** Suspends relocking while `prompt` shows a system prompt, picker or share sheet. */
   duringSystemPrompt<Result>(prompt: () => Promise<Result>): Promise<Result>;
+  /** Turns the lock on here and, through sync, on other devices. False without a passcode. */
+  enable(): Promise<boolean>;
+  /** Like `enable`, but without the passcode check, so a restore never drops the setting. */
+  enableFromBackup(): Promise<void>;
+  /** Authenticates, then turns the lock off on this device. False on cancel. */
+  disable(): Promise<boolean>;
+  /** Rereads `sync.firstPullPending` and applies a new `lockRequest`. Never rejects. */
+  refresh(): Promise<void>;
+  /** Relocks whenever the app stops being active. */
+  start(): Stop;
 }
 
-export function createArchiveLock({ settings }: Omit<Core, 'lock'>): ArchiveLock {
-  const isLocked = () => settings.current().archiveLock;
+export function createArchiveLock(core: Omit<Core, 'lock'>): ArchiveLock {
+  const { deviceLock } = core.ports;
+  const requirement = createLockRequirement(core);
+  const session = createLockSession(core);
+  let authenticatedJobCount = 0;
+  let pendingPrompt: Promise<boolean> | undefined;
+
+  const isLocked = () => requirement.isRequired() && !session.isOpen();
+
+  async function promptUser(): Promise<boolean> {
+    // Without a passcode nobody could authenticate, and the Archive would be lost for good.
+    if (!(await deviceLock.hasPasscode())) return true;
+    const { t } = core.language();
+    const result = await session.duringSystemPrompt(() =>
+      deviceLock.authenticate({ message: t('lock.prompt'), cancelLabel: t('common.cancel') }),
+    );
+    if (result === 'failed') throw new AppError('lock.authenticationFailed');
+    return result === 'authenticated';
+  }
+
+  async function authenticate(): Promise<boolean> {
+    if (!isLocked()) return true;
+    pendingPrompt ??= promptUser().finally(() => (pendingPrompt = undefined));
+    return pendingPrompt;
+  }
+
+  core.library.addGuard(async (edit, reader) => {
+    if (!isLocked() || authenticatedJobCount > 0) return;
+    if (await isArchiveEdit(edit, reader)) throw new AppError('lock.editRefused');
+  });
+
   return {
     isLocked,
     hides: (item) => isLocked() && belongsToArchive(item),
-    unlock: async () => !isLocked(),
-    duringSystemPrompt: (prompt) => prompt(),
+    relock: session.close,
+    retainSession: session.retain,
+    duringSystemPrompt: session.duringSystemPrompt,
+    start: session.watchLifecycle,
+    refresh: requirement.refresh,
+    enableFromBackup: requirement.enable,
+    async unlock() {
+      if (!(await authenticate())) return false;
+      if (isLocked()) await session.open();
+      return true;
+    },
+    async runAuthenticated(job) {
+      if (!(await authenticate())) return 'cancelled';
+      authenticatedJobCount++;
+      try {
+        return await job();
+      } finally {
+        authenticatedJobCount--;
+      }
+    },
+    async enable() {
+      if (!(await deviceLock.hasPasscode())) return false;
+      await requirement.enable();
+      return true;
+    },
+    async disable() {
+      if (!(await authenticate())) return false;
+      await core.settings.update({ archiveLock: false });
+      session.close();
+      return true;
+    },
   };
 }

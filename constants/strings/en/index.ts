@@ -1,3 +1,4 @@
+import { archive } from './archive';
 import { backgrounds } from './backgrounds';
 import { backup } from './backup';
 import { calculator } from './calculator';
@@ -5,21 +6,23 @@ import { calendar } from './calendar';
 import { days } from './days';
 import { goals } from './goals';
 import { importing } from './importing';
+import { lock } from './lock';
 import { moments } from './moments';
 import { pack } from './pack';
 import { reminders } from './reminders';
 import { search } from './search';
 import { settings } from './settings';
 import { shared } from './shared';
-import { shelves } from './shelves';
 import { studio } from './studio';
 import { sync } from './sync';
 import { timeline } from './timeline';
+import { trash } from './trash';
 import { welcome } from './welcome';
 import { widgets } from './widgets';
 
 export const en = {
   ...shared,
+  archive,
   backgrounds,
   backup,
   calculator,
@@ -27,15 +30,16 @@ export const en = {
   days,
   goals,
   importing,
+  lock,
   moments,
   pack,
   reminders,
   search,
   settings,
-  shelves,
   studio,
   sync,
   timeline,
+  trash,
   welcome,
   widgets,
 };

@@ -1,0 +1,18 @@
+export const lock = {
+  title: 'Archive Lock',
+  hint: 'Asks for your face, fingerprint or passcode',
+  prompt: 'Unlock your Archive',
+  unlock: 'Unlock Archive',
+  archiveLocked: 'The Archive is locked',
+  itemLocked: 'This item is locked',
+  lockedMessage: 'Use your face, fingerprint or passcode to see it.',
+  editsKept: 'Unlock to carry on editing. Your changes are still here.',
+  passcodeRequiredTitle: 'Set a passcode first',
+  passcodeRequiredMessage:
+    "Archive Lock uses this device's passcode. Set one in the device's settings, then try again.",
+  passcodeMissing:
+    "This device has no passcode, so the Archive opens without asking. Set one in the device's settings to lock it again.",
+  authenticationFailed: "This device couldn't confirm that it's you. Wait a moment and try again.",
+  editRefused: 'The Archive is locked. Unlock it and try again.',
+  refreshFailed: "Archive Lock couldn't be brought up to date.",
+};

@@ -1,0 +1,25 @@
+export const trash = {
+  emptyTitle: 'The Trash is empty',
+  retention: 'Deleted items stay here for {{days}} days, then they are gone for good.',
+  remainingCaption_one: 'day remaining',
+  remainingCaption_other: 'days remaining',
+  restore: 'Restore',
+  restoredToArchive: 'Restored to the Archive',
+  deleteForever: 'Delete Forever',
+  deleteTitle: 'Delete this item forever?',
+  deleteMessage: "It will be deleted from all your devices. This can't be undone.",
+  emptyAction: 'Empty',
+  emptyConfirmTitle: 'Empty the Trash?',
+  emptyConfirmLabel: 'Empty Trash',
+  emptyConfirmMessage_one:
+    "{{count, number}} item will be deleted from all your devices. This can't be undone.",
+  emptyConfirmMessage_other:
+    "{{count, number}} items will be deleted from all your devices. This can't be undone.",
+  lockedItemsKept: 'Locked items stay in the Trash.',
+  lockedItems_one: '{{count, number}} locked item',
+  lockedItems_other: '{{count, number}} locked items',
+  lockedHint: 'Deleted from the Archive. Tap to unlock.',
+  itemTrashedTitle: 'This item is in the Trash',
+  itemTrashedMessage: 'Restore it to see it again.',
+  cleanupFailed: "Deleted items couldn't be cleared from this device.",
+};

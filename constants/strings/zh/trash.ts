@@ -1,0 +1,23 @@
+import type { trash as english } from '@/constants/strings/en/trash';
+import type { Translation } from '@/constants/strings/translation';
+
+export const trash: Translation<typeof english> = {
+  emptyTitle: '回收站是空的',
+  retention: '删除的项目会在这里保留 {{days}} 天，之后将永久删除。',
+  remainingCaption_other: '天后清除',
+  restore: '恢复',
+  restoredToArchive: '已恢复到归档',
+  deleteForever: '永久删除',
+  deleteTitle: '永久删除此项目？',
+  deleteMessage: '它将从你的所有设备上删除，且无法撤销。',
+  emptyAction: '清空',
+  emptyConfirmTitle: '清空回收站？',
+  emptyConfirmLabel: '清空回收站',
+  emptyConfirmMessage_other: '{{count, number}} 个项目将从你的所有设备上删除，且无法撤销。',
+  lockedItemsKept: '已锁定的项目会留在回收站。',
+  lockedItems_other: '{{count, number}} 个已锁定的项目',
+  lockedHint: '从归档中删除。轻点即可解锁。',
+  itemTrashedTitle: '此项目在回收站中',
+  itemTrashedMessage: '恢复后即可再次查看。',
+  cleanupFailed: '无法从本设备清除已删除的项目。',
+};

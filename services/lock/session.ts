@@ -1,0 +1,83 @@
+import { MINUTE_MS } from '@/constants/time';
+import type { Core } from '@/services/core';
+import type { Stop } from '@/services/ports/clock';
+import type { Presence } from '@/services/ports/lifecycle';
+
+/** The user can leave the app from a picker or share sheet, so their exemption expires. */
+export const SYSTEM_PROMPT_TIMEOUT_MS = 2 * MINUTE_MS;
+
+/** The period between an authentication and the next relock. */
+export interface LockSession {
+  isOpen(): boolean;
+  open(): Promise<void>;
+  close(): void;
+  retain(): Stop;
+  duringSystemPrompt<Result>(prompt: () => Promise<Result>): Promise<Result>;
+  watchLifecycle(): Stop;
+}
+
+export function createLockSession({ ports, events, library }: Omit<Core, 'lock'>): LockSession {
+  const { clock, deviceLock, lifecycle } = ports;
+  let isOpen = false;
+  let isScreenProtected = false;
+  let retainCount = 0;
+  let promptCount = 0;
+  let exemptionDeadline: number | undefined;
+
+  // Waits for the active state: the system may take its snapshot before the relock is rendered.
+  function removeUnusedProtection() {
+    if (!isScreenProtected || isOpen || lifecycle.presence() !== 'active') return;
+    isScreenProtected = false;
+    deviceLock
+      .setScreenProtection(false)
+      .catch((error: unknown) => events.emit('problem', { title: 'lock.refreshFailed', error }));
+  }
+
+  function close() {
+    if (!isOpen) return;
+    isOpen = false;
+    events.emit('lock');
+    removeUnusedProtection();
+  }
+
+  function handlePresence(presence: Presence) {
+    if (presence === 'active') {
+      if (exemptionDeadline !== undefined && clock.now() > exemptionDeadline) close();
+      exemptionDeadline = undefined;
+      removeUnusedProtection();
+    } else if (promptCount > 0) {
+      exemptionDeadline ??= clock.now() + SYSTEM_PROMPT_TIMEOUT_MS;
+    } else {
+      close();
+    }
+  }
+
+  return {
+    close,
+    isOpen: () => isOpen,
+    watchLifecycle: () => lifecycle.onChange(handlePresence),
+    async open() {
+      await deviceLock.setScreenProtection(true);
+      isScreenProtected = true;
+      exemptionDeadline = undefined;
+      isOpen = true;
+      events.emit('lock');
+    },
+    retain() {
+      retainCount++;
+      return () => {
+        retainCount--;
+        // Queued, so the next screen can retain the session and pending writes pass the guard.
+        void library.read(async () => retainCount === 0 && close());
+      };
+    },
+    async duringSystemPrompt(prompt) {
+      promptCount++;
+      try {
+        return await prompt();
+      } finally {
+        promptCount--;
+      }
+    },
+  };
+}
