@@ -26,6 +26,8 @@ type EventMap = {
   photoWanted: string;
   /** A photo's file came from the cloud or a backup. */
   photoArrived: string;
+  /** The sync status changed, or a pull completed. */
+  sync: undefined;
   /** Background work failed, and the owner should know. */
   problem: Problem;
 };
@@ -33,7 +35,7 @@ type EventMap = {
 export interface Events {
   on<Name extends keyof EventMap>(name: Name, listener: (event: EventMap[Name]) => void): Stop;
   emit<Name extends keyof EventMap>(name: Name, event: EventMap[Name]): void;
-  emit(name: 'language' | 'lock' | 'time' | 'foreground'): void;
+  emit(name: 'language' | 'lock' | 'time' | 'foreground' | 'sync'): void;
 }
 
 export function createEvents(): Events {

@@ -36,7 +36,8 @@ export type CheckIn = RecordOf<'checkIn'>;
 export type CardStyle = RecordOf<'cardStyle'>;
 export type Item = RecordOf<ItemKind>;
 
-type StampField = 'updatedAt' | 'updatedBy' | 'stateAt' | 'stateBy' | 'contentSeen';
+type StampField =
+  'updatedAt' | 'updatedBy' | 'stateAt' | 'stateBy' | 'contentSeen' | 'detailsStamp';
 
 /** A record as an action hands it to the write path, which stamps it. */
 export type Unstamped<K extends Kind> = {

@@ -19,6 +19,8 @@ const item = {
   stateBy: field.id(),
   /** The last edit to the text, note or photos that this version has seen from each device. */
   contentSeen: field.stampsByDevice(),
+  /** The last edit to the `details` field group. Null or absent when that is the record's stamp. */
+  detailsStamp: string().nullable(),
 };
 
 const note = field.prose(LIMITS.note).nullable();

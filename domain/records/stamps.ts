@@ -1,5 +1,7 @@
 import { isoInstant } from '@/domain/calendar/local-time';
+import { toCanonicalJson } from '@/domain/canonical-json';
 
+import { pickFieldGroup } from './field-groups';
 import { isItem, sameContent } from './items';
 import type { Item, ItemKind, Kind, RecordOf, Unstamped } from './kinds';
 
@@ -9,15 +11,25 @@ export interface Stamp {
   readonly updatedBy: string;
 }
 
-/** All that remains of a record deleted for good. */
+/** What a merge needs to know of an erased item in order to keep a concurrent edit to it. */
+export interface ItemHistory {
+  readonly contentSeen: Item['contentSeen'];
+  readonly wasArchived: boolean;
+}
+
+/** Marks a permanently deleted record. It holds none of the record's content. */
 export interface Tombstone extends Stamp {
   readonly id: string;
+  /** Items only. The row writer derives it from the deleted row when it is absent. */
+  readonly itemHistory?: ItemHistory;
 }
 
 export interface Author {
   readonly now: number;
   readonly deviceId: string;
 }
+
+const EPOCH_STAMP: Stamp = { updatedAt: '1970-01-01T00:00:00.000Z', updatedBy: 'app' };
 
 export function isLater(one: Stamp, other: Stamp): boolean {
   if (one.updatedAt !== other.updatedAt) return one.updatedAt > other.updatedAt;
@@ -30,25 +42,64 @@ export function nextStamp(last: Stamp | undefined, { now, deviceId }: Author): S
   return { updatedAt: isoInstant(at), updatedBy: deviceId };
 }
 
-function itemStamps(item: Unstamped<ItemKind>, before: Item | undefined, stamp: Stamp) {
-  const stayed = before?.state === item.state && before.trashedAt === item.trashedAt;
+/** The result sorts in the order of `isLater`. */
+export function formatStamp({ updatedAt, updatedBy }: Stamp): string {
+  return `${updatedAt} ${updatedBy}`;
+}
+
+export function getDetailsStamp(item: Item): string {
+  return item.detailsStamp ?? formatStamp(item);
+}
+
+/** The stamp of the last content edit, which is the latest entry of the version vector. */
+export function getContentStamp({ contentSeen }: Pick<Item, 'contentSeen'>): Stamp {
+  return Object.entries(contentSeen)
+    .map(([updatedBy, updatedAt]) => ({ updatedAt, updatedBy }))
+    .reduce((latest, stamp) => (isLater(stamp, latest) ? stamp : latest), EPOCH_STAMP);
+}
+
+/** The stamp that a record must exceed to replace `tombstone` and every edit that it covers. */
+export function getLatestStamp(tombstone: Tombstone): Stamp {
+  const contentStamp = tombstone.itemHistory && getContentStamp(tombstone.itemHistory);
+  return contentStamp && isLater(contentStamp, tombstone) ? contentStamp : tombstone;
+}
+
+function serializeDetails(item: object): string {
+  return toCanonicalJson({ ...pickFieldGroup(item, 'details'), detailsStamp: null });
+}
+
+function buildItemStamps(
+  item: Unstamped<ItemKind>,
+  before: Item | undefined,
+  stamp: Stamp,
+  history: ItemHistory | undefined,
+) {
+  const hasSameState = before?.state === item.state && before.trashedAt === item.trashedAt;
+  const hasSameDetails = before && serializeDetails(before) === serializeDetails(item);
   return {
-    stateAt: stayed ? before.stateAt : stamp.updatedAt,
-    stateBy: stayed ? before.stateBy : stamp.updatedBy,
+    stateAt: hasSameState ? before.stateAt : stamp.updatedAt,
+    stateBy: hasSameState ? before.stateBy : stamp.updatedBy,
+    detailsStamp: hasSameDetails ? getDetailsStamp(before) : null,
     contentSeen:
       before && sameContent(before, item)
         ? before.contentSeen
-        : { ...before?.contentSeen, [stamp.updatedBy]: stamp.updatedAt },
+        : { ...(before ?? history)?.contentSeen, [stamp.updatedBy]: stamp.updatedAt },
   };
 }
 
-/** An item's state and content keep their own stamps until they themselves change. */
+/**
+ * An item's state, details and content each keep their stamp until they change.
+ * `tombstone` is the one that `record` replaces, if any.
+ */
 export function stampRecord<K extends Kind>(
   record: Unstamped<K>,
   before: RecordOf<K> | undefined,
   stamp: Stamp,
+  tombstone?: Tombstone,
 ): RecordOf<K> {
   const fields: Unstamped<Kind> = record;
-  const ofItem = isItem(fields) && itemStamps(fields, before as Item | undefined, stamp);
-  return { ...fields, ...stamp, ...ofItem } as RecordOf<K>;
+  const itemStamps =
+    isItem(fields) &&
+    buildItemStamps(fields, before as Item | undefined, stamp, tombstone?.itemHistory);
+  return { ...fields, ...stamp, ...itemStamps } as RecordOf<K>;
 }

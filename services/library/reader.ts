@@ -5,6 +5,7 @@ import type { Connection, SqlValue } from '@/services/ports/database';
 import { decodeRows, readColumns, TABLES, type Row } from './tables';
 
 type Params = readonly SqlValue[];
+type TombstoneRow = Omit<Tombstone, 'itemHistory'> & { itemHistory: string | null };
 
 /** Follows a column; its parameter is a JSON array. */
 export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
@@ -22,6 +23,10 @@ export interface Reader {
 
 function byId<Value extends { id: string }>(values: readonly Value[]): Map<string, Value> {
   return new Map(values.map((value) => [value.id, value]));
+}
+
+function decodeTombstone({ itemHistory, ...row }: TombstoneRow): Tombstone {
+  return itemHistory ? { ...row, itemHistory: JSON.parse(itemHistory) } : row;
 }
 
 export function createReader(all: Connection['all']): Reader {
@@ -42,8 +47,9 @@ export function createReader(all: Connection['all']): Reader {
       return (await all<{ total: number }>(query, params))[0]?.total ?? 0;
     },
     async tombstones(kind, ids) {
-      const query = `SELECT id, updatedAt, updatedBy FROM tombstones WHERE kind = ? AND id ${IN_LIST}`;
-      return byId(ids.length ? await all<Tombstone>(query, [kind, JSON.stringify(ids)]) : []);
+      const query = `SELECT id, updatedAt, updatedBy, itemHistory FROM tombstones WHERE kind = ? AND id ${IN_LIST}`;
+      const rows = ids.length ? await all<TombstoneRow>(query, [kind, JSON.stringify(ids)]) : [];
+      return byId(rows.map(decodeTombstone));
     },
     async meta(key) {
       const [row] = await all<{ value: string }>('SELECT value FROM meta WHERE key = ?', [key]);

@@ -1,5 +1,5 @@
 import { chunks } from '@/domain/chunks';
-import type { Kind, RecordOf } from '@/domain/records/kinds';
+import { isItemKind, type Kind, type RecordOf } from '@/domain/records/kinds';
 import type { Tombstone } from '@/domain/records/stamps';
 import type { Connection } from '@/services/ports/database';
 
@@ -8,6 +8,9 @@ import { IN_LIST } from './reader';
 import { encodeRecords, TABLES, writeColumns } from './tables';
 
 const BATCH = 1000;
+
+const ITEM_HISTORY_SQL = `json_object('contentSeen', json(contentSeen),
+  'wasArchived', json(iif('archived' IN (state, trashedFrom), 'true', 'false')))`;
 
 /** `local` keeps a change out of the outbox, because the cloud has it already. */
 type Reach = 'local' | 'synced';
@@ -51,15 +54,19 @@ export function createRowWriter(sql: Connection, { records: changed }: ChangeSet
     },
 
     async bury(kind, tombstones, reach) {
+      const storedHistory = isItemKind(kind)
+        ? `(SELECT ${ITEM_HISTORY_SQL} FROM ${TABLES[kind]} AS item WHERE item.id = value ->> 'id')`
+        : 'NULL';
       for (const batch of chunks(tombstones, BATCH)) {
+        await sql.run(
+          `REPLACE INTO tombstones (kind, id, updatedAt, updatedBy, itemHistory)
+           SELECT ?, value ->> 'id', value ->> 'updatedAt', value ->> 'updatedBy',
+             coalesce(value ->> 'itemHistory', ${storedHistory}) FROM json_each(?)`,
+          [kind, JSON.stringify(batch)],
+        );
         await removeRows(
           kind,
           batch.map(({ id }) => id),
-        );
-        await sql.run(
-          `REPLACE INTO tombstones (kind, id, updatedAt, updatedBy)
-           SELECT ?, value ->> 'id', value ->> 'updatedAt', value ->> 'updatedBy' FROM json_each(?)`,
-          [kind, JSON.stringify(batch)],
         );
         if (reach === 'synced') await queue(kind, listOf(batch));
       }

@@ -12,7 +12,7 @@ const plain = <Name extends string>(...names: Name[]) =>
 const stamped = plain('id', 'updatedAt', 'updatedBy');
 const item = {
   ...stamped,
-  ...plain('state', 'trashedAt', 'trashedFrom', 'stateAt', 'stateBy'),
+  ...plain('state', 'trashedAt', 'trashedFrom', 'stateAt', 'stateBy', 'detailsStamp'),
   contentSeen: 'json',
 } as const;
 

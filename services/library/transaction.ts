@@ -1,7 +1,7 @@
 import { chunks } from '@/domain/chunks';
 import type { Kind, RecordOf, Unstamped } from '@/domain/records/kinds';
 import { SCHEMAS } from '@/domain/records/schemas';
-import { nextStamp, stampRecord, type Author } from '@/domain/records/stamps';
+import { getLatestStamp, nextStamp, stampRecord, type Author } from '@/domain/records/stamps';
 import type { Connection } from '@/services/ports/database';
 
 import type { ChangeSet } from './changes';
@@ -48,18 +48,16 @@ export function createTransaction(
     for (const batch of chunks(records, CHECKED_AT_ONCE)) {
       const ids = batch.map(({ id }) => id);
       const current = await reader.getMany(kind, ids);
-      const buried = await reader.tombstones(
+      const tombstones = await reader.tombstones(
         kind,
         ids.filter((id) => !current.has(id)),
       );
       const stamped: RecordOf<K>[] = [];
       for (const record of batch) {
         const before = current.get(record.id);
-        const after = stampRecord(
-          record,
-          before,
-          nextStamp(before ?? buried.get(record.id), author),
-        );
+        const tombstone = tombstones.get(record.id);
+        const stamp = nextStamp(tombstone ? getLatestStamp(tombstone) : before, author);
+        const after = stampRecord(record, before, stamp, tombstone);
         SCHEMAS[kind].validateSync(after, { strict: true });
         await permit(kind, before, after);
         stamped.push(after);

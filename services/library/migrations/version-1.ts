@@ -6,7 +6,7 @@ const STAMPED = `
 
 const ITEM = `${STAMPED},
   state TEXT NOT NULL, trashedAt TEXT, trashedFrom TEXT,
-  stateAt TEXT NOT NULL, stateBy TEXT NOT NULL, contentSeen TEXT NOT NULL`;
+  stateAt TEXT NOT NULL, stateBy TEXT NOT NULL, contentSeen TEXT NOT NULL, detailsStamp TEXT`;
 
 // No foreign keys: sync can bring a record before its parent.
 export const VERSION_1 = `
@@ -38,6 +38,7 @@ CREATE TABLE entries (${ITEM},
 CREATE INDEX entries_by_timeline ON entries (state, timelineId, date, id);
 CREATE INDEX entries_by_date ON entries (state, date, id, timelineId);
 CREATE INDEX entries_by_month_and_day ON entries (state, substr(date, 6), date);
+CREATE INDEX entries_with_photos ON entries (photoIds, id) WHERE photoIds != '[]';
 
 CREATE TABLE photos (${STAMPED},
   localUri TEXT NOT NULL, cloudAssetRef TEXT, width INTEGER NOT NULL, height INTEGER NOT NULL);
@@ -57,11 +58,29 @@ CREATE TABLE lock_requests (${STAMPED});
 
 CREATE TABLE tombstones (
   kind TEXT NOT NULL, id TEXT NOT NULL, updatedAt TEXT NOT NULL, updatedBy TEXT NOT NULL,
-  PRIMARY KEY (kind, id)) WITHOUT ROWID;
+  itemHistory TEXT, syncedAt INTEGER, PRIMARY KEY (kind, id)) WITHOUT ROWID;
+
+-- An erased item's child records are dropped locally, so its return requires pulling them again.
+CREATE TRIGGER require_full_pull AFTER DELETE ON tombstones WHEN old.itemHistory IS NOT NULL
+  BEGIN REPLACE INTO meta (key, value) VALUES ('sync.fullPullRequired', '1'); END;
 
 CREATE TABLE outbox (
   version INTEGER PRIMARY KEY AUTOINCREMENT, kind TEXT NOT NULL, id TEXT NOT NULL,
   UNIQUE (kind, id));
+
+CREATE TABLE cloud_blobs (
+  ref TEXT PRIMARY KEY NOT NULL, type TEXT NOT NULL, id TEXT NOT NULL, size INTEGER NOT NULL,
+  unreferencedAt INTEGER) WITHOUT ROWID;
+CREATE INDEX cloud_blobs_by_id ON cloud_blobs (type, id);
+
+CREATE TABLE superseded_tombstones (
+  id TEXT NOT NULL, stamp TEXT NOT NULL, isHandled INTEGER NOT NULL DEFAULT 0,
+  PRIMARY KEY (id, stamp)) WITHOUT ROWID;
+
+CREATE VIEW photo_references (kind, itemId, photoId) AS
+  SELECT 'day', id, coverImageId FROM days WHERE coverImageId IS NOT NULL
+  UNION ALL
+  SELECT 'entry', entries.id, value FROM entries, json_each(photoIds) WHERE photoIds != '[]';
 
 CREATE TABLE drafts (key TEXT PRIMARY KEY NOT NULL, photoIds TEXT NOT NULL, form TEXT NOT NULL);
 
