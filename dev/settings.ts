@@ -1,5 +1,4 @@
 import { createLifecycle } from '@/lib/lifecycle';
-import { createSpeaker } from '@/lib/speaker';
 import { createKeyValue } from '@/lib/key-value';
 import type { Ports } from '@/services/ports';
 
@@ -14,6 +13,7 @@ import { createDevNotifier } from './stand-ins/notifier';
 import { createDevPhotoAlbum } from './stand-ins/photo-album';
 import { createDevPictures } from './stand-ins/pictures';
 import { createDevSharing } from './stand-ins/sharing';
+import { createDevSpeaker } from './stand-ins/speaker';
 import { createDevSyncStore } from './stand-ins/sync-store';
 import { createDevWidgetHost } from './stand-ins/widget-host';
 
@@ -25,7 +25,7 @@ export function chooseDevPorts() {
     files: createDevFiles(),
     keyValue: createKeyValue(),
     lifecycle: createLifecycle(),
-    speaker: createSpeaker(),
+    speaker: createDevSpeaker(),
   };
   return {
     ...basics,

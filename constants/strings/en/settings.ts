@@ -1,1 +1,76 @@
-export const settings = {};
+export const settings = {
+  groups: {
+    cloud: 'Cloud',
+    reminders: 'Reminders',
+    look: 'Look',
+    data: 'Your data',
+    general: 'General',
+    purchases: 'Purchases',
+    about: 'About',
+  },
+  more: 'More',
+  off: 'Off',
+  appearance: { title: 'Appearance', light: 'Light', dark: 'Dark', system: 'Follow System' },
+  accent: 'Accent colour',
+  batterySaver: { title: 'Battery Saver', hint: 'A still background, and no animations' },
+  minimalDisplay: {
+    title: 'Minimal Display',
+    hint: 'Show only the main settings',
+    enabled: 'The other settings are now under More',
+  },
+  language: { title: 'Language', system: 'Follow System', en: 'English', zh: '简体中文' },
+  textSize: {
+    title: 'Text size',
+    steps: { small: 'Small', standard: 'Standard', large: 'Large', largest: 'Largest' },
+    hint: 'This adds to the text size that is set on your device.',
+  },
+  preview: { caption: 'Preview', title: 'A week by the sea', note: 'Pack the good camera.' },
+  sounds: {
+    title: 'Sounds',
+    effects: 'Sound effects',
+    haptics: 'Haptics',
+    pack: 'Sound pack',
+    packs: { paper: 'Paper', glass: 'Glass' },
+    packHints: { paper: 'Soft, dry taps', glass: 'Bright, ringing notes' },
+    listen: 'Listen to {{pack}}',
+    cues: {
+      tap: 'Tap',
+      save: 'Save',
+      check: 'Check in',
+      undo: 'Undo',
+      remove: 'Delete',
+      error: 'Error',
+    },
+    hint: 'Sounds stay quiet while your device is on silent, and never stop your music.',
+    failed: "The sound couldn't be played.",
+  },
+  about: {
+    title: 'About',
+    link: 'About Countdown Memory',
+    version: 'Version',
+    versionNumber: 'Version {{version}}',
+    whatsNew: "What's new",
+    changes: {
+      days: 'Count the days to and since any date, lunar dates too.',
+      moments: 'Count down to the second, with a sound at zero.',
+      timeline: 'Keep memories and photos on a timeline, and meet them again with On This Day.',
+      goals: 'Check in on daily goals and watch your streaks grow.',
+      widgets: 'See it all in widgets, in a calendar or through search.',
+      studio: 'Turn any item into a card to share.',
+      data: 'Sync through your own cloud account, make backups, and import from other apps.',
+    },
+    privacy: 'Privacy',
+    privacyStatement: {
+      device:
+        'What you write and the photos you add are kept on your device. We have no server and cannot see them.',
+      cloud: 'When sync is on, a copy is kept in your own iCloud or Google Drive.',
+      tracking:
+        'There are no accounts, adverts or trackers. Purchases are handled by your app store.',
+      backup:
+        'A backup file holds everything, the Archive too, and is not encrypted. Keep it somewhere safe.',
+    },
+    licences: 'Open-source licences',
+    licencesIntro:
+      'Countdown Memory is built with these open-source projects. Tap one to read its licence.',
+  },
+};

@@ -1,4 +1,68 @@
 import type { settings as english } from '@/constants/strings/en/settings';
 import type { Translation } from '@/constants/strings/translation';
 
-export const settings: Translation<typeof english> = {};
+export const settings: Translation<typeof english> = {
+  groups: {
+    cloud: '云同步',
+    reminders: '提醒',
+    look: '外观',
+    data: '你的数据',
+    general: '通用',
+    purchases: '购买',
+    about: '关于',
+  },
+  more: '更多',
+  off: '关闭',
+  appearance: { title: '外观模式', light: '浅色', dark: '深色', system: '跟随系统' },
+  accent: '主题色',
+  batterySaver: { title: '省电模式', hint: '背景保持静止，不播放动画' },
+  minimalDisplay: {
+    title: '极简显示',
+    hint: '只显示主要设置',
+    enabled: '其他设置已移到“更多”',
+  },
+  language: { title: '语言', system: '跟随系统', en: 'English', zh: '简体中文' },
+  textSize: {
+    title: '文字大小',
+    steps: { small: '小', standard: '标准', large: '大', largest: '特大' },
+    hint: '在设备设置的文字大小基础上再做调整。',
+  },
+  preview: { caption: '预览', title: '去海边住一周', note: '记得带上那台好相机。' },
+  sounds: {
+    title: '声音',
+    effects: '音效',
+    haptics: '触感反馈',
+    pack: '音效包',
+    packs: { paper: '纸张', glass: '玻璃' },
+    packHints: { paper: '轻柔短促的敲击声', glass: '清脆悠扬的叮咚声' },
+    listen: '试听“{{pack}}”',
+    cues: { tap: '轻点', save: '保存', check: '打卡', undo: '撤销', remove: '删除', error: '出错' },
+    hint: '设备静音时不会发声，也不会打断你正在听的音乐。',
+    failed: '无法播放这个声音。',
+  },
+  about: {
+    title: '关于',
+    link: '关于 Countdown Memory',
+    version: '版本',
+    versionNumber: '版本 {{version}}',
+    whatsNew: '新功能',
+    changes: {
+      days: '为任何日期倒数或正数，农历也可以。',
+      moments: '精确到秒的倒计时，归零时响铃提醒。',
+      timeline: '把回忆和照片留在时间线上，在“那年今日”与它们重逢。',
+      goals: '为每日目标打卡，看着连续天数增长。',
+      widgets: '通过小组件、日历或搜索查看所有内容。',
+      studio: '把任何一项做成卡片来分享。',
+      data: '用你自己的云账户同步，还能备份，或从其他应用导入。',
+    },
+    privacy: '隐私',
+    privacyStatement: {
+      device: '你写下的内容和添加的照片都保存在你的设备上。我们没有服务器，也看不到它们。',
+      cloud: '开启同步后，副本会保存在你自己的 iCloud 或 Google 云端硬盘中。',
+      tracking: '没有账户、广告或跟踪器。购买由你的应用商店处理。',
+      backup: '备份文件包含全部内容（包括归档），且没有加密，请妥善保管。',
+    },
+    licences: '开源许可',
+    licencesIntro: 'Countdown Memory 使用了以下开源项目。轻点可查看许可协议。',
+  },
+};

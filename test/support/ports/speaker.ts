@@ -1,4 +1,11 @@
-// TODO: not built yet.
+/** Records each sound and haptic in call order. */
 export function createTestSpeaker(_basics) {
-  return {};
+  const playedSounds = [];
+  const playedHaptics = [];
+  return {
+    playedSounds,
+    playedHaptics,
+    playSound: async (sound) => void playedSounds.push(sound),
+    playHaptic: async (cue) => void playedHaptics.push(cue),
+  };
 }
