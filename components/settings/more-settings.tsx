@@ -1,4 +1,13 @@
-// TODO: not built yet.
+import ScrollScreen from '@/components/ui/scroll-screen';
+import { useLanguage } from '@/hooks/use-language';
+
+import SettingsGroups from './settings-groups';
+
 export default function MoreSettings() {
-  return null;
+  const { t } = useLanguage();
+  return (
+    <ScrollScreen title={t('settings.more')}>
+      <SettingsGroups tiers={['secondary']} />
+    </ScrollScreen>
+  );
 }
