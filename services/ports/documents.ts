@@ -1,10 +1,18 @@
+import type { Stop } from './clock';
 import type { ByteSource } from './files';
 
-export interface IncomingFile extends ByteSource {
+/** A file outside the app that has not been read yet. */
+export interface DocumentReference {
+  readonly uri: string;
+  /** For display only: a content provider may give a name without an extension. */
   readonly name: string;
 }
 
 export interface Documents {
-  /** Null when the owner cancels. Closing the file removes any copy made of it. */
-  pick(): Promise<IncomingFile | null>;
+  /** Shows the system's file picker. Resolves to null when the user cancels. */
+  pick(): Promise<DocumentReference | null>;
+  /** May copy the file first, which is slow. Closing the source deletes the copy. Call it once. */
+  open(document: DocumentReference): Promise<ByteSource>;
+  /** Reports each file that another app opens with this one, including one that launched it. */
+  onIncoming(listener: (document: DocumentReference) => void): Stop;
 }

@@ -1,4 +1,19 @@
-// TODO: not built yet.
+import { basename } from 'node:path';
+
+import { sourceOfPath } from './files';
+
+export function createDocumentReference(path) {
+  return { uri: path, name: basename(path) };
+}
+
+/** Opens real files: a document's `uri` is its path. */
 export function createTestDocuments(_basics) {
-  return { pick: async () => null };
+  const documents = {
+    /** The path that the next `pick` returns; null simulates a cancelled picker. */
+    nextPickPath: null,
+    pick: async () => documents.nextPickPath && createDocumentReference(documents.nextPickPath),
+    open: async ({ uri }) => sourceOfPath(uri),
+    onIncoming: (_listener) => () => {},
+  };
+  return documents;
 }

@@ -1,0 +1,36 @@
+import { useLanguage } from '@/hooks/use-language';
+import type { TaskProgress } from '@/hooks/use-task';
+
+import Button from './button';
+import Dialog from './dialog';
+import DialogActions from './dialog-actions';
+import ProgressLine from './progress-line';
+import Text from './text';
+
+interface Props {
+  /** From `useTask`; null hides the dialog. */
+  readonly progress: TaskProgress | null;
+}
+
+// Only the button cancels: a stray tap on the backdrop must not discard minutes of work.
+const ignoreDismiss = () => undefined;
+
+export default function ProgressDialog({ progress }: Props) {
+  const { t } = useLanguage();
+  if (!progress) return null;
+  const { title, percent, isCancelling, onCancel } = progress;
+  return (
+    <Dialog title={title} onDismiss={ignoreDismiss}>
+      <Text variant="number" tone="accent" aria-hidden>
+        {t('backup.progress.percent', { percent })}
+      </Text>
+      <ProgressLine fraction={percent / 100} label={title} />
+      <Text variant="small" tone="muted">
+        {t('backup.progress.keepOpen')}
+      </Text>
+      <DialogActions>
+        <Button look="quiet" label={t('common.cancel')} busy={isCancelling} onPress={onCancel} />
+      </DialogActions>
+    </Dialog>
+  );
+}
