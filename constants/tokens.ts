@@ -60,6 +60,7 @@ export const SIZE = {
   line: 1,
   headingRule: 2,
   spine: 4,
+  checkInDot: 14,
   smallIcon: 18,
   icon: 24,
   swatch: 32,
@@ -70,6 +71,7 @@ export const SIZE = {
   tabBar: 58,
   addButton: 60,
   emblem: 88,
+  timerRing: 248,
   dialog: 400,
   column: 640,
   spreadFrom: 800,
@@ -91,6 +93,7 @@ export const FONTS = {
 
 export const TYPE = {
   hero: { fontFamily: FONTS.bold, fontSize: 96, lineHeight: 108 },
+  timer: { fontFamily: FONTS.bold, fontSize: 44, lineHeight: 52 },
   number: { fontFamily: FONTS.bold, fontSize: 34, lineHeight: 40 },
   title: { fontFamily: FONTS.bold, fontSize: 32, lineHeight: 40 },
   headline: { fontFamily: FONTS.bold, fontSize: 24, lineHeight: 30 },
