@@ -1,0 +1,60 @@
+import { useIsFocused } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '@/constants/tokens';
+
+import { ADD_BUTTON_ROOM } from './add-button';
+
+// FlashList's default anchoring would hide an item inserted above the first row.
+const NO_SCROLL_ANCHOR = { disabled: true };
+
+interface Props<Item> {
+  readonly items: readonly Item[];
+  readonly getKey: (item: Item) => string;
+  readonly renderItem: ListRenderItem<Item>;
+}
+
+function Separator() {
+  return <View style={styles.separator} />;
+}
+
+/** A virtualized list of pages that leaves room for the add button and scrolls to an added item. */
+export default function PageList<Item>({ items, getKey, renderItem }: Props<Item>) {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const previousItemsRef = useRef(items);
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    const list = listRef.current;
+    if (!isFocused || !list) return;
+    const previousItems = previousItemsRef.current;
+    previousItemsRef.current = items;
+    if (items.length !== previousItems.length + 1) return;
+
+    const previousKeys = new Set(previousItems.map(getKey));
+    const index = items.findIndex((item) => !previousKeys.has(getKey(item)));
+    const { startIndex, endIndex } = list.computeVisibleIndices();
+    if (index <= startIndex || index >= endIndex) {
+      void list.scrollToIndex({ index, viewPosition: 0.5 });
+    }
+  }, [items, getKey, isFocused]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      keyExtractor={getKey}
+      renderItem={renderItem}
+      ItemSeparatorComponent={Separator}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: ADD_BUTTON_ROOM },
+  separator: { height: SPACE.md },
+});
