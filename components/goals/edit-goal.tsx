@@ -1,4 +1,11 @@
-// TODO: not built yet.
-export default function EditGoal(_: { readonly id: string }) {
-  return null;
+import ItemGate from '@/components/ui/item-gate';
+
+import GoalEditor from './goal-editor';
+
+export default function EditGoal({ id }: { readonly id: string }) {
+  return (
+    <ItemGate kind="goal" id={id} editing>
+      {(goal) => <GoalEditor initialGoal={goal} />}
+    </ItemGate>
+  );
 }

@@ -1,67 +1,78 @@
+import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 
 import DateField from '@/components/ui/calendar/date-field';
 import EditorScreen from '@/components/ui/editor-screen';
 import FormTitle from '@/components/ui/form-title';
-import ReminderNotice from '@/components/ui/reminder-notice';
 import Section from '@/components/ui/section';
-import SwitchRow from '@/components/ui/switch-row';
-import TimeRow from '@/components/ui/time-row';
 import type { Unstamped } from '@/domain/records/kinds';
 import { SCHEMAS } from '@/domain/records/schemas';
 import { useEditorForm } from '@/hooks/use-editor-form';
 import { useLanguage } from '@/hooks/use-language';
 import { useServices } from '@/hooks/use-services';
-import { saveItem } from '@/services/items/save';
+import { saveGoal } from '@/services/goals/save';
 
-const FORM = SCHEMAS.goal.pick(['title', 'icon', 'reminderTime', 'startDate']);
-const FIRST_REMINDER_TIME = '21:00';
+import IconField from './icon-field';
+import ReminderField from './reminder-field';
+
+const FORM_SCHEMA = SCHEMAS.goal.pick(['title', 'icon', 'reminderTime', 'startDate']);
 
 interface Props {
-  readonly heading: string;
-  readonly opened: Unstamped<'goal'>;
+  readonly initialGoal: Unstamped<'goal'>;
+  readonly isNew?: boolean;
 }
 
-export default function GoalEditor({ heading, opened }: Props) {
+export default function GoalEditor({ initialGoal, isNew }: Props) {
   const { t } = useLanguage();
   const services = useServices();
-  const { title, icon, reminderTime, startDate } = opened;
-  const { form, submit, unsaved } = useEditorForm(FORM, { title, icon, reminderTime, startDate });
-  const save = () => submit((edited) => saveItem(services, { kind: 'goal', opened, edited }));
+  // Save diffs against this snapshot, so it keeps fields that sync changes during the edit.
+  const [snapshot] = useState(initialGoal);
+  const { title, icon, reminderTime, startDate } = snapshot;
+  const { form, submit, unsaved } = useEditorForm(FORM_SCHEMA, {
+    title,
+    icon,
+    reminderTime,
+    startDate,
+  });
   return (
-    <EditorScreen title={heading} unsaved={unsaved} onSave={save}>
+    <EditorScreen
+      title={t(isNew ? 'goals.new' : 'goals.edit')}
+      unsaved={unsaved}
+      onSave={() => submit((values) => saveGoal(services, snapshot, values))}
+    >
       <Section>
-        <FormTitle control={form.control} name="title" label={t('editor.title')} />
+        <FormTitle
+          control={form.control}
+          name="title"
+          label={t('editor.title')}
+          placeholder={t('goals.titlePlaceholder')}
+          autoFocus={isNew}
+        />
+        <Controller
+          control={form.control}
+          name="icon"
+          render={({ field }) => <IconField value={field.value} onChange={field.onChange} />}
+        />
+      </Section>
+      <Section>
+        <Controller
+          control={form.control}
+          name="reminderTime"
+          render={({ field }) => <ReminderField value={field.value} onChange={field.onChange} />}
+        />
         <Controller
           control={form.control}
           name="startDate"
-          render={({ field: { value, onChange }, fieldState }) => (
+          render={({ field, fieldState }) => (
             <DateField
               label={t('goals.startDate')}
-              showLunar
-              value={value}
-              onChange={onChange}
+              closesOnPick
+              value={field.value}
+              onChange={field.onChange}
               error={fieldState.error?.message}
             />
           )}
         />
-        <Controller
-          control={form.control}
-          name="reminderTime"
-          render={({ field: { value, onChange } }) => (
-            <>
-              <SwitchRow
-                label={t('goals.reminder')}
-                value={value !== null}
-                onChange={(on) => onChange(on ? FIRST_REMINDER_TIME : null)}
-              />
-              {value !== null && (
-                <TimeRow label={t('goals.reminderTime')} value={value} onChange={onChange} />
-              )}
-            </>
-          )}
-        />
-        <ReminderNotice />
       </Section>
     </EditorScreen>
   );

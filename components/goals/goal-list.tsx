@@ -1,4 +1,58 @@
-// TODO: not built yet.
+import AddButton from '@/components/ui/add-button';
+import EmptyState from '@/components/ui/empty-state';
+import ImportLink from '@/components/ui/import-link';
+import Loaded from '@/components/ui/loaded';
+import PageList from '@/components/ui/page-list';
+import Screen from '@/components/ui/screen';
+import SearchButton from '@/components/ui/search-button';
+import TabHeader from '@/components/ui/tab-header';
+import { useRecentDays } from '@/hooks/goals/use-recent-days';
+import { useNavigator } from '@/hooks/navigation/use-navigator';
+import { useLanguage } from '@/hooks/use-language';
+import { useAppStore } from '@/hooks/use-services';
+import type { GoalStanding } from '@/services/goals/standings';
+import { goalListStore } from '@/stores/goal-queries';
+
+import GoalRow from './goal-row';
+import TodayProgress from './today-progress';
+
 export default function GoalList() {
-  return null;
+  const { t } = useLanguage();
+  const navigator = useNavigator();
+  const goalList = useAppStore(goalListStore, (state) => state);
+  return (
+    <Screen>
+      <TabHeader title={t('screens.goals')}>
+        <SearchButton />
+      </TabHeader>
+      <Loaded from={goalList}>{(standings) => <GoalRows standings={standings} />}</Loaded>
+      <AddButton label={t('goals.add')} onPress={() => navigator.navigate('NewGoal')} />
+    </Screen>
+  );
+}
+
+function GoalRows({ standings }: { readonly standings: readonly GoalStanding[] }) {
+  const { t } = useLanguage();
+  const recentDays = useRecentDays();
+  if (standings.length === 0) {
+    return (
+      <EmptyState
+        icon="check-circle-outline"
+        title={t('goals.emptyTitle')}
+        message={t('goals.emptyMessage')}
+      >
+        <ImportLink />
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      <TodayProgress standings={standings} />
+      <PageList
+        items={standings}
+        getKey={({ goal }) => goal.id}
+        renderItem={({ item }) => <GoalRow standing={item} recentDays={recentDays} />}
+      />
+    </>
+  );
 }

@@ -1,5 +1,8 @@
 import { addDays, type IsoDate } from '@/domain/calendar/iso-date';
 
+/** The number of days, ending today, that a Goal's row shows. */
+export const RECENT_DAY_COUNT = 7;
+
 /** As much of a Goal's check-ins as its streak needs, on any day after `from`. */
 export interface RecentCheckIns {
   readonly from: IsoDate;

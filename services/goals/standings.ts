@@ -1,5 +1,5 @@
 import { addDays, daysBetween, type IsoDate } from '@/domain/calendar/iso-date';
-import type { RecentCheckIns } from '@/domain/goals/streak';
+import { RECENT_DAY_COUNT, type RecentCheckIns } from '@/domain/goals/streak';
 import type { Goal } from '@/domain/records/kinds';
 import type { Reader } from '@/services/library/reader';
 
@@ -9,8 +9,8 @@ export interface GoalStanding {
   readonly recent: RecentCheckIns;
 }
 
-// The run is walked back through the index only until its first gap.
-const STANDINGS = `
+// `runStart` scans the index backwards from ?2 and stops at the first missing day.
+const RECENT_CHECK_INS_SQL = `
 SELECT
   (SELECT group_concat(day) FROM check_ins WHERE goalId = goal.value AND day >= ?2) AS days,
   CASE WHEN EXISTS (SELECT 1 FROM check_ins WHERE goalId = goal.value AND day = date(?2, '-1 day'))
@@ -26,19 +26,30 @@ export function readActiveGoals(reader: Reader): Promise<Goal[]> {
   return reader.select('goal', "WHERE state = 'active' ORDER BY sortIndex, id");
 }
 
+/** Returns one result for each of `goalIds`, in the same order. */
+export async function readRecentCheckIns(
+  reader: Reader,
+  goalIds: readonly string[],
+  today: IsoDate,
+): Promise<RecentCheckIns[]> {
+  const from = addDays(today, 1 - RECENT_DAY_COUNT);
+  const rows = await reader.all<{ days: string | null; runStart: IsoDate | null }>(
+    RECENT_CHECK_INS_SQL,
+    [JSON.stringify(goalIds), from],
+  );
+  return rows.map(({ days, runStart }) => ({
+    from,
+    days: days?.split(',') ?? [],
+    runBefore: runStart ? daysBetween(runStart, from) : 0,
+  }));
+}
+
 export async function readStandings(
   reader: Reader,
   goals: readonly Goal[],
   today: IsoDate,
 ): Promise<GoalStanding[]> {
-  const from = addDays(today, -6);
-  const rows = await reader.all<{ days: string | null; runStart: IsoDate | null }>(STANDINGS, [
-    JSON.stringify(goals.map(({ id }) => id)),
-    from,
-  ]);
-  return goals.map((goal, index) => {
-    const { days, runStart } = rows[index] ?? {};
-    const runBefore = runStart ? daysBetween(runStart, from) : 0;
-    return { goal, recent: { from, days: days?.split(',') ?? [], runBefore } };
-  });
+  const goalIds = goals.map(({ id }) => id);
+  const recentCheckIns = await readRecentCheckIns(reader, goalIds, today);
+  return goals.map((goal, index) => ({ goal, recent: recentCheckIns[index]! }));
 }

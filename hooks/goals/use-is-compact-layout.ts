@@ -1,0 +1,17 @@
+import { useWindowDimensions } from 'react-native';
+
+import { SIZE } from '@/constants/tokens';
+import { useTheme } from '@/hooks/use-theme';
+
+/** A row's margins, padding, check button and dots. */
+const FIXED_CONTENT_WIDTH = 270;
+/** The streak caption at a text scale of 1. */
+const STREAK_COLUMN_WIDTH = 86;
+
+/** True when the streak does not fit beside a Goal's title and must go under it. */
+export function useIsCompactLayout(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  const { textScale } = useTheme();
+  const columnWidth = width >= SIZE.spreadFrom ? width / 2 : width;
+  return columnWidth < FIXED_CONTENT_WIDTH + STREAK_COLUMN_WIDTH * fontScale * textScale;
+}

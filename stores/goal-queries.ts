@@ -1,0 +1,101 @@
+import { monthStart, type IsoDate } from '@/domain/calendar/iso-date';
+import {
+  applyCheckInChanges,
+  updateRecentCheckIns,
+  type CheckInChange,
+} from '@/domain/goals/check-in-changes';
+import type { RecentCheckIns } from '@/domain/goals/streak';
+import { splitCheckInId } from '@/domain/records/ids';
+import { readGoalTotals, readMonthCheckIns, type GoalTotals } from '@/services/goals/history';
+import {
+  readActiveGoals,
+  readRecentCheckIns,
+  readStandings,
+  type GoalStanding,
+} from '@/services/goals/standings';
+import type { ChangeSet } from '@/services/library/changes';
+
+import { defineQueryStore, type Query } from './query';
+
+function groupChangesByGoal({ records }: ChangeSet): Map<string, CheckInChange[]> {
+  const changesByGoal = new Map<string, CheckInChange[]>();
+  for (const [id, checkIn] of records.checkIn ?? []) {
+    const { goalId, day } = splitCheckInId(id);
+    const changes = changesByGoal.get(goalId) ?? [];
+    changes.push({ day, isChecked: checkIn !== null });
+    changesByGoal.set(goalId, changes);
+  }
+  return changesByGoal;
+}
+
+/** Returns undefined when a change precedes `recent.from`, which requires a new read. */
+function patchRecentCheckIns(recent: RecentCheckIns, changes: readonly CheckInChange[] = []) {
+  if (changes.some(({ day }) => day < recent.from)) return undefined;
+  return updateRecentCheckIns(recent, changes);
+}
+
+/** Unchanged standings keep their identity, so a check-in renders only its own row. */
+function patchStandings(standings: readonly GoalStanding[], changeSet: ChangeSet) {
+  if (changeSet.records.goal) return undefined;
+  const changesByGoal = groupChangesByGoal(changeSet);
+  const patched: GoalStanding[] = [];
+  for (const standing of standings) {
+    const recent = patchRecentCheckIns(standing.recent, changesByGoal.get(standing.goal.id));
+    if (!recent) return undefined;
+    patched.push(recent === standing.recent ? standing : { ...standing, recent });
+  }
+  return patched;
+}
+
+export const goalListStore = defineQueryStore<readonly GoalStanding[]>({
+  kinds: ['goal', 'checkIn'],
+  events: ['time'],
+  read: ({ library, time }) =>
+    library.read(async (reader) =>
+      readStandings(reader, await readActiveGoals(reader), time.today()),
+    ),
+  patch: patchStandings,
+});
+
+interface GoalRecentCheckIns {
+  readonly goalId: string;
+  readonly recent: RecentCheckIns;
+}
+
+export const RECENT_CHECK_INS_QUERY: Query<GoalRecentCheckIns, [goalId: string]> = {
+  kinds: ['checkIn'],
+  events: ['time'],
+  async read({ library, time }, goalId) {
+    const [recent] = await readRecentCheckIns(library, [goalId], time.today());
+    return { goalId, recent: recent! };
+  },
+  patch({ goalId, recent }, changeSet) {
+    const patched = patchRecentCheckIns(recent, groupChangesByGoal(changeSet).get(goalId));
+    return patched && { goalId, recent: patched };
+  },
+};
+
+export const GOAL_TOTALS_QUERY: Query<GoalTotals, [goalId: string]> = {
+  kinds: ['checkIn'],
+  events: ['time'],
+  read: ({ library, time }, goalId) => readGoalTotals(library, goalId, time.today()),
+};
+
+interface MonthCheckIns {
+  readonly goalId: string;
+  /** The first day of the month. */
+  readonly month: IsoDate;
+  readonly days: readonly IsoDate[];
+}
+
+export const MONTH_CHECK_INS_QUERY: Query<MonthCheckIns, [goalId: string, month: IsoDate]> = {
+  kinds: ['checkIn'],
+  async read({ library }, goalId, month) {
+    return { goalId, month, days: await readMonthCheckIns(library, goalId, month) };
+  },
+  patch({ goalId, month, days }, changeSet) {
+    const changes = groupChangesByGoal(changeSet).get(goalId) ?? [];
+    const changesInMonth = changes.filter(({ day }) => monthStart(day) === month);
+    return { goalId, month, days: applyCheckInChanges(days, changesInMonth) };
+  },
+};
