@@ -1,4 +1,11 @@
-// TODO: not built yet.
-export default function EditMoment(_: { readonly id: string }) {
-  return null;
+import ItemGate from '@/components/ui/item-gate';
+
+import MomentEditor from './moment-editor';
+
+export default function EditMoment({ id }: { readonly id: string }) {
+  return (
+    <ItemGate kind="moment" id={id} editing>
+      {(moment) => <MomentEditor initialMoment={moment} />}
+    </ItemGate>
+  );
 }

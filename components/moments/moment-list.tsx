@@ -1,4 +1,53 @@
-// TODO: not built yet.
+import AddButton from '@/components/ui/add-button';
+import EmptyState from '@/components/ui/empty-state';
+import Loaded from '@/components/ui/loaded';
+import PageList from '@/components/ui/page-list';
+import Screen from '@/components/ui/screen';
+import SearchButton from '@/components/ui/search-button';
+import TabHeader from '@/components/ui/tab-header';
+import { countPastMoments, orderMoments, type MomentSummary } from '@/domain/moments/list-order';
+import { useTick } from '@/hooks/moments/use-tick';
+import { useNavigator } from '@/hooks/navigation/use-navigator';
+import { useLanguage } from '@/hooks/use-language';
+import { useAppStore } from '@/hooks/use-services';
+import { momentListStore } from '@/stores/moment-list-store';
+
+import MomentRow from './moment-row';
+
 export default function MomentList() {
-  return null;
+  const { t } = useLanguage();
+  const navigator = useNavigator();
+  const momentList = useAppStore(momentListStore, (state) => state);
+  return (
+    <Screen>
+      <TabHeader title={t('screens.moments')}>
+        <SearchButton />
+      </TabHeader>
+      <Loaded from={momentList}>
+        {(moments) =>
+          moments.length > 0 ? (
+            <MomentRows moments={moments} />
+          ) : (
+            <EmptyState
+              icon="timer-sand"
+              title={t('moments.emptyTitle')}
+              message={t('moments.emptyMessage')}
+            />
+          )
+        }
+      </Loaded>
+      <AddButton label={t('moments.add')} onPress={() => navigator.navigate('NewMoment')} />
+    </Screen>
+  );
+}
+
+function MomentRows({ moments }: { readonly moments: readonly MomentSummary[] }) {
+  const pastCount = useTick((now) => countPastMoments(moments, now));
+  return (
+    <PageList
+      items={orderMoments(moments, pastCount)}
+      getKey={({ id }) => id}
+      renderItem={({ item }) => <MomentRow moment={item} />}
+    />
+  );
 }

@@ -22,6 +22,15 @@ export function countMoment(moment: Pick<Moment, 'targetAt'>, now: number): Coun
   };
 }
 
+/** The elapsed fraction, from 0 to 1, of the interval from `startedAt` to `targetAt`. */
+export function getProgress(moment: Pick<Moment, 'startedAt' | 'targetAt'>, now: number): number {
+  const start = Date.parse(moment.startedAt);
+  const target = Date.parse(moment.targetAt);
+  if (now >= target) return 1;
+  if (now <= start) return 0;
+  return (now - start) / (target - start);
+}
+
 /** A sound that this version lacks, from a backup or a newer device, plays as the first. */
 export function soundOf(moment: Pick<Moment, 'sound'>): MomentSound {
   return MOMENT_SOUNDS.find((sound) => sound === moment.sound) ?? MOMENT_SOUNDS[0];

@@ -1,0 +1,21 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useSyncExternalStore } from 'react';
+
+import { useAppStore } from '@/hooks/use-services';
+import { tickerStore } from '@/stores/ticker-store';
+
+const skipSubscription = () => () => {};
+
+/**
+ * Evaluates `selectValue` each second while the screen is visible, and renders the calling
+ * component only when the result changes.
+ */
+export function useTick<Value extends number | boolean>(
+  selectValue: (now: number) => Value,
+): Value {
+  const ticker = useAppStore(tickerStore, (state) => state);
+  const isVisible = useIsFocused();
+  return useSyncExternalStore(isVisible ? ticker.subscribe : skipSubscription, () =>
+    selectValue(ticker.getCurrentSecond()),
+  );
+}

@@ -1,0 +1,8 @@
+import { readMomentSummaries } from '@/services/moments/list';
+
+import { defineQueryStore } from './query';
+
+export const momentListStore = defineQueryStore({
+  kinds: ['moment'],
+  read: ({ library }) => readMomentSummaries(library),
+});
