@@ -28,6 +28,8 @@ type EventMap = {
   photoArrived: string;
   /** The sync status changed, or a pull completed. */
   sync: undefined;
+  /** The pending reminders or the notification permission may have changed. */
+  reminders: undefined;
   /** Background work failed, and the owner should know. */
   problem: Problem;
 };
@@ -35,7 +37,7 @@ type EventMap = {
 export interface Events {
   on<Name extends keyof EventMap>(name: Name, listener: (event: EventMap[Name]) => void): Stop;
   emit<Name extends keyof EventMap>(name: Name, event: EventMap[Name]): void;
-  emit(name: 'language' | 'lock' | 'time' | 'foreground' | 'sync'): void;
+  emit(name: 'language' | 'lock' | 'time' | 'foreground' | 'sync' | 'reminders'): void;
 }
 
 export function createEvents(): Events {

@@ -1,4 +1,27 @@
-// TODO: not built yet.
+import Loaded from '@/components/ui/loaded';
+import Screen from '@/components/ui/screen';
+import TopBar from '@/components/ui/top-bar';
+import { useUpcomingReminders } from '@/hooks/reminders/use-upcoming-reminders';
+import { useLanguage } from '@/hooks/use-language';
+
+import ReminderList from './reminder-list';
+import RemindersEmptyState from './reminders-empty-state';
+
 export default function UpcomingReminders() {
-  return null;
+  const { t } = useLanguage();
+  const upcoming = useUpcomingReminders();
+  return (
+    <Screen>
+      <TopBar title={t('reminders.upcoming.title')} />
+      <Loaded from={upcoming}>
+        {(notifications) =>
+          notifications.length > 0 ? (
+            <ReminderList notifications={notifications} />
+          ) : (
+            <RemindersEmptyState />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
 }

@@ -1,4 +1,49 @@
-// TODO: not built yet.
+import SwitchRow from '@/components/ui/switch-row';
+import TimeRow from '@/components/ui/time-row';
+import { useLanguage } from '@/hooks/use-language';
+import { useChangeSettings, useSetting } from '@/hooks/use-setting';
+
+const DEFAULT_WINDOW = { dndStart: '22:00', dndEnd: '07:00' };
+const NO_WINDOW = { dndStart: null, dndEnd: null };
+
 export default function DoNotDisturbControl() {
-  return null;
+  const { t, format } = useLanguage();
+  const dndStart = useSetting('dndStart');
+  const dndEnd = useSetting('dndEnd');
+  const changeSettings = useChangeSettings();
+  const isEnabled = dndStart !== null && dndEnd !== null;
+
+  function getHint() {
+    if (!isEnabled) return undefined;
+    if (dndStart === dndEnd) return t('reminders.doNotDisturb.emptyWindow');
+    return t('reminders.doNotDisturb.hint', { time: format.time(dndEnd) });
+  }
+
+  return (
+    <>
+      <SwitchRow
+        icon="moon-waning-crescent"
+        label={t('reminders.doNotDisturb.title')}
+        hint={getHint()}
+        value={isEnabled}
+        onChange={(isOn) => changeSettings(isOn ? DEFAULT_WINDOW : NO_WINDOW)}
+      />
+      {isEnabled && (
+        <>
+          <TimeRow
+            icon="weather-sunset-down"
+            label={t('reminders.doNotDisturb.start')}
+            value={dndStart}
+            onChange={(time) => changeSettings({ dndStart: time })}
+          />
+          <TimeRow
+            icon="weather-sunset-up"
+            label={t('reminders.doNotDisturb.end')}
+            value={dndEnd}
+            onChange={(time) => changeSettings({ dndEnd: time })}
+          />
+        </>
+      )}
+    </>
+  );
 }

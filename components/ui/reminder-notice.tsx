@@ -1,4 +1,52 @@
-// TODO: not built yet.
-export default function ReminderNotice(_: { readonly at?: number }) {
-  return null;
+import { useDelayMessage, type DueTime } from '@/hooks/reminders/use-delay-message';
+import { useNotificationPermission } from '@/hooks/reminders/use-notification-permission';
+import { useAction } from '@/hooks/use-action';
+import { useLanguage } from '@/hooks/use-language';
+import { useChangeSettings, useSetting } from '@/hooks/use-setting';
+
+import Row from './row';
+
+/** A row that explains why a reminder will not arrive, or will arrive later than it is due. */
+export default function ReminderNotice(dueTime: DueTime) {
+  const { t } = useLanguage();
+  const runAction = useAction();
+  const changeSettings = useChangeSettings();
+  const permission = useNotificationPermission();
+  const notificationsOn = useSetting('notificationsOn');
+  const delayMessage = useDelayMessage(dueTime);
+
+  if (permission === 'denied') {
+    return (
+      <Row
+        icon="bell-off-outline"
+        tone="danger"
+        label={t('reminders.notice.denied')}
+        onPress={() => runAction(({ ports }) => ports.device.openSettings('notifications'))}
+      />
+    );
+  }
+  // iOS lists no notification settings for an app until it has prompted.
+  if (permission === 'undetermined') {
+    return (
+      <Row
+        icon="bell-ring-outline"
+        tone="accent"
+        label={t('reminders.notice.undetermined')}
+        onPress={() => runAction(({ reminders }) => reminders.requestPermission())}
+      />
+    );
+  }
+  if (!notificationsOn) {
+    return (
+      <Row
+        icon="bell-off-outline"
+        tone="accent"
+        label={t('reminders.notice.switchedOff')}
+        onPress={() => changeSettings({ notificationsOn: true })}
+      />
+    );
+  }
+  return delayMessage ? (
+    <Row icon="moon-waning-crescent" tone="muted" label={delayMessage} />
+  ) : null;
 }

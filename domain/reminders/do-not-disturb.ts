@@ -1,8 +1,12 @@
-import { addDays } from '@/domain/calendar/iso-date';
+import { DAY_MS } from '@/constants/time';
+import { addDays, LAST_DATE } from '@/domain/calendar/iso-date';
 import { instantAt, localTime, type Zone } from '@/domain/calendar/local-time';
 import type { Settings } from '@/domain/settings';
 
 export type DoNotDisturbSettings = Pick<Settings, 'dndStart' | 'dndEnd'>;
+
+// Past this instant, the end of a window could fall after `LAST_DATE`.
+const MAX_INSTANT = Date.parse(LAST_DATE) - DAY_MS;
 
 /**
  * Returns the delivery time of a reminder due at `instant`: the end of the window if `instant` is
@@ -14,7 +18,7 @@ export function applyDoNotDisturb(
   zone: Zone,
 ): number {
   const { dndStart, dndEnd } = settings;
-  if (dndStart === null || dndEnd === null) return instant;
+  if (dndStart === null || dndEnd === null || instant > MAX_INSTANT) return instant;
 
   const { date, time } = localTime(instant, zone);
   const isAfterStart = time >= dndStart;
@@ -23,7 +27,8 @@ export function applyDoNotDisturb(
   const isInWindow = spansMidnight ? isAfterStart || isBeforeEnd : isAfterStart && isBeforeEnd;
   if (!isInWindow) return instant;
 
-  const firstEnd = instantAt(isBeforeEnd ? date : addDays(date, 1), dndEnd, zone);
+  const endDate = isBeforeEnd ? date : addDays(date, 1);
+  const firstEnd = instantAt(endDate, dndEnd, zone);
   // In an hour that daylight saving repeats, the first `dndEnd` can precede `instant`.
   const windowEnd = firstEnd > instant ? firstEnd : firstEnd + zone(firstEnd) - zone(instant);
   // A `dndEnd` that daylight saving skips moves forward, possibly into the next window.

@@ -1,0 +1,82 @@
+import { FlatList, Platform, StyleSheet, View } from 'react-native';
+
+import Row from '@/components/ui/row';
+import Section from '@/components/ui/section';
+import Text from '@/components/ui/text';
+import { LIMITS } from '@/constants/limits';
+import { SPACE } from '@/constants/tokens';
+import type { IsoDate } from '@/domain/calendar/iso-date';
+import { localTime, type Zone } from '@/domain/calendar/local-time';
+import { useAction } from '@/hooks/use-action';
+import { useBottomInset } from '@/hooks/use-bottom-inset';
+import { useLanguage } from '@/hooks/use-language';
+import { useToday, useZone } from '@/hooks/use-today';
+import type { LocalNotification } from '@/services/ports/notifier';
+
+import ReminderRow from './reminder-row';
+import SendTestButton from './send-test-button';
+
+const INITIAL_SECTION_COUNT = 6;
+
+interface Props {
+  readonly notifications: readonly LocalNotification[];
+}
+
+function groupByDate(notifications: readonly LocalNotification[], zone: Zone) {
+  const groups = new Map<IsoDate, LocalNotification[]>();
+  for (const notification of notifications) {
+    const { date } = localTime(notification.fireAt, zone);
+    groups.set(date, [...(groups.get(date) ?? []), notification]);
+  }
+  return [...groups];
+}
+
+export default function ReminderList({ notifications }: Props) {
+  const { t, format } = useLanguage();
+  const runAction = useAction();
+  const today = useToday();
+  const zone = useZone();
+  const bottomInset = useBottomInset();
+  return (
+    <FlatList
+      data={groupByDate(notifications, zone)}
+      keyExtractor={([date]) => date}
+      initialNumToRender={INITIAL_SECTION_COUNT}
+      contentContainerStyle={[styles.list, { paddingBottom: bottomInset + SPACE.xl }]}
+      ListHeaderComponent={<SendTestButton />}
+      renderItem={({ item: [date, group] }) => (
+        <Section title={date === today ? t('count.today') : format.date(date, 'full')}>
+          {group.map((notification) => (
+            <ReminderRow key={notification.id} notification={notification} />
+          ))}
+        </Section>
+      )}
+      ListFooterComponent={
+        <View style={styles.footer}>
+          {notifications.length === LIMITS.pendingReminders && (
+            <Text variant="small" centered>
+              {t('reminders.upcoming.limit', { limit: LIMITS.pendingReminders })}
+            </Text>
+          )}
+          <Section>
+            <Row
+              icon="help-circle-outline"
+              label={t('reminders.upcoming.helpTitle')}
+              hint={t(
+                Platform.OS === 'ios'
+                  ? 'reminders.upcoming.helpIos'
+                  : 'reminders.upcoming.helpAndroid',
+              )}
+              onPress={() => runAction(({ ports }) => ports.device.openSettings('app'))}
+            />
+          </Section>
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs },
+  footer: { gap: SPACE.lg, paddingTop: SPACE.sm },
+});

@@ -1,0 +1,62 @@
+import { LIMITS } from '@/constants/limits';
+import type { Day, Goal, Item, Moment } from '@/domain/records/kinds';
+
+import { planDayReminders } from './day-reminders';
+import { planGoalReminders } from './goal-reminders';
+import {
+  compareTimings,
+  resolveTiming,
+  type MomentReminder,
+  type PlanContext,
+  type Reminder,
+} from './reminder';
+
+// Without a quota, eight Goals would fill the plan in a week and displace a Day a month ahead.
+const GOAL_QUOTA = 30;
+
+export interface PlanRecords {
+  readonly days: readonly Day[];
+  readonly moments: readonly Moment[];
+  readonly goals: readonly Goal[];
+  /** Must include every check-in from yesterday onward. */
+  readonly checkInIds: ReadonlySet<string>;
+}
+
+const isActive = ({ state }: Item) => state === 'active';
+
+function planMomentReminders(moments: readonly Moment[], context: PlanContext): MomentReminder[] {
+  return moments.flatMap((item) => {
+    const timing = resolveTiming(`moment_${item.id}`, Date.parse(item.targetAt), context);
+    return timing ? [{ ...timing, kind: 'moment', item }] : [];
+  });
+}
+
+function markLastGoalReminders(plan: readonly Reminder[]): Reminder[] {
+  const lastByItemId = new Map(plan.map((reminder) => [reminder.item.id, reminder]));
+  return plan.map((reminder) =>
+    reminder.kind === 'goal' && lastByItemId.get(reminder.item.id) === reminder
+      ? { ...reminder, isLast: true }
+      : reminder,
+  );
+}
+
+/** Returns the reminders that should be pending at `context.now`, in delivery order. */
+export function buildPlan(
+  { days, moments, goals, checkInIds }: PlanRecords,
+  context: PlanContext,
+  limit: number = LIMITS.pendingReminders,
+): Reminder[] {
+  if (!context.settings.notificationsOn) return [];
+
+  const goalReminders = planGoalReminders(goals.filter(isActive), checkInIds, context, limit);
+  const laterQuota = Math.max(0, GOAL_QUOTA - goalReminders.next.length);
+  const nearest = [
+    ...planMomentReminders(moments.filter(isActive), context),
+    ...planDayReminders(days.filter(isActive), context, limit),
+    ...goalReminders.next,
+    ...goalReminders.later.slice(0, laterQuota),
+  ].sort(compareTimings);
+
+  const overQuota = goalReminders.later.slice(laterQuota);
+  return markLastGoalReminders([...nearest, ...overQuota].slice(0, limit).sort(compareTimings));
+}

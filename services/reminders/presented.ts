@@ -1,0 +1,38 @@
+import type { IsoDate } from '@/domain/calendar/iso-date';
+import { checkInId } from '@/domain/records/ids';
+import type { ItemRef } from '@/domain/records/kinds';
+import type { Core } from '@/services/core';
+import { setCheckIn } from '@/services/goals/check-ins';
+import type { NotificationPayload, NotificationResponse } from '@/services/ports/notifier';
+
+import { CHECK_IN_ACTION_ID } from './content';
+
+async function isItemActive({ library }: Core, { kind, id }: ItemRef): Promise<boolean> {
+  return (await library.get(kind, id))?.state === 'active';
+}
+
+async function isObsolete(core: Core, { item, checkInDay }: NotificationPayload): Promise<boolean> {
+  if (!(await isItemActive(core, item))) return true;
+  if (!checkInDay) return false;
+  return (await core.library.get('checkIn', checkInId(item.id, checkInDay))) !== undefined;
+}
+
+/** Clears completed Goals and archived or deleted items from the notification centre. */
+export async function dismissObsoleteNotifications(core: Core): Promise<void> {
+  const { notifier } = core.ports;
+  for (const { id, options } of await notifier.getPresented()) {
+    if (options.payload && (await isObsolete(core, options.payload))) await notifier.dismiss(id);
+  }
+}
+
+/** Returns the day that was checked, or null if `response` is not a check-in of an active Goal. */
+export async function applyCheckInAction(
+  core: Core,
+  response: NotificationResponse,
+): Promise<IsoDate | null> {
+  const { payload } = response.notification.options;
+  if (response.actionId !== CHECK_IN_ACTION_ID || !payload?.checkInDay) return null;
+  if (!(await isItemActive(core, payload.item))) return null;
+  await setCheckIn(core, payload.item.id, payload.checkInDay, true);
+  return payload.checkInDay;
+}

@@ -1,0 +1,24 @@
+import { DAY_MS } from '@/constants/time';
+import type { KeyValue } from '@/services/ports/key-value';
+
+const STORAGE_KEY = 'reminders.scheduleLog';
+// Longer than the furthest that Do Not Disturb can move a reminder.
+const RETENTION_MS = 2 * DAY_MS;
+
+/** The system does not report background deliveries, so they are inferred from these entries. */
+interface LogEntry {
+  readonly id: string;
+  readonly fireAt: number;
+}
+
+export async function readFiredEntries(keyValue: KeyValue, now: number): Promise<LogEntry[]> {
+  const entries = JSON.parse((await keyValue.get(STORAGE_KEY)) ?? '[]') as LogEntry[];
+  return entries.filter(({ fireAt }) => fireAt <= now && fireAt > now - RETENTION_MS);
+}
+
+export function writeScheduleLog(keyValue: KeyValue, entries: readonly LogEntry[]): Promise<void> {
+  return keyValue.set(
+    STORAGE_KEY,
+    JSON.stringify(entries.map(({ id, fireAt }) => ({ id, fireAt }))),
+  );
+}

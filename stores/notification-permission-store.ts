@@ -1,0 +1,7 @@
+import { defineQueryStore } from './query';
+
+export const notificationPermissionStore = defineQueryStore({
+  kinds: [],
+  events: ['reminders'],
+  read: ({ ports }) => ports.notifier.getPermission(),
+});
