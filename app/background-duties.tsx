@@ -1,8 +1,8 @@
 import { useArchiveWatch } from '@/hooks/start-up/use-archive-watch';
 import { useCloudSync } from '@/hooks/start-up/use-cloud-sync';
 import { useDraftRecovery } from '@/hooks/start-up/use-draft-recovery';
-import { useHousekeeping } from '@/hooks/start-up/use-housekeeping';
 import { useIncomingFiles } from '@/hooks/start-up/use-incoming-files';
+import { useLaunchCleanup } from '@/hooks/start-up/use-launch-cleanup';
 import { usePackWatch } from '@/hooks/start-up/use-pack-watch';
 import { useReminderSchedule } from '@/hooks/start-up/use-reminder-schedule';
 import { useReminderTaps } from '@/hooks/start-up/use-reminder-taps';
@@ -10,13 +10,13 @@ import { useTimeWatch } from '@/hooks/start-up/use-time-watch';
 import { useWidgetFeed } from '@/hooks/start-up/use-widget-feed';
 
 export default function BackgroundDuties() {
+  useLaunchCleanup();
   useTimeWatch();
   usePackWatch();
   useReminderSchedule();
   useCloudSync();
   useWidgetFeed();
   useReminderTaps();
-  useHousekeeping();
   useArchiveWatch();
   useIncomingFiles();
   useDraftRecovery();

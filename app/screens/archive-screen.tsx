@@ -1,4 +1,4 @@
-import ArchivePage from '@/components/shelves/archive-page';
+import ArchivePage from '@/components/archive/archive-page';
 
 export default function ArchiveScreen() {
   return <ArchivePage />;

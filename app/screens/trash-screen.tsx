@@ -1,4 +1,4 @@
-import TrashPage from '@/components/shelves/trash-page';
+import TrashPage from '@/components/trash/trash-page';
 
 export default function TrashScreen() {
   return <TrashPage />;

@@ -1,4 +1,18 @@
-// TODO: not built yet.
+import Row from '@/components/ui/row';
+import { useNavigator } from '@/hooks/navigation/use-navigator';
+import { useTrashCount } from '@/hooks/trash/use-trash';
+import { useLanguage } from '@/hooks/use-language';
+
 export default function TrashControl() {
-  return null;
+  const { t, format } = useLanguage();
+  const navigator = useNavigator();
+  const itemCount = useTrashCount();
+  return (
+    <Row
+      icon="trash-can-outline"
+      label={t('screens.trash')}
+      value={itemCount ? format.number(itemCount) : undefined}
+      onPress={() => navigator.navigate('Trash')}
+    />
+  );
 }

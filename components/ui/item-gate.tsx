@@ -1,39 +1,63 @@
-import { Fragment, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
+import { belongsToArchive } from '@/domain/records/items';
 import type { ItemKind, ItemRef, RecordOf } from '@/domain/records/kinds';
 import { useItem } from '@/hooks/items/use-item';
+import { useIsLocked } from '@/hooks/lock/use-is-locked';
+import { useLockSession } from '@/hooks/lock/use-lock-session';
 import { useLanguage } from '@/hooks/use-language';
 
-import EmptyState from './empty-state';
+import HideableScreen from './hideable-screen';
 import Loaded from './loaded';
+import LockedState from './locked-state';
 import Screen from './screen';
 import TopBar from './top-bar';
+import UnavailableItem from './unavailable-item';
 
 interface Props<K extends ItemKind> extends ItemRef<K> {
-  /** Set by an editor, whose unsaved edits must outlive a relock or a deletion elsewhere. */
+  /** Keeps `children` mounted, so unsaved edits survive a relock or a deletion on another device. */
   readonly editing?: boolean;
-  /** Draws the whole screen. */
+  /** Renders the whole screen. */
   readonly children: (item: RecordOf<K>) => ReactNode;
 }
 
-/** Every screen about one item stands behind this, which says so when it is missing or locked. */
-export default function ItemGate<K extends ItemKind>({ kind, id, children }: Props<K>) {
+function GateContent<K extends ItemKind>({ kind, id, editing, children }: Props<K>) {
   const { t } = useLanguage();
-  const opened = useItem(kind, id);
-  if (opened.data?.status === 'found')
-    return <Fragment key={id}>{children(opened.data.item)}</Fragment>;
+  const isLocked = useIsLocked();
+  const result = useItem(kind, id);
+  const foundItem = result.data?.status === 'found' ? result.data.item : undefined;
+
+  const [editedItem, setEditedItem] = useState<RecordOf<K>>();
+  if (editing && foundItem && foundItem !== editedItem) setEditedItem(foundItem);
+
+  const item = foundItem ?? editedItem;
+  const isArchived = item !== undefined && belongsToArchive(item);
+  const isHidden = result.data?.status === 'locked' || (isLocked && isArchived);
+  useLockSession(result.status === 'loading' || isHidden || isArchived);
+
+  if (!editing && item && !isHidden) return children(item);
   return (
-    <Screen>
-      <TopBar />
-      <Loaded from={opened}>
-        {() => (
-          <EmptyState
-            icon="file-question-outline"
-            title={t('item.missingTitle')}
-            message={t('item.missingMessage')}
-          />
-        )}
-      </Loaded>
-    </Screen>
+    <>
+      {editing && item && <HideableScreen isHidden={isHidden}>{children(item)}</HideableScreen>}
+      {(isHidden || !item) && (
+        <Screen>
+          <TopBar />
+          {isHidden ? (
+            <LockedState title={t('lock.itemLocked')} message={editedItem && t('lock.editsKept')} />
+          ) : (
+            <Loaded from={result}>
+              {({ status }) => (
+                <UnavailableItem kind={kind} id={id} isTrashed={status === 'trashed'} />
+              )}
+            </Loaded>
+          )}
+        </Screen>
+      )}
+    </>
   );
+}
+
+/** Wraps every screen about one item, and replaces it when the item is locked, trashed or missing. */
+export default function ItemGate<K extends ItemKind>(props: Props<K>) {
+  return <GateContent key={`${props.kind}/${props.id}`} {...props} />;
 }

@@ -14,8 +14,10 @@ export function useMoveItem() {
     run(
       async (services) => {
         const undo = await moveItem(services, ref, move);
+        const restoredItem = move === 'restore' && (await services.library.get(ref.kind, ref.id));
+        const isBackInArchive = restoredItem && restoredItem.state === 'archived';
         notify({
-          message: t(`item.moved.${move}`),
+          message: t(isBackInArchive ? 'trash.restoredToArchive' : `item.moved.${move}`),
           action: { label: t('common.undo'), onPress: () => run(undo, 'undo') },
         });
       },

@@ -16,6 +16,7 @@ const DATE_STYLES = {
   heading: { weekday: 'long', day: 'numeric', month: 'long' },
   /** 17/01/2027 */
   numeric: { day: '2-digit', month: '2-digit', year: 'numeric' },
+  monthAndDay: { day: 'numeric', month: 'short' },
   monthAndYear: { month: 'long', year: 'numeric' },
   month: { month: 'long' },
   shortMonth: { month: 'short' },

@@ -7,7 +7,7 @@ import type { Edit } from '@/services/library/transaction';
 export const BELONGS_TO_ARCHIVE = `(state = 'archived' OR (state = 'trashed' AND trashedFrom IS 'archived'))`;
 
 // Deleting a category or renumbering a list changes these without exposing or losing content.
-const UNGUARDED_FIELDS = ['categoryId', 'sortIndex', 'updatedAt', 'updatedBy'];
+const UNGUARDED_FIELDS = ['categoryId', 'sortIndex', 'updatedAt', 'updatedBy', 'detailsStamp'];
 
 type Fields = Readonly<Record<string, unknown>>;
 

@@ -59,7 +59,9 @@ export function createLockSession({ ports, events, library }: Omit<Core, 'lock'>
     async open() {
       await deviceLock.setScreenProtection(true);
       isScreenProtected = true;
-      exemptionDeadline = undefined;
+      // The prompt can resolve before the app is active again; its duration does not count.
+      exemptionDeadline =
+        lifecycle.presence() === 'active' ? undefined : clock.now() + SYSTEM_PROMPT_TIMEOUT_MS;
       isOpen = true;
       events.emit('lock');
     },

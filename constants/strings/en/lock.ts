@@ -7,8 +7,7 @@ export const lock = {
   itemLocked: 'This item is locked',
   lockedMessage: 'Use your face, fingerprint or passcode to see it.',
   editsKept: 'Unlock to carry on editing. Your changes are still here.',
-  passcodeRequiredTitle: 'Set a passcode first',
-  passcodeRequiredMessage:
+  passcodeRequired:
     "Archive Lock uses this device's passcode. Set one in the device's settings, then try again.",
   passcodeMissing:
     "This device has no passcode, so the Archive opens without asking. Set one in the device's settings to lock it again.",

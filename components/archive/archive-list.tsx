@@ -1,0 +1,52 @@
+import { useState } from 'react';
+
+import ChoiceChips from '@/components/ui/choice-chips';
+import EmptyState from '@/components/ui/empty-state';
+import SummaryList from '@/components/ui/summary-list';
+import { ITEM_KINDS, type ItemKind } from '@/domain/records/kinds';
+import { useLanguage } from '@/hooks/use-language';
+import type { ItemSummary } from '@/services/items/summaries';
+
+import ArchiveRow from './archive-row';
+
+type KindFilter = ItemKind | 'all';
+
+interface Props {
+  readonly items: readonly ItemSummary[];
+}
+
+export default function ArchiveList({ items }: Props) {
+  const { t } = useLanguage();
+  const [selectedFilter, setSelectedFilter] = useState<KindFilter>('all');
+
+  if (items.length === 0) {
+    return (
+      <EmptyState
+        icon="archive-outline"
+        title={t('archive.emptyTitle')}
+        message={t('archive.emptyMessage')}
+      />
+    );
+  }
+
+  const presentKinds = ITEM_KINDS.filter((kind) => items.some((item) => item.kind === kind));
+  const filter = presentKinds.find((kind) => kind === selectedFilter) ?? 'all';
+  return (
+    <SummaryList
+      items={filter === 'all' ? items : items.filter(({ kind }) => kind === filter)}
+      // The key stops a recycled row from inheriting another item's swipe state.
+      renderItem={(item) => <ArchiveRow key={item.id} item={item} />}
+      header={
+        presentKinds.length > 1 && (
+          <ChoiceChips<KindFilter>
+            label={t('archive.filter')}
+            choices={['all', ...presentKinds]}
+            value={filter}
+            labelOf={(kind) => t(kind === 'all' ? 'archive.allKinds' : `kindsPlural.${kind}`)}
+            onChange={setSelectedFilter}
+          />
+        )
+      }
+    />
+  );
+}

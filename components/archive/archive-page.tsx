@@ -1,0 +1,60 @@
+import { StyleSheet } from 'react-native';
+
+import Icon from '@/components/ui/icon';
+import Loaded from '@/components/ui/loaded';
+import Loading from '@/components/ui/loading';
+import LockedState from '@/components/ui/locked-state';
+import Page from '@/components/ui/page';
+import Screen from '@/components/ui/screen';
+import Text from '@/components/ui/text';
+import TopBar from '@/components/ui/top-bar';
+import { SPACE } from '@/constants/tokens';
+import { useArchive } from '@/hooks/archive/use-archive';
+import { useIsLocked } from '@/hooks/lock/use-is-locked';
+import { useIsPasscodeMissing } from '@/hooks/lock/use-is-passcode-missing';
+import { useLockSession } from '@/hooks/lock/use-lock-session';
+import { useLanguage } from '@/hooks/use-language';
+import { useTheme } from '@/hooks/use-theme';
+
+import ArchiveList from './archive-list';
+
+export default function ArchivePage() {
+  const { t } = useLanguage();
+  const { colors } = useTheme();
+  const isLocked = useIsLocked();
+  const isPasscodeMissing = useIsPasscodeMissing();
+  const archive = useArchive();
+  useLockSession();
+
+  return (
+    <Screen>
+      <TopBar title={t('screens.archive')} />
+      {isPasscodeMissing && (
+        <Page role="alert" spine={colors.danger} style={styles.warning}>
+          <Icon name="lock-open-alert-outline" tone="danger" />
+          <Text variant="small" maxFontSizeMultiplier={1.3} style={styles.warningText}>
+            {t('lock.passcodeMissing')}
+          </Text>
+        </Page>
+      )}
+      {isLocked ? (
+        <LockedState title={t('lock.archiveLocked')} />
+      ) : (
+        <Loaded from={archive}>
+          {(items) => (items === 'locked' ? <Loading /> : <ArchiveList items={items} />)}
+        </Loaded>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  warning: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    marginHorizontal: SPACE.lg,
+    marginBottom: SPACE.sm,
+  },
+  warningText: { flex: 1 },
+});

@@ -1,4 +1,0 @@
-// TODO: not built yet.
-export default function ArchivePage() {
-  return null;
-}

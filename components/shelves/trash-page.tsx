@@ -1,4 +1,0 @@
-// TODO: not built yet.
-export default function TrashPage() {
-  return null;
-}

@@ -1,0 +1,46 @@
+import EmptyState from '@/components/ui/empty-state';
+import Row from '@/components/ui/row';
+import Section from '@/components/ui/section';
+import SummaryList from '@/components/ui/summary-list';
+import Text from '@/components/ui/text';
+import { LIMITS } from '@/constants/limits';
+import { useUnlock } from '@/hooks/lock/use-unlock';
+import { useLanguage } from '@/hooks/use-language';
+import type { TrashContents } from '@/services/items/trash';
+
+import TrashRow from './trash-row';
+
+export default function TrashList({ items, lockedCount }: TrashContents) {
+  const { t } = useLanguage();
+  const unlock = useUnlock();
+  const retentionText = t('trash.retention', { days: LIMITS.trashDays });
+
+  if (items.length === 0 && lockedCount === 0) {
+    return (
+      <EmptyState icon="trash-can-outline" title={t('trash.emptyTitle')} message={retentionText} />
+    );
+  }
+  return (
+    <SummaryList
+      items={items}
+      renderItem={(item) => <TrashRow item={item} />}
+      header={
+        <>
+          <Text variant="small" tone="muted">
+            {retentionText}
+          </Text>
+          {lockedCount > 0 && (
+            <Section>
+              <Row
+                icon="lock-outline"
+                label={t('trash.lockedItems', { count: lockedCount })}
+                hint={t('trash.lockedHint')}
+                onPress={unlock}
+              />
+            </Section>
+          )}
+        </>
+      }
+    />
+  );
+}

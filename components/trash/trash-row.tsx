@@ -1,0 +1,66 @@
+import { StyleSheet } from 'react-native';
+
+import BigNumber from '@/components/ui/big-number';
+import Button from '@/components/ui/button';
+import Page from '@/components/ui/page';
+import Ruled from '@/components/ui/ruled';
+import SummaryHeading from '@/components/ui/summary-heading';
+import Wrap from '@/components/ui/wrap';
+import { SPACE } from '@/constants/tokens';
+import { useMoveItem } from '@/hooks/items/use-move-item';
+import { useSummaryText } from '@/hooks/items/use-summary-text';
+import { useDeleteForever } from '@/hooks/trash/use-delete-forever';
+import { useLanguage } from '@/hooks/use-language';
+import { useTheme } from '@/hooks/use-theme';
+import type { TrashedItem } from '@/services/items/trash';
+
+const EXPIRY_WARNING_DAYS = 3;
+
+interface Props {
+  readonly item: TrashedItem;
+}
+
+export default function TrashRow({ item }: Props) {
+  const { t, format } = useLanguage();
+  const { colors } = useTheme();
+  const { title } = useSummaryText(item);
+  const moveItem = useMoveItem();
+  const { deleteItem } = useDeleteForever();
+  const color = item.remainingDays <= EXPIRY_WARNING_DAYS ? colors.danger : colors.muted;
+
+  return (
+    <Page role="group" aria-label={title} spine={color} style={styles.page}>
+      <SummaryHeading summary={item}>
+        <BigNumber
+          variant="headline"
+          color={color}
+          value={format.number(item.remainingDays)}
+          caption={t('trash.remainingCaption', { count: item.remainingDays })}
+        />
+      </SummaryHeading>
+      <Ruled>
+        <Wrap style={styles.actions}>
+          <Button
+            grow
+            look="quiet"
+            icon="restore"
+            label={t('trash.restore')}
+            onPress={() => moveItem(item, 'restore')}
+          />
+          <Button
+            grow
+            look="quietDanger"
+            icon="delete-forever-outline"
+            label={t('trash.deleteForever')}
+            onPress={() => deleteItem(item)}
+          />
+        </Wrap>
+      </Ruled>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { gap: SPACE.md, paddingBottom: 0 },
+  actions: { gap: 0 },
+});

@@ -1,0 +1,6 @@
+import { useAction } from '@/hooks/use-action';
+
+export function useUnlock(): () => void {
+  const runAction = useAction();
+  return () => void runAction(({ lock }) => lock.unlock());
+}

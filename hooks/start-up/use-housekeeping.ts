@@ -1,2 +1,0 @@
-// TODO: not built yet.
-export function useHousekeeping(): void {}

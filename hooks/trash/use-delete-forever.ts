@@ -1,0 +1,37 @@
+import type { ItemRef } from '@/domain/records/kinds';
+import { useAction } from '@/hooks/use-action';
+import { useConfirm } from '@/hooks/use-confirm';
+import { useLanguage } from '@/hooks/use-language';
+import { deleteForever, type TrashContents } from '@/services/items/trash';
+import type { Question } from '@/stores/question-store';
+
+/** Both actions ask first. The dialogs name no item, because they stay open after a relock. */
+export function useDeleteForever() {
+  const { t } = useLanguage();
+  const confirm = useConfirm();
+  const runAction = useAction();
+
+  async function confirmAndDelete(refs: readonly ItemRef[], question: Question) {
+    if (!(await confirm({ ...question, destructive: true }))) return;
+    await runAction((services) => deleteForever(services, refs), 'remove');
+  }
+
+  function deleteItem(ref: ItemRef) {
+    void confirmAndDelete([ref], {
+      title: t('trash.deleteTitle'),
+      message: t('trash.deleteMessage'),
+      confirmLabel: t('trash.deleteForever'),
+    });
+  }
+
+  function emptyTrash({ items, lockedCount }: TrashContents) {
+    const warning = t('trash.emptyConfirmMessage', { count: items.length });
+    void confirmAndDelete(items, {
+      title: t('trash.emptyConfirmTitle'),
+      message: lockedCount > 0 ? `${warning}\n${t('trash.lockedItemsKept')}` : warning,
+      confirmLabel: t('trash.emptyConfirmLabel'),
+    });
+  }
+
+  return { deleteItem, emptyTrash };
+}

@@ -1,0 +1,22 @@
+import { ITEM_KINDS } from '@/domain/records/kinds';
+import { useIsLocked } from '@/hooks/lock/use-is-locked';
+import { useQuery } from '@/hooks/use-query';
+import { countTrash, listTrash, type TrashContents } from '@/services/items/trash';
+import type { Query } from '@/stores/query';
+
+const TRASH: Query<TrashContents, [isLocked: boolean]> = {
+  kinds: ITEM_KINDS,
+  events: ['time'],
+  read: listTrash,
+};
+
+const TRASH_COUNT: Query<number> = { kinds: ITEM_KINDS, read: countTrash };
+
+export function useTrash() {
+  // As part of the query's key, a relock discards the loaded rows at once.
+  return useQuery(TRASH, useIsLocked());
+}
+
+export function useTrashCount(): number | undefined {
+  return useQuery(TRASH_COUNT).data;
+}

@@ -1,0 +1,34 @@
+import { SECOND_MS } from '@/constants/time';
+import type { Services } from '@/services';
+import { purgeTrash } from '@/services/items/trash';
+import type { Stop } from '@/services/ports/clock';
+import type { Files } from '@/services/ports/files';
+
+import { sweepPhotoFiles, sweepPhotoRecords } from './photo-sweep';
+
+/** Lets the first screen finish its queries before the clean-up joins the database queue. */
+export const CLEANUP_DELAY_MS = SECOND_MS;
+
+async function clearScratchDirectory(files: Files): Promise<void> {
+  const fileNames = await files.list('scratch');
+  await Promise.all(fileNames.map((fileName) => files.remove(`scratch/${fileName}`)));
+}
+
+/** Purges expired Trash, then deletes the photo records and files that nothing refers to. */
+export async function removeExpiredData(services: Services): Promise<void> {
+  // After a failed pull, another device may have restored an item that looks expired here.
+  if ((await services.sync.pullNow()) !== 'failed') {
+    await purgeTrash(services);
+    await sweepPhotoRecords(services);
+  }
+  await sweepPhotoFiles(services);
+}
+
+export function startLaunchCleanup(services: Services): Stop {
+  const { events, ports } = services;
+  const reportError = (error: unknown) =>
+    events.emit('problem', { title: 'trash.cleanupFailed', error });
+  // Not delayed: a file that launched the app is copied to `scratch` right after this listing.
+  clearScratchDirectory(ports.files).catch(reportError);
+  return ports.clock.after(CLEANUP_DELAY_MS, () => removeExpiredData(services).catch(reportError));
+}

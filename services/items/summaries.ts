@@ -1,0 +1,63 @@
+import type { IsoDate } from '@/domain/calendar/iso-date';
+import { localTime, type Zone } from '@/domain/calendar/local-time';
+import { ITEM_KINDS, type ItemKind, type ItemRef } from '@/domain/records/kinds';
+import type { Reader } from '@/services/library/reader';
+import { TABLES } from '@/services/library/tables';
+
+const EXCERPT_LENGTH = 120;
+
+/** The fields that a list of mixed kinds displays. */
+export interface ItemSummary extends ItemRef {
+  /** For an entry, the start of its first line, which can be empty. */
+  readonly title: string;
+  readonly date: IsoDate;
+  readonly yearKnown: boolean;
+  readonly photoId: string | null;
+  readonly icon: string | null;
+  /** The instant at which the item was archived or trashed. */
+  readonly movedAt: string;
+}
+
+type SummaryRow = Omit<ItemSummary, 'yearKnown'> & { readonly yearKnown: number };
+
+/** The SQL expression for `movedAt`. */
+export const MOVED_AT = 'coalesce(trashedAt, stateAt)';
+
+// Each lists title, date, yearKnown, photoId and icon. The first names the union's columns.
+const SUMMARY_COLUMNS: Record<ItemKind, string> = {
+  day: 'title, date, yearKnown, coverImageId AS photoId, NULL AS icon',
+  moment: 'title, targetAt, 1, NULL, NULL',
+  entry: `substr(text, 1, ${EXCERPT_LENGTH}), date, 1, photoIds ->> 0, NULL`,
+  goal: 'title, startDate, 1, NULL, icon',
+};
+
+/** Items of every kind that match the SQL `condition`, most recently moved first. */
+export async function selectSummaries(
+  reader: Reader,
+  condition: string,
+  zone: Zone,
+): Promise<ItemSummary[]> {
+  const selects = ITEM_KINDS.map(
+    (kind) =>
+      `SELECT '${kind}' AS kind, id, ${MOVED_AT} AS movedAt, ${SUMMARY_COLUMNS[kind]}
+       FROM ${TABLES[kind]} WHERE ${condition}`,
+  );
+  const rows = await reader.all<SummaryRow>(
+    `${selects.join(' UNION ALL ')} ORDER BY movedAt DESC, date DESC, id`,
+  );
+  return rows.map((row) => ({
+    ...row,
+    title: row.title.trim().split('\n', 1)[0] ?? '',
+    date: row.kind === 'moment' ? localTime(Date.parse(row.date), zone).date : row.date,
+    yearKnown: row.yearKnown === 1,
+  }));
+}
+
+/** Counts the items of every kind that match the SQL `condition`. */
+export async function countItems(reader: Reader, condition: string): Promise<number> {
+  const counts = ITEM_KINDS.map(
+    (kind) => `(SELECT count(*) FROM ${TABLES[kind]} WHERE ${condition})`,
+  );
+  const [row] = await reader.all<{ total: number }>(`SELECT ${counts.join(' + ')} AS total`);
+  return row?.total ?? 0;
+}

@@ -1,0 +1,49 @@
+import { chunks } from '@/domain/chunks';
+import type { Core } from '@/services/core';
+import type { Reader } from '@/services/library/reader';
+import { yieldToScreen } from '@/services/time';
+
+import { photoPath } from './paths';
+
+const REMOVAL_BATCH_SIZE = 100;
+
+const GIVEN_IDS = 'SELECT value AS id FROM json_each(?)';
+const RECORDED_IDS = 'SELECT id FROM photos';
+const EXCEPT_REFERENCED_IDS = `
+  EXCEPT SELECT photoId FROM photo_references
+  EXCEPT SELECT value FROM drafts, json_each(drafts.photoIds)`;
+
+async function selectIds(reader: Reader, query: string, givenIds?: readonly string[]) {
+  if (givenIds?.length === 0) return [];
+  const rows = await reader.all<{ id: string }>(query, givenIds && [JSON.stringify(givenIds)]);
+  return rows.map(({ id }) => id);
+}
+
+/** Those of `photoIds` that no item or draft refers to. */
+export function filterUnreferencedPhotos(reader: Reader, photoIds: readonly string[]) {
+  return selectIds(reader, `${GIVEN_IDS} ${EXCEPT_REFERENCED_IDS}`, photoIds);
+}
+
+/** The ids of the photo records that no item or draft refers to. */
+export function listUnreferencedPhotos(reader: Reader) {
+  return selectIds(reader, `${RECORDED_IDS} ${EXCEPT_REFERENCED_IDS}`);
+}
+
+/** Deletes the files of those `photoIds` that have no record, no reference and no hold. */
+export async function removeOrphanFiles(core: Core, photoIds: readonly string[]): Promise<void> {
+  const { library, photos, ports } = core;
+  const unrecordedQuery = `${GIVEN_IDS} EXCEPT ${RECORDED_IDS}`;
+  const orphanQuery = `${unrecordedQuery} ${EXCEPT_REFERENCED_IDS}`;
+  const candidateIds = await selectIds(library, unrecordedQuery, photoIds);
+  for (const batch of chunks(candidateIds, REMOVAL_BATCH_SIZE)) {
+    // Inside the queue, no write can add a reference between the check and the removal.
+    await library.read(async (reader) => {
+      for (const id of await selectIds(reader, orphanQuery, batch)) {
+        for (const size of ['full', 'thumbnail'] as const) {
+          if (!photos.isHeld(id)) await ports.files.remove(photoPath(id, size));
+        }
+      }
+    });
+    await yieldToScreen();
+  }
+}
