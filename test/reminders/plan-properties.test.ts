@@ -1,0 +1,126 @@
+import fc from 'fast-check';
+
+import { DAY_MS } from '@/constants/time';
+import { addDays } from '@/domain/calendar/iso-date';
+import { isoInstant, localTime } from '@/domain/calendar/local-time';
+import { BLANK_DAY } from '@/domain/records/blanks';
+import { checkInId } from '@/domain/records/ids';
+import { buildPlan } from '@/domain/reminders/plan';
+import { anyInstant, anyZoneName, zoneNamed } from '@/test/support/arbitraries';
+
+const anyTime = fc
+  .integer({ min: 0, max: 47 })
+  .map((halfHours) => isoInstant(halfHours * 1_800_000).slice(11, 16));
+const anyState = fc.constantFrom('active', 'active', 'archived', 'trashed');
+// The days before daylight-saving changes in the zones of `anyZoneName`.
+const anyTransitionEve = fc
+  .constantFrom('03-13', '03-27', '04-03', '09-04', '10-02', '10-30', '11-06')
+  .map((monthAndDay) => Date.parse(`2027-${monthAndDay}`));
+
+const anyDay = fc.record({
+  state: anyState,
+  daysAhead: fc.integer({ min: -120, max: 60 }),
+  repeat: fc.constantFrom('none', 'monthly', 'yearly'),
+  reminderOffsets: fc.array(fc.integer({ min: 0, max: 30 })),
+  remindMilestones: fc.boolean(),
+});
+const anyMoment = fc.record({
+  state: anyState,
+  msAhead: fc.integer({ min: -DAY_MS, max: 3 * DAY_MS }),
+});
+const anyGoal = fc.record({
+  state: anyState,
+  reminderTime: fc.option(anyTime),
+  checkedOffsets: fc.subarray([-1, 0, 1]),
+});
+
+const anyScenario = fc
+  .record({
+    now: fc.oneof(anyInstant, anyTransitionEve),
+    zoneName: anyZoneName,
+    settings: fc.record({
+      notificationsOn: fc.constant(true),
+      dayReminderTime: anyTime,
+      dndStart: anyTime,
+      dndEnd: anyTime,
+    }),
+    days: fc.array(anyDay, { maxLength: 20, size: 'max' }),
+    moments: fc.array(anyMoment),
+    goals: fc.array(anyGoal),
+  })
+  .map(({ now, zoneName, settings, days, moments, goals }) => {
+    const zone = zoneNamed(zoneName);
+    const today = localTime(now, zone).date;
+    const records = {
+      days: days.map((day, index) => ({
+        ...BLANK_DAY,
+        ...day,
+        id: `day${index}`,
+        date: addDays(today, day.daysAhead),
+      })),
+      moments: moments.map((moment, index) => ({
+        ...moment,
+        id: `moment${index}`,
+        targetAt: isoInstant(now + moment.msAhead),
+      })),
+      goals: goals.map((goal, index) => ({ ...goal, id: `goal${index}`, startDate: '1990-01-01' })),
+      checkInIds: new Set(
+        goals.flatMap(({ checkedOffsets }, index) =>
+          checkedOffsets.map((offset) => checkInId(`goal${index}`, addDays(today, offset))),
+        ),
+      ),
+    };
+    const context = { now, zone, settings, firedIds: new Set() };
+    return { ...context, records, plan: buildPlan(records, context) };
+  });
+
+function assertProperty(assertion) {
+  fc.assert(fc.property(anyScenario, assertion), { numRuns: 60 });
+}
+
+function toMinutes(time) {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
+}
+
+test('a plan never exceeds 60 reminders', () => {
+  assertProperty(({ plan }) => expect(plan.length).toBeLessThanOrEqual(60));
+});
+
+test('reminder ids are unique', () => {
+  assertProperty(({ plan }) => expect(new Set(plan.map(({ id }) => id)).size).toBe(plan.length));
+});
+
+test('no reminder is in the past', () => {
+  assertProperty(({ plan, now }) => expect(plan.filter(({ fireAt }) => fireAt <= now)).toEqual([]));
+});
+
+test('no reminder fires inside Do Not Disturb', () => {
+  assertProperty(({ plan, zone, settings }) => {
+    const getMinutesSinceStart = (time) =>
+      (toMinutes(time) - toMinutes(settings.dndStart) + 1440) % 1440;
+    const windowMinutes = getMinutesSinceStart(settings.dndEnd);
+    const fireTimes = plan.map(({ fireAt }) => localTime(fireAt, zone).time);
+    expect(fireTimes.filter((time) => getMinutesSinceStart(time) < windowMinutes)).toEqual([]);
+  });
+});
+
+test('no reminder is for a completed Goal day', () => {
+  assertProperty(({ plan, records }) => {
+    expect(
+      plan.filter(({ item, checkInDay }) => records.checkInIds.has(checkInId(item.id, checkInDay))),
+    ).toEqual([]);
+  });
+});
+
+test('no reminder is for an archived or trashed item', () => {
+  assertProperty(({ plan }) =>
+    expect(plan.filter(({ item }) => item.state !== 'active')).toEqual([]),
+  );
+});
+
+test('an active Goal with a reminder time fills all spare slots', () => {
+  assertProperty(({ plan, records }) => {
+    fc.pre(records.goals.some(({ state, reminderTime }) => state === 'active' && reminderTime));
+    expect(plan).toHaveLength(60);
+  });
+});
