@@ -22,6 +22,8 @@ type EventMap = {
   foreground: undefined;
   /** The Archive locked or unlocked. */
   lock: undefined;
+  /** The ownership of the expansion pack changed. */
+  pack: undefined;
   /** A screen wants a photo whose file is not here. */
   photoWanted: string;
   /** A photo's file came from the cloud or a backup. */
@@ -37,7 +39,7 @@ type EventMap = {
 export interface Events {
   on<Name extends keyof EventMap>(name: Name, listener: (event: EventMap[Name]) => void): Stop;
   emit<Name extends keyof EventMap>(name: Name, event: EventMap[Name]): void;
-  emit(name: 'language' | 'lock' | 'time' | 'foreground' | 'sync' | 'reminders'): void;
+  emit(name: 'language' | 'lock' | 'pack' | 'time' | 'foreground' | 'sync' | 'reminders'): void;
 }
 
 export function createEvents(): Events {

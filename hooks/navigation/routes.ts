@@ -43,7 +43,8 @@ export type RootRoutes = {
   Import: undefined;
   Reminders: undefined;
   Cloud: undefined;
-  Paywall: undefined;
+  /** `name` and `icon` describe the timeline to create after the purchase. */
+  Paywall: { name?: string; icon?: string } | undefined;
   More: undefined;
   Background: undefined;
   Sounds: undefined;
