@@ -7,14 +7,18 @@ import { useLanguage } from '@/hooks/use-language';
 
 import SwipeRow, { type SwipeAction } from './swipe-row';
 
-type Props = ItemRef & Omit<ComponentProps<typeof SwipeRow>, 'actions' | 'onPress'>;
+interface Props extends ItemRef, Omit<ComponentProps<typeof SwipeRow>, 'actions' | 'onPress'> {
+  /** Shown before Archive and Delete. */
+  readonly leadingActions?: readonly SwipeAction[];
+}
 
 /** A list row that opens its item on a tap and offers Archive and Delete on a swipe. */
-export default function ItemSwipeRow({ kind, id, ...rowProps }: Props) {
+export default function ItemSwipeRow({ kind, id, leadingActions = [], ...rowProps }: Props) {
   const { t } = useLanguage();
   const openItem = useOpenItem();
   const moveItem = useMoveItem();
   const actions: SwipeAction[] = [
+    ...leadingActions,
     {
       label: t('item.archive'),
       icon: 'archive-outline',
