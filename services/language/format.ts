@@ -14,6 +14,8 @@ const DATE_STYLES = {
   noYear: { weekday: 'short', day: 'numeric', month: 'short' },
   /** Sunday 17 January */
   heading: { weekday: 'long', day: 'numeric', month: 'long' },
+  /** 17 January */
+  dayAndMonth: { day: 'numeric', month: 'long' },
   /** 17/01/2027 */
   numeric: { day: '2-digit', month: '2-digit', year: 'numeric' },
   monthAndDay: { day: 'numeric', month: 'short' },
