@@ -12,6 +12,8 @@ export interface Task {
   waitFor<Value>(operation: Promise<Value>): Promise<Value>;
   /** Maps the subtask's progress from 0–1 onto `start`–`end` of this task. */
   createSubtask(start: number, end: number): Task;
+  /** The subtask for step `index` of `count` equal steps. */
+  createStep(index: number, count: number): Task;
 }
 
 interface TaskOptions {
@@ -49,11 +51,13 @@ export function createTask({ signal, onProgress }: TaskOptions = {}): Task {
   }
 
   function createScaledTask(offset: number, scale: number): Task {
+    const createSubtask = (start: number, end: number) =>
+      createScaledTask(offset + start * scale, (end - start) * scale);
     return {
       waitFor,
+      createSubtask,
+      createStep: (index, count) => createSubtask(index / count, (index + 1) / count),
       reportProgress: (fraction) => reportProgress(offset + fraction * scale),
-      createSubtask: (start, end) =>
-        createScaledTask(offset + start * scale, (end - start) * scale),
     };
   }
 

@@ -1,4 +1,31 @@
-// TODO: not built yet.
+import ImportLink from '@/components/ui/import-link';
+import ProgressDialog from '@/components/ui/progress-dialog';
+import ScrollScreen from '@/components/ui/scroll-screen';
+import { useBackupFlow } from '@/hooks/backup/use-backup-flow';
+import { useLanguage } from '@/hooks/use-language';
+
+import ExportCard from './export-card';
+import ImportCard from './import-card';
+import ImportPreviewDialog from './import-preview-dialog';
+import MessageDialog from './message-dialog';
+
 export default function BackupPage() {
-  return null;
+  const { t } = useLanguage();
+  const flow = useBackupFlow();
+  return (
+    <ScrollScreen title={t('backup.title')}>
+      <ExportCard onExport={flow.startExport} />
+      <ImportCard onImport={flow.startImport} />
+      <ImportLink />
+      <ProgressDialog progress={flow.progress} />
+      {flow.importSummary && (
+        <ImportPreviewDialog
+          summary={flow.importSummary}
+          onConfirm={flow.confirmImport}
+          onCancel={flow.cancelImport}
+        />
+      )}
+      {flow.message && <MessageDialog {...flow.message} onDismiss={flow.dismissMessage} />}
+    </ScrollScreen>
+  );
 }

@@ -1,0 +1,62 @@
+import { StyleSheet } from 'react-native';
+
+import BigNumber from '@/components/ui/big-number';
+import Button from '@/components/ui/button';
+import Lines from '@/components/ui/lines';
+import Page from '@/components/ui/page';
+import PageHeading from '@/components/ui/page-heading';
+import Row from '@/components/ui/row';
+import { SPACE } from '@/constants/tokens';
+import { useLastBackup } from '@/hooks/backup/use-last-backup';
+import { useLanguage } from '@/hooks/use-language';
+
+interface Props {
+  readonly onExport: () => void;
+}
+
+function LastBackupHeading() {
+  const { t, format } = useLanguage();
+  const lastBackup = useLastBackup();
+  const caption = t('backup.last.caption');
+  if (!lastBackup) {
+    const title = t(lastBackup === null ? 'backup.last.none' : 'common.loading');
+    return <PageHeading caption={caption} title={title} />;
+  }
+  const { date, time, ageInDays } = lastBackup;
+  if (ageInDays === 0) {
+    const title = t('backup.last.todayAt', { time: format.time(time.slice(0, 5)) });
+    return <PageHeading caption={caption} title={title} />;
+  }
+  return (
+    <PageHeading caption={caption} title={format.date(date, 'medium')}>
+      <BigNumber
+        value={format.number(ageInDays)}
+        caption={t('backup.last.ageCaption', { count: ageInDays })}
+      />
+    </PageHeading>
+  );
+}
+
+export default function ExportCard({ onExport }: Props) {
+  const { t } = useLanguage();
+  return (
+    <Page style={styles.page}>
+      <LastBackupHeading />
+      <Lines>
+        <Row
+          icon="folder-zip-outline"
+          label={t('backup.export.contents')}
+          hint={t('backup.export.contentsHint')}
+        />
+        <Row
+          icon="lock-open-variant-outline"
+          label={t('backup.export.privacy')}
+          hint={t('backup.export.privacyHint')}
+        />
+      </Lines>
+      <Button icon="export-variant" label={t('backup.export.button')} onPress={onExport} />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ page: { gap: SPACE.sm } });

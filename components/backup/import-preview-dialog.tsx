@@ -1,0 +1,79 @@
+import Button from '@/components/ui/button';
+import Dialog from '@/components/ui/dialog';
+import DialogActions from '@/components/ui/dialog-actions';
+import FieldError from '@/components/ui/field-error';
+import Lines from '@/components/ui/lines';
+import Row from '@/components/ui/row';
+import Text from '@/components/ui/text';
+import type { BackupKind } from '@/domain/backup/format';
+import { localTime } from '@/domain/calendar/local-time';
+import { useLanguage } from '@/hooks/use-language';
+import { useServices } from '@/hooks/use-services';
+import type { ImportSummary } from '@/services/backup/import';
+import type { ChangeCounts } from '@/services/backup/merge-records';
+import type { TextKey, Translate } from '@/services/language/translate';
+
+const KIND_LABELS: Record<BackupKind, TextKey> = {
+  day: 'kindsPlural.day',
+  moment: 'kindsPlural.moment',
+  entry: 'kindsPlural.entry',
+  photo: 'backup.kinds.photo',
+  goal: 'kindsPlural.goal',
+  checkIn: 'backup.kinds.checkIn',
+  category: 'backup.kinds.category',
+  timeline: 'backup.kinds.timeline',
+  cardStyle: 'backup.kinds.cardStyle',
+};
+
+interface Props {
+  readonly summary: ImportSummary;
+  readonly onConfirm: () => void;
+  readonly onCancel: () => void;
+}
+
+function formatChanges(t: Translate, counts: ChangeCounts): string {
+  return (['added', 'replaced'] as const)
+    .filter((change) => counts[change] > 0)
+    .map((change) => t(`backup.preview.${change}`, { total: counts[change] }))
+    .join(' · ');
+}
+
+export default function ImportPreviewDialog({ summary, onConfirm, onCancel }: Props) {
+  const { t, format } = useLanguage();
+  const { time } = useServices();
+  const { counts, exportedAt, newerCount, missingPhotoCount, enablesArchiveLock } = summary;
+  const exportDate = exportedAt === null ? null : localTime(Date.parse(exportedAt), time.zone).date;
+  const rows = (Object.keys(KIND_LABELS) as BackupKind[])
+    .map((kind) => ({ label: t(KIND_LABELS[kind]), value: formatChanges(t, counts[kind]) }))
+    .filter(({ value }) => value !== '');
+
+  return (
+    <Dialog title={t('backup.preview.title')} onDismiss={onCancel}>
+      {exportDate !== null && (
+        <Text variant="caption">
+          {t('backup.preview.madeOn', { date: format.date(exportDate, 'medium') })}
+        </Text>
+      )}
+      {rows.length === 0 ? (
+        <Text>{t('backup.preview.noChanges')}</Text>
+      ) : (
+        <Lines>
+          {rows.map(({ label, value }) => (
+            <Row key={label} label={label} value={value} />
+          ))}
+        </Lines>
+      )}
+      {newerCount > 0 && <FieldError message={t('backup.preview.newer', { count: newerCount })} />}
+      {missingPhotoCount > 0 && (
+        <FieldError message={t('backup.preview.missingPhotos', { count: missingPhotoCount })} />
+      )}
+      <Text variant="small" tone="muted">
+        {t(enablesArchiveLock ? 'backup.preview.footnoteWithLock' : 'backup.preview.footnote')}
+      </Text>
+      <DialogActions>
+        <Button look="quiet" label={t('common.cancel')} onPress={onCancel} />
+        <Button label={t('backup.preview.confirm')} onPress={onConfirm} />
+      </DialogActions>
+    </Dialog>
+  );
+}

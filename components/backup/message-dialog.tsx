@@ -1,0 +1,22 @@
+import Button from '@/components/ui/button';
+import Dialog from '@/components/ui/dialog';
+import DialogActions from '@/components/ui/dialog-actions';
+import Text from '@/components/ui/text';
+import type { BackupMessage } from '@/hooks/backup/use-backup-flow';
+import { useLanguage } from '@/hooks/use-language';
+
+interface Props extends BackupMessage {
+  readonly onDismiss: () => void;
+}
+
+export default function MessageDialog({ title, body, onDismiss }: Props) {
+  const { t } = useLanguage();
+  return (
+    <Dialog title={title} onDismiss={onDismiss}>
+      <Text tone="muted">{body}</Text>
+      <DialogActions>
+        <Button label={t('common.close')} onPress={onDismiss} />
+      </DialogActions>
+    </Dialog>
+  );
+}

@@ -1,0 +1,117 @@
+// Converts between stored records and their form in data.json. Nothing here validates.
+import { isIsoDate } from '@/domain/calendar/iso-date';
+import { isoInstant } from '@/domain/calendar/local-time';
+import { toLunar } from '@/domain/lunar/lunar-date';
+import { checkInId, DEFAULT_TIMELINE_ID } from '@/domain/records/ids';
+import { isItemKind } from '@/domain/records/kinds';
+
+import type { BackupKind, BackupRecords } from './format';
+
+export type JsonObject = Record<string, unknown>;
+
+/** The `updatedBy` of an imported record that names no device. */
+const UNKNOWN_DEVICE_ID = 'backup';
+const INSTANT_FIELDS = ['updatedAt', 'createdAt', 'stateAt', 'trashedAt', 'targetAt', 'startedAt'];
+const ZONED_INSTANT = /^(\d{4}-\d\d-\d\d)T\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
+const STORED_INSTANT_SUFFIX = /\.\d{3}Z$/;
+
+export function isJsonObject(value: unknown): value is JsonObject {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+/** Converts an ISO instant with any offset or precision to UTC with milliseconds. */
+export function normalizeInstant(value: unknown): unknown {
+  if (typeof value !== 'string' || STORED_INSTANT_SUFFIX.test(value)) return value;
+  // Date.parse would roll 30 February over into March.
+  const date = ZONED_INSTANT.exec(value)?.[1];
+  const timestamp = date && isIsoDate(date) ? Date.parse(value) : NaN;
+  return Number.isNaN(timestamp) ? value : isoInstant(timestamp);
+}
+
+function applyDefaults(record: JsonObject, defaults: JsonObject): void {
+  for (const field in defaults) record[field] ??= defaults[field];
+}
+
+function normalizeItem(item: JsonObject): void {
+  const { state, updatedAt, updatedBy } = item;
+  const contentSeen = typeof updatedBy === 'string' ? { [updatedBy]: updatedAt } : {};
+  applyDefaults(item, { stateAt: updatedAt, stateBy: updatedBy, detailsStamp: null, contentSeen });
+  if (state === 'trashed') applyDefaults(item, { trashedAt: updatedAt, trashedFrom: 'active' });
+  else Object.assign(item, { trashedAt: null, trashedFrom: null });
+}
+
+function normalizeDay(day: JsonObject): void {
+  const { date, isLunar } = day;
+  const lunarDate = isLunar && typeof date === 'string' && isIsoDate(date) ? toLunar(date) : null;
+  applyDefaults(day, {
+    lunarMonth: lunarDate?.month ?? null,
+    lunarDay: lunarDate?.day ?? null,
+    categoryId: null,
+    coverImageId: null,
+    note: null,
+    yearKnown: true,
+    remindMilestones: false,
+  });
+}
+
+function normalizeCheckIn(checkIn: JsonObject): void {
+  const { goalId, day } = checkIn;
+  if (typeof goalId === 'string' && typeof day === 'string') checkIn.id = checkInId(goalId, day);
+}
+
+function normalizeCardStyle(cardStyle: JsonObject): void {
+  cardStyle.id = cardStyle.itemId;
+  delete cardStyle.itemId;
+  if (typeof cardStyle.layout === 'string') cardStyle.layout = cardStyle.layout.toLowerCase();
+}
+
+function normalizePhoto(photo: JsonObject): void {
+  // Both locations in the file refer to another device's storage.
+  photo.localUri = typeof photo.id === 'string' ? `${photo.id}.jpg` : '';
+  photo.cloudAssetRef = null;
+}
+
+const NORMALIZERS: { [K in BackupKind]?: (record: JsonObject) => void } = {
+  day: normalizeDay,
+  moment: (moment) => applyDefaults(moment, { note: null, startedAt: moment.updatedAt }),
+  goal: (goal) => applyDefaults(goal, { reminderTime: null, sortIndex: 0 }),
+  photo: normalizePhoto,
+  checkIn: normalizeCheckIn,
+  cardStyle: normalizeCardStyle,
+};
+
+/** Fills in optional and derived fields. The result still has to pass its schema. */
+export function normalizeRecord(kind: BackupKind, source: JsonObject, defaultUpdatedAt: string) {
+  const record = { ...source };
+  for (const field of INSTANT_FIELDS) {
+    if (field in record) record[field] = normalizeInstant(record[field]);
+  }
+  applyDefaults(record, {
+    updatedAt: record.createdAt ?? defaultUpdatedAt,
+    updatedBy: UNKNOWN_DEVICE_ID,
+  });
+  if (isItemKind(kind)) normalizeItem(record);
+  NORMALIZERS[kind]?.(record);
+  return record;
+}
+
+export function serializeRecord(kind: BackupKind, record: Readonly<JsonObject>): string {
+  if (kind !== 'cardStyle') return JSON.stringify(record);
+  const { id, ...fields } = record;
+  return JSON.stringify({ itemId: id, ...fields });
+}
+
+/** Every device already has the Default Timeline, so the file's only contributes its entries. */
+export function mergeDefaultTimeline(records: BackupRecords): BackupRecords {
+  const defaultIds = new Set(
+    records.timeline.filter(({ isDefault }) => isDefault).map(({ id }) => id),
+  );
+  defaultIds.delete(DEFAULT_TIMELINE_ID);
+  return {
+    ...records,
+    timeline: records.timeline.filter(({ id, isDefault }) => !isDefault && id !== DEFAULT_TIMELINE_ID),
+    entry: records.entry.map((entry) =>
+      defaultIds.has(entry.timelineId) ? { ...entry, timelineId: DEFAULT_TIMELINE_ID } : entry,
+    ),
+  };
+}

@@ -1,0 +1,120 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import { useAction } from '@/hooks/use-action';
+import { useLanguage } from '@/hooks/use-language';
+import { useNotice } from '@/hooks/use-notice';
+import { useAppStore, useServices } from '@/hooks/use-services';
+import { useTask } from '@/hooks/use-task';
+import { isUnreadableBackup } from '@/services/backup/errors';
+import { exportBackup } from '@/services/backup/export';
+import { prepareImport, type ImportSummary, type PreparedImport } from '@/services/backup/import';
+import { pickDocument } from '@/services/documents';
+import { describeError } from '@/services/errors';
+import { playCue } from '@/services/feedback';
+import type { DocumentReference } from '@/services/ports/documents';
+import { incomingDocumentStore, lastExportStore } from '@/stores/backup-store';
+
+export interface BackupMessage {
+  readonly title: string;
+  readonly body: string;
+}
+
+/** The state and commands of the Backup screen. */
+export function useBackupFlow() {
+  const services = useServices();
+  const { t } = useLanguage();
+  const runAction = useAction();
+  const showNotice = useNotice();
+  const { progress, runTask } = useTask();
+  const [message, setMessage] = useState<BackupMessage | null>(null);
+  const [importSummary, setImportSummary] = useState<ImportSummary | null>(null);
+  const pendingImport = useRef<PreparedImport>(null);
+  const incomingDocument = useAppStore(incomingDocumentStore, ({ document }) => document);
+
+  function showFailure(title: string, error: unknown) {
+    playCue(services, 'error');
+    setMessage({
+      title: isUnreadableBackup(error) ? t('backup.import.unreadable') : title,
+      body: `${describeError(t, error)}\n\n${t('errors.nothingLost')}`,
+    });
+  }
+
+  async function startExport() {
+    playCue(services, 'tap');
+    const result = await runTask(t('backup.export.running'), (task) => exportBackup(services, task));
+    if (result.status === 'failed') showFailure(t('backup.export.failed'), result.error);
+    if (result.status !== 'completed') return;
+    const { exportedAt, missingPhotoCount } = result.value;
+    lastExportStore(services).setState({ exportedAt });
+    if (missingPhotoCount === 0) return;
+    setMessage({
+      title: t('backup.export.missingPhotos', { count: missingPhotoCount }),
+      body: t('backup.export.missingPhotosAdvice'),
+    });
+  }
+
+  function takePendingImport() {
+    const preparedImport = pendingImport.current;
+    pendingImport.current = null;
+    setImportSummary(null);
+    return preparedImport;
+  }
+
+  async function inspectDocument(document: DocumentReference) {
+    const result = await runTask(t('backup.import.checking'), (task) =>
+      prepareImport(services, document, task),
+    );
+    if (result.status === 'failed') showFailure(t('backup.import.failed'), result.error);
+    if (result.status !== 'completed') return;
+    pendingImport.current = result.value;
+    setImportSummary(result.value.summary);
+  }
+
+  function startImport() {
+    playCue(services, 'tap');
+    void runAction(async () => {
+      const document = await pickDocument(services);
+      if (document) await inspectDocument(document);
+    });
+  }
+
+  async function confirmImport() {
+    const preparedImport = takePendingImport();
+    if (!preparedImport) return;
+    const result = await runTask(t('backup.import.running'), preparedImport.commit);
+    if (result.status === 'failed') showFailure(t('backup.import.failed'), result.error);
+    if (result.status !== 'completed') return;
+    playCue(services, 'save');
+    // The import may have changed the language since `t` was captured.
+    showNotice({ message: services.language().t('backup.import.completed') });
+  }
+
+  function cancelImport() {
+    void takePendingImport()?.discard();
+  }
+
+  const onIncomingDocument = useEffectEvent((document: DocumentReference) => {
+    incomingDocumentStore(services).setState({ document: null });
+    setMessage(null);
+    cancelImport();
+    void inspectDocument(document);
+  });
+
+  const isBusy = progress !== null;
+  useEffect(() => {
+    if (incomingDocument && !isBusy) onIncomingDocument(incomingDocument);
+  }, [incomingDocument, isBusy]);
+
+  useEffect(() => () => void pendingImport.current?.discard(), []);
+
+  return {
+    progress,
+    message,
+    importSummary,
+    startExport,
+    startImport,
+    confirmImport,
+    cancelImport,
+    dismissMessage: () => setMessage(null),
+  };
+}

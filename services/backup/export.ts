@@ -1,0 +1,110 @@
+import { DATA_ENTRY_NAME, getPhotoEntryName, MAX_PHOTO_SIZE } from '@/domain/backup/format';
+import { isoInstant } from '@/domain/calendar/local-time';
+import type { Services } from '@/services';
+import { AppError } from '@/services/errors';
+import { photoPath } from '@/services/photos/paths';
+import type { FilePath, Files } from '@/services/ports/files';
+import type { FileType } from '@/services/ports/sharing';
+import type { Task } from '@/services/task';
+import { createZipWriter, MAX_ENTRY_COUNT, type ZipWriter } from '@/services/zip';
+
+import { runBehindLock } from './authentication';
+import { saveLastExportTime } from './last-export';
+import { createSnapshot, encodeBackupData } from './snapshot';
+
+/** Registered with both platforms in config/backup.js. */
+export const BACKUP_FILE_TYPE: FileType = {
+  mimeType: 'application/x-daymark',
+  uti: 'app.countdownmemory.backup',
+};
+
+const FILE_EXTENSION = '.daymark';
+
+export interface ExportResult {
+  readonly exportedAt: string;
+  readonly missingPhotoCount: number;
+}
+
+/** Null when the photo is unavailable, or is one that import would reject. */
+async function readPhoto({ ports, sync }: Services, id: string, task: Task) {
+  const path = photoPath(id);
+  if (!(await ports.files.exists(path)) && !(await task.waitFor(sync.fetchPhoto(id)))) return null;
+  // One unreadable file must not prevent every backup; it is reported as missing.
+  const bytes = await ports.files.read(path).catch(() => null);
+  return bytes && bytes.length > 0 && bytes.length <= MAX_PHOTO_SIZE ? bytes : null;
+}
+
+/** Returns the ids of the photos that could not be added. */
+async function addPhotos(services: Services, writer: ZipWriter, ids: readonly string[], task: Task) {
+  const missingIds: string[] = [];
+  for (const [index, id] of ids.entries()) {
+    const step = task.createStep(index, ids.length);
+    const bytes = await readPhoto(services, id, step);
+    if (bytes) await writer.addEntry(getPhotoEntryName(id), bytes, 'STORE', step);
+    else missingIds.push(id);
+    await step.reportProgress(1);
+  }
+  return missingIds;
+}
+
+/** Returns the number of missing photos. */
+async function writeArchive(services: Services, path: FilePath, task: Task): Promise<number> {
+  const snapshot = await createSnapshot(services, task.createSubtask(0, 0.1));
+  const { photoIds } = snapshot;
+  if (photoIds.length + 1 > MAX_ENTRY_COUNT) {
+    throw new AppError('backup.export.tooManyPhotos', { limit: MAX_ENTRY_COUNT });
+  }
+
+  const sink = await services.ports.files.openSink(path);
+  const releasePhotos = services.photos.hold(photoIds);
+  try {
+    const writer = createZipWriter(sink);
+    const missingIds = await addPhotos(services, writer, photoIds, task.createSubtask(0.1, 0.9));
+    // Written last, because it lists the missing photos.
+    const data = encodeBackupData(services, snapshot, missingIds);
+    await writer.addEntry(DATA_ENTRY_NAME, data, 'DEFLATE', task.createSubtask(0.9, 1));
+    await writer.writeDirectory();
+    return missingIds.length;
+  } finally {
+    releasePhotos();
+    await sink.close();
+  }
+}
+
+// On Android the receiving app may still be reading after the share sheet has closed, so a shared
+// file is kept until the next export or launch.
+async function removePreviousExports(files: Files): Promise<void> {
+  for (const name of await files.list('scratch')) {
+    if (name.endsWith(FILE_EXTENSION)) await files.remove(`scratch/${name}`);
+  }
+}
+
+async function writeAndShare(services: Services, task: Task): Promise<ExportResult> {
+  const { ports, lock, time } = services;
+  const path: FilePath = `scratch/Countdown-Memory-${time.today()}${FILE_EXTENSION}`;
+  const shareFile = () => lock.duringSystemPrompt(() => ports.sharing.share(path, BACKUP_FILE_TYPE));
+
+  let wasInBackground = false;
+  const unsubscribe = ports.lifecycle.onChange((presence) => {
+    if (presence === 'background') wasInBackground = true;
+  });
+  try {
+    await removePreviousExports(ports.files);
+    const missingPhotoCount = await writeArchive(services, path, task);
+    // Whoever returns to the app may not be the person who authenticated.
+    await (wasInBackground ? runBehindLock(services, shareFile) : shareFile());
+    return { exportedAt: isoInstant(time.now()), missingPhotoCount };
+  } catch (error) {
+    await ports.files.remove(path);
+    throw error;
+  } finally {
+    unsubscribe();
+  }
+}
+
+/** Writes a backup of the whole library and opens the share sheet with it. */
+export async function exportBackup(services: Services, task: Task): Promise<ExportResult> {
+  const result = await runBehindLock(services, () => writeAndShare(services, task));
+  await saveLastExportTime(services, result.exportedAt);
+  return result;
+}

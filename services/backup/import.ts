@@ -1,0 +1,87 @@
+import { MAX_PHOTO_SIZE, type BackupData } from '@/domain/backup/format';
+import type { Services } from '@/services';
+import { readDocument } from '@/services/documents';
+import type { DocumentReference } from '@/services/ports/documents';
+import type { ByteSource } from '@/services/ports/files';
+import type { Task } from '@/services/task';
+import { readZipEntry } from '@/services/zip';
+
+import { runBehindLock } from './authentication';
+import { applyPendingSettings, journalSettings } from './imported-settings';
+import { createChangeCounts, mergeRecords, previewMerge, type MergePreview } from './merge-records';
+import { createPhotoStaging, type PhotoStaging } from './photo-staging';
+import { readBackupArchive } from './read-archive';
+
+export interface ImportSummary extends MergePreview {
+  readonly exportedAt: string | null;
+  readonly missingPhotoCount: number;
+  readonly enablesArchiveLock: boolean;
+}
+
+/** A fully validated backup that has changed nothing yet. Call either method, once. */
+export interface PreparedImport {
+  readonly summary: ImportSummary;
+  /** Imports everything or, if it rejects, nothing. */
+  commit(task: Task): Promise<void>;
+  discard(): Promise<void>;
+}
+
+async function stageArchive(source: ByteSource, staging: PhotoStaging, task: Task) {
+  const archive = await readBackupArchive(source, task.createSubtask(0, 0.25));
+  const photoTask = task.createSubtask(0.25, 1);
+  const photoCounts = createChangeCounts();
+  for (const [index, [id, entry]] of [...archive.photoEntries].entries()) {
+    const step = photoTask.createStep(index, archive.photoEntries.size);
+    const bytes = await readZipEntry(source, entry, MAX_PHOTO_SIZE, step);
+    photoCounts[await staging.stagePhoto(id, bytes)]++;
+  }
+  return { data: archive.data, missingPhotoCount: archive.missingPhotoIds.length, photoCounts };
+}
+
+async function commitImport(services: Services, data: BackupData, staging: PhotoStaging, task: Task) {
+  const { library, lock, settings, events } = services;
+  await staging.installNewPhotos(task.createSubtask(0, 0.4).reportProgress);
+  await library.write(async (tx) => {
+    await mergeRecords(tx, data.records, task.createSubtask(0.4, 1));
+    await journalSettings(tx, data.settings, settings.current());
+  }, 'import');
+
+  // The import has committed, so nothing below may reject.
+  await lock.refresh();
+  await applyPendingSettings(services);
+  await staging
+    .finishInstallation()
+    .catch((error: unknown) => events.emit('problem', { title: 'backup.import.photosFailed', error }));
+}
+
+/** Validates the whole of `document` and compares it with the library. */
+export function prepareImport(services: Services, document: DocumentReference, task: Task): Promise<PreparedImport> {
+  const { library, settings, sync } = services;
+  const staging = createPhotoStaging(services);
+
+  async function inspectSource(source: ByteSource): Promise<PreparedImport> {
+    const { data, missingPhotoCount, photoCounts } = await stageArchive(source, staging, task.createSubtask(0, 0.95));
+    // Replacements must be stamped later than whatever the cloud holds.
+    await task.waitFor(sync.pullNow());
+    const preview = await previewMerge(library, data.records, task.createSubtask(0.95, 1));
+    return {
+      summary: {
+        counts: { ...preview.counts, photo: photoCounts },
+        newerCount: preview.newerCount,
+        exportedAt: data.exportedAt,
+        missingPhotoCount,
+        enablesArchiveLock: data.settings.archiveLock === true && !settings.current().archiveLock,
+      },
+      commit: (commitTask) => commitImport(services, data, staging, commitTask).finally(staging.dispose),
+      discard: staging.dispose,
+    };
+  }
+
+  // Opened before the prompt, so that the system's copy is deleted even if the user cancels it.
+  return readDocument(services, document, task, (source) =>
+    runBehindLock(services, () => inspectSource(source)),
+  ).catch(async (error: unknown) => {
+    await staging.dispose();
+    throw error;
+  });
+}

@@ -1,0 +1,28 @@
+// Settings are stored outside SQLite. To make an import atomic, they are journalled in its
+// transaction and applied after the commit, or at the next launch if the app is killed first.
+import { LOCK_REQUEST_ID } from '@/domain/records/ids';
+import type { Settings } from '@/domain/settings';
+import type { Core } from '@/services/core';
+import type { Transaction } from '@/services/library/transaction';
+
+const META_KEY = 'backup.pendingSettings';
+
+export async function journalSettings(tx: Transaction, imported: Partial<Settings>, current: Settings): Promise<void> {
+  // An import can enable Archive Lock but never disable it, and never reopens Welcome.
+  if (imported.archiveLock && !current.archiveLock) {
+    await tx.save('lockRequest', { id: LOCK_REQUEST_ID });
+  }
+  await tx.setMeta(META_KEY, JSON.stringify({ ...imported, archiveLock: undefined, onboarded: undefined }));
+}
+
+/** Never rejects: a failure is reported, and the journal is kept for the next launch. */
+export async function applyPendingSettings({ library, settings, events }: Core): Promise<void> {
+  try {
+    const pendingSettings = await library.meta(META_KEY);
+    if (pendingSettings === null) return;
+    await settings.update(JSON.parse(pendingSettings) as Partial<Settings>);
+    await library.write((tx) => tx.setMeta(META_KEY, null), 'upkeep');
+  } catch (error) {
+    events.emit('problem', { title: 'backup.import.settingsFailed', error });
+  }
+}

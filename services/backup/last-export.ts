@@ -1,0 +1,15 @@
+import type { Core } from '@/services/core';
+
+const META_KEY = 'backup.lastExportAt';
+
+/** An ISO instant, or null if this device has never exported a backup. */
+export function getLastExportTime({ library }: Core): Promise<string | null> {
+  return library.meta(META_KEY);
+}
+
+/** Never rejects: the backup has been shared by now, and must not be reported as failed. */
+export function saveLastExportTime({ library, events }: Core, exportedAt: string): Promise<void> {
+  return library
+    .write((tx) => tx.setMeta(META_KEY, exportedAt), 'upkeep')
+    .catch((error: unknown) => events.emit('problem', { title: 'backup.export.dateNotSaved', error }));
+}

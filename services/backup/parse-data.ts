@@ -1,0 +1,136 @@
+import { ValidationError } from 'yup';
+
+import {
+  BACKUP_KINDS,
+  COLLECTION_NAMES,
+  countRecords,
+  FORMAT_NAME,
+  FORMAT_VERSION,
+  type BackupData,
+  type BackupKind,
+  type BackupRecords,
+} from '@/domain/backup/format';
+import {
+  isJsonObject,
+  mergeDefaultTimeline,
+  normalizeInstant,
+  normalizeRecord,
+  type JsonObject,
+} from '@/domain/backup/record-mapping';
+import { isoInstant } from '@/domain/calendar/local-time';
+import * as field from '@/domain/records/fields';
+import { SCHEMAS } from '@/domain/records/schemas';
+import { DEFAULT_SETTINGS, usableSettings, type Settings } from '@/domain/settings';
+import { decodeUtf8 } from '@/services/documents';
+import type { Task } from '@/services/task';
+
+import { InvalidBackupError } from './errors';
+
+const RECORDS_PER_PROGRESS_REPORT = 50;
+
+async function parseJson(bytes: Uint8Array, task: Task): Promise<unknown> {
+  try {
+    return JSON.parse(await decodeUtf8(bytes, task));
+  } catch (error) {
+    const { name } = error as Error;
+    if (name === 'TypeError') throw new InvalidBackupError('encoding');
+    throw name === 'SyntaxError' ? new InvalidBackupError('syntax') : error;
+  }
+}
+
+function createFieldError(name: string): InvalidBackupError {
+  return new InvalidBackupError('field', { field: name });
+}
+
+function assertSupportedFormat(json: unknown): asserts json is JsonObject {
+  if (!isJsonObject(json) || json.format !== FORMAT_NAME) throw new InvalidBackupError('notBackup');
+  if (typeof json.version === 'number' && json.version > FORMAT_VERSION) {
+    throw new InvalidBackupError('newerVersion');
+  }
+  if (json.version !== FORMAT_VERSION) throw createFieldError('version');
+}
+
+function parseExportedAt(json: JsonObject): string | null {
+  const exportedAt = normalizeInstant(json.exportedAt ?? null);
+  if (field.instant().nullable().isValidSync(exportedAt, { strict: true })) return exportedAt;
+  throw createFieldError('exportedAt');
+}
+
+function parseMissingPhotoIds(json: JsonObject): Set<string> {
+  const ids = json.missingPhotos ?? [];
+  if (Array.isArray(ids) && ids.every((id) => typeof id === 'string')) return new Set(ids);
+  throw createFieldError('missingPhotos');
+}
+
+/** A value of the wrong type is an error; an option that this version lacks is skipped. */
+function parseSettings(json: JsonObject): Partial<Settings> {
+  const settings = json.settings ?? {};
+  if (!isJsonObject(settings)) throw createFieldError('settings');
+  for (const [name, defaultValue] of Object.entries(DEFAULT_SETTINGS)) {
+    const value = settings[name] ?? null;
+    const expectedType = defaultValue === null ? 'string' : typeof defaultValue;
+    if (value !== null && typeof value !== expectedType) throw createFieldError(`settings.${name}`);
+  }
+  return usableSettings(settings);
+}
+
+function getCollections(json: JsonObject): Record<BackupKind, unknown[]> {
+  const entries = BACKUP_KINDS.map((kind) => {
+    const collection = json[COLLECTION_NAMES[kind]];
+    if (!Array.isArray(collection)) throw createFieldError(COLLECTION_NAMES[kind]);
+    return [kind, collection];
+  });
+  return Object.fromEntries(entries);
+}
+
+function parseRecord(kind: BackupKind, source: unknown, index: number, defaultUpdatedAt: string) {
+  const record = normalizeRecord(kind, isJsonObject(source) ? source : {}, defaultUpdatedAt);
+  try {
+    return SCHEMAS[kind].validateSync(record, { strict: true });
+  } catch (error) {
+    throw new InvalidBackupError('record', {
+      collection: COLLECTION_NAMES[kind],
+      position: index + 1,
+      field: (ValidationError.isError(error) && error.path) || 'id',
+    });
+  }
+}
+
+async function parseRecords(json: JsonObject, defaultUpdatedAt: string, task: Task) {
+  const collections = getCollections(json);
+  const totalCount = countRecords(collections);
+  let parsedCount = 0;
+  for (const kind of BACKUP_KINDS) {
+    const collection = collections[kind];
+    const seenIds = new Set<string>();
+    for (const [index, source] of collection.entries()) {
+      const record = parseRecord(kind, source, index, defaultUpdatedAt);
+      if (seenIds.has(record.id)) {
+        throw new InvalidBackupError('duplicate', {
+          collection: COLLECTION_NAMES[kind],
+          position: index + 1,
+        });
+      }
+      seenIds.add(record.id);
+      // Replaced in place, so that a large backup is never in memory twice.
+      collection[index] = record;
+      if (++parsedCount % RECORDS_PER_PROGRESS_REPORT === 0) {
+        await task.reportProgress(parsedCount / totalCount);
+      }
+    }
+  }
+  return mergeDefaultTimeline(collections as BackupRecords);
+}
+
+/** Parses and validates data.json. Throws InvalidBackupError at the first fault. */
+export async function parseBackupData(bytes: Uint8Array, task: Task): Promise<BackupData> {
+  const json = await parseJson(bytes, task.createSubtask(0, 0.2));
+  assertSupportedFormat(json);
+  const exportedAt = parseExportedAt(json);
+  return {
+    exportedAt,
+    settings: parseSettings(json),
+    missingPhotoIds: parseMissingPhotoIds(json),
+    records: await parseRecords(json, exportedAt ?? isoInstant(0), task.createSubtask(0.2, 1)),
+  };
+}
