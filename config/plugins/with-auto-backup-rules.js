@@ -22,7 +22,10 @@ function writeResources(config) {
   const outputDirectory = join(config.modRequest.platformProjectRoot, 'app/src/main/res/xml');
   mkdirSync(outputDirectory, { recursive: true });
   for (const [name, xml] of Object.entries(XML_RESOURCES)) {
-    writeFileSync(join(outputDirectory, `${name}.xml`), `<?xml version="1.0" encoding="utf-8"?>\n${xml}\n`);
+    writeFileSync(
+      join(outputDirectory, `${name}.xml`),
+      `<?xml version="1.0" encoding="utf-8"?>\n${xml}\n`,
+    );
   }
   return config;
 }
@@ -35,5 +38,8 @@ function addManifestAttributes(config) {
 }
 
 module.exports = function withAutoBackupRules(config) {
-  return withAndroidManifest(withDangerousMod(config, ['android', writeResources]), addManifestAttributes);
+  return withAndroidManifest(
+    withDangerousMod(config, ['android', writeResources]),
+    addManifestAttributes,
+  );
 };

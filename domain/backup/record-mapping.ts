@@ -62,6 +62,7 @@ function normalizeCheckIn(checkIn: JsonObject): void {
 function normalizeCardStyle(cardStyle: JsonObject): void {
   cardStyle.id = cardStyle.itemId;
   delete cardStyle.itemId;
+  cardStyle.backdrop ??= null;
   if (typeof cardStyle.layout === 'string') cardStyle.layout = cardStyle.layout.toLowerCase();
 }
 
@@ -109,7 +110,9 @@ export function mergeDefaultTimeline(records: BackupRecords): BackupRecords {
   defaultIds.delete(DEFAULT_TIMELINE_ID);
   return {
     ...records,
-    timeline: records.timeline.filter(({ id, isDefault }) => !isDefault && id !== DEFAULT_TIMELINE_ID),
+    timeline: records.timeline.filter(
+      ({ id, isDefault }) => !isDefault && id !== DEFAULT_TIMELINE_ID,
+    ),
     entry: records.entry.map((entry) =>
       defaultIds.has(entry.timelineId) ? { ...entry, timelineId: DEFAULT_TIMELINE_ID } : entry,
     ),

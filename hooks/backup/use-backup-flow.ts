@@ -1,9 +1,9 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useAction } from '@/hooks/use-action';
 import { useLanguage } from '@/hooks/use-language';
 import { useNotice } from '@/hooks/use-notice';
-import { useAppStore, useServices } from '@/hooks/use-services';
+import { useServices } from '@/hooks/use-services';
 import { useTask } from '@/hooks/use-task';
 import { isUnreadableBackup } from '@/services/backup/errors';
 import { exportBackup } from '@/services/backup/export';
@@ -12,7 +12,9 @@ import { pickDocument } from '@/services/documents';
 import { describeError } from '@/services/errors';
 import { playCue } from '@/services/feedback';
 import type { DocumentReference } from '@/services/ports/documents';
-import { incomingDocumentStore, lastExportStore } from '@/stores/backup-store';
+import { lastExportStore } from '@/stores/backup-store';
+
+import { useIncomingDocument } from './use-incoming-document';
 
 export interface BackupMessage {
   readonly title: string;
@@ -29,7 +31,6 @@ export function useBackupFlow() {
   const [message, setMessage] = useState<BackupMessage | null>(null);
   const [importSummary, setImportSummary] = useState<ImportSummary | null>(null);
   const pendingImport = useRef<PreparedImport>(null);
-  const incomingDocument = useAppStore(incomingDocumentStore, ({ document }) => document);
 
   function showFailure(title: string, error: unknown) {
     playCue(services, 'error');
@@ -41,7 +42,9 @@ export function useBackupFlow() {
 
   async function startExport() {
     playCue(services, 'tap');
-    const result = await runTask(t('backup.export.running'), (task) => exportBackup(services, task));
+    const result = await runTask(t('backup.export.running'), (task) =>
+      exportBackup(services, task),
+    );
     if (result.status === 'failed') showFailure(t('backup.export.failed'), result.error);
     if (result.status !== 'completed') return;
     const { exportedAt, missingPhotoCount } = result.value;
@@ -93,17 +96,10 @@ export function useBackupFlow() {
     void takePendingImport()?.discard();
   }
 
-  const onIncomingDocument = useEffectEvent((document: DocumentReference) => {
-    incomingDocumentStore(services).setState({ document: null });
+  useIncomingDocument(progress === null && importSummary === null, (document) => {
     setMessage(null);
-    cancelImport();
     void inspectDocument(document);
   });
-
-  const isBusy = progress !== null;
-  useEffect(() => {
-    if (incomingDocument && !isBusy) onIncomingDocument(incomingDocument);
-  }, [incomingDocument, isBusy]);
 
   useEffect(() => () => void pendingImport.current?.discard(), []);
 

@@ -35,7 +35,12 @@ async function readPhoto({ ports, sync }: Services, id: string, task: Task) {
 }
 
 /** Returns the ids of the photos that could not be added. */
-async function addPhotos(services: Services, writer: ZipWriter, ids: readonly string[], task: Task) {
+async function addPhotos(
+  services: Services,
+  writer: ZipWriter,
+  ids: readonly string[],
+  task: Task,
+) {
   const missingIds: string[] = [];
   for (const [index, id] of ids.entries()) {
     const step = task.createStep(index, ids.length);
@@ -82,7 +87,8 @@ async function removePreviousExports(files: Files): Promise<void> {
 async function writeAndShare(services: Services, task: Task): Promise<ExportResult> {
   const { ports, lock, time } = services;
   const path: FilePath = `scratch/Countdown-Memory-${time.today()}${FILE_EXTENSION}`;
-  const shareFile = () => lock.duringSystemPrompt(() => ports.sharing.share(path, BACKUP_FILE_TYPE));
+  const shareFile = () =>
+    lock.duringSystemPrompt(() => ports.sharing.share(path, BACKUP_FILE_TYPE));
 
   let wasInBackground = false;
   const unsubscribe = ports.lifecycle.onChange((presence) => {

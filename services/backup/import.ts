@@ -38,7 +38,12 @@ async function stageArchive(source: ByteSource, staging: PhotoStaging, task: Tas
   return { data: archive.data, missingPhotoCount: archive.missingPhotoIds.length, photoCounts };
 }
 
-async function commitImport(services: Services, data: BackupData, staging: PhotoStaging, task: Task) {
+async function commitImport(
+  services: Services,
+  data: BackupData,
+  staging: PhotoStaging,
+  task: Task,
+) {
   const { library, lock, settings, events } = services;
   await staging.installNewPhotos(task.createSubtask(0, 0.4).reportProgress);
   await library.write(async (tx) => {
@@ -51,16 +56,26 @@ async function commitImport(services: Services, data: BackupData, staging: Photo
   await applyPendingSettings(services);
   await staging
     .finishInstallation()
-    .catch((error: unknown) => events.emit('problem', { title: 'backup.import.photosFailed', error }));
+    .catch((error: unknown) =>
+      events.emit('problem', { title: 'backup.import.photosFailed', error }),
+    );
 }
 
 /** Validates the whole of `document` and compares it with the library. */
-export function prepareImport(services: Services, document: DocumentReference, task: Task): Promise<PreparedImport> {
+export function prepareImport(
+  services: Services,
+  document: DocumentReference,
+  task: Task,
+): Promise<PreparedImport> {
   const { library, settings, sync } = services;
   const staging = createPhotoStaging(services);
 
   async function inspectSource(source: ByteSource): Promise<PreparedImport> {
-    const { data, missingPhotoCount, photoCounts } = await stageArchive(source, staging, task.createSubtask(0, 0.95));
+    const { data, missingPhotoCount, photoCounts } = await stageArchive(
+      source,
+      staging,
+      task.createSubtask(0, 0.95),
+    );
     // Replacements must be stamped later than whatever the cloud holds.
     await task.waitFor(sync.pullNow());
     const preview = await previewMerge(library, data.records, task.createSubtask(0.95, 1));
@@ -72,7 +87,8 @@ export function prepareImport(services: Services, document: DocumentReference, t
         missingPhotoCount,
         enablesArchiveLock: data.settings.archiveLock === true && !settings.current().archiveLock,
       },
-      commit: (commitTask) => commitImport(services, data, staging, commitTask).finally(staging.dispose),
+      commit: (commitTask) =>
+        commitImport(services, data, staging, commitTask).finally(staging.dispose),
       discard: staging.dispose,
     };
   }

@@ -7,12 +7,19 @@ import type { Transaction } from '@/services/library/transaction';
 
 const META_KEY = 'backup.pendingSettings';
 
-export async function journalSettings(tx: Transaction, imported: Partial<Settings>, current: Settings): Promise<void> {
+export async function journalSettings(
+  tx: Transaction,
+  imported: Partial<Settings>,
+  current: Settings,
+): Promise<void> {
   // An import can enable Archive Lock but never disable it, and never reopens Welcome.
   if (imported.archiveLock && !current.archiveLock) {
     await tx.save('lockRequest', { id: LOCK_REQUEST_ID });
   }
-  await tx.setMeta(META_KEY, JSON.stringify({ ...imported, archiveLock: undefined, onboarded: undefined }));
+  await tx.setMeta(
+    META_KEY,
+    JSON.stringify({ ...imported, archiveLock: undefined, onboarded: undefined }),
+  );
 }
 
 /** Never rejects: a failure is reported, and the journal is kept for the next launch. */

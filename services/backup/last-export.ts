@@ -11,5 +11,7 @@ export function getLastExportTime({ library }: Core): Promise<string | null> {
 export function saveLastExportTime({ library, events }: Core, exportedAt: string): Promise<void> {
   return library
     .write((tx) => tx.setMeta(META_KEY, exportedAt), 'upkeep')
-    .catch((error: unknown) => events.emit('problem', { title: 'backup.export.dateNotSaved', error }));
+    .catch((error: unknown) =>
+      events.emit('problem', { title: 'backup.export.dateNotSaved', error }),
+    );
 }

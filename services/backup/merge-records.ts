@@ -1,5 +1,10 @@
 import { hasSameData } from '@/domain/backup/comparison';
-import { BACKUP_KINDS, countRecords, type BackupKind, type BackupRecords } from '@/domain/backup/format';
+import {
+  BACKUP_KINDS,
+  countRecords,
+  type BackupKind,
+  type BackupRecords,
+} from '@/domain/backup/format';
 import { isoInstant } from '@/domain/calendar/local-time';
 import { chunks } from '@/domain/chunks';
 import { isItemKind, type Item, type RecordOf } from '@/domain/records/kinds';
@@ -44,7 +49,11 @@ export function createChangeCounts(): ChangeCounts {
   return { added: 0, replaced: 0, unchanged: 0 };
 }
 
-export async function previewMerge(reader: Reader, records: BackupRecords, task: Task): Promise<MergePreview> {
+export async function previewMerge(
+  reader: Reader,
+  records: BackupRecords,
+  task: Task,
+): Promise<MergePreview> {
   const counts = Object.fromEntries(
     BACKUP_KINDS.map((kind) => [kind, createChangeCounts()]),
   ) as MergePreview['counts'];

@@ -28,7 +28,9 @@ export interface BackupArchive {
 
 /** Re-zipping an extracted backup often moves it into a directory. */
 function findDataEntry(entries: readonly ZipEntry[]): ZipEntry {
-  const [entry, duplicate] = entries.filter(({ name }) => name.split('/').at(-1) === DATA_ENTRY_NAME);
+  const [entry, duplicate] = entries.filter(
+    ({ name }) => name.split('/').at(-1) === DATA_ENTRY_NAME,
+  );
   if (!entry) throw new InvalidBackupError('notBackup');
   if (duplicate) throw new InvalidBackupError('multipleBackups');
   return entry;
@@ -59,6 +61,7 @@ export async function readBackupArchive(source: ByteSource, task: Task): Promise
   }
 
   const undeclaredCount = missingPhotoIds.filter((id) => !data.missingPhotoIds.has(id)).length;
-  if (undeclaredCount > 0) throw new InvalidBackupError('missingPhotos', { total: undeclaredCount });
+  if (undeclaredCount > 0)
+    throw new InvalidBackupError('missingPhotos', { total: undeclaredCount });
   return { data, photoEntries, missingPhotoIds };
 }

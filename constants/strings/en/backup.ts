@@ -23,7 +23,8 @@ export const backup = {
     missingPhotos_other: '{{count, number}} photos are not in this backup',
     missingPhotosAdvice:
       "Everything else is. Photos that aren't on this device come from your cloud account, so go online, let it sync and export again.",
-    tooMuchText: 'A backup holds at most {{limit, number}} MB of text. Empty the Trash and try again.',
+    tooMuchText:
+      'A backup holds at most {{limit, number}} MB of text. Empty the Trash and try again.',
     tooManyPhotos: 'A backup holds at most {{limit, number}} files. Empty the Trash and try again.',
   },
   import: {
@@ -36,7 +37,8 @@ export const backup = {
     completed: 'Backup imported',
     unreadable: "This backup can't be read",
     failed: "The backup couldn't be imported",
-    settingsFailed: "Your items were imported. The backup's settings will follow when the app next starts.",
+    settingsFailed:
+      "Your items were imported. The backup's settings will follow when the app next starts.",
     photosFailed: "Your items were imported, but some photos couldn't be replaced.",
   },
   preview: {
@@ -45,8 +47,10 @@ export const backup = {
     added: '{{total, number}} added',
     replaced: '{{total, number}} replaced',
     noChanges: 'Every item in this backup is already here.',
-    newer_one: '{{count, number}} replaced item is newer on this device. Its later changes will be lost.',
-    newer_other: '{{count, number}} replaced items are newer on this device. Their later changes will be lost.',
+    newer_one:
+      '{{count, number}} replaced item is newer on this device. Its later changes will be lost.',
+    newer_other:
+      '{{count, number}} replaced items are newer on this device. Their later changes will be lost.',
     missingPhotos_one: '{{count, number}} photo was missing when this backup was made.',
     missingPhotos_other: '{{count, number}} photos were missing when this backup was made.',
     footnote: "Your other items stay as they are. The backup's settings replace yours.",

@@ -27,5 +27,8 @@ export function expectBackup({ infoPlist, application, read }: NativeProjects): 
     read(`${XML_DIRECTORY}/data_extraction_rules.xml`),
     /<cloud-backup>\s*<exclude domain="file" path="photos"/,
   );
-  assert.match(read(`${XML_DIRECTORY}/full_backup_content.xml`), /<exclude domain="file" path="photos"/);
+  assert.match(
+    read(`${XML_DIRECTORY}/full_backup_content.xml`),
+    /<exclude domain="file" path="photos"/,
+  );
 }

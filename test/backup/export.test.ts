@@ -1,0 +1,136 @@
+import { truncateSync } from 'node:fs';
+
+import { MAX_DATA_SIZE, MAX_PHOTO_SIZE } from '@/domain/backup/format';
+import { exportBackup } from '@/services/backup/export';
+import { getLastExportTime } from '@/services/backup/last-export';
+import { encodeBackupData } from '@/services/backup/snapshot';
+import { CancellationError, createTask } from '@/services/task';
+
+import { createSamplePhone, generatePhoto } from './sample-library';
+import { createTaskCancelledAt, exportToFile, loadBackup, updateRecord } from './support';
+
+let phone;
+beforeEach(async () => {
+  phone = await createSamplePhone();
+});
+
+async function exportAndLoad() {
+  return loadBackup(await exportToFile(phone));
+}
+
+async function expectNoExport() {
+  expect(phone.ports.sharing.shared).toEqual([]);
+  expect(await phone.ports.files.list('scratch')).toEqual([]);
+  expect(await getLastExportTime(phone)).toBeNull();
+}
+
+test('shares a dated .daymark file', async () => {
+  expect(await exportToFile(phone)).toMatch(/Countdown-Memory-2027-01-07\.daymark$/);
+});
+
+test('writes data.json and one entry per photo', async () => {
+  const { zip } = await exportAndLoad();
+  expect(Object.keys(zip.files).sort()).toEqual([
+    'data.json',
+    'photos/beach.jpg',
+    'photos/cover.jpg',
+    'photos/sunset.jpg',
+  ]);
+});
+
+test('writes the documented top-level fields, and so no entitlement', async () => {
+  const { data } = await exportAndLoad();
+  expect(Object.keys(data).join(' ')).toBe(
+    'format version exportedAt settings categories days moments timelines entries photos goals checkIns cardStyles',
+  );
+});
+
+test('identifies a card style by itemId', async () => {
+  expect((await exportAndLoad()).data.cardStyles).toMatchObject([{ itemId: 'trip' }]);
+});
+
+test('omits a photo that no item references', async () => {
+  await updateRecord(phone, 'day', 'trip', { coverImageId: null });
+  const { zip, data } = await exportAndLoad();
+  expect(data.photos.map(({ id }) => id)).toEqual(['beach', 'sunset']);
+  expect(zip.file('photos/cover.jpg')).toBeNull();
+});
+
+test('fetches a photo that is only in the cloud', async () => {
+  await phone.ports.files.remove('photos/cover.jpg');
+  phone.sync.fetchPhoto = async (id) => {
+    await phone.ports.files.write(`photos/${id}.jpg`, generatePhoto(id));
+    return true;
+  };
+  expect((await exportAndLoad()).zip.file('photos/cover.jpg')).not.toBeNull();
+});
+
+test('reports a photo that is unavailable', async () => {
+  await phone.ports.files.remove('photos/cover.jpg');
+  expect(await exportBackup(phone, createTask())).toMatchObject({ missingPhotoCount: 1 });
+});
+
+test.each([0, MAX_PHOTO_SIZE + 1])('declares a photo of %i bytes as missing', async (size) => {
+  truncateSync(await phone.ports.files.uri('photos/cover.jpg'), size);
+  expect((await exportAndLoad()).data.missingPhotos).toEqual(['cover']);
+});
+
+test('refuses to write a data.json that import would reject', () => {
+  const snapshot = { collectionChunks: [new Uint8Array(MAX_DATA_SIZE)], photoIds: [] };
+  expect(() => encodeBackupData(phone, snapshot, [])).toThrow('backup.export.tooMuchText');
+});
+
+test('persists the time of the export', async () => {
+  await exportToFile(phone);
+  expect(await getLastExportTime(await phone.relaunch())).toBe('2027-01-07T12:00:00.000Z');
+});
+
+test('deletes the previous export', async () => {
+  await exportToFile(phone);
+  phone.ports.clock.set('2027-01-08T12:00:00Z');
+  await exportToFile(phone);
+  expect(await phone.ports.files.list('scratch')).toEqual(['Countdown-Memory-2027-01-08.daymark']);
+});
+
+test.each([1, 50, 100])('cancelling at %i%% leaves nothing behind', async (percent) => {
+  await expect(exportToFile(phone, createTaskCancelledAt(percent))).rejects.toThrow(
+    CancellationError,
+  );
+  await expectNoExport();
+});
+
+test('a full disk leaves nothing behind', async () => {
+  let writeCount = 0;
+  phone.ports.files.beforeWrite = () => {
+    if (++writeCount > 3) throw new Error('ENOSPC');
+  };
+  await expect(exportToFile(phone)).rejects.toThrow('ENOSPC');
+  await expectNoExport();
+});
+
+describe('with Archive Lock on', () => {
+  beforeEach(() => phone.lock.enable());
+
+  test('cancelling authentication exports nothing', async () => {
+    phone.ports.deviceLock.nextResult = 'cancelled';
+    await expect(exportToFile(phone)).rejects.toThrow(CancellationError);
+    await expectNoExport();
+  });
+
+  test('authenticates once', async () => {
+    await exportToFile(phone);
+    expect(phone.ports.deviceLock.promptCount).toBe(1);
+  });
+
+  test('authenticates again before sharing if the app was in the background', async () => {
+    function leaveAndReturn() {
+      phone.ports.lifecycle.become('background');
+      phone.ports.lifecycle.become('active');
+      phone.ports.deviceLock.nextResult = 'cancelled';
+    }
+    await expect(exportToFile(phone, createTask({ onProgress: leaveAndReturn }))).rejects.toThrow(
+      CancellationError,
+    );
+    await expectNoExport();
+  });
+});

@@ -1,0 +1,73 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import JSZip from 'jszip';
+
+import { BACKUP_KINDS } from '@/domain/backup/format';
+import { exportBackup } from '@/services/backup/export';
+import { prepareImport } from '@/services/backup/import';
+import { createTask } from '@/services/task';
+import { hashBytes } from '@/test/support/bytes';
+import { createDocumentReference } from '@/test/support/ports/documents';
+import { makeScratchFolder } from '@/test/support/scratch';
+
+/** Returns the path of the shared file. */
+export async function exportToFile(phone, task = createTask()) {
+  await exportBackup(phone, task);
+  return phone.ports.sharing.shared.at(-1).path;
+}
+
+export function prepareFile(phone, path, task = createTask()) {
+  return prepareImport(phone, createDocumentReference(path), task);
+}
+
+export async function importFile(phone, path) {
+  const preparedImport = await prepareFile(phone, path);
+  await preparedImport.commit(createTask());
+  return preparedImport.summary;
+}
+
+export function writeTempFile(content, name = 'backup.daymark') {
+  const path = join(makeScratchFolder(), name);
+  writeFileSync(path, content);
+  return path;
+}
+
+export async function loadBackup(path) {
+  const zip = await JSZip.loadAsync(readFileSync(path));
+  return { zip, data: JSON.parse(await zip.file('data.json').async('string')) };
+}
+
+/** Returns the path of a copy that `modify(data, zip)` has changed. */
+export async function modifyBackup(path, modify) {
+  const { zip, data } = await loadBackup(path);
+  modify(data, zip);
+  zip.file('data.json', JSON.stringify(data));
+  return writeTempFile(await zip.generateAsync({ type: 'uint8array' }));
+}
+
+/** Everything that a backup covers, and any temporary files. */
+export async function readState({ library, settings, ports: { files } }) {
+  const records = {};
+  for (const kind of BACKUP_KINDS) records[kind] = await library.select(kind, 'ORDER BY id');
+  const photoHashes = {};
+  for (const name of await files.list('photos')) {
+    photoHashes[name] = hashBytes(await files.read(`photos/${name}`));
+  }
+  return {
+    records,
+    photoHashes,
+    settings: settings.current(),
+    tempFiles: await files.list('scratch'),
+  };
+}
+
+export function updateRecord({ library }, kind, id, changes) {
+  return library.write(async (tx) => tx.save(kind, { ...(await tx.get(kind, id)), ...changes }));
+}
+
+export function createTaskCancelledAt(cancelPercent) {
+  const controller = new AbortController();
+  const onProgress = (percent) => percent >= cancelPercent && controller.abort();
+  return createTask({ signal: controller.signal, onProgress });
+}
