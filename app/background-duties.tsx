@@ -1,6 +1,7 @@
 import { useArchiveWatch } from '@/hooks/start-up/use-archive-watch';
 import { useCloudSync } from '@/hooks/start-up/use-cloud-sync';
 import { useDraftRecovery } from '@/hooks/start-up/use-draft-recovery';
+import { useImportRecovery } from '@/hooks/start-up/use-import-recovery';
 import { useIncomingFiles } from '@/hooks/start-up/use-incoming-files';
 import { useLaunchCleanup } from '@/hooks/start-up/use-launch-cleanup';
 import { usePackWatch } from '@/hooks/start-up/use-pack-watch';
@@ -19,6 +20,7 @@ export default function BackgroundDuties() {
   useReminderTaps();
   useArchiveWatch();
   useIncomingFiles();
+  useImportRecovery();
   useDraftRecovery();
   return null;
 }
