@@ -1,4 +1,41 @@
-// TODO: not built yet.
+import AddButton from '@/components/ui/add-button';
+import Loaded from '@/components/ui/loaded';
+import PageList from '@/components/ui/page-list';
+import Screen from '@/components/ui/screen';
+import { ALL_CATEGORIES, type DaySummary } from '@/domain/days/list';
+import { useDayFilter } from '@/hooks/days/use-day-filter';
+import { useVisibleDays } from '@/hooks/days/use-visible-days';
+import { useNavigator } from '@/hooks/navigation/use-navigator';
+import { useLanguage } from '@/hooks/use-language';
+
+import CategoryFilter from './category-filter';
+import DayRow from './day-row';
+import DaysHeader from './days-header';
+import EmptyDays from './empty-days';
+import ManualOrderList from './manual-order-list';
+
+const getDayId = ({ id }: DaySummary) => id;
+// The key stops a recycled cell from showing another Day's open swipe actions.
+const renderDay = ({ item }: { item: DaySummary }) => <DayRow key={item.id} day={item} />;
+
 export default function DayList() {
-  return null;
+  const { t } = useLanguage();
+  const navigator = useNavigator();
+  const { filter } = useDayFilter();
+  const visibleDays = useVisibleDays(filter);
+  return (
+    <Screen>
+      <DaysHeader />
+      <CategoryFilter />
+      <Loaded from={visibleDays}>
+        {({ days, sort }) => {
+          if (days.length === 0) return <EmptyDays isFiltered={filter !== ALL_CATEGORIES} />;
+          // The key resets the scroll position when the filter changes.
+          if (sort === 'own') return <ManualOrderList key={filter} days={days} />;
+          return <PageList key={filter} items={days} getKey={getDayId} renderItem={renderDay} />;
+        }}
+      </Loaded>
+      <AddButton label={t('days.add')} onPress={() => navigator.navigate('NewDay')} />
+    </Screen>
+  );
 }

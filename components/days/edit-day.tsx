@@ -1,4 +1,11 @@
-// TODO: not built yet.
-export default function EditDay(_: { readonly id: string }) {
-  return null;
+import ItemGate from '@/components/ui/item-gate';
+
+import DayEditor from './day-editor';
+
+export default function EditDay({ id }: { readonly id: string }) {
+  return (
+    <ItemGate editing kind="day" id={id}>
+      {(day) => <DayEditor initialDay={day} />}
+    </ItemGate>
+  );
 }

@@ -1,4 +1,33 @@
-// TODO: not built yet.
-export default function NewDay(_: { readonly date?: string }) {
-  return null;
+import { useState } from 'react';
+
+import { isIsoDate } from '@/domain/calendar/iso-date';
+import { ALL_CATEGORIES } from '@/domain/days/list';
+import { BLANK_DAY } from '@/domain/records/blanks';
+import { useDayFilter } from '@/hooks/days/use-day-filter';
+import { useAppStore, useServices } from '@/hooks/use-services';
+import { daysStore } from '@/stores/days-store';
+
+import DayEditor from './day-editor';
+import type { DayFormValues } from './day-form';
+
+/** `date` comes from a link, so an invalid value falls back to today. */
+export default function NewDay({ date }: { readonly date?: unknown }) {
+  const { ports, time } = useServices();
+  const { categoryId, setFilter } = useDayFilter();
+  const setScrollTarget = useAppStore(daysStore, (state) => state.setScrollTarget);
+  const [initialDay] = useState(() => ({
+    ...BLANK_DAY,
+    id: ports.device.randomId(),
+    title: '',
+    date: typeof date === 'string' && isIsoDate(date) ? date : time.today(),
+    categoryId,
+  }));
+
+  /** Makes sure that the list will show the new Day. */
+  function prepareList(values: DayFormValues) {
+    if (values.categoryId !== categoryId) setFilter(ALL_CATEGORIES);
+    setScrollTarget(initialDay.id);
+  }
+
+  return <DayEditor isNew initialDay={initialDay} onBeforeSave={prepareList} />;
 }

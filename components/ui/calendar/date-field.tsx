@@ -84,7 +84,13 @@ export default function DateField({
                 />
               )}
             />
-            <TypedDate value={value} error={error} onChange={onChange} onSubmit={pickDate} />
+            <TypedDate
+              label={t(showLunar ? 'days.lunar.typeGregorian' : 'picker.typeDate')}
+              value={value}
+              error={error}
+              onChange={onChange}
+              onSubmit={pickDate}
+            />
           </View>
           {children}
         </>

@@ -8,6 +8,7 @@ import { useLanguage } from '@/hooks/use-language';
 const EXAMPLE_DATE: IsoDate = '1990-12-31';
 
 interface Props {
+  readonly label: string;
   readonly value: IsoDate;
   /** The failed schema rule, if any. */
   readonly error?: string;
@@ -17,7 +18,7 @@ interface Props {
   readonly onSubmit: (date: IsoDate) => void;
 }
 
-export default function TypedDate({ value, error, onChange, onSubmit }: Props) {
+export default function TypedDate({ label, value, error, onChange, onSubmit }: Props) {
   const { t, format } = useLanguage();
   const [input, setInput] = useState({ text: '', parsedDate: value, initialDate: value });
   const [isSubmitted, setSubmitted] = useState(false);
@@ -42,7 +43,7 @@ export default function TypedDate({ value, error, onChange, onSubmit }: Props) {
 
   return (
     <TextField
-      label={t('picker.typeDate')}
+      label={label}
       placeholder={t('picker.example', { date: format.date(EXAMPLE_DATE, 'numeric') })}
       keyboardType="numbers-and-punctuation"
       autoCorrect={false}

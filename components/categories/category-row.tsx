@@ -1,0 +1,91 @@
+import { StyleSheet, View } from 'react-native';
+
+import DragHandle from '@/components/ui/drag-handle';
+import Icon from '@/components/ui/icon';
+import IconButton from '@/components/ui/icon-button';
+import Page from '@/components/ui/page';
+import SwipeRow from '@/components/ui/swipe-row';
+import Text from '@/components/ui/text';
+import { SIZE, SPACE } from '@/constants/tokens';
+import type { Category } from '@/domain/records/kinds';
+import { useCategory } from '@/hooks/days/use-categories';
+import { useMoveActions, type Neighbours } from '@/hooks/days/use-move-actions';
+import { useAction } from '@/hooks/use-action';
+import { useConfirm } from '@/hooks/use-confirm';
+import { useLanguage } from '@/hooks/use-language';
+import { deleteCategory } from '@/services/days/categories';
+
+interface Props extends Neighbours {
+  readonly category: Category;
+  readonly onEdit: () => void;
+  readonly onMove: (targetId: string) => unknown;
+}
+
+export default function CategoryRow({ category, previousId, nextId, onEdit, onMove }: Props) {
+  const { id, name } = category;
+  const { t } = useLanguage();
+  const { color } = useCategory(id);
+  const confirm = useConfirm();
+  const runAction = useAction();
+  const moveActions = useMoveActions({ previousId, nextId }, onMove);
+
+  async function confirmDeletion() {
+    const isConfirmed = await confirm({
+      title: t('days.categories.deleteTitle', { name }),
+      message: t('days.categories.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    if (isConfirmed) await runAction((services) => deleteCategory(services, id), 'remove');
+  }
+
+  return (
+    <SwipeRow
+      label={name}
+      title={name}
+      actions={[
+        { label: t('common.edit'), icon: 'pencil-outline', tone: 'accent', onPress: onEdit },
+        {
+          label: t('common.delete'),
+          icon: 'trash-can-outline',
+          tone: 'danger',
+          onPress: confirmDeletion,
+        },
+      ]}
+      moreActions={moveActions}
+      onPress={onEdit}
+      controls={
+        <>
+          <View style={styles.deleteButton}>
+            <IconButton
+              icon="trash-can-outline"
+              tone="muted"
+              label={t('days.categories.deleteNamed', { name })}
+              onPress={confirmDeletion}
+            />
+          </View>
+          <DragHandle />
+        </>
+      }
+    >
+      <Page spine={color} style={styles.page}>
+        <Icon name="tag" color={color} />
+        <Text variant="heading" style={styles.name}>
+          {name}
+        </Text>
+      </Page>
+    </SwipeRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingRight: 2 * SIZE.touch },
+  name: { flex: 1 },
+  deleteButton: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    right: SIZE.touch,
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,69 @@
+import { StyleSheet, View } from 'react-native';
+
+import BigNumber from '@/components/ui/big-number';
+import { DRAG_HANDLE_INSET } from '@/components/ui/drag-handle';
+import Icon from '@/components/ui/icon';
+import Page from '@/components/ui/page';
+import Photo from '@/components/ui/photo';
+import Text from '@/components/ui/text';
+import { SIZE, SPACE } from '@/constants/tokens';
+import type { DayCount } from '@/domain/days/count';
+import type { DaySummary } from '@/domain/days/list';
+import { useLanguage } from '@/hooks/use-language';
+import { useLineHeight } from '@/hooks/use-line-height';
+import { countParts } from '@/services/language/wording';
+
+/** In line heights. When the title would be narrower than this, the count wraps below it. */
+const MIN_TITLE_WIDTH = 4.5;
+
+interface Props {
+  readonly day: DaySummary;
+  readonly count: DayCount;
+  readonly subtitle: string;
+  readonly color: string;
+  readonly hasDragHandle: boolean;
+}
+
+export default function DayCard({ day, count, subtitle, color, hasDragHandle }: Props) {
+  const language = useLanguage();
+  const flexBasis = useLineHeight('heading') * MIN_TITLE_WIDTH;
+  return (
+    <Page spine={color} style={[styles.page, hasDragHandle && styles.besideHandle]}>
+      {day.coverImageId && <Photo id={day.coverImageId} size="thumbnail" style={styles.cover} />}
+      <View style={[styles.labels, { flexBasis }]}>
+        <View style={styles.titleRow}>
+          <Text variant="heading" style={styles.title}>
+            {day.title}
+          </Text>
+          {day.pinned && <Icon name="pin" size={SIZE.smallIcon} tone="muted" />}
+        </View>
+        <Text variant="small" tone="muted">
+          {subtitle}
+        </Text>
+      </View>
+      <BigNumber
+        {...countParts(language, count)}
+        variant={count.direction === 'today' ? 'headline' : 'number'}
+        color={color}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: {
+    minHeight: SIZE.thumbnail + 2 * SPACE.md,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACE.md,
+    paddingVertical: SPACE.md,
+  },
+  besideHandle: { paddingRight: DRAG_HANDLE_INSET },
+  cover: { width: SIZE.thumbnail, height: SIZE.thumbnail, marginRight: 'auto' },
+  labels: { flexGrow: 1, flexShrink: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xxs },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+
+import EditorScreen from '@/components/ui/editor-screen';
+import FormNote from '@/components/ui/form-note';
+import FormTitle from '@/components/ui/form-title';
+import Lines from '@/components/ui/lines';
+import Section from '@/components/ui/section';
+import type { Unstamped } from '@/domain/records/kinds';
+import { useCategory } from '@/hooks/days/use-categories';
+import { usePhotoPicker } from '@/hooks/photos/use-photo-picker';
+import { useEditorForm } from '@/hooks/use-editor-form';
+import { useLanguage } from '@/hooks/use-language';
+import { useServices } from '@/hooks/use-services';
+import { saveDay } from '@/services/days/save';
+import type { NewPhoto } from '@/services/photos';
+
+import CategoryField from './category-field';
+import CoverField from './cover-field';
+import DateFields from './date-fields';
+import { DAY_FORM_SCHEMA, pickFormValues, type DayFormValues } from './day-form';
+import ReminderFields from './reminder-fields';
+import RepeatFields from './repeat-fields';
+
+interface Props {
+  /** Read on mount only: Save writes the fields that differ from it. */
+  readonly initialDay: Unstamped<'day'>;
+  readonly isNew?: boolean;
+  readonly onBeforeSave?: (values: DayFormValues) => void;
+}
+
+export default function DayEditor({ initialDay, isNew = false, onBeforeSave }: Props) {
+  const { t } = useLanguage();
+  const services = useServices();
+  const [opened] = useState(initialDay);
+  const [photos, setPhotos] = useState<readonly NewPhoto[]>([]);
+  const { form, submit, unsaved } = useEditorForm(DAY_FORM_SCHEMA, pickFormValues(opened));
+  const { control } = form;
+  const { value: categoryId, onChange: setCategoryId } = useController({
+    control,
+    name: 'categoryId',
+  }).field;
+  const { value: coverId, onChange: setCoverId } = useController({
+    control,
+    name: 'coverImageId',
+  }).field;
+  const { color } = useCategory(categoryId);
+  const photoPicker = usePhotoPicker((photo) => {
+    setPhotos((previous) => [...previous, photo]);
+    setCoverId(photo.id);
+  });
+
+  function saveValues(edited: DayFormValues) {
+    onBeforeSave?.(edited);
+    return saveDay(services, { opened, edited, photos });
+  }
+
+  return (
+    <EditorScreen
+      title={t(isNew ? 'days.new' : 'days.edit')}
+      unsaved={unsaved}
+      busy={photoPicker.copying}
+      onSave={() => submit(saveValues)}
+      onDiscard={() => services.photos.release(photos.map(({ id }) => id))}
+    >
+      <Section spine={color}>
+        <FormTitle
+          autoFocus={isNew}
+          control={control}
+          name="title"
+          label={t('editor.title')}
+          placeholder={t('days.fields.titlePlaceholder')}
+          color={color}
+        />
+        <Lines>
+          <DateFields form={form} startsOpen={isNew} />
+        </Lines>
+      </Section>
+      <Section spine={color}>
+        <RepeatFields form={form} />
+        <CategoryField value={categoryId} onChange={setCategoryId} />
+        <CoverField
+          photoId={coverId}
+          isBusy={photoPicker.copying}
+          onPick={() => photoPicker.pick(1)}
+          onRemove={() => setCoverId(null)}
+        />
+        <ReminderFields form={form} />
+        <FormNote control={control} name="note" />
+      </Section>
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,68 @@
+import { StyleSheet } from 'react-native';
+
+import BreakdownFigures from '@/components/ui/breakdown-figures';
+import Lines from '@/components/ui/lines';
+import NoteText from '@/components/ui/note-text';
+import Page from '@/components/ui/page';
+import PageHeading from '@/components/ui/page-heading';
+import Photo from '@/components/ui/photo';
+import Row from '@/components/ui/row';
+import Ruled from '@/components/ui/ruled';
+import { SPACE } from '@/constants/tokens';
+import { countDay } from '@/domain/days/count';
+import type { Day } from '@/domain/records/kinds';
+import { useCategory } from '@/hooks/days/use-categories';
+import { useLanguage } from '@/hooks/use-language';
+import { useToday } from '@/hooks/use-today';
+import { formatReminderOffsets } from '@/services/days/wording';
+
+import HeroCount from './hero-count';
+import MilestoneRows from './milestone-rows';
+import OccurrenceRows from './occurrence-rows';
+
+const COVER_ASPECT_RATIO = 2.3;
+
+export default function DayPage({ day }: { readonly day: Day }) {
+  const language = useLanguage();
+  const { t } = language;
+  const today = useToday();
+  const { name: categoryName, color } = useCategory(day.categoryId);
+  const count = countDay(day, today);
+  return (
+    <Page spine={color} style={styles.page}>
+      {day.coverImageId && (
+        <Photo
+          id={day.coverImageId}
+          size="full"
+          label={t('days.fields.cover')}
+          style={styles.cover}
+        />
+      )}
+      <PageHeading title={day.title} caption={categoryName} color={color} />
+      <HeroCount count={count} color={color} />
+      {count.direction !== 'today' && <BreakdownFigures from={today} to={count.target} />}
+      <OccurrenceRows day={day} count={count} />
+      <Row
+        label={t('days.fields.reminders')}
+        value={formatReminderOffsets(language, day.reminderOffsets)}
+      />
+      {count.direction !== 'left' && <MilestoneRows day={day} />}
+      <Ruled>
+        {day.note ? <NoteText>{day.note}</NoteText> : null}
+        <Lines>
+          <Row
+            label={t('days.detail.total')}
+            value={t(count.direction === 'today' ? 'count.today' : 'count.days', {
+              count: count.days,
+            })}
+          />
+        </Lines>
+      </Ruled>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { paddingBottom: SPACE.xs },
+  cover: { aspectRatio: COVER_ASPECT_RATIO, marginBottom: SPACE.md },
+});

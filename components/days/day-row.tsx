@@ -1,0 +1,67 @@
+import DragHandle from '@/components/ui/drag-handle';
+import ItemSwipeRow from '@/components/ui/item-swipe-row';
+import { countDay } from '@/domain/days/count';
+import type { DaySummary } from '@/domain/days/list';
+import { useCategory } from '@/hooks/days/use-categories';
+import { useMoveActions, type Neighbours } from '@/hooks/days/use-move-actions';
+import { useNavigator } from '@/hooks/navigation/use-navigator';
+import { useAction } from '@/hooks/use-action';
+import { useLanguage } from '@/hooks/use-language';
+import { useToday } from '@/hooks/use-today';
+import { setDayPinned } from '@/services/days/save';
+import { describeDay } from '@/services/days/wording';
+
+import DayCard from './day-card';
+
+interface Props extends Neighbours {
+  readonly day: DaySummary;
+  /** Given inside a `DraggableList`, where it also adds the drag handle. */
+  readonly onMove?: (id: string, targetId: string) => unknown;
+}
+
+export default function DayRow({ day, previousId, nextId, onMove }: Props) {
+  const { id, pinned } = day;
+  const language = useLanguage();
+  const { t } = language;
+  const navigator = useNavigator();
+  const runAction = useAction();
+  const today = useToday();
+  const category = useCategory(day.categoryId);
+  const moveActions = useMoveActions({ previousId, nextId }, (targetId) => onMove?.(id, targetId));
+  const count = countDay(day, today);
+  const { subtitle, sentence } = describeDay(language, day, count, category.name);
+
+  return (
+    <ItemSwipeRow
+      kind="day"
+      id={id}
+      label={sentence}
+      title={day.title}
+      leadingActions={[
+        {
+          label: t(pinned ? 'days.actions.unpin' : 'days.actions.pin'),
+          icon: pinned ? 'pin-off-outline' : 'pin-outline',
+          tone: 'accent',
+          onPress: () => runAction((services) => setDayPinned(services, id, !pinned), 'tap'),
+        },
+      ]}
+      moreActions={[
+        {
+          label: t('common.edit'),
+          icon: 'pencil-outline',
+          onPress: () => navigator.navigate('EditDay', { id }),
+        },
+        ...moveActions,
+      ]}
+      controls={onMove && <DragHandle />}
+    >
+      <DayCard
+        day={day}
+        count={count}
+        subtitle={subtitle}
+        color={category.color}
+        hasDragHandle={Boolean(onMove)}
+      />
+    </ItemSwipeRow>
+  );
+}

@@ -1,0 +1,50 @@
+import IconButton from '@/components/ui/icon-button';
+import MenuButton from '@/components/ui/menu-button';
+import SearchButton from '@/components/ui/search-button';
+import TabHeader from '@/components/ui/tab-header';
+import { useOpenArchive } from '@/hooks/lock/use-open-archive';
+import { useNavigator } from '@/hooks/navigation/use-navigator';
+import { useLanguage } from '@/hooks/use-language';
+import { useChangeSettings, useSetting } from '@/hooks/use-setting';
+
+export default function DaysHeader() {
+  const { t } = useLanguage();
+  const navigator = useNavigator();
+  const openArchive = useOpenArchive();
+  const changeSettings = useChangeSettings();
+  const otherSort = useSetting('daySort') === 'own' ? 'soonest' : 'own';
+  const calendarAction = {
+    icon: 'calendar-month-outline',
+    label: t('screens.calendar'),
+    onPress: () => navigator.navigate('Calendar'),
+  } as const;
+
+  return (
+    <TabHeader title={t('screens.days')}>
+      <SearchButton />
+      <IconButton {...calendarAction} />
+      <MenuButton
+        label={t('days.menu')}
+        actions={[
+          {
+            icon: otherSort === 'soonest' ? 'sort-clock-ascending-outline' : 'sort-variant',
+            label: t(`days.sort.${otherSort}`),
+            onPress: () => changeSettings({ daySort: otherSort }),
+          },
+          calendarAction,
+          {
+            icon: 'calculator-variant-outline',
+            label: t('screens.calculator'),
+            onPress: () => navigator.navigate('Calculator'),
+          },
+          { icon: 'archive-outline', label: t('screens.archive'), onPress: openArchive },
+          {
+            icon: 'trash-can-outline',
+            label: t('screens.trash'),
+            onPress: () => navigator.navigate('Trash'),
+          },
+        ]}
+      />
+    </TabHeader>
+  );
+}

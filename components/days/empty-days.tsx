@@ -1,0 +1,25 @@
+import EmptyState from '@/components/ui/empty-state';
+import ImportLink from '@/components/ui/import-link';
+import { useLanguage } from '@/hooks/use-language';
+
+export default function EmptyDays({ isFiltered }: { readonly isFiltered: boolean }) {
+  const { t } = useLanguage();
+  if (isFiltered) {
+    return (
+      <EmptyState
+        icon="tag-outline"
+        title={t('days.empty.filteredTitle')}
+        message={t('days.empty.filteredMessage')}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="calendar-heart"
+      title={t('days.empty.title')}
+      message={t('days.empty.message')}
+    >
+      <ImportLink />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,55 @@
+import { useRef } from 'react';
+import type { FlatList } from 'react-native';
+
+import DraggableList from '@/components/ui/draggable-list';
+import type { DaySummary } from '@/domain/days/list';
+import { useScrollTarget } from '@/hooks/days/use-scroll-target';
+import { useAction } from '@/hooks/use-action';
+import { useAppStore } from '@/hooks/use-services';
+import { reorderDay } from '@/services/days/reorder';
+import { daysStore } from '@/stores/days-store';
+
+import DayRow from './day-row';
+
+const INITIAL_ROW_COUNT = 8;
+const ROWS_PER_BATCH = 4;
+/** In viewport heights, centred on the visible one. */
+const RENDER_WINDOW = 5;
+
+export default function ManualOrderList({ days }: { readonly days: DaySummary[] }) {
+  const listRef = useRef<FlatList<DaySummary>>(null);
+  const loadAll = useAppStore(daysStore, (state) => state.loadAll);
+  const runAction = useAction();
+  const retryScroll = useScrollTarget(listRef, days);
+
+  const moveDay = (id: string, targetId: string) =>
+    runAction((services) => reorderDay(services, id, targetId), 'tap');
+
+  /** Pinned and unpinned Days cannot swap with each other. */
+  function getNeighbourId(day: DaySummary, index: number) {
+    const neighbour = days[index];
+    return neighbour?.pinned === day.pinned ? neighbour.id : undefined;
+  }
+
+  return (
+    <DraggableList
+      ref={listRef}
+      data={days}
+      onMove={moveDay}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      maxToRenderPerBatch={ROWS_PER_BATCH}
+      windowSize={RENDER_WINDOW}
+      onEndReached={loadAll}
+      onEndReachedThreshold={2}
+      onScrollToIndexFailed={retryScroll}
+      renderItem={({ item, index }) => (
+        <DayRow
+          day={item}
+          previousId={getNeighbourId(item, index - 1)}
+          nextId={getNeighbourId(item, index + 1)}
+          onMove={moveDay}
+        />
+      )}
+    />
+  );
+}

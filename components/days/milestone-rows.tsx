@@ -1,0 +1,39 @@
+import { StyleSheet } from 'react-native';
+
+import Lines from '@/components/ui/lines';
+import Row from '@/components/ui/row';
+import Ruled from '@/components/ui/ruled';
+import Text from '@/components/ui/text';
+import { SPACE } from '@/constants/tokens';
+import { nextMilestones } from '@/domain/days/milestones';
+import type { Day } from '@/domain/records/kinds';
+import { useLanguage } from '@/hooks/use-language';
+import { useToday } from '@/hooks/use-today';
+
+const MILESTONE_COUNT = 3;
+
+export default function MilestoneRows({ day }: { readonly day: Day }) {
+  const { t, format } = useLanguage();
+  const today = useToday();
+  const milestones = nextMilestones(day, today, MILESTONE_COUNT);
+  if (milestones.length === 0) return null;
+  return (
+    <Ruled>
+      <Text variant="caption" role="heading" style={styles.heading}>
+        {t('days.detail.milestones')}
+      </Text>
+      <Lines>
+        {milestones.map(({ date, unit, amount }) => (
+          <Row
+            key={`${amount} ${unit}`}
+            icon={day.remindMilestones ? 'bell-outline' : 'flag-variant-outline'}
+            label={t(unit === 'days' ? 'count.days' : 'days.detail.years', { count: amount })}
+            value={date === today ? t('count.today') : format.date(date, 'full')}
+          />
+        ))}
+      </Lines>
+    </Ruled>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { paddingTop: SPACE.lg } });

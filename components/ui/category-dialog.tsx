@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { Controller } from 'react-hook-form';
+
+import { ACCENTS } from '@/constants/tokens';
+import type { Category } from '@/domain/records/kinds';
+import { buildCategoryFormSchema } from '@/domain/days/category-form';
+import { useCategories } from '@/hooks/days/use-categories';
+import { useEditorForm } from '@/hooks/use-editor-form';
+import { useLanguage } from '@/hooks/use-language';
+import { useServices } from '@/hooks/use-services';
+import { saveCategory } from '@/services/days/categories';
+import { describeError } from '@/services/errors';
+import { playCue } from '@/services/feedback';
+
+import Button from './button';
+import Dialog from './dialog';
+import DialogActions from './dialog-actions';
+import FieldError from './field-error';
+import FormTitle from './form-title';
+import Swatches from './swatches';
+
+interface Props {
+  /** Omit it to create a category. */
+  readonly category?: Category;
+  readonly onSaved?: (id: string) => void;
+  readonly onDismiss: () => void;
+}
+
+function CategoryForm({ category, onSaved, onDismiss }: Props) {
+  const { t } = useLanguage();
+  const services = useServices();
+  const [id] = useState(() => category?.id ?? services.ports.device.randomId());
+  const [failure, setFailure] = useState<string>();
+  const otherCategories = (useCategories().data ?? []).filter((other) => other.id !== id);
+  const unusedAccent = ACCENTS.find(({ light }) =>
+    otherCategories.every(({ color }) => color !== light),
+  );
+  const { form, submit } = useEditorForm(buildCategoryFormSchema(otherCategories), {
+    name: category?.name ?? '',
+    color: category?.color ?? (unusedAccent ?? ACCENTS[0]).light,
+  });
+
+  async function submitForm() {
+    const isSaved = await submit((fields) => saveCategory(services, { id, ...fields })).catch(
+      (error: unknown) => setFailure(t('editor.saveFailed', { reason: describeError(t, error) })),
+    );
+    playCue(services, isSaved ? 'save' : 'error');
+    if (!isSaved) return;
+    onSaved?.(id);
+    onDismiss();
+  }
+
+  return (
+    <>
+      <FormTitle
+        autoFocus={!category}
+        control={form.control}
+        name="name"
+        label={t('days.categories.name')}
+        onSubmitEditing={submitForm}
+      />
+      <Controller
+        control={form.control}
+        name="color"
+        render={({ field: { value, onChange } }) => (
+          <Swatches label={t('days.categories.colour')} value={value} onChange={onChange} />
+        )}
+      />
+      <FieldError message={failure} />
+      <DialogActions>
+        <Button look="quiet" label={t('common.cancel')} onPress={onDismiss} />
+        <Button label={t('common.save')} onPress={submitForm} />
+      </DialogActions>
+    </>
+  );
+}
+
+/** Creates a category, or renames and recolours one. */
+export default function CategoryDialog(props: Props) {
+  const { t } = useLanguage();
+  return (
+    <Dialog
+      title={t(props.category ? 'days.categories.edit' : 'days.categories.new')}
+      onDismiss={props.onDismiss}
+    >
+      <CategoryForm {...props} />
+    </Dialog>
+  );
+}
