@@ -9,25 +9,44 @@ export function pickDocument({ ports, lock }: Core): Promise<DocumentReference |
   return lock.duringSystemPrompt(() => ports.documents.pick());
 }
 
+/** Never throws: a failure to delete the local copy is reported as a problem. */
+export function closeDocument({ events }: Core, source: ByteSource): void {
+  source
+    .close()
+    .catch((error: unknown) => events.emit('problem', { title: 'backup.cleanupFailed', error }));
+}
+
+/** The caller must pass the result to `closeDocument`. */
+export async function openDocument(
+  core: Core,
+  document: DocumentReference,
+  task: Task,
+): Promise<ByteSource> {
+  const pendingSource = core.ports.documents.open(document);
+  try {
+    return await task.waitFor(pendingSource);
+  } catch (error) {
+    // After a cancellation the copy continues, so its source is closed once it arrives.
+    pendingSource.then(
+      (source) => closeDocument(core, source),
+      () => undefined,
+    );
+    throw error;
+  }
+}
+
 /** Opens `document` for the duration of `readSource`. */
 export async function readDocument<Result>(
-  { ports, events }: Core,
+  core: Core,
   document: DocumentReference,
   task: Task,
   readSource: (source: ByteSource) => Promise<Result>,
 ): Promise<Result> {
-  const pendingSource = ports.documents.open(document);
+  const source = await openDocument(core, document, task);
   try {
-    return await readSource(await task.waitFor(pendingSource));
+    return await readSource(source);
   } finally {
-    // Not awaited: after a cancellation the copy may still be in progress.
-    // A failure to open has been thrown above, and leaves nothing to close.
-    pendingSource
-      .then(
-        (source) => source.close(),
-        () => undefined,
-      )
-      .catch((error: unknown) => events.emit('problem', { title: 'backup.cleanupFailed', error }));
+    closeDocument(core, source);
   }
 }
 
