@@ -1,11 +1,24 @@
-import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
-import { DAWN } from '@/constants/backdrops';
+import { useSetting } from '@/hooks/use-setting';
 import { useTheme } from '@/hooks/use-theme';
 
-/** The owner's background style, behind a screen. */
+import SizedBackdrop from './sized-backdrop';
+import { usePlayState } from './use-play-state';
+
+/** The selected background. It is laid out for the window, so it is identical on every screen. */
 export default function Backdrop() {
   const { scheme } = useTheme();
-  return <LinearGradient colors={DAWN[scheme]} style={StyleSheet.absoluteFill} />;
+  const { width, height } = useWindowDimensions();
+  const background = useSetting('background');
+  const playState = usePlayState();
+  return (
+    <SizedBackdrop
+      background={background}
+      scheme={scheme}
+      width={width}
+      height={height}
+      playState={playState}
+    />
+  );
 }
