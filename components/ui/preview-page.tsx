@@ -1,0 +1,28 @@
+import { useLanguage } from '@/hooks/use-language';
+
+import BigNumber from './big-number';
+import NoteText from './note-text';
+import Page from './page';
+import PageHeading from './page-heading';
+
+const EXAMPLE_DAY_COUNT = 24;
+
+/** An example Day that shows the effect of the accent and text size settings. */
+export default function PreviewPage() {
+  const { t, format } = useLanguage();
+  return (
+    <Page>
+      <PageHeading
+        variant="heading"
+        caption={t('settings.preview.caption')}
+        title={t('settings.preview.title')}
+      >
+        <BigNumber
+          value={format.number(EXAMPLE_DAY_COUNT)}
+          caption={t('count.leftCaption', { count: EXAMPLE_DAY_COUNT })}
+        />
+      </PageHeading>
+      <NoteText>{t('settings.preview.note')}</NoteText>
+    </Page>
+  );
+}
