@@ -1,4 +1,64 @@
-// TODO: not built yet.
+import { StyleSheet, View } from 'react-native';
+
+import AppLogo from '@/components/ui/app-logo';
+import Row from '@/components/ui/row';
+import ScrollScreen from '@/components/ui/scroll-screen';
+import Section from '@/components/ui/section';
+import Text from '@/components/ui/text';
+import { APP_VERSION } from '@/constants/release';
+import { SIZE, SPACE } from '@/constants/tokens';
+import { useNavigator } from '@/hooks/navigation/use-navigator';
+import { useLanguage } from '@/hooks/use-language';
+
+const CHANGES = [
+  { name: 'days', icon: 'calendar-heart' },
+  { name: 'moments', icon: 'timer-sand' },
+  { name: 'timeline', icon: 'book-open-page-variant-outline' },
+  { name: 'goals', icon: 'check-circle-outline' },
+  { name: 'widgets', icon: 'widgets-outline' },
+  { name: 'studio', icon: 'palette-outline' },
+  { name: 'data', icon: 'cloud-sync-outline' },
+] as const;
+
+const PRIVACY_TOPICS = [
+  { name: 'device', icon: 'cellphone-lock' },
+  { name: 'cloud', icon: 'cloud-lock-outline' },
+  { name: 'tracking', icon: 'eye-off-outline' },
+  { name: 'backup', icon: 'content-save-outline' },
+] as const;
+
 export default function AboutPage() {
-  return null;
+  const { t } = useLanguage();
+  const navigator = useNavigator();
+  return (
+    <ScrollScreen title={t('settings.about.title')}>
+      <View style={styles.header}>
+        <AppLogo size={SIZE.emblem + SPACE.xxl} />
+        <Text variant="headline" centered>
+          {t('appName')}
+        </Text>
+        <Text variant="caption">{t('settings.about.versionNumber', { version: APP_VERSION })}</Text>
+      </View>
+      <Section title={t('settings.about.whatsNew')}>
+        {CHANGES.map(({ name, icon }) => (
+          <Row key={name} icon={icon} label={t(`settings.about.changes.${name}`)} />
+        ))}
+      </Section>
+      <Section title={t('settings.about.privacy')}>
+        {PRIVACY_TOPICS.map(({ name, icon }) => (
+          <Row key={name} icon={icon} label={t(`settings.about.privacyStatement.${name}`)} />
+        ))}
+      </Section>
+      <Section>
+        <Row
+          icon="scale-balance"
+          tone="accent"
+          label={t('settings.about.licences')}
+          onPress={() => navigator.navigate('Licences')}
+        />
+      </Section>
+    </ScrollScreen>
+  );
 }
+
+const styles = StyleSheet.create({ header: { alignItems: 'center', gap: SPACE.xs } });

@@ -1,4 +1,61 @@
-// TODO: not built yet.
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import licences from '@/assets/licences.json';
+import Button from '@/components/ui/button';
+import Dialog from '@/components/ui/dialog';
+import Page from '@/components/ui/page';
+import Row from '@/components/ui/row';
+import Screen from '@/components/ui/screen';
+import Text from '@/components/ui/text';
+import TopBar from '@/components/ui/top-bar';
+import { SPACE } from '@/constants/tokens';
+import { useBottomInset } from '@/hooks/use-bottom-inset';
+import { useLanguage } from '@/hooks/use-language';
+
+type LicensedPackage = (typeof licences.packages)[number];
+
 export default function LicenceList() {
-  return null;
+  const { t } = useLanguage();
+  const bottomInset = useBottomInset();
+  const [selectedPackage, setSelectedPackage] = useState<LicensedPackage | null>(null);
+  const closeDialog = () => setSelectedPackage(null);
+  return (
+    <Screen>
+      <TopBar title={t('settings.about.licences')} />
+      <Page style={[styles.page, { marginBottom: bottomInset + SPACE.lg }]}>
+        <FlashList
+          data={licences.packages}
+          keyExtractor={({ name }) => name}
+          contentContainerStyle={styles.listContent}
+          ListHeaderComponent={
+            <Text variant="small" tone="muted" style={styles.intro}>
+              {t('settings.about.licencesIntro')}
+            </Text>
+          }
+          renderItem={({ item }) => (
+            <Row label={item.name} value={item.licence} onPress={() => setSelectedPackage(item)} />
+          )}
+        />
+      </Page>
+      {selectedPackage && (
+        <Dialog title={selectedPackage.name} onDismiss={closeDialog}>
+          <Text variant="caption">{selectedPackage.licence}</Text>
+          {selectedPackage.paragraphIndexes.map((paragraphIndex, index) => (
+            <Text key={index} variant="small">
+              {licences.paragraphs[paragraphIndex]}
+            </Text>
+          ))}
+          <Button look="secondary" label={t('common.close')} onPress={closeDialog} />
+        </Dialog>
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  page: { flex: 1, marginTop: SPACE.xs, marginHorizontal: SPACE.lg, padding: 0 },
+  listContent: { paddingHorizontal: SPACE.lg },
+  intro: { paddingVertical: SPACE.lg },
+});

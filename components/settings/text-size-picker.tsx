@@ -1,4 +1,36 @@
-// TODO: not built yet.
+import { View } from 'react-native';
+
+import PreviewPage from '@/components/ui/preview-page';
+import ScrollScreen from '@/components/ui/scroll-screen';
+import Section from '@/components/ui/section';
+import { TEXT_SCALES } from '@/domain/settings';
+import { useLanguage } from '@/hooks/use-language';
+import { useChangeSettings, useSetting } from '@/hooks/use-setting';
+
+import Footnote from './footnote';
+import RadioRow from './radio-row';
+import { getTextScaleLabel } from './text-scale-label';
+
 export default function TextSizePicker() {
-  return null;
+  const { t } = useLanguage();
+  const selectedScale = useSetting('textScale');
+  const changeSettings = useChangeSettings();
+  return (
+    <ScrollScreen title={t('settings.textSize.title')}>
+      <View role="radiogroup" aria-label={t('settings.textSize.title')}>
+        <Section>
+          {TEXT_SCALES.map((textScale) => (
+            <RadioRow
+              key={textScale}
+              label={getTextScaleLabel(t, textScale)}
+              isSelected={textScale === selectedScale}
+              onPress={() => changeSettings({ textScale })}
+            />
+          ))}
+        </Section>
+      </View>
+      <PreviewPage />
+      <Footnote>{t('settings.textSize.hint')}</Footnote>
+    </ScrollScreen>
+  );
 }
