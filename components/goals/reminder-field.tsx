@@ -3,9 +3,8 @@ import { useState } from 'react';
 import ReminderNotice from '@/components/ui/reminder-notice';
 import SwitchRow from '@/components/ui/switch-row';
 import TimeRow from '@/components/ui/time-row';
-import { instantAt, type TimeOfDay } from '@/domain/calendar/local-time';
+import type { TimeOfDay } from '@/domain/calendar/local-time';
 import { useLanguage } from '@/hooks/use-language';
-import { useToday, useZone } from '@/hooks/use-today';
 
 const DEFAULT_REMINDER_TIME = '21:00';
 
@@ -18,8 +17,6 @@ interface Props {
 /** A switch that reveals the reminder's time. Switching off and on again keeps the time. */
 export default function ReminderField({ value, onChange }: Props) {
   const { t } = useLanguage();
-  const today = useToday();
-  const zone = useZone();
   const [previousTime, setPreviousTime] = useState(DEFAULT_REMINDER_TIME);
 
   function toggleReminder(isEnabled: boolean) {
@@ -38,7 +35,7 @@ export default function ReminderField({ value, onChange }: Props) {
             value={value}
             onChange={onChange}
           />
-          <ReminderNotice at={instantAt(today, value, zone)} />
+          <ReminderNotice time={value} />
         </>
       )}
     </>

@@ -1,5 +1,6 @@
 import AddButton from '@/components/ui/add-button';
 import EmptyState from '@/components/ui/empty-state';
+import ImportLink from '@/components/ui/import-link';
 import Loaded from '@/components/ui/loaded';
 import PageList from '@/components/ui/page-list';
 import Screen from '@/components/ui/screen';
@@ -32,7 +33,9 @@ export default function MomentList() {
               icon="timer-sand"
               title={t('moments.emptyTitle')}
               message={t('moments.emptyMessage')}
-            />
+            >
+              <ImportLink />
+            </EmptyState>
           )
         }
       </Loaded>

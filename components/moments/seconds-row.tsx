@@ -47,6 +47,7 @@ export default function SecondsRow({ value, isInvalid, onChange }: Props) {
 const styles = StyleSheet.create({
   input: {
     minHeight: SIZE.touch,
+    marginVertical: SPACE.xs,
     padding: 0,
     borderRadius: RADIUS.page,
     borderWidth: SIZE.line,

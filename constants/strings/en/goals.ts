@@ -16,7 +16,7 @@ export const goals = {
   bestStreak: 'best streak',
   checkInCaption_one: 'check-in',
   checkInCaption_other: 'check-ins',
-  titlePlaceholder: 'Read 20 pages',
+  titlePlaceholder: 'Name your goal',
   startDate: 'Start date',
   reminder: 'Reminder',
   reminderOff: 'Off',

@@ -17,7 +17,7 @@ export const moments = {
   hours_other: '{{count}} hours',
   minutes_one: '{{count}} minute',
   minutes_other: '{{count}} minutes',
-  titlePlaceholder: 'Tickets on sale',
+  titlePlaceholder: "What's coming up?",
   time: 'Time',
   seconds: 'Seconds',
   sound: 'Sound',

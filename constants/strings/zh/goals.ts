@@ -18,7 +18,7 @@ export const goals: Translation<typeof english> = {
   startsOn: '{{date}}开始',
   bestStreak: '最长连续',
   checkInCaption_other: '累计打卡',
-  titlePlaceholder: '读 20 页书',
+  titlePlaceholder: '给目标起个名字',
   startDate: '开始日期',
   reminder: '提醒',
   reminderOff: '关闭',

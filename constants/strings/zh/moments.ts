@@ -18,7 +18,7 @@ export const moments: Translation<typeof english> = {
   underOneMinute: '不到 1 分钟',
   hours_other: '{{count}} 小时',
   minutes_other: '{{count}} 分钟',
-  titlePlaceholder: '演唱会开票',
+  titlePlaceholder: '在等什么时刻？',
   time: '时间',
   seconds: '秒',
   sound: '提示音',
