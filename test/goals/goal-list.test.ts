@@ -1,0 +1,66 @@
+import { streakOn } from '@/domain/goals/streak';
+import { BLANK_GOAL } from '@/domain/records/blanks';
+import { setCheckIn } from '@/services/goals/check-ins';
+import { saveGoal } from '@/services/goals/save';
+import { goalListStore } from '@/stores/goal-queries';
+import { pendingCheckInStore } from '@/stores/pending-check-in-store';
+import { shelvedItems } from '@/test/support/shelved-items';
+
+import { createPhoneWithGoal, GOAL_ID, listConsecutiveDays } from './support';
+
+const TODAY = '2027-01-07';
+
+/** Returns the store's data once its queued reads have completed. */
+async function readGoalList(phone) {
+  const store = goalListStore(phone);
+  await phone.ports.clock.advance(0);
+  return store.getState().data;
+}
+
+const readTitles = async (phone) => (await readGoalList(phone)).map(({ goal }) => goal.title);
+
+test('a new Goal is appended to the list', async () => {
+  const phone = await createPhoneWithGoal();
+  await saveGoal(phone, { ...BLANK_GOAL, id: 'a', title: '', startDate: TODAY }, { title: 'Run' });
+  expect(await readTitles(phone)).toEqual(['Read', 'Run']);
+});
+
+test('the list excludes archived and trashed Goals', async () => {
+  const phone = await createPhoneWithGoal();
+  await phone.seed(shelvedItems('Hidden', TODAY));
+  expect(await readTitles(phone)).toEqual(['Read']);
+});
+
+test("a check-in replaces only its own Goal's standing", async () => {
+  const phone = await createPhoneWithGoal();
+  await phone.seed({ goals: [{ title: 'Run' }] });
+  const before = await readGoalList(phone);
+
+  await setCheckIn(phone, GOAL_ID, TODAY, true);
+
+  const after = await readGoalList(phone);
+  expect(after[0].recent.days).toEqual([TODAY]);
+  expect(after[1]).toBe(before[1]);
+});
+
+test('unchecking a day before the last seven shortens the listed streak', async () => {
+  const phone = await createPhoneWithGoal(listConsecutiveDays(TODAY, 30));
+  await readGoalList(phone);
+
+  await setCheckIn(phone, GOAL_ID, '2026-12-28', false);
+
+  const [{ recent }] = await readGoalList(phone);
+  expect(streakOn(recent, TODAY)).toBe(10);
+});
+
+test('a change is pending from its submission until its write commits', async () => {
+  const store = pendingCheckInStore(await createPhoneWithGoal());
+  const check = { goalId: GOAL_ID, day: TODAY, isChecked: true };
+  const uncheck = { ...check, isChecked: false };
+  const states = [];
+  store.subscribe(({ changes }) => states.push(changes));
+
+  await Promise.all([check, uncheck].map(store.getState().submitChange));
+
+  expect(states).toEqual([[check], [check, uncheck], [uncheck], []]);
+});
