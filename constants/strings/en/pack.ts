@@ -1,1 +1,31 @@
-export const pack = {};
+export const pack = {
+  name: 'Expansion Pack',
+  headline: 'A timeline for every story',
+  benefits: {
+    timelines: 'As many timelines as you like',
+    timelinesHint: 'Keep travels, a child or a garden apart.',
+    identity: 'A name and icon for each',
+    identityHint: 'Move memories between them at any time.',
+    once: 'Pay once',
+    onceHint: 'No subscription. Restore it wherever you use the same store account.',
+  },
+  priceCaption: 'One-time purchase',
+  requestedTimeline: '“{{name}}” will be created as soon as the pack is yours.',
+  buy: 'Buy',
+  restore: 'Restore',
+  restorePurchases: 'Restore Purchases',
+  ownership: { owned: 'Owned', pending: 'Pending', none: 'Not purchased' },
+  busy: 'Waiting for the store…',
+  outcome: {
+    owned: 'The Expansion Pack is yours. Thank you!',
+    pending: 'Your purchase is pending. The pack unlocks by itself once the store approves it.',
+    none: 'No purchase was found for this store account.',
+  },
+  buyFailed: "The purchase didn't go through. Check your payment method and try again.",
+  unavailable: 'The store is unavailable. Check your connection and try again.',
+  saveFailed: "Your purchases couldn't be brought up to date.",
+  required: 'Extra timelines need the Expansion Pack.',
+  readOnly: 'Read-only',
+  readOnlyMessage: 'This timeline is read-only without the Expansion Pack. Its memories are safe.',
+  getPack: 'Get the pack',
+};

@@ -1,0 +1,85 @@
+import { LIMITS } from '@/constants/limits';
+import type { Entry } from '@/domain/records/kinds';
+import type { Core } from '@/services/core';
+import type { Transaction } from '@/services/library/transaction';
+import type { NewPhoto } from '@/services/photos';
+import { copyPictures } from '@/services/photos/pick';
+
+/** The key of the draft of an entry that is not stored yet. Other drafts use their entry's id. */
+export const NEW_ENTRY_DRAFT_KEY = ':new';
+
+export type EntryFields = Pick<Entry, 'timelineId' | 'date' | 'text' | 'photoIds'>;
+
+export interface EntryDraft {
+  /** For a stored entry, only the edited fields, so that synced changes to the others are kept. */
+  readonly fields: Partial<EntryFields>;
+  /** Photos whose files are copied and whose records are not committed. */
+  readonly photos: readonly NewPhoto[];
+  /** True while the system picker is open, when Android may kill the process. */
+  readonly isPickerOpen: boolean;
+}
+
+export function writeDraft({ library }: Core, key: string, draft: EntryDraft): Promise<void> {
+  // The photo sweep keeps every file listed in the photoIds column.
+  return library.write((tx) =>
+    tx.run('REPLACE INTO drafts (key, photoIds, form) VALUES (?, ?, ?)', [
+      key,
+      JSON.stringify(draft.fields.photoIds ?? []),
+      JSON.stringify(draft),
+    ]),
+  );
+}
+
+export function deleteDraft(tx: Transaction, key: string): Promise<void> {
+  return tx.run('DELETE FROM drafts WHERE key = ?', [key]);
+}
+
+async function selectDrafts({ library }: Core) {
+  const rows = await library.all<{ key: string; form: string }>(
+    'SELECT key, form FROM drafts ORDER BY rowid DESC',
+  );
+  return Promise.all(
+    rows.map(async ({ key, form }) => ({
+      key,
+      draft: JSON.parse(form) as EntryDraft,
+      entry: await library.get('entry', key),
+    })),
+  );
+}
+
+/** Returns drafts by key, newest first, without those of trashed entries or behind Archive Lock. */
+export async function readDrafts(core: Core): Promise<Map<string, EntryDraft>> {
+  const accessible = (await selectDrafts(core)).filter(({ key, entry }) =>
+    entry ? entry.state !== 'trashed' && !core.lock.hides(entry) : key === NEW_ENTRY_DRAFT_KEY,
+  );
+  return new Map(accessible.map(({ key, draft }) => [key, draft]));
+}
+
+async function addRecoveredPhotos(core: Core, draft: EntryDraft, entry: Entry | undefined) {
+  const photoIds = [...(draft.fields.photoIds ?? entry?.photoIds ?? [])];
+  const photos = [...draft.photos];
+  const uris = await core.ports.pictures.recoverPicked();
+  if (uris.length === 0) return draft;
+  const remainingCount = LIMITS.entryPhotos - photoIds.length;
+  const { failures } = await copyPictures(core, uris, remainingCount, (photo) => {
+    photos.push(photo);
+    photoIds.push(photo.id);
+  });
+  for (const error of failures) core.events.emit('problem', { title: 'photo.unreadable', error });
+  return { ...draft, photos, fields: { ...draft.fields, photoIds } };
+}
+
+/**
+ * Runs at launch. Deletes the drafts of permanently deleted entries, and adds the photos that were
+ * picked while Android had killed the process.
+ */
+export async function recoverDrafts(core: Core): Promise<void> {
+  for (const { key, draft, entry } of await selectDrafts(core)) {
+    if (!entry && key !== NEW_ENTRY_DRAFT_KEY) {
+      await core.library.write((tx) => deleteDraft(tx, key));
+    } else if (draft.isPickerOpen) {
+      const recovered = await addRecoveredPhotos(core, draft, entry);
+      await writeDraft(core, key, { ...recovered, isPickerOpen: false });
+    }
+  }
+}

@@ -1,0 +1,118 @@
+import type { Unstamped } from '@/domain/records/kinds';
+import type { Core } from '@/services/core';
+import { saveItem } from '@/services/items/save';
+import type { NewPhoto } from '@/services/photos';
+import type { Stop } from '@/services/ports/clock';
+
+import {
+  deleteDraft,
+  NEW_ENTRY_DRAFT_KEY,
+  writeDraft,
+  type EntryDraft,
+  type EntryFields,
+} from './drafts';
+
+const AUTOSAVE_INTERVAL_MS = 300;
+
+export interface EditTarget {
+  /** The stored entry, or a blank one whose id is already assigned. */
+  readonly entry: Unstamped<'entry'>;
+  readonly draftKey: string;
+  readonly draft?: EntryDraft;
+}
+
+/** One open entry editor. It mirrors the form into a draft until the entry is saved or discarded. */
+export interface EditSession {
+  readonly initialFields: EntryFields;
+  updateFields(fields: EntryFields): void;
+  addPhoto(photo: NewPhoto): void;
+  setPickerOpen(isOpen: boolean): Promise<void>;
+  /** Writes a scheduled autosave now. Never rejects: a failure is emitted as a `problem`. */
+  flushDraft(): Promise<void>;
+  discardDraft(): Promise<void>;
+  /** Stores the entry and deletes its draft in one transaction. */
+  saveEntry(fields: EntryFields): Promise<void>;
+}
+
+function pickEntryFields({ timelineId, date, text, photoIds }: EntryFields): EntryFields {
+  return { timelineId, date, text, photoIds };
+}
+
+function getChangedFields(original: EntryFields, edited: EntryFields): Partial<EntryFields> {
+  return Object.fromEntries(
+    Object.entries(edited).filter(
+      ([name, value]) => String(value) !== String(original[name as keyof EntryFields]),
+    ),
+  );
+}
+
+export function createEditSession(core: Core, { entry, draftKey, draft }: EditTarget): EditSession {
+  const initialFields = pickEntryFields({ ...entry, ...draft?.fields });
+  const photos = [...(draft?.photos ?? [])];
+  let currentFields = initialFields;
+  let isPickerOpen = false;
+  let isClosed = false;
+  let cancelAutosave: Stop | undefined;
+
+  const removeDraft = () => core.library.write((tx) => deleteDraft(tx, draftKey));
+
+  async function persistDraft() {
+    cancelAutosave?.();
+    cancelAutosave = undefined;
+    if (isClosed) return;
+    const changedFields = getChangedFields(entry, currentFields);
+    // A new entry keeps every field, since the next editor has other defaults.
+    const fields = draftKey === NEW_ENTRY_DRAFT_KEY ? currentFields : changedFields;
+    try {
+      if (Object.keys(changedFields).length === 0 && !isPickerOpen) await removeDraft();
+      else await writeDraft(core, draftKey, { fields, photos, isPickerOpen });
+    } catch (error) {
+      core.events.emit('problem', { title: 'timeline.draftFailed', error });
+    }
+  }
+
+  function scheduleAutosave() {
+    cancelAutosave ??= core.ports.clock.after(AUTOSAVE_INTERVAL_MS, persistDraft);
+  }
+
+  return {
+    initialFields,
+    updateFields(fields) {
+      currentFields = pickEntryFields(fields);
+      scheduleAutosave();
+    },
+    addPhoto: (photo) => photos.push(photo),
+    setPickerOpen(isOpen) {
+      isPickerOpen = isOpen;
+      return persistDraft();
+    },
+    async flushDraft() {
+      if (cancelAutosave) await persistDraft();
+    },
+    async discardDraft() {
+      isClosed = true;
+      await removeDraft();
+      core.photos.release(photos.map(({ id }) => id));
+    },
+    async saveEntry(fields) {
+      // Closed first, so that an autosave queued behind this write cannot recreate the draft.
+      isClosed = true;
+      try {
+        await saveItem(core, {
+          kind: 'entry',
+          opened: entry,
+          edited: fields,
+          photos,
+          async finish(savedEntry, tx) {
+            await deleteDraft(tx, draftKey);
+            return savedEntry;
+          },
+        });
+      } catch (error) {
+        isClosed = false;
+        scheduleAutosave();
+        throw error;
+      }
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import { isIsoDate } from '@/domain/calendar/iso-date';
+import { BLANK_ENTRY } from '@/domain/records/blanks';
+import type { Unstamped } from '@/domain/records/kinds';
+import type { Services } from '@/services';
+import type { Core } from '@/services/core';
+import { requireItem } from '@/services/items/move';
+
+/** Unvalidated values, usually from a link's query string. */
+export interface NewEntryParams {
+  readonly timelineId?: unknown;
+  readonly date?: unknown;
+}
+
+/** Returns a version 7 UUID, whose timestamp prefix sorts entries of one date by creation time. */
+function createEntryId({ time, ports }: Core): string {
+  const timestamp = Math.floor(time.now()).toString(16).padStart(12, '0');
+  const randomSuffix = ports.device.randomId().slice(-21);
+  return `${timestamp.slice(0, 8)}-${timestamp.slice(8)}-7${randomSuffix}`;
+}
+
+/** An invalid `date` becomes today; an unknown or read-only `timelineId`, the Default Timeline. */
+export async function createBlankEntry(
+  services: Services,
+  { timelineId, date }: NewEntryParams,
+): Promise<Unstamped<'entry'>> {
+  const { library, pack, time } = services;
+  const isWritableTimeline =
+    typeof timelineId === 'string' &&
+    (await pack.owned()) &&
+    (await library.get('timeline', timelineId)) !== undefined;
+  return {
+    ...BLANK_ENTRY,
+    id: createEntryId(services),
+    date: typeof date === 'string' && isIsoDate(date) ? date : time.today(),
+    timelineId: isWritableTimeline ? timelineId : BLANK_ENTRY.timelineId,
+  };
+}
+
+export function moveEntryToTimeline({ library }: Core, id: string, timelineId: string) {
+  return library.write(async (tx) => {
+    const entry = await requireItem(tx, { kind: 'entry', id });
+    await tx.save('entry', { ...entry, timelineId });
+  });
+}
