@@ -30,7 +30,7 @@ export function chooseDevPorts() {
   return {
     ...basics,
     database: createDevDatabase(),
-    billing: createDevBilling(basics),
+    billing: createDevBilling(),
     deviceLock: createDevDeviceLock(basics),
     documents: createDevDocuments(basics),
     notifier: createDevNotifier(basics),

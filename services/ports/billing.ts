@@ -1,2 +1,20 @@
-// TODO: not built yet.
-export type Billing = object;
+import type { Stop } from './clock';
+
+/** `pending`: the store is waiting for a payment or a parent's approval. */
+export type Ownership = 'owned' | 'pending' | 'none';
+
+export type StoreOutcome = Ownership | 'cancelled';
+
+/** Sells the expansion pack. Each call rejects when the store fails or is unreachable. */
+export interface Billing {
+  /** The price as the store formats it for the user's storefront. */
+  getPrice(): Promise<string>;
+  buy(): Promise<StoreOutcome>;
+  /** May show the store's sign-in prompt, so call it only from a user action. */
+  restore(): Promise<StoreOutcome>;
+  entitlement(): Promise<Ownership>;
+  /** Confirms delivery of the purchases reported so far. Google refunds others after 3 days. */
+  finishPurchases(): Promise<void>;
+  /** Fires when a purchase changes, such as a pending one being approved. Refunds may not fire. */
+  onPurchaseUpdate(listener: () => void): Stop;
+}

@@ -27,7 +27,7 @@ export function createTestPorts({ folder, now, zone, name }, given = {}) {
     ...given,
   };
   return {
-    billing: createTestBilling(basics),
+    billing: createTestBilling(),
     deviceLock: createTestDeviceLock(basics),
     documents: createTestDocuments(basics),
     notifier: createTestNotifier(basics),

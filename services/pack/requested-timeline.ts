@@ -1,0 +1,19 @@
+import type { Core } from '@/services/core';
+import { insertTimeline, type TimelineFields } from '@/services/timeline/timelines';
+
+// Persisted, since a pending purchase can complete after the app has been closed.
+const META_KEY = 'requestedTimeline';
+
+/** Records the timeline to create once the pack is owned. Null clears the request. */
+export function setRequestedTimeline({ library }: Core, fields: TimelineFields | null) {
+  return library.write((tx) => tx.setMeta(META_KEY, fields && JSON.stringify(fields)));
+}
+
+export function createRequestedTimeline({ library, ports }: Core): Promise<void> {
+  return library.write(async (tx) => {
+    const request = await tx.meta(META_KEY);
+    if (request === null) return;
+    await insertTimeline(tx, ports.device.randomId(), JSON.parse(request) as TimelineFields);
+    await tx.setMeta(META_KEY, null);
+  });
+}
