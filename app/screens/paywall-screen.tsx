@@ -1,5 +1,7 @@
 import Paywall from '@/components/paywall/paywall';
 
-export default function PaywallScreen() {
-  return <Paywall />;
+import type { ScreenProps } from './screen-props';
+
+export default function PaywallScreen({ route }: ScreenProps<'Paywall'>) {
+  return <Paywall {...route.params} />;
 }

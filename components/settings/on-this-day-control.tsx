@@ -1,4 +1,17 @@
-// TODO: not built yet.
+import SwitchRow from '@/components/ui/switch-row';
+import { useLanguage } from '@/hooks/use-language';
+import { useChangeSettings, useSetting } from '@/hooks/use-setting';
+
 export default function OnThisDayControl() {
-  return null;
+  const { t } = useLanguage();
+  const changeSettings = useChangeSettings();
+  return (
+    <SwitchRow
+      icon="history"
+      label={t('timeline.onThisDay')}
+      hint={t('timeline.onThisDayHint')}
+      value={useSetting('onThisDay')}
+      onChange={(onThisDay) => changeSettings({ onThisDay })}
+    />
+  );
 }

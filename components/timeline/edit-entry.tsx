@@ -1,4 +1,24 @@
-// TODO: not built yet.
-export default function EditEntry(_: { readonly id: string }) {
-  return null;
+import ItemGate from '@/components/ui/item-gate';
+import type { Entry } from '@/domain/records/kinds';
+import { useQuery } from '@/hooks/use-query';
+import { readDrafts, type EntryDraft } from '@/services/timeline/drafts';
+import type { Query } from '@/stores/query';
+
+import EditorPlaceholder from './editor-placeholder';
+import EntryEditor from './entry-editor';
+
+const INITIAL_DRAFTS_QUERY: Query<Map<string, EntryDraft>> = { kinds: [], read: readDrafts };
+
+function StoredEntryEditor({ entry }: { readonly entry: Entry }) {
+  const drafts = useQuery(INITIAL_DRAFTS_QUERY);
+  if (drafts.status !== 'ready') return <EditorPlaceholder result={drafts} />;
+  return <EntryEditor target={{ entry, draftKey: entry.id, draft: drafts.data.get(entry.id) }} />;
+}
+
+export default function EditEntry({ id }: { readonly id: string }) {
+  return (
+    <ItemGate kind="entry" id={id} editing>
+      {(entry) => <StoredEntryEditor entry={entry} />}
+    </ItemGate>
+  );
 }

@@ -1,4 +1,42 @@
-// TODO: not built yet.
-export default function EntryDetail(_: { readonly id: string }) {
-  return null;
+import DetailScreen from '@/components/ui/detail-screen';
+import ItemGate from '@/components/ui/item-gate';
+import NoteText from '@/components/ui/note-text';
+import Page from '@/components/ui/page';
+import Section from '@/components/ui/section';
+import type { Entry } from '@/domain/records/kinds';
+import { useTimelines } from '@/hooks/timeline/use-timelines';
+import { useAction } from '@/hooks/use-action';
+import { moveEntryToTimeline } from '@/services/timeline/entries';
+
+import EntryHeading from './entry-heading';
+import EntryPhotos from './entry-photos';
+import ReadOnlyNotice from './read-only-notice';
+import TimelineRow from './timeline-row';
+
+function EntryContent({ entry }: { readonly entry: Entry }) {
+  const runAction = useAction();
+  const isReadOnly = useTimelines().data?.find(({ id }) => id === entry.timelineId)?.isReadOnly;
+  const moveEntry = (timelineId: string) =>
+    runAction((services) => moveEntryToTimeline(services, entry.id, timelineId), 'save');
+  return (
+    <DetailScreen kind="entry" item={entry} readOnly={isReadOnly}>
+      {isReadOnly && <ReadOnlyNotice />}
+      <Page>
+        <EntryHeading date={entry.date} />
+        {entry.text.trim() ? <NoteText>{entry.text.trimEnd()}</NoteText> : null}
+        {entry.photoIds.length > 0 && <EntryPhotos entry={entry} />}
+      </Page>
+      <Section>
+        <TimelineRow timelineId={entry.timelineId} onChange={isReadOnly ? undefined : moveEntry} />
+      </Section>
+    </DetailScreen>
+  );
+}
+
+export default function EntryDetail({ id }: { readonly id: string }) {
+  return (
+    <ItemGate kind="entry" id={id}>
+      {(entry) => <EntryContent entry={entry} />}
+    </ItemGate>
+  );
 }

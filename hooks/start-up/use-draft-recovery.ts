@@ -1,2 +1,42 @@
-// TODO: not built yet.
-export function useDraftRecovery(): void {}
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { use, useEffect, useEffectEvent } from 'react';
+
+import { useOpenDraft } from '@/hooks/timeline/use-open-draft';
+import { useLanguage } from '@/hooks/use-language';
+import { useNotice } from '@/hooks/use-notice';
+import { useServices } from '@/hooks/use-services';
+import { readDrafts, recoverDrafts } from '@/services/timeline/drafts';
+
+// Lets the first screen's reads reach the database queue first.
+const LAUNCH_DELAY_MS = 300;
+
+/** After launch, offers to continue the entry that was being edited when the app was killed. */
+export function useDraftRecovery(): void {
+  const { t } = useLanguage();
+  const services = useServices();
+  const navigationContainer = use(NavigationContainerRefContext);
+  const showNotice = useNotice();
+  const openDraft = useOpenDraft();
+
+  const offerDraft = useEffectEvent((draftKey: string) => {
+    const routeName = navigationContainer?.getCurrentRoute()?.name;
+    if (routeName === 'NewEntry' || routeName === 'EditEntry') return;
+    showNotice({
+      message: t('timeline.draftFound'),
+      action: { label: t('timeline.continueDraft'), onPress: () => openDraft(draftKey) },
+    });
+  });
+
+  useEffect(() => {
+    async function checkDrafts() {
+      await recoverDrafts(services);
+      const [latestKey] = (await readDrafts(services)).keys();
+      if (latestKey) offerDraft(latestKey);
+    }
+    return services.ports.clock.after(LAUNCH_DELAY_MS, () =>
+      checkDrafts().catch((error: unknown) =>
+        services.events.emit('problem', { title: 'timeline.draftFailed', error }),
+      ),
+    );
+  }, [services]);
+}

@@ -1,0 +1,101 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import BigNumber from '@/components/ui/big-number';
+import Button from '@/components/ui/button';
+import FieldError from '@/components/ui/field-error';
+import Loading from '@/components/ui/loading';
+import Page from '@/components/ui/page';
+import Text from '@/components/ui/text';
+import { SPACE } from '@/constants/tokens';
+import { useLanguage } from '@/hooks/use-language';
+import { useQuery } from '@/hooks/use-query';
+import { useServices } from '@/hooks/use-services';
+import { describeError } from '@/services/errors';
+import { playCue } from '@/services/feedback';
+import type { TimelineFields } from '@/services/timeline/timelines';
+import type { Query } from '@/stores/query';
+
+type StoreCall = 'buy' | 'restore';
+
+const PRICE_QUERY: Query<string> = { kinds: [], read: ({ ports }) => ports.billing.getPrice() };
+
+interface Props {
+  readonly isPending: boolean;
+  readonly requestedTimeline: TimelineFields | undefined;
+  readonly onOwned: () => void;
+}
+
+/** The price, Buy and Restore, and the state of the current store call. */
+export default function Checkout({ isPending, requestedTimeline, onOwned }: Props) {
+  const { t } = useLanguage();
+  const services = useServices();
+  const price = useQuery(PRICE_QUERY);
+  const [activeCall, setActiveCall] = useState<StoreCall>();
+  const [failureMessage, setFailureMessage] = useState<string>();
+
+  function showFailure(message: string) {
+    playCue(services, 'error');
+    setFailureMessage(message);
+  }
+
+  async function callStore(call: StoreCall) {
+    setActiveCall(call);
+    setFailureMessage(undefined);
+    const outcome = await services.pack[call](requestedTimeline).catch((error: unknown) =>
+      showFailure(describeError(t, error)),
+    );
+    setActiveCall(undefined);
+    if (outcome === 'none') showFailure(t('pack.outcome.none'));
+    if (outcome === 'owned') onOwned();
+  }
+
+  function getStatusText() {
+    if (activeCall) return t('pack.busy');
+    if (isPending) return t('pack.outcome.pending');
+    return requestedTimeline && t('pack.requestedTimeline', { name: requestedTimeline.name });
+  }
+
+  const statusText = getStatusText();
+  return (
+    <Page style={styles.page}>
+      {price.status === 'loading' && <Loading />}
+      {price.status === 'ready' && (
+        <BigNumber centered value={price.data} caption={t('pack.priceCaption')} />
+      )}
+      {statusText && (
+        <Text variant="small" tone="muted" centered aria-live="polite">
+          {statusText}
+        </Text>
+      )}
+      <FieldError
+        message={failureMessage ?? (price.status === 'failed' ? t('pack.unavailable') : undefined)}
+      />
+      {price.status === 'failed' ? (
+        <Button
+          label={t('common.retry')}
+          onPress={() => {
+            setFailureMessage(undefined);
+            price.retry();
+          }}
+        />
+      ) : (
+        <Button
+          label={t('pack.buy')}
+          busy={activeCall === 'buy'}
+          disabled={activeCall !== undefined || isPending || price.status === 'loading'}
+          onPress={() => callStore('buy')}
+        />
+      )}
+      <Button
+        look="quiet"
+        label={t('pack.restore')}
+        busy={activeCall === 'restore'}
+        disabled={activeCall !== undefined}
+        onPress={() => callStore('restore')}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ page: { gap: SPACE.sm, paddingBottom: SPACE.sm } });

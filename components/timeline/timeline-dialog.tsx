@@ -1,0 +1,45 @@
+import { useState } from 'react';
+
+import Dialog from '@/components/ui/dialog';
+import { useNavigator } from '@/hooks/navigation/use-navigator';
+import { useLanguage } from '@/hooks/use-language';
+import { useServices } from '@/hooks/use-services';
+import { playCue } from '@/services/feedback';
+import { saveTimeline, type TimelineFields } from '@/services/timeline/timelines';
+import type { TimelineInfo } from '@/stores/timelines-store';
+
+import TimelineForm from './timeline-form';
+
+interface Props {
+  /** Omitted for a new timeline. */
+  readonly timeline?: TimelineInfo;
+  readonly onClose: () => void;
+}
+
+/** Creates or edits a timeline. Without the pack, saving a new one opens the Paywall. */
+export default function TimelineDialog({ timeline, onClose }: Props) {
+  const { t } = useLanguage();
+  const services = useServices();
+  const navigator = useNavigator();
+  // Assigned up front, so that submitting twice creates one timeline.
+  const [id] = useState(() => timeline?.id ?? services.ports.device.randomId());
+
+  async function submitFields(fields: TimelineFields) {
+    if (timeline || (await services.pack.owned())) {
+      await saveTimeline(services, id, fields);
+      playCue(services, 'save');
+    } else {
+      navigator.navigate('Paywall', fields);
+    }
+    onClose();
+  }
+
+  return (
+    <Dialog
+      title={t(timeline ? 'timeline.editTimeline' : 'timeline.newTimeline')}
+      onDismiss={onClose}
+    >
+      <TimelineForm initialFields={timeline} onSubmit={submitFields} onCancel={onClose} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,98 @@
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import Icon from '@/components/ui/icon';
+import Text from '@/components/ui/text';
+import Touch from '@/components/ui/touch';
+import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
+import { useNavigator } from '@/hooks/navigation/use-navigator';
+import { useLanguage } from '@/hooks/use-language';
+import { useNotice } from '@/hooks/use-notice';
+import { useQuery } from '@/hooks/use-query';
+import { useTheme } from '@/hooks/use-theme';
+import { readTimelineSummaries, type TimelineSummary } from '@/services/timeline/summaries';
+import type { Query } from '@/stores/query';
+import type { TimelineInfo } from '@/stores/timelines-store';
+
+import Grid from './grid';
+import TimelineDialog from './timeline-dialog';
+import TimelineMenu from './timeline-menu';
+import TimelineTile from './timeline-tile';
+
+// At the default text size. Two narrower tiles cannot fit the icon beside the count.
+const TWO_COLUMN_MIN_WIDTH = 320;
+
+const SUMMARIES_QUERY: Query<Map<string, TimelineSummary>> = {
+  kinds: ['timeline', 'entry'],
+  read: readTimelineSummaries,
+};
+
+export default function TimelineGrid({
+  timelines,
+}: {
+  readonly timelines: readonly TimelineInfo[];
+}) {
+  const { t } = useLanguage();
+  const { colors, textScale } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const navigator = useNavigator();
+  const showNotice = useNotice();
+  const summaries = useQuery(SUMMARIES_QUERY);
+  const [menuTimeline, setMenuTimeline] = useState<TimelineInfo>();
+  const [isCreating, setCreating] = useState(false);
+  const columnCount = width / (textScale * fontScale) >= TWO_COLUMN_MIN_WIDTH ? 2 : 1;
+
+  function openMenu(timeline: TimelineInfo) {
+    if (timeline.isDefault) showNotice({ message: t('timeline.defaultIsFixed') });
+    else setMenuTimeline(timeline);
+  }
+
+  return (
+    <>
+      <Grid columnCount={columnCount} gap={SPACE.md}>
+        {timelines.map((timeline) => (
+          <TimelineTile
+            key={timeline.id}
+            timeline={timeline}
+            summary={summaries.data?.get(timeline.id)}
+            onPress={() => navigator.navigate('Timeline', { id: timeline.id })}
+            onLongPress={() => openMenu(timeline)}
+          />
+        ))}
+        <Touch
+          aria-label={t('timeline.newTimeline')}
+          onPress={() => setCreating(true)}
+          style={[styles.createTile, { borderColor: colors.outline }]}
+        >
+          <Icon name="book-plus-outline" size={SIZE.swatch} tone="accent" />
+          <Text variant="label" tone="accent" centered>
+            {t('timeline.newTimeline')}
+          </Text>
+        </Touch>
+      </Grid>
+      {timelines.length > 1 && (
+        <Text variant="small" tone="muted" centered>
+          {t('timeline.longPressHint')}
+        </Text>
+      )}
+      {menuTimeline && (
+        <TimelineMenu timeline={menuTimeline} onClose={() => setMenuTimeline(undefined)} />
+      )}
+      {isCreating && <TimelineDialog onClose={() => setCreating(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  createTile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xl,
+    borderRadius: RADIUS.page,
+    borderWidth: SIZE.headingRule,
+    borderStyle: 'dashed',
+  },
+});

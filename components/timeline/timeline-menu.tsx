@@ -1,0 +1,92 @@
+import { useState } from 'react';
+
+import Button from '@/components/ui/button';
+import Dialog from '@/components/ui/dialog';
+import Lines from '@/components/ui/lines';
+import Row from '@/components/ui/row';
+import { useAction } from '@/hooks/use-action';
+import { useLanguage } from '@/hooks/use-language';
+import { useNotice } from '@/hooks/use-notice';
+import { playCue } from '@/services/feedback';
+import {
+  deleteTimeline,
+  getTimelineName,
+  type EntryDisposition,
+} from '@/services/timeline/timelines';
+import type { TimelineInfo } from '@/stores/timelines-store';
+
+import TimelineDialog from './timeline-dialog';
+
+interface Props {
+  readonly timeline: TimelineInfo;
+  readonly onClose: () => void;
+  readonly onDeleted?: () => void;
+}
+
+/** Offers Edit and Delete, then shows the dialog for the chosen action. */
+export default function TimelineMenu({ timeline, onClose, onDeleted }: Props) {
+  const language = useLanguage();
+  const { t } = language;
+  const runAction = useAction();
+  const showNotice = useNotice();
+  const [step, setStep] = useState<'menu' | 'edit' | 'delete'>('menu');
+  const [isDeleting, setDeleting] = useState(false);
+  const name = getTimelineName(language, timeline);
+
+  async function confirmDelete(disposition: EntryDisposition) {
+    setDeleting(true);
+    await runAction(async (services) => {
+      if (!(await deleteTimeline(services, timeline.id, disposition))) return;
+      playCue(services, 'remove');
+      showNotice({ message: t(`timeline.deleted.${disposition}`) });
+      onDeleted?.();
+    });
+    onClose();
+  }
+
+  if (step === 'edit') return <TimelineDialog timeline={timeline} onClose={onClose} />;
+
+  return (
+    <Dialog
+      title={step === 'menu' ? name : t('timeline.deleteTitle', { name })}
+      onDismiss={onClose}
+    >
+      {step === 'menu' ? (
+        <Lines key="menu">
+          <Row
+            icon="pencil-outline"
+            label={t('common.edit')}
+            hint={timeline.isReadOnly ? t('pack.required') : undefined}
+            disabled={timeline.isReadOnly}
+            onPress={() => setStep('edit')}
+          />
+          <Row
+            icon="trash-can-outline"
+            label={t('common.delete')}
+            tone="danger"
+            onPress={() => setStep('delete')}
+          />
+        </Lines>
+      ) : (
+        <Lines key="delete">
+          <Row
+            icon="trash-can-outline"
+            label={t('timeline.deleteEntries')}
+            hint={t('timeline.deleteEntriesHint')}
+            tone="danger"
+            disabled={isDeleting}
+            onPress={() => confirmDelete('trash')}
+          />
+          <Row
+            icon="book-arrow-right-outline"
+            label={t('timeline.moveEntries')}
+            hint={t('timeline.moveEntriesHint')}
+            disabled={isDeleting}
+            onPress={() => confirmDelete('moveToDefault')}
+          />
+        </Lines>
+      )}
+      <Button look="secondary" label={t('common.cancel')} busy={isDeleting} onPress={onClose} />
+    </Dialog>
+  );
+}

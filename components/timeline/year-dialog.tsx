@@ -1,0 +1,31 @@
+import Button from '@/components/ui/button';
+import YearGrid from '@/components/ui/calendar/year-grid';
+import Dialog from '@/components/ui/dialog';
+import Loaded from '@/components/ui/loaded';
+import { useLanguage } from '@/hooks/use-language';
+import { useQuery } from '@/hooks/use-query';
+import { listEntryYears } from '@/services/timeline/entry-window';
+import type { Query } from '@/stores/query';
+
+const YEARS_QUERY: Query<number[], [string]> = { kinds: ['entry'], read: listEntryYears };
+
+interface Props {
+  readonly timelineId: string;
+  readonly currentYear: number;
+  readonly onSelect: (year: number) => void;
+  readonly onDismiss: () => void;
+}
+
+/** Offers the years in which a timeline has entries. */
+export default function YearDialog({ timelineId, currentYear, onSelect, onDismiss }: Props) {
+  const { t } = useLanguage();
+  const entryYears = useQuery(YEARS_QUERY, timelineId);
+  return (
+    <Dialog title={t('timeline.jumpToYear')} onDismiss={onDismiss}>
+      <Loaded from={entryYears}>
+        {(years) => <YearGrid year={currentYear} years={years} onPick={onSelect} />}
+      </Loaded>
+      <Button look="secondary" label={t('common.cancel')} onPress={onDismiss} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+
+import { useLastLoaded } from '@/hooks/use-last-loaded';
+import { useQuery } from '@/hooks/use-query';
+import {
+  getNewerRange,
+  getOlderRange,
+  getRangeAround,
+  NEWEST_CURSOR,
+  readEntryWindow,
+  type EntryCursor,
+  type EntryWindow,
+  type WindowRange,
+} from '@/services/timeline/entry-window';
+import type { Query } from '@/stores/query';
+
+interface WindowRequest {
+  readonly range: WindowRange;
+  /** Windows with the same count overlap, so a list can keep its scroll position between them. */
+  readonly jumpCount: number;
+}
+
+const WINDOW_QUERY: Query<EntryWindow & { readonly jumpCount: number }, [string, WindowRequest]> = {
+  kinds: ['entry', 'timeline'],
+  read: async (services, timelineId, { range, jumpCount }) => ({
+    ...(await readEntryWindow(services, timelineId, range)),
+    jumpCount,
+  }),
+};
+
+/** Follows a sliding window of a timeline's entries, starting at the newest. */
+export function useEntryWindow(timelineId: string) {
+  const [request, setRequest] = useState({ range: getRangeAround(NEWEST_CURSOR), jumpCount: 0 });
+  const result = useQuery(WINDOW_QUERY, timelineId, request);
+
+  function loadAdjacentPage(getRange: (window: EntryWindow) => WindowRange | null) {
+    // `result.data` is undefined while a request is loading, which prevents overlapping requests.
+    const range = result.data && getRange(result.data);
+    if (range) setRequest({ ...request, range });
+  }
+
+  return {
+    entryWindow: useLastLoaded(result),
+    loadOlderPage: () => loadAdjacentPage(getOlderRange),
+    loadNewerPage: () => loadAdjacentPage(getNewerRange),
+    jumpToCursor: (cursor: EntryCursor) =>
+      setRequest({ range: getRangeAround(cursor), jumpCount: request.jumpCount + 1 }),
+  };
+}
