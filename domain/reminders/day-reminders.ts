@@ -18,8 +18,8 @@ import {
 } from './reminder';
 
 const OCCURRENCE_COUNT = 2;
-// The next two, plus one in case a milestone fell yesterday.
-const MILESTONE_COUNT = 3;
+// The second keeps a milestone pending when the first has just passed.
+const MILESTONE_COUNT = 2;
 
 interface Candidate extends Pick<DayReminder, 'item' | 'targetDate' | 'milestone'> {
   readonly dueOrdinal: number;

@@ -71,8 +71,8 @@ function buildOptions(reminder: Reminder, language: Language): NotificationOptio
     case 'moment': {
       const name = soundOf(reminder.item);
       const sound = `moment_${name}` as const;
-      const channel = { id: sound, name: t(`reminders.momentChannels.${name}`) };
-      return { channel, sound, isTimeSensitive: true, payload };
+      const channelName = t('reminders.momentChannel', { sound: t(`moments.sounds.${name}`) });
+      return { channel: { id: sound, name: channelName }, sound, isTimeSensitive: true, payload };
     }
     case 'goal':
       return {

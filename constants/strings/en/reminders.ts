@@ -23,12 +23,7 @@ export const reminders = {
       },
     },
   },
-  momentChannels: {
-    chime: 'Moments (Chime)',
-    bell: 'Moments (Bell)',
-    marimba: 'Moments (Marimba)',
-    pulse: 'Moments (Pulse)',
-  },
+  momentChannel: 'Moments ({{sound}})',
   checkIn: 'Check in',
   checkedIn: 'Checked in for {{date}}',
   scheduleFailed: "Your reminders couldn't be brought up to date.",

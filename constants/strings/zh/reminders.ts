@@ -17,12 +17,7 @@ export const reminders: Translation<typeof english> = {
       },
     },
   },
-  momentChannels: {
-    chime: '时刻（风铃）',
-    bell: '时刻（钟声）',
-    marimba: '时刻（马林巴）',
-    pulse: '时刻（脉冲）',
-  },
+  momentChannel: '时刻（{{sound}}）',
   checkIn: '打卡',
   checkedIn: '已为{{date}}打卡',
   scheduleFailed: '无法更新提醒。',
