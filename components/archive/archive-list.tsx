@@ -1,15 +1,13 @@
 import { useState } from 'react';
 
-import ChoiceChips from '@/components/ui/choice-chips';
 import EmptyState from '@/components/ui/empty-state';
 import SummaryList from '@/components/ui/summary-list';
-import { ITEM_KINDS, type ItemKind } from '@/domain/records/kinds';
+import { ITEM_KINDS } from '@/domain/records/kinds';
 import { useLanguage } from '@/hooks/use-language';
 import type { ItemSummary } from '@/services/items/summaries';
 
 import ArchiveRow from './archive-row';
-
-type KindFilter = ItemKind | 'all';
+import KindFilter, { type KindFilterValue } from './kind-filter';
 
 interface Props {
   readonly items: readonly ItemSummary[];
@@ -17,7 +15,7 @@ interface Props {
 
 export default function ArchiveList({ items }: Props) {
   const { t } = useLanguage();
-  const [selectedFilter, setSelectedFilter] = useState<KindFilter>('all');
+  const [selectedFilter, setSelectedFilter] = useState<KindFilterValue>('all');
 
   if (items.length === 0) {
     return (
@@ -38,13 +36,7 @@ export default function ArchiveList({ items }: Props) {
       renderItem={(item) => <ArchiveRow key={item.id} item={item} />}
       header={
         presentKinds.length > 1 && (
-          <ChoiceChips<KindFilter>
-            label={t('archive.filter')}
-            choices={['all', ...presentKinds]}
-            value={filter}
-            labelOf={(kind) => t(kind === 'all' ? 'archive.allKinds' : `kindsPlural.${kind}`)}
-            onChange={setSelectedFilter}
-          />
+          <KindFilter kinds={presentKinds} value={filter} onChange={setSelectedFilter} />
         )
       }
     />

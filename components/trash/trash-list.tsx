@@ -1,9 +1,12 @@
+import { StyleSheet, View } from 'react-native';
+
 import EmptyState from '@/components/ui/empty-state';
 import Row from '@/components/ui/row';
 import Section from '@/components/ui/section';
 import SummaryList from '@/components/ui/summary-list';
 import Text from '@/components/ui/text';
 import { LIMITS } from '@/constants/limits';
+import { SPACE } from '@/constants/tokens';
 import { useUnlock } from '@/hooks/lock/use-unlock';
 import { useLanguage } from '@/hooks/use-language';
 import type { TrashContents } from '@/services/items/trash';
@@ -25,7 +28,7 @@ export default function TrashList({ items, lockedCount }: TrashContents) {
       items={items}
       renderItem={(item) => <TrashRow item={item} />}
       header={
-        <>
+        <View style={styles.header}>
           <Text variant="small" tone="muted">
             {retentionText}
           </Text>
@@ -39,8 +42,10 @@ export default function TrashList({ items, lockedCount }: TrashContents) {
               />
             </Section>
           )}
-        </>
+        </View>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({ header: { paddingHorizontal: SPACE.lg, gap: SPACE.md } });

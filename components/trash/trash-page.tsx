@@ -1,7 +1,10 @@
+import { StyleSheet, View } from 'react-native';
+
 import Button from '@/components/ui/button';
 import Loaded from '@/components/ui/loaded';
 import Screen from '@/components/ui/screen';
 import TopBar from '@/components/ui/top-bar';
+import { SPACE } from '@/constants/tokens';
 import { useLockSession } from '@/hooks/lock/use-lock-session';
 import { useDeleteForever } from '@/hooks/trash/use-delete-forever';
 import { useTrash } from '@/hooks/trash/use-trash';
@@ -22,12 +25,14 @@ export default function TrashPage() {
         actions={
           trash.data &&
           trash.data.items.length > 0 && (
-            <Button
-              pill
-              look="secondary"
-              label={t('trash.emptyAction')}
-              onPress={() => emptyTrash(trash.data)}
-            />
+            <View style={styles.action}>
+              <Button
+                pill
+                look="secondary"
+                label={t('trash.emptyAction')}
+                onPress={() => emptyTrash(trash.data)}
+              />
+            </View>
           )
         }
       />
@@ -35,3 +40,5 @@ export default function TrashPage() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ action: { marginRight: SPACE.sm } });

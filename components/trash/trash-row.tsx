@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import BigNumber from '@/components/ui/big-number';
 import Button from '@/components/ui/button';
 import Page from '@/components/ui/page';
 import Ruled from '@/components/ui/ruled';
 import SummaryHeading from '@/components/ui/summary-heading';
+import Text from '@/components/ui/text';
 import Wrap from '@/components/ui/wrap';
 import { SPACE } from '@/constants/tokens';
 import { useMoveItem } from '@/hooks/items/use-move-item';
@@ -21,22 +21,19 @@ interface Props {
 }
 
 export default function TrashRow({ item }: Props) {
-  const { t, format } = useLanguage();
+  const { t } = useLanguage();
   const { colors } = useTheme();
   const { title } = useSummaryText(item);
   const moveItem = useMoveItem();
   const { deleteItem } = useDeleteForever();
-  const color = item.remainingDays <= EXPIRY_WARNING_DAYS ? colors.danger : colors.muted;
+  const tone = item.remainingDays <= EXPIRY_WARNING_DAYS ? 'danger' : 'muted';
 
   return (
-    <Page role="group" aria-label={title} spine={color} style={styles.page}>
+    <Page role="group" aria-label={title} spine={colors[tone]} style={styles.page}>
       <SummaryHeading summary={item}>
-        <BigNumber
-          variant="headline"
-          color={color}
-          value={format.number(item.remainingDays)}
-          caption={t('trash.remainingCaption', { count: item.remainingDays })}
-        />
+        <Text variant="caption" tone={tone} style={styles.remainingDays}>
+          {t('trash.remainingDays', { count: item.remainingDays })}
+        </Text>
       </SummaryHeading>
       <Ruled>
         <Wrap style={styles.actions}>
@@ -62,5 +59,6 @@ export default function TrashRow({ item }: Props) {
 
 const styles = StyleSheet.create({
   page: { gap: SPACE.md, paddingBottom: 0 },
+  remainingDays: { marginTop: SPACE.xs },
   actions: { gap: 0 },
 });

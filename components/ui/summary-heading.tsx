@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
 import type { ItemKind } from '@/domain/records/kinds';
@@ -12,51 +12,54 @@ import Icon, { iconNamed, type IconName } from './icon';
 import Photo from './photo';
 import Text from './text';
 
-const KIND_ICONS: Record<ItemKind, IconName> = {
+export const KIND_ICONS: Record<ItemKind, IconName> = {
   day: 'calendar-heart',
   moment: 'timer-sand',
   entry: 'book-open-page-variant-outline',
   goal: 'check-circle-outline',
 };
 
-// In line heights, so that `children` wrap below the text sooner as the text size grows.
-const MIN_TEXT_WIDTH = 5;
+// In a window narrower than this many line heights, the text needs the thumbnail's width.
+const MIN_WINDOW_WIDTH_IN_LINES = 10;
 
 interface Props {
   readonly summary: ItemSummary;
-  /** Rendered at the right, usually a `BigNumber`. */
+  /** Rendered below the subtitle. */
   readonly children?: ReactNode;
+}
+
+function Thumbnail({ kind, photoId, icon }: ItemSummary) {
+  const { colors } = useTheme();
+  if (photoId) return <Photo id={photoId} size="thumbnail" style={styles.thumbnail} />;
+  return (
+    <View style={[styles.thumbnail, { backgroundColor: colors.wash }]}>
+      <Icon name={icon ? iconNamed(icon) : KIND_ICONS[kind]} tone="muted" />
+    </View>
+  );
 }
 
 /** An item's photo or icon, its title, its kind and its date. */
 export default function SummaryHeading({ summary, children }: Props) {
-  const { colors } = useTheme();
   const { title, subtitle } = useSummaryText(summary);
-  const minWidth = useLineHeight('body') * MIN_TEXT_WIDTH;
+  const windowWidthInLines = useWindowDimensions().width / useLineHeight('body');
   return (
     <View style={styles.heading}>
-      {summary.photoId ? (
-        <Photo id={summary.photoId} size="thumbnail" style={styles.thumbnail} />
-      ) : (
-        <View style={[styles.thumbnail, { backgroundColor: colors.wash }]}>
-          <Icon name={iconNamed(summary.icon ?? KIND_ICONS[summary.kind])} tone="muted" />
-        </View>
-      )}
-      <View style={[styles.text, children !== undefined && { flexBasis: minWidth }]}>
+      {windowWidthInLines >= MIN_WINDOW_WIDTH_IN_LINES && <Thumbnail {...summary} />}
+      <View style={styles.text}>
         <Text variant="heading" numberOfLines={summary.kind === 'entry' ? 2 : undefined}>
           {title}
         </Text>
         <Text variant="small" tone="muted">
           {subtitle}
         </Text>
+        {children}
       </View>
-      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.md },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   thumbnail: {
     width: SIZE.thumbnail,
     height: SIZE.thumbnail,
@@ -64,5 +67,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
+  text: { flex: 1 },
 });

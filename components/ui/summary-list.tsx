@@ -30,6 +30,6 @@ export default function SummaryList<Summary extends ItemRef>(props: Props<Summar
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm, gap: SPACE.md },
+  header: { paddingBottom: SPACE.sm },
   row: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.sm },
 });

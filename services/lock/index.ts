@@ -23,8 +23,6 @@ export interface ArchiveLock {
   duringSystemPrompt<Result>(prompt: () => Promise<Result>): Promise<Result>;
   /** Turns the lock on here and, through sync, on other devices. False without a passcode. */
   enable(): Promise<boolean>;
-  /** Like `enable`, but without the passcode check, so a restore never drops the setting. */
-  enableFromBackup(): Promise<void>;
   /** Authenticates, then turns the lock off on this device. False on cancel. */
   disable(): Promise<boolean>;
   /** Rereads `sync.firstPullPending` and applies a new `lockRequest`. Never rejects. */
@@ -72,7 +70,6 @@ export function createArchiveLock(core: Omit<Core, 'lock'>): ArchiveLock {
     duringSystemPrompt: session.duringSystemPrompt,
     start: session.watchLifecycle,
     refresh: requirement.refresh,
-    enableFromBackup: requirement.enable,
     async unlock() {
       if (!(await authenticate())) return false;
       if (isLocked()) await session.open();

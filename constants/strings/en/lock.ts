@@ -1,6 +1,6 @@
 export const lock = {
   title: 'Archive Lock',
-  hint: 'Asks for your face, fingerprint or passcode',
+  hint: 'Face, fingerprint or passcode',
   prompt: 'Unlock your Archive',
   unlock: 'Unlock Archive',
   archiveLocked: 'The Archive is locked',

@@ -1,8 +1,8 @@
 export const trash = {
   emptyTitle: 'The Trash is empty',
-  retention: 'Deleted items stay here for {{days}} days, then they are gone for good.',
-  remainingCaption_one: 'day remaining',
-  remainingCaption_other: 'days remaining',
+  retention: 'Deleted items are kept here for {{days}} days.',
+  remainingDays_one: '{{count}} day remaining',
+  remainingDays_other: '{{count}} days remaining',
   restore: 'Restore',
   restoredToArchive: 'Restored to the Archive',
   deleteForever: 'Delete Forever',

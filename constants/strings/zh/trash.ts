@@ -3,8 +3,8 @@ import type { Translation } from '@/constants/strings/translation';
 
 export const trash: Translation<typeof english> = {
   emptyTitle: '回收站是空的',
-  retention: '删除的项目会在这里保留 {{days}} 天，之后将永久删除。',
-  remainingCaption_other: '天后清除',
+  retention: '删除的项目会在这里保留 {{days}} 天。',
+  remainingDays_other: '{{count}} 天后永久删除',
   restore: '恢复',
   restoredToArchive: '已恢复到归档',
   deleteForever: '永久删除',

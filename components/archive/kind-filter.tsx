@@ -1,0 +1,40 @@
+import { ScrollView, StyleSheet } from 'react-native';
+
+import Chip from '@/components/ui/chip';
+import { SPACE } from '@/constants/tokens';
+import type { ItemKind } from '@/domain/records/kinds';
+import { useLanguage } from '@/hooks/use-language';
+
+export type KindFilterValue = ItemKind | 'all';
+
+interface Props {
+  readonly kinds: readonly ItemKind[];
+  readonly value: KindFilterValue;
+  readonly onChange: (value: KindFilterValue) => void;
+}
+
+export default function KindFilter({ kinds, value, onChange }: Props) {
+  const { t } = useLanguage();
+  const options: KindFilterValue[] = ['all', ...kinds];
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label={t('archive.filter')}
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.chips}
+    >
+      {options.map((option) => (
+        <Chip
+          key={option}
+          role="radio"
+          label={t(option === 'all' ? 'archive.allKinds' : `kindsPlural.${option}`)}
+          selected={option === value}
+          onPress={() => onChange(option)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ chips: { gap: SPACE.sm, paddingHorizontal: SPACE.lg } });
