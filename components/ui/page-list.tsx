@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/tokens';
 
 import { ADD_BUTTON_ROOM } from './add-button';
+import { closeOpenSwipeRow } from './swipe-row';
 
 // FlashList's default anchoring would hide an item inserted above the first row.
 const NO_SCROLL_ANCHOR = { disabled: true };
@@ -14,6 +15,8 @@ interface Props<Item> {
   readonly items: readonly Item[];
   readonly getKey: (item: Item) => string;
   readonly renderItem: ListRenderItem<Item>;
+  /** Scrolls with the items. */
+  readonly header?: ReactElement;
 }
 
 function Separator() {
@@ -21,7 +24,7 @@ function Separator() {
 }
 
 /** A virtualized list of pages that leaves room for the add button and scrolls to an added item. */
-export default function PageList<Item>({ items, getKey, renderItem }: Props<Item>) {
+export default function PageList<Item>({ items, getKey, renderItem, header }: Props<Item>) {
   const listRef = useRef<FlashListRef<Item>>(null);
   const previousItemsRef = useRef(items);
   const isFocused = useIsFocused();
@@ -47,6 +50,8 @@ export default function PageList<Item>({ items, getKey, renderItem }: Props<Item
       data={items}
       keyExtractor={getKey}
       renderItem={renderItem}
+      onScroll={closeOpenSwipeRow}
+      ListHeaderComponent={header}
       ItemSeparatorComponent={Separator}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       contentContainerStyle={styles.content}

@@ -35,6 +35,12 @@ interface Props {
 type RowRef = RefObject<SwipeableMethods | null>;
 let lastOpened: RowRef | undefined;
 
+/** A recycling list calls this on scroll, or the open row would be reused for another item. */
+export function closeOpenSwipeRow(): void {
+  lastOpened?.current?.close();
+  lastOpened = undefined;
+}
+
 function closeOthers(row: RowRef) {
   if (lastOpened !== row) lastOpened?.current?.close();
   lastOpened = row;
