@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import type { ViewProps, ViewStyle } from 'react-native';
 import Animated, { type CSSStyle } from 'react-native-reanimated';
 
@@ -17,7 +16,6 @@ const ENTRANCE: CSSStyle<ViewStyle> = {
 
 /** Slides its children up on mount, except under Battery Saver or Reduce Motion. */
 export default function EntranceView({ style, ...viewProps }: ViewProps) {
-  // Read once, so that turning Battery Saver off does not replay the animation.
-  const [isMotionReducedAtMount] = useState(useStillness());
-  return <Animated.View {...viewProps} style={[style, !isMotionReducedAtMount && ENTRANCE]} />;
+  const isMotionReduced = useStillness();
+  return <Animated.View {...viewProps} style={[style, !isMotionReduced && ENTRANCE]} />;
 }

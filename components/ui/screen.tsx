@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZE, SPACE } from '@/constants/tokens';
 
 import Backdrop from './backdrop';
+import EntranceView from './entrance-view';
 
 /** The desk: the backdrop, and one column clear of the status bar and the notch. */
 export default function Screen({ children }: PropsWithChildren) {
@@ -17,7 +18,7 @@ export default function Screen({ children }: PropsWithChildren) {
       ]}
     >
       <Backdrop />
-      <View style={styles.column}>{children}</View>
+      <EntranceView style={styles.column}>{children}</EntranceView>
     </View>
   );
 }
