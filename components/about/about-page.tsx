@@ -6,7 +6,7 @@ import ScrollScreen from '@/components/ui/scroll-screen';
 import Section from '@/components/ui/section';
 import Text from '@/components/ui/text';
 import { APP_VERSION } from '@/constants/release';
-import { SIZE, SPACE } from '@/constants/tokens';
+import { SPACE } from '@/constants/tokens';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
 import { useLanguage } from '@/hooks/use-language';
 
@@ -33,7 +33,7 @@ export default function AboutPage() {
   return (
     <ScrollScreen title={t('settings.about.title')}>
       <View style={styles.header}>
-        <AppLogo size={SIZE.emblem + SPACE.xxl} />
+        <AppLogo />
         <Text variant="headline" centered>
           {t('appName')}
         </Text>

@@ -41,7 +41,9 @@ export default function LicenceList() {
       </Page>
       {selectedPackage && (
         <Dialog title={selectedPackage.name} onDismiss={closeDialog}>
-          <Text variant="caption">{selectedPackage.licence}</Text>
+          <Text variant="smallLabel" tone="muted">
+            {t('settings.about.licenceName', { licence: selectedPackage.licence })}
+          </Text>
           {selectedPackage.paragraphIndexes.map((paragraphIndex, index) => (
             <Text key={index} variant="small">
               {licences.paragraphs[paragraphIndex]}

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import Chip from '@/components/ui/chip';
 import Ruled from '@/components/ui/ruled';
@@ -64,7 +64,7 @@ export default function SoundSettings() {
         title={t('settings.sounds.listen', { pack: t(`settings.sounds.packs.${selectedPack}`) })}
       >
         <Ruled padded>
-          <Wrap>
+          <Wrap style={styles.chips}>
             {CUES.map((cue) => (
               <Chip
                 key={cue}
@@ -79,3 +79,5 @@ export default function SoundSettings() {
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({ chips: { rowGap: 0 } });

@@ -1,10 +1,12 @@
 import { Image } from 'expo-image';
 
+const DEFAULT_SIZE = 120;
+
 interface Props {
-  readonly size: number;
+  readonly size?: number;
 }
 
-export default function AppLogo({ size }: Props) {
+export default function AppLogo({ size = DEFAULT_SIZE }: Props) {
   return (
     <Image
       accessibilityLabel=""

@@ -1,19 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 
-import AppLogo from '@/components/ui/app-logo';
 import BigNumber from '@/components/ui/big-number';
 import Icon from '@/components/ui/icon';
 import Page from '@/components/ui/page';
 import Text from '@/components/ui/text';
-import { ACCENTS, SIZE, SPACE } from '@/constants/tokens';
+import { ACCENTS, SPACE } from '@/constants/tokens';
 import { useLanguage } from '@/hooks/use-language';
 import { useTheme } from '@/hooks/use-theme';
 
 const [TEAL, INDIGO, , ROSE, , , MOSS] = ACCENTS;
 
 const FEATURES = [
-  { name: 'days', icon: 'calendar-heart', accent: TEAL, exampleValue: '24', rotate: '-2deg' },
-  { name: 'moments', icon: 'timer-sand', accent: INDIGO, exampleValue: '59', rotate: '1.5deg' },
+  { name: 'days', icon: 'calendar-heart', accent: TEAL, exampleValue: '24', rotate: '-1.5deg' },
+  { name: 'moments', icon: 'timer-sand', accent: INDIGO, exampleValue: '59', rotate: '1deg' },
   {
     name: 'timeline',
     icon: 'book-open-page-variant-outline',
@@ -21,47 +20,45 @@ const FEATURES = [
     exampleValue: '365',
     rotate: '-1deg',
   },
-  { name: 'goals', icon: 'check-circle-outline', accent: MOSS, exampleValue: '12', rotate: '2deg' },
+  {
+    name: 'goals',
+    icon: 'check-circle-outline',
+    accent: MOSS,
+    exampleValue: '12',
+    rotate: '1.5deg',
+  },
 ] as const;
 
 /** One example page for each of the four tabs. */
 export default function IntroStep() {
   const { t } = useLanguage();
   const { scheme } = useTheme();
-  return (
-    <>
-      <View style={styles.logo}>
-        <AppLogo size={SIZE.emblem + SPACE.xxl} />
+  return FEATURES.map(({ name, icon, accent, exampleValue, rotate }) => (
+    <Page
+      key={name}
+      accessible
+      role="group"
+      aria-label={`${t(`screens.${name}`)}, ${t(`welcome.features.${name}.summary`)}`}
+      spine={accent[scheme]}
+      style={[styles.page, { transform: [{ rotate }] }]}
+    >
+      <Icon name={icon} color={accent[scheme]} />
+      <View style={styles.description}>
+        <Text variant="heading">{t(`screens.${name}`)}</Text>
+        <Text variant="small" tone="muted">
+          {t(`welcome.features.${name}.summary`)}
+        </Text>
       </View>
-      {FEATURES.map(({ name, icon, accent, exampleValue, rotate }) => (
-        <Page
-          key={name}
-          accessible
-          role="group"
-          aria-label={`${t(`screens.${name}`)}, ${t(`welcome.features.${name}.summary`)}`}
-          spine={accent[scheme]}
-          style={[styles.page, { transform: [{ rotate }] }]}
-        >
-          <Icon name={icon} color={accent[scheme]} />
-          <View style={styles.description}>
-            <Text variant="heading">{t(`screens.${name}`)}</Text>
-            <Text variant="small" tone="muted">
-              {t(`welcome.features.${name}.summary`)}
-            </Text>
-          </View>
-          <BigNumber
-            value={exampleValue}
-            caption={t(`welcome.features.${name}.caption`)}
-            color={accent[scheme]}
-          />
-        </Page>
-      ))}
-    </>
-  );
+      <BigNumber
+        value={exampleValue}
+        caption={t(`welcome.features.${name}.caption`)}
+        color={accent[scheme]}
+      />
+    </Page>
+  ));
 }
 
 const styles = StyleSheet.create({
-  logo: { alignItems: 'center' },
   page: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -8,6 +8,7 @@ import {
   View,
 } from 'react-native';
 
+import AppLogo from '@/components/ui/app-logo';
 import Button from '@/components/ui/button';
 import EntranceView from '@/components/ui/entrance-view';
 import Screen from '@/components/ui/screen';
@@ -77,6 +78,7 @@ export default function WelcomeFlow() {
       <ScrollView key={name} contentContainerStyle={styles.scrollContent}>
         <EntranceView style={[styles.column, styles.step]}>
           <View style={styles.heading}>
+            {name === 'intro' && <AppLogo />}
             <Text variant="title" role="heading" centered maxFontSizeMultiplier={1.3}>
               {title}
             </Text>
@@ -101,14 +103,14 @@ export default function WelcomeFlow() {
 }
 
 const styles = StyleSheet.create({
-  scrollContent: { flexGrow: 1 },
+  scrollContent: { flexGrow: 1, justifyContent: 'center' },
   column: {
     width: '100%',
     maxWidth: SIZE.dialog + SPACE.xxl,
     alignSelf: 'center',
     padding: SPACE.lg,
   },
-  step: { flexGrow: 1, gap: SPACE.xl },
-  heading: { gap: SPACE.sm },
-  content: { flexGrow: 1, justifyContent: 'center', gap: SPACE.md, paddingBottom: SPACE.xl },
+  step: { gap: SPACE.xxl, paddingBottom: SIZE.row },
+  heading: { alignItems: 'center', gap: SPACE.sm },
+  content: { gap: SPACE.md },
 });

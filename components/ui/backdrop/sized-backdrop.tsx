@@ -15,6 +15,8 @@ import SundialScene from './sundial-scene';
 
 /** The area, in square points, at which a scene's `scale` is 1. */
 const REFERENCE_AREA = 390 * 844;
+/** Keeps shapes recognizable in a thumbnail. */
+const MIN_SCALE = 0.5;
 
 interface Props {
   readonly background: Settings['background'];
@@ -33,7 +35,7 @@ export default function SizedBackdrop({
   playState = 'still',
 }: Props) {
   const colors = BACKDROP_COLORS[background][scheme];
-  const scale = Math.sqrt((width * height) / REFERENCE_AREA);
+  const scale = Math.max(MIN_SCALE, Math.sqrt((width * height) / REFERENCE_AREA));
   const sceneProps = { width, height, scale, colors, playState };
   // A lookup table of components would evaluate all six modules, and the SVG library, at launch.
   return (

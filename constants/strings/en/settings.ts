@@ -12,7 +12,7 @@ export const settings = {
   off: 'Off',
   appearance: { title: 'Appearance', light: 'Light', dark: 'Dark', system: 'Follow System' },
   accent: 'Accent colour',
-  batterySaver: { title: 'Battery Saver', hint: 'A still background, and no animations' },
+  batterySaver: { title: 'Battery Saver', hint: 'Turns off animations' },
   minimalDisplay: {
     title: 'Minimal Display',
     hint: 'Show only the main settings',
@@ -69,6 +69,7 @@ export const settings = {
       backup:
         'A backup file holds everything, the Archive too, and is not encrypted. Keep it somewhere safe.',
     },
+    licenceName: 'Used under this licence: {{licence}}',
     licences: 'Open-source licences',
     licencesIntro:
       'Countdown Memory is built with these open-source projects. Tap one to read its licence.',

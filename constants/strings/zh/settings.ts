@@ -62,6 +62,7 @@ export const settings: Translation<typeof english> = {
       tracking: '没有账户、广告或跟踪器。购买由你的应用商店处理。',
       backup: '备份文件包含全部内容（包括归档），且没有加密，请妥善保管。',
     },
+    licenceName: '使用的许可协议：{{licence}}',
     licences: '开源许可',
     licencesIntro: 'Countdown Memory 使用了以下开源项目。轻点可查看许可协议。',
   },
