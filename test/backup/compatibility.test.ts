@@ -1,0 +1,38 @@
+import { copyFileSync, readdirSync, readFileSync } from 'node:fs';
+
+import { createPhone } from '@/test/support/phone';
+import { createTestDatabase } from '@/test/support/ports/database';
+import { makeScratchFolder } from '@/test/support/scratch';
+
+import { importFile, readState, writeTempFile } from './support';
+
+const VERSIONS = readdirSync('test/fixtures').filter((name) => name.startsWith('version-'));
+
+describe.each(VERSIONS)('%s', (version) => {
+  const directory = `test/fixtures/${version}`;
+  const expected = JSON.parse(readFileSync(`${directory}/expected.json`, 'utf8'));
+
+  function openFixtureDatabase() {
+    const database = createTestDatabase(makeScratchFolder());
+    copyFileSync(`${directory}/library.db`, database.path);
+    return createPhone({ ports: { database } });
+  }
+
+  test('the database opens with every record', async () => {
+    const { records } = await readState(await openFixtureDatabase());
+    expect(records).toMatchObject(expected.records);
+  });
+
+  test('the database migrates to the schema of a new installation', async () => {
+    const query = `SELECT object.name, field.name AS columnName FROM sqlite_schema AS object
+      LEFT JOIN pragma_table_info(object.name) AS field ORDER BY 1, 2`;
+    const [migratedPhone, newPhone] = [await openFixtureDatabase(), await createPhone()];
+    expect(await migratedPhone.library.all(query)).toEqual(await newPhone.library.all(query));
+  });
+
+  test('the backup is recognised without a file extension and restored in full', async () => {
+    const phone = await createPhone();
+    await importFile(phone, writeTempFile(readFileSync(`${directory}/backup.daymark`), '1000042'));
+    expect(await readState(phone)).toMatchObject(expected);
+  });
+});
