@@ -5,7 +5,10 @@ import { lunarAnchor } from '@/domain/days/occurrences';
 import type { LunarDate } from '@/domain/lunar/lunar-date';
 import { lunarDayName, lunarMonthName, lunarName } from '@/domain/lunar/names';
 import type { Language } from '@/services/language';
+import type { DateStyle } from '@/services/language/format';
 import { countText } from '@/services/language/wording';
+
+const DAYS_PER_YEAR = 365;
 
 // Chinese uses the traditional names of lunar months and days; English numbers them.
 
@@ -46,21 +49,28 @@ export function formatAnniversary({ t, code }: Language, years: number): string 
   return t(`days.anniversary.${form}`, { years });
 }
 
-/** "7, 3 days before, on the day". */
+/** "7 days, 1 day before, on the day". */
 export function formatReminderOffsets({ t }: Language, offsets: readonly number[]): string {
   const earlyOffsets = offsets.filter((offset) => offset > 0).sort((a, b) => b - a);
-  const [largestOffset] = earlyOffsets;
-  if (largestOffset === undefined) {
+  if (earlyOffsets.length === 0) {
     return t(offsets.length > 0 ? 'days.reminders.onTheDay' : 'days.reminders.none');
   }
   const before = t('days.reminders.before', {
-    count: largestOffset,
-    days: earlyOffsets.join(t('days.reminders.separator')),
+    days: earlyOffsets
+      .map((count) => t('count.days', { count }))
+      .join(t('days.reminders.separator')),
   });
   return offsets.includes(0) ? t('days.reminders.beforeAndOnTheDay', { before }) : before;
 }
 
-/** The line under a card's title, and the sentence that a screen reader announces for the card. */
+/** A near repeat omits its year, and a date over a year ago omits its weekday. */
+function chooseDateStyle({ repeat }: DatedDay, { days, direction }: DayCount): DateStyle {
+  const isWithinYear = days < DAYS_PER_YEAR;
+  if (direction === 'since') return isWithinYear ? 'full' : 'medium';
+  return isWithinYear && repeat !== 'none' ? 'noYear' : 'full';
+}
+
+/** The text under a card's title, and the sentence that a screen reader announces for the card. */
 export function describeDay(
   language: Language,
   day: DaySummary,
@@ -71,15 +81,14 @@ export function describeDay(
   const anchor = lunarAnchor(day);
   const years = anniversaryAt(day, count.target);
   const anniversary = years && t('days.card.turns', { years });
-  const isUpcomingRepeat = day.repeat !== 'none' && count.direction !== 'since' && count.days < 365;
+  const dateText = format.date(count.target, chooseDateStyle(day, count));
+  const details = [anchor && lunarName(anchor), anniversary].filter(Boolean);
   return {
-    subtitle: [
-      format.date(count.target, isUpcomingRepeat ? 'noYear' : 'full'),
-      anchor && lunarName(anchor),
-      anniversary,
-    ]
-      .filter(Boolean)
-      .join(' · '),
+    // The date and both details do not fit on one line.
+    subtitle:
+      details.length > 1
+        ? `${dateText}\n${details.join(' · ')}`
+        : [dateText, ...details].join(' · '),
     sentence: [
       day.title,
       countText(language, count),

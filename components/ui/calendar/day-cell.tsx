@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Text from '@/components/ui/text';
 import Touch from '@/components/ui/touch';
 import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
 import { dateParts, type IsoDate } from '@/domain/calendar/iso-date';
@@ -10,9 +9,9 @@ import { lunarCellName } from '@/domain/lunar/names';
 import { useLanguage } from '@/hooks/use-language';
 import { useTheme } from '@/hooks/use-theme';
 import { useToday } from '@/hooks/use-today';
+import { formatLunarDate } from '@/services/days/wording';
 
-// Seven cells share a phone's width however large the text is.
-const MOST_GROWTH = 1.15;
+import CellText from './cell-text';
 
 interface Props {
   readonly date: IsoDate;
@@ -38,16 +37,21 @@ export default function DayCell({
   onPress,
   children,
 }: Props) {
-  const { format } = useLanguage();
+  const language = useLanguage();
   const { colors } = useTheme();
   const isToday = useToday() === date;
   const lunar = showLunar ? toLunar(date) : null;
-  const edge = role === 'checkbox' ? colors.rule : colors.clear;
+  const idleBorderColor = role === 'checkbox' ? colors.rule : colors.clear;
+  const labelParts = [
+    language.format.date(date, 'spoken'),
+    description,
+    lunar && language.t('days.card.lunar', { date: formatLunarDate(language, lunar) }),
+  ];
   return (
     <Touch
       role={role}
       aria-checked={filled}
-      aria-label={[format.date(date, 'spoken'), description].filter(Boolean).join(', ')}
+      aria-label={labelParts.filter(Boolean).join(', ')}
       disabled={disabled}
       onPress={() => onPress(date)}
       style={styles.target}
@@ -57,26 +61,17 @@ export default function DayCell({
           styles.cell,
           {
             backgroundColor: filled ? colors.accent : colors.clear,
-            borderColor: filled || isToday ? colors.accent : edge,
+            borderColor: filled || isToday ? colors.accent : idleBorderColor,
           },
         ]}
       >
-        <Text
-          variant="label"
-          tone={filled ? 'onAccent' : 'ink'}
-          maxFontSizeMultiplier={MOST_GROWTH}
-        >
+        <CellText variant="label" tone={filled ? 'onAccent' : 'ink'}>
           {dateParts(date).day}
-        </Text>
+        </CellText>
         {lunar && (
-          <Text
-            variant="tiny"
-            tone={filled ? 'onAccent' : 'muted'}
-            centered
-            maxFontSizeMultiplier={MOST_GROWTH}
-          >
+          <CellText variant="tiny" tone={filled ? 'onAccent' : 'muted'}>
             {lunarCellName(lunar)}
-          </Text>
+          </CellText>
         )}
         {children}
       </View>

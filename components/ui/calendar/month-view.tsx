@@ -10,6 +10,7 @@ import { PALETTES, SIZE, SPACE } from '@/constants/tokens';
 import { addDays, addMonths, monthStart, type IsoDate } from '@/domain/calendar/iso-date';
 import { useLanguage } from '@/hooks/use-language';
 
+import CellText from './cell-text';
 import MonthJump from './month-jump';
 
 const A_SUNDAY: IsoDate = '2023-01-01';
@@ -40,10 +41,12 @@ function Weekdays() {
   const { format } = useLanguage();
   return (
     <View aria-hidden style={styles.weekdays}>
-      {Array.from({ length: 7 }, (_, place) => (
-        <Text key={place} variant="tiny" tone="muted" centered style={styles.grow}>
-          {format.date(addDays(A_SUNDAY, format.firstWeekday + place), 'weekdayInitial')}
-        </Text>
+      {Array.from({ length: 7 }, (_, index) => (
+        <View key={index} style={styles.grow}>
+          <CellText variant="tiny" tone="muted">
+            {format.date(addDays(A_SUNDAY, format.firstWeekday + index), 'weekdayInitial')}
+          </CellText>
+        </View>
       ))}
     </View>
   );

@@ -10,7 +10,7 @@ export const days = {
     filteredTitle: 'No days here yet',
     filteredMessage: 'Tap + to add one, or choose All to see every day.',
   },
-  card: { turns: 'turns {{years}}', lunar: 'lunar {{date}}', pinned: 'pinned' },
+  card: { turns: 'turns\u00a0{{years}}', lunar: 'lunar {{date}}', pinned: 'pinned' },
   actions: { pin: 'Pin', unpin: 'Unpin', moveUp: 'Move up', moveDown: 'Move down' },
   fields: {
     titlePlaceholder: 'What is the day?',
@@ -41,8 +41,7 @@ export const days = {
   reminders: {
     none: 'None',
     onTheDay: 'On the day',
-    before_one: '{{days}} day before',
-    before_other: '{{days}} days before',
+    before: '{{days}} before',
     separator: ', ',
     beforeAndOnTheDay: '{{before}}, on the day',
     withTime: '{{summary}}, {{time}}',

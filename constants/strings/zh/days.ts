@@ -46,7 +46,7 @@ export const days: Translation<typeof english> = {
   reminders: {
     none: '不提醒',
     onTheDay: '当天',
-    before_other: '提前 {{days}} 天',
+    before: '提前 {{days}}',
     separator: '、',
     beforeAndOnTheDay: '{{before}}及当天',
     withTime: '{{summary}} {{time}}',
