@@ -1,0 +1,60 @@
+import fc from 'fast-check';
+
+import { bySortIndex } from '@/domain/ordering';
+import { planReorder } from '@/domain/reorder';
+import { reorderDay } from '@/services/days/reorder';
+import { setDayPinned } from '@/services/days/save';
+import { createPhone } from '@/test/support/phone';
+
+import { buildDays, readTitles } from './helpers';
+
+async function createDevice() {
+  const device = await createPhone();
+  await device.seed({ days: buildDays('a', 'b', 'c', 'd') });
+  return device;
+}
+
+test('a drag over Days that a filter hides keeps their order', async () => {
+  const device = await createDevice();
+  await reorderDay(device, 'a', 'c');
+  expect(await readTitles(device)).toEqual(['b', 'c', 'a', 'd']);
+});
+
+test('a drag writes only the moved Day', async () => {
+  const device = await createDevice();
+  const writtenIds = [];
+  device.events.on('changed', ({ records }) => writtenIds.push(...records.day.keys()));
+  await reorderDay(device, 'd', 'b');
+  expect(writtenIds).toEqual(['d']);
+});
+
+test('an unpinned Day dropped on a pinned one stops below the pinned group', async () => {
+  const device = await createDevice();
+  await setDayPinned(device, 'b', true);
+  await reorderDay(device, 'd', 'b');
+  expect(await readTitles(device)).toEqual(['b', 'd', 'a', 'c']);
+});
+
+test('any move gives the requested order, even with equal or adjacent sort indexes', () => {
+  fc.assert(
+    fc.property(
+      fc.array(fc.nat(12), { minLength: 1 }),
+      fc.nat(),
+      fc.nat(),
+      (sortIndexes, from, to) => {
+        const records = sortIndexes
+          .map((sortIndex, index) => ({ id: `id${index}`, sortIndex }))
+          .sort(bySortIndex);
+        const [fromIndex, toIndex] = [from % records.length, to % records.length];
+
+        const updates = planReorder(records, fromIndex, toIndex);
+
+        const actual = records.map(
+          (record) => updates.find(({ id }) => id === record.id) ?? record,
+        );
+        const expected = records.toSpliced(fromIndex, 1).toSpliced(toIndex, 0, records[fromIndex]);
+        expect(actual.sort(bySortIndex).map(({ id }) => id)).toEqual(expected.map(({ id }) => id));
+      },
+    ),
+  );
+});
