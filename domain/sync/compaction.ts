@@ -1,0 +1,107 @@
+import { isItem, photoIdsOf } from '@/domain/records/items';
+import { isItemKind } from '@/domain/records/kinds';
+import { isLater } from '@/domain/records/stamps';
+
+import { getParentId, isValidChange, type Change } from './change';
+import { groupBy } from './group-by';
+import { isSameVersion, mergeVersions } from './merge';
+
+export interface StoredBatch {
+  readonly ref: string;
+  readonly isSmall: boolean;
+  readonly changes: readonly unknown[];
+}
+
+export interface CompactionPlan {
+  /** Must be uploaded before any batch in `replacedRefs` is removed. */
+  readonly changes: readonly unknown[];
+  readonly replacedRefs: readonly string[];
+}
+
+/** Reads the kind and id of an unvalidated change. */
+function readIdentity(value: unknown): { kind: string; id: string } {
+  const { kind, record, tombstone } = (value ?? {}) as Partial<Change>;
+  return { kind: String(kind), id: String((record ?? tombstone)?.id) };
+}
+
+function getRecordKey(value: unknown): string {
+  const { kind, id } = readIdentity(value);
+  return `${kind} ${id}`;
+}
+
+/** Whether `changes` hold a version of a record in `ids`, or of one of its child records. */
+export function hasAnyRecord(changes: readonly unknown[], ids: ReadonlySet<string>): boolean {
+  return changes.map(readIdentity).some(({ kind, id }) => ids.has(getParentId(kind, id) ?? id));
+}
+
+function hasPhotosOf(change: Change, other: Change): boolean {
+  const referencedIds = change.record && isItem(change.record) ? photoIdsOf(change.record) : [];
+  return (other.photos ?? [])
+    .filter(({ id }) => referencedIds.includes(id))
+    .every((photo) => change.photos?.some((own) => own.id === photo.id && !isLater(photo, own)));
+}
+
+/** Whether a reader of `change` learns nothing more from `other`. */
+function isSuperset(change: Change, other: Change): boolean {
+  // A superseded item tombstone tells devices to upload the item's child records again.
+  if (other.tombstone?.itemHistory && !change.tombstone) return false;
+  const { merged, conflicts } = mergeVersions(change.kind, [change, other]);
+  return conflicts.length === 0 && isSameVersion(merged, change) && hasPhotosOf(change, other);
+}
+
+/** Changes that this app version cannot validate are never obsolete. */
+function findObsoleteVersions(versions: readonly unknown[]): Change[] {
+  if (versions.length === 1) return [];
+  const validChanges = versions.filter(isValidChange);
+  let retained: Change[] = [];
+  for (const change of validChanges) {
+    if (retained.some((other) => isSuperset(other, change))) continue;
+    retained = [...retained.filter((other) => !isSuperset(change, other)), change];
+  }
+  return validChanges.filter((change) => !retained.includes(change));
+}
+
+/** Rechecks `expiredIds` against `changes`, which can hold a restore that the caller has not pulled. */
+function findExpiredChildren(changes: readonly unknown[], expiredIds: ReadonlySet<string>) {
+  const itemChanges = changes.filter((change) => {
+    const { kind, id } = readIdentity(change);
+    return isItemKind(kind) && expiredIds.has(id);
+  });
+  const erasedIds = new Set<string | null>();
+  for (const versions of groupBy(itemChanges, getRecordKey).values()) {
+    if (!versions.every(isValidChange) || !versions[0]) continue;
+    const { tombstone } = mergeVersions(versions[0].kind, versions).merged;
+    if (tombstone) erasedIds.add(tombstone.id);
+  }
+  return changes.filter((change) => {
+    const { kind, id } = readIdentity(change);
+    return erasedIds.has(getParentId(kind, id));
+  });
+}
+
+/** Merges small batches, and drops obsolete versions and the child records of `expiredItemIds`. */
+export function planCompaction(
+  batches: readonly StoredBatch[],
+  expiredItemIds: ReadonlySet<string>,
+): CompactionPlan {
+  const changes = batches.flatMap((batch) => batch.changes);
+  const obsoleteChanges = new Set([
+    ...[...groupBy(changes, getRecordKey).values()].flatMap(findObsoleteVersions),
+    ...findExpiredChildren(changes, expiredItemIds),
+  ]);
+  // The batch with a record's surviving version is rewritten too. Otherwise two concurrent
+  // compactions could each drop the duplicate that the other relies on.
+  const affectedKeys = new Set([...obsoleteChanges].map(getRecordKey));
+  const shouldMergeSmall = batches.filter(({ isSmall }) => isSmall).length > 1;
+  const replacedBatches = batches.filter(
+    (batch) =>
+      (batch.isSmall && shouldMergeSmall) ||
+      batch.changes.some((change) => affectedKeys.has(getRecordKey(change))),
+  );
+  return {
+    changes: replacedBatches
+      .flatMap((batch) => batch.changes)
+      .filter((change) => !obsoleteChanges.has(change)),
+    replacedRefs: replacedBatches.map(({ ref }) => ref),
+  };
+}
