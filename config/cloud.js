@@ -1,2 +1,1 @@
-// TODO: not built yet.
-module.exports = {};
+module.exports = { plugins: ['./modules/cloud-kit/app.plugin.js'] };

@@ -1,4 +1,21 @@
-// TODO: not built yet.
+import Icon from '@/components/ui/icon';
+import Row from '@/components/ui/row';
+import { useSyncStatus } from '@/hooks/cloud/use-sync-status';
+import { useNavigator } from '@/hooks/navigation/use-navigator';
+import { useLanguage } from '@/hooks/use-language';
+
 export default function CloudControl() {
-  return null;
+  const { t } = useLanguage();
+  const navigator = useNavigator();
+  const { icon, stateText, detailText } = useSyncStatus();
+  return (
+    <Row
+      icon={icon}
+      label={t('sync.title')}
+      value={stateText}
+      hint={detailText}
+      end={<Icon name="chevron-right" tone="muted" />}
+      onPress={() => navigator.navigate('Cloud')}
+    />
+  );
 }

@@ -1,2 +1,71 @@
-// TODO: not built yet.
-export type SyncStore = object;
+import type { Change } from '@/domain/sync/change';
+
+/** Compaction merges batches below this size. */
+export const SMALL_BATCH_BYTES = 64_000;
+
+export type SyncErrorCode = 'offline' | 'unavailable' | 'signedOut' | 'quotaExceeded';
+
+/** An expected failure of the cloud provider. Retrying later can succeed. */
+export class SyncError extends Error {
+  constructor(
+    readonly code: SyncErrorCode,
+    /** The minimum delay before the next request, when the provider specifies one. */
+    readonly retryAfterMs = 0,
+  ) {
+    super(`Cloud request failed with code ${code}.`);
+  }
+}
+
+export interface AccountStatus {
+  /** Null when no cloud account is signed in. */
+  readonly accountId: string | null;
+  /** Whether `connect` can obtain an account from inside the app. */
+  readonly canConnect: boolean;
+}
+
+export interface CloudBlob {
+  /** The provider's handle. */
+  readonly ref: string;
+  /** A marker has no content. Its absence shows that the owner wiped the cloud data. */
+  readonly type: 'batch' | 'photo' | 'marker';
+  readonly id: string;
+  readonly size: number;
+}
+
+export interface PullPage {
+  /** Not yet validated. */
+  readonly changes: readonly unknown[];
+  readonly hasUnreadableBatch: boolean;
+  /** True on the first page of a full listing, which replaces all previously listed blobs. */
+  readonly isListingStart: boolean;
+  readonly addedBlobs: readonly CloudBlob[];
+  readonly removedRefs: readonly string[];
+  readonly cursor: string;
+  readonly hasMore: boolean;
+}
+
+export interface CompactionRequest {
+  /** Records whose old versions must leave every batch, not only the small ones. */
+  readonly erasedIds: readonly string[];
+  /** The items among `erasedIds` whose child records may leave too. */
+  readonly expiredItemIds: readonly string[];
+}
+
+/** The owner's cloud account. Every call is safe to repeat after a failure. */
+export interface SyncStore {
+  /** The provider's product name, for display. */
+  readonly providerName: string;
+  status(): Promise<AccountStatus>;
+  /** Shows the provider's consent screen. Resolves when it closes, with or without consent. */
+  connect(): Promise<void>;
+  /** `since` is the cursor of the last applied page. Null or an expired cursor lists everything. */
+  pull(since: string | null): Promise<PullPage>;
+  push(changes: readonly Change[]): Promise<void>;
+  /** Prepares an empty account for uploads and returns its new marker. */
+  initialize(): Promise<CloudBlob>;
+  uploadPhoto(id: string, bytes: Uint8Array): Promise<CloudBlob>;
+  /** Null when the blob no longer exists. */
+  downloadPhoto(ref: string): Promise<Uint8Array | null>;
+  removePhoto(ref: string): Promise<void>;
+  compact(request: CompactionRequest): Promise<void>;
+}

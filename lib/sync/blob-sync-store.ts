@@ -1,0 +1,179 @@
+import { chunks } from '@/domain/chunks';
+import { decodeBatch, encodeBatches } from '@/domain/sync/batch';
+import { hasAnyRecord, planCompaction, type StoredBatch } from '@/domain/sync/compaction';
+import {
+  SMALL_BATCH_BYTES,
+  SyncError,
+  type CloudBlob,
+  type CompactionRequest,
+  type PullPage,
+  type SyncStore,
+} from '@/services/ports/sync-store';
+
+import { CursorExpiredError, type BlobDriver, type BlobMetadata } from './blob-driver';
+
+const MAX_CONCURRENT_REQUESTS = 4;
+/** Bounds the memory and the transaction of one pulled page. */
+const MAX_PAGE_BYTES = 1_000_000;
+const BLOB_NAME_PATTERN = /^(batch|photo|marker)-([\w-]{1,64})$/;
+
+type BatchRef = Pick<CloudBlob, 'ref' | 'size'>;
+
+interface Cursor {
+  readonly driverCursor: string | null;
+  readonly hasMoreBlobs: boolean;
+  /** Listed, but not yet returned in a page. */
+  readonly pendingBatches: readonly BatchRef[];
+}
+
+/** Skips blobs whose names this app version does not recognize. */
+function parseBlobs(blobs: readonly BlobMetadata[]): CloudBlob[] {
+  return blobs.flatMap(({ ref, name, size }) => {
+    const [, type, id] = BLOB_NAME_PATTERN.exec(name) ?? [];
+    return id ? [{ ref, type: type as CloudBlob['type'], id, size }] : [];
+  });
+}
+
+/** Always takes the first batch, whatever its size. */
+function takePage(batches: readonly BatchRef[]): BatchRef[] {
+  const page: BatchRef[] = [];
+  let pageBytes = 0;
+  for (const batch of batches) {
+    pageBytes += batch.size;
+    if (page.length > 0 && pageBytes > MAX_PAGE_BYTES) break;
+    page.push(batch);
+  }
+  return page;
+}
+
+/** Implements batching, paging and compaction once, over any provider's driver. */
+export function createBlobSyncStore(driver: BlobDriver, generateId: () => string): SyncStore {
+  // This device already holds the contents of these batches, so incremental pulls skip them.
+  const pushedRefs = new Set<string>();
+
+  async function putBlob(type: CloudBlob['type'], id: string, bytes: Uint8Array) {
+    return { ref: await driver.putBlob(`${type}-${id}`, bytes), type, id, size: bytes.length };
+  }
+
+  async function uploadBatches(changes: readonly unknown[]): Promise<string[]> {
+    const refs: string[] = [];
+    for (const bytes of encodeBatches(changes)) {
+      refs.push((await putBlob('batch', generateId(), bytes)).ref);
+    }
+    return refs;
+  }
+
+  async function downloadBatches(batches: readonly BatchRef[]) {
+    const downloads: (BatchRef & { bytes: Uint8Array | null })[] = [];
+    for (const group of chunks(batches, MAX_CONCURRENT_REQUESTS)) {
+      const requests = group.map(async (batch) => ({
+        ...batch,
+        bytes: await driver.getBlob(batch.ref),
+      }));
+      downloads.push(...(await Promise.all(requests)));
+    }
+    return downloads;
+  }
+
+  async function readPage(cursor: Cursor): Promise<PullPage> {
+    const page = takePage(cursor.pendingBatches);
+    const pendingBatches = cursor.pendingBatches.slice(page.length);
+    // A missing batch was compacted, and its replacement is also in the change feed.
+    const batches = (await downloadBatches(page)).map(({ bytes }) =>
+      bytes ? decodeBatch(bytes) : [],
+    );
+    return {
+      changes: batches.flatMap((changes) => changes ?? []),
+      hasUnreadableBatch: batches.includes(null),
+      isListingStart: false,
+      addedBlobs: [],
+      removedRefs: [],
+      cursor: JSON.stringify({ ...cursor, pendingBatches }),
+      hasMore: cursor.hasMoreBlobs || pendingBatches.length > 0,
+    };
+  }
+
+  async function listAndReadPage(driverCursor: string | null): Promise<PullPage> {
+    const { added, removedRefs, cursor, hasMore } = await driver.listChanges(driverCursor);
+    const isListingStart = driverCursor === null;
+    if (isListingStart) pushedRefs.clear();
+    const addedBlobs = parseBlobs(added);
+    const pendingBatches = addedBlobs
+      .filter(({ type, ref }) => type === 'batch' && !pushedRefs.has(ref))
+      .map(({ ref, size }) => ({ ref, size }));
+    const page = await readPage({ driverCursor: cursor, hasMoreBlobs: hasMore, pendingBatches });
+    return { ...page, isListingStart, addedBlobs, removedRefs };
+  }
+
+  async function pull(since: string | null): Promise<PullPage> {
+    if (since === null) return listAndReadPage(null);
+    const cursor: Cursor = JSON.parse(since);
+    if (cursor.pendingBatches.length > 0) return readPage(cursor);
+    try {
+      return await listAndReadPage(cursor.driverCursor);
+    } catch (error) {
+      if (error instanceof CursorExpiredError) return listAndReadPage(null);
+      throw error;
+    }
+  }
+
+  async function listAllBatches(): Promise<CloudBlob[]> {
+    const blobs = new Map<string, CloudBlob>();
+    let cursor: string | null = null;
+    let hasMore = true;
+    while (hasMore) {
+      const changes = await driver.listChanges(cursor);
+      for (const blob of parseBlobs(changes.added)) blobs.set(blob.ref, blob);
+      for (const ref of changes.removedRefs) blobs.delete(ref);
+      ({ cursor, hasMore } = changes);
+    }
+    return [...blobs.values()].filter(({ type }) => type === 'batch');
+  }
+
+  /** Keeps in memory only the small batches and those that mention `erasedIds`. */
+  async function loadCompactionInput(erasedIds: ReadonlySet<string>): Promise<StoredBatch[]> {
+    const candidates = (await listAllBatches()).filter(
+      ({ size }) => erasedIds.size > 0 || size < SMALL_BATCH_BYTES,
+    );
+    const batches: StoredBatch[] = [];
+    for (const group of chunks(candidates, MAX_CONCURRENT_REQUESTS)) {
+      for (const { ref, size, bytes } of await downloadBatches(group)) {
+        // Another device is compacting, so this listing is incomplete.
+        if (!bytes) throw new SyncError('unavailable');
+        const changes = decodeBatch(bytes);
+        const isSmall = size < SMALL_BATCH_BYTES;
+        if (changes && (isSmall || hasAnyRecord(changes, erasedIds))) {
+          batches.push({ ref, isSmall, changes });
+        }
+      }
+    }
+    return batches;
+  }
+
+  async function compact({ erasedIds, expiredItemIds }: CompactionRequest) {
+    const batches = await loadCompactionInput(new Set(erasedIds));
+    const plan = planCompaction(batches, new Set(expiredItemIds));
+    await uploadBatches(plan.changes);
+    for (const refs of chunks(plan.replacedRefs, MAX_CONCURRENT_REQUESTS)) {
+      await Promise.all(refs.map((ref) => driver.removeBlob(ref)));
+    }
+  }
+
+  return {
+    providerName: driver.providerName,
+    pull,
+    compact,
+    status: () => driver.getAccount(),
+    connect: async () => driver.requestConsent?.(),
+    async push(changes) {
+      for (const ref of await uploadBatches(changes)) pushedRefs.add(ref);
+    },
+    async initialize() {
+      await driver.createContainer?.();
+      return putBlob('marker', generateId(), new Uint8Array(1));
+    },
+    uploadPhoto: (id, bytes) => putBlob('photo', id, bytes),
+    downloadPhoto: (ref) => driver.getBlob(ref),
+    removePhoto: (ref) => driver.removeBlob(ref),
+  };
+}

@@ -1,0 +1,55 @@
+import type { Core } from '@/services/core';
+import type { Transaction } from '@/services/library/transaction';
+
+import { insertBlobs } from './cloud-blobs';
+import { META_KEYS } from './meta-keys';
+import { enqueueAllRecords } from './outbox';
+
+/** Links the library to its first account. Returns false when it is linked to a different one. */
+export async function linkAccount(tx: Transaction, accountId: string): Promise<boolean> {
+  const linkedAccountId = await tx.meta(META_KEYS.accountId);
+  if (linkedAccountId === null) await tx.setMeta(META_KEYS.accountId, accountId);
+  return linkedAccountId === null || linkedAccountId === accountId;
+}
+
+/** Discards all knowledge of the previous cloud data, and queues the whole library for upload. */
+export async function relinkAccount(tx: Transaction, accountId: string): Promise<void> {
+  await tx.setMeta(META_KEYS.accountId, accountId);
+  await tx.setMeta(META_KEYS.markerRef, null);
+  await tx.setMeta(META_KEYS.cursor, null);
+  await tx.setMeta(META_KEYS.firstPullCompleted, null);
+  await tx.setMeta(META_KEYS.declinedAccountId, null);
+  await tx.run('DELETE FROM superseded_tombstones');
+  await tx.run('UPDATE tombstones SET syncedAt = NULL');
+  await enqueueAllRecords(tx);
+}
+
+/**
+ * Call after a complete pull. Returns false when the marker that this library knew is gone, which
+ * means that the cloud data was wiped. A library without a marker adopts an existing one.
+ */
+export async function verifyMarker(tx: Transaction): Promise<boolean> {
+  const expectedRef = await tx.meta(META_KEYS.markerRef);
+  const markers = await tx.all<{ ref: string }>(
+    "SELECT ref FROM cloud_blobs WHERE type = 'marker'",
+  );
+  if (expectedRef !== null) return markers.some(({ ref }) => ref === expectedRef);
+  await tx.setMeta(META_KEYS.markerRef, markers[0]?.ref ?? null);
+  return true;
+}
+
+export async function ensureMarker({ library, ports }: Core): Promise<void> {
+  if (await library.meta(META_KEYS.markerRef)) return;
+  const marker = await ports.syncStore.initialize();
+  await library.write(async (tx) => {
+    await insertBlobs(tx, [marker]);
+    await tx.setMeta(META_KEYS.markerRef, marker.ref);
+  }, 'sync');
+}
+
+/** Without a usable account the first pull cannot complete, and must not keep the Archive locked. */
+export async function cancelFirstPull({ library, lock }: Core): Promise<void> {
+  if (!(await library.meta(META_KEYS.firstPullPending))) return;
+  await library.write((tx) => tx.setMeta(META_KEYS.firstPullPending, null), 'sync');
+  await lock.refresh();
+}

@@ -1,0 +1,170 @@
+import { isoInstant } from '@/domain/calendar/local-time';
+import { photoIdsOf, sameContent } from '@/domain/records/items';
+import { isItemKind, KINDS, type Item, type Kind, type Photo } from '@/domain/records/kinds';
+import { formatStamp } from '@/domain/records/stamps';
+import { getParentId, getRecordId, type Change, type Version } from '@/domain/sync/change';
+import { getConflictCopyId } from '@/domain/sync/conflict-copy';
+import { groupBy } from '@/domain/sync/group-by';
+import { isSameVersion } from '@/domain/sync/merge';
+import { resolveVersions, type Resolution } from '@/domain/sync/resolve';
+import { IN_LIST } from '@/services/library/reader';
+import type { Transaction } from '@/services/library/transaction';
+
+import { META_KEYS } from './meta-keys';
+
+interface ResolvedRecord extends Resolution {
+  readonly id: string;
+  readonly local: Version | undefined;
+  readonly remote: readonly Version[];
+  /** False when the merge produced a version that none of `remote` equals. */
+  readonly isInCloud: boolean;
+}
+
+async function resolveRecords(
+  tx: Transaction,
+  kind: Kind,
+  versions: readonly Version[],
+): Promise<ResolvedRecord[]> {
+  const remoteById = groupBy(versions, getRecordId);
+  const ids = [...remoteById.keys()];
+  const records = await tx.getMany(kind, ids);
+  // A photo record exists for as long as an item references it, so no tombstone applies.
+  const tombstones = await tx.tombstones(kind, kind === 'photo' ? [] : ids);
+  const now = isoInstant(tx.author.now);
+
+  return [...remoteById].map(([id, remote]) => {
+    const [record, tombstone] = [records.get(id), tombstones.get(id)];
+    const local = record ? { record } : tombstone && { tombstone };
+    const { merged, conflictCopies } = resolveVersions(
+      kind,
+      local ? [local, ...remote] : remote,
+      now,
+    );
+    const isInCloud = remote.some((version) => isSameVersion(version, merged));
+    return { id, local, remote, merged, conflictCopies, isInCloud };
+  });
+}
+
+async function writeMergedVersions(tx: Transaction, kind: Kind, resolved: ResolvedRecord[]) {
+  const changed = resolved.filter(({ local, merged }) => !local || !isSameVersion(local, merged));
+  for (const [isInCloud, group] of groupBy(changed, (record) => record.isInCloud)) {
+    const reach = isInCloud ? 'local' : 'synced';
+    const records = group.flatMap(({ merged }) => merged.record ?? []);
+    const tombstones = group.flatMap(({ merged }) => merged.tombstone ?? []);
+    await tx.put(kind, records, reach);
+    await tx.bury(kind, tombstones, reach);
+  }
+}
+
+/** Skips copies that exist or were erased here. Returns the copies that it wrote. */
+async function writeConflictCopies(tx: Transaction, kind: Kind, resolved: ResolvedRecord[]) {
+  const copies = resolved.flatMap(({ conflictCopies }) => conflictCopies);
+  if (copies.length === 0) return [];
+  const ids = copies.map(({ id }) => id);
+  const [records, tombstones] = [await tx.getMany(kind, ids), await tx.tombstones(kind, ids)];
+  const newCopies = copies.filter(({ id }) => !records.has(id) && !tombstones.has(id));
+  await tx.put(kind, newCopies, 'synced');
+  return newCopies;
+}
+
+/** Counts the local versions that another device has moved to the Trash as conflict copies. */
+function countPulledConflictCopies(resolved: ResolvedRecord[]): number {
+  const newIds = new Set(
+    resolved.filter(({ local, merged }) => !local && merged.record).map(({ id }) => id),
+  );
+  return resolved.filter(({ local, merged }) => {
+    const [before, after] = [local?.record, merged.record] as (Item | undefined)[];
+    if (!before || (after && sameContent(before, after))) return false;
+    return newIds.has(getConflictCopyId(before));
+  }).length;
+}
+
+async function writeReferencedPhotos(tx: Transaction, photos: Photo[], items: Item[]) {
+  const referencedIds = new Set(items.flatMap(photoIdsOf));
+  const versions = photos.filter(({ id }) => referencedIds.has(id)).map((record) => ({ record }));
+  if (versions.length === 0) return;
+  await writeMergedVersions(tx, 'photo', await resolveRecords(tx, 'photo', versions));
+}
+
+async function recordSupersededTombstones(tx: Transaction, resolved: ResolvedRecord[]) {
+  const tombstones = resolved
+    .filter(({ merged }) => merged.record)
+    .flatMap(({ remote }) => remote.flatMap(({ tombstone }) => tombstone ?? []));
+  for (const tombstone of tombstones) {
+    await tx.run('INSERT OR IGNORE INTO superseded_tombstones (id, stamp) VALUES (?, ?)', [
+      tombstone.id,
+      formatStamp(tombstone),
+    ]);
+  }
+}
+
+/** Without its item, the draft of an archived item would no longer be behind the lock. */
+async function deleteArchivedDrafts(tx: Transaction, resolved: ResolvedRecord[]) {
+  const ids = resolved
+    .filter(({ merged }) => merged.tombstone?.itemHistory?.wasArchived)
+    .map(({ id }) => id);
+  if (ids.length > 0)
+    await tx.run(`DELETE FROM drafts WHERE key ${IN_LIST}`, [JSON.stringify(ids)]);
+}
+
+export async function addConflictCount(tx: Transaction, count: number): Promise<void> {
+  if (count === 0) return;
+  const total = Number(await tx.meta(META_KEYS.conflictCount)) + count;
+  await tx.setMeta(META_KEYS.conflictCount, String(total));
+}
+
+async function applyItemChanges(tx: Transaction, kind: Kind, changes: readonly Change[]) {
+  const resolved = await resolveRecords(tx, kind, changes);
+  // Copies are queued first, so they reach the cloud before the version that supersedes them.
+  const copies = await writeConflictCopies(tx, kind, resolved);
+  await writeMergedVersions(tx, kind, resolved);
+  const items = resolved.flatMap(({ merged }) => (merged.record as Item | undefined) ?? []);
+  const photos = changes.flatMap((change) => change.photos ?? []);
+  await writeReferencedPhotos(tx, photos, [...items, ...copies]);
+  await recordSupersededTombstones(tx, resolved);
+  await deleteArchivedDrafts(tx, resolved);
+  await addConflictCount(tx, copies.length + countPulledConflictCopies(resolved));
+  return resolved;
+}
+
+async function excludeChildrenOfErasedItems(tx: Transaction, changes: readonly Change[]) {
+  const parentIds = changes.map(({ kind, record }) => record && getParentId(kind, record.id));
+  const erasedParents = await tx.all<{ id: string }>(
+    `SELECT id FROM tombstones WHERE itemHistory IS NOT NULL AND id ${IN_LIST}`,
+    [JSON.stringify([...new Set(parentIds)])],
+  );
+  const erasedIds = new Set(erasedParents.map(({ id }) => id));
+  return changes.filter((_change, index) => !erasedIds.has(parentIds[index] ?? ''));
+}
+
+async function applyPlainChanges(tx: Transaction, kind: Kind, changes: readonly Change[]) {
+  const resolved = await resolveRecords(tx, kind, await excludeChildrenOfErasedItems(tx, changes));
+  await writeMergedVersions(tx, kind, resolved);
+  return resolved;
+}
+
+/**
+ * Merges validated `changes` into the library. During the first pull from an account the whole
+ * library is in the outbox, so `isFirstPull` also dequeues the versions that the cloud has.
+ */
+export async function applyChanges(
+  tx: Transaction,
+  changes: readonly Change[],
+  isFirstPull: boolean,
+): Promise<void> {
+  const changesByKind = groupBy(changes, ({ kind }) => kind);
+  // KINDS lists items before their child records.
+  for (const kind of KINDS) {
+    const kindChanges = changesByKind.get(kind);
+    if (!kindChanges) continue;
+    const resolved = isItemKind(kind)
+      ? await applyItemChanges(tx, kind, kindChanges)
+      : await applyPlainChanges(tx, kind, kindChanges);
+    if (!isFirstPull) continue;
+    const uploadedIds = resolved.filter(({ isInCloud }) => isInCloud).map(({ id }) => id);
+    await tx.run(`DELETE FROM outbox WHERE kind = ? AND id ${IN_LIST}`, [
+      kind,
+      JSON.stringify(uploadedIds),
+    ]);
+  }
+}

@@ -1,0 +1,23 @@
+/** The keys of the `meta` table that sync owns. A flag is set when its key exists. */
+export const META_KEYS = {
+  /** The account that this library syncs with. */
+  accountId: 'sync.accountId',
+  /** The account to which the owner chose not to upload. */
+  declinedAccountId: 'sync.declinedAccountId',
+  markerRef: 'sync.markerRef',
+  cursor: 'sync.cursor',
+  /** The device id and schema version for which the cursor is valid. */
+  cursorScope: 'sync.cursorScope',
+  /** Set by the `require_full_pull` trigger. */
+  fullPullRequired: 'sync.fullPullRequired',
+  /** Read by the Archive lock. */
+  firstPullPending: 'sync.firstPullPending',
+  firstPullCompleted: 'sync.firstPullCompleted',
+  hasSkippedRecords: 'sync.hasSkippedRecords',
+  conflictCount: 'sync.conflictCount',
+  lastSyncedAt: 'sync.lastSyncedAt',
+  lastCompactedAt: 'sync.lastCompactedAt',
+  lastPurgedAt: 'sync.lastPurgedAt',
+  /** The cloud may still hold the text of an erased record. */
+  purgeRequired: 'sync.purgeRequired',
+} as const;

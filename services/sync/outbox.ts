@@ -1,0 +1,110 @@
+import { isItem, photoIdsOf } from '@/domain/records/items';
+import { KINDS, type Kind, type RecordOf } from '@/domain/records/kinds';
+import type { Change } from '@/domain/sync/change';
+import { groupBy } from '@/domain/sync/group-by';
+import type { Core } from '@/services/core';
+import { IN_LIST, type Reader } from '@/services/library/reader';
+import { TABLES } from '@/services/library/tables';
+import type { Transaction } from '@/services/library/transaction';
+
+const PAGE_ROW_COUNT = 2000;
+
+interface OutboxRow {
+  readonly version: number;
+  readonly kind: Kind;
+  readonly id: string;
+}
+
+export async function countPendingChanges(reader: Reader): Promise<number> {
+  const [row] = await reader.all<{ rowCount: number }>(
+    "SELECT count(*) AS rowCount FROM outbox WHERE kind != 'photo'",
+  );
+  return row?.rowCount ?? 0;
+}
+
+export async function enqueueAllRecords(tx: Transaction): Promise<void> {
+  for (const kind of KINDS) {
+    await tx.run(`INSERT OR IGNORE INTO outbox (kind, id) SELECT ?, id FROM ${TABLES[kind]}`, [
+      kind,
+    ]);
+  }
+  await tx.run('INSERT OR IGNORE INTO outbox (kind, id) SELECT kind, id FROM tombstones');
+}
+
+/** The cloud may have dropped an item's child records while the item was erased. */
+export async function enqueueChildrenOfRestoredItems(tx: Transaction): Promise<void> {
+  const items = await tx.all<{ id: string }>(
+    'SELECT DISTINCT id FROM superseded_tombstones WHERE NOT isHandled',
+  );
+  for (const { id } of items) {
+    await tx.run(
+      `REPLACE INTO outbox (kind, id)
+       SELECT 'checkIn', id FROM check_ins WHERE goalId = ?1
+       UNION ALL SELECT 'cardStyle', id FROM card_styles WHERE id = ?1
+       UNION ALL SELECT kind, id FROM tombstones
+         WHERE (kind = 'cardStyle' AND id = ?1) OR (kind = 'checkIn' AND id GLOB ?1 || '_*')`,
+      [id],
+    );
+    await tx.run('UPDATE superseded_tombstones SET isHandled = 1 WHERE id = ?', [id]);
+  }
+}
+
+/** Photo records travel inside their items, so a queued photo is replaced by those items. */
+async function replaceQueuedPhotos(tx: Transaction): Promise<void> {
+  const queuedPhotos = await tx.all("SELECT 1 FROM outbox WHERE kind = 'photo' LIMIT 1");
+  if (queuedPhotos.length === 0) return;
+  await tx.run(
+    `INSERT OR IGNORE INTO outbox (kind, id) SELECT kind, itemId FROM photo_references
+     WHERE photoId IN (SELECT id FROM outbox WHERE kind = 'photo')`,
+  );
+  await tx.run("DELETE FROM outbox WHERE kind = 'photo'");
+}
+
+function getPhotoIds(record: RecordOf<Kind>): readonly string[] {
+  return isItem(record) ? photoIdsOf(record) : [];
+}
+
+async function readChanges(reader: Reader, kind: Kind, ids: string[]): Promise<Change[]> {
+  const records = await reader.getMany(kind, ids);
+  const erasedIds = ids.filter((id) => !records.has(id));
+  const tombstones = await reader.tombstones(kind, erasedIds);
+  const photosById = await reader.getMany('photo', [...records.values()].flatMap(getPhotoIds));
+
+  return ids.flatMap((id): Change[] => {
+    const [record, tombstone] = [records.get(id), tombstones.get(id)];
+    if (!record) return tombstone ? [{ kind, tombstone }] : [];
+    const photos = getPhotoIds(record).flatMap((photoId) => photosById.get(photoId) ?? []);
+    return [photos.length > 0 ? { kind, record, photos } : { kind, record }];
+  });
+}
+
+async function readNextPage(tx: Transaction) {
+  await replaceQueuedPhotos(tx);
+  // Child records go last: compaction would drop them if they preceded their item's restore.
+  const rows = await tx.all<OutboxRow>(
+    `SELECT version, kind, id FROM outbox
+     ORDER BY kind IN ('checkIn', 'cardStyle'), version LIMIT ${PAGE_ROW_COUNT}`,
+  );
+  const changes: Change[] = [];
+  for (const [kind, kindRows] of groupBy(rows, (row) => row.kind)) {
+    const ids = kindRows.map(({ id }) => id);
+    changes.push(...(await readChanges(tx, kind, ids)));
+  }
+  return { changes, versions: rows.map(({ version }) => version) };
+}
+
+/** Uploads the outbox. A record edited during the upload has a new version and stays queued. */
+export async function pushChanges({ library, ports }: Core, onProgress: () => Promise<void>) {
+  let hasMore = true;
+  while (hasMore) {
+    const { changes, versions } = await library.write(readNextPage, 'sync');
+    if (versions.length === 0) return;
+    await ports.syncStore.push(changes);
+    await library.write(
+      (tx) => tx.run(`DELETE FROM outbox WHERE version ${IN_LIST}`, [JSON.stringify(versions)]),
+      'sync',
+    );
+    await onProgress();
+    hasMore = versions.length === PAGE_ROW_COUNT;
+  }
+}

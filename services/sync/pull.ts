@@ -1,0 +1,93 @@
+import { chunks } from '@/domain/chunks';
+import { isValidChange, type Change } from '@/domain/sync/change';
+import type { Core } from '@/services/core';
+import { MIGRATIONS } from '@/services/library/migrations';
+import type { Reader } from '@/services/library/reader';
+import type { Transaction } from '@/services/library/transaction';
+import { SyncError, type PullPage } from '@/services/ports/sync-store';
+import { yieldToScreen } from '@/services/time';
+
+import { applyChanges } from './apply-changes';
+import { deleteBlobs, insertBlobs } from './cloud-blobs';
+import { META_KEYS } from './meta-keys';
+import { enqueueChildrenOfRestoredItems } from './outbox';
+
+const VALIDATION_CHUNK_SIZE = 250;
+/** A provider that rejects every cursor must cause a backoff, not an endless loop. */
+const MAX_LISTINGS_PER_PULL = 3;
+
+/**
+ * A cloned database has a new device id, and a newer schema can store records that were skipped.
+ * Both need a full pull.
+ */
+function getCursorScope(deviceId: string): string {
+  return `${deviceId} ${MIGRATIONS.length}`;
+}
+
+async function readCursor(reader: Reader, deviceId: string): Promise<string | null> {
+  const isValid =
+    (await reader.meta(META_KEYS.cursorScope)) === getCursorScope(deviceId) &&
+    !(await reader.meta(META_KEYS.fullPullRequired));
+  return isValid ? reader.meta(META_KEYS.cursor) : null;
+}
+
+async function selectValidChanges(values: readonly unknown[]): Promise<Change[]> {
+  const changes: Change[] = [];
+  for (const [index, chunk] of chunks(values, VALIDATION_CHUNK_SIZE).entries()) {
+    if (index > 0) await yieldToScreen();
+    changes.push(...chunk.filter(isValidChange));
+  }
+  return changes;
+}
+
+async function startFullListing(tx: Transaction) {
+  await tx.run('DELETE FROM cloud_blobs');
+  await tx.setMeta(META_KEYS.fullPullRequired, null);
+  await tx.setMeta(META_KEYS.hasSkippedRecords, null);
+  await tx.setMeta(META_KEYS.cursorScope, getCursorScope(tx.author.deviceId));
+}
+
+/** Commits `changes` together with the cursor of `page`. Returns whether the pull is complete. */
+async function applyPage(tx: Transaction, page: PullPage, changes: Change[], isFirstPull: boolean) {
+  if (page.isListingStart) await startFullListing(tx);
+  await insertBlobs(tx, page.addedBlobs);
+  await deleteBlobs(tx, page.removedRefs);
+  await applyChanges(tx, changes, isFirstPull);
+  await tx.setMeta(META_KEYS.cursor, page.cursor);
+  if (page.hasUnreadableBatch || changes.length < page.changes.length) {
+    await tx.setMeta(META_KEYS.hasSkippedRecords, '1');
+  }
+
+  const isComplete = !page.hasMore && !(await tx.meta(META_KEYS.fullPullRequired));
+  if (isComplete) await enqueueChildrenOfRestoredItems(tx);
+  if (isFirstPull) {
+    await tx.setMeta(META_KEYS.firstPullPending, isComplete ? null : '1');
+    await tx.setMeta(META_KEYS.firstPullCompleted, isComplete ? '1' : null);
+  }
+  return isComplete;
+}
+
+/** Applies every change since the stored cursor, one transaction per page. */
+export async function pullChanges({
+  library,
+  lock,
+  ports,
+}: Core): Promise<{ hasNewPhotos: boolean }> {
+  const deviceId = await library.deviceId();
+  const isFirstPull = !(await library.meta(META_KEYS.firstPullCompleted));
+  let hasNewPhotos = false;
+  let listingCount = 0;
+  let isComplete = false;
+  while (!isComplete) {
+    const cursor = await library.read((reader) => readCursor(reader, deviceId));
+    const page = await ports.syncStore.pull(cursor);
+    if (page.isListingStart && ++listingCount > MAX_LISTINGS_PER_PULL) {
+      throw new SyncError('unavailable');
+    }
+    const changes = await selectValidChanges(page.changes);
+    isComplete = await library.write((tx) => applyPage(tx, page, changes, isFirstPull), 'sync');
+    hasNewPhotos ||= page.addedBlobs.some(({ type }) => type === 'photo');
+  }
+  if (isFirstPull) await lock.refresh();
+  return { hasNewPhotos };
+}
