@@ -1,0 +1,180 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/time';
+import { ITEM_KINDS } from '@/domain/records/kinds';
+import { mergeRecords } from '@/services/backup/merge-records';
+import { removeExpiredData } from '@/services/cleanup';
+import { setCheckIn } from '@/services/goals/check-ins';
+import { moveItem } from '@/services/items/move';
+import { deleteForever } from '@/services/items/trash';
+import { photoPath } from '@/services/photos/paths';
+import { createTask } from '@/services/task';
+
+import { readSnapshot } from './snapshot';
+
+const DATES = ['2020-03-01', '2020-03-02', '2020-03-03'];
+export const CLOCK_SKEWS_MS = [
+  0,
+  0,
+  0,
+  MINUTE_MS,
+  -HOUR_MS,
+  3 * DAY_MS,
+  -45 * DAY_MS,
+  400 * DAY_MS,
+];
+
+async function pickItem({ phone, random }, { kinds = ITEM_KINDS } = {}) {
+  const candidates = [];
+  for (const kind of kinds) {
+    const items = await phone.library.select(kind, 'ORDER BY id');
+    candidates.push(...items.map((item) => ({ kind, id: item.id, item })));
+  }
+  return random.pickOne(candidates);
+}
+
+async function addPhoto({ phone }) {
+  const id = phone.ports.device.randomId();
+  await phone.seed({ photos: [{ id }] }, [Buffer.from(`photo ${id}`)]);
+  return id;
+}
+
+const saveRecord = ({ phone }, kind, record) => phone.library.write((tx) => tx.save(kind, record));
+
+export async function createItem(context, kind = context.random.pickOne(ITEM_KINDS)) {
+  const { phone } = context;
+  const title = context.generateText();
+  if (kind === 'day') await phone.seed({ days: [{ title, date: DATES[0] }] });
+  if (kind === 'goal') await phone.seed({ goals: [{ title }] });
+  if (kind === 'moment')
+    await phone.seed({ moments: [{ title, targetAt: '2030-01-01T00:00:00.000Z' }] });
+  if (kind === 'entry') {
+    await phone.seed({
+      entries: [{ text: title, date: DATES[0], photoIds: [await addPhoto(context)] }],
+    });
+  }
+}
+
+async function editContent(context) {
+  const target = await pickItem(context);
+  if (!target) return;
+  const text = context.generateText();
+  const fields =
+    target.kind === 'entry' ? { text, photoIds: [await addPhoto(context)] } : { title: text };
+  await saveRecord(context, target.kind, { ...target.item, ...fields });
+}
+
+async function editDayMetadata(context) {
+  const { random } = context;
+  const target = await pickItem(context, { kinds: ['day'] });
+  const fields = random.pickOne([
+    { sortIndex: random.nextInteger(1000) },
+    { date: random.pickOne(DATES) },
+  ]);
+  if (target) await saveRecord(context, 'day', { ...target.item, ...fields });
+}
+
+async function changeItemState(context) {
+  const target = await pickItem(context);
+  if (!target) return;
+  const moves = {
+    active: ['archive', 'trash'],
+    archived: ['unarchive', 'trash'],
+    trashed: ['restore'],
+  };
+  await moveItem(context.phone, target, context.random.pickOne(moves[target.item.state]));
+}
+
+async function eraseItem(context) {
+  const target = await pickItem(context);
+  if (!target) return;
+  await moveItem(context.phone, target, 'trash');
+  await deleteForever(context.phone, [target]);
+}
+
+export async function toggleCheckIn(context) {
+  const { phone, random } = context;
+  const target = await pickItem(context, { kinds: ['goal'] });
+  if (target) await setCheckIn(phone, target.id, random.pickOne(DATES), random.nextBoolean(0.7));
+}
+
+async function saveCardStyle(context) {
+  const target = await pickItem(context);
+  const layout = context.random.pickOne(['centered', 'left', 'split']);
+  const style = { layout, textColor: '#FFFFFF', backdrop: null };
+  if (target) await saveRecord(context, 'cardStyle', { ...style, id: target.id });
+}
+
+async function changeCategory(context) {
+  const { phone, random } = context;
+  const category = random.pickOne(await phone.library.select('category', 'ORDER BY id'));
+  const name = context.generateText();
+  if (!category) await phone.seed({ categories: [{ name }] });
+  else if (random.nextBoolean(0.6)) await saveRecord(context, 'category', { ...category, name });
+  else await phone.library.write((tx) => tx.erase('category', [category.id]));
+}
+
+async function exportBackup({ phone, backups }) {
+  backups.push(await readSnapshot(phone));
+}
+
+async function importBackup({ device, random, backups }) {
+  const backup = random.pickOne(backups);
+  if (!backup) return;
+  await device.runWithFaults(({ sync }) => sync.pullNow());
+  const { library, ports } = device.phone;
+  for (const [id, content] of Object.entries(backup.photoFiles)) {
+    await ports.files.write(photoPath(id), Buffer.from(content));
+  }
+  await library.write((tx) => mergeRecords(tx, backup.records, createTask()), 'import');
+}
+
+async function runLaunchCleanup({ phone }) {
+  await removeExpiredData(phone);
+}
+
+const syncDevice = (device) => device.runWithFaults(({ sync }) => sync.syncNow());
+
+/** Compacts regardless of the engine's thresholds. A failure leaves it half done. */
+function forceCompaction(device) {
+  return device.runWithFaults(({ ports }) =>
+    ports.syncStore.compact({ erasedIds: [], expiredItemIds: [] }).catch(() => {}),
+  );
+}
+
+async function syncOneDevice({ device }) {
+  await syncDevice(device);
+}
+
+async function syncAndCompactConcurrently({ devices, random }) {
+  const operations = [syncDevice, syncDevice, forceCompaction, () => {}];
+  await Promise.all(devices.map((device) => random.pickOne(operations)(device)));
+}
+
+function skewClock({ device, random, clock }) {
+  clock.skewsMs[device.name] = random.pickOne(CLOCK_SKEWS_MS);
+}
+
+function advanceWeeks({ random, clock }) {
+  clock.now += random.pickOne([7, 31, 45]) * DAY_MS;
+}
+
+const ACTION_WEIGHTS = [
+  [createItem, 3],
+  [editContent, 9],
+  [editDayMetadata, 3],
+  [changeItemState, 8],
+  [eraseItem, 3],
+  [toggleCheckIn, 5],
+  [saveCardStyle, 1],
+  [changeCategory, 2],
+  [exportBackup, 1],
+  [importBackup, 2],
+  [runLaunchCleanup, 2],
+  [syncOneDevice, 9],
+  [syncAndCompactConcurrently, 4],
+  [skewClock, 1],
+  [advanceWeeks, 3],
+];
+
+export const WEIGHTED_ACTIONS = ACTION_WEIGHTS.flatMap(([action, weight]) =>
+  Array(weight).fill(action),
+);

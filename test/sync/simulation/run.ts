@@ -1,0 +1,81 @@
+import { MINUTE_MS } from '@/constants/time';
+import { createMemoryCloud } from '@/dev/cloud/memory-cloud';
+import { isoInstant } from '@/domain/calendar/local-time';
+import { ITEM_KINDS } from '@/domain/records/kinds';
+import { removeScratchFolders } from '@/test/support/scratch';
+
+import { CLOCK_SKEWS_MS, createItem, toggleCheckIn, WEIGHTED_ACTIONS } from './actions';
+import { createSimulatedDevice } from './device';
+import { createHistory } from './history';
+import { findViolations } from './invariants';
+import { createRandom } from './random';
+import { readSnapshot } from './snapshot';
+
+const DEVICE_NAMES = ['phone', 'tablet', 'computer'];
+const STEP_COUNT = 50;
+const MAX_FINAL_ROUNDS = 8;
+
+/** Syncs without faults until a whole round leaves the cloud unchanged. Returns whether one did. */
+async function syncUntilStable(devices, cloud) {
+  const listBlobs = () => [...cloud.blobs.keys()].join();
+  for (let round = 0; round < MAX_FINAL_ROUNDS; round++) {
+    const blobsBefore = listBlobs();
+    for (const { phone } of devices) await phone.sync.syncNow();
+    const isUpToDate = devices.every(({ phone }) => phone.sync.getStatus().state === 'upToDate');
+    if (isUpToDate && listBlobs() === blobsBefore) return true;
+  }
+  return false;
+}
+
+/** Runs one random scenario on three devices, and returns the invariants that it violated. */
+export async function runSimulation(seed) {
+  const random = createRandom(seed);
+  const cloud = createMemoryCloud({ pageSize: random.pickOne([3, 10, 200]) });
+  const history = createHistory();
+  const clock = { now: Date.parse('2027-01-07T12:00:00Z'), skewsMs: {} };
+  const devices = [];
+  for (const name of DEVICE_NAMES) {
+    clock.skewsMs[name] = random.pickOne(CLOCK_SKEWS_MS);
+    devices.push(
+      await createSimulatedDevice({ name, cloud, random, onChange: history.createListener() }),
+    );
+  }
+  let textCount = 0;
+  const sharedContext = {
+    random,
+    devices,
+    clock,
+    backups: [],
+    generateText: () => `text ${textCount++}`,
+  };
+
+  async function runAction(action, device, ...args) {
+    // A step of 0 ms produces equal timestamps on different devices.
+    clock.now += random.pickOne([0, 1, MINUTE_MS]);
+    for (const { name, phone } of devices)
+      phone.ports.clock.set(isoInstant(clock.now + clock.skewsMs[name]));
+    await action({ ...sharedContext, device, phone: device.phone }, ...args);
+    await history.recordErasures(device.phone.library);
+  }
+
+  try {
+    for (const kind of ITEM_KINDS) await runAction(createItem, devices[0], kind);
+    await runAction(toggleCheckIn, devices[0]);
+    // In half of the scenarios the third device joins later.
+    for (const { phone } of devices.slice(0, random.pickOne([2, 3]))) await phone.sync.syncNow();
+    for (let step = 0; step < STEP_COUNT; step++) {
+      await runAction(random.pickOne(WEIGHTED_ACTIONS), random.pickOne(devices));
+    }
+
+    if (!(await syncUntilStable(devices, cloud))) {
+      return { unstableDevices: devices.map(({ phone }) => phone.sync.getStatus()) };
+    }
+    return findViolations(
+      await Promise.all(devices.map(({ phone }) => readSnapshot(phone))),
+      history,
+    );
+  } finally {
+    for (const { phone } of devices) phone.ports.database.kill();
+    removeScratchFolders();
+  }
+}
