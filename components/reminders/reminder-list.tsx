@@ -1,13 +1,11 @@
-import { FlatList, Platform, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
-import Row from '@/components/ui/row';
 import Section from '@/components/ui/section';
 import Text from '@/components/ui/text';
 import { LIMITS } from '@/constants/limits';
 import { SPACE } from '@/constants/tokens';
 import type { IsoDate } from '@/domain/calendar/iso-date';
 import { localTime, type Zone } from '@/domain/calendar/local-time';
-import { useAction } from '@/hooks/use-action';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useLanguage } from '@/hooks/use-language';
 import { useToday, useZone } from '@/hooks/use-today';
@@ -33,7 +31,6 @@ function groupByDate(notifications: readonly LocalNotification[], zone: Zone) {
 
 export default function ReminderList({ notifications }: Props) {
   const { t, format } = useLanguage();
-  const runAction = useAction();
   const today = useToday();
   const zone = useZone();
   const bottomInset = useBottomInset();
@@ -52,25 +49,11 @@ export default function ReminderList({ notifications }: Props) {
         </Section>
       )}
       ListFooterComponent={
-        <View style={styles.footer}>
-          {notifications.length === LIMITS.pendingReminders && (
-            <Text variant="small" centered>
-              {t('reminders.upcoming.limit', { limit: LIMITS.pendingReminders })}
-            </Text>
-          )}
-          <Section>
-            <Row
-              icon="help-circle-outline"
-              label={t('reminders.upcoming.helpTitle')}
-              hint={t(
-                Platform.OS === 'ios'
-                  ? 'reminders.upcoming.helpIos'
-                  : 'reminders.upcoming.helpAndroid',
-              )}
-              onPress={() => runAction(({ ports }) => ports.device.openSettings('app'))}
-            />
-          </Section>
-        </View>
+        notifications.length === LIMITS.pendingReminders ? (
+          <Text variant="small" centered>
+            {t('reminders.upcoming.limit', { limit: LIMITS.pendingReminders })}
+          </Text>
+        ) : null
       }
     />
   );
@@ -78,5 +61,4 @@ export default function ReminderList({ notifications }: Props) {
 
 const styles = StyleSheet.create({
   list: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs },
-  footer: { gap: SPACE.lg, paddingTop: SPACE.sm },
 });

@@ -47,7 +47,7 @@ export default function ReminderRow({ notification }: Props) {
           </Text>
         </View>
         <Text variant="small" tone="muted">
-          {body}
+          {t('reminders.upcoming.preview', { body })}
         </Text>
         {payload && payload.dueAt !== fireAt && (
           <Text variant="small" tone="accent">
@@ -88,5 +88,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACE.md,
   },
-  title: { flexShrink: 1 },
+  title: { maxWidth: '100%' },
 });

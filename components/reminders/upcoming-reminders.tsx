@@ -4,6 +4,7 @@ import TopBar from '@/components/ui/top-bar';
 import { useUpcomingReminders } from '@/hooks/reminders/use-upcoming-reminders';
 import { useLanguage } from '@/hooks/use-language';
 
+import DeliveryHelpButton from './delivery-help-button';
 import ReminderList from './reminder-list';
 import RemindersEmptyState from './reminders-empty-state';
 
@@ -12,7 +13,7 @@ export default function UpcomingReminders() {
   const upcoming = useUpcomingReminders();
   return (
     <Screen>
-      <TopBar title={t('reminders.upcoming.title')} />
+      <TopBar title={t('reminders.upcoming.title')} actions={<DeliveryHelpButton />} />
       <Loaded from={upcoming}>
         {(notifications) =>
           notifications.length > 0 ? (

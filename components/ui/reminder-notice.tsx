@@ -1,9 +1,9 @@
-import { useDelayMessage, type DueTime } from '@/hooks/reminders/use-delay-message';
 import { useNotificationPermission } from '@/hooks/reminders/use-notification-permission';
 import { useAction } from '@/hooks/use-action';
 import { useLanguage } from '@/hooks/use-language';
 import { useChangeSettings, useSetting } from '@/hooks/use-setting';
 
+import ReminderDelayNotice, { type DueTime } from './reminder-delay-notice';
 import Row from './row';
 
 /** A row that explains why a reminder will not arrive, or will arrive later than it is due. */
@@ -13,7 +13,6 @@ export default function ReminderNotice(dueTime: DueTime) {
   const changeSettings = useChangeSettings();
   const permission = useNotificationPermission();
   const notificationsOn = useSetting('notificationsOn');
-  const delayMessage = useDelayMessage(dueTime);
 
   if (permission === 'denied') {
     return (
@@ -46,7 +45,5 @@ export default function ReminderNotice(dueTime: DueTime) {
       />
     );
   }
-  return delayMessage ? (
-    <Row icon="moon-waning-crescent" tone="muted" label={delayMessage} />
-  ) : null;
+  return <ReminderDelayNotice {...dueTime} />;
 }

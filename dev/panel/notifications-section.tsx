@@ -41,6 +41,7 @@ export default function NotificationsSection({ services, ports: { notifier, cloc
         knob={{ get: notificationPermission.get, set: setPermission }}
         choices={PERMISSIONS}
       />
+      <button onClick={() => Notification.requestPermission()}>Allow desktop notifications</button>
       {next && (
         <button onClick={() => clock.moveTo(next.fireAt)}>Advance to the next reminder</button>
       )}

@@ -57,7 +57,8 @@ export async function reconcileSchedule(
   const { zone } = core.time;
   const now = core.time.now();
   const settings = core.settings.current();
-  const firedEntries = await readFiredEntries(keyValue, now);
+  const pending = await notifier.pending();
+  const firedEntries = await readFiredEntries(keyValue, pending, now);
 
   if (!settings.notificationsOn || (await notifier.getPermission()) !== 'granted') {
     await notifier.cancelAll();
@@ -65,7 +66,7 @@ export async function reconcileSchedule(
     return;
   }
 
-  const [records, pending] = await Promise.all([readPlanRecords(core), notifier.pending()]);
+  const records = await readPlanRecords(core);
   const language = core.language();
   const inFlight = pending.filter(
     ({ fireAt }) => fireAt <= now && fireAt > now - DELIVERY_GRACE_MS,

@@ -11,9 +11,17 @@ interface LogEntry {
   readonly fireAt: number;
 }
 
-export async function readFiredEntries(keyValue: KeyValue, now: number): Promise<LogEntry[]> {
+export async function readFiredEntries(
+  keyValue: KeyValue,
+  pending: readonly LogEntry[],
+  now: number,
+): Promise<LogEntry[]> {
   const entries = JSON.parse((await keyValue.get(STORAGE_KEY)) ?? '[]') as LogEntry[];
-  return entries.filter(({ fireAt }) => fireAt <= now && fireAt > now - RETENTION_MS);
+  // After a failed refresh, the log can hold the previous time of a reminder that was postponed.
+  const futureIds = new Set(pending.filter(({ fireAt }) => fireAt > now).map(({ id }) => id));
+  return entries.filter(
+    ({ id, fireAt }) => fireAt <= now && fireAt > now - RETENTION_MS && !futureIds.has(id),
+  );
 }
 
 export function writeScheduleLog(keyValue: KeyValue, entries: readonly LogEntry[]): Promise<void> {

@@ -106,13 +106,13 @@ test('a Goal saved without permission is scheduled once it is granted', async ({
 });
 
 test('a tap from a cold start opens the item above its list', async ({ app, page }) => {
-  await app.open('/settings', { seed: { goals: [READING_GOAL] } });
+  await app.open('/settings', { seed: { days: [TRIP] } });
   await app.button('Developer panel').click();
   await app.button('Advance to the next reminder').click();
   await app.button('Tap from a cold start').click();
-  await expect(page).toHaveURL(/\/goals\/read$/);
+  await expect(page).toHaveURL(/\/days\/trip$/);
   await app.button('Back').click();
-  await expect(page).toHaveURL(/\/goals$/);
+  await expect(page).toHaveURL(/\/days$/);
 });
 
 test('a tap during an edit keeps the unsaved text', async ({ app, page }) => {

@@ -86,6 +86,16 @@ describe('a Moment inside Do Not Disturb', () => {
     expect(await listBodies(device)).toEqual([expected]);
   });
 
+  test('is still delivered after a failure to record its new time', async () => {
+    const device = await startDevice({
+      seed: { moments: [{ title: 'Launch', targetAt: '2027-01-07T23:00:00.000Z' }] },
+    });
+    await device.settings.update(NIGHT_WINDOW);
+    jest.spyOn(device.ports.keyValue, 'set').mockRejectedValueOnce(new Error('ENOSPC'));
+    await device.ports.clock.advanceTo('2027-01-08T12:00Z');
+    expect(listDeliveryTimes(device)).toEqual(['2027-01-08T07:00']);
+  });
+
   test('is not repeated when the window is set after it fired', async () => {
     const device = await startDevice({
       seed: { moments: [{ title: 'Launch', targetAt: '2027-01-07T23:00:00.000Z' }] },

@@ -44,6 +44,7 @@ export const reminders = {
   },
   upcoming: {
     title: 'Upcoming reminders',
+    preview: '“{{body}}”',
     moved: 'Moved from {{time}} by Do Not Disturb',
     limit: 'The nearest {{limit}} are scheduled. Later ones are added each time you open the app.',
     emptyTitle: 'No reminders yet',

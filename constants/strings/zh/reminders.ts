@@ -38,6 +38,7 @@ export const reminders: Translation<typeof english> = {
   },
   upcoming: {
     title: '即将到来的提醒',
+    preview: '“{{body}}”',
     moved: '原定 {{time}}，因勿扰时段推迟',
     limit: '已安排最近的 {{limit}} 条提醒。每次打开应用时会补上之后的提醒。',
     emptyTitle: '还没有提醒',

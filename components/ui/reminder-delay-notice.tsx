@@ -4,6 +4,8 @@ import { useLanguage } from '@/hooks/use-language';
 import { useSetting } from '@/hooks/use-setting';
 import { useToday, useZone } from '@/hooks/use-today';
 
+import Row from './row';
+
 export interface DueTime {
   /** The instant at which a one-off reminder is due. */
   readonly at?: number;
@@ -11,8 +13,8 @@ export interface DueTime {
   readonly time?: TimeOfDay;
 }
 
-/** Returns a sentence with the delivery time if Do Not Disturb moves the reminder. */
-export function useDelayMessage({ at, time }: DueTime): string | undefined {
+/** A row with the delivery time, shown only if Do Not Disturb moves the reminder. */
+export default function ReminderDelayNotice({ at, time }: DueTime) {
   const { t, format } = useLanguage();
   const dndStart = useSetting('dndStart');
   const dndEnd = useSetting('dndEnd');
@@ -20,9 +22,15 @@ export function useDelayMessage({ at, time }: DueTime): string | undefined {
   const zone = useZone();
 
   const dueAt = time ? instantAt(today, time, zone) : at;
-  if (dueAt === undefined) return undefined;
+  if (dueAt === undefined) return null;
   const fireAt = applyDoNotDisturb(dueAt, { dndStart, dndEnd }, zone);
-  if (fireAt === dueAt) return undefined;
+  if (fireAt === dueAt) return null;
   const deliveryTime = localTime(fireAt, zone).time.slice(0, 5);
-  return t('reminders.notice.moved', { time: format.time(deliveryTime) });
+  return (
+    <Row
+      icon="moon-waning-crescent"
+      tone="muted"
+      label={t('reminders.notice.moved', { time: format.time(deliveryTime) })}
+    />
+  );
 }
