@@ -1,22 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 
-import Icon, { type IconName } from '@/components/ui/icon';
+import Icon from '@/components/ui/icon';
 import Ruled from '@/components/ui/ruled';
+import { KIND_ICONS } from '@/components/ui/summary-heading';
 import Text from '@/components/ui/text';
 import Touch from '@/components/ui/touch';
 import { SIZE, SPACE } from '@/constants/tokens';
 import { localTime } from '@/domain/calendar/local-time';
-import type { Reminder } from '@/domain/reminders/reminder';
 import { useOpenItem } from '@/hooks/navigation/use-open-item';
 import { useLanguage } from '@/hooks/use-language';
 import { useZone } from '@/hooks/use-today';
 import type { LocalNotification } from '@/services/ports/notifier';
-
-const KIND_ICONS: Record<Reminder['kind'], IconName> = {
-  day: 'calendar-heart',
-  moment: 'timer-sand',
-  goal: 'check-circle-outline',
-};
 
 interface Props {
   readonly notification: LocalNotification;
