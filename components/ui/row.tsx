@@ -2,11 +2,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SIZE, SPACE } from '@/constants/tokens';
+import { useTextScale } from '@/hooks/use-text-scale';
 
 import Icon, { type IconName } from './icon';
 import Ruled from './ruled';
 import Text, { type Tone } from './text';
 import Touch, { type TouchProps } from './touch';
+
+/** Above this text scale the icon is omitted, so that long words fit on a narrow screen. */
+const MAX_TEXT_SCALE_WITH_ICON = 1.7;
 
 export interface RowProps extends Pick<
   TouchProps,
@@ -37,9 +41,10 @@ export default function Row({
   children,
   ...rest
 }: RowProps) {
+  const hasRoomForIcon = useTextScale() <= MAX_TEXT_SCALE_WITH_ICON;
   const content = (
     <>
-      {icon && <Icon name={icon} tone={tone ?? 'muted'} />}
+      {icon && hasRoomForIcon && <Icon name={icon} tone={tone ?? 'muted'} />}
       <View style={styles.middle}>
         <View style={styles.words}>
           <Text tone={tone}>{label}</Text>
