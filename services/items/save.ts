@@ -3,6 +3,7 @@ import type { ItemKind, Unstamped } from '@/domain/records/kinds';
 import type { Core } from '@/services/core';
 import type { Transaction } from '@/services/library/transaction';
 import type { NewPhoto } from '@/services/photos';
+import { keepOverwrittenContent } from '@/services/sync/conflicts';
 
 export interface ItemEdit<K extends ItemKind> {
   readonly kind: K;
@@ -36,6 +37,7 @@ export async function saveItem<K extends ItemKind>(core: Core, edit: ItemEdit<K>
     const stored = await tx.get(kind, opened.id);
     const merged: Unstamped<K> = { ...opened, ...stored, ...changedFields(opened, edited) };
     const item = finish ? await finish(merged, tx, !stored) : merged;
+    if (stored) await keepOverwrittenContent(tx, { kind, opened, stored, saved: item });
     await tx.saveAll(
       'photo',
       photos.filter(({ id }) => photoIdsOf(item).includes(id)),

@@ -10,9 +10,10 @@ import { resolveVersions, type Resolution } from '@/domain/sync/resolve';
 import { IN_LIST } from '@/services/library/reader';
 import type { Transaction } from '@/services/library/transaction';
 
-import { META_KEYS } from './meta-keys';
+import { addConflictCount, writeConflictCopies } from './conflicts';
 
 interface ResolvedRecord extends Resolution {
+  readonly kind: Kind;
   readonly id: string;
   readonly local: Version | undefined;
   readonly remote: readonly Version[];
@@ -41,7 +42,7 @@ async function resolveRecords(
       now,
     );
     const isInCloud = remote.some((version) => isSameVersion(version, merged));
-    return { id, local, remote, merged, conflictCopies, isInCloud };
+    return { kind, id, local, remote, merged, conflictCopies, isInCloud };
   });
 }
 
@@ -54,17 +55,6 @@ async function writeMergedVersions(tx: Transaction, kind: Kind, resolved: Resolv
     await tx.put(kind, records, reach);
     await tx.bury(kind, tombstones, reach);
   }
-}
-
-/** Skips copies that exist or were erased here. Returns the copies that it wrote. */
-async function writeConflictCopies(tx: Transaction, kind: Kind, resolved: ResolvedRecord[]) {
-  const copies = resolved.flatMap(({ conflictCopies }) => conflictCopies);
-  if (copies.length === 0) return [];
-  const ids = copies.map(({ id }) => id);
-  const [records, tombstones] = [await tx.getMany(kind, ids), await tx.tombstones(kind, ids)];
-  const newCopies = copies.filter(({ id }) => !records.has(id) && !tombstones.has(id));
-  await tx.put(kind, newCopies, 'synced');
-  return newCopies;
 }
 
 /** Counts the local versions that another device has moved to the Trash as conflict copies. */
@@ -82,8 +72,10 @@ function countPulledConflictCopies(resolved: ResolvedRecord[]): number {
 async function writeReferencedPhotos(tx: Transaction, photos: Photo[], items: Item[]) {
   const referencedIds = new Set(items.flatMap(photoIdsOf));
   const versions = photos.filter(({ id }) => referencedIds.has(id)).map((record) => ({ record }));
-  if (versions.length === 0) return;
-  await writeMergedVersions(tx, 'photo', await resolveRecords(tx, 'photo', versions));
+  if (versions.length === 0) return [];
+  const resolved = await resolveRecords(tx, 'photo', versions);
+  await writeMergedVersions(tx, 'photo', resolved);
+  return resolved;
 }
 
 async function recordSupersededTombstones(tx: Transaction, resolved: ResolvedRecord[]) {
@@ -98,33 +90,21 @@ async function recordSupersededTombstones(tx: Transaction, resolved: ResolvedRec
   }
 }
 
-/** Without its item, the draft of an archived item would no longer be behind the lock. */
-async function deleteArchivedDrafts(tx: Transaction, resolved: ResolvedRecord[]) {
-  const ids = resolved
-    .filter(({ merged }) => merged.tombstone?.itemHistory?.wasArchived)
-    .map(({ id }) => id);
-  if (ids.length > 0)
-    await tx.run(`DELETE FROM drafts WHERE key ${IN_LIST}`, [JSON.stringify(ids)]);
-}
-
-export async function addConflictCount(tx: Transaction, count: number): Promise<void> {
-  if (count === 0) return;
-  const total = Number(await tx.meta(META_KEYS.conflictCount)) + count;
-  await tx.setMeta(META_KEYS.conflictCount, String(total));
-}
-
 async function applyItemChanges(tx: Transaction, kind: Kind, changes: readonly Change[]) {
   const resolved = await resolveRecords(tx, kind, changes);
   // Copies are queued first, so they reach the cloud before the version that supersedes them.
-  const copies = await writeConflictCopies(tx, kind, resolved);
+  const copies = await writeConflictCopies(
+    tx,
+    kind,
+    resolved.flatMap(({ conflictCopies }) => conflictCopies),
+  );
   await writeMergedVersions(tx, kind, resolved);
   const items = resolved.flatMap(({ merged }) => (merged.record as Item | undefined) ?? []);
   const photos = changes.flatMap((change) => change.photos ?? []);
-  await writeReferencedPhotos(tx, photos, [...items, ...copies]);
+  const resolvedPhotos = await writeReferencedPhotos(tx, photos, [...items, ...copies]);
   await recordSupersededTombstones(tx, resolved);
-  await deleteArchivedDrafts(tx, resolved);
-  await addConflictCount(tx, copies.length + countPulledConflictCopies(resolved));
-  return resolved;
+  await addConflictCount(tx, countPulledConflictCopies(resolved));
+  return [...resolved, ...resolvedPhotos];
 }
 
 async function excludeChildrenOfErasedItems(tx: Transaction, changes: readonly Change[]) {
@@ -141,6 +121,14 @@ async function applyPlainChanges(tx: Transaction, kind: Kind, changes: readonly 
   const resolved = await resolveRecords(tx, kind, await excludeChildrenOfErasedItems(tx, changes));
   await writeMergedVersions(tx, kind, resolved);
   return resolved;
+}
+
+async function dequeueUploadedVersions(tx: Transaction, resolved: ResolvedRecord[]) {
+  const uploaded = resolved.filter(({ isInCloud }) => isInCloud);
+  for (const [kind, records] of groupBy(uploaded, (record) => record.kind)) {
+    const ids = JSON.stringify(records.map(({ id }) => id));
+    await tx.run(`DELETE FROM outbox WHERE kind = ? AND id ${IN_LIST}`, [kind, ids]);
+  }
 }
 
 /**
@@ -160,11 +148,6 @@ export async function applyChanges(
     const resolved = isItemKind(kind)
       ? await applyItemChanges(tx, kind, kindChanges)
       : await applyPlainChanges(tx, kind, kindChanges);
-    if (!isFirstPull) continue;
-    const uploadedIds = resolved.filter(({ isInCloud }) => isInCloud).map(({ id }) => id);
-    await tx.run(`DELETE FROM outbox WHERE kind = ? AND id ${IN_LIST}`, [
-      kind,
-      JSON.stringify(uploadedIds),
-    ]);
+    if (isFirstPull) await dequeueUploadedVersions(tx, resolved);
   }
 }
