@@ -1,0 +1,120 @@
+import { DAY_MS, HOUR_MS } from '@/constants/time';
+import { removeExpiredData } from '@/services/cleanup';
+import { moveItem } from '@/services/items/move';
+import { SyncError } from '@/services/ports/sync-store';
+
+import {
+  createSignedInDevice,
+  createSyncedPair,
+  DAY,
+  ENTRY,
+  eraseItem,
+  GOAL,
+  LIBRARY,
+  listBlobNames,
+  listTrashed,
+  PHOTO_BYTES,
+  putBatch,
+  readCloudText,
+  readItem,
+  readPhoto,
+  syncInOrder,
+  updateItem,
+} from './support/devices';
+
+const compactSmallBatches = ({ ports }) =>
+  ports.syncStore.compact({ erasedIds: [], expiredItemIds: [] });
+
+test('small batches are merged once they accumulate', async () => {
+  const { phone, tablet, cloud, advanceClocks } = await createSyncedPair();
+  for (let index = 0; index < 70; index++) {
+    await updateItem(phone, DAY, { title: `Trip ${index}` });
+    await syncInOrder(phone);
+  }
+  await advanceClocks(HOUR_MS);
+  await syncInOrder(phone, tablet);
+  expect(listBlobNames(cloud, 'batch')).toHaveLength(1);
+  expect(await readItem(tablet, DAY)).toMatchObject({ title: 'Trip 69' });
+});
+
+test('a failed upload leaves every batch in place', async () => {
+  const { phone, cloud } = await createSyncedPair();
+  putBatch(cloud, []);
+  const cloudBefore = readCloudText(cloud);
+  phone.ports.syncStore.condition = 'full';
+  await expect(compactSmallBatches(phone)).rejects.toThrow(SyncError);
+  expect(readCloudText(cloud)).toBe(cloudBefore);
+});
+
+test('a losing version that no device has seen survives', async () => {
+  const { phone, tablet, cloud, advanceClocks } = await createSyncedPair();
+  await updateItem(phone, DAY, { title: 'Kyoto' });
+  await advanceClocks();
+  await updateItem(tablet, DAY, { title: 'Osaka' });
+  for (const device of [phone, tablet])
+    putBatch(cloud, [{ kind: 'day', record: await readItem(device, DAY) }]);
+  const newDevice = await createSignedInDevice(cloud);
+  await compactSmallBatches(newDevice);
+  await syncInOrder(newDevice);
+  expect(await listTrashed(newDevice, 'day')).toMatchObject([{ title: 'Kyoto' }]);
+});
+
+test.each([
+  ['an unknown kind', 1],
+  ['a batch in a newer format', 2],
+])('%s survives', async (_name, format) => {
+  const { phone, cloud } = await createSyncedPair();
+  putBatch(cloud, [{ kind: 'sticker', record: { id: 'star' } }], format);
+  putBatch(cloud, []);
+  await compactSmallBatches(phone);
+  expect(readCloudText(cloud)).toContain('sticker');
+});
+
+test('erased text leaves a large batch within a week', async () => {
+  const filler = Array.from({ length: 20 }, () => ({ date: '2026-01-01', text: 'x'.repeat(5000) }));
+  const { phone, cloud, advanceClocks } = await createSyncedPair({
+    ...LIBRARY,
+    entries: [...LIBRARY.entries, ...filler],
+  });
+  for (const ref of [DAY, ENTRY]) {
+    await eraseItem(phone, ref);
+    await syncInOrder(phone);
+  }
+  await advanceClocks(6 * DAY_MS);
+  await syncInOrder(phone);
+  expect(readCloudText(cloud)).not.toMatch(/Picnic|Trip/);
+});
+
+describe('the check-ins and photos of purged items', () => {
+  /** The tablet holds both items in its Trash and has not seen the purge. */
+  async function purgeOnPhone() {
+    const pair = await createSyncedPair();
+    for (const ref of [GOAL, ENTRY]) await moveItem(pair.phone, ref, 'trash');
+    await syncInOrder(pair.phone, pair.tablet);
+    await pair.advanceClocks(31 * DAY_MS);
+    await removeExpiredData(pair.phone);
+    await syncInOrder(pair.phone);
+    return pair;
+  }
+
+  test.each([
+    [29, true],
+    [30, false],
+  ])('after %d days, are in the cloud: %s', async (dayCount, expected) => {
+    const { phone, cloud, advanceClocks } = await purgeOnPhone();
+    await advanceClocks(dayCount * DAY_MS);
+    await syncInOrder(phone);
+    expect(readCloudText(cloud).includes('checkIn')).toBe(expected);
+    expect(cloud.blobs.has('photo-lake')).toBe(expected);
+  });
+
+  test.each([1, 45])('return with a restore that syncs %d days later', async (dayCount) => {
+    const { phone, tablet, advanceClocks } = await purgeOnPhone();
+    for (const ref of [GOAL, ENTRY]) await moveItem(tablet, ref, 'restore');
+    await advanceClocks(dayCount * DAY_MS);
+    await syncInOrder(phone, tablet, phone);
+    expect(await phone.library.count('checkIn')).toBe(1);
+    expect(await phone.library.count('photo')).toBe(1);
+    expect(await readPhoto(phone, 'lake')).toEqual(PHOTO_BYTES);
+  });
+});

@@ -1,0 +1,152 @@
+import { setCheckIn } from '@/services/goals/check-ins';
+import { SyncError } from '@/services/ports/sync-store';
+
+import {
+  createSignedInDevice,
+  createSyncedPair,
+  DAY,
+  GOAL,
+  LIBRARY,
+  putBatch,
+  readCloudText,
+  readItem,
+  syncInOrder,
+  updateItem,
+} from './support/devices';
+
+test('offline changes wait with their count and reason', async () => {
+  const { phone } = await createSyncedPair();
+  phone.ports.syncStore.condition = 'offline';
+  await updateItem(phone, DAY, { title: 'Kyoto' });
+  await syncInOrder(phone);
+  expect(phone.sync.getStatus()).toMatchObject({
+    state: 'waiting',
+    pendingChangeCount: 1,
+    error: { key: 'sync.errors.offline' },
+  });
+});
+
+test('the queue survives a restart', async () => {
+  const { phone, tablet } = await createSyncedPair();
+  await updateItem(phone, DAY, { title: 'Kyoto' });
+  await syncInOrder(await phone.relaunch(), tablet);
+  expect(await readItem(tablet, DAY)).toMatchObject({ title: 'Kyoto' });
+});
+
+test('an edit made during a push stays queued', async () => {
+  const { phone, tablet } = await createSyncedPair();
+  const { push } = phone.ports.syncStore;
+  jest.spyOn(phone.ports.syncStore, 'push').mockImplementationOnce(async (changes) => {
+    await updateItem(phone, DAY, { title: 'Osaka' });
+    await push(changes);
+  });
+  await updateItem(phone, DAY, { title: 'Kyoto' });
+  await syncInOrder(phone, phone, tablet);
+  expect(await readItem(tablet, DAY)).toMatchObject({ title: 'Osaka' });
+});
+
+test('a page that fails to commit is pulled again', async () => {
+  const { phone, tablet } = await createSyncedPair();
+  await updateItem(phone, DAY, { title: 'Kyoto' });
+  const failWrites = jest
+    .spyOn(tablet.ports.database, 'beforeStatement')
+    .mockImplementation((sql) => {
+      if (sql.startsWith('REPLACE INTO days')) throw new Error('database or disk is full');
+    });
+  await syncInOrder(phone, tablet);
+  failWrites.mockRestore();
+  await syncInOrder(tablet);
+  expect(await readItem(tablet, DAY)).toMatchObject({ title: 'Kyoto' });
+});
+
+test('a full account still receives changes', async () => {
+  const { phone, tablet } = await createSyncedPair();
+  await updateItem(phone, DAY, { title: 'Kyoto' });
+  await updateItem(tablet, GOAL, { title: 'Swim' });
+  tablet.ports.syncStore.condition = 'full';
+  await syncInOrder(phone, tablet);
+  expect(await readItem(tablet, DAY)).toMatchObject({ title: 'Kyoto' });
+  expect(tablet.sync.getStatus().error).toMatchObject({ key: 'sync.errors.quotaExceeded' });
+});
+
+test('one check-in uploads under 2 KB', async () => {
+  const { phone, cloud } = await createSyncedPair();
+  const sizeBefore = readCloudText(cloud).length;
+  await setCheckIn(phone, GOAL.id, '2027-01-07', true);
+  await syncInOrder(phone);
+  const uploadedText = readCloudText(cloud).slice(sizeBefore);
+  expect(uploadedText).toContain('run_2027-01-07');
+  expect(uploadedText.length).toBeLessThan(2000);
+});
+
+test('a restored database gets a new device id and lists the cloud again', async () => {
+  const { phone } = await createSyncedPair();
+  await phone.ports.files.remove('cache/device-id');
+  const clone = await phone.relaunch();
+  const pull = jest.spyOn(clone.ports.syncStore, 'pull');
+  await syncInOrder(clone);
+  expect(pull).toHaveBeenNthCalledWith(1, null);
+});
+
+test('the Archive is locked until the first pull completes', async () => {
+  const { cloud } = await createSyncedPair({ days: [{ ...LIBRARY.days[0], state: 'archived' }] });
+  const device = await createSignedInDevice(cloud);
+  const { pull } = device.ports.syncStore;
+  jest
+    .spyOn(device.ports.syncStore, 'pull')
+    .mockImplementationOnce(async (since) => ({ ...(await pull(since)), hasMore: true }))
+    .mockRejectedValueOnce(new SyncError('offline'));
+  await syncInOrder(device);
+  expect(device.lock.isLocked()).toBe(true);
+  await syncInOrder(device);
+  expect(device.lock.isLocked()).toBe(false);
+});
+
+test.each([
+  ['online', 'pulled'],
+  ['offline', 'failed'],
+  ['signed out', 'localOnly'],
+])('pullNow on a device that is %s resolves to %s', async (condition, expected) => {
+  const device = await createSignedInDevice();
+  device.ports.syncStore.condition = condition;
+  expect(await device.sync.pullNow()).toBe(expected);
+});
+
+describe('data that this version cannot read', () => {
+  test('an unknown field survives an edit', async () => {
+    const { phone, tablet } = await createSyncedPair({
+      days: [{ ...LIBRARY.days[0], mood: { level: 3 } }],
+    });
+    await updateItem(tablet, DAY, { date: '2027-04-01' });
+    await syncInOrder(tablet, phone);
+    expect(await readItem(phone, DAY)).toMatchObject({ date: '2027-04-01', mood: { level: 3 } });
+  });
+
+  test('invalid changes block no valid change in their batch', async () => {
+    const { phone, cloud } = await createSyncedPair();
+    const day = await readItem(phone, DAY);
+    putBatch(cloud, [
+      null,
+      'text',
+      { kind: 'day' },
+      { kind: 'day', record: null },
+      { kind: 'day', tombstone: { id: day.id } },
+      { kind: 'day', record: { ...day, id: 'lunar', isLunar: true, date: 7 } },
+      { kind: 'day', record: { ...day, id: 'path', coverImageId: '../library' } },
+      { kind: 'sticker', record: { id: 'sticker' } },
+      { kind: 'day', record: { ...day, id: 'valid' } },
+    ]);
+    await syncInOrder(phone);
+    expect(await phone.library.select('day', 'ORDER BY id')).toMatchObject([
+      { id: 'trip' },
+      { id: 'valid' },
+    ]);
+  });
+
+  test('a batch in a newer format is reported in the status', async () => {
+    const { phone, cloud } = await createSyncedPair();
+    putBatch(cloud, [], 2);
+    await syncInOrder(phone);
+    expect(phone.sync.getStatus()).toMatchObject({ error: null, hasSkippedRecords: true });
+  });
+});

@@ -1,0 +1,179 @@
+import { randomBytes } from 'node:crypto';
+
+import { createPhone } from '@/test/support/phone';
+
+import { DAY, LIBRARY, PHOTO_BYTES, readItem, readPhoto, syncInOrder } from './support/devices';
+import {
+  createCloudKitProvider,
+  createDriveProvider,
+  createMemoryProvider,
+} from './support/providers';
+
+const createChange = (id, fields = {}) => ({
+  kind: 'category',
+  record: {
+    id,
+    name: '家人 👨‍👩‍👧',
+    color: '#086F91',
+    sortIndex: 0,
+    updatedAt: '2027-01-07T12:00:00.000Z',
+    updatedBy: 'phone',
+    ...fields,
+  },
+});
+
+const createChanges = (count, fields?) =>
+  Array.from({ length: count }, (_, index) => createChange(`c${index}`, fields));
+
+async function pullAll(store, since = null) {
+  const pages = [await store.pull(since)];
+  while (pages.at(-1).hasMore) pages.push(await store.pull(pages.at(-1).cursor));
+  return {
+    changes: pages.flatMap((page) => page.changes),
+    addedBlobs: pages.flatMap((page) => page.addedBlobs),
+    removedRefs: pages.flatMap((page) => page.removedRefs),
+    isListingStart: pages[0].isListingStart,
+    cursor: pages.at(-1).cursor,
+  };
+}
+
+describe.each([
+  ['memory', createMemoryProvider],
+  ['CloudKit', createCloudKitProvider],
+  ['Drive', createDriveProvider],
+])('the %s store', (_name, createProvider) => {
+  let provider, writer, reader;
+
+  beforeEach(async () => {
+    provider = await createProvider();
+    [writer, reader] = [provider.createStore(), provider.createStore()];
+  });
+  afterEach(() => provider.close?.());
+
+  test('reports the signed-in account', async () => {
+    expect((await reader.status()).accountId).toEqual(expect.any(String));
+  });
+
+  test('reports no account after signing out', async () => {
+    await reader.status();
+    provider.signOut();
+    expect((await reader.status()).accountId).toBeNull();
+  });
+
+  test('pulls nothing from an unused account', async () => {
+    expect(await pullAll(reader)).toMatchObject({ changes: [], addedBlobs: [] });
+  });
+
+  test('syncs records and photos between two devices', async () => {
+    const phone = await createPhone({ ports: { syncStore: writer } });
+    const tablet = await createPhone({ ports: { syncStore: reader } });
+    await phone.seed(LIBRARY, [PHOTO_BYTES]);
+    await syncInOrder(tablet, phone, tablet);
+    expect(await readItem(tablet, DAY)).toMatchObject({ title: 'Trip' });
+    expect([...(await readPhoto(tablet, 'lake'))]).toEqual([...PHOTO_BYTES]);
+  });
+
+  test('lets the engine detect a wipe and recover from it', async () => {
+    const phone = await createPhone({ ports: { syncStore: writer } });
+    await syncInOrder(phone, phone);
+    provider.wipeData();
+    await syncInOrder(phone);
+    expect(phone.sync.getStatus().link).toBe('cloudWiped');
+    await phone.sync.confirmUpload();
+    await syncInOrder(phone, phone);
+    expect(phone.sync.getStatus().state).toBe('upToDate');
+  });
+
+  describe('once initialized', () => {
+    beforeEach(() => writer.initialize());
+
+    test('lists every change across pages', async () => {
+      const changes = createChanges(8);
+      for (const change of changes) await writer.push([change]);
+      expect((await pullAll(reader)).changes).toEqual(changes);
+    });
+
+    test('returns only the changes after a cursor', async () => {
+      await writer.push([createChange('old')]);
+      const { cursor } = await pullAll(reader);
+      const changes = createChanges(8);
+      for (const change of changes) await writer.push([change]);
+      expect(await pullAll(reader, cursor)).toMatchObject({ changes, isListingStart: false });
+    });
+
+    test('starts over when the cursor has expired', async () => {
+      await writer.push(createChanges(1));
+      const { cursor } = await pullAll(reader);
+      provider.expireCursors();
+      expect(await pullAll(reader, cursor)).toMatchObject({
+        changes: createChanges(1),
+        isListingStart: true,
+      });
+    });
+
+    test('splits a large push into batches under 700 KB', async () => {
+      await writer.push(createChanges(150, { name: '字'.repeat(5000) }));
+      const { changes, addedBlobs } = await pullAll(reader);
+      expect(changes).toHaveLength(150);
+      expect(Math.max(...addedBlobs.map(({ size }) => size))).toBeLessThan(700_000);
+    });
+
+    test('loses nothing when a compaction runs between two pages', async () => {
+      const changes = createChanges(8);
+      for (const change of changes) await writer.push([change]);
+      const firstPage = await reader.pull(null);
+      await writer.compact({ erasedIds: [], expiredItemIds: [] });
+      expect((await pullAll(reader, firstPage.cursor)).changes).toEqual(changes);
+    });
+
+    test('compacts to the latest version of a record', async () => {
+      const latest = createChange('c0', { updatedAt: '2027-02-01T00:00:00.000Z' });
+      await writer.push([latest]);
+      await writer.push([createChange('c0')]);
+      await writer.compact({ erasedIds: [], expiredItemIds: [] });
+      expect((await pullAll(reader)).changes).toEqual([latest]);
+    });
+
+    test.each([1000, 6_000_000])('stores a photo of %d bytes unchanged', async (size) => {
+      const bytes = randomBytes(size);
+      const blob = await writer.uploadPhoto('lake', bytes);
+      expect((await pullAll(reader)).addedBlobs).toContainEqual(blob);
+      expect(bytes.equals(await reader.downloadPhoto(blob.ref))).toBe(true);
+    });
+
+    test('accepts a repeated upload', async () => {
+      await writer.uploadPhoto('lake', PHOTO_BYTES);
+      await expect(writer.uploadPhoto('lake', PHOTO_BYTES)).resolves.toMatchObject({ id: 'lake' });
+    });
+
+    test('reports a removed photo in the feed', async () => {
+      const { ref } = await writer.uploadPhoto('lake', PHOTO_BYTES);
+      const { cursor } = await pullAll(reader);
+      await writer.removePhoto(ref);
+      expect((await pullAll(reader, cursor)).removedRefs).toEqual([ref]);
+    });
+
+    test('returns null for a missing photo', async () => {
+      expect(await reader.downloadPhoto('missing')).toBeNull();
+    });
+
+    test('accepts the removal of a missing photo', async () => {
+      await expect(writer.removePhoto('missing')).resolves.toBeUndefined();
+    });
+
+    test('rejects a pull while offline', async () => {
+      provider.state.isOffline = true;
+      await expect(writer.pull(null)).rejects.toMatchObject({ code: 'offline' });
+    });
+
+    test('rejects a push to a full account', async () => {
+      provider.state.isFull = true;
+      await expect(writer.push(createChanges(1))).rejects.toMatchObject({ code: 'quotaExceeded' });
+    });
+
+    test('rejects a push after signing out', async () => {
+      provider.signOut();
+      await expect(writer.push(createChanges(1))).rejects.toMatchObject({ code: 'signedOut' });
+    });
+  });
+});
