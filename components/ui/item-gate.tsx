@@ -33,7 +33,8 @@ function GateContent<K extends ItemKind>({ kind, id, editing, children }: Props<
   const item = foundItem ?? editedItem;
   const isArchived = item !== undefined && belongsToArchive(item);
   const isHidden = result.data?.status === 'locked' || (isLocked && isArchived);
-  useLockSession(result.status === 'loading' || isHidden || isArchived);
+  // Without an item, the result is loading or may be an item trashed from the Archive.
+  useLockSession(!item || isHidden || isArchived);
 
   if (!editing && item && !isHidden) return children(item);
   return (
