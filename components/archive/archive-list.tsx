@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
 import EmptyState from '@/components/ui/empty-state';
-import SummaryList from '@/components/ui/summary-list';
+import PageList from '@/components/ui/page-list';
+import { itemPath } from '@/domain/links';
 import { ITEM_KINDS } from '@/domain/records/kinds';
 import { useLanguage } from '@/hooks/use-language';
 import type { ItemSummary } from '@/services/items/summaries';
@@ -30,14 +31,15 @@ export default function ArchiveList({ items }: Props) {
   const presentKinds = ITEM_KINDS.filter((kind) => items.some((item) => item.kind === kind));
   const filter = presentKinds.find((kind) => kind === selectedFilter) ?? 'all';
   return (
-    <SummaryList
+    <PageList
+      getKey={itemPath}
       items={filter === 'all' ? items : items.filter(({ kind }) => kind === filter)}
       // The key stops a recycled row from inheriting another item's swipe state.
-      renderItem={(item) => <ArchiveRow key={item.id} item={item} />}
+      renderItem={({ item }) => <ArchiveRow key={item.id} item={item} />}
       header={
-        presentKinds.length > 1 && (
+        presentKinds.length > 1 ? (
           <KindFilter kinds={presentKinds} value={filter} onChange={setSelectedFilter} />
-        )
+        ) : undefined
       }
     />
   );

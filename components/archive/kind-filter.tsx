@@ -22,6 +22,7 @@ export default function KindFilter({ kinds, value, onChange }: Props) {
       role="radiogroup"
       aria-label={t('archive.filter')}
       showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
       contentContainerStyle={styles.chips}
     >
       {options.map((option) => (
@@ -37,4 +38,8 @@ export default function KindFilter({ kinds, value, onChange }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ chips: { gap: SPACE.sm, paddingHorizontal: SPACE.lg } });
+const styles = StyleSheet.create({
+  // Cancels the list's padding, so the chips scroll to the edge of the screen.
+  scroller: { marginHorizontal: -SPACE.lg, marginBottom: SPACE.sm },
+  chips: { gap: SPACE.sm, paddingHorizontal: SPACE.lg },
+});

@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
 import EmptyState from '@/components/ui/empty-state';
+import PageList from '@/components/ui/page-list';
 import Row from '@/components/ui/row';
 import Section from '@/components/ui/section';
-import SummaryList from '@/components/ui/summary-list';
 import Text from '@/components/ui/text';
 import { LIMITS } from '@/constants/limits';
 import { SPACE } from '@/constants/tokens';
+import { itemPath } from '@/domain/links';
 import { useUnlock } from '@/hooks/lock/use-unlock';
 import { useLanguage } from '@/hooks/use-language';
 import type { TrashContents } from '@/services/items/trash';
@@ -24,9 +25,10 @@ export default function TrashList({ items, lockedCount }: TrashContents) {
     );
   }
   return (
-    <SummaryList
+    <PageList
+      getKey={itemPath}
       items={items}
-      renderItem={(item) => <TrashRow item={item} />}
+      renderItem={({ item }) => <TrashRow item={item} />}
       header={
         <View style={styles.header}>
           <Text variant="small" tone="muted">
@@ -48,4 +50,4 @@ export default function TrashList({ items, lockedCount }: TrashContents) {
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingHorizontal: SPACE.lg, gap: SPACE.md } });
+const styles = StyleSheet.create({ header: { paddingBottom: SPACE.md, gap: SPACE.md } });
