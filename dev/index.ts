@@ -5,6 +5,7 @@ import { createServices } from '@/services';
 
 import { mountPanel } from './panel/mount';
 import { chooseDevPorts } from './settings';
+import './stand-ins/stack-screens.css';
 import TimePicker from './stand-ins/time-picker';
 import { createWorkbench } from './workbench';
 

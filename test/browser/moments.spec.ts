@@ -92,3 +92,12 @@ test('the digits stop while another tab is open and catch up on return', async (
   await app.openTab('Moments');
   await expect(digits).toHaveText('00:29:55');
 });
+
+test('a long list stays virtualized while a detail covers it', async ({ app, page }) => {
+  const moments = Array.from({ length: 500 }, (_, index) => ({ ...TEA, id: `tea-${index}` }));
+  await app.open('/moments', { ...OPTIONS, seed: { moments } });
+  await app.button(/^Tea/).first().click();
+  await expect(page.getByRole('timer')).toBeVisible();
+  await page.clock.runFor(1000);
+  expect(await page.getByLabel(/^Tea,/).count()).toBeLessThan(30);
+});
