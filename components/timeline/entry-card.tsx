@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 
+import ItemSwipeRow from '@/components/ui/item-swipe-row';
 import NoteText from '@/components/ui/note-text';
 import Page from '@/components/ui/page';
-import SwipeRow, { type SwipeAction } from '@/components/ui/swipe-row';
+import Touch from '@/components/ui/touch';
 import { SPACE } from '@/constants/tokens';
-import { useMoveItem } from '@/hooks/items/use-move-item';
 import { useOpenItem } from '@/hooks/navigation/use-open-item';
 import { useLanguage } from '@/hooks/use-language';
 import type { EntryPreview } from '@/services/timeline/entry-previews';
@@ -22,39 +22,29 @@ interface Props {
 
 export default function EntryCard({ entry, isReadOnly }: Props) {
   const language = useLanguage();
-  const { t, format } = language;
   const openItem = useOpenItem();
-  const moveItem = useMoveItem();
-  const itemRef = { kind: 'entry', id: entry.id } as const;
-  const actions: SwipeAction[] = [
-    {
-      label: t('item.archive'),
-      icon: 'archive-outline',
-      onPress: () => moveItem(itemRef, 'archive'),
-    },
-    {
-      label: t('common.delete'),
-      icon: 'trash-can-outline',
-      tone: 'danger',
-      onPress: () => moveItem(itemRef, 'trash'),
-    },
-  ];
+  const label = getEntryLabel(language, entry);
+  const page = (
+    <Page style={styles.page}>
+      <EntryHeading date={entry.date} isCompact />
+      {entry.excerpt ? <NoteText lines={EXCERPT_LINE_COUNT}>{entry.excerpt}</NoteText> : null}
+      {entry.photoIds.length > 0 && <PhotoStrip photoIds={entry.photoIds} />}
+    </Page>
+  );
 
-  return (
-    // The key stops a recycled row from keeping another entry's open swipe or menu.
-    <SwipeRow
-      key={entry.id}
-      label={getEntryLabel(language, entry)}
-      title={format.date(entry.date, 'full')}
-      actions={isReadOnly ? [] : actions}
-      onPress={() => openItem(itemRef)}
+  return isReadOnly ? (
+    <Touch aria-label={label} onPress={() => openItem({ kind: 'entry', id: entry.id })}>
+      {page}
+    </Touch>
+  ) : (
+    <ItemSwipeRow
+      kind="entry"
+      id={entry.id}
+      label={label}
+      title={language.format.date(entry.date, 'full')}
     >
-      <Page style={styles.page}>
-        <EntryHeading date={entry.date} isCompact />
-        {entry.excerpt ? <NoteText lines={EXCERPT_LINE_COUNT}>{entry.excerpt}</NoteText> : null}
-        {entry.photoIds.length > 0 && <PhotoStrip photoIds={entry.photoIds} />}
-      </Page>
-    </SwipeRow>
+      {page}
+    </ItemSwipeRow>
   );
 }
 

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ADD_BUTTON_ROOM } from '@/components/ui/add-button';
+import { closeOpenSwipeRow } from '@/components/ui/swipe-row';
 import { SPACE } from '@/constants/tokens';
 import { dateParts } from '@/domain/calendar/iso-date';
 import { useServices } from '@/hooks/use-services';
@@ -10,8 +11,10 @@ import { playCue } from '@/services/feedback';
 import type { ChangeSet } from '@/services/library/changes';
 import type { EntryPreview } from '@/services/timeline/entry-previews';
 import {
+  findCursorIndex,
   getYearCursor,
   isNewerThan,
+  NEWEST_CURSOR,
   type EntryCursor,
   type EntryWindow,
 } from '@/services/timeline/entry-window';
@@ -21,8 +24,8 @@ import EntryCard from './entry-card';
 import YearButton from './year-button';
 import YearDialog from './year-dialog';
 
-// In viewport heights.
-const PREFETCH_DISTANCE = 2;
+const PREFETCH_ROW_COUNT = 10;
+const PREFETCH_VIEWPORT_COUNT = 3;
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 10, minimumViewTime: 0 };
 
 const getYear = ({ date }: EntryCursor) => dateParts(date).year;
@@ -41,11 +44,16 @@ export default function EntryList(props: Props) {
   const { entries, anchorIndex } = entryWindow;
   const services = useServices();
   const listRef = useRef<FlashListRef<EntryPreview>>(null);
-  const [initialIndex] = useState(Math.min(anchorIndex, entries.length - 1));
-  const [topCursor, setTopCursor] = useState<EntryCursor>(entries[initialIndex]!);
+  const [initialEntry] = useState(entries[anchorIndex] ?? entries.at(-1)!);
+  const [topCursor, setTopCursor] = useState<EntryCursor>(initialEntry);
   const [isYearDialogOpen, setYearDialogOpen] = useState(false);
-  // Looked up by position, since the entry at `topCursor` may have been deleted or redated.
-  const topEntry = entries.find((entry) => !isNewerThan(entry, topCursor)) ?? entries.at(-1)!;
+  const topIndex = findCursorIndex(entries, topCursor);
+  const topEntry = entries[topIndex]!;
+
+  // FlashList's onStartReached fires only on scroll, so it would miss entries that sync adds above.
+  useEffect(() => {
+    if (topIndex < PREFETCH_ROW_COUNT) onStartReached();
+  }, [topIndex, onStartReached]);
 
   // Scrolls to an entry that the user has just added, redated or restored, unless it lands in view.
   const revealSavedEntry = useEffectEvent(({ origin, records }: ChangeSet) => {
@@ -60,6 +68,14 @@ export default function EntryList(props: Props) {
     () => services.events.on('changed', (changes) => revealSavedEntry(changes)),
     [services],
   );
+
+  // A list that fits its viewport emits no scroll event to correct the offset that FlashList assumes.
+  function resetUnscrollableList() {
+    const list = listRef.current;
+    if (!list || list.getFirstVisibleIndex() <= 0) return;
+    const contentHeight = list.getChildContainerDimensions().height + ADD_BUTTON_ROOM;
+    if (contentHeight <= list.getWindowSize().height) onJump(NEWEST_CURSOR);
+  }
 
   function jumpToYear(year: number) {
     setYearDialogOpen(false);
@@ -92,11 +108,11 @@ export default function EntryList(props: Props) {
         data={entries}
         keyExtractor={({ id }) => id}
         renderItem={renderEntry}
-        initialScrollIndex={initialIndex || undefined}
-        onStartReached={onStartReached}
-        onStartReachedThreshold={PREFETCH_DISTANCE}
+        initialScrollIndex={findCursorIndex(entries, initialEntry) || undefined}
+        onCommitLayoutEffect={resetUnscrollableList}
         onEndReached={onEndReached}
-        onEndReachedThreshold={PREFETCH_DISTANCE}
+        onEndReachedThreshold={PREFETCH_VIEWPORT_COUNT}
+        onScroll={closeOpenSwipeRow}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={({ viewableItems: [first] }) => first && setTopCursor(first.item)}
         // The indicator would show the position in the window, not in the timeline.

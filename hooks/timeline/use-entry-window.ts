@@ -32,6 +32,7 @@ const WINDOW_QUERY: Query<EntryWindow & { readonly jumpCount: number }, [string,
 export function useEntryWindow(timelineId: string) {
   const [request, setRequest] = useState({ range: getRangeAround(NEWEST_CURSOR), jumpCount: 0 });
   const result = useQuery(WINDOW_QUERY, timelineId, request);
+  const entryWindow = useLastLoaded(result);
 
   function loadAdjacentPage(getRange: (window: EntryWindow) => WindowRange | null) {
     // `result.data` is undefined while a request is loading, which prevents overlapping requests.
@@ -39,11 +40,16 @@ export function useEntryWindow(timelineId: string) {
     if (range) setRequest({ ...request, range });
   }
 
+  function jumpToCursor(cursor: EntryCursor) {
+    const isJumpPending = request.jumpCount !== entryWindow.data?.jumpCount;
+    if (isJumpPending) return;
+    setRequest({ range: getRangeAround(cursor), jumpCount: request.jumpCount + 1 });
+  }
+
   return {
-    entryWindow: useLastLoaded(result),
+    entryWindow,
+    jumpToCursor,
     loadOlderPage: () => loadAdjacentPage(getOlderRange),
     loadNewerPage: () => loadAdjacentPage(getNewerRange),
-    jumpToCursor: (cursor: EntryCursor) =>
-      setRequest({ range: getRangeAround(cursor), jumpCount: request.jumpCount + 1 }),
   };
 }

@@ -58,9 +58,11 @@ export function createPack(core: Core): Pack {
       core.events.emit('pack');
     });
     if (!packOwned) return;
-    // A failure here does not undo the purchase, and the next query retries it.
-    await billing.finishPurchases().catch(() => undefined);
-    await createRequestedTimeline(core);
+    await Promise.all([
+      createRequestedTimeline(core),
+      // A failure here does not undo the purchase, and the next query retries it.
+      billing.finishPurchases().catch(() => undefined),
+    ]);
   }
 
   async function refreshOwnership() {

@@ -31,6 +31,12 @@ export function isNewerThan(cursor: EntryCursor, other: EntryCursor): boolean {
   return cursor.date === other.date ? cursor.id > other.id : cursor.date > other.date;
 }
 
+/** Returns the index of the entry at `cursor` or, when that entry is gone, of the nearest one. */
+export function findCursorIndex(entries: readonly EntryCursor[], cursor: EntryCursor): number {
+  const index = entries.findIndex((entry) => !isNewerThan(entry, cursor));
+  return index === -1 ? entries.length - 1 : index;
+}
+
 /** Returns a cursor just before the newest entry of `year`. '~' sorts after every id. */
 export function getYearCursor(year: number): EntryCursor {
   return { date: `${String(year).padStart(4, '0')}-12-31`, id: '~' };

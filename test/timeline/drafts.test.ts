@@ -1,6 +1,7 @@
 import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { sweepPhotoFiles } from '@/services/cleanup/photo-sweep';
 import { copyPictures } from '@/services/photos/pick';
 import { NEW_ENTRY_DRAFT_KEY, readDrafts, recoverDrafts } from '@/services/timeline/drafts';
 import { createEditSession } from '@/services/timeline/edit-session';
@@ -62,6 +63,15 @@ describe('a new entry', () => {
     const restoredSession = await openSession();
     await restoredSession.saveEntry(restoredSession.initialFields);
     expect(await device.library.get('photo', photoId)).toMatchObject({ width: 4, height: 3 });
+  });
+
+  test('the photo sweep keeps only the files that the draft still uses', async () => {
+    const session = await openSession();
+    const keptId = await addPhoto(session);
+    await addPhoto(session);
+    await editAndAutosave(session, { photoIds: [keptId] });
+    await sweepPhotoFiles(await device.relaunch());
+    expect(await device.ports.files.list('photos')).toEqual([`${keptId}.jpg`]);
   });
 
   test('a scheduled autosave does not recreate the draft after a save', async () => {

@@ -3,7 +3,7 @@ export const timeline = {
   editTimeline: 'Edit timeline',
   options: 'Timeline options',
   name: 'Name',
-  namePlaceholder: 'Travel',
+  namePlaceholder: 'Such as Travel',
   icon: 'Icon',
   icons: {
     airplane: 'Plane',

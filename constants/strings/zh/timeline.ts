@@ -6,7 +6,7 @@ export const timeline: Translation<typeof english> = {
   editTimeline: '编辑时间线',
   options: '时间线选项',
   name: '名称',
-  namePlaceholder: '旅行',
+  namePlaceholder: '例如：旅行',
   icon: '图标',
   icons: {
     airplane: '飞机',
