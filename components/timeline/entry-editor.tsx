@@ -23,6 +23,7 @@ import { NEW_ENTRY_DRAFT_KEY } from '@/services/timeline/drafts';
 import { createEditSession, type EditTarget } from '@/services/timeline/edit-session';
 
 import PhotoField from './photo-field';
+import ReadOnlyNotice from './read-only-notice';
 import TimelineRow from './timeline-row';
 
 const FORM_SCHEMA = SCHEMAS.entry.pick(['timelineId', 'date', 'photoIds']).shape({
@@ -39,11 +40,12 @@ export default function EntryEditor({ target }: { readonly target: EditTarget })
   const { colors } = useTheme();
   const services = useServices();
   const runAction = useAction();
-  const timelineCount = useTimelines().data?.length ?? 0;
+  const timelines = useTimelines().data ?? [];
   const [session] = useState(() => createEditSession(services, target));
   const { form, submit, unsaved } = useEditorForm(FORM_SCHEMA, session.initialFields);
   const isNewEntry = target.draftKey === NEW_ENTRY_DRAFT_KEY;
   const hasRestoredDraft = target.draft !== undefined;
+  const initialTimeline = timelines.find(({ id }) => id === session.initialFields.timelineId);
 
   const { pick, copying } = usePhotoPicker((photo) => {
     session.addPhoto(photo);
@@ -79,6 +81,7 @@ export default function EntryEditor({ target }: { readonly target: EditTarget })
       onSave={() => submit(session.saveEntry)}
       onDiscard={() => runAction(session.discardDraft)}
     >
+      {initialTimeline?.isReadOnly && <ReadOnlyNotice />}
       {hasRestoredDraft && (
         <Section spine={colors.add}>
           <Row icon="history" label={t('timeline.draftRestored')} />
@@ -98,7 +101,7 @@ export default function EntryEditor({ target }: { readonly target: EditTarget })
             />
           )}
         />
-        {timelineCount > 1 && (
+        {timelines.length > 1 && (
           <Controller
             control={form.control}
             name="timelineId"

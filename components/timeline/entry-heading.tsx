@@ -1,6 +1,7 @@
 import BigNumber from '@/components/ui/big-number';
 import PageHeading from '@/components/ui/page-heading';
 import { dateParts, type IsoDate } from '@/domain/calendar/iso-date';
+import { useIsNarrowLayout } from '@/hooks/timeline/use-is-narrow-layout';
 import { useLanguage } from '@/hooks/use-language';
 
 interface Props {
@@ -11,6 +12,12 @@ interface Props {
 
 export default function EntryHeading({ date, isCompact }: Props) {
   const { format } = useLanguage();
+  const isNarrowLayout = useIsNarrowLayout();
+  if (isNarrowLayout) {
+    return (
+      <PageHeading variant="heading" title={format.date(date, isCompact ? 'noYear' : 'full')} />
+    );
+  }
   return (
     <PageHeading
       title={format.date(date, 'weekday')}

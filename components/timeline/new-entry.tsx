@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { useQuery } from '@/hooks/use-query';
 import { NEW_ENTRY_DRAFT_KEY, readDrafts } from '@/services/timeline/drafts';
 import type { EditTarget } from '@/services/timeline/edit-session';
@@ -17,7 +19,9 @@ const TARGET_QUERY: Query<EditTarget, [NewEntryParams]> = {
 };
 
 export default function NewEntry({ timelineId, date }: NewEntryParams) {
-  const target = useQuery(TARGET_QUERY, { timelineId, date });
+  // A link that changes the parameters of an open editor must not reset its form.
+  const [initialParams] = useState({ timelineId, date });
+  const target = useQuery(TARGET_QUERY, initialParams);
   if (target.status !== 'ready') return <EditorPlaceholder result={target} />;
   return <EntryEditor target={target.data} />;
 }

@@ -1,17 +1,16 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import Icon from '@/components/ui/icon';
 import Text from '@/components/ui/text';
 import Touch from '@/components/ui/touch';
 import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
+import { useIsNarrowLayout } from '@/hooks/timeline/use-is-narrow-layout';
 import { useLanguage } from '@/hooks/use-language';
 import { useNotice } from '@/hooks/use-notice';
-import { useQuery } from '@/hooks/use-query';
 import { useTheme } from '@/hooks/use-theme';
-import { readTimelineSummaries, type TimelineSummary } from '@/services/timeline/summaries';
-import type { Query } from '@/stores/query';
+import type { TimelineSummary } from '@/services/timeline/summaries';
 import type { TimelineInfo } from '@/stores/timelines-store';
 
 import Grid from './grid';
@@ -19,28 +18,20 @@ import TimelineDialog from './timeline-dialog';
 import TimelineMenu from './timeline-menu';
 import TimelineTile from './timeline-tile';
 
-// At the default text size. Two narrower tiles cannot fit the icon beside the count.
-const TWO_COLUMN_MIN_WIDTH = 320;
-
-const SUMMARIES_QUERY: Query<Map<string, TimelineSummary>> = {
-  kinds: ['timeline', 'entry'],
-  read: readTimelineSummaries,
-};
-
-export default function TimelineGrid({
-  timelines,
-}: {
+interface Props {
   readonly timelines: readonly TimelineInfo[];
-}) {
+  /** By timeline id. Undefined while they load. */
+  readonly summaries: ReadonlyMap<string, TimelineSummary> | undefined;
+}
+
+export default function TimelineGrid({ timelines, summaries }: Props) {
   const { t } = useLanguage();
-  const { colors, textScale } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
+  const { colors } = useTheme();
   const navigator = useNavigator();
   const showNotice = useNotice();
-  const summaries = useQuery(SUMMARIES_QUERY);
   const [menuTimeline, setMenuTimeline] = useState<TimelineInfo>();
   const [isCreating, setCreating] = useState(false);
-  const columnCount = width / (textScale * fontScale) >= TWO_COLUMN_MIN_WIDTH ? 2 : 1;
+  const columnCount = useIsNarrowLayout() ? 1 : 2;
 
   function openMenu(timeline: TimelineInfo) {
     if (timeline.isDefault) showNotice({ message: t('timeline.defaultIsFixed') });
@@ -54,7 +45,7 @@ export default function TimelineGrid({
           <TimelineTile
             key={timeline.id}
             timeline={timeline}
-            summary={summaries.data?.get(timeline.id)}
+            summary={summaries?.get(timeline.id)}
             onPress={() => navigator.navigate('Timeline', { id: timeline.id })}
             onLongPress={() => openMenu(timeline)}
           />

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import AddButton, { ADD_BUTTON_ROOM } from '@/components/ui/add-button';
+import EmptyState from '@/components/ui/empty-state';
 import Loaded from '@/components/ui/loaded';
 import Screen from '@/components/ui/screen';
 import SearchButton from '@/components/ui/search-button';
@@ -10,17 +11,28 @@ import { SPACE } from '@/constants/tokens';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
 import { useTimelines } from '@/hooks/timeline/use-timelines';
 import { useLanguage } from '@/hooks/use-language';
+import { useQuery } from '@/hooks/use-query';
 import { useSetting } from '@/hooks/use-setting';
+import { readTimelineSummaries, type TimelineSummary } from '@/services/timeline/summaries';
+import type { Query } from '@/stores/query';
 
 import DraftList from './draft-list';
 import OnThisDay from './on-this-day';
 import TimelineGrid from './timeline-grid';
+
+const SUMMARIES_QUERY: Query<Map<string, TimelineSummary>> = {
+  kinds: ['timeline', 'entry'],
+  read: readTimelineSummaries,
+};
 
 export default function TimelineHome() {
   const { t } = useLanguage();
   const navigator = useNavigator();
   const isFocused = useIsFocused();
   const timelines = useTimelines();
+  const summaries = useQuery(SUMMARIES_QUERY).data;
+  const hasNoEntries =
+    summaries && [...summaries.values()].every(({ entryCount }) => entryCount === 0);
   const showsOnThisDay = useSetting('onThisDay');
   return (
     <Screen>
@@ -30,9 +42,16 @@ export default function TimelineHome() {
       <Loaded from={timelines}>
         {(loadedTimelines) => (
           <ScrollView contentContainerStyle={styles.content}>
-            <TimelineGrid timelines={loadedTimelines} />
+            <TimelineGrid timelines={loadedTimelines} summaries={summaries} />
             {isFocused && <DraftList />}
             {showsOnThisDay && <OnThisDay />}
+            {hasNoEntries && (
+              <EmptyState
+                icon="image-multiple-outline"
+                title={t('timeline.emptyTitle')}
+                message={t('timeline.emptyMessage')}
+              />
+            )}
           </ScrollView>
         )}
       </Loaded>
@@ -43,6 +62,7 @@ export default function TimelineHome() {
 
 const styles = StyleSheet.create({
   content: {
+    flexGrow: 1,
     gap: SPACE.md,
     paddingHorizontal: SPACE.lg,
     paddingTop: SPACE.xs,
