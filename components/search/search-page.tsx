@@ -1,4 +1,54 @@
-// TODO: not built yet.
+import EmptyState from '@/components/ui/empty-state';
+import Loaded from '@/components/ui/loaded';
+import Row from '@/components/ui/row';
+import ScrollScreen from '@/components/ui/scroll-screen';
+import Section from '@/components/ui/section';
+import { useLanguage } from '@/hooks/use-language';
+import { useSearch } from '@/hooks/use-search';
+import type { Found } from '@/services/search';
+
+import SearchResultRow from './search-result-row';
+import SearchField from './search-field';
+
 export default function SearchPage() {
-  return null;
+  const { t } = useLanguage();
+  const { query, setQuery, results, loadMoreResults } = useSearch();
+
+  function renderResults({ terms, groups }: Found) {
+    if (terms.length === 0)
+      return (
+        <EmptyState
+          icon="magnify"
+          title={t('search.idleTitle')}
+          message={t('search.idleMessage')}
+        />
+      );
+    if (groups.length === 0)
+      return (
+        <EmptyState
+          icon="text-search"
+          title={t('search.noneTitle')}
+          message={t('search.noneMessage')}
+        />
+      );
+    return groups.map(({ kind, items, hasMore }) => (
+      <Section key={kind} title={t(`kindsPlural.${kind}`)}>
+        {items.map((match) => (
+          <SearchResultRow key={match.item.id} match={match} terms={terms} />
+        ))}
+        {hasMore && (
+          <Row tone="accent" label={t(`search.more.${kind}`)} onPress={() => loadMoreResults(kind)} />
+        )}
+      </Section>
+    ));
+  }
+
+  return (
+    <ScrollScreen
+      title={t('screens.search')}
+      banner={<SearchField value={query} onChange={setQuery} />}
+    >
+      <Loaded from={results}>{renderResults}</Loaded>
+    </ScrollScreen>
+  );
 }

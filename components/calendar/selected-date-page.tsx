@@ -1,0 +1,64 @@
+import { StyleSheet } from 'react-native';
+
+import BigNumber from '@/components/ui/big-number';
+import Button from '@/components/ui/button';
+import Lines from '@/components/ui/maxLines';
+import Page from '@/components/ui/page';
+import PageHeading from '@/components/ui/page-heading';
+import Row from '@/components/ui/row';
+import Wrap from '@/components/ui/wrap';
+import { SPACE } from '@/constants/tokens';
+import { dateParts, type IsoDate } from '@/domain/calendar/iso-date';
+import { toLunar } from '@/domain/lunar/lunar-date';
+import { lunarName } from '@/domain/lunar/names';
+import type { KindedItem } from '@/domain/records/kinds';
+import { useNavigator } from '@/hooks/navigation/use-navigator';
+import { useLanguage } from '@/hooks/use-language';
+
+import CalendarItemRow from './calendar-item-row';
+
+interface Props {
+  readonly date: IsoDate;
+  readonly items?: readonly KindedItem[];
+}
+
+export default function SelectedDatePage({ date, items }: Props) {
+  const { t, format } = useLanguage();
+  const navigator = useNavigator();
+  const lunar = toLunar(date);
+  return (
+    <>
+      <Page style={styles.page}>
+        <PageHeading
+          title={format.date(date, 'weekday')}
+          caption={lunar ? lunarName(lunar) : undefined}
+        >
+          <BigNumber value={String(dateParts(date).day)} caption={format.date(date, 'month')} />
+        </PageHeading>
+        <Lines>
+          {items?.map((kindedItem) => <CalendarItemRow key={kindedItem.kind + kindedItem.item.id} {...kindedItem} />) ?? (
+            <Row tone="muted" label={t('calendar.nothing')} />
+          )}
+        </Lines>
+      </Page>
+      <Wrap>
+        <Button
+          grow
+          look="secondary"
+          icon="plus"
+          label={t('calendar.addDay')}
+          onPress={() => navigator.navigate('NewDay', { date })}
+        />
+        <Button
+          grow
+          look="secondary"
+          icon="plus"
+          label={t('calendar.addMemory')}
+          onPress={() => navigator.navigate('NewEntry', { date })}
+        />
+      </Wrap>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ page: { paddingBottom: SPACE.xs } });

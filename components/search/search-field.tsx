@@ -1,0 +1,71 @@
+import { StyleSheet, TextInput } from 'react-native';
+
+import Icon from '@/components/ui/icon';
+import IconButton from '@/components/ui/icon-button';
+import Page from '@/components/ui/page';
+import { scaledType } from '@/components/ui/text';
+import { SIZE, SPACE, TYPE } from '@/constants/tokens';
+import { withoutNul } from '@/domain/text';
+import { useLanguage } from '@/hooks/use-language';
+import { useTheme } from '@/hooks/use-theme';
+
+interface Props {
+  readonly value: string;
+  readonly onChange: (text: string) => void;
+}
+
+export default function SearchField({ value, onChange }: Props) {
+  const { t } = useLanguage();
+  const { colors, scheme, textScale } = useTheme();
+  return (
+    <Page style={styles.field}>
+      <Icon name="magnify" tone="muted" />
+      <TextInput
+        autoFocus
+        autoCorrect={false}
+        autoCapitalize="none"
+        returnKeyType="search"
+        aria-label={t('screens.search')}
+        placeholder={t('search.placeholder')}
+        placeholderTextColor={colors.muted}
+        cursorColor={colors.accent}
+        keyboardAppearance={scheme}
+        value={value}
+        onChangeText={(text) => onChange(withoutNul(text))}
+        style={[
+          styles.input,
+          { color: colors.ink, fontSize: scaledType('body', textScale).fontSize },
+        ]}
+      />
+      {value ? (
+        <IconButton
+          icon="close-circle"
+          tone="muted"
+          label={t('search.clear')}
+          onPress={() => onChange('')}
+        />
+      ) : null}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    marginHorizontal: SPACE.lg,
+    marginBottom: SPACE.sm,
+    paddingVertical: 0,
+    paddingRight: SPACE.xs,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZE.row,
+    padding: 0,
+    fontFamily: TYPE.body.fontFamily,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});
