@@ -8,9 +8,9 @@ import PageHeading from '@/components/ui/page-heading';
 import Row from '@/components/ui/row';
 import { daysBetween, type IsoDate } from '@/domain/calendar/iso-date';
 import { toLunar } from '@/domain/lunar/lunar-date';
-import { lunarName } from '@/domain/lunar/names';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
 import { useLanguage } from '@/hooks/use-language';
+import { formatLunarDate } from '@/services/days/wording';
 
 interface Props {
   readonly start: IsoDate;
@@ -19,7 +19,8 @@ interface Props {
 }
 
 export default function CalculationResult({ start, end, caption }: Props) {
-  const { t, format } = useLanguage();
+  const language = useLanguage();
+  const { t, format } = language;
   const navigator = useNavigator();
   const dayCount = Math.abs(daysBetween(start, end));
   const lunar = toLunar(end);
@@ -27,13 +28,12 @@ export default function CalculationResult({ start, end, caption }: Props) {
     <>
       <Page style={styles.page}>
         <View aria-live="polite">
-          <PageHeading
-            caption={caption}
-            title={format.date(end, 'medium')}
-          >
+          <PageHeading caption={caption} title={format.date(end, 'medium')}>
             <BigNumber
               value={format.number(dayCount)}
-              caption={t(end < start ? 'calculator.earlier' : 'calculator.later', { count: dayCount })}
+              caption={t(end < start ? 'calculator.earlier' : 'calculator.later', {
+                count: dayCount,
+              })}
             />
           </PageHeading>
         </View>
@@ -45,15 +45,7 @@ export default function CalculationResult({ start, end, caption }: Props) {
         />
         <Row
           label={t('calculator.lunar')}
-          value={
-            lunar
-              ? t(lunar.leap ? 'calculator.leapDate' : 'calculator.lunarDate', {
-                  month: lunar.month,
-                  day: lunar.day,
-                  name: lunarName(lunar),
-                })
-              : t('invalid.lunarRange')
-          }
+          value={lunar ? formatLunarDate(language, lunar) : t('invalid.lunarRange')}
         />
       </Page>
       <Button

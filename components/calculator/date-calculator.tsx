@@ -54,7 +54,11 @@ export default function DateCalculator() {
         )}
       </Section>
       {start && resultDate ? (
-        <CalculationResult start={start} end={resultDate} caption={t(mode === 'between' ? 'calculator.end' : 'calculator.result')} />
+        <CalculationResult
+          start={start}
+          end={resultDate}
+          caption={t(mode === 'between' ? 'calculator.end' : 'calculator.result')}
+        />
       ) : null}
     </ScrollScreen>
   );

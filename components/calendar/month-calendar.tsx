@@ -25,12 +25,15 @@ export default function MonthCalendar() {
   const [selectedDate, setSelectedDate] = useState(today);
   const month = useMonthItems(monthStart(selectedDate));
   const years = useYearsWithItems();
-  const selectMonth = (firstDate: IsoDate) => setSelectedDate(firstDate === monthStart(today) ? today : firstDate);
+  const selectMonth = (firstDate: IsoDate) =>
+    setSelectedDate(firstDate === monthStart(today) ? today : firstDate);
 
   return (
     <ScrollScreen
       title={t('screens.calendar')}
-      actions={<Button look="quiet" label={t('count.today')} onPress={() => setSelectedDate(today)} />}
+      actions={
+        <Button look="quiet" label={t('count.today')} onPress={() => setSelectedDate(today)} />
+      }
     >
       <Page style={styles.page}>
         <MonthView
@@ -57,7 +60,9 @@ export default function MonthCalendar() {
           ))}
         </Wrap>
       </Page>
-      <Loaded from={month}>{(byDate) => <SelectedDatePage date={selectedDate} items={byDate[selectedDate]} />}</Loaded>
+      <Loaded from={month}>
+        {(byDate) => <SelectedDatePage date={selectedDate} items={byDate[selectedDate]} />}
+      </Loaded>
     </ScrollScreen>
   );
 }

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import BigNumber from '@/components/ui/big-number';
 import Button from '@/components/ui/button';
-import Lines from '@/components/ui/maxLines';
+import Lines from '@/components/ui/lines';
 import Page from '@/components/ui/page';
 import PageHeading from '@/components/ui/page-heading';
 import Row from '@/components/ui/row';
@@ -10,10 +10,10 @@ import Wrap from '@/components/ui/wrap';
 import { SPACE } from '@/constants/tokens';
 import { dateParts, type IsoDate } from '@/domain/calendar/iso-date';
 import { toLunar } from '@/domain/lunar/lunar-date';
-import { lunarName } from '@/domain/lunar/names';
 import type { KindedItem } from '@/domain/records/kinds';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
 import { useLanguage } from '@/hooks/use-language';
+import { formatLunarDate } from '@/services/days/wording';
 
 import CalendarItemRow from './calendar-item-row';
 
@@ -23,7 +23,8 @@ interface Props {
 }
 
 export default function SelectedDatePage({ date, items }: Props) {
-  const { t, format } = useLanguage();
+  const language = useLanguage();
+  const { t, format } = language;
   const navigator = useNavigator();
   const lunar = toLunar(date);
   return (
@@ -31,14 +32,16 @@ export default function SelectedDatePage({ date, items }: Props) {
       <Page style={styles.page}>
         <PageHeading
           title={format.date(date, 'weekday')}
-          caption={lunar ? lunarName(lunar) : undefined}
+          caption={
+            lunar ? t('days.card.lunar', { date: formatLunarDate(language, lunar) }) : undefined
+          }
         >
           <BigNumber value={String(dateParts(date).day)} caption={format.date(date, 'month')} />
         </PageHeading>
         <Lines>
-          {items?.map((kindedItem) => <CalendarItemRow key={kindedItem.kind + kindedItem.item.id} {...kindedItem} />) ?? (
-            <Row tone="muted" label={t('calendar.nothing')} />
-          )}
+          {items?.map((kindedItem) => (
+            <CalendarItemRow key={kindedItem.kind + kindedItem.item.id} {...kindedItem} />
+          )) ?? <Row tone="muted" label={t('calendar.nothing')} />}
         </Lines>
       </Page>
       <Wrap>

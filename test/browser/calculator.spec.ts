@@ -3,12 +3,12 @@ import { expect, test } from './fixtures';
 test.beforeEach(async ({ app }) => {
   await app.open('/calculator');
   await app.text('Pick a start date').click();
-  await app.radio('Thursday, 7 January 2027').click();
+  await app.radio(/^Thursday, 7 January 2027/).click();
 });
 
 test('"Between two dates" shows the day count and its breakdown', async ({ app, page }) => {
   await app.text('Pick an end date').click();
-  await app.field('Or type a date').fill('9 Mar 2028');
+  await app.field('Or type a Gregorian date').fill('9 Mar 2028');
 
   await expect(app.text(/^427$/)).toBeVisible();
   for (const name of ['1 year', '2 months', /^2 days/i, 'Weekday, Thursday']) {

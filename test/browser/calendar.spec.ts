@@ -7,7 +7,7 @@ const seed = {
 
 test('a marked date shows its lunar day and lists its items', async ({ app, page }) => {
   await app.open('/calendar', { seed });
-  const markedCell = app.radio('Sunday, 17 January 2027, Days');
+  const markedCell = app.radio(/^Sunday, 17 January 2027, Days/);
 
   await markedCell.click();
 
@@ -23,5 +23,5 @@ test('the year picker offers only years with data', async ({ app, page }) => {
   await app.radio('2019').click();
   await app.radio('May').click();
 
-  await expect(app.radio('Saturday, 4 May 2019, Memories')).toBeVisible();
+  await expect(app.radio(/^Saturday, 4 May 2019, Memories/)).toBeVisible();
 });

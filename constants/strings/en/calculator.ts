@@ -23,7 +23,5 @@ export const calculator = {
   weeks_one: '{{count, number}} week',
   weeks_other: '{{count, number}} weeks',
   lunar: 'Lunar date',
-  lunarDate: 'Month {{month}}, day {{day}} · {{name}}',
-  leapDate: 'Leap month {{month}}, day {{day}} · {{name}}',
   saveAsDay: 'Save as a Day',
 };

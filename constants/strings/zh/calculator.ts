@@ -23,7 +23,5 @@ export const calculator: Translation<typeof english> = {
   inWeeks: '按周计',
   weeks_other: '{{count, number}} 周',
   lunar: '农历',
-  lunarDate: '{{name}}（{{month}} 月 {{day}} 日）',
-  leapDate: '{{name}}（闰 {{month}} 月 {{day}} 日）',
   saveAsDay: '保存为日子',
 };
