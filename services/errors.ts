@@ -15,6 +15,10 @@ export class AppError extends Error {
 const DISK_FULL =
   /disk is full|SQLITE_FULL|ENOSPC|no space left|out of space|enough space|QuotaExceededError/i;
 
+export function isDiskFullError(error: unknown): boolean {
+  return DISK_FULL.test(String(error));
+}
+
 /** Words a failed schema rule, such as `tooLong:40`. */
 export function describeInvalid(t: Translate, rule: string): string {
   const [name, limit = 0] = rule.split(':');
@@ -23,7 +27,7 @@ export function describeInvalid(t: Translate, rule: string): string {
 
 export function describeError(t: Translate, error: unknown): string {
   if (error instanceof AppError) return t(error.key, error.values);
-  if (DISK_FULL.test(String(error))) return t('errors.diskFull');
+  if (isDiskFullError(error)) return t('errors.diskFull');
   if (!(error instanceof Error)) return String(error);
   return error.name === 'ValidationError' ? describeInvalid(t, error.message) : error.message;
 }

@@ -1,4 +1,42 @@
-// TODO: not built yet.
+import ProgressDialog from '@/components/ui/progress-dialog';
+import { useImport } from '@/hooks/import/use-import';
+
+import DateOrderStep from './date-order-step';
+import PreviewStep from './preview-step';
+import ResultStep from './result-step';
+import StartStep from './start-step';
+
 export default function ImportPage() {
-  return null;
+  const { state, progress, chooseFile, applyOptions, importItems, undoResult } = useImport();
+  return (
+    <>
+      {state.step === 'start' && <StartStep error={state.error} onChooseFile={chooseFile} />}
+      {state.step === 'parsed' && state.output.kind === 'question' && (
+        <DateOrderStep
+          question={state.output}
+          onAnswer={(dateOrder) => applyOptions(state.file, { dateOrder })}
+        />
+      )}
+      {state.step === 'parsed' && state.output.kind === 'preview' && (
+        <PreviewStep
+          // Other options give other item ids, so the selection starts again.
+          key={JSON.stringify(state.options)}
+          file={state.file}
+          preview={state.output}
+          options={state.options}
+          onOptionsChange={(options) => applyOptions(state.file, options)}
+          onChooseFile={chooseFile}
+          onImport={(items) => importItems(state.file, items)}
+        />
+      )}
+      {state.step === 'committed' && (
+        <ResultStep
+          result={state.result}
+          onUndo={() => undoResult(state.result)}
+          onChooseFile={chooseFile}
+        />
+      )}
+      <ProgressDialog progress={progress} />
+    </>
+  );
 }

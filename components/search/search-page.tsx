@@ -37,7 +37,11 @@ export default function SearchPage() {
           <SearchResultRow key={match.item.id} match={match} terms={terms} />
         ))}
         {hasMore && (
-          <Row tone="accent" label={t(`search.more.${kind}`)} onPress={() => loadMoreResults(kind)} />
+          <Row
+            tone="accent"
+            label={t(`search.more.${kind}`)}
+            onPress={() => loadMoreResults(kind)}
+          />
         )}
       </Section>
     ));

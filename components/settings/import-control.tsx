@@ -1,4 +1,11 @@
-// TODO: not built yet.
+import Row from '@/components/ui/row';
+import { useNavigator } from '@/hooks/navigation/use-navigator';
+import { useLanguage } from '@/hooks/use-language';
+
 export default function ImportControl() {
-  return null;
+  const { t } = useLanguage();
+  const navigator = useNavigator();
+  return (
+    <Row icon="import" label={t('screens.import')} onPress={() => navigator.navigate('Import')} />
+  );
 }

@@ -1,0 +1,35 @@
+import { localTime, type Zone } from '@/domain/calendar/local-time';
+import type { Candidate, DayCandidate } from '@/domain/import/types';
+import { formatDayDate } from '@/services/days/wording';
+import type { Language } from '@/services/language';
+
+function listDayDetails(language: Language, { schedule, categoryName }: DayCandidate) {
+  const { t } = language;
+  const details = [formatDayDate(language, schedule)];
+  if (schedule.repeat !== 'none') details.push(t(`importing.repeats.${schedule.repeat}`));
+  return categoryName ? [...details, categoryName] : details;
+}
+
+/** Returns the title and detail texts of a preview row. */
+export function describeCandidate(language: Language, candidate: Candidate, zone: Zone) {
+  const { t, format } = language;
+  switch (candidate.kind) {
+    case 'day':
+      return { title: candidate.title, details: listDayDetails(language, candidate) };
+    case 'moment': {
+      const { date, time } = localTime(Date.parse(candidate.targetAt), zone);
+      return { title: candidate.title, details: [format.date(date, 'medium'), format.time(time)] };
+    }
+    case 'goal': {
+      const details = [t('importing.added.checkIn', { count: candidate.checkInDates.length })];
+      if (candidate.isArchived) details.push(t('importing.archived'));
+      return { title: candidate.title, details };
+    }
+    case 'entry': {
+      const photoCount = candidate.photoPaths.length;
+      const details = [format.date(candidate.date, 'medium')];
+      if (photoCount > 0) details.push(t('importing.added.photo', { count: photoCount }));
+      return { title: candidate.text.split('\n', 1)[0] || t('kinds.entry'), details };
+    }
+  }
+}

@@ -1,0 +1,47 @@
+import Button from '@/components/ui/button';
+import EmptyState from '@/components/ui/empty-state';
+import FieldError from '@/components/ui/field-error';
+import Screen from '@/components/ui/screen';
+import TopBar from '@/components/ui/top-bar';
+import { useNavigator } from '@/hooks/navigation/use-navigator';
+import { useLanguage } from '@/hooks/use-language';
+import type { ImportResult } from '@/services/import/commit';
+
+const SUMMARY_KINDS = [
+  'day',
+  'moment',
+  'entry',
+  'goal',
+  'photo',
+  'checkIn',
+  'category',
+  'timeline',
+] as const;
+
+interface Props {
+  readonly result: ImportResult;
+  readonly onUndo: () => void;
+  readonly onChooseFile: () => void;
+}
+
+export default function ResultStep({ result, onUndo, onChooseFile }: Props) {
+  const { t } = useLanguage();
+  const navigator = useNavigator();
+  const { records, unreadablePhotoCount } = result;
+  const summary = SUMMARY_KINDS.filter((kind) => records[kind].length > 0)
+    .map((kind) => t(`importing.added.${kind}`, { count: records[kind].length }))
+    .join(' · ');
+  return (
+    <Screen>
+      <TopBar title={t('screens.import')} />
+      <EmptyState icon="check-circle-outline" title={t('importing.doneTitle')} message={summary}>
+        {unreadablePhotoCount > 0 && (
+          <FieldError message={t('importing.unreadablePhotos', { count: unreadablePhotoCount })} />
+        )}
+        <Button label={t('common.done')} onPress={navigator.goBack} />
+        <Button look="secondary" icon="undo" label={t('common.undo')} onPress={onUndo} />
+        <Button look="quiet" label={t('importing.chooseAnother')} onPress={onChooseFile} />
+      </EmptyState>
+    </Screen>
+  );
+}

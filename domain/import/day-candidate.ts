@@ -1,0 +1,68 @@
+import type { IsoDate } from '@/domain/calendar/iso-date';
+import { fromLunar, toLunar, type LunarDate } from '@/domain/lunar/lunar-date';
+import type { Day } from '@/domain/records/kinds';
+
+import { ImportError } from './errors';
+import type { DayCandidate, ImportedSchedule } from './types';
+
+/** Stored for a date with no known year. It is a leap year, so 29 February is valid. */
+export const PLACEHOLDER_YEAR = 2000;
+
+/** Apple's applications write this year when the real one is unknown. */
+const APPLE_UNKNOWN_YEAR = '1604';
+
+export function buildSchedule(date: IsoDate, repeat: Day['repeat']): ImportedSchedule {
+  if (date.startsWith(APPLE_UNKNOWN_YEAR) && repeat === 'yearly') {
+    return buildYearlessSchedule(date);
+  }
+  return {
+    date,
+    repeat,
+    yearKnown: true,
+    isLunar: false,
+    lunarMonth: null,
+    lunarDay: null,
+    lunarLeap: false,
+  };
+}
+
+/** Builds a yearly schedule from the month and day of `date`, ignoring its year. */
+export function buildYearlessSchedule(date: IsoDate): ImportedSchedule {
+  return { ...buildSchedule(`${PLACEHOLDER_YEAR}${date.slice(4)}`, 'yearly'), yearKnown: false };
+}
+
+export function buildLunarSchedule(lunarDate: LunarDate, repeat: Day['repeat']): ImportedSchedule {
+  const { year, month, day, leap } = lunarDate;
+  if (month < 1 || month > 12 || day < 1 || day > 30) {
+    throw new ImportError('invalidDate', `${year}-${month}-${day}`);
+  }
+  const date = fromLunar(lunarDate);
+  if (!date) throw new ImportError('lunarRange');
+  return {
+    ...buildSchedule(date, repeat),
+    isLunar: true,
+    lunarMonth: month,
+    lunarDay: day,
+    lunarLeap: leap,
+  };
+}
+
+export function requireLunarDate(date: IsoDate): LunarDate {
+  const lunarDate = toLunar(date);
+  if (!lunarDate) throw new ImportError('lunarRange');
+  return lunarDate;
+}
+
+interface DayFields extends Partial<Pick<DayCandidate, 'note' | 'categoryName' | 'warnings'>> {
+  readonly title: string;
+  readonly schedule: ImportedSchedule;
+  /** Replaces `title` in the source key when the title depends on the app's language. */
+  readonly sourceName?: string;
+}
+
+export function buildDayCandidate(fields: DayFields): DayCandidate {
+  const { title, schedule, sourceName = title, note = '', categoryName = '' } = fields;
+  const sourceKey = [sourceName, schedule.date, schedule.repeat, schedule.isLunar].join('|');
+  const warnings = fields.warnings ?? [];
+  return { kind: 'day', sourceKey, title, schedule, note, categoryName, warnings };
+}

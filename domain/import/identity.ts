@@ -1,0 +1,55 @@
+import { v5 as createNameBasedUuid } from 'uuid';
+
+import type { DaySchedule } from '@/domain/days/occurrences';
+import type { ItemKind, KindedItem } from '@/domain/records/kinds';
+import { foldForSearch } from '@/domain/text';
+
+import type { Candidate } from './types';
+
+const ID_NAMESPACE = '6f1d7c0e-52a4-4c0b-9a57-3b1e8d64c2f9';
+const MAX_PART_SUFFIX = 0xffff;
+
+/** The same `name` gives the same id on every device, so a repeated import cannot duplicate it. */
+export function deriveId(name: string): string {
+  // JSON escapes unpaired surrogates, which the hash function rejects.
+  return createNameBasedUuid(JSON.stringify(name), ID_NAMESPACE);
+}
+
+/** Entries of one date are listed by descending id, so the suffix decreases with `partIndex`. */
+export function getPartId(itemId: string, partIndex: number): string {
+  return itemId.slice(0, -4) + (MAX_PART_SUFFIX - partIndex).toString(16).padStart(4, '0');
+}
+
+export function deriveItemId({ kind, sourceKey }: Candidate): string {
+  return getPartId(deriveId(`${kind}|${sourceKey.normalize('NFC').toLowerCase()}`), 0);
+}
+
+function getScheduleKey(schedule: DaySchedule): string {
+  if (schedule.repeat !== 'yearly') return `${schedule.repeat} ${schedule.date}`;
+  if (schedule.isLunar) return `lunar ${schedule.lunarMonth}-${schedule.lunarDay}`;
+  return schedule.date.slice(5);
+}
+
+// Equal content keys mean that a candidate and a stored item describe the same thing.
+
+function buildContentKey(kind: ItemKind, text: string, dateKey = ''): string {
+  return `${kind}|${dateKey}|${foldForSearch(text)}`;
+}
+
+/** Returns null for an entry without text, which has no content to compare. */
+export function getCandidateContentKey(candidate: Candidate): string | null {
+  const { kind } = candidate;
+  if (kind === 'goal') return buildContentKey(kind, candidate.title);
+  if (kind === 'moment') return buildContentKey(kind, candidate.title, candidate.targetAt);
+  if (kind === 'day') {
+    return buildContentKey(kind, candidate.title, getScheduleKey(candidate.schedule));
+  }
+  return candidate.text ? buildContentKey(kind, candidate.text, candidate.date) : null;
+}
+
+export function getItemContentKey({ kind, item }: KindedItem): string {
+  if (kind === 'goal') return buildContentKey(kind, item.title);
+  if (kind === 'moment') return buildContentKey(kind, item.title, item.targetAt);
+  if (kind === 'day') return buildContentKey(kind, item.title, getScheduleKey(item));
+  return buildContentKey(kind, item.text, item.date);
+}

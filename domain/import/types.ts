@@ -1,0 +1,94 @@
+import type { importing } from '@/constants/strings/en/importing';
+import type { IsoDate } from '@/domain/calendar/iso-date';
+import type { Zone } from '@/domain/calendar/local-time';
+import type { DateOrder, WrittenDate } from '@/domain/calendar/written-date';
+import type { DaySchedule } from '@/domain/days/occurrences';
+
+export type OccasionType = keyof typeof importing.occasions;
+export type AttachmentType = keyof typeof importing.attachments;
+
+/** A key of `importing.messages`, with the text for its `{{value}}` placeholder. */
+export interface ImportMessage {
+  readonly code: keyof typeof importing.messages;
+  readonly value?: string;
+}
+
+interface CandidateBase {
+  /** Identifies the source record across imports. The item id is derived from it. */
+  readonly sourceKey: string;
+  readonly warnings: readonly ImportMessage[];
+}
+
+export type ImportedSchedule = DaySchedule & { readonly yearKnown: boolean };
+
+export interface DayCandidate extends CandidateBase {
+  readonly kind: 'day';
+  readonly title: string;
+  readonly note: string;
+  readonly categoryName: string;
+  readonly schedule: ImportedSchedule;
+}
+
+export interface MomentCandidate extends CandidateBase {
+  readonly kind: 'moment';
+  readonly title: string;
+  readonly note: string;
+  readonly targetAt: string;
+}
+
+export interface GoalCandidate extends CandidateBase {
+  readonly kind: 'goal';
+  readonly title: string;
+  readonly isArchived: boolean;
+  /** Sorted ascending, without duplicates. */
+  readonly checkInDates: readonly IsoDate[];
+}
+
+export interface EntryCandidate extends CandidateBase {
+  readonly kind: 'entry';
+  readonly journalName: string;
+  readonly date: IsoDate;
+  readonly text: string;
+  /** Paths inside the zip file. */
+  readonly photoPaths: readonly string[];
+}
+
+export type Candidate = DayCandidate | MomentCandidate | GoalCandidate | EntryCandidate;
+
+/** A source record that cannot be imported. `label` helps the user find it in the file. */
+export interface SkippedRecord {
+  readonly kind: 'skipped';
+  readonly label: string;
+  readonly reason: ImportMessage;
+}
+
+/** Information that applies to the whole file. */
+export interface FileNotice {
+  readonly kind: 'notice';
+  readonly message: ImportMessage;
+}
+
+/** The file must be parsed again with `options.dateOrder` set. */
+export interface DateOrderQuestion {
+  readonly kind: 'question';
+  readonly dateText: string;
+  readonly interpretations: WrittenDate;
+}
+
+export type ParserOutput = Candidate | SkippedRecord | FileNotice | DateOrderQuestion;
+
+export const DATE_CALENDARS = ['gregorian', 'lunar'] as const;
+
+export interface ParseOptions {
+  readonly dateOrder?: DateOrder;
+  /** The calendar in which CSV rows marked as lunar are written. Defaults to `gregorian`. */
+  readonly lunarRowCalendar?: (typeof DATE_CALENDARS)[number];
+}
+
+export interface ParseContext {
+  readonly now: number;
+  readonly deviceZone: Zone;
+  readonly options: ParseOptions;
+  formatOccasionTitle(type: OccasionType, personName: string): string;
+  formatAttachmentLabel(type: AttachmentType): string;
+}

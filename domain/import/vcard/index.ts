@@ -1,0 +1,113 @@
+import {
+  splitComponents,
+  unescapeText,
+  type Component,
+  type Property,
+} from '@/domain/import/content-lines';
+import { buildDayCandidate } from '@/domain/import/day-candidate';
+import { ImportError, parseOrSkip } from '@/domain/import/errors';
+import type { DayCandidate, OccasionType, ParseContext, ParserOutput } from '@/domain/import/types';
+
+import { parseContactDate } from './dates';
+import { parseVCardProperty, splitVCardLines } from './properties';
+
+const DATE_LINE = /^([\w-]+\.)?(BDAY|X-ALTBDAY|X-ABDATE|(X-[\w-]*)?ANNIVERSARY)[;:]/i;
+const ANDROID_EVENT_LINE = /^X-ANDROID-CUSTOM[^:]*:vnd\.android\.cursor\.item\/contact_event;/i;
+const NAME_LINE = /^([\w-]+\.)?(FN|N|NICKNAME|ORG)[;:]/i;
+const LABEL_LINE = /^[\w-]+\.X-ABLABEL[;:]/i;
+
+/** Android's `ContactsContract.CommonDataKinds.Event` type codes. */
+const ANDROID_EVENT_LABELS = new Map([
+  ['1', 'anniversary'],
+  ['3', 'birthday'],
+]);
+
+const OCCASION_BY_LABEL = new Map<string, OccasionType>([
+  ['birthday', 'birthday'],
+  ['anniversary', 'anniversary'],
+  ['other', 'other'],
+  ['', 'other'],
+]);
+
+function findProperties(card: Component, linePattern: RegExp): Property[] {
+  return card.lines.filter((line) => linePattern.test(line)).map(parseVCardProperty);
+}
+
+function splitStructuredValue(value: string): string[] {
+  return value.split(/(?<!\\);/).map(unescapeText);
+}
+
+function getContactName(card: Component): string {
+  const properties = findProperties(card, NAME_LINE);
+  const getValue = (name: string) => properties.find((entry) => entry.name === name)?.value ?? '';
+  const [familyName = '', givenName = ''] = splitStructuredValue(getValue('n'));
+  const contactName =
+    unescapeText(getValue('fn')) ||
+    `${givenName} ${familyName}`.trim() ||
+    unescapeText(getValue('nickname')) ||
+    splitStructuredValue(getValue('org'))[0];
+  if (!contactName) throw new ImportError('missingTitle');
+  return contactName;
+}
+
+function parseDateLine(line: string, card: Component): { property: Property; label: string } {
+  const property = parseVCardProperty(line);
+  if (property.name.endsWith('bday')) return { property, label: 'birthday' };
+  if (property.name.endsWith('anniversary')) return { property, label: 'anniversary' };
+  if (property.name === 'x-android-custom') {
+    const [, value = '', typeCode = '', customLabel = ''] = splitStructuredValue(property.value);
+    const label = ANDROID_EVENT_LABELS.get(typeCode) ?? customLabel;
+    return { property: { ...property, value }, label };
+  }
+  const labelProperty = findProperties(card, LABEL_LINE).find(
+    ({ parameters }) => parameters.group === property.parameters.group,
+  );
+  // Apple wraps its built-in labels, as in `_$!<Anniversary>!$_`.
+  const label = unescapeText(labelProperty?.value ?? '').replace(/^_\$!<(.*)>!\$_$/, '$1');
+  return { property, label };
+}
+
+function parseOccasion(
+  line: string,
+  card: Component,
+  contactName: string,
+  context: ParseContext,
+): DayCandidate {
+  if (!card.isComplete) throw new ImportError('truncatedRecord');
+  const { property, label } = parseDateLine(line, card);
+  const occasion = OCCASION_BY_LABEL.get(label.toLowerCase());
+  return buildDayCandidate({
+    title: occasion
+      ? context.formatOccasionTitle(occasion, contactName)
+      : `${contactName}: ${label}`,
+    sourceName: `${contactName}|${occasion ?? label}`,
+    schedule: parseContactDate(property),
+  });
+}
+
+export function* parseVCards(text: string, context: ParseContext): Generator<ParserOutput> {
+  let cardCount = 0;
+  let undatedCardCount = 0;
+  for (const card of splitComponents(splitVCardLines(text), 'VCARD')) {
+    cardCount++;
+    const dateLines = card.lines.filter(
+      (line) => DATE_LINE.test(line) || ANDROID_EVENT_LINE.test(line),
+    );
+    if (dateLines.length === 0) {
+      undatedCardCount++;
+      continue;
+    }
+    const nameOrSkipped = parseOrSkip(`#${cardCount}`, () => getContactName(card));
+    if (typeof nameOrSkipped !== 'string') {
+      yield nameOrSkipped;
+      continue;
+    }
+    for (const line of dateLines) {
+      yield parseOrSkip(nameOrSkipped, () => parseOccasion(line, card, nameOrSkipped, context));
+    }
+  }
+  if (undatedCardCount > 0) {
+    const code = undatedCardCount === cardCount ? 'noContactDates' : 'undatedContacts';
+    yield { kind: 'notice', message: { code, value: String(undatedCardCount) } };
+  }
+}

@@ -1,0 +1,93 @@
+import { useEffect, useState } from 'react';
+
+import type { DateOrderQuestion, ParseOptions } from '@/domain/import/types';
+import { useAction } from '@/hooks/use-action';
+import { useLanguage } from '@/hooks/use-language';
+import { useNotice } from '@/hooks/use-notice';
+import { useServices } from '@/hooks/use-services';
+import { useTask } from '@/hooks/use-task';
+import { closeDocument, openDocument, pickDocument } from '@/services/documents';
+import { playCue } from '@/services/feedback';
+import { commitImport, undoImport, type ImportResult } from '@/services/import/commit';
+import { buildPreview, type ImportPreview, type PreviewItem } from '@/services/import/preview';
+import { readImportFile, type ImportFile } from '@/services/import/read-file';
+import type { ByteSource } from '@/services/ports/files';
+import type { Task } from '@/services/task';
+
+export type ImportState =
+  | { readonly step: 'start'; readonly error?: unknown }
+  | {
+      readonly step: 'parsed';
+      readonly file: ImportFile;
+      readonly options: ParseOptions;
+      readonly output: ImportPreview | DateOrderQuestion;
+    }
+  | { readonly step: 'committed'; readonly result: ImportResult };
+
+export function useImport() {
+  const services = useServices();
+  const { t } = useLanguage();
+  const runAction = useAction();
+  const showNotice = useNotice();
+  const { progress, runTask } = useTask();
+  const [state, setState] = useState<ImportState>({ step: 'start' });
+  const [openSource, setOpenSource] = useState<ByteSource | null>(null);
+
+  useEffect(() => {
+    if (openSource) return () => closeDocument(services, openSource);
+  }, [services, openSource]);
+
+  async function loadPreview(readFile: (task: Task) => Promise<ImportFile>, options: ParseOptions) {
+    const outcome = await runTask(t('importing.reading'), async (task) => {
+      const file = await readFile(task.createSubtask(0, 0.4));
+      const output = await buildPreview(services, file, options, task.createSubtask(0.4, 1));
+      await task.reportProgress(1);
+      setState({ step: 'parsed', file, options, output });
+    });
+    if (outcome.status === 'failed') {
+      playCue(services, 'error');
+      setState({ step: 'start', error: outcome.error });
+    }
+  }
+
+  async function pickAndPreview() {
+    const document = await pickDocument(services);
+    if (!document) return;
+    setState({ step: 'start' });
+    await loadPreview(async (task) => {
+      const source = await openDocument(services, document, task);
+      setOpenSource(source);
+      return readImportFile(document.name, source, task);
+    }, {});
+  }
+
+  async function importItems(file: ImportFile, items: readonly PreviewItem[]) {
+    const outcome = await runTask(t('importing.importing'), (task) =>
+      commitImport(services, file, items, task),
+    );
+    if (outcome.status === 'completed') {
+      playCue(services, 'save');
+      setOpenSource(null);
+      setState({ step: 'committed', result: outcome.value });
+    } else if (outcome.status === 'failed') {
+      playCue(services, 'error');
+      services.events.emit('problem', { title: 'importing.importFailed', error: outcome.error });
+    }
+  }
+
+  async function undoResult(result: ImportResult) {
+    if (!(await runAction(() => undoImport(services, result), 'undo'))) return;
+    showNotice({ message: t('importing.undone') });
+    setState({ step: 'start' });
+  }
+
+  return {
+    state,
+    progress,
+    importItems,
+    undoResult,
+    chooseFile: () => runAction(pickAndPreview),
+    applyOptions: (file: ImportFile, options: ParseOptions) =>
+      loadPreview(async () => file, options),
+  };
+}

@@ -1,0 +1,101 @@
+import { chunks } from '@/domain/chunks';
+import { ITEM_KINDS, type Kind, type Unstamped } from '@/domain/records/kinds';
+import type { Services } from '@/services';
+import { dropDependents } from '@/services/items/erase';
+import type { Reader } from '@/services/library/reader';
+import type { Transaction } from '@/services/library/transaction';
+import { removeOrphanFiles } from '@/services/photos/orphans';
+import type { Task } from '@/services/task';
+
+import { copyPhotos, type PhotoCopy } from './photos';
+import type { PreviewItem } from './preview';
+import type { ImportFile } from './read-file';
+import { buildRecords, IMPORTED_KINDS, type ImportRecords } from './records';
+
+const SAVE_BATCH_SIZE = 250;
+const PHOTO_PROGRESS_SHARE = 0.9;
+
+export interface ImportResult {
+  readonly records: ImportRecords;
+  readonly unreadablePhotoCount: number;
+}
+
+function planPhotoCopies(services: Services, file: ImportFile, items: readonly PreviewItem[]) {
+  const photoPaths = new Set(
+    items.flatMap(({ candidate }) => (candidate.kind === 'entry' ? candidate.photoPaths : [])),
+  );
+  return file.zipEntries
+    .filter(({ name }) => photoPaths.has(name))
+    .map((zipEntry): PhotoCopy => ({ id: services.ports.device.randomId(), zipEntry }));
+}
+
+/** Sync can store an item with the same derived id after the preview was built. */
+async function excludeStoredItems(reader: Reader, items: readonly PreviewItem[]) {
+  let newItems = items;
+  for (const kind of ITEM_KINDS) {
+    const ids = items.filter(({ candidate }) => candidate.kind === kind).map(({ id }) => id);
+    const storedItems = await reader.getMany(kind, ids);
+    newItems = newItems.filter(({ id }) => !storedItems.has(id));
+  }
+  return newItems;
+}
+
+async function saveRecords(tx: Transaction, records: ImportRecords, task: Task): Promise<void> {
+  const totalCount = IMPORTED_KINDS.reduce((total, kind) => total + records[kind].length, 0);
+  let savedCount = 0;
+  for (const kind of IMPORTED_KINDS) {
+    for (const batch of chunks<Unstamped<Kind>>(records[kind], SAVE_BATCH_SIZE)) {
+      await tx.saveAll<Kind>(kind, batch);
+      savedCount += batch.length;
+      await task.reportProgress(savedCount / totalCount);
+    }
+  }
+}
+
+/** Stores `items` in one transaction. A failure or cancellation leaves no records or files. */
+export async function commitImport(
+  services: Services,
+  file: ImportFile,
+  items: readonly PreviewItem[],
+  task: Task,
+): Promise<ImportResult> {
+  const { library, pack, photos, time } = services;
+  const copies = planPhotoCopies(services, file, items);
+  const photoIds = copies.map(({ id }) => id);
+  const photoShare = copies.length > 0 ? PHOTO_PROGRESS_SHARE : 0;
+  try {
+    const photoByPath = await copyPhotos(services, file, copies, task.createSubtask(0, photoShare));
+    const isPackOwned = await pack.owned();
+    const context = { now: time.now(), today: time.today(), isPackOwned, photoByPath };
+    return await library.write(async (tx) => {
+      const records = await buildRecords(tx, await excludeStoredItems(tx, items), context);
+      await saveRecords(tx, records, task.createSubtask(photoShare, 1));
+      return { records, unreadablePhotoCount: copies.length - photoByPath.size };
+    }, 'import');
+  } finally {
+    photos.release(photoIds);
+    await removeOrphanFiles(services, photoIds);
+  }
+}
+
+/** Permanently deletes the records and photo files that the import added. */
+export async function undoImport(services: Services, { records }: ImportResult): Promise<void> {
+  await services.library.write(async (tx) => {
+    for (const kind of ITEM_KINDS) {
+      const ids = records[kind].map(({ id }) => id);
+      const storedItems = await tx.getMany(kind, ids);
+      await tx.erase(kind, ids);
+      await dropDependents(tx, [...storedItems.values()]);
+    }
+    for (const { id } of records.category) {
+      const dayCount = await tx.count('day', 'WHERE categoryId = ?', [id]);
+      if (dayCount === 0) await tx.erase('category', [id]);
+    }
+    for (const { id } of records.timeline) {
+      const entryCount = await tx.count('entry', 'WHERE timelineId = ?', [id]);
+      if (entryCount === 0) await tx.erase('timeline', [id]);
+    }
+  }, 'undo');
+  const photoIds = records.photo.map(({ id }) => id);
+  await removeOrphanFiles(services, photoIds);
+}

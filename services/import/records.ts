@@ -1,0 +1,150 @@
+import { ACCENTS } from '@/constants/tokens';
+import type { IsoDate } from '@/domain/calendar/iso-date';
+import { isoInstant } from '@/domain/calendar/local-time';
+import { splitEntry } from '@/domain/import/apply-limits';
+import { deriveId, getPartId } from '@/domain/import/identity';
+import type { Candidate, DayCandidate, EntryCandidate, GoalCandidate } from '@/domain/import/types';
+import { SORT_GAP } from '@/domain/ordering';
+import { BLANK_DAY, BLANK_ENTRY, BLANK_GOAL, BLANK_MOMENT } from '@/domain/records/blanks';
+import { checkInId, DEFAULT_TIMELINE_ID } from '@/domain/records/ids';
+import type { Unstamped } from '@/domain/records/kinds';
+import { foldForSearch } from '@/domain/text';
+import type { Reader } from '@/services/library/reader';
+import { TABLES } from '@/services/library/tables';
+import type { NewPhoto } from '@/services/photos';
+
+const JOURNAL_ICON = 'notebook-outline';
+
+export const IMPORTED_KINDS = [
+  'category',
+  'timeline',
+  'photo',
+  'day',
+  'moment',
+  'entry',
+  'goal',
+  'checkIn',
+] as const;
+
+export type ImportRecords = { readonly [K in (typeof IMPORTED_KINDS)[number]]: Unstamped<K>[] };
+
+interface RecordContext {
+  readonly now: number;
+  readonly today: IsoDate;
+  readonly isPackOwned: boolean;
+  readonly photoByPath: ReadonlyMap<string, NewPhoto>;
+}
+
+type ParentKind = 'category' | 'timeline';
+type ParentFields = Pick<Unstamped<ParentKind>, 'id' | 'name' | 'sortIndex'>;
+
+/** Returns a function that yields increasing sort indexes after those stored for `kind`. */
+async function createSortIndexSequence(reader: Reader, kind: ParentKind | 'day' | 'goal') {
+  const query = `SELECT max(sortIndex) AS maxIndex FROM ${TABLES[kind]}`;
+  const [row] = await reader.all<{ maxIndex: number | null }>(query);
+  let sortIndex = row?.maxIndex ?? 0;
+  return () => (sortIndex += SORT_GAP);
+}
+
+/** Returns a function that finds a parent's id by name, and calls `addParent` for a new name. */
+async function createParentResolver(
+  reader: Reader,
+  kind: ParentKind,
+  addParent: (fields: ParentFields) => void,
+) {
+  const storedParents = await reader.select(kind);
+  const idByName = new Map(storedParents.map(({ id, name }) => [foldForSearch(name), id]));
+  const getNextSortIndex = await createSortIndexSequence(reader, kind);
+  return (name: string): string => {
+    const foldedName = foldForSearch(name);
+    const knownId = idByName.get(foldedName);
+    if (knownId) return knownId;
+    const id = deriveId(`${kind}|${foldedName}`);
+    idByName.set(foldedName, id);
+    const wasRenamed = storedParents.some((parent) => parent.id === id);
+    if (!wasRenamed) addParent({ id, name, sortIndex: getNextSortIndex() });
+    return id;
+  };
+}
+
+/** Converts candidates to records, adding the categories and timelines that they name. */
+export async function buildRecords(
+  reader: Reader,
+  items: readonly { id: string; candidate: Candidate }[],
+  { now, today, isPackOwned, photoByPath }: RecordContext,
+): Promise<ImportRecords> {
+  const createdAt = isoInstant(now);
+  const records: ImportRecords = {
+    category: [],
+    timeline: [],
+    photo: [...photoByPath.values()],
+    day: [],
+    moment: [],
+    entry: [],
+    goal: [],
+    checkIn: [],
+  };
+  const getNextDayIndex = await createSortIndexSequence(reader, 'day');
+  const getNextGoalIndex = await createSortIndexSequence(reader, 'goal');
+  const resolveCategoryId = await createParentResolver(reader, 'category', (fields) => {
+    const accent = ACCENTS[(records.category.length + 1) % ACCENTS.length] ?? ACCENTS[0];
+    records.category.push({ ...fields, color: accent.light });
+  });
+  const resolveTimelineId = await createParentResolver(reader, 'timeline', (fields) => {
+    records.timeline.push({ ...fields, icon: JOURNAL_ICON, isDefault: false });
+  });
+
+  function addDay(id: string, { title, note, categoryName, schedule }: DayCandidate) {
+    records.day.push({
+      ...BLANK_DAY,
+      ...schedule,
+      id,
+      title,
+      note: note || null,
+      categoryId: categoryName ? resolveCategoryId(categoryName) : null,
+      sortIndex: getNextDayIndex(),
+    });
+  }
+
+  function addGoal(id: string, { title, isArchived, checkInDates }: GoalCandidate) {
+    const [firstDate = today] = checkInDates;
+    records.goal.push({
+      ...BLANK_GOAL,
+      id,
+      title,
+      state: isArchived ? 'archived' : 'active',
+      startDate: firstDate < today ? firstDate : today,
+      sortIndex: getNextGoalIndex(),
+    });
+    for (const day of checkInDates) {
+      records.checkIn.push({ id: checkInId(id, day), goalId: id, day, createdAt });
+    }
+  }
+
+  function addEntry(id: string, entry: EntryCandidate) {
+    const hasOwnTimeline = isPackOwned && entry.journalName !== '';
+    const timelineId = hasOwnTimeline ? resolveTimelineId(entry.journalName) : DEFAULT_TIMELINE_ID;
+    const parts = splitEntry(entry)
+      .map(({ text, photoPaths }) => {
+        const photoIds = photoPaths.flatMap((path) => photoByPath.get(path)?.id ?? []);
+        return { text, photoIds: [...new Set(photoIds)] };
+      })
+      .filter(({ text, photoIds }) => text !== '' || photoIds.length > 0);
+    for (const [partIndex, part] of parts.entries()) {
+      const partId = getPartId(id, partIndex);
+      records.entry.push({ ...BLANK_ENTRY, ...part, id: partId, timelineId, date: entry.date });
+    }
+  }
+
+  for (const { id, candidate } of items) {
+    if (candidate.kind === 'day') addDay(id, candidate);
+    else if (candidate.kind === 'goal') addGoal(id, candidate);
+    else if (candidate.kind === 'entry') addEntry(id, candidate);
+    else {
+      const { title, targetAt } = candidate;
+      const note = candidate.note || null;
+      records.moment.push({ ...BLANK_MOMENT, id, title, targetAt, note, startedAt: createdAt });
+    }
+  }
+  return records;
+}

@@ -1,0 +1,138 @@
+import { createPhone } from '@/test/support/phone';
+
+import { previewContent } from './run-import';
+
+let services;
+beforeAll(async () => (services = await createPhone()));
+
+const previewCsv = (text, options?) => previewContent(services, text, options);
+const listDates = ({ candidates }) => candidates.map(({ schedule }) => schedule.date);
+
+test.each([
+  ['commas', 'title,date\nTrip,2027-01-17'],
+  ['semicolons', 'title;date\r\nTrip;17.01.2027\r\n'],
+  ['tabs', 'date\tname\n1/17/2027\tTrip'],
+  ['a byte order mark', '\ufeff"Title","Date"\n"Trip","January 17, 2027"'],
+  ['carriage returns', 'TITLE, DATE \rTrip, 17-Jan-2027'],
+  ['title rows', 'sep=;\nMy dates, 2027\n;\nTitle;Date (d/m/y)\nTrip;17/1/2027'],
+  ['empty rows and a repeated header', 'title,date\n\n,\nTrip,20270117\ntitle,date\n'],
+  ['a time of day', 'title,date\nTrip,1/17/2027 12:00:00 AM'],
+  ['Chinese headers', '标题,日期\nTrip,2027年1月17日'],
+])('a file with %s gives the same Day', async (_description, text) => {
+  expect(await previewCsv(text)).toMatchObject({
+    candidates: [{ title: 'Trip', schedule: { date: '2027-01-17', repeat: 'none' } }],
+    skipCodes: [],
+  });
+});
+
+test('the optional columns are read', async () => {
+  const { candidates } = await previewCsv(
+    'title,date,category,repeat,lunar,note\nNew Year,2027-02-06,Family,Yearly,YES,"Red, gold"',
+  );
+
+  expect(candidates).toMatchObject([
+    {
+      categoryName: 'Family',
+      note: 'Red, gold',
+      schedule: { date: '2027-02-06', repeat: 'yearly', lunarMonth: 1, lunarDay: 1 },
+    },
+  ]);
+});
+
+test('lunar rows can be read as lunar dates', async () => {
+  const text = 'title,date,lunar\nMoon,1990-08-15,yes\nSpring,2023-02-30,yes\nTrip,2027-01-17,no';
+
+  const preview = await previewCsv(text, { lunarRowCalendar: 'lunar' });
+
+  expect(listDates(preview)).toEqual(['1990-10-03', '2023-03-21', '2027-01-17']);
+});
+
+describe('dates whose day and month could be swapped', () => {
+  const AMBIGUOUS_CSV = 'title,date\nA,03/04/2027';
+
+  test('produce a question', async () => {
+    expect(await previewCsv(AMBIGUOUS_CSV)).toMatchObject({
+      kind: 'question',
+      interpretations: { dayFirst: '2027-04-03', monthFirst: '2027-03-04' },
+    });
+  });
+
+  test('follow the answer', async () => {
+    const preview = await previewCsv(AMBIGUOUS_CSV, { dateOrder: 'monthFirst' });
+
+    expect(listDates(preview)).toEqual(['2027-03-04']);
+  });
+
+  test('follow the order that the other rows use', async () => {
+    const preview = await previewCsv(`${AMBIGUOUS_CSV}\nB,12/25/2027`);
+
+    expect(listDates(preview)).toEqual(['2027-03-04', '2027-12-25']);
+  });
+
+  test('produce a question when the other rows disagree', async () => {
+    const preview = await previewCsv(`${AMBIGUOUS_CSV}\nB,12/25/2027\nC,25/12/2027`);
+
+    expect(preview.kind).toBe('question');
+  });
+});
+
+test.each([
+  ['Bad,2027-02-30,', 'invalidDate'],
+  ['Bad,17/01/27,', 'twoDigitYear'],
+  ['Bad,46404,', 'serialDate'],
+  ['Bad,,', 'missingDate'],
+  [',2027-01-17,', 'missingTitle'],
+  ['Bad,2027-01-17,weekly', 'invalidRepeat'],
+  ['Bad,Jan 17, 2027,none', 'extraCells'],
+])('the row %s is reported as %s', async (row, expectedCode) => {
+  expect(await previewCsv(`title,date,repeat\n${row}\nTrip,2027-01-17,`)).toMatchObject({
+    candidates: [{ title: 'Trip' }],
+    skippedRecords: [{ label: expect.stringMatching(/^#2/), reason: { code: expectedCode } }],
+  });
+});
+
+test('an unbalanced quote does not absorb the following rows', async () => {
+  const preview = await previewCsv('title,date\n"Open,2027-01-15\nB,2027-01-16\n"C",2027-01-17');
+
+  expect(listDates(preview)).toEqual(['2027-01-15', '2027-01-16', '2027-01-17']);
+});
+
+test('rows that differ only in their note are both kept', async () => {
+  const preview = await previewCsv('title,date,note\nExam,2027-01-17,Maths\nExam,2027-01-17,Art');
+
+  expect(preview.candidates).toMatchObject([{ note: 'Maths' }, { note: 'Art' }]);
+});
+
+test('columns that are not imported are named', async () => {
+  const { notices } = await previewCsv('title,date,Budget,Empty\nTrip,2027-01-17,300,');
+
+  expect(notices).toEqual([{ code: 'columnsOmitted', value: 'Budget' }]);
+});
+
+test('a birthday column repeats yearly', async () => {
+  const { candidates } = await previewCsv('First Name,Last Name,Birthday\nAnn,Lee,1980-03-22');
+
+  expect(candidates).toMatchObject([{ title: 'Ann Lee', schedule: { repeat: 'yearly' } }]);
+});
+
+describe("Birday's export", () => {
+  const BIRDAY_HEADER = 'type, name, surname, yearMatter, date, notes\n';
+
+  test('keeps an unquoted note of several lines', async () => {
+    const preview = await previewCsv(
+      `${BIRDAY_HEADER}BIRTHDAY,Mia,Ross,true,1991-05-02,likes "jazz"\nand figs`,
+    );
+
+    expect(preview.candidates).toMatchObject([
+      { title: "Mia Ross's birthday", note: 'likes "jazz"\nand figs' },
+    ]);
+  });
+
+  test('ignores a year that does not matter', async () => {
+    const preview = await previewCsv(`${BIRDAY_HEADER}NAME_DAY,Leo,,false,1970-11-10,`);
+
+    expect(preview.candidates).toMatchObject([
+      { title: "Leo's name day", schedule: { repeat: 'yearly', yearKnown: false } },
+    ]);
+  });
+});
