@@ -15,8 +15,7 @@ import EmptyDays from './empty-days';
 import ManualOrderList from './manual-order-list';
 
 const getDayId = ({ id }: DaySummary) => id;
-// The key stops a recycled cell from showing another Day's open swipe actions.
-const renderDay = ({ item }: { item: DaySummary }) => <DayRow key={item.id} day={item} />;
+const renderDay = ({ item }: { item: DaySummary }) => <DayRow day={item} />;
 
 export default function DayList() {
   const { t } = useLanguage();

@@ -1,7 +1,8 @@
-import { useRef } from 'react';
+import { memo, useRef, useState } from 'react';
 import type { FlatList } from 'react-native';
 
 import DraggableList from '@/components/ui/draggable-list';
+import { closeOpenSwipeRow } from '@/components/ui/swipe-row';
 import type { DaySummary } from '@/domain/days/list';
 import { useScrollTarget } from '@/hooks/days/use-scroll-target';
 import { useAction } from '@/hooks/use-action';
@@ -13,17 +14,28 @@ import DayRow from './day-row';
 
 const INITIAL_ROW_COUNT = 8;
 const ROWS_PER_BATCH = 4;
-/** In viewport heights, centred on the visible one. */
-const RENDER_WINDOW = 5;
+// In viewport heights. An insertion renders every mounted cell, so few are mounted until a scroll.
+const INITIAL_WINDOW_SIZE = 3;
+const SCROLLING_WINDOW_SIZE = 7;
+
+// The list creates row elements outside the React Compiler's memoisation.
+const MemoizedDayRow = memo(DayRow);
 
 export default function ManualOrderList({ days }: { readonly days: DaySummary[] }) {
   const listRef = useRef<FlatList<DaySummary>>(null);
   const loadAll = useAppStore(daysStore, (state) => state.loadAll);
   const runAction = useAction();
+  const [hasScrolled, setHasScrolled] = useState(false);
   const retryScroll = useScrollTarget(listRef, days);
 
   const moveDay = (id: string, targetId: string) =>
     runAction((services) => reorderDay(services, id, targetId), 'tap');
+
+  function handleScrollStart() {
+    closeOpenSwipeRow();
+    setHasScrolled(true);
+    loadAll();
+  }
 
   /** Pinned and unpinned Days cannot swap with each other. */
   function getNeighbourId(day: DaySummary, index: number) {
@@ -38,12 +50,13 @@ export default function ManualOrderList({ days }: { readonly days: DaySummary[] 
       onMove={moveDay}
       initialNumToRender={INITIAL_ROW_COUNT}
       maxToRenderPerBatch={ROWS_PER_BATCH}
-      windowSize={RENDER_WINDOW}
+      windowSize={hasScrolled ? SCROLLING_WINDOW_SIZE : INITIAL_WINDOW_SIZE}
+      onScrollBeginDrag={handleScrollStart}
       onEndReached={loadAll}
       onEndReachedThreshold={2}
       onScrollToIndexFailed={retryScroll}
       renderItem={({ item, index }) => (
-        <DayRow
+        <MemoizedDayRow
           day={item}
           previousId={getNeighbourId(item, index - 1)}
           nextId={getNeighbourId(item, index + 1)}

@@ -15,10 +15,10 @@ export const DRAG_HANDLE_INSET = SIZE.smallIcon + 2 * SPACE.xs;
  */
 export default function DragHandle() {
   const startDrag = useReorderableDrag();
-  // A manual gesture never activates, so the list's pan gesture keeps receiving the touch.
-  const touchGesture = Gesture.Manual()
+  // A tap activates only on release, so the list's pan gesture keeps receiving the touch.
+  const touchGesture = Gesture.Tap()
     .runOnJS(true)
-    .onTouchesDown(() => startDrag());
+    .onBegin(() => startDrag());
   return (
     <GestureDetector gesture={touchGesture}>
       <View aria-hidden collapsable={false} testID="drag-handle" style={styles.handle}>
