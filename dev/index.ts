@@ -5,6 +5,7 @@ import { createServices } from '@/services';
 
 import { mountPanel } from './panel/mount';
 import { chooseDevPorts } from './settings';
+import { installMoveLayoutEvents } from './stand-ins/layout-events';
 import './stand-ins/stack-screens.css';
 import TimePicker from './stand-ins/time-picker';
 import { createWorkbench } from './workbench';
@@ -13,6 +14,7 @@ const ports = chooseDevPorts();
 const services = createServices(ports);
 const workbench = createWorkbench(services, ports);
 
+installMoveLayoutEvents();
 registerRootComponent(createApp({ services, TimePicker }));
 mountPanel(workbench);
 // For the browser's console and the browser tests.

@@ -29,8 +29,13 @@ test('the long-press menu pins a Day', async ({ app, page }) => {
   await expect.poll(() => readCardTitles(page)).toEqual(['Trip', 'Wedding', 'Visa']);
 });
 
-test('dragging the handle reorders the list', async ({ app, page }) => {
-  await app.open('/days', { seed: { days: THREE_DAYS } });
+test('a newly added Day can be dragged to the end by its handle', async ({ app, page }) => {
+  await app.open('/days', { seed: { days: THREE_DAYS.slice(1) } });
+  await expect(getCard(page, 'Trip')).toBeVisible();
+  await app.button('Add a day').click();
+  await app.field('Title').fill('Wedding');
+  await app.button('Save').click();
+  await expect(getCard(page, 'Wedding')).toBeVisible();
   await dragByTouch(page.getByTestId('drag-handle').first(), { deltaY: 190 });
   await expect
     .poll(() =>
