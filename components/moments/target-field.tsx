@@ -8,6 +8,7 @@ import {
   type TargetFields,
   type TargetInput,
 } from '@/domain/moments/target-input';
+import { useTick } from '@/hooks/moments/use-tick';
 import { useLanguage } from '@/hooks/use-language';
 import { useZone } from '@/hooks/use-today';
 
@@ -25,13 +26,15 @@ interface Props {
 export default function TargetField({ value, error, onChange }: Props) {
   const { t } = useLanguage();
   const zone = useZone();
+  const { instant } = value;
+  const isUpcoming = useTick((now) => instant !== null && instant > now);
   const isDateError = error === 'date';
   const updateFields = (fields: Partial<TargetFields>) =>
     onChange(parseTargetFields({ ...value, ...fields }, zone));
 
   return (
     <>
-      <QuickTargets onSelect={(instant) => onChange(createTargetInput(instant, zone))} />
+      <QuickTargets onSelect={(preset) => onChange(createTargetInput(preset, zone))} />
       <DateField
         label={t('editor.date')}
         closesOnPick
@@ -50,7 +53,7 @@ export default function TargetField({ value, error, onChange }: Props) {
         onChange={(seconds) => updateFields({ seconds })}
       />
       <FieldError rule={isDateError ? undefined : error} />
-      <ReminderNotice at={value.instant ?? undefined} />
+      <ReminderNotice at={instant !== null && isUpcoming ? instant : undefined} />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 import { SIZE } from '@/constants/tokens';
-import { useTheme } from '@/hooks/use-theme';
+import { useTextScale } from '@/hooks/use-text-scale';
 
 /** A row's margins, padding, check button and dots. */
 const FIXED_CONTENT_WIDTH = 270;
@@ -10,8 +10,8 @@ const STREAK_COLUMN_WIDTH = 86;
 
 /** True when the streak does not fit beside a Goal's title and must go under it. */
 export function useIsCompactLayout(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  const { textScale } = useTheme();
+  const { width } = useWindowDimensions();
+  const textScale = useTextScale();
   const columnWidth = width >= SIZE.spreadFrom ? width / 2 : width;
-  return columnWidth < FIXED_CONTENT_WIDTH + STREAK_COLUMN_WIDTH * fontScale * textScale;
+  return columnWidth < FIXED_CONTENT_WIDTH + STREAK_COLUMN_WIDTH * textScale;
 }
