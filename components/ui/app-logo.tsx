@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 
-const DEFAULT_SIZE = 120;
+const DEFAULT_SIZE = 104;
 
 interface Props {
   readonly size?: number;

@@ -1,4 +1,5 @@
 import { useLanguage } from '@/hooks/use-language';
+import { useTextScale } from '@/hooks/use-text-scale';
 
 import BigNumber from './big-number';
 import NoteText from './note-text';
@@ -6,10 +7,12 @@ import Page from './page';
 import PageHeading from './page-heading';
 
 const EXAMPLE_DAY_COUNT = 24;
+const MAX_TEXT_SCALE_WITH_CAPTION = 1.3;
 
 /** An example Day that shows the effect of the accent and text size settings. */
 export default function PreviewPage() {
   const { t, format } = useLanguage();
+  const hasRoomForCaption = useTextScale() <= MAX_TEXT_SCALE_WITH_CAPTION;
   return (
     <Page>
       <PageHeading
@@ -19,7 +22,9 @@ export default function PreviewPage() {
       >
         <BigNumber
           value={format.number(EXAMPLE_DAY_COUNT)}
-          caption={t('count.leftCaption', { count: EXAMPLE_DAY_COUNT })}
+          caption={
+            hasRoomForCaption ? t('count.leftCaption', { count: EXAMPLE_DAY_COUNT }) : undefined
+          }
         />
       </PageHeading>
       <NoteText>{t('settings.preview.note')}</NoteText>

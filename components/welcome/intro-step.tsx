@@ -6,8 +6,10 @@ import Page from '@/components/ui/page';
 import Text from '@/components/ui/text';
 import { ACCENTS, SPACE } from '@/constants/tokens';
 import { useLanguage } from '@/hooks/use-language';
+import { useTextScale } from '@/hooks/use-text-scale';
 import { useTheme } from '@/hooks/use-theme';
 
+const MAX_TEXT_SCALE_WITH_NUMBER = 1.3;
 const [TEAL, INDIGO, , ROSE, , , MOSS] = ACCENTS;
 
 const FEATURES = [
@@ -33,6 +35,7 @@ const FEATURES = [
 export default function IntroStep() {
   const { t } = useLanguage();
   const { scheme } = useTheme();
+  const hasRoomForNumber = useTextScale() <= MAX_TEXT_SCALE_WITH_NUMBER;
   return FEATURES.map(({ name, icon, accent, exampleValue, rotate }) => (
     <Page
       key={name}
@@ -49,11 +52,13 @@ export default function IntroStep() {
           {t(`welcome.features.${name}.summary`)}
         </Text>
       </View>
-      <BigNumber
-        value={exampleValue}
-        caption={t(`welcome.features.${name}.caption`)}
-        color={accent[scheme]}
-      />
+      {hasRoomForNumber && (
+        <BigNumber
+          value={exampleValue}
+          caption={t(`welcome.features.${name}.caption`)}
+          color={accent[scheme]}
+        />
+      )}
     </Page>
   ));
 }
@@ -61,11 +66,9 @@ export default function IntroStep() {
 const styles = StyleSheet.create({
   page: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
     columnGap: SPACE.md,
-    paddingVertical: SPACE.md,
+    paddingVertical: SPACE.sm,
   },
-  description: { flexGrow: 1, flexShrink: 1 },
+  description: { flex: 1 },
 });

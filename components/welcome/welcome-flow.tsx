@@ -5,6 +5,7 @@ import {
   Platform,
   ScrollView,
   StyleSheet,
+  useWindowDimensions,
   View,
 } from 'react-native';
 
@@ -26,6 +27,8 @@ import IntroStep from './intro-step';
 import NotificationsStep from './notifications-step';
 import StepHeader from './step-header';
 
+const MIN_HEIGHT_FOR_LOGO = 780;
+
 const STEPS = [
   { name: 'intro', Content: IntroStep },
   { name: 'accent', Content: AccentStep },
@@ -38,6 +41,7 @@ export default function WelcomeFlow() {
   const services = useServices();
   const runAction = useAction();
   const bottomInset = useBottomInset();
+  const hasRoomForLogo = useWindowDimensions().height >= MIN_HEIGHT_FOR_LOGO;
   const [stepIndex, setStepIndex] = useState(0);
   const [isFinishing, setIsFinishing] = useState(false);
   const { name, Content } = STEPS[stepIndex] ?? STEPS[0];
@@ -75,10 +79,10 @@ export default function WelcomeFlow() {
         stepCount={STEPS.length}
         onBack={() => showStep(stepIndex - 1)}
       />
-      <ScrollView key={name} contentContainerStyle={styles.scrollContent}>
+      <ScrollView key={name} tabIndex={0} contentContainerStyle={styles.scrollContent}>
         <EntranceView style={[styles.column, styles.step]}>
           <View style={styles.heading}>
-            {name === 'intro' && <AppLogo />}
+            {name === 'intro' && hasRoomForLogo && <AppLogo />}
             <Text variant="title" role="heading" centered maxFontSizeMultiplier={1.3}>
               {title}
             </Text>
@@ -110,7 +114,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     padding: SPACE.lg,
   },
-  step: { gap: SPACE.xxl, paddingBottom: SIZE.row },
+  step: { gap: SPACE.xl },
   heading: { alignItems: 'center', gap: SPACE.sm },
   content: { gap: SPACE.md },
 });

@@ -16,7 +16,7 @@ import SundialScene from './sundial-scene';
 /** The area, in square points, at which a scene's `scale` is 1. */
 const REFERENCE_AREA = 390 * 844;
 /** Keeps shapes recognizable in a thumbnail. */
-const MIN_SCALE = 0.5;
+const MIN_SCALE = 0.36;
 
 interface Props {
   readonly background: Settings['background'];

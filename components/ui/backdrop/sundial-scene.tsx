@@ -33,7 +33,7 @@ export default function SundialScene({ width, height, scale, colors, playState }
             top: centerY - shadowLength,
             width: SHADOW_WIDTH * scale,
             height: shadowLength * 2,
-            opacity: isNight ? 0.22 : 0.4,
+            opacity: isNight ? 0.18 : 0.3,
             transform: [{ rotate: `${angleDegrees}deg` }],
           },
         ]}
