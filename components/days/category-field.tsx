@@ -54,4 +54,4 @@ export default function CategoryField({ value, onChange }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ chips: { rowGap: 0, paddingBottom: SPACE.sm } });
+const styles = StyleSheet.create({ chips: { rowGap: SPACE.xxs, paddingBottom: SPACE.sm } });

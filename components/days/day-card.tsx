@@ -31,12 +31,15 @@ export default function DayCard({ day, count, subtitle, color, hasDragHandle }: 
     <Page spine={color} style={[styles.page, hasDragHandle && styles.besideHandle]}>
       {day.coverImageId && <Photo id={day.coverImageId} size="thumbnail" style={styles.cover} />}
       <View style={[styles.labels, { flexBasis }]}>
-        <View style={styles.titleRow}>
-          <Text variant="heading" style={styles.title}>
-            {day.title}
-          </Text>
-          {day.pinned && <Icon name="pin" size={SIZE.smallIcon} tone="muted" />}
-        </View>
+        <Text variant="heading">
+          {day.title}
+          {day.pinned && (
+            <>
+              {' '}
+              <Icon name="pin" size={SIZE.smallIcon} tone="muted" />
+            </>
+          )}
+        </Text>
         <Text variant="small" tone="muted">
           {subtitle}
         </Text>
@@ -64,6 +67,4 @@ const styles = StyleSheet.create({
   besideHandle: { paddingRight: DRAG_HANDLE_INSET },
   cover: { width: SIZE.thumbnail, height: SIZE.thumbnail, marginRight: 'auto' },
   labels: { flexGrow: 1, flexShrink: 1 },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xxs },
-  title: { flexShrink: 1 },
 });

@@ -27,9 +27,10 @@ interface Props {
   readonly initialDay: Unstamped<'day'>;
   readonly isNew?: boolean;
   readonly onBeforeSave?: (values: DayFormValues) => void;
+  readonly onSaved?: () => void;
 }
 
-export default function DayEditor({ initialDay, isNew = false, onBeforeSave }: Props) {
+export default function DayEditor({ initialDay, isNew = false, onBeforeSave, onSaved }: Props) {
   const { t } = useLanguage();
   const services = useServices();
   const [opened] = useState(initialDay);
@@ -50,9 +51,10 @@ export default function DayEditor({ initialDay, isNew = false, onBeforeSave }: P
     setCoverId(photo.id);
   });
 
-  function saveValues(edited: DayFormValues) {
+  async function saveValues(edited: DayFormValues) {
     onBeforeSave?.(edited);
-    return saveDay(services, { opened, edited, photos });
+    await saveDay(services, { opened, edited, photos });
+    onSaved?.();
   }
 
   return (

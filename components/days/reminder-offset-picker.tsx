@@ -66,4 +66,4 @@ export default function ReminderOffsetPicker({ offsets, onChange }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ chips: { rowGap: 0, paddingBottom: SPACE.sm } });
+const styles = StyleSheet.create({ chips: { rowGap: SPACE.xxs, paddingBottom: SPACE.sm } });

@@ -73,6 +73,17 @@ test('edited fields survive a relaunch', async ({ app, page }) => {
   await expect(app.text('Order the cake')).toBeVisible();
 });
 
+test('saving an edit returns to the list with the new count', async ({ app, page }) => {
+  await app.open('/days', { seed: { days: [{ title: 'Trip', date: '2027-01-17' }] } });
+  await getCard(page, 'Trip').click();
+  await app.button('Edit').click();
+  await app.button(/^Date, /).click();
+  await app.button(/^January 2027, /).click();
+  for (const option of ['1950s', '1950', 'Jun', / 15 June 1950$/]) await app.radio(option).click();
+  await app.button('Save').click();
+  await expect(getCard(page, 'Trip, 27,965 days since')).toBeVisible();
+});
+
 test('a cover with an EXIF rotation is stored upright', async ({ app, page }) => {
   await app.open('/days/new');
   await app.field('Title').fill('Trip');
