@@ -11,7 +11,7 @@ import { writableFileAt } from './folders';
 
 const FILE_URL = /^(file|content):\/\//;
 /** Where iOS puts its copy of a picked or shared file. Deleting that copy is the app's job. */
-const IOS_INBOX_URL = /^file:\/\/.*(\/Documents\/|\/tmp\/[^/]+-)Inbox\/[^/]+$/;
+const IOS_INBOX_URL = /^file:\/\/.*\/Containers\/.*(\/Documents\/|\/tmp\/[^/]+-)Inbox\/[^/]+$/;
 
 function deleteIfPresent(file: File): void {
   if (file.exists) file.delete();

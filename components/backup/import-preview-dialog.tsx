@@ -1,10 +1,13 @@
+import { StyleSheet, View } from 'react-native';
+
 import Button from '@/components/ui/button';
 import Dialog from '@/components/ui/dialog';
 import DialogActions from '@/components/ui/dialog-actions';
 import FieldError from '@/components/ui/field-error';
 import Lines from '@/components/ui/lines';
-import Row from '@/components/ui/row';
+import Ruled from '@/components/ui/ruled';
 import Text from '@/components/ui/text';
+import { SPACE } from '@/constants/tokens';
 import type { BackupKind } from '@/domain/backup/format';
 import { localTime } from '@/domain/calendar/local-time';
 import { useLanguage } from '@/hooks/use-language';
@@ -54,19 +57,23 @@ export default function ImportPreviewDialog({ summary, onConfirm, onCancel }: Pr
           {t('backup.preview.madeOn', { date: format.date(exportDate, 'medium') })}
         </Text>
       )}
-      {rows.length === 0 ? (
-        <Text>{t('backup.preview.noChanges')}</Text>
-      ) : (
-        <Lines>
-          {rows.map(({ label, value }) => (
-            <Row key={label} label={label} value={value} />
-          ))}
-        </Lines>
-      )}
       {newerCount > 0 && <FieldError message={t('backup.preview.newer', { count: newerCount })} />}
       {missingPhotoCount > 0 && (
         <FieldError message={t('backup.preview.missingPhotos', { count: missingPhotoCount })} />
       )}
+      {rows.length === 0 && <Text>{t('backup.preview.noChanges')}</Text>}
+      <Lines>
+        {rows.map(({ label, value }) => (
+          <Ruled key={label}>
+            <View accessible role="group" aria-label={`${label}, ${value}`} style={styles.row}>
+              <Text>{label}</Text>
+              <Text variant="label" tone="accent">
+                {value}
+              </Text>
+            </View>
+          </Ruled>
+        ))}
+      </Lines>
       <Text variant="small" tone="muted">
         {t(enablesArchiveLock ? 'backup.preview.footnoteWithLock' : 'backup.preview.footnote')}
       </Text>
@@ -77,3 +84,14 @@ export default function ImportPreviewDialog({ summary, onConfirm, onCancel }: Pr
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  // Denser than Row, so that all nine kinds and the buttons fit on a small phone.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACE.md,
+    paddingVertical: SPACE.xs,
+  },
+});

@@ -41,7 +41,7 @@ export function getPhotoEntryName(photoId: string): string {
   return `photos/${photoId}.jpg`;
 }
 
-/** Each of these requires a file in the archive, or a place in `missingPhotos`. */
+/** Each of these requires a file in the archive, or an id in `missingPhotos`. */
 export function getRequiredPhotoIds({ day, entry, photo }: BackupRecords): string[] {
   const items: (Day | Entry)[] = [...day, ...entry];
   return [...new Set([...photo.map(({ id }) => id), ...items.flatMap(photoIdsOf)])];

@@ -12,8 +12,9 @@ export type JsonObject = Record<string, unknown>;
 /** The `updatedBy` of an imported record that names no device. */
 const UNKNOWN_DEVICE_ID = 'backup';
 const INSTANT_FIELDS = ['updatedAt', 'createdAt', 'stateAt', 'trashedAt', 'targetAt', 'startedAt'];
-const ZONED_INSTANT = /^(\d{4}-\d\d-\d\d)T\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
-const STORED_INSTANT_SUFFIX = /\.\d{3}Z$/;
+const ZONED_INSTANT =
+  /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?)(?:Z|([+-]\d\d):?(\d\d))$/;
+const STORED_INSTANT_SUFFIX = /T[\d:]{8}\.\d{3}Z$/;
 
 export function isJsonObject(value: unknown): value is JsonObject {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
@@ -22,9 +23,10 @@ export function isJsonObject(value: unknown): value is JsonObject {
 /** Converts an ISO instant with any offset or precision to UTC with milliseconds. */
 export function normalizeInstant(value: unknown): unknown {
   if (typeof value !== 'string' || STORED_INSTANT_SUFFIX.test(value)) return value;
+  const [, date, time, offsetHours = '+00', offsetMinutes = '00'] = ZONED_INSTANT.exec(value) ?? [];
   // Date.parse would roll 30 February over into March.
-  const date = ZONED_INSTANT.exec(value)?.[1];
-  const timestamp = date && isIsoDate(date) ? Date.parse(value) : NaN;
+  if (!date || !isIsoDate(date)) return value;
+  const timestamp = Date.parse(`${date}T${time}${offsetHours}:${offsetMinutes}`);
   return Number.isNaN(timestamp) ? value : isoInstant(timestamp);
 }
 

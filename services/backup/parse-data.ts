@@ -86,12 +86,13 @@ function getCollections(json: JsonObject): Record<BackupKind, unknown[]> {
 function parseRecord(kind: BackupKind, source: unknown, index: number, defaultUpdatedAt: string) {
   const record = normalizeRecord(kind, isJsonObject(source) ? source : {}, defaultUpdatedAt);
   try {
-    return SCHEMAS[kind].validateSync(record, { strict: true });
+    // Collecting all errors orders them by field, so a cause precedes the fields derived from it.
+    return SCHEMAS[kind].validateSync(record, { strict: true, abortEarly: false });
   } catch (error) {
     throw new InvalidBackupError('record', {
       collection: COLLECTION_NAMES[kind],
       position: index + 1,
-      field: (ValidationError.isError(error) && error.path) || 'id',
+      field: (ValidationError.isError(error) && error.inner[0]?.path) || 'id',
     });
   }
 }

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import JSZip from 'jszip';
 
 import { MAX_DATA_SIZE, MAX_PHOTO_SIZE } from '@/domain/backup/format';
+import { normalizeInstant } from '@/domain/backup/record-mapping';
 import { DEFAULT_TIMELINE_ID } from '@/domain/records/ids';
 import { parseBackupData } from '@/services/backup/parse-data';
 import { describeError } from '@/services/errors';
@@ -51,6 +52,10 @@ describe('the error names its cause', () => {
       'Item 2 of “days” has a missing or invalid “date”',
       (data) => (data.days[1].date = '2027-02-30'),
     ],
+    [
+      'invalid “date”',
+      (data) => (data.days[0] = { ...data.days[0], date: '17/02/2026', lunarDay: null }),
+    ],
     ['invalid “state”', (data) => delete data.days[0].state],
     ['invalid “targetAt”', (data) => (data.moments[0].targetAt = '2027-02-30T10:00:00Z')],
     ['invalid “updatedAt”', (data) => (data.goals[0].updatedAt = '2027-01-01T10:00:00')],
@@ -73,7 +78,7 @@ describe('the error names its cause', () => {
   });
 });
 
-describe('a data.json with only the required fields', () => {
+describe('a data.json without optional fields', () => {
   const minimalData = readFileSync('test/fixtures/version-1/minimal-data.json');
   let records;
   beforeAll(async () => {
@@ -106,3 +111,10 @@ describe('a data.json with only the required fields', () => {
     expect(records.photo[0].localUri).toBe('beach.jpg');
   });
 });
+
+test.each(['2027-03-01T02:20Z', '2027-03-01 02:20:00.000Z', '2027-03-01T10:20:00.000000+0800'])(
+  'normalizes the instant %s',
+  (instant) => {
+    expect(normalizeInstant(instant)).toBe('2027-03-01T02:20:00.000Z');
+  },
+);
