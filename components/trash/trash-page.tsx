@@ -15,7 +15,7 @@ import TrashList from './trash-list';
 export default function TrashPage() {
   const { t } = useLanguage();
   const trash = useTrash();
-  const { emptyTrash } = useDeleteForever();
+  const { emptyTrash, isDeleting } = useDeleteForever();
   useLockSession();
 
   return (
@@ -29,6 +29,7 @@ export default function TrashPage() {
               <Button
                 pill
                 look="secondary"
+                busy={isDeleting}
                 label={t('trash.emptyAction')}
                 onPress={() => emptyTrash(trash.data)}
               />

@@ -1,13 +1,15 @@
 import { ITEM_KINDS } from '@/domain/records/kinds';
 import { useQuery } from '@/hooks/use-query';
 import { listArchive } from '@/services/items/archive';
-import type { ItemSummary } from '@/services/items/summaries';
+import { removeMovedItems, type ItemSummary } from '@/services/items/summaries';
 import type { Query } from '@/stores/query';
 
 const ARCHIVE: Query<ItemSummary[] | 'locked'> = {
   kinds: ITEM_KINDS,
   events: ['lock', 'time'],
   read: listArchive,
+  patch: (items, changes) =>
+    items === 'locked' ? items : removeMovedItems(items, changes, 'archived'),
 };
 
 export function useArchive() {

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import type { ItemRef } from '@/domain/records/kinds';
 import { useAction } from '@/hooks/use-action';
 import { useConfirm } from '@/hooks/use-confirm';
@@ -10,10 +12,13 @@ export function useDeleteForever() {
   const { t } = useLanguage();
   const confirm = useConfirm();
   const runAction = useAction();
+  const [isDeleting, setIsDeleting] = useState(false);
 
   async function confirmAndDelete(refs: readonly ItemRef[], question: Question) {
     if (!(await confirm({ ...question, destructive: true }))) return;
+    setIsDeleting(true);
     await runAction((services) => deleteForever(services, refs), 'remove');
+    setIsDeleting(false);
   }
 
   function deleteItem(ref: ItemRef) {
@@ -33,5 +38,5 @@ export function useDeleteForever() {
     });
   }
 
-  return { deleteItem, emptyTrash };
+  return { deleteItem, emptyTrash, isDeleting };
 }

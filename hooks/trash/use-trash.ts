@@ -1,6 +1,7 @@
 import { ITEM_KINDS } from '@/domain/records/kinds';
 import { useIsLocked } from '@/hooks/lock/use-is-locked';
 import { useQuery } from '@/hooks/use-query';
+import { removeMovedItems } from '@/services/items/summaries';
 import { countTrash, listTrash, type TrashContents } from '@/services/items/trash';
 import type { Query } from '@/stores/query';
 
@@ -8,6 +9,10 @@ const TRASH: Query<TrashContents, [isLocked: boolean]> = {
   kinds: ITEM_KINDS,
   events: ['time'],
   read: listTrash,
+  patch(contents, changes) {
+    const items = removeMovedItems(contents.items, changes, 'trashed');
+    return items && { ...contents, items };
+  },
 };
 
 const TRASH_COUNT: Query<number> = { kinds: ITEM_KINDS, read: countTrash };

@@ -1,6 +1,7 @@
 import type { IsoDate } from '@/domain/calendar/iso-date';
 import { localTime, type Zone } from '@/domain/calendar/local-time';
-import { ITEM_KINDS, type ItemKind, type ItemRef } from '@/domain/records/kinds';
+import { ITEM_KINDS, type Item, type ItemKind, type ItemRef } from '@/domain/records/kinds';
+import type { ChangeSet } from '@/services/library/changes';
 import type { Reader } from '@/services/library/reader';
 import { TABLES } from '@/services/library/tables';
 
@@ -60,4 +61,17 @@ export async function countItems(reader: Reader, condition: string): Promise<num
   );
   const [row] = await reader.all<{ total: number }>(`SELECT ${counts.join(' + ')} AS total`);
   return row?.total ?? 0;
+}
+
+/** Removes the items that left `state`. Undefined when `changes` holds any other item change. */
+export function removeMovedItems<Summary extends ItemRef>(
+  summaries: readonly Summary[],
+  { records }: ChangeSet,
+  state: Item['state'],
+): Summary[] | undefined {
+  const changedItems = ITEM_KINDS.flatMap((kind) => [...(records[kind]?.values() ?? [])]);
+  if (changedItems.some((item) => item?.state === state)) return undefined;
+  const keptSummaries = summaries.filter(({ kind, id }) => !records[kind]?.has(id));
+  const removedCount = summaries.length - keptSummaries.length;
+  return removedCount === changedItems.length ? keptSummaries : undefined;
 }
