@@ -8,41 +8,42 @@ import MomentsScreen from '@/app/screens/moments-screen';
 import TimelineScreen from '@/app/screens/timeline-screen';
 import TimelinesScreen from '@/app/screens/timelines-screen';
 
-import { Stack, useStackOptions } from './stack';
+import ItemStack from './item-stack';
+import { Stack } from './stack';
 
 export function DaysStack() {
   return (
-    <Stack.Navigator screenOptions={useStackOptions()}>
+    <ItemStack kind="day">
       <Stack.Screen name="Days" getComponent={() => DaysScreen} />
       <Stack.Screen name="Day" getComponent={() => DayScreen} />
-    </Stack.Navigator>
+    </ItemStack>
   );
 }
 
 export function MomentsStack() {
   return (
-    <Stack.Navigator screenOptions={useStackOptions()}>
+    <ItemStack kind="moment">
       <Stack.Screen name="Moments" getComponent={() => MomentsScreen} />
       <Stack.Screen name="Moment" getComponent={() => MomentScreen} />
-    </Stack.Navigator>
+    </ItemStack>
   );
 }
 
 export function TimelineStack() {
   return (
-    <Stack.Navigator screenOptions={useStackOptions()}>
+    <ItemStack kind="entry">
       <Stack.Screen name="Timelines" getComponent={() => TimelinesScreen} />
       <Stack.Screen name="Timeline" getComponent={() => TimelineScreen} />
       <Stack.Screen name="Entry" getComponent={() => EntryScreen} />
-    </Stack.Navigator>
+    </ItemStack>
   );
 }
 
 export function GoalsStack() {
   return (
-    <Stack.Navigator screenOptions={useStackOptions()}>
+    <ItemStack kind="goal">
       <Stack.Screen name="Goals" getComponent={() => GoalsScreen} />
       <Stack.Screen name="Goal" getComponent={() => GoalScreen} />
-    </Stack.Navigator>
+    </ItemStack>
   );
 }

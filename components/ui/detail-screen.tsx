@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import type { Item, ItemKind } from '@/domain/records/kinds';
@@ -26,11 +27,13 @@ export default function DetailScreen({ kind, item, readOnly, children }: Props) 
   const { t } = useLanguage();
   const navigator = useNavigator();
   const moveItem = useMoveItem();
+  // The split layout shows its default item under the tab's route, with no route to pop.
+  const hasOwnRoute = useRoute().name !== ITEM_ROUTES[kind].tab;
   const { id } = item;
   const shelving = item.state === 'archived' ? 'unarchive' : 'archive';
 
   const moveAndLeave = (move: Move) => {
-    if (navigator.getState().index > 0) navigator.goBack();
+    if (hasOwnRoute) navigator.goBack();
     void moveItem({ kind, id }, move);
   };
 

@@ -1,9 +1,13 @@
 import type { ComponentProps } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { RADIUS, SIZE } from '@/constants/tokens';
 import type { ItemRef } from '@/domain/records/kinds';
 import { useMoveItem } from '@/hooks/items/use-move-item';
 import { useOpenItem } from '@/hooks/navigation/use-open-item';
+import { useSplitPane } from '@/hooks/navigation/use-split-pane';
 import { useLanguage } from '@/hooks/use-language';
+import { useTheme } from '@/hooks/use-theme';
 
 import SwipeRow, { type SwipeAction } from './swipe-row';
 
@@ -15,8 +19,10 @@ interface Props extends ItemRef, Omit<ComponentProps<typeof SwipeRow>, 'actions'
 /** A list row that opens its item on a tap and offers Archive and Delete on a swipe. */
 export default function ItemSwipeRow({ kind, id, leadingActions = [], ...rowProps }: Props) {
   const { t } = useLanguage();
+  const { colors } = useTheme();
   const openItem = useOpenItem();
   const moveItem = useMoveItem();
+  const isSelected = useSplitPane()?.selectedId === id;
   const actions: SwipeAction[] = [
     ...leadingActions,
     {
@@ -31,5 +37,16 @@ export default function ItemSwipeRow({ kind, id, leadingActions = [], ...rowProp
       onPress: () => moveItem({ kind, id }, 'trash'),
     },
   ];
-  return <SwipeRow {...rowProps} actions={actions} onPress={() => openItem({ kind, id })} />;
+  return (
+    <SwipeRow
+      {...rowProps}
+      actions={actions}
+      style={[rowProps.style, isSelected && [styles.selected, { outlineColor: colors.accent }]]}
+      onPress={() => openItem({ kind, id })}
+    />
+  );
 }
+
+const styles = StyleSheet.create({
+  selected: { borderRadius: RADIUS.page, outlineStyle: 'solid', outlineWidth: SIZE.headingRule },
+});

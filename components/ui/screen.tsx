@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SIZE, SPACE } from '@/constants/tokens';
+import { useSplitPane } from '@/hooks/navigation/use-split-pane';
 
 import Backdrop from './backdrop';
 import EntranceView from './entrance-view';
@@ -10,14 +11,17 @@ import EntranceView from './entrance-view';
 /** The desk: the backdrop, and one column clear of the status bar and the notch. */
 export default function Screen({ children }: PropsWithChildren) {
   const { top, left, right } = useSafeAreaInsets();
+  // The split layout draws one backdrop and applies the side insets for both panes.
+  const fillsWindow = useSplitPane() === null;
   return (
     <View
       style={[
         styles.desk,
-        { paddingTop: Math.max(top, SPACE.lg), paddingLeft: left, paddingRight: right },
+        { paddingTop: Math.max(top, SPACE.lg) },
+        fillsWindow && { paddingLeft: left, paddingRight: right },
       ]}
     >
-      <Backdrop />
+      {fillsWindow && <Backdrop />}
       <EntranceView style={styles.column}>{children}</EntranceView>
     </View>
   );

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/tokens';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
+import { useSplitPane } from '@/hooks/navigation/use-split-pane';
 import { useLanguage } from '@/hooks/use-language';
 
 import IconButton from './icon-button';
@@ -17,13 +18,17 @@ export interface TopBarProps {
 export default function TopBar({ title, exit = 'back', actions }: TopBarProps) {
   const { t } = useLanguage();
   const navigator = useNavigator();
+  const paneSide = useSplitPane()?.side;
   return (
     <View style={styles.bar}>
-      <IconButton
-        icon={exit === 'back' ? 'arrow-left' : 'close'}
-        label={t(`common.${exit}`)}
-        onPress={navigator.goBack}
-      />
+      {paneSide !== 'detail' && (
+        <IconButton
+          icon={exit === 'back' ? 'arrow-left' : 'close'}
+          label={t(`common.${exit}`)}
+          // In the list pane, `goBack` would only close the detail beside it.
+          onPress={paneSide === 'list' ? navigator.popToTop : navigator.goBack}
+        />
+      )}
       <View style={styles.title}>
         {title ? (
           <Text variant="heading" role="heading" maxFontSizeMultiplier={1.5}>

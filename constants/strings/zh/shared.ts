@@ -59,6 +59,12 @@ export const shared: Translation<typeof english> = {
     archive: '归档',
     unarchive: '取消归档',
     moved: { archive: '已归档', unarchive: '已取消归档', trash: '已移到回收站', restore: '已恢复' },
+    emptyDetail: {
+      day: '所选的日子会在这里打开。',
+      moment: '所选的时刻会在这里打开。',
+      entry: '所选的回忆会在这里打开。',
+      goal: '所选的目标会在这里打开。',
+    },
     missingTitle: '找不到此项目',
     missingMessage: '它可能已被删除，或尚未同步到此设备。',
   },

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { SIZE } from '@/constants/tokens';
+import type { ItemKind } from '@/domain/records/kinds';
+
+import SplitLayout from './split-layout';
+import { Stack, useStackOptions } from './stack';
+
+interface Props {
+  readonly kind: ItemKind;
+  /** `Stack.Screen` elements. */
+  readonly children: ReactNode;
+}
+
+/** A tab's navigator. Its state is the same in both layouts, so a resize keeps the open item. */
+export default function ItemStack({ kind, children }: Props) {
+  const isWide = useWindowDimensions().width >= SIZE.spreadFrom;
+  return (
+    <Stack.Navigator
+      screenOptions={useStackOptions()}
+      layout={({ state, descriptors, children: stackView }) =>
+        isWide ? (
+          <SplitLayout kind={kind} state={state} descriptors={descriptors} />
+        ) : (
+          <>{stackView}</>
+        )
+      }
+    >
+      {children}
+    </Stack.Navigator>
+  );
+}

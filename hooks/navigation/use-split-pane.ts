@@ -1,0 +1,42 @@
+import { useIsFocused } from '@react-navigation/native';
+import { createContext, use, useLayoutEffect } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { SIZE } from '@/constants/tokens';
+
+export interface SplitPane {
+  readonly side: 'list' | 'detail';
+  readonly width: number;
+  /** The focus state of the tab. The list's own route is unfocused while a detail is open. */
+  readonly isVisible: boolean;
+  /** The id of the item in the detail pane. */
+  readonly selectedId?: string;
+  readonly setDefaultId: (id: string | undefined) => void;
+}
+
+export const SplitPaneContext = createContext<SplitPane | null>(null);
+
+/** Returns null outside the two-pane layout of a wide window. */
+export function useSplitPane(): SplitPane | null {
+  return use(SplitPaneContext);
+}
+
+export function useIsScreenVisible(): boolean {
+  const isFocused = useIsFocused();
+  return useSplitPane()?.isVisible ?? isFocused;
+}
+
+/** Returns the width of the calling screen's content column. */
+export function useColumnWidth(): number {
+  const { width } = useWindowDimensions();
+  return Math.min(useSplitPane()?.width ?? width, SIZE.column);
+}
+
+/** Called by a list with its first item's `id`, which the detail pane shows until one is opened. */
+export function useDefaultDetail(id: string | undefined): void {
+  const setDefaultId = useSplitPane()?.setDefaultId;
+  useLayoutEffect(() => {
+    setDefaultId?.(id);
+    return () => setDefaultId?.(undefined);
+  }, [setDefaultId, id]);
+}
