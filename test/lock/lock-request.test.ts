@@ -23,9 +23,14 @@ async function applyRequest(updatedAt) {
 const setFirstPullPending = (value) =>
   phone.library.write((tx) => tx.setMeta(FIRST_PULL_KEY, value), 'sync');
 
-test('turning the lock on queues a lockRequest for sync', async () => {
+test('turning the lock on locks the other devices of the cloud account', async () => {
+  const tablet = await createPhone();
+  phone.ports.syncStore.signIn();
+  tablet.ports.syncStore.signIn(phone.ports.syncStore.cloud);
   await phone.lock.enable();
-  expect(await phone.library.all('SELECT kind FROM outbox')).toEqual([{ kind: 'lockRequest' }]);
+  await phone.sync.syncNow();
+  await tablet.sync.syncNow();
+  expect(tablet.settings.current().archiveLock).toBe(true);
 });
 
 test('a pulled lockRequest locks the Archive before the next read', async () => {
