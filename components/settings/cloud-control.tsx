@@ -1,4 +1,3 @@
-import Icon from '@/components/ui/icon';
 import Row from '@/components/ui/row';
 import { useSyncStatus } from '@/hooks/cloud/use-sync-status';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
@@ -14,7 +13,6 @@ export default function CloudControl() {
       label={t('sync.title')}
       value={stateText}
       hint={detailText}
-      end={<Icon name="chevron-right" tone="muted" />}
       onPress={() => navigator.navigate('Cloud')}
     />
   );
