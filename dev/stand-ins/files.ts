@@ -23,6 +23,8 @@ function unlessMissing(error: unknown): undefined {
 export function createDevFiles(): Files {
   const directories: Partial<Record<Folder, Promise<FileSystemDirectoryHandle>>> = {};
   const addresses = new Map<FilePath, string>();
+  // The browser creates a file empty, so a reader must not find it before its stream closes.
+  const incompletePaths = new Set<FilePath>();
 
   const directoryAt = (folder: Folder) =>
     (directories[folder] ??= navigator.storage
@@ -46,16 +48,24 @@ export function createDevFiles(): Files {
     return (await handleAt(path, true)).createWritable();
   }
 
+  async function writeAtomically(path: FilePath, content: Blob | Uint8Array<ArrayBuffer>) {
+    incompletePaths.add(path);
+    try {
+      const stream = await openStream(path);
+      await stream.write(content);
+      await stream.close();
+    } finally {
+      incompletePaths.delete(path);
+    }
+  }
+
   const files: Files = {
     exists: async (path) =>
-      addresses.has(path) || Boolean(await handleAt(path).catch(unlessMissing)),
+      addresses.has(path) ||
+      (Boolean(await handleAt(path).catch(unlessMissing)) && !incompletePaths.has(path)),
     list: async (folder) => Array.fromAsync((await directoryAt(folder)).keys()),
     read: async (path) => new Uint8Array(await (await blobAt(path)).arrayBuffer()),
-    async write(path, bytes) {
-      const sink = await files.openSink(path);
-      await sink.write(bytes);
-      await sink.close();
-    },
+    write: (path, bytes) => writeAtomically(path, bytes as Uint8Array<ArrayBuffer>),
     openSource: async (path) => sourceOfBlob(await blobAt(path)),
     async openSink(path) {
       const stream = await openStream(path);
@@ -65,7 +75,7 @@ export function createDevFiles(): Files {
       };
     },
     async move(from, to) {
-      await (await blobAt(from)).stream().pipeTo(await openStream(to));
+      await writeAtomically(to, await blobAt(from));
       await files.remove(from);
     },
     async remove(path) {
