@@ -20,21 +20,21 @@ async function pressPanelButton(app, name) {
 
 test('Settings shows "Local only" without an account', async ({ app }) => {
   await app.open('/settings');
-  await expect(app.button(/^Cloud sync, Local only, Not signed in/)).toBeVisible();
+  await expect(app.button(/^Local only, Not signed in/)).toBeVisible();
 });
 
 test('connecting an account ends up to date, with the time', async ({ app }) => {
   await app.open('/settings', { seed: TRIP });
-  await app.button(/^Cloud sync/).click();
+  await app.button(/^Local only/).click();
   await app.button('Connect Dev Cloud').click();
   await expect(app.text('Up to date').last()).toBeVisible();
   await app.button('Back').click();
-  await expect(app.button(/^Cloud sync, Up to date, Today, 12:00/)).toBeVisible();
+  await expect(app.button(/^Up to date, Today, 12:00/)).toBeVisible();
 });
 
 test('Settings shows "Waiting to sync" with the count and reason', async ({ app }) => {
   await app.open('/settings', { seed: TRIP, knobs: { cloud: 'offline' } });
-  await expect(app.button('Cloud sync, Waiting to sync, 1 change · No connection')).toBeVisible();
+  await expect(app.button('Waiting to sync, 1 change · No connection')).toBeVisible();
 });
 
 test('Sync now shows its progress on a slow connection', async ({ app, page }) => {
