@@ -1,8 +1,1 @@
-export function createTestKeyValue() {
-  const values = new Map();
-  return {
-    get: async (key) => values.get(key) ?? null,
-    set: async (key, value) => void values.set(key, value),
-    remove: async (key) => void values.delete(key),
-  };
-}
+export { createMemoryKeyValue as createTestKeyValue } from '@/dev/cloud/memory-storage';

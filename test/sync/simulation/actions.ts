@@ -149,6 +149,15 @@ async function syncAndCompactConcurrently({ devices, random }) {
   await Promise.all(devices.map((device) => random.pickOne(operations)(device)));
 }
 
+function expireCursors({ cloud }) {
+  cloud.expireCursors();
+}
+
+/** Takes effect at the next relaunch, as when the system empties the cache directory. */
+async function discardDeviceId({ phone }) {
+  await phone.ports.files.remove('cache/device-id');
+}
+
 function skewClock({ device, random, clock }) {
   clock.skewsMs[device.name] = random.pickOne(CLOCK_SKEWS_MS);
 }
@@ -171,6 +180,8 @@ const ACTION_WEIGHTS = [
   [runLaunchCleanup, 2],
   [syncOneDevice, 9],
   [syncAndCompactConcurrently, 4],
+  [expireCursors, 1],
+  [discardDeviceId, 1],
   [skewClock, 1],
   [advanceWeeks, 3],
 ];

@@ -43,7 +43,7 @@ export async function createSimulatedDevice({ name, cloud, random, onChange }) {
     },
     /** Runs `operation` under a random fault, and relaunches the app if it was killed. */
     async runWithFaults(operation) {
-      failureRate = random.pickOne([0, 0, 0, 0.05, 0.2]);
+      failureRate = random.pickOne([0, 0, 0, 0, 0, 0.05, 0.2, 1]);
       operationsUntilKill = random.nextBoolean(0.15) ? random.nextInteger(120) : Infinity;
       await operation(phone);
       const wasKilled = operationsUntilKill < 0;

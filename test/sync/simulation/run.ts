@@ -43,6 +43,7 @@ export async function runSimulation(seed) {
   let textCount = 0;
   const sharedContext = {
     random,
+    cloud,
     devices,
     clock,
     backups: [],
@@ -54,6 +55,8 @@ export async function runSimulation(seed) {
     clock.now += random.pickOne([0, 1, MINUTE_MS]);
     for (const { name, phone } of devices)
       phone.ports.clock.set(isoInstant(clock.now + clock.skewsMs[name]));
+    // An incomplete first pull locks the Archive.
+    await device.phone.lock.unlock();
     await action({ ...sharedContext, device, phone: device.phone }, ...args);
     await history.recordErasures(device.phone.library);
   }
