@@ -1,6 +1,12 @@
+import ItemGate from '@/components/ui/item-gate';
 import type { ItemRef } from '@/domain/records/kinds';
 
-// TODO: not built yet.
-export default function CardStudio(_: ItemRef) {
-  return null;
+import StudioEditor from './studio-editor';
+
+export default function CardStudio({ kind, id }: ItemRef) {
+  return (
+    <ItemGate kind={kind} id={id}>
+      {(item) => <StudioEditor kind={kind} item={item} />}
+    </ItemGate>
+  );
 }

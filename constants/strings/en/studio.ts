@@ -1,1 +1,22 @@
-export const studio = {};
+export const studio = {
+  title: 'Card Studio',
+  preview: 'Card preview: {{description}}',
+  layout: 'Layout',
+  layouts: { centered: 'Centered', left: 'Left', split: 'Split' },
+  darkTextColors: 'Dark text colours',
+  lightTextColors: 'Light text colours',
+  textColor: 'Text colour',
+  black: 'Black',
+  white: 'White',
+  lightColor: 'Light {{color}}',
+  photo: 'Photo {{number}}',
+  cover: 'Cover image',
+  save: 'Save to Photos',
+  saved: 'Saved to Photos',
+  share: 'Share',
+  goalTotals_one: 'Best streak {{bestStreak, number}} · {{count, number}} check-in',
+  goalTotals_other: 'Best streak {{bestStreak, number}} · {{count, number}} check-ins',
+  photoMissing:
+    "This card's photo isn't on this device yet. Try again later, or pick a background in the Studio.",
+  captureFailed: "The card couldn't be made. Try again, or pick another background in the Studio.",
+};

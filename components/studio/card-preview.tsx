@@ -1,0 +1,50 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import CardView from '@/components/ui/card/card-view';
+import { CARD_SIZE } from '@/constants/cards';
+import { RADIUS, SHADOW, SIZE, SPACE } from '@/constants/tokens';
+import { useLanguage } from '@/hooks/use-language';
+import type { Card } from '@/services/cards/card';
+
+/** The height of the top bar, the controls and the buttons at the default text size. */
+const CONTROLS_HEIGHT = 460;
+const MIN_PREVIEW_HEIGHT = 220;
+
+interface Props {
+  readonly card: Card;
+}
+
+/** The card, as large as fits above the controls. */
+export default function CardPreview({ card }: Props) {
+  const { t } = useLanguage();
+  const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const availableHeight = window.height - insets.top - insets.bottom - CONTROLS_HEIGHT;
+  const maxHeight = Math.max(MIN_PREVIEW_HEIGHT, availableHeight);
+  const maxWidth = Math.min(window.width, SIZE.column) - 2 * SPACE.lg;
+  const width = Math.floor(Math.min(maxWidth, (maxHeight * CARD_SIZE.width) / CARD_SIZE.height));
+
+  const { title, value, caption, subtitle } = card.content;
+  const description = [title, `${value} ${caption}`.trim(), subtitle].filter(Boolean).join(', ');
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('studio.preview', { description })}
+      style={styles.preview}
+    >
+      <CardView card={card} width={width} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: {
+    alignSelf: 'center',
+    marginBottom: SPACE.md,
+    borderRadius: RADIUS.page,
+    overflow: 'hidden',
+    boxShadow: SHADOW.raised,
+  },
+});

@@ -1,0 +1,77 @@
+import { useWindowDimensions } from 'react-native';
+
+import ChoiceChips from '@/components/ui/choice-chips';
+import Loaded from '@/components/ui/loaded';
+import Row from '@/components/ui/row';
+import ScrollScreen from '@/components/ui/scroll-screen';
+import Section from '@/components/ui/section';
+import type { CardOptions } from '@/domain/cards/style';
+import { CARD_LAYOUTS, type Item, type ItemKind } from '@/domain/records/kinds';
+import { useCard } from '@/hooks/cards/use-card';
+import { useAction } from '@/hooks/use-action';
+import { useLanguage } from '@/hooks/use-language';
+import { updateCardStyle } from '@/services/cards/card';
+
+import BackdropField from './backdrop-field';
+import CardPreview from './card-preview';
+import ExportButtons from './export-buttons';
+import MomentPreview from './moment-preview';
+import TextColorField from './text-color-field';
+
+/** In a shorter window the preview scrolls with the controls, which need the space. */
+const MIN_HEIGHT_FOR_FIXED_PREVIEW = 560;
+
+interface Props {
+  readonly kind: ItemKind;
+  readonly item: Item;
+}
+
+/** Each change is stored at once, so there are never unsaved edits. */
+export default function StudioEditor({ kind, item }: Props) {
+  const { t } = useLanguage();
+  const runAction = useAction();
+  const isPreviewFixed = useWindowDimensions().height >= MIN_HEIGHT_FOR_FIXED_PREVIEW;
+  const itemRef = { kind, id: item.id };
+  const result = useCard(itemRef);
+
+  function changeStyle(changes: Partial<CardOptions>) {
+    void runAction((services) => updateCardStyle(services, itemRef, changes), 'tap');
+  }
+
+  const preview =
+    result.data &&
+    ('targetAt' in item ? (
+      <MomentPreview card={result.data} moment={item} />
+    ) : (
+      <CardPreview card={result.data} />
+    ));
+
+  return (
+    <ScrollScreen title={t('studio.title')} banner={isPreviewFixed && preview}>
+      {!isPreviewFixed && preview}
+      <Loaded from={result}>
+        {(card) => (
+          <>
+            <Section>
+              <Row label={t('studio.layout')}>
+                <ChoiceChips
+                  label={t('studio.layout')}
+                  choices={CARD_LAYOUTS}
+                  value={card.layout}
+                  labelOf={(layout) => t(`studio.layouts.${layout}`)}
+                  onChange={(layout) => changeStyle({ layout })}
+                />
+              </Row>
+              <TextColorField
+                value={card.textColor}
+                onChange={(textColor) => changeStyle({ textColor })}
+              />
+              <BackdropField card={card} onChange={(backdrop) => changeStyle({ backdrop })} />
+            </Section>
+            <ExportButtons {...itemRef} />
+          </>
+        )}
+      </Loaded>
+    </ScrollScreen>
+  );
+}

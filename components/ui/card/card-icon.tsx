@@ -1,0 +1,17 @@
+import Icon, { iconNamed } from '@/components/ui/icon';
+import { KIND_ICONS } from '@/components/ui/summary-heading';
+import { CARD_SIZE } from '@/constants/cards';
+import type { CardContent } from '@/services/cards/content';
+
+import { useCardTheme } from './card-theme';
+
+interface Props {
+  readonly content: CardContent;
+}
+
+/** A Goal's own icon, or the icon of the item's kind. */
+export default function CardIcon({ content }: Props) {
+  const { scale, textColor } = useCardTheme();
+  const name = content.icon ? iconNamed(content.icon) : KIND_ICONS[content.kind];
+  return <Icon name={name} size={CARD_SIZE.icon * scale} color={textColor} />;
+}

@@ -1,0 +1,62 @@
+import {
+  getDefaultOptions,
+  resolveBackdrop,
+  type CardBackdrop,
+  type CardOptions,
+} from '@/domain/cards/style';
+import { photoIdsOf } from '@/domain/records/items';
+import type { Item, ItemRef, KindedItem, Photo } from '@/domain/records/kinds';
+import type { Core } from '@/services/core';
+import { AppError } from '@/services/errors';
+import { openItem } from '@/services/items/open';
+
+import { readCardContent, type CardContent } from './content';
+
+export interface Card extends Pick<CardOptions, 'layout' | 'textColor'> {
+  readonly content: CardContent;
+  readonly backdrop: CardBackdrop;
+  /** The item's photos, any of which can be the backdrop. */
+  readonly photos: readonly Photo[];
+}
+
+/** Rejects when the item is locked, trashed or missing. */
+export async function requireItem(core: Core, itemRef: ItemRef): Promise<Item> {
+  const result = await openItem(core, itemRef);
+  if (result.status === 'found') return result.item;
+  throw new AppError(result.status === 'locked' ? 'lock.itemLocked' : 'errors.itemGone');
+}
+
+export async function readCard(core: Core, { kind, id }: ItemRef): Promise<Card> {
+  const item = await requireItem(core, { kind, id });
+  const photoIds = photoIdsOf(item);
+  const [content, storedStyle, photosById] = await Promise.all([
+    readCardContent(core, { kind, item } as KindedItem),
+    core.library.get('cardStyle', id),
+    core.library.getMany('photo', photoIds),
+  ]);
+  const settings = core.settings.current();
+  const { layout, textColor, backdrop } = storedStyle ?? getDefaultOptions(kind, item, settings);
+  const photos = photoIds.flatMap((photoId) => photosById.get(photoId) ?? []);
+  return {
+    content,
+    layout,
+    textColor,
+    photos,
+    backdrop: resolveBackdrop(backdrop, photos, settings),
+  };
+}
+
+/** Merges inside the transaction, so changes made in quick succession are all kept. */
+export function updateCardStyle(
+  { library, settings }: Core,
+  { kind, id }: ItemRef,
+  changes: Partial<CardOptions>,
+): Promise<void> {
+  return library.write(async (tx) => {
+    const item = await tx.get(kind, id);
+    if (!item) throw new AppError('errors.itemGone');
+    const storedStyle = await tx.get('cardStyle', id);
+    const options = storedStyle ?? getDefaultOptions(kind, item, settings.current());
+    await tx.save('cardStyle', { ...options, ...changes, id });
+  });
+}

@@ -1,0 +1,98 @@
+import { addDays, dateParts, type IsoDate } from '@/domain/calendar/iso-date';
+import { localTime, type Zone } from '@/domain/calendar/local-time';
+import { countDay } from '@/domain/days/count';
+import { RECENT_DAY_COUNT, streakOn } from '@/domain/goals/streak';
+import { countMoment } from '@/domain/moments/countdown';
+import type { Day, Entry, Goal, ItemKind, KindedItem, Moment } from '@/domain/records/kinds';
+import type { Core } from '@/services/core';
+import { describeDay } from '@/services/days/wording';
+import { readGoalTotals } from '@/services/goals/history';
+import { readRecentCheckIns } from '@/services/goals/standings';
+import type { Language } from '@/services/language';
+import { countdownText, countParts } from '@/services/language/wording';
+
+/** Everything that a card shows of its item. Notes are private and never included. */
+export interface CardContent {
+  readonly kind: ItemKind;
+  readonly title: string;
+  /** The large number. */
+  readonly value: string;
+  readonly caption: string;
+  readonly subtitle?: string;
+  /** An entry's full text, which each layout truncates. */
+  readonly text?: string;
+  /** A Goal's symbol key. */
+  readonly icon?: string;
+  /** Whether a Goal was checked on each of the last seven days, oldest first. */
+  readonly recentCheckIns?: readonly boolean[];
+}
+
+function buildDayContent(language: Language, day: Day, today: IsoDate): CardContent {
+  const count = countDay(day, today);
+  const { subtitle } = describeDay(language, day, count);
+  return { kind: 'day', title: day.title, subtitle, ...countParts(language, count) };
+}
+
+export function buildMomentContent(
+  language: Language,
+  moment: Moment,
+  now: number,
+  zone: Zone,
+): CardContent {
+  const { t, format } = language;
+  const countdown = countMoment(moment, now);
+  const target = localTime(Date.parse(moment.targetAt), zone);
+  return {
+    kind: 'moment',
+    title: moment.title,
+    value: countdownText(language, countdown),
+    caption: t(countdown.reached ? 'moments.elapsedCaption' : 'moments.remainingCaption'),
+    // An absolute date, because "Tomorrow" would be wrong for whoever sees the image later.
+    subtitle: `${format.date(target.date, 'full')} · ${format.time(target.time)}`,
+  };
+}
+
+function buildEntryContent({ format }: Language, entry: Entry): CardContent {
+  const lines = entry.text.split('\n').map((line) => line.trim());
+  return {
+    kind: 'entry',
+    title: format.date(entry.date, 'weekday'),
+    value: String(dateParts(entry.date).day),
+    caption: format.date(entry.date, 'monthAndYear'),
+    text: lines.filter(Boolean).join('\n'),
+  };
+}
+
+async function readGoalContent(core: Core, goal: Goal): Promise<CardContent> {
+  const { t, format } = core.language();
+  const today = core.time.today();
+  const recent = (await readRecentCheckIns(core.library, [goal.id], today))[0]!;
+  const { bestStreak, checkInCount } = await readGoalTotals(core.library, goal.id, today);
+  return {
+    kind: 'goal',
+    title: goal.title,
+    value: format.number(streakOn(recent, today)),
+    caption: t('count.streakCaption'),
+    subtitle: t('studio.goalTotals', { bestStreak, count: checkInCount }),
+    icon: goal.icon,
+    recentCheckIns: Array.from({ length: RECENT_DAY_COUNT }, (_, dayOffset) =>
+      recent.days.includes(addDays(recent.from, dayOffset)),
+    ),
+  };
+}
+
+export async function readCardContent(
+  core: Core,
+  { kind, item }: KindedItem,
+): Promise<CardContent> {
+  switch (kind) {
+    case 'day':
+      return buildDayContent(core.language(), item, core.time.today());
+    case 'moment':
+      return buildMomentContent(core.language(), item, core.time.now(), core.time.zone);
+    case 'entry':
+      return buildEntryContent(core.language(), item);
+    case 'goal':
+      return readGoalContent(core, item);
+  }
+}
