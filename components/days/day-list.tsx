@@ -6,6 +6,7 @@ import { ALL_CATEGORIES, type DaySummary } from '@/domain/days/list';
 import { useDayFilter } from '@/hooks/days/use-day-filter';
 import { useVisibleDays } from '@/hooks/days/use-visible-days';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
+import { useDefaultDetail } from '@/hooks/navigation/use-split-pane';
 import { useLanguage } from '@/hooks/use-language';
 
 import CategoryFilter from './category-filter';
@@ -22,6 +23,7 @@ export default function DayList() {
   const navigator = useNavigator();
   const { filter } = useDayFilter();
   const visibleDays = useVisibleDays(filter);
+  useDefaultDetail(visibleDays.data?.days[0]?.id);
   return (
     <Screen>
       <DaysHeader />

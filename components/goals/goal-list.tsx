@@ -8,6 +8,7 @@ import SearchButton from '@/components/ui/search-button';
 import TabHeader from '@/components/ui/tab-header';
 import { useRecentDays } from '@/hooks/goals/use-recent-days';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
+import { useDefaultDetail } from '@/hooks/navigation/use-split-pane';
 import { useLanguage } from '@/hooks/use-language';
 import { useAppStore } from '@/hooks/use-services';
 import type { GoalStanding } from '@/services/goals/standings';
@@ -34,6 +35,7 @@ export default function GoalList() {
 function GoalRows({ standings }: { readonly standings: readonly GoalStanding[] }) {
   const { t } = useLanguage();
   const recentDays = useRecentDays();
+  useDefaultDetail(standings[0]?.goal.id);
   if (standings.length === 0) {
     return (
       <EmptyState

@@ -9,6 +9,7 @@ import TabHeader from '@/components/ui/tab-header';
 import { countPastMoments, orderMoments, type MomentSummary } from '@/domain/moments/list-order';
 import { useTick } from '@/hooks/moments/use-tick';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
+import { useDefaultDetail } from '@/hooks/navigation/use-split-pane';
 import { useLanguage } from '@/hooks/use-language';
 import { useAppStore } from '@/hooks/use-services';
 import { momentListStore } from '@/stores/moment-list-store';
@@ -46,9 +47,11 @@ export default function MomentList() {
 
 function MomentRows({ moments }: { readonly moments: readonly MomentSummary[] }) {
   const pastCount = useTick((now) => countPastMoments(moments, now));
+  const orderedMoments = orderMoments(moments, pastCount);
+  useDefaultDetail(orderedMoments[0]?.id);
   return (
     <PageList
-      items={orderMoments(moments, pastCount)}
+      items={orderedMoments}
       getKey={({ id }) => id}
       renderItem={({ item }) => <MomentRow moment={item} />}
     />

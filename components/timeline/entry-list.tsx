@@ -6,6 +6,7 @@ import { ADD_BUTTON_ROOM } from '@/components/ui/add-button';
 import { closeOpenSwipeRow } from '@/components/ui/swipe-row';
 import { SPACE } from '@/constants/tokens';
 import { dateParts } from '@/domain/calendar/iso-date';
+import { useDefaultDetail } from '@/hooks/navigation/use-split-pane';
 import { useServices } from '@/hooks/use-services';
 import { playCue } from '@/services/feedback';
 import type { ChangeSet } from '@/services/library/changes';
@@ -49,6 +50,8 @@ export default function EntryList(props: Props) {
   const [isYearDialogOpen, setYearDialogOpen] = useState(false);
   const topIndex = findCursorIndex(entries, topCursor);
   const topEntry = entries[topIndex]!;
+  // Uses `initialEntry` instead of `topEntry`, so that scrolling does not reload the detail pane.
+  useDefaultDetail(entries[findCursorIndex(entries, initialEntry)]?.id);
 
   // FlashList's onStartReached fires only on scroll, so it would miss entries that sync adds above.
   useEffect(() => {

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import AddButton, { ADD_BUTTON_ROOM } from '@/components/ui/add-button';
@@ -9,6 +8,7 @@ import SearchButton from '@/components/ui/search-button';
 import TabHeader from '@/components/ui/tab-header';
 import { SPACE } from '@/constants/tokens';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
+import { useIsScreenVisible } from '@/hooks/navigation/use-split-pane';
 import { useTimelines } from '@/hooks/timeline/use-timelines';
 import { useLanguage } from '@/hooks/use-language';
 import { useQuery } from '@/hooks/use-query';
@@ -28,7 +28,7 @@ const SUMMARIES_QUERY: Query<Map<string, TimelineSummary>> = {
 export default function TimelineHome() {
   const { t } = useLanguage();
   const navigator = useNavigator();
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   const timelines = useTimelines();
   const summaries = useQuery(SUMMARIES_QUERY).data;
   const hasNoEntries =
@@ -43,7 +43,7 @@ export default function TimelineHome() {
         {(loadedTimelines) => (
           <ScrollView contentContainerStyle={styles.content}>
             <TimelineGrid timelines={loadedTimelines} summaries={summaries} />
-            {isFocused && <DraftList />}
+            {isVisible && <DraftList />}
             {showsOnThisDay && <OnThisDay />}
             {hasNoEntries && (
               <EmptyState

@@ -1,9 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/tokens';
+import { useIsScreenVisible } from '@/hooks/navigation/use-split-pane';
 
 import { ADD_BUTTON_ROOM } from './add-button';
 import { closeOpenSwipeRow } from './swipe-row';
@@ -27,11 +27,11 @@ function Separator() {
 export default function PageList<Item>({ items, getKey, renderItem, header }: Props<Item>) {
   const listRef = useRef<FlashListRef<Item>>(null);
   const previousItemsRef = useRef(items);
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
 
   useEffect(() => {
     const list = listRef.current;
-    if (!isFocused || !list) return;
+    if (!isVisible || !list) return;
     const previousItems = previousItemsRef.current;
     previousItemsRef.current = items;
     if (items.length !== previousItems.length + 1) return;
@@ -42,7 +42,7 @@ export default function PageList<Item>({ items, getKey, renderItem, header }: Pr
     if (index <= startIndex || index >= endIndex) {
       void list.scrollToIndex({ index, viewPosition: 0.5 });
     }
-  }, [items, getKey, isFocused]);
+  }, [items, getKey, isVisible]);
 
   return (
     <FlashList

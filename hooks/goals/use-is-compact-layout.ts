@@ -1,6 +1,4 @@
-import { useWindowDimensions } from 'react-native';
-
-import { SIZE } from '@/constants/tokens';
+import { useColumnWidth } from '@/hooks/navigation/use-split-pane';
 import { useTextScale } from '@/hooks/use-text-scale';
 
 /** A row's margins, padding, check button and dots. */
@@ -10,8 +8,7 @@ const STREAK_COLUMN_WIDTH = 86;
 
 /** True when the streak does not fit beside a Goal's title and must go under it. */
 export function useIsCompactLayout(): boolean {
-  const { width } = useWindowDimensions();
+  const columnWidth = useColumnWidth();
   const textScale = useTextScale();
-  const columnWidth = width >= SIZE.spreadFrom ? width / 2 : width;
   return columnWidth < FIXED_CONTENT_WIDTH + STREAK_COLUMN_WIDTH * textScale;
 }

@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
 
+import { useIsScreenVisible } from '@/hooks/navigation/use-split-pane';
 import { useAppStore } from '@/hooks/use-services';
 import { tickerStore } from '@/stores/ticker-store';
 
@@ -14,7 +14,7 @@ export function useTick<Value extends number | boolean>(
   selectValue: (now: number) => Value,
 ): Value {
   const ticker = useAppStore(tickerStore, (state) => state);
-  const isVisible = useIsFocused();
+  const isVisible = useIsScreenVisible();
   return useSyncExternalStore(isVisible ? ticker.subscribe : skipSubscription, () =>
     selectValue(ticker.getCurrentSecond()),
   );

@@ -1,13 +1,10 @@
-import { useWindowDimensions } from 'react-native';
-
-import { useTheme } from '@/hooks/use-theme';
+import { useColumnWidth } from '@/hooks/navigation/use-split-pane';
+import { useTextScale } from '@/hooks/use-text-scale';
 
 // At the default text size.
 const MIN_SIDE_BY_SIDE_WIDTH = 290;
 
-/** True when the text is so large for the window that two blocks of it do not fit side by side. */
+/** True when the text is so large for the column that two blocks of it do not fit side by side. */
 export function useIsNarrowLayout(): boolean {
-  const { textScale } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
-  return width / (textScale * fontScale) < MIN_SIDE_BY_SIDE_WIDTH;
+  return useColumnWidth() / useTextScale() < MIN_SIDE_BY_SIDE_WIDTH;
 }
