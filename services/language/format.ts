@@ -51,18 +51,22 @@ export function createFormat(tag: string, { firstWeekday, uses24Hours }: DeviceL
 
   const date: Format['date'] = (day, style) => print(`${day}T12:00`, style, DATE_STYLES[style]);
 
+  function formatTime(time: TimeOfDay): string {
+    // Hermes on Android treats `hourCycle: 'h23'` as 'h24', and would print 00:30 as 24:30.
+    if (uses24Hours) return time;
+    return print(`2000-01-01T${time}`, `time${time.length}`, {
+      hour: 'numeric',
+      hourCycle: 'h12',
+      minute: '2-digit',
+      ...(time.length > 5 && { second: '2-digit' }),
+    });
+  }
+
   return {
     firstWeekday,
     uses24Hours,
     date,
-    time: (time) =>
-      print(`2000-01-01T${time}`, `time${time.length}`, {
-        ...(uses24Hours
-          ? { hour: '2-digit', hourCycle: 'h23' }
-          : { hour: 'numeric', hourCycle: 'h12' }),
-        minute: '2-digit',
-        ...(time.length > 5 && { second: '2-digit' }),
-      }),
+    time: formatTime,
     number: (value) => (numbers ??= new Intl.NumberFormat(tag.slice(0, 2))).format(value),
     dateOrder: () => (/22.*11/.test(date('2000-11-22', 'numeric')) ? 'dayFirst' : 'monthFirst'),
   };
