@@ -26,6 +26,11 @@ const DATE_STYLES = {
   weekdayInitial: { weekday: 'narrow' },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+/** Hermes calls the platform's formatter, which converts earlier dates to the Julian calendar. */
+const GREGORIAN_START_DATE: IsoDate = '1582-10-15';
+/** A multiple of 400, the number of years after which weekdays and leap days repeat. */
+const EQUIVALENT_YEAR_OFFSET = 2000;
+
 export type DateStyle = keyof typeof DATE_STYLES;
 
 export interface Format extends Pick<DeviceLocale, 'firstWeekday' | 'uses24Hours'> {
@@ -49,7 +54,12 @@ export function createFormat(tag: string, { firstWeekday, uses24Hours }: DeviceL
     return formatter.format(Date.parse(`${wall}Z`));
   }
 
-  const date: Format['date'] = (day, style) => print(`${day}T12:00`, style, DATE_STYLES[style]);
+  function formatDate(date: IsoDate, style: DateStyle): string {
+    if (date >= GREGORIAN_START_DATE) return print(`${date}T12:00`, style, DATE_STYLES[style]);
+    const year = Number(date.slice(0, 4));
+    const equivalentYear = String(year + EQUIVALENT_YEAR_OFFSET);
+    return formatDate(equivalentYear + date.slice(4), style).replace(equivalentYear, String(year));
+  }
 
   function formatTime(time: TimeOfDay): string {
     // Hermes on Android treats `hourCycle: 'h23'` as 'h24', and would print 00:30 as 24:30.
@@ -65,9 +75,10 @@ export function createFormat(tag: string, { firstWeekday, uses24Hours }: DeviceL
   return {
     firstWeekday,
     uses24Hours,
-    date,
+    date: formatDate,
     time: formatTime,
     number: (value) => (numbers ??= new Intl.NumberFormat(tag.slice(0, 2))).format(value),
-    dateOrder: () => (/22.*11/.test(date('2000-11-22', 'numeric')) ? 'dayFirst' : 'monthFirst'),
+    dateOrder: () =>
+      /22.*11/.test(formatDate('2000-11-22', 'numeric')) ? 'dayFirst' : 'monthFirst',
   };
 }
