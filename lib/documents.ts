@@ -32,8 +32,6 @@ async function openLocalCopy(uri: string): Promise<ByteSource> {
 }
 
 export function createDocuments(): Documents {
-  let isInitialUrlHandled = false;
-
   return {
     async pick() {
       // Android has no MIME type for our extension, and the picker's own copy blocks its UI thread.
@@ -46,8 +44,8 @@ export function createDocuments(): Documents {
       function handleUrl(url: string | null) {
         if (url && FILE_URL.test(url)) listener({ uri: url, name: new File(url).name });
       }
-      if (!isInitialUrlHandled) void getInitialURL().then(handleUrl);
-      isInitialUrlHandled = true;
+      // Read for each subscriber: on Android, one process can serve several activity launches.
+      void getInitialURL().then(handleUrl);
       const subscription = addEventListener('url', ({ url }) => handleUrl(url));
       return () => subscription.remove();
     },

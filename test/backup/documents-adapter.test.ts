@@ -83,10 +83,20 @@ test.each([
   [null, 0],
 ])('reports the launch URL %s %i time(s)', async (url, expectedCount) => {
   getInitialURL.mockResolvedValue(url);
-  const documents = createDocuments();
   const listener = jest.fn();
-  documents.onIncoming(listener);
-  documents.onIncoming(listener);
+  createDocuments().onIncoming(listener);
   await getInitialURL();
   expect(listener).toHaveBeenCalledTimes(expectedCount);
+});
+
+test('reports the file that launches a second Android activity in the same process', async () => {
+  const documents = createDocuments();
+  getInitialURL.mockResolvedValue(null);
+  documents.onIncoming(jest.fn());
+
+  getInitialURL.mockResolvedValue('content://downloads/42');
+  const listener = jest.fn();
+  documents.onIncoming(listener);
+  await getInitialURL();
+  expect(listener).toHaveBeenCalledWith({ uri: 'content://downloads/42' });
 });
