@@ -14,6 +14,10 @@ export function createPictures(): Pictures {
       const pending = await getPendingResultAsync();
       return (pending && 'assets' in pending && pending.assets?.map(({ uri }) => uri)) || [];
     },
+    async deletePicked(uri) {
+      // Android returns the provider's own content URI for a file of unknown type.
+      if (uri.startsWith('file:')) new File(uri).delete();
+    },
     async writeJpeg(sourceUri, to, { longSide, quality }) {
       // Loading turns the picture upright, and saving writes its pixels alone.
       const context = ImageManipulator.manipulate(sourceUri);

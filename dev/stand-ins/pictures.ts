@@ -20,6 +20,7 @@ export function createDevPictures({ files }: Basics): Pictures {
     pick: async (limit) => (photoAccess.get() === 'denied' ? 'denied' : pickPictures(limit)),
     // A browser is never killed behind its picker.
     recoverPicked: async () => [],
+    deletePicked: async (uri) => URL.revokeObjectURL(uri),
     async writeJpeg(sourceUri, to, { longSide, quality }) {
       const upright = await createImageBitmap(await (await fetch(sourceUri)).blob());
       const { width, height } = fitWithin(upright, longSide);

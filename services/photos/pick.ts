@@ -11,7 +11,7 @@ export interface PickOutcome {
 
 /** Hands over each photo as soon as it is copied, so one bad picture loses no other. */
 export async function copyPictures(
-  { photos }: Core,
+  { photos, ports }: Core,
   uris: readonly string[],
   room: number,
   onPhoto: (photo: NewPhoto) => void,
@@ -20,6 +20,8 @@ export async function copyPictures(
   for (const uri of uris.slice(0, room)) {
     await photos.copyIn(uri).then(onPhoto, (error: unknown) => failures.push(error));
   }
+  // A copy that cannot be deleted stays in the cache directory, which the system purges.
+  await Promise.allSettled(uris.map((uri) => ports.pictures.deletePicked(uri)));
   return { leftOut: Math.max(0, uris.length - room), failures };
 }
 

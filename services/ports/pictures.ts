@@ -16,6 +16,8 @@ export interface Pictures {
   pick(limit: number): Promise<string[] | 'denied'>;
   /** What the owner had picked when Android killed the app behind the picker. */
   recoverPicked(): Promise<string[]>;
+  /** Deletes the picker's copy at `uri`, which still has the original's location data. */
+  deletePicked(uri: string): Promise<void>;
   /** Writes an upright JPEG with no metadata, so no location. */
   writeJpeg(sourceUri: string, to: FilePath, options: JpegOptions): Promise<PixelSize>;
 }

@@ -170,6 +170,12 @@ describe('copying pictures', () => {
     expect({ copied: photos.length, failed: failures.length }).toEqual({ copied: 1, failed: 1 });
   });
 
+  test('deletes every copy that the picker made, also one that did not fit', async () => {
+    const paths = [createPictureFile(), createPictureFile()];
+    await copyPictures(device, paths, 1, jest.fn());
+    expect(device.ports.pictures.deletedPaths).toEqual(paths);
+  });
+
   test('photo-lost: a photo resolves after the documents directory moves', async () => {
     const session = await openSession();
     const photoId = await addPhoto(session);

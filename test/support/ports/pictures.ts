@@ -7,6 +7,8 @@ export function createTestPictures({ files }) {
     nextPick: [],
     pick: async () => pictures.nextPick,
     recoverPicked: async () => [],
+    deletedPaths: [],
+    deletePicked: async (path) => void pictures.deletedPaths.push(path),
     async writeJpeg(sourcePath, to) {
       await files.write(to, readFileSync(sourcePath));
       return { width: 4, height: 3 };
