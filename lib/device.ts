@@ -2,7 +2,8 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import { openSettings } from 'expo-linking';
-import { Platform } from 'react-native';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { Appearance, Platform } from 'react-native';
 
 import type { Device } from '@/services/ports/device';
 
@@ -12,6 +13,9 @@ export function createDevice(): Device {
   return {
     randomId: () => randomUUID(),
     locale: readLocale,
+    setAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
+    setWindowColor: (color) => setBackgroundColorAsync(color),
     async openSettings(page) {
       if (Platform.OS !== 'android' || page === 'app') return openSettings();
       await startActivityAsync(ActivityAction.APP_NOTIFICATION_SETTINGS, {

@@ -14,6 +14,7 @@ import { FONTS } from '@/constants/tokens';
 import { useSetting } from '@/hooks/use-setting';
 import { useStillness } from '@/hooks/use-stillness';
 import { ThemeContext } from '@/hooks/use-theme';
+import { useWindowTheme } from '@/hooks/use-window-theme';
 
 function toPaperTheme({ scheme, colors }: Theme, accent: string, still: boolean): MD3Theme {
   const stock = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
@@ -56,6 +57,7 @@ export default function ThemeProvider({ children }: PropsWithChildren) {
   const still = useStillness();
   const scheme = appearance === 'system' ? systemScheme : appearance;
   const theme = themeFor(scheme, accent, textScale);
+  useWindowTheme(appearance, theme.colors.desk);
   return (
     <ThemeContext value={theme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />

@@ -7,6 +7,10 @@ export const OPEN_SETTINGS_EVENT = 'dev:open-settings';
 export function createDevDevice(): Device {
   return {
     ...createDevice(),
+    setAppearance(appearance) {
+      document.documentElement.style.colorScheme =
+        appearance === 'system' ? 'light dark' : appearance;
+    },
     openSettings: async () => void window.dispatchEvent(new Event(OPEN_SETTINGS_EVENT)),
   };
 }

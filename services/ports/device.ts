@@ -1,3 +1,5 @@
+import type { Scheme } from '@/constants/tokens';
+
 export interface DeviceLocale {
   /** The owner's languages as BCP 47 tags, the preferred one first. */
   readonly languages: readonly string[];
@@ -10,6 +12,10 @@ export interface DeviceLocale {
 export interface Device {
   randomId(): string;
   locale(): DeviceLocale;
+  /** Sets the scheme of the system's pickers, sheets and prompts while they are over the app. */
+  setAppearance(appearance: Scheme | 'system'): void;
+  /** Sets the colour behind the app's views, which shows during a rotation or a resize. */
+  setWindowColor(color: string): Promise<void>;
   /** Opens this app's page in the system's Settings. */
   openSettings(page: 'app' | 'notifications'): Promise<void>;
 }
