@@ -1,11 +1,16 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Dialog as PaperDialog, Portal } from 'react-native-paper';
+import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
+import { useLanguage } from '@/hooks/use-language';
+import { useTheme } from '@/hooks/use-theme';
 
 import Text from './text';
+
+const WINDOW_WIDTH_FRACTION = 0.9;
 
 interface Props {
   readonly title: string;
@@ -16,19 +21,31 @@ interface Props {
 
 /** Open for as long as it is mounted. */
 export default function Dialog({ title, onDismiss, children }: Props) {
+  const { t } = useLanguage();
+  const { colors } = useTheme();
+  const windowSize = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(({ height }) => height);
+
+  // In points, because on iOS Paper splits relative sizes between two nested views.
+  const marginBottom = Math.max(insets.bottom, keyboardHeight);
+  const width = Math.min(windowSize.width * WINDOW_WIDTH_FRACTION, SIZE.dialog);
+  const maxHeight = windowSize.height - insets.top - marginBottom - 2 * SPACE.lg;
+
   return (
     <Portal>
-      <PaperDialog
+      <Modal
         visible
         onDismiss={onDismiss}
-        style={[styles.dialog, { marginBottom: keyboardHeight + SPACE.lg }]}
+        overlayAccessibilityLabel={t('common.dismiss')}
+        style={{ marginBottom }}
+        contentContainerStyle={[styles.dialog, { width, backgroundColor: colors.page }]}
       >
         <ScrollView
           role="dialog"
           aria-label={title}
           keyboardShouldPersistTaps="handled"
-          style={styles.scroll}
+          style={[styles.scroll, { maxHeight }]}
           contentContainerStyle={styles.content}
         >
           <Text variant="heading" role="heading">
@@ -36,20 +53,13 @@ export default function Dialog({ title, onDismiss, children }: Props) {
           </Text>
           {children}
         </ScrollView>
-      </PaperDialog>
+      </Modal>
     </Portal>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: {
-    width: '90%',
-    maxWidth: SIZE.dialog,
-    alignSelf: 'center',
-    flexShrink: 1,
-    marginTop: SPACE.lg,
-    borderRadius: RADIUS.dialog,
-  },
-  scroll: { marginTop: 0 },
+  dialog: { alignSelf: 'center', borderRadius: RADIUS.dialog },
+  scroll: { flexGrow: 0 },
   content: { padding: SPACE.xl, gap: SPACE.md },
 });

@@ -17,6 +17,7 @@ export const shared = {
     back: 'Back',
     cancel: 'Cancel',
     close: 'Close',
+    dismiss: 'Dismiss',
     delete: 'Delete',
     done: 'Done',
     edit: 'Edit',

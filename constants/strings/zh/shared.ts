@@ -20,6 +20,7 @@ export const shared: Translation<typeof english> = {
     back: '返回',
     cancel: '取消',
     close: '关闭',
+    dismiss: '退出对话框',
     delete: '删除',
     done: '完成',
     edit: '编辑',
