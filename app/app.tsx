@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import DialogHost from '@/components/ui/dialog-host';
 import NoticeBar from '@/components/ui/notice-bar';
 import QuestionDialog from '@/components/ui/question-dialog';
 import ThemeProvider from '@/components/ui/theme-provider';
@@ -21,8 +22,10 @@ export function createApp(handover: Handover) {
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
               <ThemeProvider>
-                <Opening />
-                <QuestionDialog />
+                <DialogHost>
+                  <Opening />
+                  <QuestionDialog />
+                </DialogHost>
                 <NoticeBar />
               </ThemeProvider>
             </KeyboardProvider>

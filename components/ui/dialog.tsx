@@ -8,6 +8,7 @@ import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
 import { useLanguage } from '@/hooks/use-language';
 import { useTheme } from '@/hooks/use-theme';
 
+import { useDialogRegistration } from './dialog-host';
 import Text from './text';
 
 const WINDOW_WIDTH_FRACTION = 0.9;
@@ -26,6 +27,7 @@ export default function Dialog({ title, onDismiss, children }: Props) {
   const windowSize = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(({ height }) => height);
+  useDialogRegistration();
 
   // In points, because on iOS Paper splits relative sizes between two nested views.
   const marginBottom = Math.max(insets.bottom, keyboardHeight);

@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
+
+import DialogHost from './dialog-host';
 
 interface Props {
   readonly isHidden: boolean;
@@ -15,7 +16,7 @@ export default function HideableScreen({ isHidden, children }: Props) {
 
   return (
     <View aria-hidden={isHidden} style={isHidden ? styles.hidden : styles.visible}>
-      <Portal.Host>{children}</Portal.Host>
+      <DialogHost>{children}</DialogHost>
     </View>
   );
 }
