@@ -9,6 +9,7 @@ import Row from '@/components/ui/row';
 import { daysBetween, type IsoDate } from '@/domain/calendar/iso-date';
 import { toLunar } from '@/domain/lunar/lunar-date';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useLanguage } from '@/hooks/use-language';
 import { formatLunarDate } from '@/services/days/wording';
 
@@ -24,6 +25,7 @@ export default function CalculationResult({ start, end, caption }: Props) {
   const navigator = useNavigator();
   const dayCount = Math.abs(daysBetween(start, end));
   const lunar = toLunar(end);
+  useAnnouncement(`${format.date(end, 'spoken')}, ${t('count.days', { count: dayCount })}`);
   return (
     <>
       <Page style={styles.page}>

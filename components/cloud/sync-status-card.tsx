@@ -5,6 +5,7 @@ import Page from '@/components/ui/page';
 import Text from '@/components/ui/text';
 import { SIZE, SPACE } from '@/constants/tokens';
 import { useSyncStatus } from '@/hooks/cloud/use-sync-status';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useLanguage } from '@/hooks/use-language';
 import { useTheme } from '@/hooks/use-theme';
 import type { TextKey } from '@/services/language/translate';
@@ -23,6 +24,7 @@ export default function SyncStatusCard() {
   const { colors } = useTheme();
   const { status, provider, icon, stateText, detailText } = useSyncStatus();
   const hintKey = getHintKey(status);
+  useAnnouncement(stateText);
   return (
     <Page style={styles.card}>
       <View style={[styles.header, { borderBottomColor: colors.accent }]}>

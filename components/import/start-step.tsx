@@ -8,6 +8,7 @@ import ScrollScreen from '@/components/ui/scroll-screen';
 import Text from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
 import { ImportError } from '@/domain/import/errors';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useLanguage } from '@/hooks/use-language';
 import { useTheme } from '@/hooks/use-theme';
 import { describeError } from '@/services/errors';
@@ -30,6 +31,7 @@ interface Props {
 export default function StartStep({ error, onChooseFile }: Props) {
   const { t } = useLanguage();
   const { colors } = useTheme();
+  useAnnouncement(error === undefined ? undefined : t('importing.readFailed'));
   return (
     <ScrollScreen title={t('screens.import')}>
       {error !== undefined && (

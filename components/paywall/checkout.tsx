@@ -8,6 +8,7 @@ import Loading from '@/components/ui/loading';
 import Page from '@/components/ui/page';
 import Text from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useLanguage } from '@/hooks/use-language';
 import { useQuery } from '@/hooks/use-query';
 import { useServices } from '@/hooks/use-services';
@@ -57,6 +58,7 @@ export default function Checkout({ isPending, requestedTimeline, onOwned }: Prop
   }
 
   const statusText = getStatusText();
+  useAnnouncement(statusText);
   return (
     <Page style={styles.page}>
       {price.status === 'loading' && <Loading />}

@@ -9,6 +9,7 @@ import ItemGate from '@/components/ui/item-gate';
 import Text from '@/components/ui/text';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useLanguage } from '@/hooks/use-language';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -31,6 +32,7 @@ function PhotoGallery({ photoIds, initialIndex }: GalleryProps) {
   const galleryRef = useRef<GalleryRefType>(null);
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
   const total = photoIds.length;
+  useAnnouncement(t('timeline.photoPosition', { position: currentIndex + 1, total }));
   return (
     <View style={[styles.viewer, { backgroundColor: colors.viewer }]}>
       <StatusBar style="light" />

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SIZE, SPACE } from '@/constants/tokens';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useLanguage } from '@/hooks/use-language';
 import { describeInvalid } from '@/services/errors';
 
@@ -17,6 +18,7 @@ interface Props {
 export default function FieldError({ rule, message }: Props) {
   const { t } = useLanguage();
   const words = rule ? describeInvalid(t, rule) : message;
+  useAnnouncement(words);
   if (!words) return null;
   return (
     <View accessible role="alert" aria-live="assertive" style={styles.error}>

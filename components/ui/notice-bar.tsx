@@ -2,12 +2,22 @@ import { StyleSheet } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
 
 import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppStore } from '@/hooks/use-services';
 import { noticeStore } from '@/stores/notice-store';
 
 import Text from './text';
 
 const SHOWN_FOR_MS = 7000;
+
+function NoticeText({ message }: { readonly message: string }) {
+  useAnnouncement(message);
+  return (
+    <Text variant="small" tone="page">
+      {message}
+    </Text>
+  );
+}
 
 /** Shows what `useNotice` says, above the tab bar and the add button. The root mounts it once. */
 export default function NoticeBar() {
@@ -23,9 +33,7 @@ export default function NoticeBar() {
         wrapperStyle={styles.place}
         style={styles.bar}
       >
-        <Text variant="small" tone="page">
-          {notice.message}
-        </Text>
+        <NoticeText message={notice.message} />
       </Snackbar>
     </Portal>
   );
