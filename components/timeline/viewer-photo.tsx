@@ -37,6 +37,7 @@ export default function ViewerPhoto({ id, label }: Props) {
           contentFit="contain"
           allowDownscaling={false}
           cachePolicy="none"
+          accessible
           accessibilityLabel={label}
           onLoad={({ source }) => setAspectRatio(source.width / source.height)}
           style={styles.image}

@@ -36,6 +36,7 @@ export default function Photo({ id, size, label = '', style }: Props) {
           source={uri}
           recyclingKey={id}
           cachePolicy="memory"
+          accessible={label !== ''}
           accessibilityLabel={label}
           style={StyleSheet.absoluteFill}
         />
