@@ -48,7 +48,12 @@ export default function RootStack() {
           <Stack.Screen name="EditMoment" getComponent={() => EditMomentScreen} />
           <Stack.Screen name="NewEntry" getComponent={() => NewEntryScreen} />
           <Stack.Screen name="EditEntry" getComponent={() => EditEntryScreen} />
-          <Stack.Screen name="PhotoViewer" getComponent={() => PhotoViewerScreen} />
+          <Stack.Screen
+            name="PhotoViewer"
+            getComponent={() => PhotoViewerScreen}
+            // From iOS 26 any rightward swipe goes back, which would take the gallery's paging gesture.
+            options={{ fullScreenGestureEnabled: false }}
+          />
           <Stack.Screen name="NewGoal" getComponent={() => NewGoalScreen} />
           <Stack.Screen name="EditGoal" getComponent={() => EditGoalScreen} />
           <Stack.Screen name="Studio" getComponent={() => StudioScreen} />
