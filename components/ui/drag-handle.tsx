@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import { useReorderableDrag } from 'react-native-reorderable-list';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { SIZE, SPACE } from '@/constants/tokens';
 
@@ -15,10 +17,26 @@ export const DRAG_HANDLE_INSET = SIZE.smallIcon + 2 * SPACE.xs;
  */
 export default function DragHandle() {
   const startDrag = useReorderableDrag();
+  const isPressed = useSharedValue(false);
+
+  // A busy JavaScript thread can run this after the touch has ended. The list would then stay in
+  // its dragging state, and the next scroll would move the row.
+  const startDragIfPressed = () => {
+    if (isPressed.get()) startDrag();
+  };
+
   // A tap activates only on release, so the list's pan gesture keeps receiving the touch.
   const touchGesture = Gesture.Tap()
-    .runOnJS(true)
-    .onBegin(() => startDrag());
+    .onBegin(() => {
+      'worklet';
+      isPressed.set(true);
+      scheduleOnRN(startDragIfPressed);
+    })
+    .onFinalize(() => {
+      'worklet';
+      isPressed.set(false);
+    });
+
   return (
     <GestureDetector gesture={touchGesture}>
       <View aria-hidden collapsable={false} testID="drag-handle" style={styles.handle}>
