@@ -23,6 +23,7 @@ export default function ScrollScreen({ banner, children, ...topBar }: Props) {
       {banner}
       <KeyboardAwareScrollView
         bottomOffset={SIZE.row}
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.pages, { paddingBottom: bottom + SPACE.xl }]}
       >
