@@ -14,7 +14,7 @@ import {
 import type { Billing, Ownership, StoreOutcome } from '@/services/ports/billing';
 
 /** A non-consumable product with this id in both App Store Connect and the Play Console. */
-export const PACK_PRODUCT_ID = 'app.countdownmemory.expansion_pack';
+const PACK_PRODUCT_ID = 'app.countdownmemory.expansion_pack';
 
 const isPackPurchase = (purchase: Purchase) =>
   purchase.productId === PACK_PRODUCT_ID &&

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ADD_BUTTON_ROOM } from '@/components/ui/add-button';
@@ -7,14 +7,13 @@ import { closeOpenSwipeRow } from '@/components/ui/swipe-row';
 import { SPACE } from '@/constants/tokens';
 import { dateParts } from '@/domain/calendar/iso-date';
 import { useDefaultDetail } from '@/hooks/navigation/use-split-pane';
+import { useSavedEntryEffect } from '@/hooks/timeline/use-saved-entry-effect';
 import { useServices } from '@/hooks/use-services';
 import { playCue } from '@/services/feedback';
-import type { ChangeSet } from '@/services/library/changes';
 import type { EntryPreview } from '@/services/timeline/entry-previews';
 import {
   findCursorIndex,
   getYearCursor,
-  isNewerThan,
   NEWEST_CURSOR,
   type EntryCursor,
   type EntryWindow,
@@ -45,32 +44,27 @@ export default function EntryList(props: Props) {
   const { entries, anchorIndex } = entryWindow;
   const services = useServices();
   const listRef = useRef<FlashListRef<EntryPreview>>(null);
-  const [initialEntry] = useState(entries[anchorIndex] ?? entries.at(-1)!);
-  const [topCursor, setTopCursor] = useState<EntryCursor>(initialEntry);
+  // Undefined when the list opens at its first entry and needs no initial scroll.
+  const [jumpTarget] = useState(anchorIndex > 0 ? entries[anchorIndex] : undefined);
+  const [topCursor, setTopCursor] = useState<EntryCursor>(jumpTarget ?? entries[0]!);
   const [isYearDialogOpen, setYearDialogOpen] = useState(false);
   const topIndex = findCursorIndex(entries, topCursor);
   const topEntry = entries[topIndex]!;
-  // Uses `initialEntry` instead of `topEntry`, so that scrolling does not reload the detail pane.
-  useDefaultDetail(entries[findCursorIndex(entries, initialEntry)]?.id);
+  // Uses `jumpTarget` instead of `topEntry`, so that scrolling does not reload the detail pane.
+  useDefaultDetail(entries[findCursorIndex(entries, jumpTarget ?? NEWEST_CURSOR)]?.id);
 
   // FlashList's onStartReached fires only on scroll, so it would miss entries that sync adds above.
   useEffect(() => {
     if (topIndex < PREFETCH_ROW_COUNT) onStartReached();
   }, [topIndex, onStartReached]);
 
-  // Scrolls to an entry that the user has just added, redated or restored, unless it lands in view.
-  const revealSavedEntry = useEffectEvent(({ origin, records }: ChangeSet) => {
-    if ((origin !== 'owner' && origin !== 'undo') || records.entry?.size !== 1) return;
-    const [saved] = records.entry.values();
-    if (saved?.state !== 'active' || saved.timelineId !== timeline.id) return;
-    if (entries.some(({ id, date }) => id === saved.id && date === saved.date)) return;
-    const bottomEntry = entries[listRef.current?.computeVisibleIndices().endIndex ?? 0] ?? topEntry;
-    if (isNewerThan(saved, topEntry) || isNewerThan(bottomEntry, saved)) onJump(saved);
+  useSavedEntryEffect(timeline.id, entries, (savedCursor) => {
+    const index = entries.findIndex(({ id }) => id === savedCursor.id);
+    const lastVisibleIndex = listRef.current?.computeVisibleIndices().endIndex ?? 0;
+    // The first row's offset is exact, so the common case needs no reload. Others are estimates.
+    if (index === 0) void listRef.current?.scrollToIndex({ index, animated: false });
+    else if (index < topIndex || index > lastVisibleIndex) onJump(savedCursor);
   });
-  useEffect(
-    () => services.events.on('changed', (changes) => revealSavedEntry(changes)),
-    [services],
-  );
 
   // A list that fits its viewport emits no scroll event to correct the offset that FlashList assumes.
   function resetUnscrollableList() {
@@ -111,7 +105,7 @@ export default function EntryList(props: Props) {
         data={entries}
         keyExtractor={({ id }) => id}
         renderItem={renderEntry}
-        initialScrollIndex={findCursorIndex(entries, initialEntry) || undefined}
+        initialScrollIndex={jumpTarget && findCursorIndex(entries, jumpTarget)}
         onCommitLayoutEffect={resetUnscrollableList}
         onEndReached={onEndReached}
         onEndReachedThreshold={PREFETCH_VIEWPORT_COUNT}

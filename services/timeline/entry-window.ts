@@ -27,7 +27,7 @@ export interface EntryWindow {
   readonly olderPageSize: number;
 }
 
-export function isNewerThan(cursor: EntryCursor, other: EntryCursor): boolean {
+function isNewerThan(cursor: EntryCursor, other: EntryCursor): boolean {
   return cursor.date === other.date ? cursor.id > other.id : cursor.date > other.date;
 }
 

@@ -45,15 +45,21 @@ test('a timeline too short to scroll keeps the year of its top entry', async ({ 
   await expect(getStickyYear(page)).toContainText('2025');
 });
 
-test('a backdated memory is scrolled into view after saving', async ({ app, page }) => {
-  await app.open(DEFAULT_TIMELINE_PATH, { seed });
-  await app.button('Add a memory').click();
-  await app.field('Memory').fill('Backdated');
-  await page.getByRole('button', { name: /^Date,/ }).click();
-  await app.field('Or type a date').fill('2026-02-01');
-  await app.button('Save').click();
-  await expect(getEntryCard(page, 'Backdated')).toBeInViewport();
-});
+for (const date of ['2027-01-07', '2026-12-01', '2026-02-01']) {
+  test(`a new memory dated ${date} is scrolled into view`, async ({ app, page }) => {
+    await app.open(DEFAULT_TIMELINE_PATH, { seed });
+    await app.button('Add a memory').click();
+    await app.field('Memory').fill('Added');
+    await page.getByRole('button', { name: /^Date,/ }).click();
+    await app.field('Or type a date').fill(date);
+    await app.button('Save').click();
+    await expect(getEntryCard(page, 'Added')).toBeAttached();
+    // Lets the list's deferred scroll corrections run.
+    await page.clock.runFor(1000);
+    await expect(getEntryCard(page, 'Added')).toBeInViewport({ ratio: 1 });
+    await expect(getStickyYear(page)).toContainText(date.slice(0, 4));
+  });
+}
 
 test('On This Day shows earlier years until it is turned off', async ({ app, page }) => {
   await app.open('/timeline', { seed: { entries: [{ date: '2024-01-07', text: 'Lighthouse' }] } });
