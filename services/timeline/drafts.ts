@@ -13,6 +13,8 @@ export type EntryFields = Pick<Entry, 'timelineId' | 'date' | 'text' | 'photoIds
 export interface EntryDraft {
   /** For a stored entry, only the edited fields, so that synced changes to the others are kept. */
   readonly fields: Partial<EntryFields>;
+  /** The values that `fields` replace. A save compares them to detect a concurrent synced edit. */
+  readonly baseFields?: Partial<EntryFields>;
   /** Photos whose files are copied and whose records are not committed. */
   readonly photos: readonly NewPhoto[];
   /** True while the system picker is open, when Android may kill the process. */

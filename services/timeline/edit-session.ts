@@ -48,6 +48,7 @@ function getChangedFields(original: EntryFields, edited: EntryFields): Partial<E
 
 export function createEditSession(core: Core, { entry, draftKey, draft }: EditTarget): EditSession {
   const initialFields = pickEntryFields({ ...entry, ...draft?.fields });
+  const baseEntry = { ...entry, ...draft?.baseFields };
   const photos = [...(draft?.photos ?? [])];
   let currentFields = initialFields;
   let isPickerOpen = false;
@@ -60,12 +61,16 @@ export function createEditSession(core: Core, { entry, draftKey, draft }: EditTa
     cancelAutosave?.();
     cancelAutosave = undefined;
     if (isClosed) return;
-    const changedFields = getChangedFields(entry, currentFields);
+    const changedFields = getChangedFields(baseEntry, currentFields);
     // A new entry keeps every field, since the next editor has other defaults.
-    const fields = draftKey === NEW_ENTRY_DRAFT_KEY ? currentFields : changedFields;
+    const isNewEntry = draftKey === NEW_ENTRY_DRAFT_KEY;
+    const fields = isNewEntry ? currentFields : changedFields;
+    const baseFields = isNewEntry
+      ? {}
+      : getChangedFields(currentFields, pickEntryFields(baseEntry));
     try {
       if (Object.keys(changedFields).length === 0 && !isPickerOpen) await removeDraft();
-      else await writeDraft(core, draftKey, { fields, photos, isPickerOpen });
+      else await writeDraft(core, draftKey, { fields, baseFields, photos, isPickerOpen });
     } catch (error) {
       core.events.emit('problem', { title: 'timeline.draftFailed', error });
     }
@@ -100,7 +105,7 @@ export function createEditSession(core: Core, { entry, draftKey, draft }: EditTa
       try {
         await saveItem(core, {
           kind: 'entry',
-          opened: entry,
+          opened: baseEntry,
           edited: fields,
           photos,
           async finish(savedEntry, tx) {

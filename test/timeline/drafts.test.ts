@@ -188,3 +188,26 @@ describe('copying pictures', () => {
     expect(readFileSync(await device.photos.uri(photoId, 'full'), 'utf8')).toBe('pixels');
   });
 });
+
+test('saving a restored draft keeps a copy of text that synced in after the draft', async () => {
+  const otherDevice = await createPhone();
+  device.ports.syncStore.signIn();
+  otherDevice.ports.syncStore.signIn(device.ports.syncStore.cloud);
+  await device.seed({ entries: [{ id: 'entry', date: '2027-01-01', text: 'Original' }] });
+  await device.sync.syncNow();
+  await otherDevice.sync.syncNow();
+  await editAndAutosave(await openSession('entry'), { text: 'Draft' });
+  const syncedEntry = await otherDevice.library.get('entry', 'entry');
+  await otherDevice.library.write((tx) => tx.save('entry', { ...syncedEntry, text: 'Remote' }));
+  await otherDevice.sync.syncNow();
+  device = await device.relaunch();
+  await device.sync.syncNow();
+
+  const session = await openSession('entry');
+  await session.saveEntry(session.initialFields);
+
+  expect(await device.library.select('entry', 'ORDER BY state')).toMatchObject([
+    { text: 'Draft', state: 'active' },
+    { text: 'Remote', state: 'trashed' },
+  ]);
+});
