@@ -7,10 +7,10 @@ export const CARD_SIZE = {
   padding: 28,
   frameInset: 12,
   spine: 6,
-  icon: 30,
+  icon: 26,
   dot: 11,
   dividerWidth: 32,
-  scrimFade: 110,
+  scrimFade: 200,
   splitPadding: 20,
   splitMinPageHeight: 140,
   splitMinTitleWidth: 140,
@@ -27,6 +27,7 @@ export const CARD_TYPE = {
 
 /** Font sizes that replace those of `CARD_TYPE` to fit the content. */
 export const CARD_FONT_SIZE = {
+  mediumValue: 84,
   compactValue: 52,
   compactCaption: 10,
   compactTitle: 23,

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import SizedBackdrop from '@/components/ui/backdrop/sized-backdrop';
 import Photo from '@/components/ui/photo';
@@ -12,6 +12,9 @@ import { useLanguage } from '@/hooks/use-language';
 import type { Card } from '@/services/cards/card';
 
 import BackdropOption, { THUMBNAIL_SIZE } from './backdrop-option';
+
+/** Scenes are laid out larger and scaled down, because their shapes have a minimum size. */
+const SCENE_SIZE = 96;
 
 interface Props {
   readonly card: Card;
@@ -49,12 +52,14 @@ export default function BackdropField({ card, onChange }: Props) {
             isSelected={background === backdrop.background}
             onPress={() => onChange(background)}
           >
-            <SizedBackdrop
-              background={background}
-              scheme={scheme}
-              width={THUMBNAIL_SIZE}
-              height={THUMBNAIL_SIZE}
-            />
+            <View style={styles.scene}>
+              <SizedBackdrop
+                background={background}
+                scheme={scheme}
+                width={SCENE_SIZE}
+                height={SCENE_SIZE}
+              />
+            </View>
           </BackdropOption>
         ))}
       </Wrap>
@@ -62,4 +67,12 @@ export default function BackdropField({ card, onChange }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ options: { gap: SPACE.xs, marginHorizontal: -SPACE.sm } });
+const styles = StyleSheet.create({
+  scene: {
+    width: SCENE_SIZE,
+    height: SCENE_SIZE,
+    transformOrigin: 'top left',
+    transform: [{ scale: THUMBNAIL_SIZE / SCENE_SIZE }],
+  },
+  options: { gap: SPACE.xs, marginHorizontal: -SPACE.sm },
+});

@@ -1,6 +1,6 @@
 import { CARD_TEXT_COLORS } from '@/constants/cards';
 import { photoIdsOf } from '@/domain/records/items';
-import type { CardStyle, Item, ItemKind, Photo } from '@/domain/records/kinds';
+import type { CardStyle, Item, Photo } from '@/domain/records/kinds';
 import { BACKGROUNDS, type Settings } from '@/domain/settings';
 
 export type CardOptions = Pick<CardStyle, 'layout' | 'textColor' | 'backdrop'>;
@@ -10,14 +10,11 @@ export type CardBackdrop =
   | { readonly photo?: undefined; readonly background: Settings['background'] };
 
 /** The options of an item that has no stored style. */
-export function getDefaultOptions(kind: ItemKind, item: Item, { accent }: Settings): CardOptions {
-  const [neutral] = CARD_TEXT_COLORS;
-  if (photoIdsOf(item).length === 0) {
-    const hue = CARD_TEXT_COLORS.find(({ light }) => light === accent) ?? neutral;
-    return { layout: 'centered', textColor: hue.light, backdrop: null };
-  }
-  if (kind === 'entry') return { layout: 'split', textColor: neutral.light, backdrop: null };
-  return { layout: 'left', textColor: neutral.dark, backdrop: null };
+export function getDefaultOptions(item: Item, { accent }: Settings): CardOptions {
+  const hue = CARD_TEXT_COLORS.find(({ light }) => light === accent) ?? CARD_TEXT_COLORS[0];
+  // Split is the only layout that shows a photo without a scrim.
+  const layout = photoIdsOf(item).length > 0 ? 'split' : 'centered';
+  return { layout, textColor: hue.light, backdrop: null };
 }
 
 /**

@@ -2,10 +2,10 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 // Widths are estimated, not measured, so that a card is final after a single layout pass.
 
-/** The fraction of a line that word wrapping fills, at worst. */
+/** The usable fraction of a line. The rest absorbs word wrapping and estimation error. */
 const LINE_FILL_RATIO = 0.9;
 
-/** In ems, rounded up from Figtree Bold and from the system's CJK and emoji fonts. */
+/** In ems, typical of Figtree and of the system's CJK and emoji fonts. */
 function estimateGraphemeWidth(grapheme: string): number {
   if (/^[ .,:;'’!]$/.test(grapheme)) return 0.32;
   if (/^[mwMW]$/.test(grapheme)) return 0.95;
@@ -23,8 +23,7 @@ export function estimateTextWidth(text: string): number {
 
 /** The largest font size at which `text` fits in `lineCount` lines of `lineWidth`. */
 export function fitFontSize(text: string, lineWidth: number, lineCount = 1): number {
-  const totalWidth = lineCount === 1 ? lineWidth : lineWidth * lineCount * LINE_FILL_RATIO;
-  return Math.floor(totalWidth / estimateTextWidth(text));
+  return Math.floor((lineWidth * lineCount * LINE_FILL_RATIO) / estimateTextWidth(text));
 }
 
 interface TextBox {

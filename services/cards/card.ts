@@ -35,7 +35,7 @@ export async function readCard(core: Core, { kind, id }: ItemRef): Promise<Card>
     core.library.getMany('photo', photoIds),
   ]);
   const settings = core.settings.current();
-  const { layout, textColor, backdrop } = storedStyle ?? getDefaultOptions(kind, item, settings);
+  const { layout, textColor, backdrop } = storedStyle ?? getDefaultOptions(item, settings);
   const photos = photoIds.flatMap((photoId) => photosById.get(photoId) ?? []);
   return {
     content,
@@ -56,7 +56,7 @@ export function updateCardStyle(
     const item = await tx.get(kind, id);
     if (!item) throw new AppError('errors.itemGone');
     const storedStyle = await tx.get('cardStyle', id);
-    const options = storedStyle ?? getDefaultOptions(kind, item, settings.current());
+    const options = storedStyle ?? getDefaultOptions(item, settings.current());
     await tx.save('cardStyle', { ...options, ...changes, id });
   });
 }

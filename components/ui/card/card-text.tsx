@@ -12,11 +12,20 @@ interface Props {
   readonly fontSize?: number;
   readonly textAlign?: TextAlign;
   readonly numberOfLines?: number;
+  /** Keeps the width constant while digits change. */
+  readonly isTabular?: boolean;
   readonly children?: string;
 }
 
 /** Text that scales with the card and ignores the app's and the system's text size. */
-export default function CardText({ variant, fontSize, textAlign, numberOfLines, children }: Props) {
+export default function CardText({
+  variant,
+  fontSize,
+  textAlign,
+  numberOfLines,
+  isTabular,
+  children,
+}: Props) {
   const { scale, textColor } = useCardTheme();
   if (!children) return null;
   const type = CARD_TYPE[variant];
@@ -28,6 +37,7 @@ export default function CardText({ variant, fontSize, textAlign, numberOfLines, 
       style={[
         variant === 'caption' && styles.caption,
         variant === 'wordmark' && styles.wordmark,
+        isTabular && styles.tabular,
         {
           color: textColor,
           fontFamily: type.fontFamily,
@@ -44,6 +54,7 @@ export default function CardText({ variant, fontSize, textAlign, numberOfLines, 
 }
 
 const styles = StyleSheet.create({
+  tabular: { fontVariant: ['tabular-nums'] },
   caption: { textTransform: 'uppercase' },
   wordmark: { textTransform: 'uppercase', opacity: CARD_OPACITY.wordmark },
 });

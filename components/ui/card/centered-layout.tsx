@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { CARD_OPACITY, CARD_SIZE } from '@/constants/cards';
-import { RADIUS, SIZE } from '@/constants/tokens';
+import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
 import { getScrimColor } from '@/domain/cards/contrast';
 import { useLanguage } from '@/hooks/use-language';
 
@@ -27,12 +27,14 @@ export default function CenteredLayout({ content, backdrop, hasPhoto }: LayoutPr
       <View
         style={[
           styles.column,
-          { padding: CARD_SIZE.padding * scale },
+          { padding: CARD_SIZE.padding * scale, gap: SPACE.xs * scale },
           hasPhoto && { backgroundColor: getScrimColor(textColor) },
         ]}
       >
+        <View style={[styles.content, { paddingTop: CARD_SIZE.icon * scale }]}>
+          <ContentColumn content={content} textAlign="center" countSize="large" />
+        </View>
         <CardIcon content={content} />
-        <ContentColumn content={content} textAlign="center" />
         <CardText variant="wordmark">{t('appName')}</CardText>
       </View>
       <View style={[styles.frame, frameStyle]} />
@@ -41,6 +43,7 @@ export default function CenteredLayout({ content, backdrop, hasPhoto }: LayoutPr
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, alignItems: 'center', justifyContent: 'space-between' },
+  column: { flex: 1, alignItems: 'center' },
+  content: { flex: 1, justifyContent: 'center' },
   frame: { position: 'absolute', opacity: CARD_OPACITY.line },
 });

@@ -4,7 +4,7 @@ import { CARD_SIZE } from '@/constants/cards';
 import { SIZE, SPACE } from '@/constants/tokens';
 import type { CardContent } from '@/services/cards/content';
 
-import CardCount from './card-count';
+import CardCount, { type CountSize } from './card-count';
 import CardExcerpt from './card-excerpt';
 import CardText from './card-text';
 import { useCardTheme } from './card-theme';
@@ -17,17 +17,18 @@ const EXCERPT_LINE_COUNT = 8;
 interface Props {
   readonly content: CardContent;
   readonly textAlign: 'left' | 'center';
+  readonly countSize: CountSize;
 }
 
 /** The text of the Centered and Left layouts. An entry's text takes the place of a title. */
-export default function ContentColumn({ content, textAlign }: Props) {
+export default function ContentColumn({ content, textAlign, countSize }: Props) {
   const { scale, textColor } = useCardTheme();
   const { title, subtitle, text, recentCheckIns } = content;
   const lineProps = { lineWidth: LINE_WIDTH, textAlign };
   const dividerStyle = {
     width: CARD_SIZE.dividerWidth * scale,
     height: SIZE.headingRule * scale,
-    marginVertical: SPACE.lg * scale,
+    marginVertical: SPACE.md * scale,
     backgroundColor: textColor,
   };
   return (
@@ -38,7 +39,7 @@ export default function ContentColumn({ content, textAlign }: Props) {
       }}
     >
       {!text && <CardTitle {...lineProps} title={title} />}
-      <CardCount {...lineProps} content={content} isCompact={Boolean(text)} />
+      <CardCount {...lineProps} content={content} size={text ? 'compact' : countSize} />
       {recentCheckIns && <CheckInDots checkIns={recentCheckIns} />}
       {text || subtitle ? <View style={dividerStyle} /> : null}
       {text ? <CardExcerpt {...lineProps} text={text} lineCount={EXCERPT_LINE_COUNT} /> : null}

@@ -49,8 +49,12 @@ export default function LeftLayout({ content, backdrop, hasPhoto }: LayoutProps)
             ]}
           />
         )}
-        <View style={{ paddingHorizontal: padding, paddingBottom: padding, gap: SPACE.lg * scale }}>
-          <ContentColumn content={content} textAlign="left" />
+        <View style={{ paddingHorizontal: padding, paddingBottom: padding, gap: SPACE.md * scale }}>
+          <ContentColumn
+            content={content}
+            textAlign="left"
+            countSize={hasPhoto ? 'medium' : 'large'}
+          />
           <CardText variant="wordmark">{t('appName')}</CardText>
         </View>
       </View>

@@ -36,7 +36,9 @@ export default function SplitLayout({ content, backdrop, hasPhoto }: LayoutProps
     <>
       <View style={styles.backdrop}>
         {backdrop}
-        {!hasPhoto && <CardCount content={content} lineWidth={LINE_WIDTH} textAlign="center" />}
+        {!hasPhoto && (
+          <CardCount size="large" content={content} lineWidth={LINE_WIDTH} textAlign="center" />
+        )}
         {recentCheckIns && <CheckInDots checkIns={recentCheckIns} />}
       </View>
       <View style={[styles.page, pageStyle]}>
@@ -46,7 +48,12 @@ export default function SplitLayout({ content, backdrop, hasPhoto }: LayoutProps
             <CardText variant="subtitle">{subtitle}</CardText>
           </View>
           {hasPhoto ? (
-            <CardCount isCompact content={content} lineWidth={maxCountWidth} textAlign="right" />
+            <CardCount
+              size="compact"
+              content={content}
+              lineWidth={maxCountWidth}
+              textAlign="right"
+            />
           ) : (
             <CardIcon content={content} />
           )}
