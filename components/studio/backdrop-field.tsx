@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import SizedBackdrop from '@/components/ui/backdrop/sized-backdrop';
 import Photo from '@/components/ui/photo';
@@ -12,9 +12,6 @@ import { useLanguage } from '@/hooks/use-language';
 import type { Card } from '@/services/cards/card';
 
 import BackdropOption, { THUMBNAIL_SIZE } from './backdrop-option';
-
-/** Scenes are laid out larger and scaled down, because their shapes have a minimum size. */
-const SCENE_SIZE = 96;
 
 interface Props {
   readonly card: Card;
@@ -52,14 +49,12 @@ export default function BackdropField({ card, onChange }: Props) {
             isSelected={background === backdrop.background}
             onPress={() => onChange(background)}
           >
-            <View style={styles.scene}>
-              <SizedBackdrop
-                background={background}
-                scheme={scheme}
-                width={SCENE_SIZE}
-                height={SCENE_SIZE}
-              />
-            </View>
+            <SizedBackdrop
+              background={background}
+              scheme={scheme}
+              width={THUMBNAIL_SIZE}
+              height={THUMBNAIL_SIZE}
+            />
           </BackdropOption>
         ))}
       </Wrap>
@@ -68,11 +63,5 @@ export default function BackdropField({ card, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  scene: {
-    width: SCENE_SIZE,
-    height: SCENE_SIZE,
-    transformOrigin: 'top left',
-    transform: [{ scale: THUMBNAIL_SIZE / SCENE_SIZE }],
-  },
   options: { gap: SPACE.xs, marginHorizontal: -SPACE.sm },
 });

@@ -3,7 +3,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import CardView from '@/components/ui/card/card-view';
 import { CARD_SIZE } from '@/constants/cards';
-import { RADIUS, SHADOW, SIZE, SPACE } from '@/constants/tokens';
+import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
+import { useColumnWidth } from '@/hooks/navigation/use-split-pane';
 import { useLanguage } from '@/hooks/use-language';
 import type { Card } from '@/services/cards/card';
 
@@ -18,11 +19,11 @@ interface Props {
 /** The card, as large as fits above the controls. */
 export default function CardPreview({ card }: Props) {
   const { t } = useLanguage();
-  const window = useWindowDimensions();
+  const windowHeight = useWindowDimensions().height;
   const insets = useSafeAreaInsets();
-  const availableHeight = window.height - insets.top - insets.bottom - CONTROLS_HEIGHT;
+  const availableHeight = windowHeight - insets.top - insets.bottom - CONTROLS_HEIGHT;
   const maxHeight = Math.max(MIN_PREVIEW_HEIGHT, availableHeight);
-  const maxWidth = Math.min(window.width, SIZE.column) - 2 * SPACE.lg;
+  const maxWidth = useColumnWidth() - 2 * SPACE.lg;
   const width = Math.floor(Math.min(maxWidth, (maxHeight * CARD_SIZE.width) / CARD_SIZE.height));
 
   const { title, value, caption, subtitle } = card.content;

@@ -26,12 +26,7 @@ export default function CardCount({ content, lineWidth, size, textAlign }: Props
   const fontSize = Math.min(SIZES[size].value, fitFontSize(content.value, lineWidth));
   return (
     <View>
-      <CardText
-        variant="value"
-        fontSize={fontSize}
-        textAlign={textAlign}
-        isTabular={content.kind === 'moment'}
-      >
+      <CardText variant="value" fontSize={fontSize} textAlign={textAlign}>
         {content.value}
       </CardText>
       <CardText variant="caption" fontSize={SIZES[size].caption} textAlign={textAlign}>

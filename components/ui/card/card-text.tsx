@@ -12,20 +12,11 @@ interface Props {
   readonly fontSize?: number;
   readonly textAlign?: TextAlign;
   readonly numberOfLines?: number;
-  /** Keeps the width constant while digits change. */
-  readonly isTabular?: boolean;
   readonly children?: string;
 }
 
 /** Text that scales with the card and ignores the app's and the system's text size. */
-export default function CardText({
-  variant,
-  fontSize,
-  textAlign,
-  numberOfLines,
-  isTabular,
-  children,
-}: Props) {
+export default function CardText({ variant, fontSize, textAlign, numberOfLines, children }: Props) {
   const { scale, textColor } = useCardTheme();
   if (!children) return null;
   const type = CARD_TYPE[variant];
@@ -35,9 +26,9 @@ export default function CardText({
       allowFontScaling={false}
       numberOfLines={numberOfLines}
       style={[
+        styles.text,
         variant === 'caption' && styles.caption,
         variant === 'wordmark' && styles.wordmark,
-        isTabular && styles.tabular,
         {
           color: textColor,
           fontFamily: type.fontFamily,
@@ -54,7 +45,7 @@ export default function CardText({
 }
 
 const styles = StyleSheet.create({
-  tabular: { fontVariant: ['tabular-nums'] },
+  text: { maxWidth: '100%' },
   caption: { textTransform: 'uppercase' },
   wordmark: { textTransform: 'uppercase', opacity: CARD_OPACITY.wordmark },
 });
