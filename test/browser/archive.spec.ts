@@ -17,6 +17,7 @@ const LOCKED_PATHS = [
   '/archive',
   '/entries/secret/photos/0',
   '/items/day/secret',
+  '/studio/day/secret',
   ...['days', 'moments', 'entries', 'goals'].flatMap((section) => [
     `/${section}/secret`,
     `/${section}/secret/edit`,

@@ -1,22 +1,6 @@
 import { expect, test } from './fixtures';
+import { createRotatedJpeg } from './rotated-jpeg';
 import { DEFAULT_TIMELINE_PATH, getEntryCard, getTimelineTile } from './timeline-helpers';
-
-// An APP1 segment whose only EXIF tag is Orientation = 8 (rotate 90° counter-clockwise).
-const EXIF_ORIENTATION_8 = Buffer.from(
-  'ffe100224578696600004d4d002a00000008000101120003000000010008000000000000',
-  'hex',
-);
-
-/** Returns a JPEG stored as 1800×1200 that displays as 1200×1800. */
-async function createRotatedJpeg(page) {
-  const dataUrl = await page.evaluate(() =>
-    Object.assign(document.createElement('canvas'), { width: 1800, height: 1200 }).toDataURL(
-      'image/jpeg',
-    ),
-  );
-  const jpeg = Buffer.from(dataUrl.split(',')[1], 'base64');
-  return Buffer.concat([jpeg.subarray(0, 2), EXIF_ORIENTATION_8, jpeg.subarray(2)]);
-}
 
 async function pickPhotos(app, page, photoCount) {
   const buffer = await createRotatedJpeg(page);

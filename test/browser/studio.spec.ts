@@ -1,0 +1,142 @@
+import { expect, test } from './fixtures';
+import { createRotatedJpeg, ROTATED_JPEG_TOP_COLOR } from './rotated-jpeg';
+import { exportImage, getMaxEdgeContrast, locateColor } from './studio-helpers';
+
+const TEAL = '#086F91';
+const ROSE = '#B52F5B';
+const STUDIO_PATH = '/studio/day/trip';
+const TRIP = { id: 'trip', title: 'Trip', date: '2027-01-17' };
+const WITH_TRIP = { seed: { days: [TRIP] } };
+const WITH_LOCKED_TRIP = {
+  settings: { archiveLock: true },
+  seed: { days: [{ ...TRIP, title: 'Secret', state: 'archived' }] },
+};
+
+const getPreview = (page) => page.getByRole('img', { name: /^Card preview/ });
+
+test('acceptance 12: a new text colour is in the saved image and persists', async ({
+  app,
+  page,
+}) => {
+  await app.open('/days/trip', WITH_TRIP);
+  await app.button('Studio').click();
+  await app.radio('Rose').click();
+  const image = await exportImage(app.button('Save to Photos'));
+
+  expect(image.width).toBeGreaterThanOrEqual(1080);
+  expect(locateColor(image, ROSE).area).toBeGreaterThan(0.02);
+  expect(locateColor(image, TEAL).area).toBe(0);
+  await expect(app.text('Saved to Photos')).toBeVisible();
+  await expect(getPreview(page)).toHaveAccessibleName(/Trip, 10 days left/);
+
+  await app.relaunch(STUDIO_PATH);
+  await expect(app.radio('Rose')).toBeChecked();
+});
+
+test('a detail shares its card in the stored style with one tap', async ({ app }) => {
+  await app.open('/days/trip', WITH_TRIP);
+  await app.button('Studio').click();
+  await app.radio('Left').click();
+  await app.radio('Rose').click();
+  await app.button('Back').click();
+  await expect(app.button('Studio')).toBeVisible();
+
+  const image = await exportImage(app.button('Share'));
+  expect(locateColor(image, ROSE).x).toBeLessThan(0.35);
+});
+
+test('the details of Moments, entries and Goals share their cards', async ({ app }) => {
+  const seed = {
+    moments: [{ id: 'tea', title: 'Tea', targetAt: '2027-01-17T07:25:00.000Z' }],
+    entries: [{ id: 'snow', date: '2027-01-02', text: 'Snow '.repeat(1000) }],
+    goals: [{ id: 'read', title: 'Read' }],
+  };
+  await app.open('/days', { seed });
+  for (const path of ['/moments/tea', '/entries/snow', '/goals/read']) {
+    await app.relaunch(path);
+    const image = await exportImage(app.button('Share'));
+    expect(locateColor(image, TEAL).area, path).toBeGreaterThan(0.002);
+  }
+});
+
+test('photo-rotated: a card shows its photo upright', async ({ app, page }) => {
+  await app.open('/entries/snow/edit', {
+    seed: { entries: [{ id: 'snow', date: '2027-01-02', text: 'First snow' }] },
+  });
+  const buffer = await createRotatedJpeg(page);
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    app.button('Add photos').click(),
+  ]);
+  await fileChooser.setFiles({ name: 'rotated.jpg', mimeType: 'image/jpeg', buffer });
+  await expect(page.locator('img[src^="blob:"]')).toBeVisible();
+  await app.button('Save').click();
+  await expect(app.field('Memory')).toBeHidden();
+
+  await app.relaunch('/entries/snow');
+  const topHalf = locateColor(await exportImage(app.button('Share')), ROTATED_JPEG_TOP_COLOR);
+  expect(topHalf.x).toBeCloseTo(0.5, 1);
+  expect(topHalf.y).toBeLessThan(0.2);
+});
+
+test('the card ignores the text size and appearance settings', async ({ app, page }) => {
+  await app.open(STUDIO_PATH, WITH_TRIP);
+  const defaultImage = await exportImage(app.button('Share'));
+  await page.evaluate('dev.services.settings.update({ textScale: 1.3, appearance: "dark" })');
+  const largeTextImage = await exportImage(app.button('Share'));
+  expect(largeTextImage.data.equals(defaultImage.data)).toBe(true);
+});
+
+test.describe('at a fractional pixel ratio', () => {
+  test.use({ deviceScaleFactor: 1.75 });
+
+  test('the image is rendered at full size, not upscaled', async ({ app }) => {
+    await app.open(STUDIO_PATH, WITH_TRIP);
+    await app.radio('Black').click();
+    const image = await exportImage(app.button('Share'));
+    expect(image.width).toBeGreaterThanOrEqual(1440);
+    expect(getMaxEdgeContrast(image)).toBeGreaterThan(190);
+  });
+});
+
+test('denied photo access leads to system Settings', async ({ app, page }) => {
+  await app.open(STUDIO_PATH, { ...WITH_TRIP, knobs: { photoAccess: 'denied' } });
+  await app.button('Save to Photos').click();
+  await expect(app.text('Photo access is off')).toBeVisible();
+  await app.button('Open Settings').click();
+  await expect(page.getByRole('combobox', { name: 'Photo access' })).toBeVisible();
+  await expect(app.text('Saved to Photos')).toHaveCount(0);
+});
+
+test('the Studio of a locked item shows nothing after a cancelled prompt', async ({
+  app,
+  page,
+}) => {
+  await app.open(STUDIO_PATH, WITH_LOCKED_TRIP);
+  await app.button('Unlock Archive').click();
+  await app.button('Cancel').click();
+  await expect(app.text('This item is locked')).toBeVisible();
+  await expect(page.getByText('Secret')).toHaveCount(0);
+  await expect(app.button('Share')).toHaveCount(0);
+});
+
+test('an unlocked Studio works until the app enters the background', async ({ app, page }) => {
+  await app.open(STUDIO_PATH, WITH_LOCKED_TRIP);
+  await app.button('Unlock Archive').click();
+  await app.button('Unlock').click();
+  await app.radio('Rose').click();
+  const image = await exportImage(app.button('Save to Photos'));
+  expect(locateColor(image, ROSE).area).toBeGreaterThan(0.02);
+
+  await app.setVisible(false);
+  await expect(app.text('This item is locked')).toBeVisible();
+  await expect(page.getByText('Secret')).toHaveCount(0);
+});
+
+test("a Moment's preview counts down", async ({ app, page }) => {
+  const moments = [{ id: 'tea', title: 'Tea', targetAt: '2027-01-07T15:30:00.000Z' }];
+  await app.open('/studio/moment/tea', { seed: { moments } });
+  await expect(getPreview(page)).toHaveAccessibleName(/Tea, 03:\d\d:\d\d left/);
+  await page.clock.fastForward('01:00:00');
+  await expect(getPreview(page)).toHaveAccessibleName(/Tea, 02:\d\d:\d\d left/);
+});
