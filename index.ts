@@ -2,6 +2,7 @@
 import 'intl-pluralrules';
 
 import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
 
 import { createApp } from '@/app/app';
 import { createBilling } from '@/lib/billing';
@@ -22,7 +23,7 @@ import { createSyncStore } from '@/lib/sync-store';
 import { createWidgetHost } from '@/lib/widget-host';
 import TimePicker from '@/lib/time-picker';
 import { createServices } from '@/services';
-import { registerWidgets } from '@/widgets/register';
+import { registerAndroidWidgets } from '@/widgets/android/register';
 
 const basics = {
   clock: createClock(),
@@ -45,8 +46,8 @@ const services = createServices({
   sharing: createSharing(),
   speaker: createSpeaker(),
   syncStore: createSyncStore(basics),
-  widgetHost: createWidgetHost(),
+  widgetHost: createWidgetHost(basics.keyValue),
 });
 
 registerRootComponent(createApp({ services, TimePicker }));
-registerWidgets({ services, TimePicker });
+if (Platform.OS === 'android') registerAndroidWidgets({ services, TimePicker });

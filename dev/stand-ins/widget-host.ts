@@ -1,8 +1,38 @@
+import { createStore } from 'zustand';
+
+import {
+  getSelectionKey,
+  IOS_FEED_REQUEST,
+  WIDGET_NAMES,
+  type WidgetName,
+  type WidgetTimeline,
+} from '@/domain/widgets/feed';
 import type { WidgetHost } from '@/services/ports/widget-host';
 
 import type { Basics } from './basics';
 
-// TODO: not built yet.
-export function createDevWidgetHost(_: Basics): WidgetHost {
-  return {};
+export interface PublishedWidget {
+  readonly timeline: WidgetTimeline;
+  readonly selectedId: string | null;
+}
+
+/** The gallery has one configurable Android widget for each name. */
+export function getWidgetId(name: WidgetName): number {
+  return WIDGET_NAMES.indexOf(name);
+}
+
+/** Requests the iOS timeline, the larger of the two, so that the preview bears its full cost. */
+export function createDevWidgetHost({ keyValue }: Basics) {
+  const store = createStore<Partial<Record<WidgetName, PublishedWidget>>>(() => ({}));
+  const readSelectedId = (name: WidgetName) => keyValue.get(getSelectionKey(getWidgetId(name)));
+  const host: WidgetHost = {
+    async getFeedRequest(name) {
+      const selectedId = await readSelectedId(name);
+      return { ...IOS_FEED_REQUEST, selectedIds: selectedId === null ? [] : [selectedId] };
+    },
+    async publishTimeline(name, timeline) {
+      store.setState({ [name]: { timeline, selectedId: await readSelectedId(name) } });
+    },
+  };
+  return { ...host, store };
 }

@@ -5,7 +5,7 @@ import type { Language } from '@/services/language';
 const MINUTES_PER_HOUR = 60;
 const HOURS_PER_DAY = 24;
 
-function formatRelativeDate({ t, format }: Language, date: IsoDate, today: IsoDate): string {
+export function formatRelativeDate({ t, format }: Language, date: IsoDate, today: IsoDate): string {
   const dayOffset = daysBetween(today, date);
   if (dayOffset === 0) return t('count.today');
   if (dayOffset === 1) return t('moments.tomorrow');

@@ -1,11 +1,51 @@
+import { WIDGET_NAMES, type WidgetName } from '@/domain/widgets/feed';
 import type { Core } from '@/services/core';
+import { createDuty, type Duty } from '@/services/duty';
+import { stopAll } from '@/services/events';
 import type { Stop } from '@/services/ports/clock';
+import { createQueue } from '@/services/queue';
+
+import { buildTimeline } from './feed';
+import { SOURCE_KINDS } from './records';
+
+// Longer than the screen transition that follows a save.
+const REFRESH_DELAY_MS = 800;
 
 export interface Widgets {
+  /** Keeps the WidgetHost in sync with the records, settings and clock until stopped. */
   start(): Stop;
+  /** Republishes `name` immediately, also without `start`. A failure is emitted as a `problem`. */
+  refresh(name: WidgetName): Promise<void>;
 }
 
-// TODO: not built yet.
-export function createWidgets(_: Core): Widgets {
-  return { start: () => () => undefined };
+export function createWidgets(core: Core): Widgets {
+  const { widgetHost } = core.ports;
+  // Concurrent builds would run their batches within the same frame.
+  const enqueue = createQueue();
+
+  async function updateWidget(name: WidgetName) {
+    const request = await widgetHost.getFeedRequest(name);
+    if (!request) return;
+    await core.open();
+    await widgetHost.publishTimeline(name, await buildTimeline(core, name, request));
+  }
+
+  function createRefreshTask(name: WidgetName): Duty {
+    return createDuty(core, {
+      work: () => enqueue(() => updateWidget(name)),
+      kinds: SOURCE_KINDS[name],
+      settings: ['accent'],
+      delayMs: REFRESH_DELAY_MS,
+      failure: 'widgets.updateFailed',
+    });
+  }
+
+  const refreshTasks = Object.fromEntries(
+    WIDGET_NAMES.map((name) => [name, createRefreshTask(name)]),
+  ) as Record<WidgetName, Duty>;
+
+  return {
+    start: () => stopAll(...WIDGET_NAMES.map((name) => refreshTasks[name].start())),
+    refresh: (name) => refreshTasks[name].runNow(),
+  };
 }

@@ -36,7 +36,7 @@ export function createTestPorts({ folder, now, zone, name }, given = {}) {
     sharing: createTestSharing(basics),
     speaker: createTestSpeaker(basics),
     syncStore: createTestSyncStore(basics),
-    widgetHost: createTestWidgetHost(basics),
+    widgetHost: createTestWidgetHost(),
     ...basics,
   };
 }

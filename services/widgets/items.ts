@@ -1,0 +1,85 @@
+import { daysBetween, type IsoDate } from '@/domain/calendar/iso-date';
+import { localTime, type Zone } from '@/domain/calendar/local-time';
+import { countDay } from '@/domain/days/count';
+import { streakOn } from '@/domain/goals/streak';
+import { countMoment } from '@/domain/moments/countdown';
+import type { MomentSummary } from '@/domain/moments/list-order';
+import type { DayTarget } from '@/domain/widgets/day-ranking';
+import type { WidgetItem } from '@/domain/widgets/feed';
+import type { GoalStanding } from '@/services/goals/standings';
+import type { Language } from '@/services/language';
+import { countParts, countText, streakText } from '@/services/language/wording';
+import { formatRelativeDate } from '@/services/moments/format';
+
+export interface EntryContext {
+  readonly language: Language;
+  readonly zone: Zone;
+  /** The start of the entry being built, and its local date. */
+  readonly now: number;
+  readonly today: IsoDate;
+  /** True for the entry that never expires, whose text must not depend on `today`. */
+  readonly isFallback: boolean;
+}
+
+function formatAbsoluteDate({ format }: Language, date: IsoDate) {
+  return {
+    valueText: format.date(date, 'medium'),
+    figure: format.date(date, 'monthAndDay'),
+    caption: date.slice(0, 4),
+  };
+}
+
+export function buildDayItem({ day, target }: DayTarget, context: EntryContext): WidgetItem {
+  const { language, today, isFallback } = context;
+  const identity = { id: day.id, kind: 'day', title: day.title, targetISO: target } as const;
+  if (isFallback) return { ...identity, ...formatAbsoluteDate(language, target) };
+
+  const count = countDay(day, today);
+  const { value, caption } = countParts(language, count);
+  return {
+    ...identity,
+    valueText: countText(language, count),
+    figure: value,
+    caption: caption || language.format.date(target, 'noYear'),
+  };
+}
+
+/** The text names the target rather than the time left, because only iOS can redraw each second. */
+export function buildMomentItem(moment: MomentSummary, context: EntryContext): WidgetItem {
+  const { language, zone, now, today, isFallback } = context;
+  const { id, title, targetAt } = moment;
+  const identity = { id, kind: 'moment', title, targetISO: targetAt } as const;
+  const target = localTime(Date.parse(targetAt), zone);
+  if (isFallback) return { ...identity, ...formatAbsoluteDate(language, target.date) };
+
+  const caption = formatRelativeDate(language, target.date, today);
+  if (countMoment(moment, now).reached) {
+    const reachedText = language.t('count.reached');
+    return { ...identity, valueText: reachedText, figure: reachedText, caption };
+  }
+  // With seconds, the time would look like a stopped countdown.
+  const timeText = language.format.time(target.time.slice(0, 'HH:mm'.length));
+  return {
+    ...identity,
+    valueText: `${caption} ${timeText}`,
+    figure: timeText,
+    caption,
+    // The clock format has no unit above hours, which is unreadable beyond tomorrow.
+    timerStyle: daysBetween(today, target.date) <= 1 ? 'clock' : 'relative',
+  };
+}
+
+export function buildGoalItem({ goal, recent }: GoalStanding, context: EntryContext): WidgetItem {
+  const { language, today } = context;
+  const streak = streakOn(recent, today);
+  return {
+    id: goal.id,
+    kind: 'goal',
+    title: goal.title,
+    targetISO: today,
+    valueText: streakText(language, streak),
+    figure: language.format.number(streak),
+    caption: language.t('count.streakCaption'),
+    isChecked: recent.days.includes(today),
+  };
+}

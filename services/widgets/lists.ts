@@ -1,0 +1,111 @@
+import { instantAt, isoInstant } from '@/domain/calendar/local-time';
+import { orderMoments, type MomentSummary } from '@/domain/moments/list-order';
+import type { WidgetList, WidgetName } from '@/domain/widgets/feed';
+import type { GoalStanding } from '@/services/goals/standings';
+
+import { buildDayItem, buildGoalItem, buildMomentItem, type EntryContext } from './items';
+import type { FeedRecords } from './records';
+
+/** The overview has no item selection, so it needs only the rows of the tallest widget. */
+const OVERVIEW_ITEM_LIMIT = 12;
+
+/** Goals are due every day, so any beyond this count go last instead of displacing every Day. */
+const OVERVIEW_LEADING_GOAL_COUNT = 2;
+
+export interface ListContext extends EntryContext {
+  /** Whether the item with `id`, at `index` in the ranking, belongs in the snapshot. */
+  isIncluded(id: string, index: number): boolean;
+}
+
+function formatToday({ language, today, isFallback }: EntryContext): string {
+  return isFallback ? '' : language.format.date(today, 'noYear');
+}
+
+function filterUpcomingMoments(moments: readonly MomentSummary[], { now }: EntryContext) {
+  const cutoff = isoInstant(now);
+  return moments.filter(({ targetAt }) => targetAt > cutoff);
+}
+
+function isGoalDue({ goal, recent }: GoalStanding, { today }: EntryContext): boolean {
+  return goal.startDate <= today && !recent.days.includes(today);
+}
+
+function buildDayList({ rankDays }: FeedRecords, context: ListContext): WidgetList {
+  const ranking = rankDays(context.today);
+  return {
+    subtitle: formatToday(context),
+    totalCount: ranking.length,
+    items: ranking
+      .filter(({ day }, index) => context.isIncluded(day.id, index))
+      .map((dayTarget) => buildDayItem(dayTarget, context)),
+  };
+}
+
+function buildMomentList({ moments }: FeedRecords, context: ListContext): WidgetList {
+  const pastCount = moments.length - filterUpcomingMoments(moments, context).length;
+  return {
+    subtitle: '',
+    totalCount: moments.length,
+    items: orderMoments(moments, pastCount)
+      .filter(({ id }, index) => context.isIncluded(id, index))
+      .map((moment) => buildMomentItem(moment, context)),
+  };
+}
+
+/** Goals that are due come first, so that a short list can reach each of them. */
+function buildGoalList({ standings }: FeedRecords, context: ListContext): WidgetList {
+  const dueGoals = standings.filter((standing) => isGoalDue(standing, context));
+  const otherGoals = standings.filter((standing) => !isGoalDue(standing, context));
+  const goalCount = standings.filter(({ goal }) => goal.startDate <= context.today).length;
+  const checkedCount = goalCount - dueGoals.length;
+  const { t } = context.language;
+  return {
+    subtitle: goalCount > 0 ? t('goals.todayProgress', { checkedCount, goalCount }) : '',
+    progress: goalCount > 0 ? checkedCount / goalCount : 0,
+    totalCount: standings.length,
+    items: [...dueGoals, ...otherGoals]
+      .filter(({ goal }, index) => context.isIncluded(goal.id, index))
+      .map((standing) => buildGoalItem(standing, context)),
+  };
+}
+
+/** In chronological order. A Day is due at the start of its date, and a Goal at the end of today. */
+function buildOverviewList(records: FeedRecords, context: ListContext): WidgetList {
+  const { language, today, zone } = context;
+  const days = records.rankDays(today).filter(({ isPast }) => !isPast);
+  const moments = filterUpcomingMoments(records.moments, context);
+  const goals = records.standings.filter((standing) => isGoalDue(standing, context));
+  // Pinned Days rank first whatever their date, so the nearest Days may follow all of them.
+  const pinnedCount = days.filter(({ day }) => day.pinned).length;
+  const endOfToday = instantAt(today, '23:59:59', zone);
+  const toDoText = language.t('widgets.toDo');
+  const candidates = [
+    ...days.slice(0, pinnedCount + OVERVIEW_ITEM_LIMIT).map((dayTarget) => ({
+      dueAt: instantAt(dayTarget.target, '00:00', zone),
+      buildItem: () => buildDayItem(dayTarget, context),
+    })),
+    ...moments.slice(0, OVERVIEW_ITEM_LIMIT).map((moment) => ({
+      dueAt: Date.parse(moment.targetAt),
+      buildItem: () => buildMomentItem(moment, context),
+    })),
+    ...goals.slice(0, OVERVIEW_ITEM_LIMIT).map((standing, index) => ({
+      dueAt: index < OVERVIEW_LEADING_GOAL_COUNT ? endOfToday : Number.MAX_SAFE_INTEGER,
+      buildItem: () => ({ ...buildGoalItem(standing, context), valueText: toDoText }),
+    })),
+  ];
+  return {
+    subtitle: formatToday(context),
+    totalCount: days.length + moments.length + goals.length,
+    items: candidates
+      .sort((first, second) => first.dueAt - second.dueAt)
+      .slice(0, OVERVIEW_ITEM_LIMIT)
+      .map(({ buildItem }) => buildItem()),
+  };
+}
+
+export const LIST_BUILDERS: Record<WidgetName, typeof buildDayList> = {
+  DaysWidget: buildDayList,
+  MomentsWidget: buildMomentList,
+  GoalsWidget: buildGoalList,
+  OverviewWidget: buildOverviewList,
+};

@@ -1,0 +1,41 @@
+import type { MomentSummary } from '@/domain/moments/list-order';
+import type { Kind } from '@/domain/records/kinds';
+import { createDayRanker, type DayRanker } from '@/domain/widgets/day-ranking';
+import type { WidgetName } from '@/domain/widgets/feed';
+import type { Core } from '@/services/core';
+import { readSortedDays } from '@/services/days/list';
+import { readActiveGoals, readStandings, type GoalStanding } from '@/services/goals/standings';
+import { readMomentSummaries } from '@/services/moments/list';
+
+/** The record kinds that each widget reads. A change to any other kind does not rebuild it. */
+export const SOURCE_KINDS: Record<WidgetName, readonly Kind[]> = {
+  DaysWidget: ['day'],
+  MomentsWidget: ['moment'],
+  GoalsWidget: ['goal', 'checkIn'],
+  OverviewWidget: ['day', 'moment', 'goal', 'checkIn'],
+};
+
+export interface FeedRecords {
+  readonly rankDays: DayRanker;
+  /** Sorted by `targetAt`. */
+  readonly moments: readonly MomentSummary[];
+  readonly standings: readonly GoalStanding[];
+}
+
+/** Reads the active items of the kinds that `name` shows. */
+export function readFeedRecords({ library, time }: Core, name: WidgetName): Promise<FeedRecords> {
+  const kinds = SOURCE_KINDS[name];
+  const today = time.today();
+  return library.read(async (reader) => {
+    const dayEntries = kinds.includes('day')
+      ? (await readSortedDays(reader, { sort: 'own', today })).entries
+      : [];
+    return {
+      rankDays: createDayRanker(dayEntries.map(({ day }) => day)),
+      moments: kinds.includes('moment') ? await readMomentSummaries(reader) : [],
+      standings: kinds.includes('goal')
+        ? await readStandings(reader, await readActiveGoals(reader), today)
+        : [],
+    };
+  });
+}

@@ -1,0 +1,85 @@
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import IconButton from '@/components/ui/icon-button';
+import Loaded from '@/components/ui/loaded';
+import NoticeBar from '@/components/ui/notice-bar';
+import Screen from '@/components/ui/screen';
+import Text from '@/components/ui/text';
+import ThemeProvider from '@/components/ui/theme-provider';
+import { SPACE } from '@/constants/tokens';
+import type { WidgetName, WidgetSnapshot } from '@/domain/widgets/feed';
+import { useOpening } from '@/hooks/start-up/use-opening';
+import { useAction } from '@/hooks/use-action';
+import { useLanguage } from '@/hooks/use-language';
+import { useQuery } from '@/hooks/use-query';
+import { buildFullSnapshot } from '@/services/widgets/feed';
+import { readSelection, saveSelection } from '@/services/widgets/selection';
+import type { Query } from '@/stores/query';
+
+import ItemPicker from './item-picker';
+
+interface Choices {
+  readonly items: WidgetSnapshot;
+  readonly selectedId: string | null;
+}
+
+const CHOICES_QUERY: Query<Choices, [WidgetName, number]> = {
+  kinds: ['day', 'moment', 'goal'],
+  async read(services, name, widgetId) {
+    await services.open();
+    return {
+      items: await buildFullSnapshot(services, name),
+      selectedId: await readSelection(services, widgetId),
+    };
+  },
+};
+
+interface Props {
+  readonly name: WidgetName;
+  readonly widgetId: number;
+  readonly onFinish: (result: 'ok' | 'cancel') => void;
+}
+
+/** The root of the activity that the launcher opens when a widget is added or reconfigured. */
+export default function ConfigurationScreen({ name, widgetId, onFinish }: Props) {
+  const { t } = useLanguage();
+  const runAction = useAction();
+  const startup = useOpening();
+  const choices = useQuery(CHOICES_QUERY, name, widgetId);
+
+  async function selectItem(itemId: string | null) {
+    const isSaved = await runAction(async (services) => {
+      await saveSelection(services, widgetId, itemId);
+      await services.widgets.refresh(name);
+    }, 'save');
+    if (isSaved) onFinish('ok');
+  }
+
+  if (startup.status === 'loading') return null;
+  return (
+    <SafeAreaProvider>
+      <ThemeProvider>
+        <Screen>
+          <View style={styles.header}>
+            <IconButton
+              icon="close"
+              label={t('common.cancel')}
+              onPress={() => onFinish('cancel')}
+            />
+            <Text variant="heading" role="heading" maxFontSizeMultiplier={1.5} style={styles.title}>
+              {t('widgets.picker.title')}
+            </Text>
+          </View>
+          <Loaded from={choices}>{(data) => <ItemPicker {...data} onSelect={selectItem} />}</Loaded>
+        </Screen>
+        <NoticeBar />
+      </ThemeProvider>
+    </SafeAreaProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', padding: SPACE.sm },
+  title: { flex: 1 },
+});

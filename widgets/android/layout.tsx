@@ -1,0 +1,108 @@
+// The library calls these components outside React, where React Compiler's cache hook would throw.
+'use no memo';
+
+import type { PropsWithChildren } from 'react';
+import { FlexWidget, TextWidget, type ClickActionProps } from 'react-native-android-widget';
+
+import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
+import type { WidgetContent, WidgetPalette } from '@/domain/widgets/feed';
+
+import ItemList from './item-list';
+import { getItemLinkProps, getLinkProps, type LayoutProps, type WidgetSize } from './layout-props';
+import SingleItem from './single-item';
+import { TEXT_STYLES } from './styles';
+import WidgetIcon, { type WidgetIconName } from './widget-icon';
+
+const MIN_LIST_WIDTH = 240;
+
+interface PageProps extends PropsWithChildren {
+  readonly palette: WidgetPalette;
+  readonly link: ClickActionProps;
+}
+
+interface MessageProps {
+  readonly palette: WidgetPalette;
+  readonly icon: WidgetIconName;
+  readonly text: string;
+  readonly url: string;
+}
+
+function WidgetPage({ palette, link, children }: PageProps) {
+  return (
+    <FlexWidget
+      {...link}
+      style={{
+        width: 'match_parent',
+        height: 'match_parent',
+        alignItems: 'center',
+        justifyContent: 'center',
+        backgroundColor: palette.page,
+        borderRadius: RADIUS.dialog,
+        borderLeftWidth: SIZE.spine,
+        borderColor: palette.accent,
+      }}
+    >
+      {children}
+    </FlexWidget>
+  );
+}
+
+function MessagePage({ palette, icon, text, url }: MessageProps) {
+  return (
+    <WidgetPage palette={palette} link={getLinkProps(url, text)}>
+      <WidgetIcon name={icon} size={SIZE.swatch} palette={palette} />
+      <TextWidget
+        text={text}
+        maxLines={3}
+        truncate="END"
+        style={{
+          ...TEXT_STYLES.message,
+          marginTop: SPACE.sm,
+          marginHorizontal: SPACE.md,
+          color: palette.ink,
+        }}
+      />
+    </WidgetPage>
+  );
+}
+
+function renderPage(props: LayoutProps, selectedId: string | null) {
+  const { content, palette, size } = props;
+  const { items, labels, listUrl } = content;
+  if (items.length === 0) {
+    return <MessagePage palette={palette} icon="add" text={labels.empty} url={content.addUrl} />;
+  }
+  if (size.width >= MIN_LIST_WIDTH || content.name === 'OverviewWidget') {
+    return (
+      <WidgetPage
+        palette={palette}
+        link={getLinkProps(listUrl, `${labels.title} ${content.subtitle}`)}
+      >
+        <ItemList {...props} />
+      </WidgetPage>
+    );
+  }
+  const item = selectedId === null ? items[0] : items.find(({ id }) => id === selectedId);
+  if (!item) {
+    return (
+      <MessagePage palette={palette} icon="unavailable" text={labels.unavailable} url={listUrl} />
+    );
+  }
+  return (
+    <WidgetPage palette={palette} link={getItemLinkProps(content, item)}>
+      <SingleItem {...props} item={item} />
+    </WidgetPage>
+  );
+}
+
+/** Renders both schemes, so that the launcher can switch between them without the app. */
+export function renderAndroidWidget(
+  content: WidgetContent,
+  size: WidgetSize,
+  selectedId: string | null,
+) {
+  return {
+    light: renderPage({ content, size, palette: content.palettes.light }, selectedId),
+    dark: renderPage({ content, size, palette: content.palettes.dark }, selectedId),
+  };
+}

@@ -1,4 +1,0 @@
-import type { Handover } from '@/hooks/use-services';
-
-// TODO: not built yet.
-export function registerWidgets(_: Handover): void {}
