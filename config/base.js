@@ -19,16 +19,14 @@ module.exports = {
   android: {
     package: APP_ID,
     blockedPermissions: [
+      'android.permission.CAMERA',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
     ],
   },
   plugins: [
     ['expo-localization', { supportedLocales: ['en', 'zh-Hans'] }],
-    [
-      'expo-image-picker',
-      { photosPermission: false, cameraPermission: false, microphonePermission: false },
-    ],
+    ['expo-image-picker', { microphonePermission: false }],
     [
       'expo-audio',
       {

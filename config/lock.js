@@ -1,10 +1,5 @@
 module.exports = {
   // expo-screen-capture declares this permission for screenshot detection, which is unused.
   android: { blockedPermissions: ['android.permission.READ_MEDIA_IMAGES'] },
-  plugins: [
-    [
-      'expo-local-authentication',
-      { faceIDPermission: 'Countdown Memory uses Face ID to unlock your Archive.' },
-    ],
-  ],
+  plugins: ['expo-local-authentication'],
 };

@@ -5,6 +5,7 @@ import { expectBilling } from './expectations/billing';
 import { expectBrand } from './expectations/brand';
 import { expectCloud } from './expectations/cloud';
 import { expectLock } from './expectations/lock';
+import { expectPurposeStrings } from './expectations/purpose-strings';
 import { expectReminders } from './expectations/reminders';
 import { expectStudio } from './expectations/studio';
 import { expectWidgets } from './expectations/widgets';
@@ -14,6 +15,7 @@ import { checkSyntax } from './syntax';
 const EXPECTATIONS = [
   expectBase,
   expectBrand,
+  expectPurposeStrings,
   expectReminders,
   expectLock,
   expectBackup,
