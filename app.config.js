@@ -6,6 +6,7 @@ module.exports = merge.all([
   require('./config/brand'),
   require('./config/purpose-strings'),
   require('./config/reminders'),
+  require('./config/unused-permissions'),
   require('./config/lock'),
   require('./config/backup'),
   require('./config/studio'),
