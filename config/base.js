@@ -25,7 +25,7 @@ module.exports = {
     ],
   },
   plugins: [
-    ['expo-localization', { supportedLocales: ['en', 'zh-Hans'] }],
+    ['expo-localization', { supportedLocales: ['en', 'zh-Hans'], supportsRTL: false }],
     ['expo-image-picker', { microphonePermission: false }],
     [
       'expo-audio',
