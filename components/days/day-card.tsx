@@ -66,5 +66,6 @@ const styles = StyleSheet.create({
   },
   besideHandle: { paddingRight: DRAG_HANDLE_INSET },
   cover: { width: SIZE.thumbnail, height: SIZE.thumbnail, marginRight: 'auto' },
-  labels: { flexGrow: 1, flexShrink: 1 },
+  // No `flexShrink`: Yoga would then ignore `flexBasis`, and the count would never wrap on phones.
+  labels: { flexGrow: 1, maxWidth: '100%' },
 });
