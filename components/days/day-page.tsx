@@ -64,5 +64,6 @@ export default function DayPage({ day }: { readonly day: Day }) {
 
 const styles = StyleSheet.create({
   page: { paddingBottom: SPACE.xs },
-  cover: { aspectRatio: COVER_ASPECT_RATIO, marginBottom: SPACE.md },
+  // Without `width`, Yoga subtracts the margin from the height and narrows the cover to match.
+  cover: { width: '100%', aspectRatio: COVER_ASPECT_RATIO, marginBottom: SPACE.md },
 });
