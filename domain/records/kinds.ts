@@ -32,7 +32,6 @@ export type Timeline = RecordOf<'timeline'>;
 export type Entry = RecordOf<'entry'>;
 export type Photo = RecordOf<'photo'>;
 export type Goal = RecordOf<'goal'>;
-export type CheckIn = RecordOf<'checkIn'>;
 export type CardStyle = RecordOf<'cardStyle'>;
 export type Item = RecordOf<ItemKind>;
 

@@ -1,6 +1,6 @@
 const BATCH_FORMAT = 1;
 
-/** Leaves room for the envelope within the limit of 700 KB per batch. */
+/** Leaves space for the envelope within the limit of 700 KB per batch. */
 const MAX_PAYLOAD_BYTES = 690_000;
 
 function encodeBatch(serializedChanges: readonly string[]): Uint8Array {

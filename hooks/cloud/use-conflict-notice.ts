@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useNotice } from '@/hooks/use-notice';
 import { useServices } from '@/hooks/use-services';
 
-/** Tells the owner when a conflict copy is moved to the Trash. */
+/** Tells the user when a conflict copy is moved to the Trash. */
 export function useConflictNotice(): void {
   const services = useServices();
   const showNotice = useNotice();

@@ -26,7 +26,7 @@ export interface AccountStatus {
 export interface CloudBlob {
   /** The provider's handle. */
   readonly ref: string;
-  /** A marker has no content. Its absence shows that the owner wiped the cloud data. */
+  /** A marker has no content. Its absence shows that the user wiped the cloud data. */
   readonly type: 'batch' | 'photo' | 'marker';
   readonly id: string;
   readonly size: number;
@@ -51,7 +51,7 @@ export interface CompactionRequest {
   readonly expiredItemIds: readonly string[];
 }
 
-/** The owner's cloud account. Every call is safe to repeat after a failure. */
+/** The user's cloud account. Every call is safe to repeat after a failure. */
 export interface SyncStore {
   /** The provider's product name, for display. */
   readonly providerName: string;

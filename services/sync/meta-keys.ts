@@ -2,7 +2,7 @@
 export const META_KEYS = {
   /** The account that this library syncs with. */
   accountId: 'sync.accountId',
-  /** The account to which the owner chose not to upload. */
+  /** The account to which the user chose not to upload. */
   declinedAccountId: 'sync.declinedAccountId',
   markerRef: 'sync.markerRef',
   cursor: 'sync.cursor',

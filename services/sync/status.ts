@@ -1,7 +1,7 @@
 import { AppError } from '@/services/errors';
 import { SyncError } from '@/services/ports/sync-store';
 
-/** `accountChanged` and `cloudWiped` block uploads until the owner confirms them. */
+/** `accountChanged` and `cloudWiped` block uploads until the user confirms them. */
 export type LinkState = 'unknown' | 'linked' | 'signedOut' | 'accountChanged' | 'cloudWiped';
 
 export type SyncState = 'checking' | 'localOnly' | 'waiting' | 'syncing' | 'upToDate';
@@ -9,7 +9,7 @@ export type SyncState = 'checking' | 'localOnly' | 'waiting' | 'syncing' | 'upTo
 export interface SyncProgress {
   readonly link: LinkState;
   readonly canConnect: boolean;
-  /** The owner has yet to answer whether to upload to a different or wiped account. */
+  /** The user has yet to answer whether to upload to a different or wiped account. */
   readonly isConfirmationPending: boolean;
   readonly isRunning: boolean;
   /** Why the last run failed, or null. */
@@ -17,7 +17,7 @@ export interface SyncProgress {
   readonly pendingChangeCount: number;
   readonly pendingUploadCount: number;
   readonly pendingDownloadCount: number;
-  /** Conflict copies that the owner has not acknowledged. Null until it is loaded. */
+  /** Conflict copies that the user has not acknowledged. Null until it is loaded. */
   readonly conflictCount: number | null;
   readonly hasSkippedRecords: boolean;
   readonly lastSyncedAt: number | null;

@@ -2,4 +2,3 @@ export { hasZipSignature, MAX_ENTRY_COUNT } from './directory';
 export type { ZipEntry } from './layouts';
 export { assertEntrySize, listZipEntries, readZipEntry } from './reader';
 export { createZipWriter, type ZipWriter } from './writer';
-export { ZipError } from './zip-error';

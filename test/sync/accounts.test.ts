@@ -31,7 +31,7 @@ test('the first sign-in uploads existing data without asking', async () => {
   expect(readCloudText(phone.ports.syncStore.cloud)).toContain('Picnic');
 });
 
-test("a different account's data is not pulled before the owner confirms", async () => {
+test("a different account's data is not pulled before the user confirms", async () => {
   const { phone } = await createSyncedPair();
   const other = await createSyncedPair({ categories: [{ name: 'Work' }] });
   other.cloud.accountId = 'second';

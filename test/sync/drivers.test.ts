@@ -13,7 +13,7 @@ describe('Drive', () => {
   });
   afterEach(() => drive.close());
 
-  test('has no account until the owner consents', async () => {
+  test('has no account until the user consents', async () => {
     drive.state.hasConsent = false;
     expect(await store.status()).toEqual({ accountId: null, canConnect: true });
     await store.connect();
@@ -86,7 +86,7 @@ describe('CloudKit', () => {
     await expect(cloudKit.createStore().status()).rejects.toMatchObject({ code: 'unavailable' });
   });
 
-  test('does not recreate a zone that the owner deleted in order to upload', async () => {
+  test('does not recreate a zone that the user deleted in order to upload', async () => {
     const cloudKit = createCloudKitProvider();
     const store = cloudKit.createStore();
     await store.initialize();

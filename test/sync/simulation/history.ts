@@ -2,12 +2,12 @@ import { belongsToArchive, isItem, wordsOf } from '@/domain/records/items';
 
 const formatStamp = ({ updatedAt, updatedBy }) => `${updatedAt} ${updatedBy}`;
 
-/** Records what the owner did on each device. It does not use the merge rules under test. */
+/** Records what the user did on each device. It does not use the merge rules under test. */
 export function createHistory() {
   const history = {
-    /** Every text that the owner wrote. */
+    /** Every text that the user wrote. */
     writtenTexts: new Set(),
-    /** Texts that the owner overwrote or erased on a device that was showing them. */
+    /** Texts that the user overwrote or erased on a device that was showing them. */
     discardedTexts: new Set(),
     /** By `kind id`: the latest action that created, moved or imported the record. */
     lastPlacements: new Map(),
