@@ -1,10 +1,17 @@
-import { ACCENTS, PALETTES, type Palette, type Scheme } from './tokens';
+import { ACCENTS, PALETTES, SIZE, type Palette, type Scheme } from './tokens';
 
 export interface Theme {
   readonly scheme: Scheme;
   readonly colors: Palette & { readonly accent: string };
-  /** The owner's text size, on top of the system's. */
+  /** The text size setting times the system's font scale. Text must not be scaled natively too. */
   readonly textScale: number;
+}
+
+/** Layouts need this many points of width per unit of text scale: 200% fits a 320-point screen. */
+const WIDTH_PER_TEXT_SCALE = 160;
+
+export function limitTextScale(textScale: number, windowWidth: number): number {
+  return Math.min(textScale, Math.min(windowWidth, SIZE.dialog) / WIDTH_PER_TEXT_SCALE);
 }
 
 function distance(one: string, other: string): number {

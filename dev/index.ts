@@ -5,6 +5,8 @@ import { createServices } from '@/services';
 
 import { mountPanel } from './panel/mount';
 import { chooseDevPorts } from './settings';
+import { installFontScale } from './stand-ins/font-scale';
+import { installKeyboardHandling } from './stand-ins/keyboard';
 import { installMoveLayoutEvents } from './stand-ins/layout-events';
 import './stand-ins/stack-screens.css';
 import TimePicker from './stand-ins/time-picker';
@@ -14,6 +16,8 @@ const ports = chooseDevPorts();
 const services = createServices(ports);
 const workbench = createWorkbench(services, ports);
 
+installFontScale();
+installKeyboardHandling();
 installMoveLayoutEvents();
 registerRootComponent(createApp({ services, TimePicker }));
 mountPanel(workbench);

@@ -1,12 +1,8 @@
-import { useWindowDimensions } from 'react-native';
-
 import { TYPE, type TypeVariant } from '@/constants/tokens';
 
-import { useTheme } from './use-theme';
+import { useTextScale } from './use-text-scale';
 
-/** The height of one line on screen, after the owner's and the system's text sizes. */
+/** Returns the height of one line of `variant` at the current text scale. */
 export function useLineHeight(variant: TypeVariant): number {
-  const { textScale } = useTheme();
-  const { fontScale } = useWindowDimensions();
-  return Math.round(TYPE[variant].lineHeight * textScale) * fontScale;
+  return Math.round(TYPE[variant].lineHeight * useTextScale());
 }

@@ -32,7 +32,9 @@ export default function TimePicker(props: TimePickerProps) {
       onPress={() => DateTimePickerAndroid.open({ ...picker, is24Hour: uses24Hours })}
       style={({ pressed }) => [styles.button, pressed && styles.pressed]}
     >
-      <Text style={[styles.time, { color: accent, fontSize }]}>{text}</Text>
+      <Text allowFontScaling={false} style={[styles.time, { color: accent, fontSize }]}>
+        {text}
+      </Text>
     </Pressable>
   );
 }

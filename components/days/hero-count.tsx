@@ -33,7 +33,6 @@ export default function HeroCount({ count, color }: Props) {
       <Text
         variant="hero"
         color={color}
-        allowFontScaling={false}
         style={{ fontSize: TYPE.hero.fontSize * scale, lineHeight: TYPE.hero.lineHeight * scale }}
       >
         {value}

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import Text from '@/components/ui/text';
-import { SIZE, SPACE, TYPE } from '@/constants/tokens';
+import { SIZE, SPACE } from '@/constants/tokens';
 import { countMoment, getProgress } from '@/domain/moments/countdown';
 import type { Moment } from '@/domain/records/kinds';
 import { useTick } from '@/hooks/moments/use-tick';
@@ -46,8 +46,8 @@ export default function CountdownRing({ moment, color }: Props) {
           transform={`rotate(-90 ${CENTER} ${CENTER})`}
         />
       </Svg>
-      {/* The ring has a fixed diameter, so the digits ignore both text size settings. */}
-      <Text centered color={color} allowFontScaling={false} style={TYPE.timer}>
+      {/* The ring has a fixed diameter, so the digits must not grow. */}
+      <Text variant="timer" centered color={color} maxFontSizeMultiplier={1}>
         {countdownText(language, countdown)}
       </Text>
       <Text variant="caption" centered maxFontSizeMultiplier={1.5}>

@@ -22,6 +22,7 @@ export default function SecondsRow({ value, isInvalid, onChange }: Props) {
   return (
     <Row label={t('moments.seconds')}>
       <TextInput
+        allowFontScaling={false}
         aria-label={t('moments.seconds')}
         inputMode="numeric"
         returnKeyType="done"

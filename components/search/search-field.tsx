@@ -21,6 +21,7 @@ export default function SearchField({ value, onChange }: Props) {
     <Page style={styles.field}>
       <Icon name="magnify" tone="muted" />
       <TextInput
+        allowFontScaling={false}
         autoFocus
         autoCorrect={false}
         autoCapitalize="none"

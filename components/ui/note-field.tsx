@@ -39,6 +39,7 @@ export default function NoteField({
           {`${input.value}\n `}
         </Text>
         <TextInput
+          allowFontScaling={false}
           multiline
           scrollEnabled={false}
           aria-label={label}

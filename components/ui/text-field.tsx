@@ -38,6 +38,7 @@ export default function TextField({
         {label}
       </Text>
       <TextInput
+        allowFontScaling={false}
         aria-label={label}
         placeholderTextColor={colors.muted}
         cursorColor={colors.accent}

@@ -6,7 +6,7 @@ import { useTheme } from '@/hooks/use-theme';
 
 export type Tone = keyof Theme['colors'];
 
-interface Props extends TextProps {
+interface Props extends Omit<TextProps, 'allowFontScaling'> {
   readonly variant?: TypeVariant;
   readonly tone?: Tone;
   /** For a colour that comes from data, such as a category's. */
@@ -19,16 +19,20 @@ export function scaledType(variant: TypeVariant, textScale: number) {
   return { fontSize: fontSize * textScale, lineHeight: Math.round(lineHeight * textScale) };
 }
 
-export default function Text({ variant = 'body', tone, color, centered, style, ...rest }: Props) {
+/** Applies the theme's `textScale`, so `maxFontSizeMultiplier` limits the app's setting too. */
+export default function Text(props: Props) {
+  const { variant = 'body', tone, color, centered, maxFontSizeMultiplier, style, ...rest } = props;
   const { colors, textScale } = useTheme();
+  const scale = Math.min(textScale, maxFontSizeMultiplier ?? Infinity);
   return (
     <NativeText
       {...rest}
+      allowFontScaling={false}
       style={[
         styles[variant],
         styles.digits,
         centered && styles.centered,
-        textScale !== 1 && scaledType(variant, textScale),
+        scale !== 1 && scaledType(variant, scale),
         { color: color ?? colors[tone ?? (variant === 'caption' ? 'muted' : 'ink')] },
         style,
       ]}

@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import {
   configureFonts,
   MD3DarkTheme,
@@ -9,7 +9,7 @@ import {
   type MD3Theme,
 } from 'react-native-paper';
 
-import { accentOf, themeFor, type Theme } from '@/constants/theme';
+import { accentOf, limitTextScale, themeFor, type Theme } from '@/constants/theme';
 import { FONTS } from '@/constants/tokens';
 import { useSetting } from '@/hooks/use-setting';
 import { useStillness } from '@/hooks/use-stillness';
@@ -53,7 +53,8 @@ export default function ThemeProvider({ children }: PropsWithChildren) {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const appearance = useSetting('appearance');
   const accent = useSetting('accent');
-  const textScale = useSetting('textScale');
+  const { fontScale, width } = useWindowDimensions();
+  const textScale = limitTextScale(useSetting('textScale') * fontScale, width);
   const still = useStillness();
   const scheme = appearance === 'system' ? systemScheme : appearance;
   const theme = themeFor(scheme, accent, textScale);

@@ -2,6 +2,7 @@ import type { Workbench } from '@/dev/workbench';
 
 import ClockSection from './clock-section';
 import CloudSection from './cloud-section';
+import DisplaySection from './display-section';
 import LockSection from './lock-section';
 import NotificationsSection from './notifications-section';
 import PhotosSection from './photos-section';
@@ -14,6 +15,7 @@ export default function Sections(workbench: Workbench) {
     <>
       <SampleSection {...workbench} />
       <ClockSection {...workbench} />
+      <DisplaySection />
       <PhotosSection />
       <NotificationsSection {...workbench} />
       <LockSection {...workbench} />

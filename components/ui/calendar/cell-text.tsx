@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import Text, { scaledType, type Tone } from '@/components/ui/text';
-import { useTextScale } from '@/hooks/use-text-scale';
+import Text, { type Tone } from '@/components/ui/text';
 
 // Seven cells share the screen's width at every text size.
 const MAX_TEXT_SCALE = 1.2;
@@ -13,15 +12,8 @@ interface Props {
 }
 
 export default function CellText({ variant, tone, children }: Props) {
-  const scale = Math.min(useTextScale(), MAX_TEXT_SCALE);
   return (
-    <Text
-      centered
-      variant={variant}
-      tone={tone}
-      allowFontScaling={false}
-      style={scaledType(variant, scale)}
-    >
+    <Text centered variant={variant} tone={tone} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
       {children}
     </Text>
   );
