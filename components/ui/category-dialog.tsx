@@ -57,6 +57,7 @@ function CategoryForm({ category, onSaved, onDismiss }: Props) {
         control={form.control}
         name="name"
         label={t('days.categories.name')}
+        placeholder={t('days.categories.namePlaceholder')}
         onSubmitEditing={submitForm}
       />
       <Controller

@@ -29,7 +29,7 @@ test('a result can be saved as a Day', async ({ app, page }) => {
   await expect(page.getByRole('heading', { name: '6 Feb 2027' })).toBeVisible();
   await expect(page.getByRole('group', { name: 'Lunar date, Month 1, day 1' })).toBeVisible();
 
-  await app.button('Save as a Day').click();
+  await app.button('Save as a day').click();
   await app.field('Title').fill('New Year');
   await app.button('Save').click();
   await app.button('Back').click();

@@ -41,7 +41,7 @@ test('deleting the default item stays on the tab', async ({ app }) => {
 
   await app.button('Delete').click();
 
-  await expect(app.text('The Goal you choose opens here.')).toBeVisible();
+  await expect(app.text('The goal you choose opens here.')).toBeVisible();
 });
 
 test('the Moments list keeps ticking beside an open detail', async ({ app, page }) => {

@@ -13,7 +13,7 @@ export const backup = {
   export: {
     button: 'Export Backup',
     contents: 'Everything in one file',
-    contentsHint: 'Your Days, Moments, memories, photos, Goals and settings.',
+    contentsHint: 'Your days, moments, memories, photos, goals and settings.',
     privacy: 'Keep it somewhere private',
     privacyHint: 'The file holds your Archive too, and is not encrypted.',
     running: 'Making your backup',

@@ -23,5 +23,5 @@ export const calculator = {
   weeks_one: '{{count, number}} week',
   weeks_other: '{{count, number}} weeks',
   lunar: 'Lunar date',
-  saveAsDay: 'Save as a Day',
+  saveAsDay: 'Save as a day',
 };

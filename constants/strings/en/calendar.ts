@@ -1,6 +1,6 @@
 export const calendar = {
   nothing: 'Nothing on this day',
   checkedIn: 'Checked in',
-  addDay: 'Add a Day',
+  addDay: 'Add a day',
   addMemory: 'Add a memory',
 };

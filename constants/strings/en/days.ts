@@ -75,6 +75,7 @@ export const days = {
     newChip: 'New category…',
     edit: 'Edit category',
     name: 'Name',
+    namePlaceholder: 'Such as Family',
     colour: 'Colour',
     emptyTitle: 'No categories yet',
     emptyMessage: 'Tap + to add one, such as Family or Travel. Its colour marks its days.',

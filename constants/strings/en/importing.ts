@@ -126,9 +126,9 @@ export const importing = {
   export: {
     title: 'Export to a calendar',
     message:
-      'Shares your Days and Moments, with their notes, as an .ics file. It is not a backup: memories, Goals, photos and the Archive are left out.',
+      'Shares your days and moments, with their notes, as an .ics file. It is not a backup: memories, goals, photos and the Archive are left out.',
     confirm: 'Export',
     running: 'Exporting',
-    empty: 'There are no Days or Moments to export.',
+    empty: 'There are no days or moments to export.',
   },
 };

@@ -48,7 +48,7 @@ export const reminders = {
     moved: 'Moved from {{time}} by Do Not Disturb',
     limit: 'The nearest {{limit}} are scheduled. Later ones are added each time you open the app.',
     emptyTitle: 'No reminders yet',
-    emptyMessage: 'Add a Moment, or give a Day or a Goal a reminder, and it will be listed here.',
+    emptyMessage: 'Add a moment, or give a day or a goal a reminder, and it will be listed here.',
     offTitle: 'Nothing is scheduled',
     offMessage: 'Your reminders come back as soon as notifications are on.',
     helpTitle: 'Late or missing reminders?',

@@ -68,10 +68,10 @@ export const shared = {
       restore: 'Restored',
     },
     emptyDetail: {
-      day: 'The Day you choose opens here.',
-      moment: 'The Moment you choose opens here.',
+      day: 'The day you choose opens here.',
+      moment: 'The moment you choose opens here.',
       entry: 'The memory you choose opens here.',
-      goal: 'The Goal you choose opens here.',
+      goal: 'The goal you choose opens here.',
     },
     missingTitle: "This item isn't here",
     missingMessage: 'It may have been deleted, or it has not synced to this device yet.',

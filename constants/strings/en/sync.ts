@@ -50,7 +50,7 @@ export const sync = {
   about: {
     title: 'How it works',
     content: 'Everything you add syncs',
-    contentHint: 'Days, Moments, timelines, Goals and photos. Settings stay on each device.',
+    contentHint: 'Days, moments, timelines, goals and photos. Settings stay on each device.',
     privacy: 'Only in your own account',
     privacyHint: 'Your data goes straight to {{provider}}. We have no server and never see it.',
     platforms: 'Between Apple and Android',

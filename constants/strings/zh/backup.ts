@@ -43,7 +43,7 @@ export const backup: Translation<typeof english> = {
     added: '新增 {{total, number}}',
     replaced: '替换 {{total, number}}',
     noChanges: '此备份中的内容本机都已有了。',
-    newer_other: '将被替换的内容中，有 {{count, number}} 项在本机的版本较新，之后的修改会丢失。',
+    newer_other: '将被替换的内容中，有 {{count, number}} 项在本机的版本较新，之后的更改会丢失。',
     missingPhotos_other: '生成此备份时缺少 {{count, number}} 张照片。',
     footnote: '其他内容保持不变。备份中的设置将替换当前设置。',
     footnoteWithLock: '其他内容保持不变。备份中的设置将替换当前设置，并开启归档锁。',

@@ -10,7 +10,7 @@ export const days: Translation<typeof english> = {
   menu: '更多',
   sort: { soonest: '按最近到来排序', own: '按我的顺序排列' },
   empty: {
-    title: '添加你的第一个日子',
+    title: '添加第一个日子',
     message: '点按 +，倒数一次旅行或生日，或记下重要的一天已过去多久。',
     filteredTitle: '这里还没有日子',
     filteredMessage: '点按 + 添加一个，或选择“全部”查看所有日子。',
@@ -72,6 +72,7 @@ export const days: Translation<typeof english> = {
     newChip: '新建分类…',
     edit: '编辑分类',
     name: '名称',
+    namePlaceholder: '例如：家人',
     colour: '颜色',
     emptyTitle: '还没有分类',
     emptyMessage: '点按 + 添加分类，例如“家人”或“旅行”。它的颜色会标在其中的日子上。',

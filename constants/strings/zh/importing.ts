@@ -3,7 +3,7 @@ import type { Translation } from '@/constants/strings/translation';
 
 export const importing: Translation<typeof english> = {
   introTitle: '把重要的日子带过来',
-  introMessage: '文件只在本设备上读取，添加之前可以先查看内容。',
+  introMessage: '文件只在本机上读取，添加之前可以先查看内容。',
   chooseFile: '选择文件',
   chooseAnother: '选择其他文件',
   formats: {
@@ -77,7 +77,7 @@ export const importing: Translation<typeof english> = {
     ambiguousDate: '“{{value}}”的日和月顺序无法确定。',
     twoDigitYear: '“{{value}}”需要四位数的年份。',
     serialDate: '“{{value}}”是数字。请把该列设为日期格式后重新保存。',
-    lunarRange: '农历仅支持 1900–2100 年',
+    lunarRange: '农历日期支持 1900–2100 年',
     unsupportedCalendar: '不支持“{{value}}”历法的日期。',
     invalidRepeat: '不支持“{{value}}”这种重复。请使用不重复、每年或每月。',
     invalidBoolean: '“{{value}}”应为“是”或“否”。',

@@ -9,10 +9,9 @@ export const lock: Translation<typeof english> = {
   archiveLocked: '归档已锁定',
   itemLocked: '此项目已锁定',
   lockedMessage: '验证面容、指纹或密码后即可查看。',
-  editsKept: '解锁后可继续编辑，你的修改仍然保留。',
-  passcodeRequired: '归档锁使用本设备的锁屏密码。请在系统设置中设好密码后再试。',
-  passcodeMissing:
-    '本设备没有锁屏密码，因此无需验证即可打开归档。在系统设置中设好密码后会重新锁定。',
+  editsKept: '解锁后可继续编辑，你的更改仍然保留。',
+  passcodeRequired: '归档锁使用本机的锁屏密码。请在系统设置中设好密码后再试。',
+  passcodeMissing: '本机没有锁屏密码，因此无需验证即可打开归档。在系统设置中设好密码后会重新锁定。',
   authenticationFailed: '设备无法确认是你本人，请稍后再试。',
   editRefused: '归档已锁定，请解锁后再试。',
   refreshFailed: '无法更新归档锁的状态。',

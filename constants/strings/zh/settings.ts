@@ -36,7 +36,7 @@ export const settings: Translation<typeof english> = {
     packs: { paper: '纸张', glass: '玻璃' },
     packHints: { paper: '轻柔短促的敲击声', glass: '清脆悠扬的叮咚声' },
     listen: '试听“{{pack}}”',
-    cues: { tap: '轻点', save: '保存', check: '打卡', undo: '撤销', remove: '删除', error: '出错' },
+    cues: { tap: '点按', save: '保存', check: '打卡', undo: '撤销', remove: '删除', error: '出错' },
     hint: '设备静音时不会发声，也不会打断你正在听的音乐。',
     failed: '无法播放这个声音。',
   },
@@ -64,6 +64,6 @@ export const settings: Translation<typeof english> = {
     },
     licenceName: '使用的许可协议：{{licence}}',
     licences: '开源许可',
-    licencesIntro: 'Countdown Memory 使用了以下开源项目。轻点可查看许可协议。',
+    licencesIntro: 'Countdown Memory 使用了以下开源项目。点按可查看许可协议。',
   },
 };

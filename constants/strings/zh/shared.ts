@@ -67,7 +67,7 @@ export const shared: Translation<typeof english> = {
       goal: '所选的目标会在这里打开。',
     },
     missingTitle: '找不到此项目',
-    missingMessage: '它可能已被删除，或尚未同步到此设备。',
+    missingMessage: '它可能已被删除，或尚未同步到本机。',
   },
   link: { unknownTitle: '此链接无效', unknownMessage: '返回即可继续查看你的日子。' },
   editor: {
@@ -94,7 +94,7 @@ export const shared: Translation<typeof english> = {
     noDate: '选择日期',
   },
   photo: {
-    absent: '这张照片还不在此设备上',
+    absent: '这张照片还不在本机上',
     leftOut_other: '照片已达上限，有 {{count}} 张未添加。',
     unreadable: '有一张照片无法添加。',
     deniedTitle: '照片权限已关闭',
@@ -124,6 +124,6 @@ export const shared: Translation<typeof english> = {
     newerDatabase: '这些数据由更新版本的 Countdown Memory 保存。请更新应用后再打开。',
     diskFull: '设备存储空间不足。请清理空间后重试。',
     itemGone: '此项目已不存在。',
-    futureCheckIn: '不能为还没到的日子打卡。',
+    futureCheckIn: '不能为未来的日期打卡。',
   },
 };

@@ -18,6 +18,6 @@ export const studio: Translation<typeof english> = {
   saved: '已保存到相册',
   share: '分享',
   goalTotals_other: '最长连续 {{bestStreak, number}} 天 · 累计打卡 {{count, number}} 次',
-  photoMissing: '这张卡片的照片还不在此设备上。请稍后再试，或在卡片工坊中选一个背景。',
+  photoMissing: '这张卡片的照片还不在本机上。请稍后再试，或在卡片工坊中选一个背景。',
   captureFailed: '卡片未能生成。请重试，或在卡片工坊中换一个背景。',
 };

@@ -14,7 +14,7 @@ export const sync: Translation<typeof english> = {
     offline: '没有网络连接',
     unavailable: '{{provider}} 暂无响应',
     signedOut: '未登录 {{provider}}',
-    quotaExceeded: '{{provider}} 储存空间已满',
+    quotaExceeded: '{{provider}} 存储空间已满',
   },
   dateAndTime: '{{date}} {{time}}',
   pendingChanges_other: '{{count, number}} 项更改',

@@ -16,8 +16,8 @@ export const trash: Translation<typeof english> = {
   emptyConfirmMessage_other: '{{count, number}} 个项目将从你的所有设备上删除，且无法撤销。',
   lockedItemsKept: '已锁定的项目会留在回收站。',
   lockedItems_other: '{{count, number}} 个已锁定的项目',
-  lockedHint: '从归档中删除。轻点即可解锁。',
+  lockedHint: '从归档中删除。点按即可解锁。',
   itemTrashedTitle: '此项目在回收站中',
   itemTrashedMessage: '恢复后即可再次查看。',
-  cleanupFailed: '无法从本设备清除已删除的项目。',
+  cleanupFailed: '无法从本机清除已删除的项目。',
 };
