@@ -72,6 +72,8 @@ export const SIZE = {
   addButton: 60,
   emblem: 88,
   timerRing: 248,
+  /** Seven touch targets. */
+  week: 308,
   dialog: 400,
   column: 640,
   spreadFrom: 800,

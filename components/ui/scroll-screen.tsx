@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { SIZE, SPACE } from '@/constants/tokens';
+import { useColumnWidth } from '@/hooks/navigation/use-split-pane';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 
 import Screen from './screen';
@@ -14,9 +15,15 @@ interface Props extends TopBarProps {
   readonly children: ReactNode;
 }
 
+/** On the narrowest phones the margins shrink, so that a page still holds a calendar week. */
+function getPageMargin(columnWidth: number): number {
+  return columnWidth < SIZE.week + SIZE.spine + 2 * SPACE.lg ? SPACE.xs : SPACE.lg;
+}
+
 /** A top bar over pages that scroll, and that keep a focused field above the keyboard. */
 export default function ScrollScreen({ banner, children, ...topBar }: Props) {
   const bottom = useBottomInset();
+  const paddingHorizontal = getPageMargin(useColumnWidth());
   return (
     <Screen>
       <TopBar {...topBar} />
@@ -25,7 +32,10 @@ export default function ScrollScreen({ banner, children, ...topBar }: Props) {
         bottomOffset={SIZE.row}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.pages, { paddingBottom: bottom + SPACE.xl }]}
+        contentContainerStyle={[
+          styles.pages,
+          { paddingHorizontal, paddingBottom: bottom + SPACE.xl },
+        ]}
       >
         {children}
       </KeyboardAwareScrollView>
@@ -34,5 +44,5 @@ export default function ScrollScreen({ banner, children, ...topBar }: Props) {
 }
 
 const styles = StyleSheet.create({
-  pages: { flexGrow: 1, gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs },
+  pages: { flexGrow: 1, gap: SPACE.md, paddingTop: SPACE.xs },
 });

@@ -116,5 +116,12 @@ const styles = StyleSheet.create({
   title: { flexShrink: 1 },
   grow: { flex: 1 },
   weekdays: { flexDirection: 'row', paddingBottom: SPACE.xs },
-  grid: { paddingLeft: 0, paddingRight: 0 },
+  // On a narrow phone the grid extends into the page's padding.
+  grid: {
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: SIZE.week,
+    paddingLeft: 0,
+    paddingRight: 0,
+  },
 });
