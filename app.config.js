@@ -4,6 +4,7 @@ const merge = require('deepmerge');
 module.exports = merge.all([
   require('./config/base'),
   require('./config/brand'),
+  require('./config/privacy'),
   require('./config/purpose-strings'),
   require('./config/reminders'),
   require('./config/unused-permissions'),

@@ -1,12 +1,11 @@
 // Neither widget library localizes the names and descriptions in the system's widget picker.
-const { writeFileSync } = require('node:fs');
 const { join } = require('node:path');
 
 const { AndroidConfig, withStringsXml, withXcodeProject, XML } = require('expo/config-plugins');
 
+const addWidgetResource = require('./add-widget-resource');
+
 const ANDROID_VALUES_DIRECTORIES = { en: 'values', zh: 'values-zh' };
-const IOS_TARGET_NAME = 'ExpoWidgetsTarget';
-const IOS_CATALOG_NAME = 'Localizable.xcstrings';
 
 async function addAndroidStrings(config, { widgets }) {
   const resourceDirectory = join(config.modRequest.platformProjectRoot, 'app/src/main/res');
@@ -47,30 +46,12 @@ function addIosStrings(config, { widgets, parameterLabels }) {
     ...widgets.flatMap(({ label, description }) => [label, description]),
     ...parameterLabels,
   ];
-  writeFileSync(
-    join(config.modRequest.platformProjectRoot, IOS_TARGET_NAME, IOS_CATALOG_NAME),
-    JSON.stringify(buildStringCatalog(texts), null, 2),
-  );
-
-  const project = config.modResults;
-  if (project.hasFile(IOS_CATALOG_NAME)) return config;
-  const targetId = project.findTargetKey(IOS_TARGET_NAME);
-  const groupId = project.findPBXGroupKey({ name: IOS_TARGET_NAME });
-  if (!targetId || !groupId) throw new Error(`The Xcode project has no ${IOS_TARGET_NAME}.`);
-
-  const file = project.addFile(IOS_CATALOG_NAME, groupId, {
-    lastKnownFileType: 'text.json.xcstrings',
+  addWidgetResource(config, {
+    fileName: 'Localizable.xcstrings',
+    fileType: 'text.json.xcstrings',
+    contents: JSON.stringify(buildStringCatalog(texts), null, 2),
   });
-  // The xcode package serializes unset attributes as `undefined`, which would override the type.
-  const fileReference = project.pbxFileReferenceSection()[file.fileRef];
-  delete fileReference.explicitFileType;
-  delete fileReference.fileEncoding;
-
-  const buildFile = { ...file, uuid: project.generateUuid(), target: targetId };
-  project.addBuildPhase([], 'PBXResourcesBuildPhase', 'Resources', targetId);
-  project.addToPbxBuildFileSection(buildFile);
-  project.addToPbxResourcesBuildPhase(buildFile);
-  project.addKnownRegion('"zh-Hans"');
+  config.modResults.addKnownRegion('"zh-Hans"');
   return config;
 }
 

@@ -17,10 +17,10 @@ function expectIosWidgets({ read, readPlist, entitlements, infoPlist }: NativePr
 
   const xcodeProject = read('ios/CountdownMemory.xcodeproj/project.pbxproj');
   assert.match(xcodeProject, /PRODUCT_BUNDLE_IDENTIFIER = "?app\.countdownmemory\.widgets/);
-  // The catalog is the only file in its build phase, so it is not in the app's.
+  // A build phase with only these files is the extension's, not the app's.
   assert.match(
     xcodeProject,
-    /files = \(\s+\w+ \/\* Localizable\.xcstrings in Resources \*\/,\s+\)/,
+    /files = \(\s+\w+ \/\* Localizable\.xcstrings in Resources \*\/,\s+\w+ \/\* PrivacyInfo\.xcprivacy in Resources \*\/,\s+\)/,
   );
 
   for (const name of WIDGET_NAMES) {
@@ -29,6 +29,7 @@ function expectIosWidgets({ read, readPlist, entitlements, infoPlist }: NativePr
   assert.match(read(`${IOS_TARGET}/DaysWidget.swift`), /var titleQuery: String/);
   assert.match(read(`${IOS_TARGET}/DaysWidget.swift`), /\.accessoryCircular/);
   assert.match(read(`${IOS_TARGET}/Localizable.xcstrings`), /全部总览/);
+  assert.match(read(`${IOS_TARGET}/PrivacyInfo.xcprivacy`), /1C8F\.1/);
 }
 
 function expectAndroidWidgets({ read, has, application, permissions }: NativeProjects): void {
