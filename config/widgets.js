@@ -1,3 +1,5 @@
+const { withInfoPlist } = require('expo/config-plugins');
+
 const { ios } = require('./base');
 
 // The system's widget picker shows this text, so it is compiled into the native projects.
@@ -84,9 +86,19 @@ function buildAndroidWidget({ name, description, hasSmallSize }) {
   };
 }
 
+// expo-widgets always declares Live Activities, and the app has none.
+function withoutLiveActivities(config) {
+  return withInfoPlist(config, (modConfig) => {
+    delete modConfig.modResults.NSSupportsLiveActivities;
+    delete modConfig.modResults.NSSupportsLiveActivitiesFrequentUpdates;
+    return modConfig;
+  });
+}
+
 module.exports = {
-  // Mods run in reverse order, so the translations see what the two libraries generate.
+  // Mods run in reverse order, so the first two see what the libraries generate.
   plugins: [
+    withoutLiveActivities,
     [
       './config/plugins/with-widget-translations',
       { widgets: WIDGETS, parameterLabels: [TITLE_QUERY_LABEL] },

@@ -14,6 +14,7 @@ function expectIosWidgets({ read, readPlist, entitlements, infoPlist }: NativePr
   assert.deepEqual(entitlements[APP_GROUPS_KEY], [APP_GROUP]);
   assert.deepEqual(targetEntitlements[APP_GROUPS_KEY], [APP_GROUP]);
   assert.equal(infoPlist.ExpoWidgetsAppGroupIdentifier, APP_GROUP);
+  assert.equal(infoPlist.NSSupportsLiveActivities, undefined);
 
   const xcodeProject = read('ios/CountdownMemory.xcodeproj/project.pbxproj');
   assert.match(xcodeProject, /PRODUCT_BUNDLE_IDENTIFIER = "?app\.countdownmemory\.widgets/);
