@@ -27,6 +27,8 @@ module.exports = {
       ],
       // iOS then passes a copy in the app's Inbox, never the user's own file.
       LSSupportsOpeningDocumentsInPlace: false,
+      // The default is true, so a system restore would bring the database without the settings.
+      RCTAsyncStorageExcludeFromBackup: false,
     },
   },
   android: {

@@ -3,12 +3,13 @@ import type { Core } from '@/services/core';
 import type { Reader } from '@/services/library/reader';
 
 const FIRST_PULL_KEY = 'sync.firstPullPending';
+// In the key-value store with the settings, so that losing them applies the request again.
 const APPLIED_REQUEST_KEY = 'lock.appliedRequest';
 
 interface StoredState {
   readonly isFirstPullPending: number;
-  /** The stamp of the `lockRequest` record, unless this device has applied that version. */
-  readonly unappliedRequest: string | null;
+  /** The stamp of the `lockRequest` record, if there is one. */
+  readonly requestStamp: string | null;
 }
 
 /** Decides whether archived items require authentication on this device. */
@@ -22,15 +23,15 @@ export interface LockRequirement {
 async function readStoredState(reader: Reader): Promise<StoredState | undefined> {
   const [state] = await reader.all<StoredState>(
     `SELECT EXISTS (SELECT 1 FROM meta WHERE key = ?) AS isFirstPullPending,
-       (SELECT updatedAt || updatedBy FROM lock_requests WHERE id = ?
-        EXCEPT SELECT value FROM meta WHERE key = ?) AS unappliedRequest`,
-    [FIRST_PULL_KEY, LOCK_REQUEST_ID, APPLIED_REQUEST_KEY],
+       (SELECT updatedAt || updatedBy FROM lock_requests WHERE id = ?) AS requestStamp`,
+    [FIRST_PULL_KEY, LOCK_REQUEST_ID],
   );
   return state;
 }
 
 export function createLockRequirement(core: Omit<Core, 'lock'>): LockRequirement {
   const { events, library, settings } = core;
+  const { keyValue } = core.ports;
   // Requires authentication even though the `archiveLock` setting is false.
   let isForced = false;
 
@@ -43,22 +44,23 @@ export function createLockRequirement(core: Omit<Core, 'lock'>): LockRequirement
   // Runs inside the library's queue, so every later read sees the new value of `isForced`.
   async function loadState(reader: Reader) {
     const state = await readStoredState(reader);
-    setForced(Boolean(state?.isFirstPullPending || state?.unappliedRequest));
-    return state;
+    const stamp = state?.requestStamp;
+    const unappliedStamp =
+      stamp && stamp !== (await keyValue.get(APPLIED_REQUEST_KEY)) ? stamp : null;
+    setForced(Boolean(state?.isFirstPullPending || unappliedStamp));
+    return { unappliedStamp };
   }
 
   async function applyRequest(stamp: string) {
     await settings.update({ archiveLock: true });
-    await library.write(async (tx) => {
-      await tx.setMeta(APPLIED_REQUEST_KEY, stamp);
-      await loadState(tx);
-    }, 'upkeep');
+    await keyValue.set(APPLIED_REQUEST_KEY, stamp);
+    await library.read(loadState);
   }
 
   async function refresh() {
     try {
-      const state = await library.read(loadState);
-      if (state?.unappliedRequest) await applyRequest(state.unappliedRequest);
+      const { unappliedStamp } = await library.read(loadState);
+      if (unappliedStamp) await applyRequest(unappliedStamp);
     } catch (error) {
       setForced(true);
       events.emit('problem', { title: 'lock.refreshFailed', error });

@@ -1,6 +1,7 @@
 import { LOCK_REQUEST_ID } from '@/domain/records/ids';
 import { listArchive } from '@/services/items/archive';
 import { createPhone } from '@/test/support/phone';
+import { createTestKeyValue } from '@/test/support/ports/key-value';
 
 const FIRST_PULL_KEY = 'sync.firstPullPending';
 
@@ -48,6 +49,12 @@ test('a lockRequest is applied only once', async () => {
   await phone.lock.disable();
   await applyRequest('2027-01-07T10:00:00.000Z');
   expect((await phone.relaunch()).lock.isLocked()).toBe(false);
+});
+
+test('a database restored without its settings is still locked', async () => {
+  await phone.lock.enable();
+  phone.ports.keyValue = createTestKeyValue();
+  expect((await phone.relaunch()).lock.isLocked()).toBe(true);
 });
 
 test('a newer lockRequest turns the lock on again', async () => {

@@ -17,6 +17,7 @@ export function expectBackup({ infoPlist, application, read }: NativeProjects): 
   }
   assertContains(infoPlist.CFBundleDocumentTypes, uti);
   assert.equal(infoPlist.LSSupportsOpeningDocumentsInPlace, false);
+  assert.equal(infoPlist.RCTAsyncStorageExcludeFromBackup, false);
 
   for (const expected of [mimeType, 'application/octet-stream']) {
     assertContains(application.activity, expected);
