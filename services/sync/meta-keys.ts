@@ -12,6 +12,7 @@ export const META_KEYS = {
   fullPullRequired: 'sync.fullPullRequired',
   /** Read by the Archive lock. */
   firstPullPending: 'sync.firstPullPending',
+  /** The id of the device that completed a first pull into this database. */
   firstPullCompleted: 'sync.firstPullCompleted',
   hasSkippedRecords: 'sync.hasSkippedRecords',
   conflictCount: 'sync.conflictCount',

@@ -31,6 +31,11 @@ async function readCursor(reader: Reader, deviceId: string): Promise<string | nu
   return isValid ? reader.meta(META_KEYS.cursor) : null;
 }
 
+/** A cloned database holds the id of the device that it was copied from. */
+async function hasCompletedFirstPull(reader: Reader, deviceId: string): Promise<boolean> {
+  return (await reader.meta(META_KEYS.firstPullCompleted)) === deviceId;
+}
+
 async function selectValidChanges(values: readonly unknown[]): Promise<Change[]> {
   const changes: Change[] = [];
   for (const [index, chunk] of chunks(values, VALIDATION_CHUNK_SIZE).entries()) {
@@ -62,7 +67,7 @@ async function applyPage(tx: Transaction, page: PullPage, changes: Change[], isF
   if (isComplete) await enqueueChildrenOfRestoredItems(tx);
   if (isFirstPull) {
     await tx.setMeta(META_KEYS.firstPullPending, isComplete ? null : '1');
-    await tx.setMeta(META_KEYS.firstPullCompleted, isComplete ? '1' : null);
+    await tx.setMeta(META_KEYS.firstPullCompleted, isComplete ? tx.author.deviceId : null);
   }
   return isComplete;
 }
@@ -74,7 +79,7 @@ export async function pullChanges({
   ports,
 }: Core): Promise<{ hasNewPhotos: boolean }> {
   const deviceId = await library.deviceId();
-  const isFirstPull = !(await library.meta(META_KEYS.firstPullCompleted));
+  const isFirstPull = !(await hasCompletedFirstPull(library, deviceId));
   let hasNewPhotos = false;
   let listingCount = 0;
   let isComplete = false;

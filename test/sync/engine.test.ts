@@ -88,18 +88,33 @@ test('a restored database gets a new device id and lists the cloud again', async
   expect(pull).toHaveBeenNthCalledWith(1, null);
 });
 
+function failAfterFirstPage({ ports: { syncStore } }) {
+  const { pull } = syncStore;
+  jest
+    .spyOn(syncStore, 'pull')
+    .mockImplementationOnce(async (since) => ({ ...(await pull(since)), hasMore: true }))
+    .mockRejectedValueOnce(new SyncError('offline'));
+}
+
 test('the Archive is locked until the first pull completes', async () => {
   const { cloud } = await createSyncedPair({ days: [{ ...LIBRARY.days[0], state: 'archived' }] });
   const device = await createSignedInDevice(cloud);
-  const { pull } = device.ports.syncStore;
-  jest
-    .spyOn(device.ports.syncStore, 'pull')
-    .mockImplementationOnce(async (since) => ({ ...(await pull(since)), hasMore: true }))
-    .mockRejectedValueOnce(new SyncError('offline'));
+  failAfterFirstPage(device);
   await syncInOrder(device);
   expect(device.lock.isLocked()).toBe(true);
   await syncInOrder(device);
   expect(device.lock.isLocked()).toBe(false);
+});
+
+test('the Archive of a restored database is locked until its own first pull completes', async () => {
+  const { phone, tablet } = await createSyncedPair();
+  await tablet.seed({ goals: [{ title: 'Secret', state: 'archived' }] });
+  await syncInOrder(tablet);
+  await phone.ports.files.remove('cache/device-id');
+  const clone = await phone.relaunch();
+  failAfterFirstPage(clone);
+  await syncInOrder(clone);
+  expect(clone.lock.isLocked()).toBe(true);
 });
 
 test.each([
