@@ -47,6 +47,16 @@ test('lunar rows can be read as lunar dates', async () => {
   expect(listDates(preview)).toEqual(['1990-10-03', '2023-03-21', '2027-01-17']);
 });
 
+test.each([
+  ['农历1990年8月15日', { date: '1990-10-03', lunarMonth: 8, lunarDay: 15 }],
+  ['2020年闰4月5日', { date: '2020-05-27', lunarMonth: 4, lunarLeap: true }],
+  ['农历8月15日', { lunarMonth: 8, lunarDay: 15, yearKnown: false, repeat: 'yearly' }],
+])('%s is read as a lunar date', async (dateText, schedule) => {
+  const { candidates } = await previewCsv(`title,date\nMum,${dateText}`);
+
+  expect(candidates).toMatchObject([{ schedule }]);
+});
+
 describe('dates whose day and month could be swapped', () => {
   const AMBIGUOUS_CSV = 'title,date\nA,03/04/2027';
 
