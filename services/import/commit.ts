@@ -40,6 +40,15 @@ async function excludeStoredItems(reader: Reader, items: readonly PreviewItem[])
   return newItems;
 }
 
+/** The later parts of a split entry can still be stored, and edited, after the first is deleted. */
+async function excludeStoredEntryParts(reader: Reader, records: ImportRecords) {
+  const partIds = records.entry.map(({ id }) => id);
+  const storedParts = await reader.getMany('entry', partIds);
+  const entry = records.entry.filter(({ id }) => !storedParts.has(id));
+  const photoIds = new Set(entry.flatMap((part) => part.photoIds));
+  return { ...records, entry, photo: records.photo.filter(({ id }) => photoIds.has(id)) };
+}
+
 async function saveRecords(tx: Transaction, records: ImportRecords, task: Task): Promise<void> {
   const totalCount = IMPORTED_KINDS.reduce((total, kind) => total + records[kind].length, 0);
   let savedCount = 0;
@@ -68,7 +77,8 @@ export async function commitImport(
     const isPackOwned = await pack.owned();
     const context = { now: time.now(), today: time.today(), isPackOwned, photoByPath };
     return await library.write(async (tx) => {
-      const records = await buildRecords(tx, await excludeStoredItems(tx, items), context);
+      const newItems = await excludeStoredItems(tx, items);
+      const records = await excludeStoredEntryParts(tx, await buildRecords(tx, newItems, context));
       await saveRecords(tx, records, task.createSubtask(photoShare, 1));
       return { records, unreadablePhotoCount: copies.length - photoByPath.size };
     }, 'import');

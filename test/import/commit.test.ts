@@ -34,6 +34,20 @@ describe('importing a file again', () => {
     expect(await listDays()).toMatchObject([edits, { title: "Bo's birthday" }]);
   });
 
+  test('keeps an archived part of a long entry when the deleted first part returns', async () => {
+    const journal = buildJournal({ text: 'word '.repeat(1500) });
+    await importContent(services, journal);
+    const [firstPart, secondPart] = await listEntries();
+    await services.library.write(async (tx) => {
+      await tx.erase('entry', [firstPart.id]);
+      await tx.save('entry', { ...secondPart, state: 'archived' });
+    });
+
+    await importContent(services, journal);
+
+    expect(await listEntries()).toMatchObject([{ state: 'active' }, { state: 'archived' }]);
+  });
+
   test('adds no duplicate after a change of language', async () => {
     await importContent(services, CONTACTS);
     await services.settings.update({ language: 'zh' });
