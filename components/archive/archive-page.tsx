@@ -12,7 +12,7 @@ import { SPACE } from '@/constants/tokens';
 import { useArchive } from '@/hooks/archive/use-archive';
 import { useIsLocked } from '@/hooks/lock/use-is-locked';
 import { useIsPasscodeMissing } from '@/hooks/lock/use-is-passcode-missing';
-import { useLockSession } from '@/hooks/lock/use-lock-session';
+import { useLockSession, useRelockOnUnmount } from '@/hooks/lock/use-lock-session';
 import { useLanguage } from '@/hooks/use-language';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -25,6 +25,7 @@ export default function ArchivePage() {
   const isPasscodeMissing = useIsPasscodeMissing();
   const archive = useArchive();
   useLockSession();
+  useRelockOnUnmount();
 
   return (
     <Screen>

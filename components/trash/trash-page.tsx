@@ -5,7 +5,7 @@ import Loaded from '@/components/ui/loaded';
 import Screen from '@/components/ui/screen';
 import TopBar from '@/components/ui/top-bar';
 import { SPACE } from '@/constants/tokens';
-import { useLockSession } from '@/hooks/lock/use-lock-session';
+import { useLockSession, useRelockOnUnmount } from '@/hooks/lock/use-lock-session';
 import { useDeleteForever } from '@/hooks/trash/use-delete-forever';
 import { useTrash } from '@/hooks/trash/use-trash';
 import { useLanguage } from '@/hooks/use-language';
@@ -17,6 +17,7 @@ export default function TrashPage() {
   const trash = useTrash();
   const { emptyTrash, isDeleting } = useDeleteForever();
   useLockSession();
+  useRelockOnUnmount();
 
   return (
     <Screen>

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 
 import { useServices } from '@/hooks/use-services';
 
@@ -9,4 +9,11 @@ export function useLockSession(canShowArchive = true): void {
   useFocusEffect(
     useCallback(() => (canShowArchive ? lock.retainSession() : undefined), [lock, canShowArchive]),
   );
+}
+
+/** Relocks on unmount, even if a detail pane underneath would retain the session. */
+export function useRelockOnUnmount(): void {
+  const { library, lock } = useServices();
+  // Queued, so that pending writes pass the guard.
+  useEffect(() => () => void library.read(async () => lock.relock()), [library, lock]);
 }

@@ -6,6 +6,7 @@ const days = [
   { title: 'Trip', date: '2027-01-17', note: 'Pack boots', sortIndex: 1 },
   { title: 'Exam', date: '2027-02-01', note: 'Room B', sortIndex: 2 },
 ];
+const archivedDay = { id: 'private', title: 'Secret', date: '2027-01-09', state: 'archived' };
 
 test.use({ viewport: WIDE_VIEWPORT });
 
@@ -56,11 +57,25 @@ test('the Moments list keeps ticking beside an open detail', async ({ app, page 
 });
 
 test('the detail pane does not show a locked item', async ({ app }) => {
-  const archivedDay = { id: 'private', title: 'Secret', date: '2027-01-09', state: 'archived' };
   await app.open('/days', { seed: { days: [archivedDay] }, settings: { archiveLock: true } });
 
   await app.relaunch('/days/private');
 
   await expect(app.button('Unlock Archive')).toBeVisible();
   await expect(app.text('Secret')).toHaveCount(0);
+});
+
+test('leaving the Archive locks an archived item in the detail pane', async ({ app }) => {
+  await app.open('/days/private', {
+    seed: { days: [archivedDay] },
+    settings: { archiveLock: true },
+  });
+  await app.button('More').click();
+  await app.button('Archive').click();
+  await app.button('Unlock').click();
+  await expect(app.button('Unarchive Secret')).toBeVisible();
+
+  await app.button('Back').click();
+
+  await expect(app.button('Unlock Archive')).toBeVisible();
 });
