@@ -2,8 +2,10 @@ import type { ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { RADIUS, SIZE } from '@/constants/tokens';
+import type { Move } from '@/domain/records/items';
 import type { ItemRef } from '@/domain/records/kinds';
 import { useMoveItem } from '@/hooks/items/use-move-item';
+import { useNavigator } from '@/hooks/navigation/use-navigator';
 import { useOpenItem } from '@/hooks/navigation/use-open-item';
 import { useSplitPane } from '@/hooks/navigation/use-split-pane';
 import { useLanguage } from '@/hooks/use-language';
@@ -20,21 +22,29 @@ interface Props extends ItemRef, Omit<ComponentProps<typeof SwipeRow>, 'actions'
 export default function ItemSwipeRow({ kind, id, leadingActions = [], ...rowProps }: Props) {
   const { t } = useLanguage();
   const { colors } = useTheme();
+  const navigator = useNavigator();
   const openItem = useOpenItem();
   const moveItem = useMoveItem();
   const isSelected = useSplitPane()?.selectedId === id;
+
+  function moveOutOfList(move: Move) {
+    // In the split layout, the list's route is unfocused while a detail route is open beside it.
+    if (isSelected && !navigator.isFocused()) navigator.goBack();
+    void moveItem({ kind, id }, move);
+  }
+
   const actions: SwipeAction[] = [
     ...leadingActions,
     {
       label: t('item.archive'),
       icon: 'archive-outline',
-      onPress: () => moveItem({ kind, id }, 'archive'),
+      onPress: () => moveOutOfList('archive'),
     },
     {
       label: t('common.delete'),
       icon: 'trash-can-outline',
       tone: 'danger',
-      onPress: () => moveItem({ kind, id }, 'trash'),
+      onPress: () => moveOutOfList('trash'),
     },
   ];
   return (

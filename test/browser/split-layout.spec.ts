@@ -45,6 +45,20 @@ test('deleting the default item stays on the tab', async ({ app }) => {
   await expect(app.text('The goal you choose opens here.')).toBeVisible();
 });
 
+test('archiving the open item from its row closes its detail', async ({ app, page }) => {
+  await app.open('/days', { seed: { days } });
+  const row = page.getByRole('button', { name: /^Exam/ });
+  await row.click();
+  await row.hover();
+  await page.mouse.down();
+  await page.getByRole('dialog').waitFor();
+  await page.mouse.up();
+
+  await page.getByRole('dialog').getByRole('button', { name: 'Archive' }).click();
+
+  await expect(app.text('Pack boots')).toBeVisible();
+});
+
 test('the Moments list keeps ticking beside an open detail', async ({ app, page }) => {
   const moments = [{ title: 'Tea', targetAt: '2027-01-07T12:05:00.000Z' }];
   await app.open('/moments', { seed: { moments }, settings: { notificationsOn: false } });
