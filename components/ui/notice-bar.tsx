@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
 
 import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
@@ -33,7 +33,15 @@ export default function NoticeBar() {
         wrapperStyle={styles.place}
         style={styles.bar}
       >
-        <NoticeText message={notice.message} />
+        {/* The bar can cover a button, so a tap removes it. */}
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          hitSlop={SPACE.lg}
+          onPress={() => dismiss(notice)}
+        >
+          <NoticeText message={notice.message} />
+        </Pressable>
       </Snackbar>
     </Portal>
   );
