@@ -49,8 +49,8 @@ function drive(page: Page) {
 }
 
 /** Any console error or uncaught exception fails the test. */
-export const test = base.extend<{ app: ReturnType<typeof drive> }>({
-  async app({ page }, provide) {
+export const test = base.extend<{ app: ReturnType<typeof drive>; consoleErrors: string[] }>({
+  async consoleErrors({ page }, provide) {
     const errors = [];
     page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
     page.on(
@@ -58,8 +58,11 @@ export const test = base.extend<{ app: ReturnType<typeof drive> }>({
       (message) =>
         message.type() === 'error' && errors.push(`${message.text()} ${message.location().url}`),
     );
+    await provide(errors);
+  },
+  async app({ page, consoleErrors }, provide) {
     await provide(drive(page));
-    expect(errors).toEqual([]);
+    expect(consoleErrors).toEqual([]);
   },
 });
 
