@@ -25,6 +25,8 @@ module.exports = {
     ],
   },
   plugins: [
+    // An app built with the iOS 27 SDK terminates at launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-localization', { supportedLocales: ['en', 'zh-Hans'], supportsRTL: false }],
     ['expo-image-picker', { microphonePermission: false }],
     [

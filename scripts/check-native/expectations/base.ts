@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import type { NativeProjects } from '@/scripts/check-native/projects';
 
 export function expectBase({ infoPlist, permissions, application }: NativeProjects): void {
+  assert.match(JSON.stringify(infoPlist.UIApplicationSceneManifest), /EXExpoAppSceneDelegate/);
   assert.equal(infoPlist.UIBackgroundModes, undefined);
   const unneeded = permissions
     .filter((permission) => permission['tools:node'] !== 'remove')
