@@ -1,13 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  PaperProvider,
-  type MD3Theme,
-} from 'react-native-paper';
+import { configureFonts, DefaultTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
 
 import { accentOf, limitTextScale, themeFor, type Theme } from '@/constants/theme';
 import { FONTS } from '@/constants/tokens';
@@ -17,14 +11,15 @@ import { ThemeContext } from '@/hooks/use-theme';
 import { useWindowTheme } from '@/hooks/use-window-theme';
 
 function toPaperTheme({ scheme, colors }: Theme, accent: string, still: boolean): MD3Theme {
-  const stock = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const { page } = colors;
   return {
-    ...stock,
+    // Paper's Babel plugin does not map MD3DarkTheme, so importing it bundles every component.
+    ...DefaultTheme,
+    dark: scheme === 'dark',
     animation: { scale: still ? 0 : 1 },
     fonts: configureFonts({ config: { fontFamily: FONTS.semiBold, fontWeight: 'normal' } }),
     colors: {
-      ...stock.colors,
+      ...DefaultTheme.colors,
       primary: colors.accent,
       onPrimary: colors.onAccent,
       inversePrimary: accentOf(accent)[scheme === 'dark' ? 'light' : 'dark'],
