@@ -1,4 +1,5 @@
-import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '@/domain/settings';
+import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
+import { settingsSchema } from '@/domain/settings-schema';
 
 import type { Events } from './events';
 import type { KeyValue } from './ports/key-value';

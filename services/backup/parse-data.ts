@@ -20,7 +20,8 @@ import {
 import { isoInstant } from '@/domain/calendar/local-time';
 import * as field from '@/domain/records/fields';
 import { SCHEMAS } from '@/domain/records/schemas';
-import { DEFAULT_SETTINGS, usableSettings, type Settings } from '@/domain/settings';
+import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
+import { usableSettings } from '@/domain/settings-schema';
 import { decodeUtf8 } from '@/services/documents';
 import type { Task } from '@/services/task';
 
