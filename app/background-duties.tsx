@@ -7,6 +7,7 @@ import { useLaunchCleanup } from '@/hooks/start-up/use-launch-cleanup';
 import { usePackWatch } from '@/hooks/start-up/use-pack-watch';
 import { useReminderSchedule } from '@/hooks/start-up/use-reminder-schedule';
 import { useReminderTaps } from '@/hooks/start-up/use-reminder-taps';
+import { useTabPrefetch } from '@/hooks/start-up/use-tab-prefetch';
 import { useTimeWatch } from '@/hooks/start-up/use-time-watch';
 import { useWidgetFeed } from '@/hooks/start-up/use-widget-feed';
 
@@ -22,5 +23,6 @@ export default function BackgroundDuties() {
   useIncomingFiles();
   useImportRecovery();
   useDraftRecovery();
+  useTabPrefetch();
   return null;
 }

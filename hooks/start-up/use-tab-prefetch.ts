@@ -1,0 +1,23 @@
+import { useEffect } from 'react';
+
+import { useServices } from '@/hooks/use-services';
+import { goalListStore } from '@/stores/goal-queries';
+import { momentListStore } from '@/stores/moment-list-store';
+import { timelinesStore } from '@/stores/timelines-store';
+
+// Lets the first screen's reads and paint finish.
+const LAUNCH_DELAY_MS = 600;
+
+/** Reads the other tabs' lists after launch, so that a tab opens with its rows in one render. */
+export function useTabPrefetch(): void {
+  const services = useServices();
+  useEffect(
+    () =>
+      services.ports.clock.after(LAUNCH_DELAY_MS, () => {
+        momentListStore(services);
+        timelinesStore(services);
+        goalListStore(services);
+      }),
+    [services],
+  );
+}
