@@ -2,7 +2,7 @@ import { memo, useRef, useState } from 'react';
 import type { FlatList } from 'react-native';
 
 import DraggableList from '@/components/ui/draggable-list';
-import { closeOpenSwipeRow } from '@/components/ui/swipe-row';
+import { closeOpenSwipeRow } from '@/components/ui/swipeable';
 import type { DaySummary } from '@/domain/days/list';
 import { useScrollTarget } from '@/hooks/days/use-scroll-target';
 import { useAction } from '@/hooks/use-action';

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ADD_BUTTON_ROOM } from '@/components/ui/add-button';
-import { closeOpenSwipeRow } from '@/components/ui/swipe-row';
+import { closeOpenSwipeRow } from '@/components/ui/swipeable';
 import { SPACE } from '@/constants/tokens';
 import { dateParts } from '@/domain/calendar/iso-date';
 import { useDefaultDetail } from '@/hooks/navigation/use-split-pane';

@@ -6,7 +6,7 @@ import { SPACE } from '@/constants/tokens';
 import { useIsScreenVisible } from '@/hooks/navigation/use-split-pane';
 
 import { ADD_BUTTON_ROOM } from './add-button';
-import { closeOpenSwipeRow } from './swipe-row';
+import { closeOpenSwipeRow } from './swipeable';
 
 // FlashList's default anchoring would hide an item inserted above the first row.
 const NO_SCROLL_ANCHOR = { disabled: true };

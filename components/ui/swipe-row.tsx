@@ -1,12 +1,12 @@
-import { useRef, useState, type ReactNode, type RefObject } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useTheme } from '@/hooks/use-theme';
 
 import ActionSheet, { type MenuAction } from './action-sheet';
 import Icon from './icon';
+import Swipeable, { closeOpenSwipeRow } from './swipeable';
 import Text from './text';
 import Touch from './touch';
 
@@ -32,20 +32,6 @@ interface Props {
   readonly children: ReactNode;
 }
 
-type RowRef = RefObject<SwipeableMethods | null>;
-let lastOpened: RowRef | undefined;
-
-/** A recycling list calls this on scroll, or the open row would be reused for another item. */
-export function closeOpenSwipeRow(): void {
-  lastOpened?.current?.close();
-  lastOpened = undefined;
-}
-
-function closeOthers(row: RowRef) {
-  if (lastOpened !== row) lastOpened?.current?.close();
-  lastOpened = row;
-}
-
 function ActionTile({ label, icon, tone, onPress }: SwipeAction) {
   const { colors } = useTheme();
   return (
@@ -65,37 +51,26 @@ function ActionTile({ label, icon, tone, onPress }: SwipeAction) {
 /** A tappable row whose actions a swipe to the left reveals. */
 export default function SwipeRow(props: Props) {
   const { label, title, actions, moreActions = [], onPress, controls, style, children } = props;
-  const row = useRef<SwipeableMethods>(null);
   const [swiped, setSwiped] = useState(false);
   const [menuOpen, setMenuOpen] = useState(false);
   const allActions = [...actions, ...moreActions];
 
   const choose = (action: SwipeAction) => {
-    row.current?.close();
+    closeOpenSwipeRow();
     action.onPress();
   };
 
   return (
     <Swipeable
-      ref={row}
-      enabled={actions.length > 0}
-      overshootRight={false}
-      containerStyle={[styles.row, style]}
-      onSwipeableOpenStartDrag={() => {
-        closeOthers(row);
-        setSwiped(true);
-      }}
-      // A mouse ends its swipe with a click, which must still find the row swiped.
-      onSwipeableClose={() => setTimeout(() => setSwiped(false))}
-      renderRightActions={() => (
-        // The tray has its width from the start; its tiles are made only once a swipe begins.
-        <View style={[styles.tray, { width: actions.length * ACTION_WIDTH }]}>
-          {swiped &&
-            actions.map((action) => (
-              <ActionTile key={action.label} {...action} onPress={() => choose(action)} />
-            ))}
-        </View>
-      )}
+      trayWidth={actions.length * ACTION_WIDTH}
+      isSwiped={swiped}
+      onSwipedChange={setSwiped}
+      renderTray={() =>
+        actions.map((action) => (
+          <ActionTile key={action.label} {...action} onPress={() => choose(action)} />
+        ))
+      }
+      style={style}
     >
       <Touch
         aria-label={label}
@@ -118,10 +93,7 @@ export default function SwipeRow(props: Props) {
 }
 
 const styles = StyleSheet.create({
-  // A page's shadow falls outside it.
-  row: { overflow: 'visible' },
   face: { userSelect: 'none' },
-  tray: { flexDirection: 'row' },
   tile: {
     flex: 1,
     marginLeft: SPACE.xs,

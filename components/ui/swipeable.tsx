@@ -1,0 +1,104 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+const DRAG_THRESHOLD = 10;
+/** A release is projected this far ahead at its velocity, so a short flick opens the tray. */
+const PROJECTION_SECONDS = 0.05;
+const SPRING = { mass: 1, stiffness: 500, damping: 40, overshootClamping: true };
+
+let openRow: { readonly key: unknown; close(): void } | undefined;
+
+/** A recycling list calls this on scroll, or the open row would be reused for another item. */
+export function closeOpenSwipeRow(): void {
+  openRow?.close();
+  openRow = undefined;
+}
+
+function setOpenRow(row: NonNullable<typeof openRow>) {
+  if (openRow?.key !== row.key) closeOpenSwipeRow();
+  openRow = row;
+}
+
+interface Props {
+  /** 0 disables the swipe. */
+  readonly trayWidth: number;
+  /** True from the start of a swipe until the row has closed again. */
+  readonly isSwiped: boolean;
+  readonly onSwipedChange: (isSwiped: boolean) => void;
+  readonly renderTray: () => ReactNode;
+  readonly style?: StyleProp<ViewStyle>;
+  readonly children: ReactNode;
+}
+
+/**
+ * Slides left to reveal a tray. At rest it mounts one gesture and one animated view, where
+ * ReanimatedSwipeable mounts two and six for every row of a list.
+ */
+export default function Swipeable(props: Props) {
+  const { trayWidth, isSwiped, onSwipedChange, renderTray, style, children } = props;
+  const offset = useSharedValue(0);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+
+  const slideTo = (targetOffset: number, velocity: number) => {
+    'worklet';
+    offset.set(
+      withSpring(targetOffset, { ...SPRING, velocity }, (isFinished) => {
+        'worklet';
+        if (isFinished && targetOffset === 0) scheduleOnRN(onSwipedChange, false);
+      }),
+    );
+  };
+
+  const handleSwipeStart = () => {
+    setOpenRow({ key: offset, close: () => slideTo(0, 0) });
+    onSwipedChange(true);
+  };
+
+  const panGesture = Gesture.Pan()
+    .enabled(trayWidth > 0)
+    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .onStart(() => {
+      'worklet';
+      scheduleOnRN(handleSwipeStart);
+    })
+    .onChange(({ changeX }) => {
+      'worklet';
+      offset.set(clamp(offset.get() + changeX, -trayWidth, 0));
+    })
+    .onEnd(({ velocityX }) => {
+      'worklet';
+      const projectedOffset = offset.get() + velocityX * PROJECTION_SECONDS;
+      slideTo(projectedOffset < -trayWidth / 2 ? -trayWidth : 0, velocityX);
+    });
+
+  return (
+    <GestureDetector gesture={panGesture} touchAction="pan-y">
+      <View collapsable={false} style={style}>
+        {isSwiped && <View style={[styles.tray, { width: trayWidth }]}>{renderTray()}</View>}
+        <Animated.View style={slideStyle}>
+          {children}
+          {isSwiped && (
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              onPress={() => slideTo(0, 0)}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  tray: { position: 'absolute', top: 0, bottom: 0, right: 0, flexDirection: 'row' },
+});
