@@ -1,6 +1,7 @@
 import { useArchiveWatch } from '@/hooks/start-up/use-archive-watch';
 import { useCloudSync } from '@/hooks/start-up/use-cloud-sync';
 import { useDraftRecovery } from '@/hooks/start-up/use-draft-recovery';
+import { useHomeScreenWidgets } from '@/hooks/start-up/use-home-screen-widgets';
 import { useImportRecovery } from '@/hooks/start-up/use-import-recovery';
 import { useIncomingFiles } from '@/hooks/start-up/use-incoming-files';
 import { useLaunchCleanup } from '@/hooks/start-up/use-launch-cleanup';
@@ -9,7 +10,6 @@ import { useReminderSchedule } from '@/hooks/start-up/use-reminder-schedule';
 import { useReminderTaps } from '@/hooks/start-up/use-reminder-taps';
 import { useTabPrefetch } from '@/hooks/start-up/use-tab-prefetch';
 import { useTimeWatch } from '@/hooks/start-up/use-time-watch';
-import { useWidgetFeed } from '@/hooks/start-up/use-widget-feed';
 
 export default function BackgroundDuties() {
   useLaunchCleanup();
@@ -17,7 +17,7 @@ export default function BackgroundDuties() {
   usePackWatch();
   useReminderSchedule();
   useCloudSync();
-  useWidgetFeed();
+  useHomeScreenWidgets();
   useReminderTaps();
   useArchiveWatch();
   useIncomingFiles();

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { useServices } from '@/hooks/use-services';
 
-export function useWidgetFeed(): void {
+export function useHomeScreenWidgets(): void {
   const { widgets } = useServices();
   useEffect(() => widgets.start(), [widgets]);
 }
