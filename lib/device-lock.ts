@@ -22,6 +22,13 @@ const CANCELLATION_ERRORS: readonly LocalAuthenticationError[] = [
   'app_cancel',
 ];
 
+/** Android has no separate switcher API: FLAG_SECURE also blanks the preview in Recents. */
+async function setSecureWindowFlag(isEnabled: boolean): Promise<void> {
+  // Always cleared first: the library skips a repeated request, even for a new activity's window.
+  await allowScreenCaptureAsync();
+  if (isEnabled) await preventScreenCaptureAsync();
+}
+
 export function createDeviceLock(): DeviceLock {
   return {
     hasPasscode: async () => (await getEnrolledLevelAsync()) !== SecurityLevel.NONE,
@@ -35,10 +42,7 @@ export function createDeviceLock(): DeviceLock {
       return CANCELLATION_ERRORS.includes(result.error) ? 'cancelled' : 'failed';
     },
     setScreenProtection(isEnabled) {
-      // Android has no separate switcher API: FLAG_SECURE also blanks the preview in Recents.
-      if (Platform.OS === 'android') {
-        return isEnabled ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
-      }
+      if (Platform.OS === 'android') return setSecureWindowFlag(isEnabled);
       return isEnabled
         ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
         : disableAppSwitcherProtectionAsync();

@@ -59,3 +59,18 @@ test.each([
   await createDeviceLock().setScreenProtection(isEnabled);
   expect(ScreenCapture[functionName]).toHaveBeenCalledTimes(1);
 });
+
+test('protects a new Android activity after a protected one was destroyed', async () => {
+  Platform.OS = 'android';
+  let hasActiveRequest = true;
+  let isWindowSecure = false;
+  ScreenCapture.allowScreenCaptureAsync.mockImplementation(async () => {
+    hasActiveRequest = false;
+  });
+  ScreenCapture.preventScreenCaptureAsync.mockImplementation(async () => {
+    if (!hasActiveRequest) isWindowSecure = true;
+  });
+
+  await createDeviceLock().setScreenProtection(true);
+  expect(isWindowSecure).toBe(true);
+});
