@@ -1,4 +1,5 @@
 import type { IsoDate } from '@/domain/calendar/iso-date';
+import { WIDGET_NAMES, type WidgetName } from '@/domain/widgets/feed';
 import type { Services } from '@/services';
 import { setCheckIn } from '@/services/goals/check-ins';
 
@@ -12,12 +13,20 @@ export type CheckInRequest = {
   readonly isChecked: boolean;
 };
 
+async function refreshWidgetsAndReminders(
+  { widgets, reminders }: Services,
+  names: readonly WidgetName[],
+) {
+  await Promise.all(names.map((name) => widgets.refresh(name)));
+  await reminders.refresh();
+}
+
 /** Applies a tap on a widget's check button. A tap on a stale widget only redraws it. */
 export async function applyWidgetCheckIn(
   services: Services,
   { goalId, day, isChecked }: CheckInRequest,
 ): Promise<void> {
-  const { library, time, events, widgets, reminders, sync } = services;
+  const { library, time, events, sync } = services;
   try {
     await services.open();
     const goal = await library.get('goal', goalId);
@@ -28,7 +37,9 @@ export async function applyWidgetCheckIn(
     events.emit('problem', { title: 'errors.actionFailed', error });
   }
   // A headless task has no change listeners, and its process can end once it resolves.
-  await Promise.all([widgets.refresh('GoalsWidget'), widgets.refresh('OverviewWidget')]);
-  await reminders.refresh();
+  await refreshWidgetsAndReminders(services, ['GoalsWidget', 'OverviewWidget']);
   await sync.syncNow();
+  // The pull may have changed or archived any item.
+  if (sync.getStatus().state !== 'localOnly')
+    await refreshWidgetsAndReminders(services, WIDGET_NAMES);
 }
