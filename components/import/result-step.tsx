@@ -34,7 +34,11 @@ export default function ResultStep({ result, onUndo, onChooseFile }: Props) {
   return (
     <Screen>
       <TopBar title={t('screens.import')} />
-      <EmptyState icon="check-circle-outline" title={t('importing.doneTitle')} message={summary}>
+      <EmptyState
+        icon="check-circle-outline"
+        title={t('importing.doneTitle')}
+        message={summary || t('importing.allHere')}
+      >
         {unreadablePhotoCount > 0 && (
           <FieldError message={t('importing.unreadablePhotos', { count: unreadablePhotoCount })} />
         )}

@@ -68,12 +68,14 @@ export async function commitImport(
   items: readonly PreviewItem[],
   task: Task,
 ): Promise<ImportResult> {
-  const { library, pack, photos, time } = services;
+  const { library, pack, photos, sync, time } = services;
   const copies = planPhotoCopies(services, file, items);
   const photoIds = copies.map(({ id }) => id);
   const photoShare = copies.length > 0 ? PHOTO_PROGRESS_SHARE : 0;
   try {
     const photoByPath = await copyPhotos(services, file, copies, task.createSubtask(0, photoShare));
+    // Another device may have imported the same items, and edited or archived them since.
+    await task.waitFor(sync.pullNow());
     const isPackOwned = await pack.owned();
     const context = { now: time.now(), today: time.today(), isPackOwned, photoByPath };
     return await library.write(async (tx) => {

@@ -2,6 +2,7 @@ import { DEFAULT_TIMELINE_ID } from '@/domain/records/ids';
 import { undoImport } from '@/services/import/commit';
 import { createTask, CancellationError } from '@/services/task';
 import { createPhone } from '@/test/support/phone';
+import { createSyncedPair, syncInOrder, updateItem } from '@/test/sync/support/devices';
 
 import { buildJournal, buildVCard, buildZip, LOOP_FILES } from './fixtures';
 import { importContent, previewContent } from './run-import';
@@ -46,6 +47,20 @@ describe('importing a file again', () => {
     await importContent(services, journal);
 
     expect(await listEntries()).toMatchObject([{ state: 'active' }, { state: 'archived' }]);
+  });
+
+  test('on another device leaves an archived item in the Archive', async () => {
+    const { phone, tablet, advanceClocks } = await createSyncedPair({});
+    const { records } = await importContent(tablet, CONTACTS);
+    const { id } = records.day[0];
+    await updateItem(tablet, { kind: 'day', id }, { state: 'archived' });
+    await syncInOrder(tablet);
+    await advanceClocks();
+
+    await importContent(phone, CONTACTS);
+    await syncInOrder(phone);
+
+    expect(await phone.library.get('day', id)).toMatchObject({ state: 'archived' });
   });
 
   test('adds no duplicate after a change of language', async () => {
