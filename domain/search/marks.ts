@@ -39,10 +39,25 @@ export function markMatches(text: string, terms: readonly string[]): TextRun[] {
   return joinRuns(markCharacters(text, terms));
 }
 
+/** Returns an index shortly before the first match, at the start of a word where there is one. */
+function findExcerptStart(characters: readonly TextRun[]): number {
+  const matchIndex = characters.findIndex(({ marked }) => marked);
+  const earliestStart = matchIndex - LEAD_IN;
+  if (earliestStart <= 0) return 0;
+  const leadIn = characters.slice(earliestStart - 1, matchIndex - 1);
+  return (
+    earliestStart +
+    Math.max(
+      0,
+      leadIn.findIndex(({ text }) => text === ' '),
+    )
+  );
+}
+
 /** The part of a long text that starts just before its first match, on one line. */
 export function markExcerpt(text: string, terms: readonly string[]): TextRun[] {
   const characters = markCharacters(text.trim().replace(/\s+/g, ' '), terms);
-  const start = Math.max(0, characters.findIndex(({ marked }) => marked) - LEAD_IN);
+  const start = findExcerptStart(characters);
   const end = start + EXCERPT_LENGTH;
   return joinRuns([
     ...(start > 0 ? [ELLIPSIS] : []),

@@ -75,3 +75,8 @@ test('an excerpt starts just before a match deep in the text', () => {
   const text = `${'a'.repeat(3000)}\nneedle ${'b'.repeat(1000)}`;
   expect(bracketed(markExcerpt(text, ['needle']))).toMatch(/^…a{23} \[needle\] b+…$/);
 });
+
+test('an excerpt starts at a word boundary', () => {
+  const text = 'Rail passes are in the blue folder';
+  expect(bracketed(markExcerpt(text, ['er']))).toBe('…are in the blue fold[er]');
+});
