@@ -32,7 +32,12 @@ export default function MonthCalendar() {
     <ScrollScreen
       title={t('screens.calendar')}
       actions={
-        <Button look="quiet" label={t('count.today')} onPress={() => setSelectedDate(today)} />
+        <Button
+          pill
+          look="secondary"
+          label={t('count.today')}
+          onPress={() => setSelectedDate(today)}
+        />
       }
     >
       <Page style={styles.page}>

@@ -3,19 +3,21 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import Button from '@/components/ui/button';
 import Chip from '@/components/ui/chip';
 import IconButton from '@/components/ui/icon-button';
-import { SPACE } from '@/constants/tokens';
+import { SIZE, SPACE } from '@/constants/tokens';
 import { ALL_CATEGORIES, UNCATEGORISED } from '@/domain/days/list';
 import { useCategories } from '@/hooks/days/use-categories';
 import { useDayFilter } from '@/hooks/days/use-day-filter';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
 import { useLanguage } from '@/hooks/use-language';
 import { useServices } from '@/hooks/use-services';
+import { useTheme } from '@/hooks/use-theme';
 import { playCue } from '@/services/feedback';
 
 import CategoryChips from './category-chips';
 
 export default function CategoryFilter() {
   const { t } = useLanguage();
+  const { colors } = useTheme();
   const services = useServices();
   const navigator = useNavigator();
   const categoryCount = useCategories().data?.length;
@@ -52,7 +54,10 @@ export default function CategoryFilter() {
       {categoryCount === 0 ? (
         <Button look="quiet" {...manageAction} />
       ) : (
-        <IconButton tone="accent" {...manageAction} />
+        <>
+          <View style={[styles.divider, { backgroundColor: colors.outline }]} />
+          <IconButton tone="accent" {...manageAction} />
+        </>
       )}
     </View>
   );
@@ -66,5 +71,7 @@ const styles = StyleSheet.create({
     marginBottom: SPACE.xs,
   },
   scroller: { flex: 1 },
+  // Marks the edge at which the chips scroll out of view.
+  divider: { width: SIZE.line, alignSelf: 'stretch', marginVertical: SPACE.xxs },
   chips: { flexDirection: 'row', gap: SPACE.sm, paddingLeft: SPACE.lg, paddingRight: SPACE.sm },
 });

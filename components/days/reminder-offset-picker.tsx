@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import OptionGrid from '@/components/ui/calendar/option-grid';
+import Button from '@/components/ui/button';
 import Chip from '@/components/ui/chip';
 import Dialog from '@/components/ui/dialog';
 import Wrap from '@/components/ui/wrap';
@@ -59,6 +60,11 @@ export default function ReminderOffsetPicker({ offsets, onChange }: Props) {
             selected={undefined}
             labelOf={String}
             onPick={addOffset}
+          />
+          <Button
+            look="secondary"
+            label={t('common.cancel')}
+            onPress={() => setDialogOpen(false)}
           />
         </Dialog>
       )}

@@ -7,6 +7,8 @@ import Icon, { type IconName } from './icon';
 import Text from './text';
 import Touch from './touch';
 
+const MIN_WIDTH = 2 * SIZE.touch;
+
 const LOOKS = {
   primary: { fill: 'accent', edge: 'accent', ink: 'onAccent' },
   secondary: { fill: 'page', edge: 'outline', ink: 'ink' },
@@ -64,6 +66,7 @@ export default function Button({
 const styles = StyleSheet.create({
   button: {
     minHeight: SIZE.row,
+    minWidth: MIN_WIDTH,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

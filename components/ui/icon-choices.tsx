@@ -1,11 +1,13 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SIZE } from '@/constants/tokens';
+import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
+import { chunks } from '@/domain/chunks';
 import { useTheme } from '@/hooks/use-theme';
 
 import Icon, { type IconName } from './icon';
 import Touch from './touch';
-import Wrap from './wrap';
+
+const ROW_COUNT = 3;
 
 interface Props<Name extends IconName> {
   readonly label: string;
@@ -24,23 +26,32 @@ export default function IconChoices<Name extends IconName>({
 }: Props<Name>) {
   const { colors } = useTheme();
   return (
-    <Wrap role="radiogroup" aria-label={label}>
-      {icons.map((icon) => (
-        <Touch
-          key={icon}
-          role="radio"
-          aria-label={labelOf(icon)}
-          aria-checked={icon === value}
-          onPress={() => onChange(icon)}
-          style={[styles.choice, { backgroundColor: icon === value ? colors.accent : colors.wash }]}
-        >
-          <Icon name={icon} tone={icon === value ? 'onAccent' : 'ink'} />
-        </Touch>
+    <View role="radiogroup" aria-label={label} style={styles.rows}>
+      {chunks(icons, Math.ceil(icons.length / ROW_COUNT)).map((row, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {row.map((icon) => (
+            <Touch
+              key={icon}
+              role="radio"
+              aria-label={labelOf(icon)}
+              aria-checked={icon === value}
+              onPress={() => onChange(icon)}
+              style={[
+                styles.choice,
+                { backgroundColor: icon === value ? colors.accent : colors.wash },
+              ]}
+            >
+              <Icon name={icon} tone={icon === value ? 'onAccent' : 'ink'} />
+            </Touch>
+          ))}
+        </View>
       ))}
-    </Wrap>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  rows: { gap: SPACE.sm },
+  row: { flexDirection: 'row', justifyContent: 'space-between' },
   choice: { padding: (SIZE.touch - SIZE.icon) / 2, borderRadius: RADIUS.round },
 });
