@@ -1,4 +1,12 @@
-import { ACCENTS, PALETTES, SIZE, type Palette, type Scheme } from './tokens';
+import {
+  ACCENTS,
+  PALETTES,
+  SIZE,
+  TYPE,
+  type Palette,
+  type Scheme,
+  type TypeVariant,
+} from './tokens';
 
 export interface Theme {
   readonly scheme: Scheme;
@@ -12,6 +20,14 @@ const WIDTH_PER_TEXT_SCALE = 160;
 
 export function limitTextScale(textScale: number, windowWidth: number): number {
   return Math.min(textScale, Math.min(windowWidth, SIZE.dialog) / WIDTH_PER_TEXT_SCALE);
+}
+
+/** As in iOS and Android, type above the body size grows less, so that long words still fit. */
+export function getVariantScale(variant: TypeVariant, textScale: number): number {
+  const bodyRatio = TYPE.body.fontSize / TYPE[variant].fontSize;
+  if (textScale <= 1 || bodyRatio >= 1) return textScale;
+  const scaleMatchingBody = textScale * bodyRatio;
+  return Math.max(1 + (textScale - 1) * bodyRatio ** 2, scaleMatchingBody);
 }
 
 function distance(one: string, other: string): number {

@@ -115,4 +115,7 @@ export const TYPE = {
   },
 } as const;
 
+/** Bars that do not scroll grow less than the content, which needs the height. */
+export const MAX_BAR_TEXT_SCALE = 1.3;
+
 export type TypeVariant = keyof typeof TYPE;

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import DragHandle from '@/components/ui/drag-handle';
+import DragHandle, { DRAG_HANDLE_INSET } from '@/components/ui/drag-handle';
 import Icon from '@/components/ui/icon';
 import IconButton from '@/components/ui/icon-button';
 import Page from '@/components/ui/page';
@@ -12,6 +12,7 @@ import { useCategory } from '@/hooks/days/use-categories';
 import { useMoveActions, type Neighbours } from '@/hooks/days/use-move-actions';
 import { useAction } from '@/hooks/use-action';
 import { useConfirm } from '@/hooks/use-confirm';
+import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import { useLanguage } from '@/hooks/use-language';
 import { deleteCategory } from '@/services/days/categories';
 
@@ -25,6 +26,7 @@ export default function CategoryRow({ category, previousId, nextId, onEdit, onMo
   const { id, name } = category;
   const { t } = useLanguage();
   const { color } = useCategory(id);
+  const isNarrowLayout = useIsNarrowLayout();
   const confirm = useConfirm();
   const runAction = useAction();
   const moveActions = useMoveActions({ previousId, nextId }, onMove);
@@ -56,7 +58,7 @@ export default function CategoryRow({ category, previousId, nextId, onEdit, onMo
       onPress={onEdit}
       controls={
         <>
-          <View style={styles.deleteButton}>
+          <View style={isNarrowLayout ? styles.deleteButtonBelow : styles.deleteButton}>
             <IconButton
               icon="trash-can-outline"
               tone="muted"
@@ -68,11 +70,11 @@ export default function CategoryRow({ category, previousId, nextId, onEdit, onMo
         </>
       }
     >
-      <Page spine={color} style={styles.page}>
-        <Icon name="tag" color={color} />
-        <Text variant="heading" style={styles.name}>
-          {name}
-        </Text>
+      <Page spine={color} style={isNarrowLayout ? styles.narrowPage : styles.page}>
+        {!isNarrowLayout && <Icon name="tag" color={color} />}
+        <View style={styles.name}>
+          <Text variant="heading">{name}</Text>
+        </View>
       </Page>
     </SwipeRow>
   );
@@ -80,7 +82,8 @@ export default function CategoryRow({ category, previousId, nextId, onEdit, onMo
 
 const styles = StyleSheet.create({
   page: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingRight: 2 * SIZE.touch },
-  name: { flex: 1 },
+  narrowPage: { paddingRight: DRAG_HANDLE_INSET, paddingBottom: SIZE.touch },
+  name: { flexShrink: 1 },
   deleteButton: {
     position: 'absolute',
     top: 0,
@@ -88,4 +91,5 @@ const styles = StyleSheet.create({
     right: SIZE.touch,
     justifyContent: 'center',
   },
+  deleteButtonBelow: { position: 'absolute', bottom: 0, left: SPACE.sm },
 });

@@ -10,6 +10,7 @@ import { streakOn } from '@/domain/goals/streak';
 import { usePendingCheckIns } from '@/hooks/goals/use-check-ins';
 import { useIsCompactLayout } from '@/hooks/goals/use-is-compact-layout';
 import type { RecentDay } from '@/hooks/goals/use-recent-days';
+import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import { useLanguage } from '@/hooks/use-language';
 import { useToday } from '@/hooks/use-today';
 import type { GoalStanding } from '@/services/goals/standings';
@@ -17,6 +18,8 @@ import { streakText } from '@/services/language/wording';
 
 import CheckButton, { CHECK_BUTTON_SIZE } from './check-button';
 import RecentDots from './recent-dots';
+
+const CHECK_COLUMN_WIDTH = CHECK_BUTTON_SIZE + SPACE.md;
 
 interface Props {
   readonly standing: GoalStanding;
@@ -29,6 +32,7 @@ export default function GoalRow({ standing, recentDays }: Props) {
   const { t, format } = language;
   const today = useToday();
   const isCompact = useIsCompactLayout();
+  const isTitleAbove = useIsNarrowLayout();
   const recent = updateRecentCheckIns(standing.recent, usePendingCheckIns(goal.id));
 
   const streak = streakOn(recent, today);
@@ -51,11 +55,19 @@ export default function GoalRow({ standing, recentDays }: Props) {
       id={goal.id}
       title={goal.title}
       label={label}
-      controls={<CheckButton goal={goal} isChecked={isChecked} style={styles.checkButton} />}
+      controls={
+        <CheckButton
+          goal={goal}
+          isChecked={isChecked}
+          style={[styles.checkButton, isTitleAbove ? styles.belowTitle : styles.fullHeight]}
+        />
+      }
     >
       <Page style={styles.page}>
         <View style={styles.summary}>
-          <Text variant="heading">{goal.title}</Text>
+          <Text variant="heading" style={isTitleAbove && styles.titleAbove}>
+            {goal.title}
+          </Text>
           {isCompact && (
             <Text variant="label" tone="accent">
               {streakText(language, streak)}
@@ -83,17 +95,19 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.sm,
     paddingVertical: SPACE.md,
-    paddingLeft: SPACE.lg + CHECK_BUTTON_SIZE + SPACE.md,
+    paddingLeft: SPACE.lg + CHECK_COLUMN_WIDTH,
   },
   summary: { flex: 1, gap: SPACE.xs },
-  // The target covers the row's full height, so a near miss does not open the detail.
+  titleAbove: { marginLeft: -CHECK_COLUMN_WIDTH },
   checkButton: {
     position: 'absolute',
-    top: 0,
     bottom: 0,
     left: 0,
     justifyContent: 'center',
     paddingLeft: SIZE.spine + SPACE.lg,
     paddingRight: SPACE.sm,
   },
+  // The target covers the row's full height, so a near miss does not open the detail.
+  fullHeight: { top: 0 },
+  belowTitle: { paddingVertical: SPACE.lg },
 });

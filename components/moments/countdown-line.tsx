@@ -6,11 +6,12 @@ import { SPACE } from '@/constants/tokens';
 import { countMoment, getProgress } from '@/domain/moments/countdown';
 import type { MomentSummary } from '@/domain/moments/list-order';
 import { useTick } from '@/hooks/moments/use-tick';
+import { useColumnWidth } from '@/hooks/navigation/use-split-pane';
 import { useLanguage } from '@/hooks/use-language';
 import { countdownText } from '@/services/language/wording';
 
-/** Above this day count, the large digits would not fit on one line of a phone. */
-const MAX_DAYS_FOR_LARGE_DIGITS = 9;
+/** The column width that one character of the large digits needs, with its share of the margins. */
+const WIDTH_PER_LARGE_CHARACTER = 32;
 
 interface Props {
   readonly moment: MomentSummary;
@@ -22,16 +23,18 @@ export default function CountdownLine({ moment, color }: Props) {
   const language = useLanguage();
   const now = useTick((instant) => instant);
   const countdown = countMoment(moment, now);
+  const digits = countdownText(language, countdown);
+  const fitsLargeDigits = useColumnWidth() >= digits.length * WIDTH_PER_LARGE_CHARACTER;
   return (
     <View aria-hidden style={styles.countdown}>
       <View style={styles.digits}>
         <Text
-          variant={countdown.days > MAX_DAYS_FOR_LARGE_DIGITS ? 'number' : 'timer'}
+          variant={fitsLargeDigits ? 'timer' : 'number'}
           color={color}
           maxFontSizeMultiplier={1}
           style={styles.shrinkable}
         >
-          {countdownText(language, countdown)}
+          {digits}
         </Text>
         {countdown.reached && (
           <Text variant="label" color={color}>

@@ -8,6 +8,7 @@ import { SIZE, SPACE } from '@/constants/tokens';
 import { localTime } from '@/domain/calendar/local-time';
 import type { MomentSummary } from '@/domain/moments/list-order';
 import { useMomentStatus } from '@/hooks/moments/use-moment-status';
+import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import { useLanguage } from '@/hooks/use-language';
 import { useSetting } from '@/hooks/use-setting';
 import { useTheme } from '@/hooks/use-theme';
@@ -20,6 +21,7 @@ export default function MomentRow({ moment }: { readonly moment: MomentSummary }
   const { id, title, targetAt } = moment;
   const language = useLanguage();
   const { colors } = useTheme();
+  const isNarrowLayout = useIsNarrowLayout();
   const today = useToday();
   const zone = useZone();
   const notificationsOn = useSetting('notificationsOn');
@@ -35,7 +37,7 @@ export default function MomentRow({ moment }: { readonly moment: MomentSummary }
       label={`${title}, ${statusLabel}, ${targetText}`}
     >
       <Page spine={color} style={styles.page}>
-        <View style={styles.heading}>
+        <View style={isReached && isNarrowLayout ? undefined : styles.heading}>
           <Text variant="heading" style={styles.title}>
             {title}
           </Text>
@@ -63,5 +65,5 @@ export default function MomentRow({ moment }: { readonly moment: MomentSummary }
 const styles = StyleSheet.create({
   page: { paddingVertical: SPACE.md },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -6,6 +6,7 @@ import Page from '@/components/ui/page';
 import { scaledType } from '@/components/ui/text';
 import { SIZE, SPACE, TYPE } from '@/constants/tokens';
 import { withoutNul } from '@/domain/text';
+import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import { useLanguage } from '@/hooks/use-language';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -16,6 +17,7 @@ interface Props {
 
 export default function SearchField({ value, onChange }: Props) {
   const { t } = useLanguage();
+  const isNarrowLayout = useIsNarrowLayout();
   const { colors, scheme, textScale } = useTheme();
   return (
     <Page style={styles.field}>
@@ -27,7 +29,7 @@ export default function SearchField({ value, onChange }: Props) {
         autoCapitalize="none"
         returnKeyType="search"
         aria-label={t('screens.search')}
-        placeholder={t('search.placeholder')}
+        placeholder={t(isNarrowLayout ? 'screens.search' : 'search.placeholder')}
         placeholderTextColor={colors.muted}
         cursorColor={colors.accent}
         keyboardAppearance={scheme}

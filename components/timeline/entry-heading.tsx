@@ -1,7 +1,7 @@
 import BigNumber from '@/components/ui/big-number';
 import PageHeading from '@/components/ui/page-heading';
 import { dateParts, type IsoDate } from '@/domain/calendar/iso-date';
-import { useIsNarrowLayout } from '@/hooks/timeline/use-is-narrow-layout';
+import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import { useLanguage } from '@/hooks/use-language';
 
 interface Props {

@@ -2,13 +2,10 @@ import { StyleSheet, View } from 'react-native';
 
 import Text from './text';
 
-// These are large already; growing as much as body text would push five digits off the page.
-const MOST_GROWTH = { hero: 1, number: 1.3, headline: 1.5, heading: 2 } as const;
-
 interface Props {
   readonly value: string;
   readonly caption?: string;
-  readonly variant?: keyof typeof MOST_GROWTH;
+  readonly variant?: 'number' | 'headline' | 'heading';
   /** In place of the accent. */
   readonly color?: string;
   readonly centered?: boolean;
@@ -18,12 +15,7 @@ interface Props {
 export default function BigNumber({ value, caption, variant = 'number', color, centered }: Props) {
   return (
     <View style={centered ? styles.centered : styles.right}>
-      <Text
-        variant={variant}
-        tone="accent"
-        color={color}
-        maxFontSizeMultiplier={MOST_GROWTH[variant]}
-      >
+      <Text variant={variant} tone="accent" color={color}>
         {value}
       </Text>
       {caption ? (

@@ -5,6 +5,7 @@ import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
+import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import { useLanguage } from '@/hooks/use-language';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -27,6 +28,7 @@ export default function Dialog({ title, onDismiss, children }: Props) {
   const windowSize = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(({ height }) => height);
+  const padding = useIsNarrowLayout() ? SPACE.lg : SPACE.xl;
   useDialogRegistration();
 
   // In points, because on iOS Paper splits relative sizes between two nested views.
@@ -48,7 +50,7 @@ export default function Dialog({ title, onDismiss, children }: Props) {
           aria-label={title}
           keyboardShouldPersistTaps="handled"
           style={[styles.scroll, { maxHeight }]}
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[styles.content, { padding }]}
         >
           <Text variant="heading" role="heading">
             {title}
@@ -63,5 +65,5 @@ export default function Dialog({ title, onDismiss, children }: Props) {
 const styles = StyleSheet.create({
   dialog: { alignSelf: 'center', borderRadius: RADIUS.dialog },
   scroll: { flexGrow: 0 },
-  content: { padding: SPACE.xl, gap: SPACE.md },
+  content: { gap: SPACE.md },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACE } from '@/constants/tokens';
+import { MAX_BAR_TEXT_SCALE, SPACE } from '@/constants/tokens';
 import { useLanguage } from '@/hooks/use-language';
 import { useToday } from '@/hooks/use-today';
 
@@ -19,8 +19,10 @@ export default function TabHeader({ title, children }: Props) {
   return (
     <View style={styles.header}>
       <View style={styles.words}>
-        <Text variant="caption">{format.date(today, 'heading')}</Text>
-        <Text variant="title" role="heading" maxFontSizeMultiplier={1.3}>
+        <Text variant="caption" maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}>
+          {format.date(today, 'heading')}
+        </Text>
+        <Text variant="title" role="heading">
           {title}
         </Text>
       </View>

@@ -8,6 +8,9 @@ import { useTheme } from '@/hooks/use-theme';
 import FieldError from './field-error';
 import Text, { scaledType } from './text';
 
+/** A placeholder cannot wrap, so the large variant grows only as far as one line allows. */
+const MAX_HEADLINE_TEXT_SCALE = 1.5;
+
 export interface FieldProps extends Omit<TextInputProps, 'onChange' | 'onChangeText' | 'style'> {
   readonly label: string;
   readonly value: string;
@@ -32,6 +35,7 @@ export default function TextField({
   ...input
 }: Props) {
   const { colors, scheme, textScale } = useTheme();
+  const scale = variant === 'headline' ? Math.min(textScale, MAX_HEADLINE_TEXT_SCALE) : textScale;
   return (
     <View style={styles.field}>
       <Text variant="caption" aria-hidden>
@@ -49,7 +53,7 @@ export default function TextField({
           styles.input,
           {
             fontFamily: TYPE[variant].fontFamily,
-            fontSize: scaledType(variant, textScale).fontSize,
+            fontSize: scaledType(variant, scale).fontSize,
             color: colors.ink,
             borderBottomColor: error ? colors.danger : (color ?? colors.accent),
           },

@@ -1,6 +1,6 @@
 import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
 
-import type { Theme } from '@/constants/theme';
+import { getVariantScale, type Theme } from '@/constants/theme';
 import { TYPE, type TypeVariant } from '@/constants/tokens';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -16,7 +16,8 @@ interface Props extends Omit<TextProps, 'allowFontScaling'> {
 
 export function scaledType(variant: TypeVariant, textScale: number) {
   const { fontSize, lineHeight } = TYPE[variant];
-  return { fontSize: fontSize * textScale, lineHeight: Math.round(lineHeight * textScale) };
+  const scale = getVariantScale(variant, textScale);
+  return { fontSize: fontSize * scale, lineHeight: Math.round(lineHeight * scale) };
 }
 
 /** Applies the theme's `textScale`, so `maxFontSizeMultiplier` limits the app's setting too. */

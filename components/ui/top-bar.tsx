@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACE } from '@/constants/tokens';
+import { MAX_BAR_TEXT_SCALE, SPACE } from '@/constants/tokens';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
 import { useSplitPane } from '@/hooks/navigation/use-split-pane';
 import { useLanguage } from '@/hooks/use-language';
+import { ThemeContext, useTheme } from '@/hooks/use-theme';
 
 import IconButton from './icon-button';
 import Text from './text';
@@ -19,25 +20,29 @@ export default function TopBar({ title, exit = 'back', actions }: TopBarProps) {
   const { t } = useLanguage();
   const navigator = useNavigator();
   const paneSide = useSplitPane()?.side;
+  const theme = useTheme();
+  const textScale = Math.min(theme.textScale, MAX_BAR_TEXT_SCALE);
   return (
-    <View style={styles.bar}>
-      {paneSide !== 'detail' && (
-        <IconButton
-          icon={exit === 'back' ? 'arrow-left' : 'close'}
-          label={t(`common.${exit}`)}
-          // In the list pane, `goBack` would only close the detail beside it.
-          onPress={paneSide === 'list' ? navigator.popToTop : navigator.goBack}
-        />
-      )}
-      <View style={styles.title}>
-        {title ? (
-          <Text variant="heading" role="heading" maxFontSizeMultiplier={1.5}>
-            {title}
-          </Text>
-        ) : null}
+    <ThemeContext value={{ ...theme, textScale }}>
+      <View style={styles.bar}>
+        {paneSide !== 'detail' && (
+          <IconButton
+            icon={exit === 'back' ? 'arrow-left' : 'close'}
+            label={t(`common.${exit}`)}
+            // In the list pane, `goBack` would only close the detail beside it.
+            onPress={paneSide === 'list' ? navigator.popToTop : navigator.goBack}
+          />
+        )}
+        <View style={styles.title}>
+          {title ? (
+            <Text variant="heading" role="heading">
+              {title}
+            </Text>
+          ) : null}
+        </View>
+        {actions}
       </View>
-      {actions}
-    </View>
+    </ThemeContext>
   );
 }
 

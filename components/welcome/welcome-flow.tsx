@@ -83,7 +83,7 @@ export default function WelcomeFlow() {
         <EntranceView style={[styles.column, styles.step]}>
           <View style={styles.heading}>
             {name === 'intro' && hasRoomForLogo && <AppLogo />}
-            <Text variant="title" role="heading" centered maxFontSizeMultiplier={1.3}>
+            <Text variant="title" role="heading" centered>
               {title}
             </Text>
             <Text tone="muted" centered>
