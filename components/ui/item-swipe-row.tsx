@@ -51,6 +51,7 @@ export default function ItemSwipeRow({ kind, id, leadingActions = [], ...rowProp
     <SwipeRow
       {...rowProps}
       actions={actions}
+      isSelected={isSelected}
       style={[rowProps.style, isSelected && [styles.selected, { outlineColor: colors.accent }]]}
       onPress={() => openItem({ kind, id })}
     />

@@ -24,6 +24,7 @@ interface Props {
   readonly actions: readonly SwipeAction[];
   /** Offered to a screen reader and in the menu, but not revealed by a swipe. */
   readonly moreActions?: readonly MenuAction[];
+  readonly isSelected?: boolean;
   readonly onPress: () => void;
   /** Buttons of the row's own, positioned absolutely over it so that they stay separate targets. */
   readonly controls?: ReactNode;
@@ -48,12 +49,19 @@ function ActionTile({ label, icon, tone, onPress }: SwipeAction) {
   );
 }
 
+/** Lists destructive actions last, and tints only those. */
+function buildMenuActions(actions: readonly MenuAction[]): MenuAction[] {
+  const destructiveActions = actions.filter(({ tone }) => tone === 'danger');
+  const otherActions = actions.filter(({ tone }) => tone !== 'danger');
+  return [...otherActions.map((action) => ({ ...action, tone: undefined })), ...destructiveActions];
+}
+
 /** A tappable row whose actions a swipe to the left reveals. */
 export default function SwipeRow(props: Props) {
   const { label, title, actions, moreActions = [], onPress, controls, style, children } = props;
   const [swiped, setSwiped] = useState(false);
   const [menuOpen, setMenuOpen] = useState(false);
-  const allActions = [...actions, ...moreActions];
+  const allActions = buildMenuActions([...actions, ...moreActions]);
 
   const choose = (action: SwipeAction) => {
     closeOpenSwipeRow();
@@ -74,6 +82,7 @@ export default function SwipeRow(props: Props) {
     >
       <Touch
         aria-label={label}
+        accessibilityState={{ selected: props.isSelected }}
         accessibilityActions={allActions.map(({ label: name }) => ({ name, label: name }))}
         onAccessibilityAction={({ nativeEvent }) =>
           allActions.find((action) => action.label === nativeEvent.actionName)?.onPress()
