@@ -64,7 +64,8 @@ export default function Swipeable(props: Props) {
 
   const panGesture = Gesture.Pan()
     .enabled(trayWidth > 0)
-    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    // A closed row ignores a rightward swipe, which is the back gesture from iOS 26.
+    .activeOffsetX(isSwiped ? [-DRAG_THRESHOLD, DRAG_THRESHOLD] : -DRAG_THRESHOLD)
     .onStart(() => {
       'worklet';
       scheduleOnRN(handleSwipeStart);
