@@ -1,5 +1,5 @@
 import { useState, type PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { SIZE } from '@/constants/tokens';
 import { useLineHeight } from '@/hooks/use-line-height';
@@ -8,7 +8,8 @@ import { useTheme } from '@/hooks/use-theme';
 /** Draws a rule under each line of the note text that it holds. */
 export default function RuledPaper({ children }: PropsWithChildren) {
   const { colors } = useTheme();
-  const lineHeight = useLineHeight('note');
+  // Android rounds each line of text up to whole pixels, so the rules do too.
+  const lineHeight = Math.ceil(useLineHeight('note') * PixelRatio.get()) / PixelRatio.get();
   const [height, setHeight] = useState(0);
   const rule = { height: lineHeight, borderBottomColor: colors.rule };
   return (
