@@ -84,6 +84,25 @@ async function readLoopZip(
   return () => parseLoopHabits(textByPath.get(habitsEntry.name) ?? '', checkmarksByPosition);
 }
 
+/** Reports a file that `parse` rejects as one skipped record, so that the zip's other files import. */
+function* skipUnreadableFile(
+  path: string,
+  parse: Parser,
+  context: ParseContext,
+): Generator<ParserOutput> {
+  try {
+    yield* parse(context);
+  } catch (error) {
+    if (!(error instanceof ImportError)) throw error;
+    const isUnknown = error.reason.code === 'unknownFormat';
+    yield {
+      kind: 'skipped',
+      label: path,
+      reason: isUnknown ? { code: 'unknownFile' } : error.reason,
+    };
+  }
+}
+
 async function readZip(source: ByteSource, entries: readonly ZipEntry[], task: Task) {
   const habitsEntry = entries.find(({ name }) => LOOP_HABITS_PATH.test(name));
   if (habitsEntry) return readLoopZip(source, entries, habitsEntry, task);
@@ -101,7 +120,9 @@ async function readZip(source: ByteSource, entries: readonly ZipEntry[], task: T
     if (BACKUP_DATA_PATH.test(path) && /"format"\s*:\s*"daymark"/.test(text)) {
       throw new ImportError('isBackup');
     }
-    parsers.push(selectParser(path, text, photoPathByMd5));
+    const parse: Parser = (context) => selectParser(path, text, photoPathByMd5)(context);
+    if (textEntries.length === 1) return parse;
+    parsers.push((context) => skipUnreadableFile(path, parse, context));
   }
   return function* parseAll(context: ParseContext) {
     for (const parse of parsers) yield* parse(context);

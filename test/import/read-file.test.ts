@@ -2,7 +2,7 @@ import { MAX_TEXT_BYTES, readImportFile } from '@/services/import/read-file';
 import { createTask } from '@/services/task';
 import { createPhone } from '@/test/support/phone';
 
-import { buildZip } from './fixtures';
+import { buildVCard, buildZip } from './fixtures';
 import { previewContent } from './run-import';
 
 let services;
@@ -19,6 +19,19 @@ test.each([
   ['a backup', buildZip({ 'data.json': '{"format": "daymark"}' }), 'isBackup'],
 ])('%s is rejected with its cause', async (_description, content, code) => {
   await expect(previewContent(services, await content)).rejects.toMatchObject({ reason: { code } });
+});
+
+test('unrelated and empty files in a zip are listed and do not stop the others', async () => {
+  const zip = await buildZip({
+    'settings.json': '{"meetings":[]}',
+    'Starred.vcf': '',
+    'All.vcf': buildVCard('FN:Ann', 'BDAY:1980-03-22'),
+  });
+
+  expect(await previewContent(services, zip)).toMatchObject({
+    candidates: [{ title: "Ann's birthday" }],
+    skipCodes: ['unknownFile', 'emptyFile'],
+  });
 });
 
 test('a text file over the limit is rejected before it is read', async () => {

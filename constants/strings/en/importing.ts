@@ -74,6 +74,7 @@ export const importing = {
       "The text isn't UTF-8. Save it as UTF-8 (in a spreadsheet, “CSV UTF-8”) and try again.",
     unknownFormat:
       "It isn't in one of the formats below. A CSV file needs a header row with a title (or name) column and a date column.",
+    unknownFile: "It isn't a calendar, contacts or journal export.",
     unknownZip:
       'It holds no Loop Habit Tracker, Day One, calendar or contacts export. Save a spreadsheet as CSV first.',
     isBackup: 'This is a Countdown Memory backup. Import it under Backup in Settings.',

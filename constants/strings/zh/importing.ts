@@ -64,6 +64,7 @@ export const importing: Translation<typeof english> = {
     fileTooLarge: '文本文件不能超过 128 MB。',
     notUtf8: '文本不是 UTF-8 编码。请另存为 UTF-8（在表格软件中选“CSV UTF-8”）后重试。',
     unknownFormat: '文件不属于下列格式。CSV 文件需要表头，且包含标题（或姓名）列和日期列。',
+    unknownFile: '它不是日历、通讯录或日记的导出文件。',
     unknownZip: '其中没有 Loop、Day One、日历或通讯录的导出文件。表格请先另存为 CSV。',
     isBackup: '这是 Countdown Memory 的备份，请在“设置”的“备份”中导入。',
     invalidJson: 'JSON 已损坏或不完整，请重新导出。',
