@@ -100,3 +100,9 @@ test('an invalid card is reported and the next one is read', async () => {
 test('contacts without any date produce a notice', async () => {
   expect((await previewCard('FN:Ann')).noticeCodes).toEqual(['noContactDates']);
 });
+
+test('a Chinese name without FN starts with its family name', async () => {
+  const { candidates } = await previewCard('N:张;三;;;', 'BDAY:1980-03-22');
+
+  expect(candidates).toMatchObject([{ title: "张三's birthday" }]);
+});

@@ -14,6 +14,7 @@ import { parseVCardProperty, splitVCardLines } from './properties';
 const DATE_LINE = /^([\w-]+\.)?(BDAY|X-ALTBDAY|X-ABDATE|(X-[\w-]*)?ANNIVERSARY)[;:]/i;
 const ANDROID_EVENT_LINE = /^X-ANDROID-CUSTOM[^:]*:vnd\.android\.cursor\.item\/contact_event;/i;
 const NAME_LINE = /^([\w-]+\.)?(FN|N|NICKNAME|ORG)[;:]/i;
+const CJK_TEXT = /^[\u3040-\u9fff\uac00-\ud7af]+$/;
 const LABEL_LINE = /^[\w-]+\.X-ABLABEL[;:]/i;
 
 /** Android's `ContactsContract.CommonDataKinds.Event` type codes. */
@@ -37,13 +38,19 @@ function splitStructuredValue(value: string): string[] {
   return value.split(/(?<!\\);/).map(unescapeText);
 }
 
+/** Chinese, Japanese and Korean names put the family name first, without a space. */
+function formatFullName(familyName: string, givenName: string): string {
+  const joinedName = familyName + givenName;
+  return CJK_TEXT.test(joinedName) ? joinedName : `${givenName} ${familyName}`.trim();
+}
+
 function getContactName(card: Component): string {
   const properties = findProperties(card, NAME_LINE);
   const getValue = (name: string) => properties.find((entry) => entry.name === name)?.value ?? '';
   const [familyName = '', givenName = ''] = splitStructuredValue(getValue('n'));
   const contactName =
     unescapeText(getValue('fn')) ||
-    `${givenName} ${familyName}`.trim() ||
+    formatFullName(familyName, givenName) ||
     unescapeText(getValue('nickname')) ||
     splitStructuredValue(getValue('org'))[0];
   if (!contactName) throw new ImportError('missingTitle');
