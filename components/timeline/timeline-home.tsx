@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import AddButton, { ADD_BUTTON_ROOM } from '@/components/ui/add-button';
 import EmptyState from '@/components/ui/empty-state';
+import ImportLink from '@/components/ui/import-link';
 import Loaded from '@/components/ui/loaded';
 import Screen from '@/components/ui/screen';
 import SearchButton from '@/components/ui/search-button';
@@ -50,7 +51,9 @@ export default function TimelineHome() {
                 icon="image-multiple-outline"
                 title={t('timeline.emptyTitle')}
                 message={t('timeline.emptyMessage')}
-              />
+              >
+                <ImportLink />
+              </EmptyState>
             )}
           </ScrollView>
         )}
