@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import Dialog from '@/components/ui/dialog';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useLanguage } from '@/hooks/use-language';
 import { useServices } from '@/hooks/use-services';
 import { playCue } from '@/services/feedback';
@@ -21,6 +22,7 @@ export default function TimelineDialog({ timeline, onClose }: Props) {
   const { t } = useLanguage();
   const services = useServices();
   const navigator = useNavigator();
+  const { setDirty, requestDismiss } = useDiscardGuard(onClose);
   // Assigned up front, so that submitting twice creates one timeline.
   const [id] = useState(() => timeline?.id ?? services.ports.device.randomId());
 
@@ -37,9 +39,14 @@ export default function TimelineDialog({ timeline, onClose }: Props) {
   return (
     <Dialog
       title={t(timeline ? 'timeline.editTimeline' : 'timeline.newTimeline')}
-      onDismiss={onClose}
+      onDismiss={requestDismiss}
     >
-      <TimelineForm initialFields={timeline} onSubmit={submitFields} onCancel={onClose} />
+      <TimelineForm
+        initialFields={timeline}
+        onSubmit={submitFields}
+        onCancel={onClose}
+        onDirtyChange={setDirty}
+      />
     </Dialog>
   );
 }

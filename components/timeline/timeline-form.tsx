@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Controller } from 'react-hook-form';
 
 import Button from '@/components/ui/button';
@@ -39,16 +39,18 @@ interface Props {
   /** A rejection is shown in the form. */
   readonly onSubmit: (fields: TimelineFields) => Promise<void>;
   readonly onCancel: () => void;
+  readonly onDirtyChange: (isDirty: boolean) => void;
 }
 
-export default function TimelineForm({ initialFields, onSubmit, onCancel }: Props) {
+export default function TimelineForm({ initialFields, onSubmit, onCancel, onDirtyChange }: Props) {
   const { t } = useLanguage();
   const ownership = useOwnership().data;
   const [failureMessage, setFailureMessage] = useState<string>();
-  const { form, submit } = useEditorForm(FORM_SCHEMA, {
+  const { form, submit, unsaved } = useEditorForm(FORM_SCHEMA, {
     name: initialFields?.name ?? '',
     icon: initialFields?.icon ?? ICONS[0],
   });
+  useEffect(() => onDirtyChange(unsaved), [unsaved, onDirtyChange]);
   const submitForm = () =>
     submit(onSubmit).catch((error: unknown) => setFailureMessage(describeError(t, error)));
 

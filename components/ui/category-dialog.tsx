@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Controller } from 'react-hook-form';
 
 import { ACCENTS } from '@/constants/tokens';
 import type { Category } from '@/domain/records/kinds';
 import { buildCategoryFormSchema } from '@/domain/days/category-form';
 import { useCategories } from '@/hooks/days/use-categories';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useEditorForm } from '@/hooks/use-editor-form';
 import { useLanguage } from '@/hooks/use-language';
 import { useServices } from '@/hooks/use-services';
@@ -26,7 +27,11 @@ interface Props {
   readonly onDismiss: () => void;
 }
 
-function CategoryForm({ category, onSaved, onDismiss }: Props) {
+interface FormProps extends Props {
+  readonly onDirtyChange: (isDirty: boolean) => void;
+}
+
+function CategoryForm({ category, onSaved, onDismiss, onDirtyChange }: FormProps) {
   const { t } = useLanguage();
   const services = useServices();
   const [id] = useState(() => category?.id ?? services.ports.device.randomId());
@@ -35,10 +40,11 @@ function CategoryForm({ category, onSaved, onDismiss }: Props) {
   const unusedAccent = ACCENTS.find(({ light }) =>
     otherCategories.every(({ color }) => color !== light),
   );
-  const { form, submit } = useEditorForm(buildCategoryFormSchema(otherCategories), {
+  const { form, submit, unsaved } = useEditorForm(buildCategoryFormSchema(otherCategories), {
     name: category?.name ?? '',
     color: category?.color ?? (unusedAccent ?? ACCENTS[0]).light,
   });
+  useEffect(() => onDirtyChange(unsaved), [unsaved, onDirtyChange]);
 
   async function submitForm() {
     const isSaved = await submit((fields) => saveCategory(services, { id, ...fields })).catch(
@@ -79,12 +85,13 @@ function CategoryForm({ category, onSaved, onDismiss }: Props) {
 /** Creates a category, or renames and recolours one. */
 export default function CategoryDialog(props: Props) {
   const { t } = useLanguage();
+  const { setDirty, requestDismiss } = useDiscardGuard(props.onDismiss);
   return (
     <Dialog
       title={t(props.category ? 'days.categories.edit' : 'days.categories.new')}
-      onDismiss={props.onDismiss}
+      onDismiss={requestDismiss}
     >
-      <CategoryForm {...props} />
+      <CategoryForm {...props} onDirtyChange={setDirty} />
     </Dialog>
   );
 }

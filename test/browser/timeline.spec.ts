@@ -70,3 +70,12 @@ test('On This Day shows earlier years until it is turned off', async ({ app, pag
   await expect(app.button('New timeline')).toBeVisible();
   await expect(getEntryCard(page, 'Lighthouse')).toHaveCount(0);
 });
+
+test('a tap outside a dialog asks before discarding a typed name', async ({ app, page }) => {
+  await app.open('/timeline');
+  await app.button('New timeline').click();
+  await app.field('Name').fill('Travel');
+  await page.mouse.click(5, 5);
+  await app.button('Keep editing').click();
+  await expect(app.field('Name')).toHaveValue('Travel');
+});
