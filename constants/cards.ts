@@ -36,7 +36,7 @@ export const CARD_FONT_SIZE = {
   compactExcerpt: 14,
 } as const;
 
-export const CARD_OPACITY = { line: 0.4, wordmark: 0.8 } as const;
+export const CARD_OPACITY = { line: 0.4 } as const;
 
 /** Each hue has a text colour for a `light` card and one for a `dark` card. */
 export const CARD_TEXT_COLORS = [

@@ -118,4 +118,7 @@ export const TYPE = {
 /** Bars that do not scroll grow less than the content, which needs the height. */
 export const MAX_BAR_TEXT_SCALE = 1.3;
 
+/** Above this text scale a label's icon is omitted, so that long words fit on a narrow screen. */
+export const MAX_TEXT_SCALE_WITH_ICON = 1.7;
+
 export type TypeVariant = keyof typeof TYPE;

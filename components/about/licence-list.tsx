@@ -9,12 +9,21 @@ import Page from '@/components/ui/page';
 import Row from '@/components/ui/row';
 import Screen from '@/components/ui/screen';
 import Text from '@/components/ui/text';
+import TextScaleLimit from '@/components/ui/text-scale-limit';
 import TopBar from '@/components/ui/top-bar';
 import { SPACE } from '@/constants/tokens';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useLanguage } from '@/hooks/use-language';
 
 type LicensedPackage = (typeof licences.packages)[number];
+
+/** Package names have longer unbroken parts than prose has. */
+const MAX_NAME_TEXT_SCALE = 1.6;
+
+/** Adds a zero-width space, so that a scoped name can wrap after its scope. */
+function formatPackageName({ name }: LicensedPackage): string {
+  return name.replace('/', '/\u200b');
+}
 
 export default function LicenceList() {
   const { t } = useLanguage();
@@ -35,12 +44,18 @@ export default function LicenceList() {
             </Text>
           }
           renderItem={({ item }) => (
-            <Row label={item.name} value={item.licence} onPress={() => setSelectedPackage(item)} />
+            <TextScaleLimit maxScale={MAX_NAME_TEXT_SCALE}>
+              <Row
+                label={formatPackageName(item)}
+                value={item.licence}
+                onPress={() => setSelectedPackage(item)}
+              />
+            </TextScaleLimit>
           )}
         />
       </Page>
       {selectedPackage && (
-        <Dialog title={selectedPackage.name} onDismiss={closeDialog}>
+        <Dialog title={formatPackageName(selectedPackage)} onDismiss={closeDialog}>
           <Text variant="smallLabel" tone="muted">
             {t('settings.about.licenceName', { licence: selectedPackage.licence })}
           </Text>

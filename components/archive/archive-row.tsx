@@ -8,6 +8,7 @@ import { SIZE, SPACE } from '@/constants/tokens';
 import { useMoveItem } from '@/hooks/items/use-move-item';
 import { useSummaryText } from '@/hooks/items/use-summary-text';
 import { useOpenItem } from '@/hooks/navigation/use-open-item';
+import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import { useLanguage } from '@/hooks/use-language';
 import type { ItemSummary } from '@/services/items/summaries';
 
@@ -18,6 +19,7 @@ interface Props {
 export default function ArchiveRow({ item }: Props) {
   const { t } = useLanguage();
   const { title, subtitle } = useSummaryText(item);
+  const isNarrowLayout = useIsNarrowLayout();
   const openItem = useOpenItem();
   const moveItem = useMoveItem();
   const unarchiveItem = () => moveItem(item, 'unarchive');
@@ -42,7 +44,7 @@ export default function ArchiveRow({ item }: Props) {
         },
       ]}
       controls={
-        <View style={styles.control}>
+        <View style={isNarrowLayout ? styles.controlBelow : styles.control}>
           <IconButton
             icon="archive-arrow-up-outline"
             tone="accent"
@@ -52,7 +54,7 @@ export default function ArchiveRow({ item }: Props) {
         </View>
       }
     >
-      <Page style={styles.page}>
+      <Page style={isNarrowLayout ? styles.narrowPage : styles.page}>
         <SummaryHeading summary={item} />
       </Page>
     </SwipeRow>
@@ -61,5 +63,7 @@ export default function ArchiveRow({ item }: Props) {
 
 const styles = StyleSheet.create({
   page: { paddingRight: SIZE.touch + SPACE.md },
+  narrowPage: { paddingBottom: SIZE.touch },
   control: { position: 'absolute', top: 0, bottom: 0, right: SPACE.sm, justifyContent: 'center' },
+  controlBelow: { position: 'absolute', bottom: 0, left: SPACE.sm },
 });

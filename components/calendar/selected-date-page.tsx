@@ -1,14 +1,13 @@
 import { StyleSheet } from 'react-native';
 
-import BigNumber from '@/components/ui/big-number';
 import Button from '@/components/ui/button';
+import DateHeading from '@/components/ui/date-heading';
 import Lines from '@/components/ui/lines';
 import Page from '@/components/ui/page';
-import PageHeading from '@/components/ui/page-heading';
 import Row from '@/components/ui/row';
 import Wrap from '@/components/ui/wrap';
 import { SPACE } from '@/constants/tokens';
-import { dateParts, type IsoDate } from '@/domain/calendar/iso-date';
+import type { IsoDate } from '@/domain/calendar/iso-date';
 import { toLunar } from '@/domain/lunar/lunar-date';
 import type { KindedItem } from '@/domain/records/kinds';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
@@ -24,20 +23,18 @@ interface Props {
 
 export default function SelectedDatePage({ date, items }: Props) {
   const language = useLanguage();
-  const { t, format } = language;
+  const { t } = language;
   const navigator = useNavigator();
   const lunar = toLunar(date);
   return (
     <>
       <Page style={styles.page}>
-        <PageHeading
-          title={format.date(date, 'weekday')}
+        <DateHeading
+          date={date}
           caption={
             lunar ? t('days.card.lunar', { date: formatLunarDate(language, lunar) }) : undefined
           }
-        >
-          <BigNumber value={String(dateParts(date).day)} caption={format.date(date, 'month')} />
-        </PageHeading>
+        />
         <Lines>
           {items?.map((kindedItem) => (
             <CalendarItemRow key={kindedItem.kind + kindedItem.item.id} {...kindedItem} />

@@ -35,7 +35,7 @@ export default function DayCard({ day, count, subtitle, color, hasDragHandle }: 
           {day.title}
           {day.pinned && (
             <>
-              {' '}
+              {'\u00a0'}
               <Icon name="pin" size={SIZE.smallIcon} tone="muted" />
             </>
           )}

@@ -8,6 +8,7 @@ import { SIZE, SPACE, TYPE } from '@/constants/tokens';
 import { withoutNul } from '@/domain/text';
 import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import { useLanguage } from '@/hooks/use-language';
+import { usePageMargin } from '@/hooks/use-page-margin';
 import { useTheme } from '@/hooks/use-theme';
 
 interface Props {
@@ -18,9 +19,10 @@ interface Props {
 export default function SearchField({ value, onChange }: Props) {
   const { t } = useLanguage();
   const isNarrowLayout = useIsNarrowLayout();
+  const marginHorizontal = usePageMargin();
   const { colors, scheme, textScale } = useTheme();
   return (
-    <Page style={styles.field}>
+    <Page style={[styles.field, { marginHorizontal }]}>
       <Icon name="magnify" tone="muted" />
       <TextInput
         allowFontScaling={false}
@@ -57,7 +59,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
-    marginHorizontal: SPACE.lg,
     marginBottom: SPACE.sm,
     paddingVertical: 0,
     paddingRight: SPACE.xs,

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import DateHeading from '@/components/ui/date-heading';
 import ItemSwipeRow from '@/components/ui/item-swipe-row';
 import NoteText from '@/components/ui/note-text';
 import Page from '@/components/ui/page';
@@ -9,7 +10,6 @@ import { useOpenItem } from '@/hooks/navigation/use-open-item';
 import { useLanguage } from '@/hooks/use-language';
 import type { EntryPreview } from '@/services/timeline/entry-previews';
 
-import EntryHeading from './entry-heading';
 import { getEntryLabel } from './entry-label';
 import PhotoStrip from './photo-strip';
 
@@ -26,7 +26,7 @@ export default function EntryCard({ entry, isReadOnly }: Props) {
   const label = getEntryLabel(language, entry);
   const page = (
     <Page style={styles.page}>
-      <EntryHeading date={entry.date} isCompact />
+      <DateHeading date={entry.date} isCompact />
       {entry.excerpt ? <NoteText lines={EXCERPT_LINE_COUNT}>{entry.excerpt}</NoteText> : null}
       {entry.photoIds.length > 0 && <PhotoStrip photoIds={entry.photoIds} />}
     </Page>

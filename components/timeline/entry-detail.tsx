@@ -1,3 +1,4 @@
+import DateHeading from '@/components/ui/date-heading';
 import DetailScreen from '@/components/ui/detail-screen';
 import ItemGate from '@/components/ui/item-gate';
 import NoteText from '@/components/ui/note-text';
@@ -8,7 +9,6 @@ import { useTimelines } from '@/hooks/timeline/use-timelines';
 import { useAction } from '@/hooks/use-action';
 import { moveEntryToTimeline } from '@/services/timeline/entries';
 
-import EntryHeading from './entry-heading';
 import EntryPhotos from './entry-photos';
 import ReadOnlyNotice from './read-only-notice';
 import TimelineRow from './timeline-row';
@@ -22,7 +22,7 @@ function EntryContent({ entry }: { readonly entry: Entry }) {
     <DetailScreen kind="entry" item={entry} readOnly={isReadOnly}>
       {isReadOnly && <ReadOnlyNotice />}
       <Page>
-        <EntryHeading date={entry.date} />
+        <DateHeading date={entry.date} />
         {entry.text.trim() ? <NoteText>{entry.text.trimEnd()}</NoteText> : null}
         {entry.photoIds.length > 0 && <EntryPhotos entry={entry} />}
       </Page>

@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
+import { MAX_TEXT_SCALE_WITH_ICON, RADIUS, SIZE, SPACE } from '@/constants/tokens';
 import { useTheme } from '@/hooks/use-theme';
 
 import Icon, { type IconName } from './icon';
@@ -39,7 +39,8 @@ export default function Button({
   disabled,
   onPress,
 }: Props) {
-  const { colors } = useTheme();
+  const { colors, textScale } = useTheme();
+  const hasRoomForIcon = textScale <= MAX_TEXT_SCALE_WITH_ICON;
   const { fill, edge, ink } = LOOKS[look];
   return (
     <Touch
@@ -55,7 +56,7 @@ export default function Button({
       ]}
     >
       {busy && <ActivityIndicator aria-hidden color={colors[ink]} />}
-      {icon && !busy && <Icon name={icon} size={SIZE.smallIcon} tone={ink} />}
+      {icon && !busy && hasRoomForIcon && <Icon name={icon} size={SIZE.smallIcon} tone={ink} />}
       <Text variant="label" tone={ink} centered style={styles.label}>
         {label}
       </Text>

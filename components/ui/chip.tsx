@@ -44,6 +44,7 @@ const styles = StyleSheet.create({
     minHeight: SIZE.touch,
     minWidth: SIZE.touch,
     maxWidth: '100%',
+    paddingVertical: (SIZE.touch - SIZE.chip) / 2,
     justifyContent: 'center',
   },
   chip: {

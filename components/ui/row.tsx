@@ -1,16 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SIZE, SPACE } from '@/constants/tokens';
+import { MAX_TEXT_SCALE_WITH_ICON, SIZE, SPACE } from '@/constants/tokens';
 import { useTextScale } from '@/hooks/use-text-scale';
 
 import Icon, { type IconName } from './icon';
 import Ruled from './ruled';
 import Text, { type Tone } from './text';
 import Touch, { type TouchProps } from './touch';
-
-/** Above this text scale the icon is omitted, so that long words fit on a narrow screen. */
-const MAX_TEXT_SCALE_WITH_ICON = 1.7;
 
 export interface RowProps extends Pick<
   TouchProps,

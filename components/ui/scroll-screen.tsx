@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { SIZE, SPACE } from '@/constants/tokens';
-import { useColumnWidth } from '@/hooks/navigation/use-split-pane';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
+import { usePageMargin } from '@/hooks/use-page-margin';
 
 import Screen from './screen';
 import TopBar, { type TopBarProps } from './top-bar';
@@ -15,15 +15,10 @@ interface Props extends TopBarProps {
   readonly children: ReactNode;
 }
 
-/** On the narrowest phones the margins shrink, so that a page still holds a calendar week. */
-function getPageMargin(columnWidth: number): number {
-  return columnWidth < SIZE.week + SIZE.spine + 2 * SPACE.lg ? SPACE.xs : SPACE.lg;
-}
-
 /** A top bar over pages that scroll, and that keep a focused field above the keyboard. */
 export default function ScrollScreen({ banner, children, ...topBar }: Props) {
   const bottom = useBottomInset();
-  const paddingHorizontal = getPageMargin(useColumnWidth());
+  const paddingHorizontal = usePageMargin();
   return (
     <Screen>
       <TopBar {...topBar} />

@@ -5,10 +5,10 @@ import { MAX_BAR_TEXT_SCALE, SPACE } from '@/constants/tokens';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
 import { useSplitPane } from '@/hooks/navigation/use-split-pane';
 import { useLanguage } from '@/hooks/use-language';
-import { ThemeContext, useTheme } from '@/hooks/use-theme';
 
 import IconButton from './icon-button';
 import Text from './text';
+import TextScaleLimit from './text-scale-limit';
 
 export interface TopBarProps {
   readonly title?: string;
@@ -20,10 +20,8 @@ export default function TopBar({ title, exit = 'back', actions }: TopBarProps) {
   const { t } = useLanguage();
   const navigator = useNavigator();
   const paneSide = useSplitPane()?.side;
-  const theme = useTheme();
-  const textScale = Math.min(theme.textScale, MAX_BAR_TEXT_SCALE);
   return (
-    <ThemeContext value={{ ...theme, textScale }}>
+    <TextScaleLimit maxScale={MAX_BAR_TEXT_SCALE}>
       <View style={styles.bar}>
         {paneSide !== 'detail' && (
           <IconButton
@@ -42,7 +40,7 @@ export default function TopBar({ title, exit = 'back', actions }: TopBarProps) {
         </View>
         {actions}
       </View>
-    </ThemeContext>
+    </TextScaleLimit>
   );
 }
 

@@ -82,7 +82,9 @@ export function describeDay(
   const years = anniversaryAt(day, count.target);
   const anniversary = years && t('days.card.turns', { years });
   const dateText = format.date(count.target, chooseDateStyle(day, count));
-  const details = [anchor && lunarName(anchor), anniversary].filter(Boolean);
+  // Word joiners keep the lunar date on one line.
+  const lunarText = anchor && [...lunarName(anchor)].join('\u2060');
+  const details = [lunarText, anniversary].filter(Boolean);
   return {
     // The date and both details do not fit on one line.
     subtitle:

@@ -73,7 +73,7 @@ export default function MonthView({ month, onMonthChange, years, drawDay }: Prop
           onPress={() => setJumping(!jumping)}
           style={[styles.bar, styles.grow]}
         >
-          <Text variant="label" style={styles.title}>
+          <Text variant="label" maxFontSizeMultiplier={1.5} style={styles.title}>
             {title}
           </Text>
           <Icon name={jumping ? 'menu-up' : 'menu-down'} />

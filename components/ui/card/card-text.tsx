@@ -1,6 +1,6 @@
 import { StyleSheet, Text, type TextStyle } from 'react-native';
 
-import { CARD_OPACITY, CARD_TYPE } from '@/constants/cards';
+import { CARD_TYPE } from '@/constants/cards';
 
 import { useCardTheme } from './card-theme';
 
@@ -27,8 +27,7 @@ export default function CardText({ variant, fontSize, textAlign, numberOfLines, 
       numberOfLines={numberOfLines}
       style={[
         styles.text,
-        variant === 'caption' && styles.caption,
-        variant === 'wordmark' && styles.wordmark,
+        (variant === 'caption' || variant === 'wordmark') && styles.uppercase,
         {
           color: textColor,
           fontFamily: type.fontFamily,
@@ -46,6 +45,5 @@ export default function CardText({ variant, fontSize, textAlign, numberOfLines, 
 
 const styles = StyleSheet.create({
   text: { maxWidth: '100%' },
-  caption: { textTransform: 'uppercase' },
-  wordmark: { textTransform: 'uppercase', opacity: CARD_OPACITY.wordmark },
+  uppercase: { textTransform: 'uppercase' },
 });

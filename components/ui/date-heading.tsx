@@ -1,27 +1,34 @@
-import BigNumber from '@/components/ui/big-number';
-import PageHeading from '@/components/ui/page-heading';
 import { dateParts, type IsoDate } from '@/domain/calendar/iso-date';
 import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import { useLanguage } from '@/hooks/use-language';
 
+import BigNumber from './big-number';
+import PageHeading from './page-heading';
+
 interface Props {
   readonly date: IsoDate;
+  /** Replaces the year above the weekday. */
+  readonly caption?: string;
   /** Smaller and without the year, for a list that has its own year labels. */
   readonly isCompact?: boolean;
 }
 
-export default function EntryHeading({ date, isCompact }: Props) {
+export default function DateHeading({ date, caption, isCompact }: Props) {
   const { format } = useLanguage();
   const isNarrowLayout = useIsNarrowLayout();
   if (isNarrowLayout) {
     return (
-      <PageHeading variant="heading" title={format.date(date, isCompact ? 'noYear' : 'full')} />
+      <PageHeading
+        variant="heading"
+        caption={caption}
+        title={format.date(date, isCompact ? 'noYear' : 'full')}
+      />
     );
   }
   return (
     <PageHeading
       title={format.date(date, 'weekday')}
-      caption={isCompact ? undefined : String(dateParts(date).year)}
+      caption={isCompact ? caption : (caption ?? String(dateParts(date).year))}
       variant={isCompact ? 'heading' : 'headline'}
     >
       <BigNumber
