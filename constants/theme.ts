@@ -23,11 +23,17 @@ export function limitTextScale(textScale: number, windowWidth: number): number {
 }
 
 /** As in iOS and Android, type above the body size grows less, so that long words still fit. */
-export function getVariantScale(variant: TypeVariant, textScale: number): number {
+function getVariantScale(variant: TypeVariant, textScale: number): number {
   const bodyRatio = TYPE.body.fontSize / TYPE[variant].fontSize;
   if (textScale <= 1 || bodyRatio >= 1) return textScale;
   const scaleMatchingBody = textScale * bodyRatio;
   return Math.max(1 + (textScale - 1) * bodyRatio ** 2, scaleMatchingBody);
+}
+
+export function getScaledType(variant: TypeVariant, textScale: number) {
+  const { fontSize, lineHeight } = TYPE[variant];
+  const scale = getVariantScale(variant, textScale);
+  return { fontSize: fontSize * scale, lineHeight: Math.round(lineHeight * scale) };
 }
 
 function distance(one: string, other: string): number {

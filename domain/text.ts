@@ -28,3 +28,8 @@ export function foldForSearch(text: string): string {
     .replace(/[“”]/g, '"')
     .replaceAll('ς', 'σ');
 }
+
+/** Returns the first line that is not blank, or an empty string. */
+export function getFirstLine(text: string): string {
+  return text.trim().split('\n', 1)[0] ?? '';
+}

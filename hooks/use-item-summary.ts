@@ -2,6 +2,7 @@ import { localTime } from '@/domain/calendar/local-time';
 import { countDay } from '@/domain/days/count';
 import type { KindedItem } from '@/domain/records/kinds';
 import { countText } from '@/services/language/wording';
+import { formatAbsoluteTarget } from '@/services/moments/format';
 
 import { useLanguage } from './use-language';
 import { useToday, useZone } from './use-today';
@@ -17,8 +18,7 @@ export function useItemSummary({ kind, item }: KindedItem): string {
   if (kind === 'goal')
     return t('search.goalSince', { date: format.date(item.startDate, 'medium') });
   if (kind === 'moment') {
-    const { date, time } = localTime(Date.parse(item.targetAt), zone);
-    return `${format.date(date, 'full')} · ${format.time(time)}`;
+    return formatAbsoluteTarget(language, localTime(Date.parse(item.targetAt), zone));
   }
   const count = countDay(item, today);
   return `${countText(language, count)} · ${format.date(count.target, 'full')}`;

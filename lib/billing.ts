@@ -13,6 +13,8 @@ import {
 
 import type { Billing, Ownership, StoreOutcome } from '@/services/ports/billing';
 
+import { getErrorCode } from './error-code';
+
 /** A non-consumable product with this id in both App Store Connect and the Play Console. */
 const PACK_PRODUCT_ID = 'app.countdownmemory.expansion_pack';
 
@@ -22,10 +24,6 @@ const isPackPurchase = (purchase: Purchase) =>
 
 const isAcknowledged = (purchase: Purchase) =>
   'isAcknowledgedAndroid' in purchase && purchase.isAcknowledgedAndroid === true;
-
-function getErrorCode(error: unknown): unknown {
-  return typeof error === 'object' && error !== null && 'code' in error ? error.code : undefined;
-}
 
 /** Shows the store's purchase sheet. The result comes from a listener or from the request itself. */
 async function requestPackPurchase(): Promise<Purchase> {

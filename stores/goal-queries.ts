@@ -5,6 +5,7 @@ import {
   type CheckInChange,
 } from '@/domain/goals/check-in-changes';
 import type { RecentCheckIns } from '@/domain/goals/streak';
+import { groupBy } from '@/domain/group-by';
 import { splitCheckInId } from '@/domain/records/ids';
 import { readGoalTotals, readMonthCheckIns, type GoalTotals } from '@/services/goals/history';
 import {
@@ -18,14 +19,11 @@ import type { ChangeSet } from '@/services/library/changes';
 import { defineQueryStore, type Query } from './query';
 
 function groupChangesByGoal({ records }: ChangeSet): Map<string, CheckInChange[]> {
-  const changesByGoal = new Map<string, CheckInChange[]>();
-  for (const [id, checkIn] of records.checkIn ?? []) {
-    const { goalId, day } = splitCheckInId(id);
-    const changes = changesByGoal.get(goalId) ?? [];
-    changes.push({ day, isChecked: checkIn !== null });
-    changesByGoal.set(goalId, changes);
-  }
-  return changesByGoal;
+  const changes = Array.from(records.checkIn ?? [], ([id, checkIn]) => ({
+    ...splitCheckInId(id),
+    isChecked: checkIn !== null,
+  }));
+  return groupBy(changes, ({ goalId }) => goalId);
 }
 
 /** Returns undefined when a change precedes `recent.from`, which requires a new read. */

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
-import { SIZE } from '@/constants/tokens';
 import type { ItemKind } from '@/domain/records/kinds';
+import { useIsWideWindow } from '@/hooks/navigation/use-split-pane';
 
 import SplitLayout from './split-layout';
 import { Stack, useStackOptions } from './stack';
@@ -15,12 +14,12 @@ interface Props {
 
 /** A tab's navigator. Its state is the same in both layouts, so a resize keeps the open item. */
 export default function ItemStack({ kind, children }: Props) {
-  const isWide = useWindowDimensions().width >= SIZE.spreadFrom;
+  const isWideWindow = useIsWideWindow();
   return (
     <Stack.Navigator
       screenOptions={useStackOptions()}
       layout={({ state, descriptors, children: stackView }) =>
-        isWide ? (
+        isWideWindow ? (
           <SplitLayout kind={kind} state={state} descriptors={descriptors} />
         ) : (
           <>{stackView}</>

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import SettingsScreen from '@/app/screens/settings-screen';
 import Icon, { type IconName } from '@/components/ui/icon';
+import { KIND_ICONS } from '@/components/ui/kind-icons';
 import { SIZE, TYPE } from '@/constants/tokens';
 import type { TabRoutes } from '@/hooks/navigation/routes';
 import { useLanguage } from '@/hooks/use-language';
@@ -45,22 +46,22 @@ export default function Tabs() {
       <Tab.Screen
         name="DaysTab"
         component={DaysStack}
-        options={tab(t('screens.days'), 'calendar-heart')}
+        options={tab(t('screens.days'), KIND_ICONS.day)}
       />
       <Tab.Screen
         name="MomentsTab"
         component={MomentsStack}
-        options={tab(t('screens.moments'), 'timer-sand')}
+        options={tab(t('screens.moments'), KIND_ICONS.moment)}
       />
       <Tab.Screen
         name="TimelineTab"
         component={TimelineStack}
-        options={tab(t('screens.timeline'), 'book-open-page-variant-outline')}
+        options={tab(t('screens.timeline'), KIND_ICONS.entry)}
       />
       <Tab.Screen
         name="GoalsTab"
         component={GoalsStack}
-        options={tab(t('screens.goals'), 'check-circle-outline')}
+        options={tab(t('screens.goals'), KIND_ICONS.goal)}
       />
       <Tab.Screen
         name="Settings"

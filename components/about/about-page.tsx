@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import AppLogo from '@/components/ui/app-logo';
+import { KIND_ICONS } from '@/components/ui/kind-icons';
 import Row from '@/components/ui/row';
 import ScrollScreen from '@/components/ui/scroll-screen';
 import Section from '@/components/ui/section';
@@ -11,10 +12,10 @@ import { useNavigator } from '@/hooks/navigation/use-navigator';
 import { useLanguage } from '@/hooks/use-language';
 
 const CHANGES = [
-  { name: 'days', icon: 'calendar-heart' },
-  { name: 'moments', icon: 'timer-sand' },
-  { name: 'timeline', icon: 'book-open-page-variant-outline' },
-  { name: 'goals', icon: 'check-circle-outline' },
+  { name: 'days', icon: KIND_ICONS.day },
+  { name: 'moments', icon: KIND_ICONS.moment },
+  { name: 'timeline', icon: KIND_ICONS.entry },
+  { name: 'goals', icon: KIND_ICONS.goal },
   { name: 'widgets', icon: 'widgets-outline' },
   { name: 'studio', icon: 'palette-outline' },
   { name: 'data', icon: 'cloud-sync-outline' },

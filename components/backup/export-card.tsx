@@ -7,6 +7,7 @@ import Page from '@/components/ui/page';
 import PageHeading from '@/components/ui/page-heading';
 import Row from '@/components/ui/row';
 import { SPACE } from '@/constants/tokens';
+import { omitSeconds } from '@/domain/calendar/local-time';
 import { useLastBackup } from '@/hooks/backup/use-last-backup';
 import { useLanguage } from '@/hooks/use-language';
 
@@ -24,7 +25,7 @@ function LastBackupHeading() {
   }
   const { date, time, ageInDays } = lastBackup;
   if (ageInDays === 0) {
-    const title = t('backup.last.todayAt', { time: format.time(time.slice(0, 5)) });
+    const title = t('backup.last.todayAt', { time: format.time(omitSeconds(time)) });
     return <PageHeading caption={caption} title={title} />;
   }
   return (

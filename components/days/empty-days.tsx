@@ -1,5 +1,6 @@
 import EmptyState from '@/components/ui/empty-state';
 import ImportLink from '@/components/ui/import-link';
+import { KIND_ICONS } from '@/components/ui/kind-icons';
 import { useLanguage } from '@/hooks/use-language';
 
 export default function EmptyDays({ isFiltered }: { readonly isFiltered: boolean }) {
@@ -15,7 +16,7 @@ export default function EmptyDays({ isFiltered }: { readonly isFiltered: boolean
   }
   return (
     <EmptyState
-      icon="calendar-heart"
+      icon={KIND_ICONS.day}
       title={t('days.empty.title')}
       message={t('days.empty.message')}
     >

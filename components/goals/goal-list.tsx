@@ -1,6 +1,7 @@
 import AddButton from '@/components/ui/add-button';
 import EmptyState from '@/components/ui/empty-state';
 import ImportLink from '@/components/ui/import-link';
+import { KIND_ICONS } from '@/components/ui/kind-icons';
 import Loaded from '@/components/ui/loaded';
 import PageList from '@/components/ui/page-list';
 import Screen from '@/components/ui/screen';
@@ -39,7 +40,7 @@ function GoalRows({ standings }: { readonly standings: readonly GoalStanding[] }
   if (standings.length === 0) {
     return (
       <EmptyState
-        icon="check-circle-outline"
+        icon={KIND_ICONS.goal}
         title={t('goals.emptyTitle')}
         message={t('goals.emptyMessage')}
       >

@@ -1,5 +1,6 @@
 import { localTime, type Zone } from '@/domain/calendar/local-time';
 import type { Candidate, DayCandidate } from '@/domain/import/types';
+import { getFirstLine } from '@/domain/text';
 import { formatDayDate } from '@/services/days/wording';
 import type { Language } from '@/services/language';
 
@@ -29,7 +30,7 @@ export function describeCandidate(language: Language, candidate: Candidate, zone
       const photoCount = candidate.photoPaths.length;
       const details = [format.date(candidate.date, 'medium')];
       if (photoCount > 0) details.push(t('importing.added.photo', { count: photoCount }));
-      return { title: candidate.text.split('\n', 1)[0] || t('kinds.entry'), details };
+      return { title: getFirstLine(candidate.text) || t('kinds.entry'), details };
     }
   }
 }

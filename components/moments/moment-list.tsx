@@ -1,6 +1,7 @@
 import AddButton from '@/components/ui/add-button';
 import EmptyState from '@/components/ui/empty-state';
 import ImportLink from '@/components/ui/import-link';
+import { KIND_ICONS } from '@/components/ui/kind-icons';
 import Loaded from '@/components/ui/loaded';
 import PageList from '@/components/ui/page-list';
 import Screen from '@/components/ui/screen';
@@ -31,7 +32,7 @@ export default function MomentList() {
             <MomentRows moments={moments} />
           ) : (
             <EmptyState
-              icon="timer-sand"
+              icon={KIND_ICONS.moment}
               title={t('moments.emptyTitle')}
               message={t('moments.emptyMessage')}
             >

@@ -13,7 +13,7 @@ import { useLanguage } from '@/hooks/use-language';
 import { useSetting } from '@/hooks/use-setting';
 import { useTheme } from '@/hooks/use-theme';
 import { useToday, useZone } from '@/hooks/use-today';
-import { formatTarget } from '@/services/moments/format';
+import { formatRelativeTarget } from '@/services/moments/format';
 
 import CountdownLine from './countdown-line';
 
@@ -26,7 +26,7 @@ export default function MomentRow({ moment }: { readonly moment: MomentSummary }
   const zone = useZone();
   const notificationsOn = useSetting('notificationsOn');
   const { isReached, statusLabel } = useMomentStatus(targetAt);
-  const targetText = formatTarget(language, localTime(Date.parse(targetAt), zone), today);
+  const targetText = formatRelativeTarget(language, localTime(Date.parse(targetAt), zone), today);
   const color = isReached ? colors.muted : colors.accent;
 
   return (

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { HOUR_MS, MINUTE_MS } from '@/constants/time';
-import { isoInstant } from '@/domain/calendar/local-time';
+import { floorInstant, isoInstant } from '@/domain/calendar/local-time';
 import { BLANK_MOMENT } from '@/domain/records/blanks';
 import { useServices } from '@/hooks/use-services';
 
@@ -10,7 +10,7 @@ import MomentEditor from './moment-editor';
 export default function NewMoment() {
   const { ports, time } = useServices();
   const [moment] = useState(() => {
-    const currentMinute = Math.floor(time.now() / MINUTE_MS) * MINUTE_MS;
+    const currentMinute = floorInstant(time.now(), MINUTE_MS);
     return {
       ...BLANK_MOMENT,
       id: ports.device.randomId(),

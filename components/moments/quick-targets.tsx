@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import Chip from '@/components/ui/chip';
 import { MINUTE_MS, SECOND_MS } from '@/constants/time';
 import { SPACE } from '@/constants/tokens';
+import { floorInstant } from '@/domain/calendar/local-time';
 import { useLanguage } from '@/hooks/use-language';
 import { useServices } from '@/hooks/use-services';
 import { playCue } from '@/services/feedback';
@@ -20,7 +21,7 @@ export default function QuickTargets({ onSelect }: Props) {
   const services = useServices();
 
   function selectPreset(minutes: number) {
-    const currentSecond = Math.floor(services.time.now() / SECOND_MS) * SECOND_MS;
+    const currentSecond = floorInstant(services.time.now(), SECOND_MS);
     onSelect(currentSecond + minutes * MINUTE_MS);
     playCue(services, 'tap');
   }

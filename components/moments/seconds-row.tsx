@@ -1,7 +1,7 @@
 import { StyleSheet, TextInput } from 'react-native';
 
 import Row from '@/components/ui/row';
-import { scaledType } from '@/components/ui/text';
+import { getScaledType } from '@/constants/theme';
 import { FONTS, RADIUS, SIZE, SPACE } from '@/constants/tokens';
 import { useLanguage } from '@/hooks/use-language';
 import { useLineHeight } from '@/hooks/use-line-height';
@@ -35,7 +35,7 @@ export default function SecondsRow({ value, isInvalid, onChange }: Props) {
           styles.input,
           {
             width,
-            fontSize: scaledType('body', textScale).fontSize,
+            fontSize: getScaledType('body', textScale).fontSize,
             color: isInvalid ? colors.danger : colors.accent,
             borderColor: isInvalid ? colors.danger : colors.outline,
           },

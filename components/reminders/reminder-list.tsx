@@ -4,8 +4,8 @@ import Section from '@/components/ui/section';
 import Text from '@/components/ui/text';
 import { LIMITS } from '@/constants/limits';
 import { SPACE } from '@/constants/tokens';
-import type { IsoDate } from '@/domain/calendar/iso-date';
 import { localTime, type Zone } from '@/domain/calendar/local-time';
+import { groupBy } from '@/domain/group-by';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useLanguage } from '@/hooks/use-language';
 import { useToday, useZone } from '@/hooks/use-today';
@@ -21,12 +21,7 @@ interface Props {
 }
 
 function groupByDate(notifications: readonly LocalNotification[], zone: Zone) {
-  const groups = new Map<IsoDate, LocalNotification[]>();
-  for (const notification of notifications) {
-    const { date } = localTime(notification.fireAt, zone);
-    groups.set(date, [...(groups.get(date) ?? []), notification]);
-  }
-  return [...groups];
+  return [...groupBy(notifications, ({ fireAt }) => localTime(fireAt, zone).date)];
 }
 
 export default function ReminderList({ notifications }: Props) {

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import Icon from '@/components/ui/icon';
+import { KIND_ICONS } from '@/components/ui/kind-icons';
 import Ruled from '@/components/ui/ruled';
-import { KIND_ICONS } from '@/components/ui/summary-heading';
 import Text from '@/components/ui/text';
 import Touch from '@/components/ui/touch';
 import { SIZE, SPACE } from '@/constants/tokens';
-import { localTime } from '@/domain/calendar/local-time';
+import { localTime, omitSeconds } from '@/domain/calendar/local-time';
 import { useOpenItem } from '@/hooks/navigation/use-open-item';
 import { useLanguage } from '@/hooks/use-language';
 import { useZone } from '@/hooks/use-today';
@@ -25,7 +25,7 @@ export default function ReminderRow({ notification }: Props) {
 
   function formatTime(instant: number): string {
     const { time } = localTime(instant, zone);
-    return format.time(time.endsWith(':00') ? time.slice(0, 5) : time);
+    return format.time(time.endsWith(':00') ? omitSeconds(time) : time);
   }
 
   const content = (

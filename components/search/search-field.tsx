@@ -3,7 +3,7 @@ import { StyleSheet, TextInput } from 'react-native';
 import Icon from '@/components/ui/icon';
 import IconButton from '@/components/ui/icon-button';
 import Page from '@/components/ui/page';
-import { scaledType } from '@/components/ui/text';
+import { getScaledType } from '@/constants/theme';
 import { SIZE, SPACE, TYPE } from '@/constants/tokens';
 import { withoutNul } from '@/domain/text';
 import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
@@ -39,7 +39,7 @@ export default function SearchField({ value, onChange }: Props) {
         onChangeText={(text) => onChange(withoutNul(text))}
         style={[
           styles.input,
-          { color: colors.ink, fontSize: scaledType('body', textScale).fontSize },
+          { color: colors.ink, fontSize: getScaledType('body', textScale).fontSize },
         ]}
       />
       {value ? (

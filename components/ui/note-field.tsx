@@ -1,5 +1,6 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { getScaledType } from '@/constants/theme';
 import { SPACE, TYPE } from '@/constants/tokens';
 import { characterCount, withoutNul } from '@/domain/text';
 import { useLanguage } from '@/hooks/use-language';
@@ -8,7 +9,7 @@ import { useTheme } from '@/hooks/use-theme';
 
 import FieldError from './field-error';
 import RuledPaper from './ruled-paper';
-import Text, { scaledType } from './text';
+import Text from './text';
 import type { FieldProps } from './text-field';
 
 const COUNTER_FROM = 0.9;
@@ -48,7 +49,7 @@ export default function NoteField({
           keyboardAppearance={scheme}
           onChangeText={(text) => onChange(withoutNul(text))}
           {...input}
-          style={[styles.input, scaledType('note', textScale), { color: colors.ink }]}
+          style={[styles.input, getScaledType('note', textScale), { color: colors.ink }]}
         />
       </RuledPaper>
       {used >= limit * COUNTER_FROM && (

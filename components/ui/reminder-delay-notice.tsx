@@ -1,4 +1,4 @@
-import { instantAt, localTime, type TimeOfDay } from '@/domain/calendar/local-time';
+import { instantAt, localTime, omitSeconds, type TimeOfDay } from '@/domain/calendar/local-time';
 import { applyDoNotDisturb } from '@/domain/reminders/do-not-disturb';
 import { useLanguage } from '@/hooks/use-language';
 import { useSetting } from '@/hooks/use-setting';
@@ -25,7 +25,7 @@ export default function ReminderDelayNotice({ at, time }: DueTime) {
   if (dueAt === undefined) return null;
   const fireAt = applyDoNotDisturb(dueAt, { dndStart, dndEnd }, zone);
   if (fireAt === dueAt) return null;
-  const deliveryTime = localTime(fireAt, zone).time.slice(0, 5);
+  const deliveryTime = omitSeconds(localTime(fireAt, zone).time);
   return (
     <Row
       icon="moon-waning-crescent"

@@ -2,22 +2,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
-import type { ItemKind } from '@/domain/records/kinds';
 import { useSummaryText } from '@/hooks/items/use-summary-text';
 import { useLineHeight } from '@/hooks/use-line-height';
 import { useTheme } from '@/hooks/use-theme';
 import type { ItemSummary } from '@/services/items/summaries';
 
-import Icon, { iconNamed, type IconName } from './icon';
+import Icon, { iconNamed } from './icon';
+import { KIND_ICONS } from './kind-icons';
 import Photo from './photo';
 import Text from './text';
-
-export const KIND_ICONS: Record<ItemKind, IconName> = {
-  day: 'calendar-heart',
-  moment: 'timer-sand',
-  entry: 'book-open-page-variant-outline',
-  goal: 'check-circle-outline',
-};
 
 // In a window narrower than this many line heights, the text needs the thumbnail's width.
 const MIN_WINDOW_WIDTH_IN_LINES = 10;

@@ -1,12 +1,13 @@
 import type { Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
+import { getScaledType } from '@/constants/theme';
 import { SIZE, SPACE, TYPE } from '@/constants/tokens';
 import { withoutNul } from '@/domain/text';
 import { useTheme } from '@/hooks/use-theme';
 
 import FieldError from './field-error';
-import Text, { scaledType } from './text';
+import Text from './text';
 
 /** A placeholder cannot wrap, so the large variant grows only as far as one line allows. */
 const MAX_HEADLINE_TEXT_SCALE = 1.5;
@@ -53,7 +54,7 @@ export default function TextField({
           styles.input,
           {
             fontFamily: TYPE[variant].fontFamily,
-            fontSize: scaledType(variant, scale).fontSize,
+            fontSize: getScaledType(variant, scale).fontSize,
             color: colors.ink,
             borderBottomColor: error ? colors.danger : (color ?? colors.accent),
           },

@@ -1,6 +1,6 @@
 import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
 
-import { getVariantScale, type Theme } from '@/constants/theme';
+import { getScaledType, type Theme } from '@/constants/theme';
 import { TYPE, type TypeVariant } from '@/constants/tokens';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -12,12 +12,6 @@ interface Props extends Omit<TextProps, 'allowFontScaling'> {
   /** For a colour that comes from data, such as a category's. */
   readonly color?: string;
   readonly centered?: boolean;
-}
-
-export function scaledType(variant: TypeVariant, textScale: number) {
-  const { fontSize, lineHeight } = TYPE[variant];
-  const scale = getVariantScale(variant, textScale);
-  return { fontSize: fontSize * scale, lineHeight: Math.round(lineHeight * scale) };
 }
 
 /** Applies the theme's `textScale`, so `maxFontSizeMultiplier` limits the app's setting too. */
@@ -33,7 +27,7 @@ export default function Text(props: Props) {
         styles[variant],
         styles.digits,
         centered && styles.centered,
-        scale !== 1 && scaledType(variant, scale),
+        scale !== 1 && getScaledType(variant, scale),
         { color: color ?? colors[tone ?? (variant === 'caption' ? 'muted' : 'ink')] },
         style,
       ]}

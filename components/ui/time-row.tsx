@@ -1,10 +1,10 @@
+import { getScaledType } from '@/constants/theme';
 import type { TimeOfDay } from '@/domain/calendar/local-time';
 import { useLanguage } from '@/hooks/use-language';
 import { useHandover } from '@/hooks/use-services';
 import { useTheme } from '@/hooks/use-theme';
 
 import Row, { type RowProps } from './row';
-import { scaledType } from './text';
 
 interface Props extends Pick<RowProps, 'label' | 'icon' | 'hint'> {
   /** `HH:mm`. */
@@ -25,7 +25,7 @@ export default function TimeRow({ value, onChange, ...row }: Props) {
         uses24Hours={format.uses24Hours}
         scheme={scheme}
         accent={colors.accent}
-        fontSize={scaledType('body', textScale).fontSize}
+        fontSize={getScaledType('body', textScale).fontSize}
         onChange={onChange}
       />
     </Row>

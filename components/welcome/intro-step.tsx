@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import BigNumber from '@/components/ui/big-number';
 import Icon from '@/components/ui/icon';
+import { KIND_ICONS } from '@/components/ui/kind-icons';
 import Page from '@/components/ui/page';
 import Text from '@/components/ui/text';
 import { ACCENTS, SPACE } from '@/constants/tokens';
@@ -13,18 +14,18 @@ const MAX_TEXT_SCALE_WITH_NUMBER = 1.3;
 const [TEAL, INDIGO, , ROSE, , , MOSS] = ACCENTS;
 
 const FEATURES = [
-  { name: 'days', icon: 'calendar-heart', accent: TEAL, exampleValue: '24', rotate: '-1.5deg' },
-  { name: 'moments', icon: 'timer-sand', accent: INDIGO, exampleValue: '59', rotate: '1deg' },
+  { name: 'days', icon: KIND_ICONS.day, accent: TEAL, exampleValue: '24', rotate: '-1.5deg' },
+  { name: 'moments', icon: KIND_ICONS.moment, accent: INDIGO, exampleValue: '59', rotate: '1deg' },
   {
     name: 'timeline',
-    icon: 'book-open-page-variant-outline',
+    icon: KIND_ICONS.entry,
     accent: ROSE,
     exampleValue: '365',
     rotate: '-1deg',
   },
   {
     name: 'goals',
-    icon: 'check-circle-outline',
+    icon: KIND_ICONS.goal,
     accent: MOSS,
     exampleValue: '12',
     rotate: '1.5deg',

@@ -30,3 +30,13 @@ export function instantAt(date: IsoDate, time: TimeOfDay, zone: Zone): number {
 export function isoInstant(instant: number): string {
   return new Date(instant).toISOString();
 }
+
+/** Converts `HH:mm:ss` to `HH:mm`. */
+export function omitSeconds(time: TimeOfDay): TimeOfDay {
+  return time.slice(0, 'HH:mm'.length);
+}
+
+/** Rounds `instant` down to a multiple of `unitMs`. */
+export function floorInstant(instant: number, unitMs: number): number {
+  return Math.floor(instant / unitMs) * unitMs;
+}

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@/constants/time';
 
-import type { Zone } from './local-time';
+import { floorInstant, type Zone } from './local-time';
 
 const zoneCache = new Map<string, Zone | null>();
 
@@ -20,7 +20,7 @@ function createZone(timeZone: string): Zone {
     const numbers = formatter.format(instant).match(/\d+/g)?.map(Number) ?? [];
     const [month = NaN, day = NaN, year = NaN, hour = NaN, minute = NaN, second = NaN] = numbers;
     const wallClock = Date.UTC(year, month - 1, day, hour % 24, minute, second);
-    return wallClock - Math.floor(instant / SECOND_MS) * SECOND_MS;
+    return wallClock - floorInstant(instant, SECOND_MS);
   };
 }
 

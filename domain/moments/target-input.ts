@@ -1,5 +1,11 @@
 import type { IsoDate } from '@/domain/calendar/iso-date';
-import { instantAt, localTime, type TimeOfDay, type Zone } from '@/domain/calendar/local-time';
+import {
+  instantAt,
+  localTime,
+  omitSeconds,
+  type TimeOfDay,
+  type Zone,
+} from '@/domain/calendar/local-time';
 
 export interface TargetFields {
   /** Empty while the typed text is not a date. */
@@ -22,7 +28,7 @@ const SECONDS_PATTERN = /^([0-5]?\d)?$/;
 
 export function createTargetInput(instant: number, zone: Zone): TargetInput {
   const { date, time } = localTime(instant, zone);
-  return { date, time: time.slice(0, 5), seconds: time.slice(6), instant };
+  return { date, time: omitSeconds(time), seconds: time.slice(6), instant };
 }
 
 export function parseTargetFields({ date, time, seconds }: TargetFields, zone: Zone): TargetInput {

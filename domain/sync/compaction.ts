@@ -1,9 +1,9 @@
+import { groupBy } from '@/domain/group-by';
 import { isItem, photoIdsOf } from '@/domain/records/items';
 import { isItemKind } from '@/domain/records/kinds';
 import { isLater } from '@/domain/records/stamps';
 
 import { getParentId, isValidChange, type Change } from './change';
-import { groupBy } from './group-by';
 import { isSameVersion, mergeVersions } from './merge';
 
 export interface StoredBatch {

@@ -1,4 +1,5 @@
 import { toCanonicalJson } from '@/domain/canonical-json';
+import { groupBy } from '@/domain/group-by';
 import { pickFieldGroup, type FieldGroup } from '@/domain/records/field-groups';
 import { belongsToArchive, sameContent } from '@/domain/records/items';
 import { isItemKind, type Item, type Kind } from '@/domain/records/kinds';
@@ -11,7 +12,6 @@ import {
 } from '@/domain/records/stamps';
 
 import type { Version } from './change';
-import { groupBy } from './group-by';
 
 type VersionVector = Item['contentSeen'];
 

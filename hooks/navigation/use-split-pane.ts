@@ -16,6 +16,11 @@ export interface SplitPane {
 
 export const SplitPaneContext = createContext<SplitPane | null>(null);
 
+/** True when the window is wide enough for the two-pane layout. */
+export function useIsWideWindow(): boolean {
+  return useWindowDimensions().width >= SIZE.spreadFrom;
+}
+
 /** Returns null outside the two-pane layout of a wide window. */
 export function useSplitPane(): SplitPane | null {
   return use(SplitPaneContext);

@@ -1,4 +1,5 @@
 import { SECOND_MS } from '@/constants/time';
+import { getErrorCode } from '@/lib/error-code';
 import type { CloudKitModule, ZoneChanges } from '@/modules/cloud-kit';
 import type { Clock } from '@/services/ports/clock';
 import { SyncError, type SyncErrorCode } from '@/services/ports/sync-store';
@@ -45,7 +46,7 @@ const SYNC_ERROR_CODES: Partial<Record<number, SyncErrorCode>> = {
 const EMPTY_LISTING: BlobChanges = { added: [], removedRefs: [], cursor: null, hasMore: false };
 
 function parseNativeError(error: unknown): { code: number; retryAfterMs: number } {
-  const match = /^CKError:(\d+):(\d+)$/.exec(String((error as { code?: unknown }).code));
+  const match = /^CKError:(\d+):(\d+)$/.exec(String(getErrorCode(error)));
   return { code: Number(match?.[1]), retryAfterMs: Number(match?.[2]) * SECOND_MS };
 }
 

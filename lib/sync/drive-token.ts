@@ -1,3 +1,4 @@
+import { getErrorCode } from '@/lib/error-code';
 import type { GoogleAuthorizationModule } from '@/modules/google-authorization';
 import type { KeyValue } from '@/services/ports/key-value';
 import { SyncError } from '@/services/ports/sync-store';
@@ -7,10 +8,6 @@ const CONNECTED_KEY = 'drive.isConnected';
 // Values of `CommonStatusCodes`.
 const SIGN_IN_REQUIRED = 'ApiException:4';
 const NETWORK_ERROR = 'ApiException:7';
-
-function getErrorCode(error: unknown): unknown {
-  return (error as { code?: unknown }).code;
-}
 
 export function mapAuthorizationError(error: unknown): unknown {
   return getErrorCode(error) === NETWORK_ERROR ? new SyncError('offline') : error;

@@ -1,3 +1,5 @@
+import { concatBytes } from '@/domain/concat-bytes';
+
 import { parseJsonBody, type DriveClient } from './drive-client';
 import { TRANSFER_TIMEOUT_MS } from './timeout';
 
@@ -15,14 +17,10 @@ function sendMultipart(client: DriveClient, metadata: string, bytes: Uint8Array)
       `--${BOUNDARY}\r\nContent-Type: ${CONTENT_TYPE}\r\n\r\n`,
   );
   const suffix = encoder.encode(`\r\n--${BOUNDARY}--`);
-  const body = new Uint8Array(prefix.length + bytes.length + suffix.length);
-  body.set(prefix);
-  body.set(bytes, prefix.length);
-  body.set(suffix, prefix.length + bytes.length);
   return client.sendRequest(client.buildUrl(UPLOAD_PATH, { uploadType: 'multipart' }), {
     method: 'POST',
     headers: { 'Content-Type': `multipart/related; boundary=${BOUNDARY}` },
-    body,
+    body: concatBytes([prefix, bytes, suffix]),
     timeoutMs: TRANSFER_TIMEOUT_MS,
   });
 }

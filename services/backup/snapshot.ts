@@ -9,11 +9,11 @@ import {
 } from '@/domain/backup/format';
 import { serializeRecord } from '@/domain/backup/record-mapping';
 import { isoInstant } from '@/domain/calendar/local-time';
+import { concatBytes } from '@/domain/concat-bytes';
 import type { Core } from '@/services/core';
 import { AppError } from '@/services/errors';
 import type { Reader } from '@/services/library/reader';
 import type { Task } from '@/services/task';
-import { concatBytes } from '@/services/zip/bytes';
 
 const PAGE_SIZE = 500;
 

@@ -10,6 +10,7 @@ import { readGoalTotals } from '@/services/goals/history';
 import { readRecentCheckIns } from '@/services/goals/standings';
 import type { Language } from '@/services/language';
 import { countdownText, countParts } from '@/services/language/wording';
+import { formatAbsoluteTarget } from '@/services/moments/format';
 
 /** Everything that a card shows of its item. Notes are private and never included. */
 export interface CardContent {
@@ -39,7 +40,7 @@ export function buildMomentContent(
   now: number,
   zone: Zone,
 ): CardContent {
-  const { t, format } = language;
+  const { t } = language;
   const countdown = countMoment(moment, now);
   const target = localTime(Date.parse(moment.targetAt), zone);
   return {
@@ -48,7 +49,7 @@ export function buildMomentContent(
     value: countdownText(language, countdown),
     caption: t(countdown.reached ? 'moments.elapsedCaption' : 'moments.remainingCaption'),
     // An absolute date, because "Tomorrow" would be wrong for whoever sees the image later.
-    subtitle: `${format.date(target.date, 'full')} · ${format.time(target.time)}`,
+    subtitle: formatAbsoluteTarget(language, target),
   };
 }
 

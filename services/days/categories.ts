@@ -1,7 +1,7 @@
-import { SORT_GAP } from '@/domain/ordering';
 import type { Category } from '@/domain/records/kinds';
 import type { Core } from '@/services/core';
 import type { Reader } from '@/services/library/reader';
+import { readNextSortIndex } from '@/services/library/sort-index';
 
 export function readCategories(reader: Reader): Promise<Category[]> {
   return reader.select('category', 'ORDER BY sortIndex, id');
@@ -13,10 +13,9 @@ export function saveCategory(
   fields: Pick<Category, 'id' | 'name' | 'color'>,
 ): Promise<void> {
   return library.write(async (tx) => {
-    const categories = await readCategories(tx);
-    const stored = categories.find(({ id }) => id === fields.id);
-    const sortIndex = (categories.at(-1)?.sortIndex ?? 0) + SORT_GAP;
-    await tx.save('category', { sortIndex, ...stored, ...fields });
+    const stored = await tx.get('category', fields.id);
+    const sortIndex = stored?.sortIndex ?? (await readNextSortIndex(tx, 'category'));
+    await tx.save('category', { ...stored, ...fields, sortIndex });
   });
 }
 

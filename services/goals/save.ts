@@ -1,7 +1,7 @@
-import { SORT_GAP } from '@/domain/ordering';
 import type { Unstamped } from '@/domain/records/kinds';
 import type { Core } from '@/services/core';
 import { saveItem } from '@/services/items/save';
+import { readNextSortIndex } from '@/services/library/sort-index';
 
 /** A new Goal is appended to the list. */
 export function saveGoal(
@@ -15,8 +15,7 @@ export function saveGoal(
     edited,
     async finish(goal, tx, isNew) {
       if (!isNew) return goal;
-      const [lastGoal] = await tx.select('goal', 'ORDER BY sortIndex DESC LIMIT 1');
-      return { ...goal, sortIndex: (lastGoal?.sortIndex ?? 0) + SORT_GAP };
+      return { ...goal, sortIndex: await readNextSortIndex(tx, 'goal') };
     },
   });
 }

@@ -1,7 +1,7 @@
 import { chunks } from '@/domain/chunks';
 import { ITEM_KINDS, type Kind, type Unstamped } from '@/domain/records/kinds';
 import type { Services } from '@/services';
-import { dropDependents } from '@/services/items/erase';
+import { eraseItems } from '@/services/items/erase';
 import type { Reader } from '@/services/library/reader';
 import type { Transaction } from '@/services/library/transaction';
 import { removeOrphanFiles } from '@/services/photos/orphans';
@@ -96,8 +96,7 @@ export async function undoImport(services: Services, { records }: ImportResult):
     for (const kind of ITEM_KINDS) {
       const ids = records[kind].map(({ id }) => id);
       const storedItems = await tx.getMany(kind, ids);
-      await tx.erase(kind, ids);
-      await dropDependents(tx, [...storedItems.values()]);
+      await eraseItems(tx, kind, [...storedItems.values()]);
     }
     for (const { id } of records.category) {
       const dayCount = await tx.count('day', 'WHERE categoryId = ?', [id]);

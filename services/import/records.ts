@@ -10,7 +10,7 @@ import { checkInId, DEFAULT_TIMELINE_ID } from '@/domain/records/ids';
 import type { Unstamped } from '@/domain/records/kinds';
 import { foldForSearch } from '@/domain/text';
 import type { Reader } from '@/services/library/reader';
-import { TABLES } from '@/services/library/tables';
+import { readNextSortIndex, type SortedKind } from '@/services/library/sort-index';
 import type { NewPhoto } from '@/services/photos';
 
 const JOURNAL_ICON = 'notebook-outline';
@@ -39,11 +39,10 @@ type ParentKind = 'category' | 'timeline';
 type ParentFields = Pick<Unstamped<ParentKind>, 'id' | 'name' | 'sortIndex'>;
 
 /** Returns a function that yields increasing sort indexes after those stored for `kind`. */
-async function createSortIndexSequence(reader: Reader, kind: ParentKind | 'day' | 'goal') {
-  const query = `SELECT max(sortIndex) AS maxIndex FROM ${TABLES[kind]}`;
-  const [row] = await reader.all<{ maxIndex: number | null }>(query);
-  let sortIndex = row?.maxIndex ?? 0;
-  return () => (sortIndex += SORT_GAP);
+async function createSortIndexSequence(reader: Reader, kind: SortedKind) {
+  const firstIndex = await readNextSortIndex(reader, kind);
+  let issuedCount = 0;
+  return () => firstIndex + SORT_GAP * issuedCount++;
 }
 
 /** Returns a function that finds a parent's id by name, and calls `addParent` for a new name. */

@@ -1,5 +1,5 @@
 import { photoIdsOf } from '@/domain/records/items';
-import type { Item } from '@/domain/records/kinds';
+import type { Item, ItemKind } from '@/domain/records/kinds';
 import { IN_LIST } from '@/services/library/reader';
 import { TABLES } from '@/services/library/tables';
 import type { Transaction } from '@/services/library/transaction';
@@ -30,4 +30,15 @@ export async function dropDependents(tx: Transaction, erasedItems: readonly Item
   await dropChildRecords(tx, itemIds);
   await tx.run(`DELETE FROM drafts WHERE key ${IN_LIST}`, [JSON.stringify(itemIds)]);
   await tx.drop('photo', await filterUnreferencedPhotos(tx, erasedItems.flatMap(photoIdsOf)));
+}
+
+/** Replaces `items` with tombstones and removes their dependents. */
+export async function eraseItems(
+  tx: Transaction,
+  kind: ItemKind,
+  items: readonly Item[],
+): Promise<void> {
+  const ids = items.map(({ id }) => id);
+  await tx.erase(kind, ids);
+  await dropDependents(tx, items);
 }

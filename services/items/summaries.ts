@@ -1,6 +1,7 @@
 import type { IsoDate } from '@/domain/calendar/iso-date';
 import { localTime, type Zone } from '@/domain/calendar/local-time';
 import { ITEM_KINDS, type Item, type ItemKind, type ItemRef } from '@/domain/records/kinds';
+import { getFirstLine } from '@/domain/text';
 import type { ChangeSet } from '@/services/library/changes';
 import type { Reader } from '@/services/library/reader';
 import { TABLES } from '@/services/library/tables';
@@ -48,7 +49,7 @@ export async function selectSummaries(
   );
   return rows.map((row) => ({
     ...row,
-    title: row.title.trim().split('\n', 1)[0] ?? '',
+    title: getFirstLine(row.title),
     date: row.kind === 'moment' ? localTime(Date.parse(row.date), zone).date : row.date,
     yearKnown: row.yearKnown === 1,
   }));

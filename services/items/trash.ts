@@ -7,7 +7,7 @@ import type { Core } from '@/services/core';
 import { BELONGS_TO_ARCHIVE } from '@/services/lock/guard';
 import { removeOrphanFiles } from '@/services/photos/orphans';
 
-import { dropDependents } from './erase';
+import { dropDependents, eraseItems } from './erase';
 import { countItems, MOVED_AT, selectSummaries, type ItemSummary } from './summaries';
 
 const IS_TRASHED = `state = 'trashed'`;
@@ -50,11 +50,7 @@ export async function deleteForever(core: Core, refs: readonly ItemRef[]): Promi
       if (ids.length === 0) continue;
       const storedItems = [...(await tx.getMany(kind, ids)).values()];
       const items = storedItems.filter(({ state }) => state === 'trashed');
-      await tx.erase(
-        kind,
-        items.map(({ id }) => id),
-      );
-      await dropDependents(tx, items);
+      await eraseItems(tx, kind, items);
       erasedByKind.push(items);
     }
     return erasedByKind.flat().flatMap(photoIdsOf);

@@ -1,6 +1,7 @@
 import type { DayCount } from '@/domain/days/count';
 import type { Countdown } from '@/domain/moments/countdown';
 import type { KindedItem } from '@/domain/records/kinds';
+import { getFirstLine } from '@/domain/text';
 
 import type { Language } from './index';
 
@@ -27,5 +28,5 @@ export function streakText({ t }: Language, streak: number): string {
 /** An entry has no title, so it goes by its first line, or by its date. */
 export function itemTitle({ format }: Language, { kind, item }: KindedItem): string {
   if (kind !== 'entry') return item.title;
-  return item.text.trim().split('\n', 1)[0] || format.date(item.date, 'full');
+  return getFirstLine(item.text) || format.date(item.date, 'full');
 }

@@ -14,8 +14,17 @@ export function formatRelativeDate({ t, format }: Language, date: IsoDate, today
 }
 
 /** "Today 18:42:30" or "Sun 17 Jan 07:25:00". */
-export function formatTarget(language: Language, target: LocalTime, today: IsoDate): string {
+export function formatRelativeTarget(
+  language: Language,
+  target: LocalTime,
+  today: IsoDate,
+): string {
   return `${formatRelativeDate(language, target.date, today)} ${language.format.time(target.time)}`;
+}
+
+/** "Sun, 17 Jan 2027 · 07:25:00". */
+export function formatAbsoluteTarget({ format }: Language, target: LocalTime): string {
+  return `${format.date(target.date, 'full')} · ${format.time(target.time)}`;
 }
 
 /** "9 days 12 hours 43 minutes", omitting units that are zero. */

@@ -1,4 +1,5 @@
 import { SECOND_MS } from '@/constants/time';
+import { floorInstant } from '@/domain/calendar/local-time';
 import { stopAll } from '@/services/events';
 import type { Ports } from '@/services/ports';
 import type { Stop } from '@/services/ports/clock';
@@ -29,7 +30,7 @@ export function createTicker({ clock, lifecycle }: Pick<Ports, 'clock' | 'lifecy
   }
 
   return {
-    getCurrentSecond: () => Math.floor(clock.now() / SECOND_MS) * SECOND_MS,
+    getCurrentSecond: () => floorInstant(clock.now(), SECOND_MS),
     subscribe(listener) {
       if (listeners.size === 0) {
         unsubscribeFromPorts = stopAll(clock.onChange(emitTick), lifecycle.onChange(emitTick));

@@ -1,10 +1,10 @@
 import { isoInstant } from '@/domain/calendar/local-time';
+import { groupBy } from '@/domain/group-by';
 import { photoIdsOf, sameContent } from '@/domain/records/items';
 import { isItemKind, KINDS, type Item, type Kind, type Photo } from '@/domain/records/kinds';
 import { formatStamp } from '@/domain/records/stamps';
 import { getParentId, getRecordId, type Change, type Version } from '@/domain/sync/change';
 import { getConflictCopyId } from '@/domain/sync/conflict-copy';
-import { groupBy } from '@/domain/sync/group-by';
 import { isSameVersion } from '@/domain/sync/merge';
 import { resolveVersions, type Resolution } from '@/domain/sync/resolve';
 import { IN_LIST } from '@/services/library/reader';

@@ -1,5 +1,5 @@
 import type { IsoDate } from '@/domain/calendar/iso-date';
-import { localTime, type Zone } from '@/domain/calendar/local-time';
+import { localTime, omitSeconds, type Zone } from '@/domain/calendar/local-time';
 import { describeError } from '@/services/errors';
 import type { Language } from '@/services/language';
 
@@ -18,7 +18,7 @@ export function describeSyncTime(
   const { date, time } = localTime(instant, zone);
   return t('sync.dateAndTime', {
     date: date === today ? t('count.today') : format.date(date, 'medium'),
-    time: format.time(time.slice(0, 5)),
+    time: format.time(omitSeconds(time)),
   });
 }
 

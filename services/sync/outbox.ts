@@ -1,7 +1,7 @@
+import { groupBy } from '@/domain/group-by';
 import { isItem, photoIdsOf } from '@/domain/records/items';
 import { KINDS, type Kind, type RecordOf } from '@/domain/records/kinds';
 import type { Change } from '@/domain/sync/change';
-import { groupBy } from '@/domain/sync/group-by';
 import type { Core } from '@/services/core';
 import { IN_LIST, type Reader } from '@/services/library/reader';
 import { TABLES } from '@/services/library/tables';

@@ -1,5 +1,4 @@
 import { isoInstant } from '@/domain/calendar/local-time';
-import { SORT_GAP } from '@/domain/ordering';
 import { DEFAULT_TIMELINE_ID } from '@/domain/records/ids';
 import { placementAfter } from '@/domain/records/items';
 import type { Timeline } from '@/domain/records/kinds';
@@ -7,6 +6,7 @@ import { SCHEMAS } from '@/domain/records/schemas';
 import type { Core } from '@/services/core';
 import type { Language } from '@/services/language';
 import type { Reader } from '@/services/library/reader';
+import { readNextSortIndex } from '@/services/library/sort-index';
 import type { Transaction } from '@/services/library/transaction';
 import { BELONGS_TO_ARCHIVE } from '@/services/lock/guard';
 
@@ -36,8 +36,7 @@ export function listTimelines(reader: Reader): Promise<Timeline[]> {
 }
 
 export async function insertTimeline(tx: Transaction, id: string, { name, icon }: TimelineFields) {
-  const [last] = await tx.select('timeline', 'ORDER BY sortIndex DESC LIMIT 1');
-  const sortIndex = (last?.sortIndex ?? 0) + SORT_GAP;
+  const sortIndex = await readNextSortIndex(tx, 'timeline');
   await tx.save('timeline', { id, name, icon, sortIndex, isDefault: false });
 }
 

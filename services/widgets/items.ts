@@ -1,5 +1,5 @@
 import { daysBetween, type IsoDate } from '@/domain/calendar/iso-date';
-import { localTime, type Zone } from '@/domain/calendar/local-time';
+import { localTime, omitSeconds, type Zone } from '@/domain/calendar/local-time';
 import { countDay } from '@/domain/days/count';
 import { streakOn } from '@/domain/goals/streak';
 import { countMoment } from '@/domain/moments/countdown';
@@ -58,7 +58,7 @@ export function buildMomentItem(moment: MomentSummary, context: EntryContext): W
     return { ...identity, valueText: reachedText, figure: reachedText, caption };
   }
   // With seconds, the time would look like a stopped countdown.
-  const timeText = language.format.time(target.time.slice(0, 'HH:mm'.length));
+  const timeText = language.format.time(omitSeconds(target.time));
   return {
     ...identity,
     valueText: `${caption} ${timeText}`,

@@ -2,9 +2,9 @@
 // of one entry. It does the compression and the CRC-32; the container is read and written here.
 import JSZip from 'jszip';
 
+import { concatBytes } from '@/domain/concat-bytes';
 import type { Task } from '@/services/task';
 
-import { concatBytes, decodeStruct, getStructSize } from './bytes';
 import { encodeDirectory, encodeLocalHeader } from './headers';
 import {
   CENTRAL_HEADER,
@@ -14,6 +14,7 @@ import {
   type Compression,
   type ZipEntry,
 } from './layouts';
+import { decodeStruct, getStructSize } from './structs';
 import { ZipError } from './zip-error';
 
 const ENTRY_NAME = 'entry';

@@ -1,7 +1,6 @@
 import type { ByteSource } from '@/services/ports/files';
 import type { Task } from '@/services/task';
 
-import { decodeStruct, getStructSize, type StructLayout } from './bytes';
 import {
   CENTRAL_HEADER,
   END_RECORD,
@@ -15,6 +14,7 @@ import {
   ZIP64_LOCATOR,
   type ZipEntry,
 } from './layouts';
+import { decodeStruct, getStructSize, type StructLayout } from './structs';
 import { ZipError } from './zip-error';
 
 export const MAX_ENTRY_COUNT = 200_000;

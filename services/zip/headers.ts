@@ -1,4 +1,5 @@
-import { concatBytes, encodeStruct } from './bytes';
+import { concatBytes } from '@/domain/concat-bytes';
+
 import {
   CENTRAL_HEADER,
   END_RECORD,
@@ -13,6 +14,7 @@ import {
   ZIP64_LOCATOR,
   type ZipEntry,
 } from './layouts';
+import { encodeStruct } from './structs';
 
 const BASE_VERSION = 20;
 const ZIP64_VERSION = 45;

@@ -1,10 +1,10 @@
 import type { ByteSource } from '@/services/ports/files';
 import type { Task } from '@/services/task';
 
-import { getStructSize } from './bytes';
 import { decodeEntryData } from './codec';
 import { readDirectory, readStruct } from './directory';
 import { LOCAL_HEADER, SIGNATURES, type ZipEntry } from './layouts';
+import { getStructSize } from './structs';
 import { ZipError } from './zip-error';
 
 const MEGABYTE = 1024 * 1024;

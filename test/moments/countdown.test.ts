@@ -1,6 +1,6 @@
 import { countMoment, getProgress, soundOf } from '@/domain/moments/countdown';
 import { countPastMoments, orderMoments } from '@/domain/moments/list-order';
-import { formatDuration, formatTarget } from '@/services/moments/format';
+import { formatDuration, formatRelativeTarget } from '@/services/moments/format';
 import { readMomentSummaries } from '@/services/moments/list';
 import { createPhone } from '@/test/support/phone';
 import { shelvedItems } from '@/test/support/shelved-items';
@@ -78,7 +78,9 @@ describe('formatting', () => {
     ['2027-01-17', /^Sun,? 17 Jan 18:42:30$/],
     ['2028-01-17', /^Mon,? 17 Jan 2028 18:42:30$/],
   ])('a target on %s', (date, expected) => {
-    expect(formatTarget(language, { date, time: '18:42:30' }, '2027-01-07')).toMatch(expected);
+    expect(formatRelativeTarget(language, { date, time: '18:42:30' }, '2027-01-07')).toMatch(
+      expected,
+    );
   });
 
   test.each([

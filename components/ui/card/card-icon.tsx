@@ -1,5 +1,5 @@
 import Icon, { iconNamed } from '@/components/ui/icon';
-import { KIND_ICONS } from '@/components/ui/summary-heading';
+import { KIND_ICONS } from '@/components/ui/kind-icons';
 import { CARD_SIZE } from '@/constants/cards';
 import type { CardContent } from '@/services/cards/content';
 

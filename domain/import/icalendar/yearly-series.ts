@@ -1,4 +1,5 @@
 import { dateParts } from '@/domain/calendar/iso-date';
+import { groupBy } from '@/domain/group-by';
 import { buildDayCandidate, buildYearlessSchedule } from '@/domain/import/day-candidate';
 import type { DayCandidate } from '@/domain/import/types';
 
@@ -15,19 +16,13 @@ function coversConsecutiveYears(days: readonly DayCandidate[]): boolean {
  * the same title, month and day in consecutive years into one yearly Day.
  */
 export function* mergeYearlySeries(singleDays: readonly DayCandidate[]): Generator<DayCandidate> {
-  const groups = new Map<string, [DayCandidate, ...DayCandidate[]]>();
-  for (const day of singleDays) {
-    const groupKey = `${day.schedule.date.slice(5)}|${day.title}`;
-    const group = groups.get(groupKey);
-    if (group) group.push(day);
-    else groups.set(groupKey, [day]);
-  }
+  const groups = groupBy(singleDays, ({ schedule, title }) => `${schedule.date.slice(5)}|${title}`);
   for (const group of groups.values()) {
     if (!coversConsecutiveYears(group)) {
       yield* group;
       continue;
     }
-    const [{ title, categoryName, schedule }] = group;
+    const { title, categoryName, schedule } = group[0]!;
     yield buildDayCandidate({
       title,
       categoryName,
