@@ -8,7 +8,7 @@ import DialogHost from '@/components/ui/dialog-host';
 import NoticeBar from '@/components/ui/notice-bar';
 import QuestionDialog from '@/components/ui/question-dialog';
 import ThemeProvider from '@/components/ui/theme-provider';
-import { preloadOpening } from '@/hooks/start-up/use-opening';
+import { preloadLaunchResources } from '@/hooks/start-up/use-opening';
 import { HandoverContext, type Handover } from '@/hooks/use-services';
 
 import Opening from './opening';
@@ -17,7 +17,7 @@ import Opening from './opening';
 export function createApp(handover: Handover) {
   void preventAutoHideAsync();
   return function App() {
-    preloadOpening(handover.services);
+    preloadLaunchResources(handover.services);
     return (
       <HandoverContext value={handover}>
         <GestureHandlerRootView style={styles.root}>

@@ -34,8 +34,8 @@ export const settingsSchema = object({
   onboarded: field.flag(),
 });
 
-/** The settings in `source` that this version understands. */
-export function usableSettings(source: object): Partial<Settings> {
+/** Omits the settings in `source` whose name is unknown or whose value fails the schema. */
+export function pickValidSettings(source: object): Partial<Settings> {
   return Object.fromEntries(
     Object.entries(source).filter(
       ([name, value]) =>

@@ -6,7 +6,7 @@ import { nextOccurrence } from '@/domain/days/occurrences';
 import type { Day, KindedItem, Moment } from '@/domain/records/kinds';
 
 import type { Core } from './core';
-import { readActiveGoals } from './goals/standings';
+import { readActiveGoals } from './goals/summaries';
 
 const ACTIVE = "WHERE state = 'active'";
 const OF_ACTIVE_GOALS = `FROM check_ins WHERE goalId IN (SELECT id FROM goals ${ACTIVE})`;

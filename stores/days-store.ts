@@ -48,7 +48,9 @@ export const daysStore = defineStore<DaysState>((services, set) => {
     unsubscribe = followQuery(services, query, [], publishList);
   }
 
-  services.events.on('settings', (changed) => 'daySort' in changed && restartQuery());
+  services.events.on('settings', (changed) => {
+    if ('daySort' in changed) restartQuery();
+  });
 
   return {
     list: LOADING,

@@ -11,9 +11,9 @@ import { readGoalTotals, readMonthCheckIns, type GoalTotals } from '@/services/g
 import {
   readActiveGoals,
   readRecentCheckIns,
-  readStandings,
-  type GoalStanding,
-} from '@/services/goals/standings';
+  readGoalSummaries,
+  type GoalSummary,
+} from '@/services/goals/summaries';
 import type { ChangeSet } from '@/services/library/changes';
 
 import { defineQueryStore, type Query } from './query';
@@ -32,27 +32,27 @@ function patchRecentCheckIns(recent: RecentCheckIns, changes: readonly CheckInCh
   return updateRecentCheckIns(recent, changes);
 }
 
-/** Unchanged standings keep their identity, so a check-in renders only its own row. */
-function patchStandings(standings: readonly GoalStanding[], changeSet: ChangeSet) {
+/** Unchanged summaries keep their identity, so a check-in renders only its own row. */
+function patchGoalSummaries(goalSummaries: readonly GoalSummary[], changeSet: ChangeSet) {
   if (changeSet.records.goal) return undefined;
   const changesByGoal = groupChangesByGoal(changeSet);
-  const patched: GoalStanding[] = [];
-  for (const standing of standings) {
-    const recent = patchRecentCheckIns(standing.recent, changesByGoal.get(standing.goal.id));
+  const patched: GoalSummary[] = [];
+  for (const goalSummary of goalSummaries) {
+    const recent = patchRecentCheckIns(goalSummary.recent, changesByGoal.get(goalSummary.goal.id));
     if (!recent) return undefined;
-    patched.push(recent === standing.recent ? standing : { ...standing, recent });
+    patched.push(recent === goalSummary.recent ? goalSummary : { ...goalSummary, recent });
   }
   return patched;
 }
 
-export const goalListStore = defineQueryStore<readonly GoalStanding[]>({
+export const goalListStore = defineQueryStore<readonly GoalSummary[]>({
   kinds: ['goal', 'checkIn'],
   events: ['time'],
   read: ({ library, time }) =>
     library.read(async (reader) =>
-      readStandings(reader, await readActiveGoals(reader), time.today()),
+      readGoalSummaries(reader, await readActiveGoals(reader), time.today()),
     ),
-  patch: patchStandings,
+  patch: patchGoalSummaries,
 });
 
 interface GoalRecentCheckIns {

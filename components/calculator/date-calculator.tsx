@@ -20,7 +20,8 @@ export default function DateCalculator() {
   const [offset, setOffset] = useState<OffsetInput>({ dayCountText: '', direction: 'after' });
 
   const shiftResult = start ? shiftDate(start, offset.dayCountText, offset.direction) : undefined;
-  const resultDate = mode === 'between' ? end : shiftResult?.status === 'date' && shiftResult.date;
+  const shiftedDate = shiftResult?.status === 'date' ? shiftResult.date : undefined;
+  const resultDate = mode === 'between' ? end : shiftedDate;
 
   return (
     <ScrollScreen title={t('screens.calculator')}>

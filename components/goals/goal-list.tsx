@@ -12,7 +12,7 @@ import { useNavigator } from '@/hooks/navigation/use-navigator';
 import { useDefaultDetail } from '@/hooks/navigation/use-split-pane';
 import { useLanguage } from '@/hooks/use-language';
 import { useAppStore } from '@/hooks/use-services';
-import type { GoalStanding } from '@/services/goals/standings';
+import type { GoalSummary } from '@/services/goals/summaries';
 import { goalListStore } from '@/stores/goal-queries';
 
 import GoalRow from './goal-row';
@@ -27,17 +27,19 @@ export default function GoalList() {
       <TabHeader title={t('screens.goals')}>
         <SearchButton />
       </TabHeader>
-      <Loaded from={goalList}>{(standings) => <GoalRows standings={standings} />}</Loaded>
+      <Loaded from={goalList}>
+        {(goalSummaries) => <GoalRows goalSummaries={goalSummaries} />}
+      </Loaded>
       <AddButton label={t('goals.add')} onPress={() => navigator.navigate('NewGoal')} />
     </Screen>
   );
 }
 
-function GoalRows({ standings }: { readonly standings: readonly GoalStanding[] }) {
+function GoalRows({ goalSummaries }: { readonly goalSummaries: readonly GoalSummary[] }) {
   const { t } = useLanguage();
   const recentDays = useRecentDays();
-  useDefaultDetail(standings[0]?.goal.id);
-  if (standings.length === 0) {
+  useDefaultDetail(goalSummaries[0]?.goal.id);
+  if (goalSummaries.length === 0) {
     return (
       <EmptyState
         icon={KIND_ICONS.goal}
@@ -50,11 +52,11 @@ function GoalRows({ standings }: { readonly standings: readonly GoalStanding[] }
   }
   return (
     <>
-      <TodayProgress standings={standings} />
+      <TodayProgress goalSummaries={goalSummaries} />
       <PageList
-        items={standings}
+        items={goalSummaries}
         getKey={({ goal }) => goal.id}
-        renderItem={({ item }) => <GoalRow standing={item} recentDays={recentDays} />}
+        renderItem={({ item }) => <GoalRow goalSummary={item} recentDays={recentDays} />}
       />
     </>
   );

@@ -13,7 +13,7 @@ import type { RecentDay } from '@/hooks/goals/use-recent-days';
 import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import { useLanguage } from '@/hooks/use-language';
 import { useToday } from '@/hooks/use-today';
-import type { GoalStanding } from '@/services/goals/standings';
+import type { GoalSummary } from '@/services/goals/summaries';
 import { streakText } from '@/services/language/wording';
 
 import CheckButton, { CHECK_BUTTON_SIZE } from './check-button';
@@ -22,18 +22,18 @@ import RecentDots from './recent-dots';
 const CHECK_COLUMN_WIDTH = CHECK_BUTTON_SIZE + SPACE.md;
 
 interface Props {
-  readonly standing: GoalStanding;
+  readonly goalSummary: GoalSummary;
   readonly recentDays: readonly RecentDay[];
 }
 
-export default function GoalRow({ standing, recentDays }: Props) {
-  const { goal } = standing;
+export default function GoalRow({ goalSummary, recentDays }: Props) {
+  const { goal } = goalSummary;
   const language = useLanguage();
   const { t, format } = language;
   const today = useToday();
   const isCompact = useIsCompactLayout();
   const isTitleAbove = useIsNarrowLayout();
-  const recent = updateRecentCheckIns(standing.recent, usePendingCheckIns(goal.id));
+  const recent = updateRecentCheckIns(goalSummary.recent, usePendingCheckIns(goal.id));
 
   const streak = streakOn(recent, today);
   const isChecked = recent.days.includes(today);

@@ -7,20 +7,20 @@ import { updateRecentCheckIns } from '@/domain/goals/check-in-changes';
 import { useLanguage } from '@/hooks/use-language';
 import { useAppStore } from '@/hooks/use-services';
 import { useToday } from '@/hooks/use-today';
-import type { GoalStanding } from '@/services/goals/standings';
+import type { GoalSummary } from '@/services/goals/summaries';
 import { pendingCheckInStore } from '@/stores/pending-check-in-store';
 
 interface Props {
-  readonly standings: readonly GoalStanding[];
+  readonly goalSummaries: readonly GoalSummary[];
 }
 
 /** How many of the Goals that have started are checked today. */
-export default function TodayProgress({ standings }: Props) {
+export default function TodayProgress({ goalSummaries }: Props) {
   const { t } = useLanguage();
   const today = useToday();
   const pendingChanges = useAppStore(pendingCheckInStore, ({ changes }) => changes);
 
-  const started = standings.filter(({ goal }) => goal.startDate <= today);
+  const started = goalSummaries.filter(({ goal }) => goal.startDate <= today);
   if (started.length === 0) return null;
   const checkedCount = started.filter(({ goal, recent }) => {
     const changes = pendingChanges.filter(({ goalId }) => goalId === goal.id);

@@ -38,7 +38,8 @@ export default function PreviewStep({ onImport, ...summaryProps }: Props) {
 
   function toggleItem(id: string) {
     const nextIds = new Set(selectedIds);
-    if (!nextIds.delete(id)) nextIds.add(id);
+    if (nextIds.has(id)) nextIds.delete(id);
+    else nextIds.add(id);
     setSelectedIds(nextIds);
   }
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import ProgressLine from '@/components/ui/progress-line';
 import Text from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
-import { countMoment, getProgress } from '@/domain/moments/countdown';
+import { countMoment, getElapsedFraction } from '@/domain/moments/countdown';
 import type { MomentSummary } from '@/domain/moments/list-order';
 import { useTick } from '@/hooks/moments/use-tick';
 import { useColumnWidth } from '@/hooks/navigation/use-split-pane';
@@ -42,7 +42,7 @@ export default function CountdownLine({ moment, color }: Props) {
           </Text>
         )}
       </View>
-      <ProgressLine thin color={color} fraction={getProgress(moment, now)} />
+      <ProgressLine thin color={color} fraction={getElapsedFraction(moment, now)} />
     </View>
   );
 }

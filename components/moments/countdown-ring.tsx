@@ -3,7 +3,7 @@ import Svg, { Circle } from 'react-native-svg';
 
 import Text from '@/components/ui/text';
 import { SIZE, SPACE } from '@/constants/tokens';
-import { countMoment, getProgress } from '@/domain/moments/countdown';
+import { countMoment, getElapsedFraction } from '@/domain/moments/countdown';
 import type { Moment } from '@/domain/records/kinds';
 import { useTick } from '@/hooks/moments/use-tick';
 import { useLanguage } from '@/hooks/use-language';
@@ -42,7 +42,7 @@ export default function CountdownRing({ moment, color }: Props) {
           stroke={color}
           strokeLinecap="round"
           strokeDasharray={[CIRCUMFERENCE, CIRCUMFERENCE]}
-          strokeDashoffset={CIRCUMFERENCE * (1 - getProgress(moment, now))}
+          strokeDashoffset={CIRCUMFERENCE * (1 - getElapsedFraction(moment, now))}
           transform={`rotate(-90 ${CENTER} ${CENTER})`}
         />
       </Svg>

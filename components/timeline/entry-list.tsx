@@ -111,7 +111,9 @@ export default function EntryList(props: Props) {
         onEndReachedThreshold={PREFETCH_VIEWPORT_COUNT}
         onScroll={closeOpenSwipeRow}
         viewabilityConfig={VIEWABILITY_CONFIG}
-        onViewableItemsChanged={({ viewableItems: [first] }) => first && setTopCursor(first.item)}
+        onViewableItemsChanged={({ viewableItems: [topItem] }) => {
+          if (topItem) setTopCursor(topItem.item);
+        }}
         // The indicator would show the position in the window, not in the timeline.
         showsVerticalScrollIndicator={false}
         contentContainerStyle={styles.content}

@@ -49,7 +49,9 @@ function PhotoGallery({ photoIds, initialIndex }: GalleryProps) {
           />
         )}
         onIndexChange={setCurrentIndex}
-        onSwipe={(direction) => direction === 'down' && navigator.goBack()}
+        onSwipe={(direction) => {
+          if (direction === 'down') navigator.goBack();
+        }}
       />
       <View style={[styles.controls, insets]}>
         <View style={[styles.pill, styles.close, { backgroundColor: colors.scrim }]}>

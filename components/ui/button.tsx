@@ -40,7 +40,7 @@ export default function Button({
   onPress,
 }: Props) {
   const { colors, textScale } = useTheme();
-  const hasRoomForIcon = textScale <= MAX_TEXT_SCALE_WITH_ICON;
+  const hasSpaceForIcon = textScale <= MAX_TEXT_SCALE_WITH_ICON;
   const { fill, edge, ink } = LOOKS[look];
   return (
     <Touch
@@ -56,7 +56,7 @@ export default function Button({
       ]}
     >
       {busy && <ActivityIndicator aria-hidden color={colors[ink]} />}
-      {icon && !busy && hasRoomForIcon && <Icon name={icon} size={SIZE.smallIcon} tone={ink} />}
+      {icon && !busy && hasSpaceForIcon && <Icon name={icon} size={SIZE.smallIcon} tone={ink} />}
       <Text variant="label" tone={ink} centered style={styles.label}>
         {label}
       </Text>

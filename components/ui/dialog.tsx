@@ -17,7 +17,7 @@ const WINDOW_WIDTH_FRACTION = 0.9;
 interface Props {
   readonly title: string;
   readonly onDismiss: () => void;
-  /** Drawn at the root of the app, so a field's state belongs in a component among these. */
+  /** Rendered through a portal, so a text field's state must be held inside `children`. */
   readonly children: ReactNode;
 }
 

@@ -23,7 +23,7 @@ interface Props<Item> extends Omit<ReorderableListProps<Item>, 'onReorder' | 'ke
   readonly ref?: Ref<FlatList<Item>>;
 }
 
-/** A virtualised list of pages, reordered by their `DragHandle`, with room for the add button. */
+/** A virtualised list of pages, reordered by their `DragHandle`, with space for the add button. */
 export default function DraggableList<Item extends { readonly id: string }>({
   data,
   onMove,
@@ -39,7 +39,8 @@ export default function DraggableList<Item extends { readonly id: string }>({
   const items = optimisticData ?? data;
 
   function handleReorder({ from, to }: ReorderableListReorderEvent) {
-    const [moved, target] = [items[from], items[to]];
+    const moved = items[from];
+    const target = items[to];
     if (!moved || !target) return;
     setOptimisticData(reorderItems(items, from, to));
     void onMove(moved.id, target.id).finally(() => setOptimisticData(undefined));

@@ -23,7 +23,7 @@ function Separator() {
   return <View style={styles.separator} />;
 }
 
-/** A virtualized list of pages that leaves room for the add button and scrolls to an added item. */
+/** A virtualized list of pages that leaves space for the add button and scrolls to an added item. */
 export default function PageList<Item>({ items, getKey, renderItem, header }: Props<Item>) {
   const listRef = useRef<FlashListRef<Item>>(null);
   const previousItemsRef = useRef(items);

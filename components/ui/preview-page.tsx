@@ -12,7 +12,7 @@ const MAX_TEXT_SCALE_WITH_CAPTION = 1.3;
 /** An example Day that shows the effect of the accent and text size settings. */
 export default function PreviewPage() {
   const { t, format } = useLanguage();
-  const hasRoomForCaption = useTextScale() <= MAX_TEXT_SCALE_WITH_CAPTION;
+  const hasSpaceForCaption = useTextScale() <= MAX_TEXT_SCALE_WITH_CAPTION;
   return (
     <Page>
       <PageHeading
@@ -23,7 +23,7 @@ export default function PreviewPage() {
         <BigNumber
           value={format.number(EXAMPLE_DAY_COUNT)}
           caption={
-            hasRoomForCaption ? t('count.leftCaption', { count: EXAMPLE_DAY_COUNT }) : undefined
+            hasSpaceForCaption ? t('count.leftCaption', { count: EXAMPLE_DAY_COUNT }) : undefined
           }
         />
       </PageHeading>

@@ -12,7 +12,7 @@ interface Props {
   readonly progress: TaskProgress | null;
 }
 
-// Only the button cancels: a stray tap on the backdrop must not discard minutes of work.
+// Only the button cancels: an accidental tap on the backdrop must not abort a long task.
 const ignoreDismiss = () => undefined;
 
 export default function ProgressDialog({ progress }: Props) {

@@ -38,10 +38,10 @@ export default function Row({
   children,
   ...rest
 }: RowProps) {
-  const hasRoomForIcon = useTextScale() <= MAX_TEXT_SCALE_WITH_ICON;
+  const hasSpaceForIcon = useTextScale() <= MAX_TEXT_SCALE_WITH_ICON;
   const content = (
     <>
-      {icon && hasRoomForIcon && <Icon name={icon} tone={tone ?? 'muted'} />}
+      {icon && hasSpaceForIcon && <Icon name={icon} tone={tone ?? 'muted'} />}
       <View style={styles.middle}>
         <View style={styles.words}>
           <Text tone={tone}>{label}</Text>

@@ -17,16 +17,16 @@ export interface SwipeAction extends MenuAction {
 }
 
 interface Props {
-  /** The one sentence that a screen reader says. */
+  /** The accessibility label of the whole row. */
   readonly label: string;
-  /** Heads the menu of actions that a long press opens. */
+  /** The title of the long-press menu. */
   readonly title: string;
   readonly actions: readonly SwipeAction[];
   /** Offered to a screen reader and in the menu, but not revealed by a swipe. */
   readonly moreActions?: readonly MenuAction[];
   readonly isSelected?: boolean;
   readonly onPress: () => void;
-  /** Buttons of the row's own, positioned absolutely over it so that they stay separate targets. */
+  /** Buttons positioned absolutely over the row, so that they stay separate touch targets. */
   readonly controls?: ReactNode;
   readonly style?: StyleProp<ViewStyle>;
   /** Usually a `Page`. */
@@ -59,23 +59,23 @@ function buildMenuActions(actions: readonly MenuAction[]): MenuAction[] {
 /** A tappable row whose actions a swipe to the left reveals. */
 export default function SwipeRow(props: Props) {
   const { label, title, actions, moreActions = [], onPress, controls, style, children } = props;
-  const [swiped, setSwiped] = useState(false);
-  const [menuOpen, setMenuOpen] = useState(false);
+  const [isSwiped, setSwiped] = useState(false);
+  const [isMenuOpen, setMenuOpen] = useState(false);
   const allActions = buildMenuActions([...actions, ...moreActions]);
 
-  const choose = (action: SwipeAction) => {
+  const runSwipeAction = (action: SwipeAction) => {
     closeOpenSwipeRow();
     action.onPress();
   };
 
   return (
     <Swipeable
-      trayWidth={actions.length * ACTION_WIDTH}
-      isSwiped={swiped}
+      actionsWidth={actions.length * ACTION_WIDTH}
+      isSwiped={isSwiped}
       onSwipedChange={setSwiped}
-      renderTray={() =>
+      renderActions={() =>
         actions.map((action) => (
-          <ActionTile key={action.label} {...action} onPress={() => choose(action)} />
+          <ActionTile key={action.label} {...action} onPress={() => runSwipeAction(action)} />
         ))
       }
       style={style}
@@ -87,14 +87,16 @@ export default function SwipeRow(props: Props) {
         onAccessibilityAction={({ nativeEvent }) =>
           allActions.find((action) => action.label === nativeEvent.actionName)?.onPress()
         }
-        onPress={() => swiped || onPress()}
-        onLongPress={allActions.length > 0 ? () => setMenuOpen(!swiped) : undefined}
-        style={styles.face}
+        onPress={() => {
+          if (!isSwiped) onPress();
+        }}
+        onLongPress={allActions.length > 0 ? () => setMenuOpen(!isSwiped) : undefined}
+        style={styles.content}
       >
         {children}
       </Touch>
       {controls}
-      {menuOpen && (
+      {isMenuOpen && (
         <ActionSheet title={title} actions={allActions} onDismiss={() => setMenuOpen(false)} />
       )}
     </Swipeable>
@@ -102,7 +104,7 @@ export default function SwipeRow(props: Props) {
 }
 
 const styles = StyleSheet.create({
-  face: { userSelect: 'none' },
+  content: { userSelect: 'none' },
   tile: {
     flex: 1,
     marginLeft: SPACE.xs,

@@ -10,7 +10,7 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 const DRAG_THRESHOLD = 10;
-/** A release is projected this far ahead at its velocity, so a short flick opens the tray. */
+/** A release is projected this far ahead at its velocity, so a short flick opens the row. */
 const PROJECTION_SECONDS = 0.05;
 const SPRING = { mass: 1, stiffness: 500, damping: 40, overshootClamping: true };
 
@@ -29,21 +29,21 @@ function setOpenRow(row: NonNullable<typeof openRow>) {
 
 interface Props {
   /** 0 disables the swipe. */
-  readonly trayWidth: number;
+  readonly actionsWidth: number;
   /** True from the start of a swipe until the row has closed again. */
   readonly isSwiped: boolean;
   readonly onSwipedChange: (isSwiped: boolean) => void;
-  readonly renderTray: () => ReactNode;
+  readonly renderActions: () => ReactNode;
   readonly style?: StyleProp<ViewStyle>;
   readonly children: ReactNode;
 }
 
 /**
- * Slides left to reveal a tray. At rest it mounts one gesture and one animated view, where
+ * Slides left to reveal its actions. At rest it mounts one gesture and one animated view, where
  * ReanimatedSwipeable mounts two and six for every row of a list.
  */
 export default function Swipeable(props: Props) {
-  const { trayWidth, isSwiped, onSwipedChange, renderTray, style, children } = props;
+  const { actionsWidth, isSwiped, onSwipedChange, renderActions, style, children } = props;
   const offset = useSharedValue(0);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
@@ -63,7 +63,7 @@ export default function Swipeable(props: Props) {
   };
 
   const panGesture = Gesture.Pan()
-    .enabled(trayWidth > 0)
+    .enabled(actionsWidth > 0)
     // A closed row ignores a rightward swipe, which is the back gesture from iOS 26.
     .activeOffsetX(isSwiped ? [-DRAG_THRESHOLD, DRAG_THRESHOLD] : -DRAG_THRESHOLD)
     .onStart(() => {
@@ -72,18 +72,20 @@ export default function Swipeable(props: Props) {
     })
     .onChange(({ changeX }) => {
       'worklet';
-      offset.set(clamp(offset.get() + changeX, -trayWidth, 0));
+      offset.set(clamp(offset.get() + changeX, -actionsWidth, 0));
     })
     .onEnd(({ velocityX }) => {
       'worklet';
       const projectedOffset = offset.get() + velocityX * PROJECTION_SECONDS;
-      slideTo(projectedOffset < -trayWidth / 2 ? -trayWidth : 0, velocityX);
+      slideTo(projectedOffset < -actionsWidth / 2 ? -actionsWidth : 0, velocityX);
     });
 
   return (
     <GestureDetector gesture={panGesture} touchAction="pan-y">
       <View collapsable={false} style={style}>
-        {isSwiped && <View style={[styles.tray, { width: trayWidth }]}>{renderTray()}</View>}
+        {isSwiped && (
+          <View style={[styles.actions, { width: actionsWidth }]}>{renderActions()}</View>
+        )}
         <Animated.View style={slideStyle}>
           {children}
           {isSwiped && (
@@ -101,5 +103,5 @@ export default function Swipeable(props: Props) {
 }
 
 const styles = StyleSheet.create({
-  tray: { position: 'absolute', top: 0, bottom: 0, right: 0, flexDirection: 'row' },
+  actions: { position: 'absolute', top: 0, bottom: 0, right: 0, flexDirection: 'row' },
 });

@@ -36,7 +36,7 @@ const FEATURES = [
 export default function IntroStep() {
   const { t } = useLanguage();
   const { scheme } = useTheme();
-  const hasRoomForNumber = useTextScale() <= MAX_TEXT_SCALE_WITH_NUMBER;
+  const hasSpaceForNumber = useTextScale() <= MAX_TEXT_SCALE_WITH_NUMBER;
   return FEATURES.map(({ name, icon, accent, exampleValue, rotate }) => (
     <Page
       key={name}
@@ -53,7 +53,7 @@ export default function IntroStep() {
           {t(`welcome.features.${name}.summary`)}
         </Text>
       </View>
-      {hasRoomForNumber && (
+      {hasSpaceForNumber && (
         <BigNumber
           value={exampleValue}
           caption={t(`welcome.features.${name}.caption`)}

@@ -41,7 +41,7 @@ export default function WelcomeFlow() {
   const services = useServices();
   const runAction = useAction();
   const bottomInset = useBottomInset();
-  const hasRoomForLogo = useWindowDimensions().height >= MIN_HEIGHT_FOR_LOGO;
+  const hasSpaceForLogo = useWindowDimensions().height >= MIN_HEIGHT_FOR_LOGO;
   const [stepIndex, setStepIndex] = useState(0);
   const [isFinishing, setIsFinishing] = useState(false);
   const { name, Content } = STEPS[stepIndex] ?? STEPS[0];
@@ -82,7 +82,7 @@ export default function WelcomeFlow() {
       <ScrollView key={name} tabIndex={0} contentContainerStyle={styles.scrollContent}>
         <EntranceView style={[styles.column, styles.step]}>
           <View style={styles.heading}>
-            {name === 'intro' && hasRoomForLogo && <AppLogo />}
+            {name === 'intro' && hasSpaceForLogo && <AppLogo />}
             <Text variant="title" role="heading" centered>
               {title}
             </Text>

@@ -33,24 +33,24 @@ export function createDevNotifier({ clock, speaker }: Basics) {
   let cancelTimer: Stop | undefined;
   let banner: { readonly id: string; readonly close: Stop } | undefined;
 
-  function dismiss(id: string) {
+  function dismissNotification(id: string) {
     if (banner?.id === id) banner.close();
     presentedList.set(excludeId(presentedList.get(), id));
   }
 
   function sendResponse(response: NotificationResponse) {
-    dismiss(response.notification.id);
+    dismissNotification(response.notification.id);
     responseListeners.forEach((listener) => listener(response));
   }
 
   /** Simulates a response that starts a terminated app. */
   function relaunchWithResponse(response: NotificationResponse) {
-    dismiss(response.notification.id);
+    dismissNotification(response.notification.id);
     launchResponse.set(response);
     location.assign('/');
   }
 
-  function deliver(notification: LocalNotification) {
+  function deliverNotification(notification: LocalNotification) {
     const { id, options } = notification;
     pendingList.set(excludeId(pendingList.get(), id));
     presentedList.set([...excludeId(presentedList.get(), id), notification]);
@@ -71,7 +71,7 @@ export function createDevNotifier({ clock, speaker }: Basics) {
     if (!next) return;
     // setTimeout overflows after 24 days, so a long delay is split.
     cancelTimer = clock.after(Math.min(next.fireAt - clock.now(), DAY_MS), () => {
-      if (next.fireAt <= clock.now()) deliver(next);
+      if (next.fireAt <= clock.now()) deliverNotification(next);
       restartTimer();
     });
   }
@@ -92,7 +92,7 @@ export function createDevNotifier({ clock, speaker }: Basics) {
     cancelAll: async () => setPending([]),
     pending: async () => pendingList.get(),
     getPresented: async () => presentedList.get(),
-    dismiss: async (id) => dismiss(id),
+    dismiss: async (id) => dismissNotification(id),
     getPermission: async () => notificationPermission.get(),
     async requestPermission() {
       if (notificationPermission.get() === 'undetermined') notificationPermission.set('granted');

@@ -22,7 +22,7 @@ function assertValidDate(date: string): void {
   if (!isIsoDate(date)) throw new ImportError('invalidDate', date);
 }
 
-function truncateText(text: string, limit: number): string {
+function truncateToLimit(text: string, limit: number): string {
   if (fitsLimit(text, limit)) return text;
   const keptText = [...splitGraphemes(text)].slice(0, limit - 1).join('');
   return assertWithinLimit(`${keptText.trimEnd()}…`, limit);
@@ -64,14 +64,14 @@ export function splitEntry(entry: EntryCandidate): EntryPart[] {
 function limitTitle(sourceTitle: string, limit: number) {
   const fullTitle = normalizeLine(sourceTitle);
   if (!fullTitle) throw new ImportError('missingTitle');
-  const title = truncateText(fullTitle, limit);
+  const title = truncateToLimit(fullTitle, limit);
   return { title, fullTitle, isTruncated: title !== fullTitle };
 }
 
 function limitTitleAndNote(candidate: DayCandidate | MomentCandidate, titleLimit: number) {
   const { title, fullTitle, isTruncated } = limitTitle(candidate.title, titleLimit);
   const fullNote = `${isTruncated ? fullTitle : ''}\n${withoutNul(candidate.note)}`.trim();
-  const note = truncateText(fullNote, LIMITS.note);
+  const note = truncateToLimit(fullNote, LIMITS.note);
   const warnings = [...candidate.warnings];
   if (isTruncated) warnings.push({ code: 'titleMovedToNote' });
   if (note !== fullNote) warnings.push({ code: 'noteTruncated' });
@@ -87,7 +87,7 @@ export function applyLimits(candidate: Candidate): Candidate {
       return {
         ...candidate,
         ...limitTitleAndNote(candidate, LIMITS.dayTitle),
-        categoryName: truncateText(normalizeLine(candidate.categoryName), LIMITS.categoryName),
+        categoryName: truncateToLimit(normalizeLine(candidate.categoryName), LIMITS.categoryName),
       };
     case 'moment':
       assertValidDate(candidate.targetAt.slice(0, 10));
@@ -99,7 +99,10 @@ export function applyLimits(candidate: Candidate): Candidate {
     }
     case 'entry': {
       assertValidDate(candidate.date);
-      const journalName = truncateText(normalizeLine(candidate.journalName), LIMITS.timelineName);
+      const journalName = truncateToLimit(
+        normalizeLine(candidate.journalName),
+        LIMITS.timelineName,
+      );
       const entry = { ...candidate, journalName, warnings, text: withoutNul(candidate.text) };
       const partCount = splitEntry(entry).length;
       if (partCount > 1) warnings.push({ code: 'entrySplit', value: String(partCount) });

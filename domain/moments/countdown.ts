@@ -23,7 +23,10 @@ export function countMoment(moment: Pick<Moment, 'targetAt'>, now: number): Coun
 }
 
 /** The elapsed fraction, from 0 to 1, of the interval from `startedAt` to `targetAt`. */
-export function getProgress(moment: Pick<Moment, 'startedAt' | 'targetAt'>, now: number): number {
+export function getElapsedFraction(
+  moment: Pick<Moment, 'startedAt' | 'targetAt'>,
+  now: number,
+): number {
   const start = Date.parse(moment.startedAt);
   const target = Date.parse(moment.targetAt);
   if (now >= target) return 1;

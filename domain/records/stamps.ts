@@ -11,7 +11,7 @@ export interface Stamp {
   readonly updatedBy: string;
 }
 
-/** What a merge needs to know of an erased item in order to keep a concurrent edit to it. */
+/** The metadata of an erased item that a merge requires to keep a concurrent edit to it. */
 export interface ItemHistory {
   readonly contentSeen: Item['contentSeen'];
   readonly wasArchived: boolean;

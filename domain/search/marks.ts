@@ -45,13 +45,8 @@ function findExcerptStart(characters: readonly TextRun[]): number {
   const earliestStart = matchIndex - LEAD_IN;
   if (earliestStart <= 0) return 0;
   const leadIn = characters.slice(earliestStart - 1, matchIndex - 1);
-  return (
-    earliestStart +
-    Math.max(
-      0,
-      leadIn.findIndex(({ text }) => text === ' '),
-    )
-  );
+  const spaceIndex = leadIn.findIndex(({ text }) => text === ' ');
+  return spaceIndex === -1 ? earliestStart : earliestStart + spaceIndex;
 }
 
 /** The part of a long text that starts just before its first match, on one line. */

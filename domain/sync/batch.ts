@@ -13,11 +13,11 @@ function encodeBatch(serializedChanges: readonly string[]): Uint8Array {
 export function encodeBatches(changes: readonly unknown[]): Uint8Array[] {
   const encoder = new TextEncoder();
   const batches: string[][] = [];
-  let payloadBytes = Infinity;
+  let payloadBytes = 0;
   for (const change of changes) {
     const json = JSON.stringify(change);
     const changeBytes = encoder.encode(json).length + 1;
-    if (payloadBytes + changeBytes > MAX_PAYLOAD_BYTES) {
+    if (batches.length === 0 || payloadBytes + changeBytes > MAX_PAYLOAD_BYTES) {
       batches.push([]);
       payloadBytes = 0;
     }

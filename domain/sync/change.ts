@@ -13,7 +13,7 @@ export type Version =
 /** One version of one record, as stored in a batch. */
 export type Change = Version & {
   readonly kind: Kind;
-  /** The photo records that an item references. They never travel without their item. */
+  /** The photo records that an item references. They are never synced separately. */
   readonly photos?: readonly Photo[];
 };
 

@@ -41,7 +41,7 @@ function hasPhotosOf(change: Change, other: Change): boolean {
     .every((photo) => change.photos?.some((own) => own.id === photo.id && !isLater(photo, own)));
 }
 
-/** Whether a reader of `change` learns nothing more from `other`. */
+/** Whether merging `other` into `change` has no effect. */
 function isSuperset(change: Change, other: Change): boolean {
   // A superseded item tombstone tells devices to upload the item's child records again.
   if (other.tombstone?.itemHistory && !change.tombstone) return false;

@@ -24,7 +24,8 @@ export interface MergeResult {
 /** Equal keys are ordered by canonical JSON, so every device selects the same value. */
 function selectMax<Value>(values: readonly Value[], getKey: (value: Value) => string): Value {
   return values.reduce((max, value) => {
-    const [maxKey, key] = [getKey(max), getKey(value)];
+    const maxKey = getKey(max);
+    const key = getKey(value);
     if (key === maxKey) return toCanonicalJson(value) > toCanonicalJson(max) ? value : max;
     return key > maxKey ? value : max;
   });
@@ -140,7 +141,8 @@ function toVersion({ record, tombstone }: Version): Version {
 }
 
 export function isSameVersion(a: Version, b: Version): boolean {
-  const [valueA, valueB] = [a.record ?? a.tombstone, b.record ?? b.tombstone];
+  const valueA = a.record ?? a.tombstone;
+  const valueB = b.record ?? b.tombstone;
   if (valueA === valueB) return true;
   return (
     valueA.updatedAt === valueB.updatedAt &&

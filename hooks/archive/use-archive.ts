@@ -4,7 +4,7 @@ import { listArchive } from '@/services/items/archive';
 import { removeMovedItems, type ItemSummary } from '@/services/items/summaries';
 import type { Query } from '@/stores/query';
 
-const ARCHIVE: Query<ItemSummary[] | 'locked'> = {
+const ARCHIVE_QUERY: Query<ItemSummary[] | 'locked'> = {
   kinds: ITEM_KINDS,
   events: ['lock', 'time'],
   read: listArchive,
@@ -13,5 +13,5 @@ const ARCHIVE: Query<ItemSummary[] | 'locked'> = {
 };
 
 export function useArchive() {
-  return useQuery(ARCHIVE);
+  return useQuery(ARCHIVE_QUERY);
 }

@@ -24,7 +24,10 @@ export function useScrollTarget(
   useEffect(() => {
     if (!isVisible || targetId === null) return;
     const index = days.findIndex(({ id }) => id === targetId);
-    if (index === -1) return loadAll();
+    if (index === -1) {
+      loadAll();
+      return;
+    }
     // The list needs one layout pass before it knows the new row's offset.
     const frame = requestAnimationFrame(() => {
       setScrollTarget(null);

@@ -14,10 +14,11 @@ export function useMoveItem() {
     run(
       async (services) => {
         const undo = await moveItem(services, ref, move);
-        const restoredItem = move === 'restore' && (await services.library.get(ref.kind, ref.id));
-        const isBackInArchive = restoredItem && restoredItem.state === 'archived';
+        const restoredItem =
+          move === 'restore' ? await services.library.get(ref.kind, ref.id) : undefined;
+        const isRestoredToArchive = restoredItem?.state === 'archived';
         notify({
-          message: t(isBackInArchive ? 'trash.restoredToArchive' : `item.moved.${move}`),
+          message: t(isRestoredToArchive ? 'trash.restoredToArchive' : `item.moved.${move}`),
           action: { label: t('common.undo'), onPress: () => run(undo, 'undo') },
         });
       },

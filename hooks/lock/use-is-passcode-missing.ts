@@ -1,7 +1,7 @@
 import { useQuery } from '@/hooks/use-query';
 import type { Query } from '@/stores/query';
 
-const IS_PASSCODE_MISSING: Query<boolean> = {
+const PASSCODE_MISSING_QUERY: Query<boolean> = {
   kinds: [],
   // `time` is also emitted on each return to the foreground, such as from the device's settings.
   events: ['lock', 'time'],
@@ -11,5 +11,5 @@ const IS_PASSCODE_MISSING: Query<boolean> = {
 
 /** Whether Archive Lock is on but has no effect, because the device has no passcode. */
 export function useIsPasscodeMissing(): boolean {
-  return useQuery(IS_PASSCODE_MISSING).data ?? false;
+  return useQuery(PASSCODE_MISSING_QUERY).data ?? false;
 }

@@ -33,22 +33,22 @@ async function openLibrary(services: Services) {
   categoriesStore(services);
 }
 
-const OPENING: Query<unknown> = {
+const LAUNCH_RESOURCES_QUERY: Query<unknown> = {
   kinds: [],
   read: (services) => Promise.all([openLibrary(services), loadFonts()]),
 };
 
 /** Starts the I/O of `useOpening` early, so that it overlaps with evaluating the UI libraries. */
-export function preloadOpening(services: Services): void {
+export function preloadLaunchResources(services: Services): void {
   // Subscribes first, because opening can emit a `problem`.
   noticeStore(services);
   // `useOpening` retries a failure and shows it.
-  OPENING.read(services).catch(() => undefined);
+  LAUNCH_RESOURCES_QUERY.read(services).catch(() => undefined);
 }
 
 /** Opens the database and loads the fonts behind the splash screen. */
 export function useOpening(): Loadable<unknown> {
-  const opening = useQuery(OPENING);
+  const opening = useQuery(LAUNCH_RESOURCES_QUERY);
 
   useEffect(() => {
     if (opening.status !== 'loading') hide();

@@ -5,7 +5,7 @@ import { removeMovedItems } from '@/services/items/summaries';
 import { countTrash, listTrash, type TrashContents } from '@/services/items/trash';
 import type { Query } from '@/stores/query';
 
-const TRASH: Query<TrashContents, [isLocked: boolean]> = {
+const TRASH_QUERY: Query<TrashContents, [isLocked: boolean]> = {
   kinds: ITEM_KINDS,
   events: ['time'],
   read: listTrash,
@@ -15,13 +15,13 @@ const TRASH: Query<TrashContents, [isLocked: boolean]> = {
   },
 };
 
-const TRASH_COUNT: Query<number> = { kinds: ITEM_KINDS, read: countTrash };
+const TRASH_COUNT_QUERY: Query<number> = { kinds: ITEM_KINDS, read: countTrash };
 
 export function useTrash() {
   // As part of the query's key, a relock discards the loaded rows at once.
-  return useQuery(TRASH, useIsLocked());
+  return useQuery(TRASH_QUERY, useIsLocked());
 }
 
 export function useTrashCount(): number | undefined {
-  return useQuery(TRASH_COUNT).data;
+  return useQuery(TRASH_COUNT_QUERY).data;
 }

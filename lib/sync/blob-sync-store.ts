@@ -105,7 +105,7 @@ export function createBlobSyncStore(driver: BlobDriver, generateId: () => string
     return { ...page, isListingStart, addedBlobs, removedRefs };
   }
 
-  async function pull(since: string | null): Promise<PullPage> {
+  async function pullPage(since: string | null): Promise<PullPage> {
     if (since === null) return listAndReadPage(null);
     const cursor: Cursor = JSON.parse(since);
     if (cursor.pendingBatches.length > 0) return readPage(cursor);
@@ -150,7 +150,7 @@ export function createBlobSyncStore(driver: BlobDriver, generateId: () => string
     return batches;
   }
 
-  async function compact({ erasedIds, expiredItemIds }: CompactionRequest) {
+  async function compactBatches({ erasedIds, expiredItemIds }: CompactionRequest) {
     const batches = await loadCompactionInput(new Set(erasedIds));
     const plan = planCompaction(batches, new Set(expiredItemIds));
     await uploadBatches(plan.changes);
@@ -161,8 +161,8 @@ export function createBlobSyncStore(driver: BlobDriver, generateId: () => string
 
   return {
     providerName: driver.providerName,
-    pull,
-    compact,
+    pull: pullPage,
+    compact: compactBatches,
     status: () => driver.getAccount(),
     connect: async () => driver.requestConsent?.(),
     async push(changes) {

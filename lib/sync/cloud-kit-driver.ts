@@ -62,7 +62,8 @@ export function createCloudKitDriver(cloudKit: CloudKitModule, clock: Clock): Bl
       return await runWithTimeout(clock, timeoutMs, request);
     } catch (error) {
       const { code, retryAfterMs } = parseNativeError(error);
-      const [handler, syncErrorCode] = [handlers[code], SYNC_ERROR_CODES[code]];
+      const handler = handlers[code];
+      const syncErrorCode = SYNC_ERROR_CODES[code];
       if (handler) return handler();
       throw syncErrorCode ? new SyncError(syncErrorCode, retryAfterMs) : error;
     }

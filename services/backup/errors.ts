@@ -12,7 +12,7 @@ export class InvalidBackupError extends AppError {
   }
 }
 
-/** True when the file is at fault, rather than the device. */
+/** True for an invalid file, and false for an I/O or database error. */
 export function isUnreadableBackup(error: unknown): boolean {
   return error instanceof InvalidBackupError || error instanceof ZipError;
 }

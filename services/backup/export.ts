@@ -8,7 +8,7 @@ import type { FileType } from '@/services/ports/sharing';
 import type { Task } from '@/services/task';
 import { createZipWriter, MAX_ENTRY_COUNT, type ZipWriter } from '@/services/zip';
 
-import { runBehindLock } from './authentication';
+import { runAfterAuthentication } from './authentication';
 import { saveLastExportTime } from './last-export';
 import { createSnapshot, encodeBackupData } from './snapshot';
 
@@ -97,8 +97,8 @@ async function writeAndShare(services: Services, task: Task): Promise<ExportResu
   try {
     await removePreviousExports(ports.files);
     const missingPhotoCount = await writeArchive(services, path, task);
-    // Whoever returns to the app may not be the person who authenticated.
-    await (wasInBackground ? runBehindLock(services, shareFile) : shareFile());
+    // An authentication is no longer valid once the app has been in the background.
+    await (wasInBackground ? runAfterAuthentication(services, shareFile) : shareFile());
     return { exportedAt: isoInstant(time.now()), missingPhotoCount };
   } catch (error) {
     await ports.files.remove(path);
@@ -110,7 +110,7 @@ async function writeAndShare(services: Services, task: Task): Promise<ExportResu
 
 /** Writes a backup of the whole library and opens the share sheet with it. */
 export async function exportBackup(services: Services, task: Task): Promise<ExportResult> {
-  const result = await runBehindLock(services, () => writeAndShare(services, task));
+  const result = await runAfterAuthentication(services, () => writeAndShare(services, task));
   await saveLastExportTime(services, result.exportedAt);
   return result;
 }

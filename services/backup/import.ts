@@ -6,7 +6,7 @@ import type { ByteSource } from '@/services/ports/files';
 import type { Task } from '@/services/task';
 import { readZipEntry } from '@/services/zip';
 
-import { runBehindLock } from './authentication';
+import { runAfterAuthentication } from './authentication';
 import { applyPendingSettings, journalSettings } from './imported-settings';
 import { createChangeCounts, mergeRecords, previewMerge, type MergePreview } from './merge-records';
 import { createPhotoStaging, type PhotoStaging } from './photo-staging';
@@ -95,7 +95,7 @@ export function prepareImport(
 
   // Opened before the prompt, so that the system's copy is deleted even if the user cancels it.
   return readDocument(services, document, task, (source) =>
-    runBehindLock(services, () => inspectSource(source)),
+    runAfterAuthentication(services, () => inspectSource(source)),
   ).catch(async (error: unknown) => {
     await staging.dispose();
     throw error;

@@ -21,7 +21,7 @@ import { isoInstant } from '@/domain/calendar/local-time';
 import * as field from '@/domain/records/fields';
 import { SCHEMAS } from '@/domain/records/schemas';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
-import { usableSettings } from '@/domain/settings-schema';
+import { pickValidSettings } from '@/domain/settings-schema';
 import { decodeUtf8 } from '@/services/documents';
 import type { Task } from '@/services/task';
 
@@ -72,7 +72,7 @@ function parseSettings(json: JsonObject): Partial<Settings> {
     const expectedType = defaultValue === null ? 'string' : typeof defaultValue;
     if (value !== null && typeof value !== expectedType) throw createFieldError(`settings.${name}`);
   }
-  return usableSettings(settings);
+  return pickValidSettings(settings);
 }
 
 function getCollections(json: JsonObject): Record<BackupKind, unknown[]> {

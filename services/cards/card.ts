@@ -20,14 +20,14 @@ export interface Card extends Pick<CardOptions, 'layout' | 'textColor'> {
 }
 
 /** Rejects when the item is locked, trashed or missing. */
-export async function requireItem(core: Core, itemRef: ItemRef): Promise<Item> {
+export async function requireAccessibleItem(core: Core, itemRef: ItemRef): Promise<Item> {
   const result = await openItem(core, itemRef);
   if (result.status === 'found') return result.item;
   throw new AppError(result.status === 'locked' ? 'lock.itemLocked' : 'errors.itemGone');
 }
 
 export async function readCard(core: Core, { kind, id }: ItemRef): Promise<Card> {
-  const item = await requireItem(core, { kind, id });
+  const item = await requireAccessibleItem(core, { kind, id });
   const photoIds = photoIdsOf(item);
   const [content, storedStyle, photosById] = await Promise.all([
     readCardContent(core, { kind, item } as KindedItem),

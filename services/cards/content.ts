@@ -7,7 +7,7 @@ import type { Day, Entry, Goal, ItemKind, KindedItem, Moment } from '@/domain/re
 import type { Core } from '@/services/core';
 import { describeDay } from '@/services/days/wording';
 import { readGoalTotals } from '@/services/goals/history';
-import { readRecentCheckIns } from '@/services/goals/standings';
+import { readRecentCheckIns } from '@/services/goals/summaries';
 import type { Language } from '@/services/language';
 import { countdownText, countParts } from '@/services/language/wording';
 import { formatAbsoluteTarget } from '@/services/moments/format';

@@ -4,7 +4,7 @@ import type { Core } from '@/services/core';
 import { AppError } from '@/services/errors';
 import type { FilePath } from '@/services/ports/files';
 
-import { readCard, requireItem, type Card } from './card';
+import { readCard, requireAccessibleItem, type Card } from './card';
 
 export const CAPTURE_TIMEOUT_MS = 30 * SECOND_MS;
 const JPEG_TYPE = { mimeType: 'image/jpeg', uti: 'public.jpeg' };
@@ -29,7 +29,7 @@ async function writeCardImage(core: Core, itemRef: ItemRef, captureCard: Capture
 
   const base64 = await captureWithTimeout(core, card, captureCard);
   // The Archive may have locked during the capture.
-  await requireItem(core, itemRef);
+  await requireAccessibleItem(core, itemRef);
 
   const path: FilePath = `scratch/countdown-memory-${core.time.now()}.jpg`;
   const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));

@@ -37,7 +37,7 @@ export function formatLunarDate(language: Language, lunarDate: Omit<LunarDate, '
 /** A Day's own date, with its lunar date if it has one, and without the year if that is unknown. */
 export function formatDayDate(language: Language, day: DatedDay): string {
   const anchor = lunarAnchor(day);
-  if (!anchor) return language.format.date(day.date, day.yearKnown ? 'full' : 'dayAndMonth');
+  if (!anchor) return language.format.date(day.date, day.yearKnown ? 'full' : 'longMonthAndDay');
   const lunarText = formatLunarDate(language, anchor);
   return day.yearKnown ? `${lunarText} · ${language.format.date(day.date, 'medium')}` : lunarText;
 }

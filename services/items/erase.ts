@@ -22,7 +22,7 @@ export async function dropChildRecords(tx: Transaction, itemIds: readonly string
 
 /**
  * Removes the child records, drafts and unshared photo records of `erasedItems`, whose rows must
- * be gone already. None gets a tombstone, so sync can bring them back with their item.
+ * be deleted already. None gets a tombstone, so sync can restore them with their item.
  */
 export async function dropDependents(tx: Transaction, erasedItems: readonly Item[]): Promise<void> {
   if (erasedItems.length === 0) return;

@@ -15,10 +15,11 @@ const DATE_STYLES = {
   /** Sunday 17 January */
   heading: { weekday: 'long', day: 'numeric', month: 'long' },
   /** 17 January */
-  dayAndMonth: { day: 'numeric', month: 'long' },
+  longMonthAndDay: { day: 'numeric', month: 'long' },
+  /** 17 Jan */
+  shortMonthAndDay: { day: 'numeric', month: 'short' },
   /** 17/01/2027 */
   numeric: { day: '2-digit', month: '2-digit', year: 'numeric' },
-  monthAndDay: { day: 'numeric', month: 'short' },
   monthAndYear: { month: 'long', year: 'numeric' },
   month: { month: 'long' },
   shortMonth: { month: 'short' },

@@ -41,7 +41,7 @@ export function createArchiveLock(core: Omit<Core, 'lock'>): ArchiveLock {
   const isLocked = () => requirement.isRequired() && !session.isOpen();
 
   async function promptUser(): Promise<boolean> {
-    // Without a passcode nobody could authenticate, and the Archive would be lost for good.
+    // Authentication is impossible without a passcode, so the Archive would stay inaccessible.
     if (!(await deviceLock.hasPasscode())) return true;
     const { t } = core.language();
     const result = await session.duringSystemPrompt(() =>
@@ -51,7 +51,7 @@ export function createArchiveLock(core: Omit<Core, 'lock'>): ArchiveLock {
     return result === 'authenticated';
   }
 
-  async function authenticate(): Promise<boolean> {
+  async function authenticateIfLocked(): Promise<boolean> {
     if (!isLocked()) return true;
     pendingPrompt ??= promptUser().finally(() => (pendingPrompt = undefined));
     return pendingPrompt;
@@ -71,12 +71,12 @@ export function createArchiveLock(core: Omit<Core, 'lock'>): ArchiveLock {
     start: session.watchLifecycle,
     refresh: requirement.refresh,
     async unlock() {
-      if (!(await authenticate())) return false;
+      if (!(await authenticateIfLocked())) return false;
       if (isLocked()) await session.open();
       return true;
     },
     async runAuthenticated(job) {
-      if (!(await authenticate())) return 'cancelled';
+      if (!(await authenticateIfLocked())) return 'cancelled';
       authenticatedJobCount++;
       try {
         return await job();
@@ -90,7 +90,7 @@ export function createArchiveLock(core: Omit<Core, 'lock'>): ArchiveLock {
       return true;
     },
     async disable() {
-      if (!(await authenticate())) return false;
+      if (!(await authenticateIfLocked())) return false;
       await core.settings.update({ archiveLock: false });
       session.close();
       return true;

@@ -57,7 +57,7 @@ export function createLockRequirement(core: Omit<Core, 'lock'>): LockRequirement
     await library.read(loadState);
   }
 
-  async function refresh() {
+  async function refreshState() {
     try {
       const { unappliedStamp } = await library.read(loadState);
       if (unappliedStamp) await applyRequest(unappliedStamp);
@@ -67,15 +67,19 @@ export function createLockRequirement(core: Omit<Core, 'lock'>): LockRequirement
     }
   }
 
-  events.on('changed', ({ origin }) => origin === 'sync' && refresh());
-  events.on('settings', (changes) => 'archiveLock' in changes && events.emit('lock'));
+  events.on('changed', ({ origin }) => {
+    if (origin === 'sync') void refreshState();
+  });
+  events.on('settings', (changes) => {
+    if ('archiveLock' in changes) events.emit('lock');
+  });
 
   return {
-    refresh,
+    refresh: refreshState,
     isRequired: () => isForced || settings.current().archiveLock,
     async enable() {
       await library.write((tx) => tx.save('lockRequest', { id: LOCK_REQUEST_ID }));
-      await refresh();
+      await refreshState();
     },
   };
 }

@@ -33,7 +33,7 @@ export function createLockSession({ ports, events, library }: Omit<Core, 'lock'>
       .catch((error: unknown) => events.emit('problem', { title: 'lock.refreshFailed', error }));
   }
 
-  function close() {
+  function closeSession() {
     if (!isOpen) return;
     isOpen = false;
     events.emit('lock');
@@ -42,18 +42,18 @@ export function createLockSession({ ports, events, library }: Omit<Core, 'lock'>
 
   function handlePresence(presence: Presence) {
     if (presence === 'active') {
-      if (exemptionDeadline !== undefined && clock.now() > exemptionDeadline) close();
+      if (exemptionDeadline !== undefined && clock.now() > exemptionDeadline) closeSession();
       exemptionDeadline = undefined;
       removeUnusedProtection();
     } else if (promptCount > 0) {
       exemptionDeadline ??= clock.now() + SYSTEM_PROMPT_TIMEOUT_MS;
     } else {
-      close();
+      closeSession();
     }
   }
 
   return {
-    close,
+    close: closeSession,
     isOpen: () => isOpen,
     watchLifecycle: () => lifecycle.onChange(handlePresence),
     async open() {
@@ -70,7 +70,9 @@ export function createLockSession({ ports, events, library }: Omit<Core, 'lock'>
       return () => {
         retainCount--;
         // Queued, so the next screen can retain the session and pending writes pass the guard.
-        void library.read(async () => retainCount === 0 && close());
+        void library.read(async () => {
+          if (retainCount === 0) closeSession();
+        });
       };
     },
     async duringSystemPrompt(prompt) {

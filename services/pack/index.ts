@@ -94,7 +94,7 @@ export function createPack(core: Core): Pack {
     return outcome;
   }
 
-  function start(): Stop {
+  function watchOwnership(): Stop {
     let stopListening: Stop | undefined;
     return stopAll(
       clock.after(LAUNCH_QUERY_DELAY_MS, () => {
@@ -109,7 +109,7 @@ export function createPack(core: Core): Pack {
   core.library.addGuard(createPackGuard(isOwned));
 
   return {
-    start,
+    start: watchOwnership,
     getOwnership,
     refreshOwnership,
     owned: isOwned,

@@ -71,13 +71,13 @@ export async function reconcileSchedule(
   const inFlight = pending.filter(
     ({ fireAt }) => fireAt <= now && fireAt > now - DELIVERY_GRACE_MS,
   );
-  const tests =
+  const testNotifications =
     testFireAt !== null && testFireAt > now ? [buildTestNotification(testFireAt, language)] : [];
-  const limit = Math.max(0, LIMITS.pendingReminders - inFlight.length - tests.length);
+  const limit = Math.max(0, LIMITS.pendingReminders - inFlight.length - testNotifications.length);
   const firedIds = new Set(firedEntries.map(({ id }) => id));
   const plan = buildPlan(records, { now, zone, settings, firedIds }, limit);
   const expected = [
-    ...tests,
+    ...testNotifications,
     ...plan.map((reminder) => buildNotification(reminder, language, zone)),
   ];
 

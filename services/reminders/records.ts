@@ -2,7 +2,7 @@ import { addDays, type IsoDate } from '@/domain/calendar/iso-date';
 import { instantAt, isoInstant } from '@/domain/calendar/local-time';
 import type { PlanRecords } from '@/domain/reminders/plan';
 import type { Core } from '@/services/core';
-import { readActiveGoals } from '@/services/goals/standings';
+import { readActiveGoals } from '@/services/goals/summaries';
 import type { Reader } from '@/services/library/reader';
 
 async function readCheckInIds(reader: Reader, fromDate: IsoDate): Promise<Set<string>> {

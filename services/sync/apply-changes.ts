@@ -34,7 +34,8 @@ async function resolveRecords(
   const now = isoInstant(tx.author.now);
 
   return [...remoteById].map(([id, remote]) => {
-    const [record, tombstone] = [records.get(id), tombstones.get(id)];
+    const record = records.get(id);
+    const tombstone = tombstones.get(id);
     const local = record ? { record } : tombstone && { tombstone };
     const { merged, conflictCopies } = resolveVersions(
       kind,
@@ -63,7 +64,8 @@ function countPulledConflictCopies(resolved: ResolvedRecord[]): number {
     resolved.filter(({ local, merged }) => !local && merged.record).map(({ id }) => id),
   );
   return resolved.filter(({ local, merged }) => {
-    const [before, after] = [local?.record, merged.record] as (Item | undefined)[];
+    const before = local?.record as Item | undefined;
+    const after = merged.record as Item | undefined;
     if (!before || (after && sameContent(before, after))) return false;
     return newIds.has(getConflictCopyId(before));
   }).length;

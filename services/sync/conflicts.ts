@@ -32,7 +32,8 @@ export async function writeConflictCopies(
 ): Promise<Item[]> {
   if (copies.length === 0) return [];
   const ids = copies.map(({ id }) => id);
-  const [records, tombstones] = [await tx.getMany(kind, ids), await tx.tombstones(kind, ids)];
+  const records = await tx.getMany(kind, ids);
+  const tombstones = await tx.tombstones(kind, ids);
   const newCopies = copies.filter(({ id }) => !records.has(id) && !tombstones.has(id));
   await tx.put(kind, newCopies, 'synced');
   await addConflictCount(tx, newCopies.length);

@@ -49,7 +49,7 @@ export async function enqueueChildrenOfRestoredItems(tx: Transaction): Promise<v
   }
 }
 
-/** Photo records travel inside their items, so a queued photo is replaced by those items. */
+/** Photo records are embedded in their items' changes, so those items are queued instead. */
 async function replaceQueuedPhotos(tx: Transaction): Promise<void> {
   const queuedPhotos = await tx.all("SELECT 1 FROM outbox WHERE kind = 'photo' LIMIT 1");
   if (queuedPhotos.length === 0) return;
@@ -71,7 +71,8 @@ async function readChanges(reader: Reader, kind: Kind, ids: string[]): Promise<C
   const photosById = await reader.getMany('photo', [...records.values()].flatMap(getPhotoIds));
 
   return ids.flatMap((id): Change[] => {
-    const [record, tombstone] = [records.get(id), tombstones.get(id)];
+    const record = records.get(id);
+    const tombstone = tombstones.get(id);
     if (!record) return tombstone ? [{ kind, tombstone }] : [];
     const photos = getPhotoIds(record).flatMap((photoId) => photosById.get(photoId) ?? []);
     return [photos.length > 0 ? { kind, record, photos } : { kind, record }];

@@ -49,7 +49,7 @@ async function selectDrafts({ library }: Core) {
   );
 }
 
-/** Returns drafts by key, newest first, without those of trashed entries or behind Archive Lock. */
+/** Returns drafts by key, newest first, without those of trashed or locked entries. */
 export async function readDrafts(core: Core): Promise<Map<string, EntryDraft>> {
   const accessible = (await selectDrafts(core)).filter(({ key, entry }) =>
     entry ? entry.state !== 'trashed' && !core.lock.hides(entry) : key === NEW_ENTRY_DRAFT_KEY,

@@ -31,7 +31,7 @@ function isNewerThan(cursor: EntryCursor, other: EntryCursor): boolean {
   return cursor.date === other.date ? cursor.id > other.id : cursor.date > other.date;
 }
 
-/** Returns the index of the entry at `cursor` or, when that entry is gone, of the nearest one. */
+/** Returns the index of the entry at `cursor` or, when it is absent, of the nearest one. */
 export function findCursorIndex(entries: readonly EntryCursor[], cursor: EntryCursor): number {
   const index = entries.findIndex((entry) => !isNewerThan(entry, cursor));
   return index === -1 ? entries.length - 1 : index;

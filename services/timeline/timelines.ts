@@ -79,8 +79,7 @@ export async function deleteTimeline(
     `WHERE ${IN_TIMELINE} AND ${BELONGS_TO_ARCHIVE}`,
     [id],
   );
-  const result = await (archivedCount > 0
-    ? lock.runAuthenticated(commitDeletion)
-    : commitDeletion());
-  return result !== 'cancelled';
+  if (archivedCount > 0) return (await lock.runAuthenticated(commitDeletion)) !== 'cancelled';
+  await commitDeletion();
+  return true;
 }

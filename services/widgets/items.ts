@@ -6,7 +6,7 @@ import { countMoment } from '@/domain/moments/countdown';
 import type { MomentSummary } from '@/domain/moments/list-order';
 import type { DayTarget } from '@/domain/widgets/day-ranking';
 import type { WidgetItem } from '@/domain/widgets/feed';
-import type { GoalStanding } from '@/services/goals/standings';
+import type { GoalSummary } from '@/services/goals/summaries';
 import type { Language } from '@/services/language';
 import { countParts, countText, streakText } from '@/services/language/wording';
 import { formatRelativeDate } from '@/services/moments/format';
@@ -24,7 +24,7 @@ export interface EntryContext {
 function formatAbsoluteDate({ format }: Language, date: IsoDate) {
   return {
     valueText: format.date(date, 'medium'),
-    figure: format.date(date, 'monthAndDay'),
+    figure: format.date(date, 'shortMonthAndDay'),
     caption: date.slice(0, 4),
   };
 }
@@ -69,7 +69,7 @@ export function buildMomentItem(moment: MomentSummary, context: EntryContext): W
   };
 }
 
-export function buildGoalItem({ goal, recent }: GoalStanding, context: EntryContext): WidgetItem {
+export function buildGoalItem({ goal, recent }: GoalSummary, context: EntryContext): WidgetItem {
   const { language, today } = context;
   const streak = streakOn(recent, today);
   return {

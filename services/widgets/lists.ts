@@ -1,7 +1,7 @@
 import { instantAt, isoInstant } from '@/domain/calendar/local-time';
 import { orderMoments, type MomentSummary } from '@/domain/moments/list-order';
 import type { WidgetList, WidgetName } from '@/domain/widgets/feed';
-import type { GoalStanding } from '@/services/goals/standings';
+import type { GoalSummary } from '@/services/goals/summaries';
 
 import { buildDayItem, buildGoalItem, buildMomentItem, type EntryContext } from './items';
 import type { FeedRecords } from './records';
@@ -26,7 +26,7 @@ function filterUpcomingMoments(moments: readonly MomentSummary[], { now }: Entry
   return moments.filter(({ targetAt }) => targetAt > cutoff);
 }
 
-function isGoalDue({ goal, recent }: GoalStanding, { today }: EntryContext): boolean {
+function isGoalDue({ goal, recent }: GoalSummary, { today }: EntryContext): boolean {
   return goal.startDate <= today && !recent.days.includes(today);
 }
 
@@ -53,19 +53,19 @@ function buildMomentList({ moments }: FeedRecords, context: ListContext): Widget
 }
 
 /** Goals that are due come first, so that a short list can reach each of them. */
-function buildGoalList({ standings }: FeedRecords, context: ListContext): WidgetList {
-  const dueGoals = standings.filter((standing) => isGoalDue(standing, context));
-  const otherGoals = standings.filter((standing) => !isGoalDue(standing, context));
-  const goalCount = standings.filter(({ goal }) => goal.startDate <= context.today).length;
+function buildGoalList({ goalSummaries }: FeedRecords, context: ListContext): WidgetList {
+  const dueGoals = goalSummaries.filter((goalSummary) => isGoalDue(goalSummary, context));
+  const otherGoals = goalSummaries.filter((goalSummary) => !isGoalDue(goalSummary, context));
+  const goalCount = goalSummaries.filter(({ goal }) => goal.startDate <= context.today).length;
   const checkedCount = goalCount - dueGoals.length;
   const { t } = context.language;
   return {
     subtitle: goalCount > 0 ? t('goals.todayProgress', { checkedCount, goalCount }) : '',
     progress: goalCount > 0 ? checkedCount / goalCount : 0,
-    totalCount: standings.length,
+    totalCount: goalSummaries.length,
     items: [...dueGoals, ...otherGoals]
       .filter(({ goal }, index) => context.isIncluded(goal.id, index))
-      .map((standing) => buildGoalItem(standing, context)),
+      .map((goalSummary) => buildGoalItem(goalSummary, context)),
   };
 }
 
@@ -74,7 +74,7 @@ function buildOverviewList(records: FeedRecords, context: ListContext): WidgetLi
   const { language, today, zone } = context;
   const days = records.rankDays(today).filter(({ isPast }) => !isPast);
   const moments = filterUpcomingMoments(records.moments, context);
-  const goals = records.standings.filter((standing) => isGoalDue(standing, context));
+  const goals = records.goalSummaries.filter((goalSummary) => isGoalDue(goalSummary, context));
   // Pinned Days rank first whatever their date, so the nearest Days may follow all of them.
   const pinnedCount = days.filter(({ day }) => day.pinned).length;
   const endOfToday = instantAt(today, '23:59:59', zone);
@@ -88,9 +88,9 @@ function buildOverviewList(records: FeedRecords, context: ListContext): WidgetLi
       dueAt: Date.parse(moment.targetAt),
       buildItem: () => buildMomentItem(moment, context),
     })),
-    ...goals.slice(0, OVERVIEW_ITEM_LIMIT).map((standing, index) => ({
+    ...goals.slice(0, OVERVIEW_ITEM_LIMIT).map((goalSummary, index) => ({
       dueAt: index < OVERVIEW_LEADING_GOAL_COUNT ? endOfToday : Number.MAX_SAFE_INTEGER,
-      buildItem: () => ({ ...buildGoalItem(standing, context), valueText: toDoText }),
+      buildItem: () => ({ ...buildGoalItem(goalSummary, context), valueText: toDoText }),
     })),
   ];
   return {

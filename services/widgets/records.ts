@@ -4,7 +4,7 @@ import { createDayRanker, type DayRanker } from '@/domain/widgets/day-ranking';
 import type { WidgetName } from '@/domain/widgets/feed';
 import type { Core } from '@/services/core';
 import { readSortedDays } from '@/services/days/list';
-import { readActiveGoals, readStandings, type GoalStanding } from '@/services/goals/standings';
+import { readActiveGoals, readGoalSummaries, type GoalSummary } from '@/services/goals/summaries';
 import { readMomentSummaries } from '@/services/moments/list';
 
 /** The record kinds that each widget reads. A change to any other kind does not rebuild it. */
@@ -19,7 +19,7 @@ export interface FeedRecords {
   readonly rankDays: DayRanker;
   /** Sorted by `targetAt`. */
   readonly moments: readonly MomentSummary[];
-  readonly standings: readonly GoalStanding[];
+  readonly goalSummaries: readonly GoalSummary[];
 }
 
 /** Reads the active items of the kinds that `name` shows. */
@@ -33,8 +33,8 @@ export function readFeedRecords({ library, time }: Core, name: WidgetName): Prom
     return {
       rankDays: createDayRanker(dayEntries.map(({ day }) => day)),
       moments: kinds.includes('moment') ? await readMomentSummaries(reader) : [],
-      standings: kinds.includes('goal')
-        ? await readStandings(reader, await readActiveGoals(reader), today)
+      goalSummaries: kinds.includes('goal')
+        ? await readGoalSummaries(reader, await readActiveGoals(reader), today)
         : [],
     };
   });

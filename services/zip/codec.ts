@@ -60,7 +60,9 @@ async function transcodeEntry(
 
   await new Promise<void>((resolve, reject) => {
     const isOverLimit = () => outputSize > maxSize + MAX_CONTAINER_OVERHEAD;
-    const resumeStream = () => isOverLimit() || stream.resume();
+    const resumeStream = () => {
+      if (!isOverLimit()) stream.resume();
+    };
     stream.on('data', (chunk, { percent }) => {
       outputChunks.push(chunk);
       outputSize += chunk.length;

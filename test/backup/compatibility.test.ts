@@ -26,7 +26,8 @@ describe.each(VERSIONS)('%s', (version) => {
   test('the database migrates to the schema of a new installation', async () => {
     const query = `SELECT object.name, field.name AS columnName FROM sqlite_schema AS object
       LEFT JOIN pragma_table_info(object.name) AS field ORDER BY 1, 2`;
-    const [migratedPhone, newPhone] = [await openFixtureDatabase(), await createPhone()];
+    const migratedPhone = await openFixtureDatabase();
+    const newPhone = await createPhone();
     expect(await migratedPhone.library.all(query)).toEqual(await newPhone.library.all(query));
   });
 

@@ -57,7 +57,8 @@ test('an export downloads a photo that is only in the cloud', async () => {
 });
 
 test('imported photos reach other devices', async () => {
-  const [importingPhone, otherPhone] = [await createPhone(), await createPhone()];
+  const importingPhone = await createPhone();
+  const otherPhone = await createPhone();
   importingPhone.ports.syncStore.signIn();
   otherPhone.ports.syncStore.signIn(importingPhone.ports.syncStore.cloud);
   await importFile(importingPhone, backupPath);

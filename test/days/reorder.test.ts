@@ -45,7 +45,8 @@ test('any move gives the requested order, even with equal or adjacent sort index
         const records = sortIndexes
           .map((sortIndex, index) => ({ id: `id${index}`, sortIndex }))
           .sort(bySortIndex);
-        const [fromIndex, toIndex] = [from % records.length, to % records.length];
+        const fromIndex = from % records.length;
+        const toIndex = to % records.length;
 
         const updates = planReorder(records, fromIndex, toIndex);
 

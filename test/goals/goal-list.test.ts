@@ -31,7 +31,7 @@ test('the list excludes archived and trashed Goals', async () => {
   expect(await readTitles(phone)).toEqual(['Read']);
 });
 
-test("a check-in replaces only its own Goal's standing", async () => {
+test("a check-in replaces only its own Goal's summary", async () => {
   const phone = await createPhoneWithGoal();
   await phone.seed({ goals: [{ title: 'Run' }] });
   const before = await readGoalList(phone);

@@ -4,7 +4,7 @@ import { addDays } from '@/domain/calendar/iso-date';
 import { streakOn } from '@/domain/goals/streak';
 import { setCheckIn } from '@/services/goals/check-ins';
 import { readGoalTotals, readMonthCheckIns } from '@/services/goals/history';
-import { readRecentCheckIns } from '@/services/goals/standings';
+import { readRecentCheckIns } from '@/services/goals/summaries';
 
 import { createPhoneWithGoal, GOAL_ID, listConsecutiveDays } from './support';
 

@@ -1,4 +1,4 @@
-import { countMoment, getProgress, soundOf } from '@/domain/moments/countdown';
+import { countMoment, getElapsedFraction, soundOf } from '@/domain/moments/countdown';
 import { countPastMoments, orderMoments } from '@/domain/moments/list-order';
 import { formatDuration, formatRelativeTarget } from '@/services/moments/format';
 import { readMomentSummaries } from '@/services/moments/list';
@@ -25,7 +25,7 @@ test.each([
   ['after targetAt', '2027-01-07T11:00:00Z', '2027-01-07T13:00:00Z', 1],
   ['of an empty interval', targetAt, targetAt, 1],
 ])('progress %s', (_, startedAt, now, expected) => {
-  expect(getProgress({ startedAt, targetAt }, Date.parse(now))).toBe(expected);
+  expect(getElapsedFraction({ startedAt, targetAt }, Date.parse(now))).toBe(expected);
 });
 
 test('an unknown sound falls back to the default', () => {

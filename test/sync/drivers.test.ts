@@ -97,7 +97,8 @@ describe('CloudKit', () => {
   });
 
   test('fails a request that never settles', async () => {
-    const [cloudKit, clock] = [createCloudKitProvider(), createTestClock()];
+    const cloudKit = createCloudKitProvider();
+    const clock = createTestClock();
     cloudKit.nativeModule.listChanges = () => new Promise(() => {});
     const result = cloudKit
       .createStore(clock)

@@ -52,10 +52,8 @@ test('a failed pull followed by an empty listing deletes nothing', async () => {
 
 test('a new device whose second page fails is not up to date until both years are back', async () => {
   const cloud = createMemoryCloud({ pageSize: 2 });
-  const [oldPhone, newPhone] = [
-    await createSignedInDevice(cloud),
-    await createSignedInDevice(cloud),
-  ];
+  const oldPhone = await createSignedInDevice(cloud);
+  const newPhone = await createSignedInDevice(cloud);
   for (const date of ['2025-12-31', '2026-01-01']) {
     await oldPhone.seed({ entries: [{ date }] });
     await syncInOrder(oldPhone);

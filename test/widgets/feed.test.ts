@@ -9,7 +9,7 @@ import { streakOn } from '@/domain/goals/streak';
 import { toLunar } from '@/domain/lunar/lunar-date';
 import { readSortedDays } from '@/services/days/list';
 import { setCheckIn } from '@/services/goals/check-ins';
-import { readRecentCheckIns } from '@/services/goals/standings';
+import { readRecentCheckIns } from '@/services/goals/summaries';
 import { moveItem } from '@/services/items/move';
 import { countText, streakText } from '@/services/language/wording';
 import { anyInstant, anyZoneName } from '@/test/support/arbitraries';

@@ -22,7 +22,7 @@ interface Props {
 
 /** An absolutely positioned layer whose animation loops without running any JavaScript. */
 export default function LoopingLayer({ animation, playState, style, children }: Props) {
-  if (playState === 'still') return <View style={[styles.layer, style]}>{children}</View>;
+  if (playState === 'static') return <View style={[styles.layer, style]}>{children}</View>;
   return (
     <Animated.View
       style={[

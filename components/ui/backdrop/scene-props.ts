@@ -1,7 +1,7 @@
 import type { BackdropColors } from '@/constants/backdrops';
 
-/** `still` draws the first frame without animations; `paused` holds the current frame. */
-export type PlayState = 'running' | 'paused' | 'still';
+/** `static` draws the first frame without animations; `paused` holds the current frame. */
+export type PlayState = 'running' | 'paused' | 'static';
 
 export interface SceneProps {
   readonly width: number;

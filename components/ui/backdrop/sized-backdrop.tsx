@@ -26,13 +26,13 @@ interface Props {
   readonly playState?: PlayState;
 }
 
-/** Fills its parent with `background`, laid out for `width` × `height`. Still by default. */
+/** Fills its parent with `background`, laid out for `width` × `height`. Static by default. */
 export default function SizedBackdrop({
   background,
   scheme,
   width,
   height,
-  playState = 'still',
+  playState = 'static',
 }: Props) {
   const colors = BACKDROP_COLORS[background][scheme];
   const scale = Math.max(MIN_SCALE, Math.sqrt((width * height) / REFERENCE_AREA));

@@ -22,7 +22,7 @@ export function usePlayState(): PlayState {
   }
 
   function getPlayState(): PlayState {
-    if (isMotionReduced || !navigation) return 'still';
+    if (isMotionReduced || !navigation) return 'static';
     return navigation.isFocused() && lifecycle.presence() === 'active' ? 'running' : 'paused';
   }
 

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import DisclosureRow from '@/components/ui/disclosure-row';
@@ -26,8 +26,6 @@ interface Props {
   /** The failed schema rule, if any. */
   readonly error?: string;
   readonly onChange: (date: IsoDate) => void;
-  /** Extra controls, rendered under the calendar while it is expanded. */
-  readonly children?: ReactNode;
 }
 
 /** A row that expands into a calendar and a text field for the date. */
@@ -41,7 +39,6 @@ export default function DateField({
   closesOnPick,
   error,
   onChange,
-  children,
 }: Props) {
   const { t, format } = useLanguage();
   const today = useToday();
@@ -70,30 +67,27 @@ export default function DateField({
         onChange={setExpanded}
       />
       {isExpanded ? (
-        <>
-          <View style={styles.picker}>
-            <MonthView
-              month={visibleMonth}
-              onMonthChange={setVisibleMonth}
-              drawDay={(date) => (
-                <DayCell
-                  date={date}
-                  filled={date === value}
-                  showLunar={showLunar}
-                  onPress={pickDate}
-                />
-              )}
-            />
-            <TypedDate
-              label={t(showLunar ? 'days.lunar.typeGregorian' : 'picker.typeDate')}
-              value={value}
-              error={error}
-              onChange={onChange}
-              onSubmit={pickDate}
-            />
-          </View>
-          {children}
-        </>
+        <View style={styles.picker}>
+          <MonthView
+            month={visibleMonth}
+            onMonthChange={setVisibleMonth}
+            drawDay={(date) => (
+              <DayCell
+                date={date}
+                filled={date === value}
+                showLunar={showLunar}
+                onPress={pickDate}
+              />
+            )}
+          />
+          <TypedDate
+            label={t(showLunar ? 'days.lunar.typeGregorian' : 'picker.typeDate')}
+            value={value}
+            error={error}
+            onChange={onChange}
+            onSubmit={pickDate}
+          />
+        </View>
       ) : (
         <FieldError rule={error} />
       )}

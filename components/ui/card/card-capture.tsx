@@ -24,11 +24,8 @@ function getCaptureWidth(): number {
   return Math.ceil(CARD_IMAGE.pixelWidth / PixelRatio.get() / WIDTH_STEP) * WIDTH_STEP;
 }
 
-/**
- * Renders `card` invisibly at its export size, and captures it once its photo is displayed.
- * Metro inlines only named imports, so a default export would be evaluated with every detail.
- */
-export function CardCapture({ card, resolve, reject }: CaptureRequest) {
+/** Renders `card` invisibly at its export size, and captures it once its photo is displayed. */
+export default function CardCapture({ card, resolve, reject }: CaptureRequest) {
   const cardRef = useRef<View>(null);
   const [hasLayout, setHasLayout] = useState(false);
   const [isPhotoDisplayed, setIsPhotoDisplayed] = useState(false);

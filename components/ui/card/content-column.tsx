@@ -20,7 +20,7 @@ interface Props {
   readonly countSize: CountSize;
 }
 
-/** The text of the Centered and Left layouts. An entry's text takes the place of a title. */
+/** The text of the Centered and Left layouts. An entry's text replaces the title. */
 export default function ContentColumn({ content, textAlign, countSize }: Props) {
   const { scale, textColor } = useCardTheme();
   const { title, subtitle, text, recentCheckIns } = content;

@@ -3,7 +3,7 @@ import type { ItemRef } from '@/domain/records/kinds';
 import { useCardExport } from '@/hooks/cards/use-card-export';
 import { useLanguage } from '@/hooks/use-language';
 
-import { CardCapture } from './card-capture';
+import CardCapture from './card-capture';
 
 /** Shares an item's card in its stored style. Nothing is read or rendered before the press. */
 export default function ShareCardButton({ kind, id }: ItemRef) {

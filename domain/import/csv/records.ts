@@ -39,10 +39,9 @@ export function listCsvRecords(table: CsvTable): CsvRecord[] {
     if (!/\d/.test(record.dateText) && isHeaderRow(row)) continue;
 
     // Birday does not quote notes, so each further line of a note is a row with one cell.
-    const continuedRecord = isBirdayTable(table) && isBlankRow(row.slice(1)) && records.pop();
-    records.push(
-      continuedRecord ? { ...continuedRecord, note: `${continuedRecord.note}\n${row[0]}` } : record,
-    );
+    const isNoteContinuation = isBirdayTable(table) && isBlankRow(row.slice(1));
+    const previous = isNoteContinuation ? records.pop() : undefined;
+    records.push(previous ? { ...previous, note: `${previous.note}\n${row[0]}` } : record);
   }
   return records;
 }

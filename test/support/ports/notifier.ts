@@ -4,12 +4,12 @@ export function createTestNotifier({ clock }) {
   const presented = new Map();
   const deliveryListeners = new Set<() => void>();
 
-  function cancel(id) {
+  function cancelNotification(id) {
     scheduled.get(id)?.cancelTimer();
     scheduled.delete(id);
   }
 
-  function deliver(notification) {
+  function deliverNotification(notification) {
     scheduled.delete(notification.id);
     presented.set(notification.id, notification);
     notifier.deliveries.push({ ...notification, deliveredAt: clock.now() });
@@ -26,14 +26,16 @@ export function createTestNotifier({ clock }) {
     async schedule(id, fireAt, title, body, options = {}) {
       if (notifier.permission !== 'granted') return 'denied';
       if (fireAt <= clock.now()) return 'expired';
-      cancel(id);
+      cancelNotification(id);
       const notification = { id, fireAt, title, body, options };
-      const cancelTimer = clock.after(fireAt - clock.now(), () => deliver(notification));
+      const cancelTimer = clock.after(fireAt - clock.now(), () =>
+        deliverNotification(notification),
+      );
       scheduled.set(id, { notification, cancelTimer });
       return 'scheduled';
     },
-    cancel: async (id) => cancel(id),
-    cancelAll: async () => [...scheduled.keys()].forEach(cancel),
+    cancel: async (id) => cancelNotification(id),
+    cancelAll: async () => [...scheduled.keys()].forEach(cancelNotification),
     pending: async () => [...scheduled.values()].map(({ notification }) => notification),
     getPresented: async () => [...presented.values()],
     dismiss: async (id) => void presented.delete(id),

@@ -30,7 +30,8 @@ export async function syncInOrder(...devices) {
 /** Two devices on one account, both holding `records`. */
 export async function createSyncedPair(records = LIBRARY) {
   const cloud = createMemoryCloud();
-  const [phone, tablet] = [await createSignedInDevice(cloud), await createSignedInDevice(cloud)];
+  const phone = await createSignedInDevice(cloud);
+  const tablet = await createSignedInDevice(cloud);
   await phone.seed(records, [PHOTO_BYTES]);
   await syncInOrder(phone, tablet);
   const advanceClocks = (ms = 1000) =>

@@ -3,7 +3,7 @@ import { RECENT_DAY_COUNT, type RecentCheckIns } from '@/domain/goals/streak';
 import type { Goal } from '@/domain/records/kinds';
 import type { Reader } from '@/services/library/reader';
 
-export interface GoalStanding {
+export interface GoalSummary {
   readonly goal: Goal;
   /** The last seven days and any later ones. */
   readonly recent: RecentCheckIns;
@@ -44,11 +44,11 @@ export async function readRecentCheckIns(
   }));
 }
 
-export async function readStandings(
+export async function readGoalSummaries(
   reader: Reader,
   goals: readonly Goal[],
   today: IsoDate,
-): Promise<GoalStanding[]> {
+): Promise<GoalSummary[]> {
   const goalIds = goals.map(({ id }) => id);
   const recentCheckIns = await readRecentCheckIns(reader, goalIds, today);
   return goals.map((goal, index) => ({ goal, recent: recentCheckIns[index]! }));
