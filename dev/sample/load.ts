@@ -3,8 +3,10 @@ import { nextStamp, stampRecord } from '@/domain/records/stamps';
 import type { Core } from '@/services/core';
 
 import { generateSample } from './generate';
-import { completeSeed, withPhotoFiles } from './seed';
+import { completeSeed, writeWithPhotoFiles } from './seed';
 import type { SampleSize } from './sizes';
+
+const PAGE_CACHE_KIB = 256 * 1024;
 
 /** Adds a sample library beside whatever is stored. Without `pictures`, photos have no files. */
 export async function loadSample(
@@ -14,16 +16,16 @@ export async function loadSample(
 ): Promise<void> {
   const sample = generateSample(size, core.time.today(), core.time.now());
   const records = completeSeed(core, sample);
-  await withPhotoFiles(core, sample, pictures, () =>
-    core.library.write(async (tx) => {
-      // Unchecked, since checking 340,000 made-up records would take most of the time.
-      const stamp = nextStamp(undefined, tx.author);
-      for (const kind of KINDS) {
-        const stamped = (records[kind] ?? []).map((record) =>
-          stampRecord<Kind>(record, undefined, stamp),
-        );
-        await tx.put(kind, stamped, 'synced');
-      }
-    }, 'import'),
-  );
+  await writeWithPhotoFiles(core, sample, pictures, async (tx) => {
+    // With the default 2 MB, a large transaction writes each index page many times.
+    await tx.run(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
+    // Unchecked, since checking 340,000 made-up records would take most of the time.
+    const stamp = nextStamp(undefined, tx.author);
+    for (const kind of KINDS) {
+      const stamped = (records[kind] ?? []).map((record) =>
+        stampRecord<Kind>(record, undefined, stamp),
+      );
+      await tx.put(kind, stamped, 'synced');
+    }
+  });
 }

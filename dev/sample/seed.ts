@@ -6,6 +6,7 @@ import { BLANK_DAY, BLANK_ENTRY, BLANK_GOAL, BLANK_MOMENT } from '@/domain/recor
 import { checkInId } from '@/domain/records/ids';
 import { KINDS, type Kind, type Unstamped } from '@/domain/records/kinds';
 import type { Core } from '@/services/core';
+import type { Transaction } from '@/services/library/transaction';
 import { photoFileName, photoPath } from '@/services/photos/paths';
 
 export const SCENE_SIZE = { width: 960, height: 720 };
@@ -65,15 +66,11 @@ export function completeSeed({ ports, time }: Core, given: Seed): { [K in Kind]?
   };
 }
 
-/** Gives each photo one of `pictures` as its file, and keeps the sweep off them during `commit`. */
-export async function withPhotoFiles(
-  { ports, photos }: Core,
-  given: Seed,
+async function writePhotoFiles(
+  { ports }: Core,
+  ids: readonly string[],
   pictures: readonly Uint8Array[],
-  commit: () => Promise<void>,
-): Promise<void> {
-  const ids = pictures.length > 0 ? (given.photos ?? []).map(({ id }) => id) : [];
-  const release = photos.hold(ids);
+) {
   for (const batch of chunks([...ids.entries()], FILES_AT_ONCE)) {
     await Promise.all(
       batch.map(([index, id]) =>
@@ -81,16 +78,27 @@ export async function withPhotoFiles(
       ),
     );
   }
-  await commit().finally(release);
+}
+
+/** Runs `writeRecords` while each photo gets one of `pictures` as its file, and commits after both. */
+export async function writeWithPhotoFiles(
+  core: Core,
+  given: Seed,
+  pictures: readonly Uint8Array[],
+  writeRecords: (tx: Transaction) => Promise<void>,
+): Promise<void> {
+  const ids = pictures.length > 0 ? (given.photos ?? []).map(({ id }) => id) : [];
+  const release = core.photos.hold(ids);
+  await core.library
+    .write((tx) => Promise.all([writePhotoFiles(core, ids, pictures), writeRecords(tx)]), 'import')
+    .finally(release);
 }
 
 /** Stores records through the write path, past the lock and the pack, and returns them. */
 export async function seed(core: Core, given: Seed, pictures: readonly Uint8Array[] = []) {
   const records = completeSeed(core, given);
-  await withPhotoFiles(core, given, pictures, () =>
-    core.library.write(async (tx) => {
-      for (const kind of KINDS) await tx.saveAll<Kind>(kind, records[kind] ?? []);
-    }, 'import'),
-  );
+  await writeWithPhotoFiles(core, given, pictures, async (tx) => {
+    for (const kind of KINDS) await tx.saveAll<Kind>(kind, records[kind] ?? []);
+  });
   return records;
 }
