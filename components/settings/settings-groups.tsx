@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import { useDeferredValue, type ComponentType } from 'react';
 
 import Section from '@/components/ui/section';
 import { useLanguage } from '@/hooks/use-language';
@@ -68,6 +68,9 @@ const GROUPS: readonly SettingsGroup[] = [
   { titleKey: 'settings.groups.about', primary: [VersionControl], secondary: [AboutControl] },
 ];
 
+/** These fill a phone's screen. The other groups mount after the first paint. */
+const INITIAL_GROUPS = GROUPS.slice(0, 3);
+
 interface Props {
   readonly tiers: readonly ControlTier[];
 }
@@ -75,7 +78,8 @@ interface Props {
 /** One section for each group that has a control in `tiers`. */
 export default function SettingsGroups({ tiers }: Props) {
   const { t } = useLanguage();
-  return GROUPS.map((group) => {
+  const groups = useDeferredValue(GROUPS, INITIAL_GROUPS);
+  return groups.map((group) => {
     const controls = tiers.flatMap((tier) => group[tier]);
     if (controls.length === 0) return null;
     return (
