@@ -26,5 +26,8 @@ export function createTranslate(code: LanguageCode): Translate {
     // Nothing here becomes HTML.
     interpolation: { escapeValue: false },
   });
-  return (key, values) => i18n.t(key, { ...values });
+  // Every row of a list asks for the same labels, and i18next caches nothing.
+  const constantTexts: Partial<Record<TextKey, string>> = {};
+  return (key, values) =>
+    values ? i18n.t(key, { ...values }) : (constantTexts[key] ??= i18n.t(key));
 }
