@@ -1,5 +1,6 @@
 import { DEFAULT_TIMELINE_ID } from '@/domain/records/ids';
 import type { Timeline } from '@/domain/records/kinds';
+import { readTimelineSummaries } from '@/services/timeline/summaries';
 import { listTimelines } from '@/services/timeline/timelines';
 
 import { defineQueryStore } from './query';
@@ -18,4 +19,9 @@ export const timelinesStore = defineQueryStore<readonly TimelineInfo[]>({
       return { id, name, icon, isDefault, isReadOnly: !isDefault && !isPackOwned };
     });
   },
+});
+
+export const timelineSummariesStore = defineQueryStore({
+  kinds: ['timeline', 'entry'],
+  read: readTimelineSummaries,
 });

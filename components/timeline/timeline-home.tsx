@@ -12,26 +12,20 @@ import { useNavigator } from '@/hooks/navigation/use-navigator';
 import { useIsScreenVisible } from '@/hooks/navigation/use-split-pane';
 import { useTimelines } from '@/hooks/timeline/use-timelines';
 import { useLanguage } from '@/hooks/use-language';
-import { useQuery } from '@/hooks/use-query';
+import { useAppStore } from '@/hooks/use-services';
 import { useSetting } from '@/hooks/use-setting';
-import { readTimelineSummaries, type TimelineSummary } from '@/services/timeline/summaries';
-import type { Query } from '@/stores/query';
+import { timelineSummariesStore } from '@/stores/timelines-store';
 
 import DraftList from './draft-list';
 import OnThisDay from './on-this-day';
 import TimelineGrid from './timeline-grid';
-
-const SUMMARIES_QUERY: Query<Map<string, TimelineSummary>> = {
-  kinds: ['timeline', 'entry'],
-  read: readTimelineSummaries,
-};
 
 export default function TimelineHome() {
   const { t } = useLanguage();
   const navigator = useNavigator();
   const isVisible = useIsScreenVisible();
   const timelines = useTimelines();
-  const summaries = useQuery(SUMMARIES_QUERY).data;
+  const summaries = useAppStore(timelineSummariesStore, ({ data }) => data);
   const hasNoEntries =
     summaries && [...summaries.values()].every(({ entryCount }) => entryCount === 0);
   const showsOnThisDay = useSetting('onThisDay');

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useServices } from '@/hooks/use-services';
 import { goalListStore } from '@/stores/goal-queries';
 import { momentListStore } from '@/stores/moment-list-store';
-import { timelinesStore } from '@/stores/timelines-store';
+import { timelinesStore, timelineSummariesStore } from '@/stores/timelines-store';
 
 // Lets the first screen's reads and paint finish.
 const LAUNCH_DELAY_MS = 600;
@@ -16,6 +16,7 @@ export function useTabPrefetch(): void {
       services.ports.clock.after(LAUNCH_DELAY_MS, () => {
         momentListStore(services);
         timelinesStore(services);
+        timelineSummariesStore(services);
         goalListStore(services);
       }),
     [services],
