@@ -2,9 +2,9 @@ import { copyFileSync, readdirSync, readFileSync } from 'node:fs';
 
 import { createPhone } from '@/test/support/phone';
 import { createTestDatabase } from '@/test/support/ports/database';
-import { makeScratchFolder } from '@/test/support/scratch';
+import { makeScratchFolder, writeTempFile } from '@/test/support/scratch';
 
-import { importFile, readState, writeTempFile } from './support';
+import { importFile, readState } from './support';
 
 const VERSIONS = readdirSync('test/fixtures').filter((name) => name.startsWith('version-'));
 

@@ -5,9 +5,11 @@ import { exportBackup } from '@/services/backup/export';
 import { getLastExportTime } from '@/services/backup/last-export';
 import { encodeBackupData } from '@/services/backup/snapshot';
 import { CancellationError, createTask } from '@/services/task';
+import { updateItem } from '@/test/support/records';
+import { createTaskCancelledAt } from '@/test/support/tasks';
 
 import { createSamplePhone } from './sample-library';
-import { createTaskCancelledAt, exportToFile, loadBackup, updateRecord } from './support';
+import { exportToFile, loadBackup } from './support';
 
 let phone;
 beforeEach(async () => {
@@ -50,7 +52,7 @@ test('identifies a card style by itemId', async () => {
 });
 
 test('omits a photo that no item references', async () => {
-  await updateRecord(phone, 'day', 'trip', { coverImageId: null });
+  await updateItem(phone, { kind: 'day', id: 'trip' }, { coverImageId: null });
   const { zip, data } = await exportAndLoad();
   expect(data.photos.map(({ id }) => id)).toEqual(['beach', 'sunset']);
   expect(zip.file('photos/cover.jpg')).toBeNull();

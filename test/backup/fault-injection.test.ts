@@ -2,12 +2,12 @@ import { createServices } from '@/services';
 import { applyPendingSettings } from '@/services/backup/imported-settings';
 import { CLEANUP_DELAY_MS, startLaunchCleanup } from '@/services/cleanup';
 import { saveItem } from '@/services/items/save';
-import { createPhone } from '@/test/support/phone';
+import { createSeededPhone } from '@/test/support/phone';
 import { createTestPorts } from '@/test/support/ports';
-import { makeScratchFolder } from '@/test/support/scratch';
+import { makeScratchFolder, writeTempFile } from '@/test/support/scratch';
 
 import { createSamplePhone, generatePhoto } from './sample-library';
-import { exportToFile, importFile, readState, writeTempFile } from './support';
+import { exportToFile, importFile, readState } from './support';
 
 const READ_ONLY_STATEMENT = /^\s*(SELECT|PRAGMA user_version$)/;
 
@@ -63,10 +63,11 @@ beforeAll(async () => {
 });
 
 /** The fixed name makes ids and stamps identical in every run. */
-async function createPhoneWithDay() {
-  const phone = await createPhone({ name: 'target' });
-  await phone.seed({ days: [{ id: 'trip', title: 'Local version', date: '2027-02-01' }] });
-  return phone;
+function createPhoneWithDay() {
+  return createSeededPhone(
+    { days: [{ id: 'trip', title: 'Local version', date: '2027-02-01' }] },
+    { name: 'target' },
+  );
 }
 
 async function saveDayWithPhoto(phone) {

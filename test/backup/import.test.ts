@@ -1,16 +1,10 @@
 import { CancellationError, createTask } from '@/services/task';
 import { createPhone } from '@/test/support/phone';
+import { updateItem } from '@/test/support/records';
+import { createTaskCancelledAt } from '@/test/support/tasks';
 
 import { createSamplePhone, generatePhoto, PHOTO_IDS } from './sample-library';
-import {
-  createTaskCancelledAt,
-  exportToFile,
-  importFile,
-  modifyBackup,
-  prepareFile,
-  readState,
-  updateRecord,
-} from './support';
+import { exportToFile, importFile, modifyBackup, prepareFile, readState } from './support';
 
 const IMPORT_TIME = '2027-06-01T08:00:00.000Z';
 
@@ -26,7 +20,7 @@ beforeEach(async () => {
 
 describe('preview', () => {
   test('counts added, replaced and unchanged records', async () => {
-    await updateRecord(sourcePhone, 'day', 'trip', { title: 'Edited' });
+    await updateItem(sourcePhone, { kind: 'day', id: 'trip' }, { title: 'Edited' });
     await sourcePhone.library.write((tx) => tx.erase('entry', ['first']));
     const { summary } = await prepareFile(sourcePhone, backupPath);
     expect(summary.counts).toMatchObject({
@@ -58,7 +52,7 @@ describe('preview', () => {
 
 describe('records', () => {
   test('a record with the same id is replaced and restamped', async () => {
-    await updateRecord(sourcePhone, 'day', 'trip', { title: 'Edited' });
+    await updateItem(sourcePhone, { kind: 'day', id: 'trip' }, { title: 'Edited' });
     await importFile(sourcePhone, backupPath);
     expect(await sourcePhone.library.get('day', 'trip')).toMatchObject({
       title: 'Trip 👨‍👩‍👧',

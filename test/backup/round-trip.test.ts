@@ -5,13 +5,13 @@ import fc from 'fast-check';
 import which from 'which';
 
 import { isoInstant } from '@/domain/calendar/local-time';
-import { toLunar } from '@/domain/lunar/lunar-date';
 import { photoIdsOf } from '@/domain/records/items';
 import { REPEATS } from '@/domain/records/kinds';
 import { anyDate, anyInstant } from '@/test/support/arbitraries';
 import { generateBytes } from '@/test/support/bytes';
 import { createPhone } from '@/test/support/phone';
 import { sourceOfPath } from '@/test/support/ports/files';
+import { addLunarFields } from '@/test/support/records';
 import { makeScratchFolder } from '@/test/support/scratch';
 
 import { createSamplePhone, generatePhoto } from './sample-library';
@@ -42,17 +42,6 @@ function createItemsArbitrary(fields) {
   return fc.array(
     fc.tuple(fc.record(fields), anyState).map(([item, state]) => ({ ...item, ...state })),
   );
-}
-
-function addLunarFields(day) {
-  if (!day.isLunar) return day;
-  const lunarDate = toLunar(day.date);
-  return {
-    ...day,
-    lunarMonth: lunarDate.month,
-    lunarDay: lunarDate.day,
-    lunarLeap: lunarDate.leap,
-  };
 }
 
 const anyLibrary = fc.record({

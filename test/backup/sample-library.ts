@@ -2,14 +2,14 @@ import { generateBytes } from '@/test/support/bytes';
 import { createPhone } from '@/test/support/phone';
 
 export const PHOTO_IDS = ['cover', 'beach', 'sunset'];
-export const SAMPLE_SETTINGS = { appearance: 'dark', dndStart: '22:00', dndEnd: '07:00' };
+const SAMPLE_SETTINGS = { appearance: 'dark', dndStart: '22:00', dndEnd: '07:00' };
 
 export function generatePhoto(id) {
   return generateBytes(id, 300);
 }
 
 /** Every kind of record and every item state. */
-export const SAMPLE_RECORDS = {
+const SAMPLE_RECORDS = {
   categories: [{ id: 'family', name: 'Family' }],
   timelines: [{ id: 'travel', name: 'Travel' }],
   photos: PHOTO_IDS.map((id) => ({ id })),

@@ -1,5 +1,4 @@
-import { readFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { readFileSync } from 'node:fs';
 
 import JSZip from 'jszip';
 
@@ -9,7 +8,7 @@ import { prepareImport } from '@/services/backup/import';
 import { createTask } from '@/services/task';
 import { hashBytes } from '@/test/support/bytes';
 import { createDocumentReference } from '@/test/support/ports/documents';
-import { makeScratchFolder } from '@/test/support/scratch';
+import { writeTempFile } from '@/test/support/scratch';
 
 /** Returns the path of the shared file. */
 export async function exportToFile(phone, task = createTask()) {
@@ -25,12 +24,6 @@ export async function importFile(phone, path) {
   const preparedImport = await prepareFile(phone, path);
   await preparedImport.commit(createTask());
   return preparedImport.summary;
-}
-
-export function writeTempFile(content, name = 'backup.daymark') {
-  const path = join(makeScratchFolder(), name);
-  writeFileSync(path, content);
-  return path;
 }
 
 export async function loadBackup(path) {
@@ -60,14 +53,4 @@ export async function readState({ library, settings, ports: { files } }) {
     settings: settings.current(),
     tempFiles: await files.list('scratch'),
   };
-}
-
-export function updateRecord({ library }, kind, id, changes) {
-  return library.write(async (tx) => tx.save(kind, { ...(await tx.get(kind, id)), ...changes }));
-}
-
-export function createTaskCancelledAt(cancelPercent) {
-  const controller = new AbortController();
-  const onProgress = (percent) => percent >= cancelPercent && controller.abort();
-  return createTask({ signal: controller.signal, onProgress });
 }

@@ -1,15 +1,15 @@
 import { createPhone } from '@/test/support/phone';
+import { updateItem } from '@/test/support/records';
+import { syncInOrder } from '@/test/sync/support/devices';
 
 import { createSamplePhone } from './sample-library';
-import { exportToFile, importFile, loadBackup, updateRecord } from './support';
+import { exportToFile, importFile, loadBackup } from './support';
 
 let phone;
 let tablet;
 let backupPath;
 
-async function syncDevices(...devices) {
-  for (const device of [...devices, ...devices]) await device.sync.syncNow();
-}
+const syncTwice = (...devices) => syncInOrder(...devices, ...devices);
 
 beforeEach(async () => {
   phone = await createSamplePhone();
@@ -17,19 +17,23 @@ beforeEach(async () => {
   tablet = await createPhone({ now: '2027-01-08T12:00:00Z' });
   phone.ports.syncStore.signIn();
   tablet.ports.syncStore.signIn(phone.ports.syncStore.cloud);
-  await syncDevices(phone, tablet);
+  await syncTwice(phone, tablet);
   backupPath = await exportToFile(phone);
 });
 
 test.each([
-  ['an edit', () => updateRecord(tablet, 'entry', 'first', { text: 'Edited', date: '2026-05-05' })],
-  ['archiving', () => updateRecord(tablet, 'entry', 'first', { state: 'archived' })],
+  [
+    'an edit',
+    () =>
+      updateItem(tablet, { kind: 'entry', id: 'first' }, { text: 'Edited', date: '2026-05-05' }),
+  ],
+  ['archiving', () => updateItem(tablet, { kind: 'entry', id: 'first' }, { state: 'archived' })],
   ['a permanent deletion', () => tablet.library.write((tx) => tx.erase('entry', ['first']))],
 ])('a restore overrides %s from another device, without a conflict copy', async (_, change) => {
   await change();
   await tablet.sync.syncNow();
   await importFile(phone, backupPath);
-  await syncDevices(phone, tablet);
+  await syncTwice(phone, tablet);
   for (const { library } of [phone, tablet]) {
     expect(await library.select('entry', 'ORDER BY id')).toMatchObject([
       { id: 'eve' },
@@ -39,11 +43,11 @@ test.each([
 });
 
 test('an old backup imported before signing in does not overwrite later edits', async () => {
-  await updateRecord(tablet, 'entry', 'first', { text: 'Edited' });
+  await updateItem(tablet, { kind: 'entry', id: 'first' }, { text: 'Edited' });
   const newPhone = await createPhone({ now: '2027-01-20T12:00:00Z' });
   await importFile(newPhone, backupPath);
   newPhone.ports.syncStore.signIn(phone.ports.syncStore.cloud);
-  await syncDevices(tablet, newPhone);
+  await syncTwice(tablet, newPhone);
   expect(await newPhone.library.select('entry', 'ORDER BY id')).toMatchObject([
     { id: 'eve' },
     { text: 'Edited' },
@@ -62,6 +66,6 @@ test('imported photos reach other devices', async () => {
   importingPhone.ports.syncStore.signIn();
   otherPhone.ports.syncStore.signIn(importingPhone.ports.syncStore.cloud);
   await importFile(importingPhone, backupPath);
-  await syncDevices(importingPhone, otherPhone);
+  await syncTwice(importingPhone, otherPhone);
   expect(await otherPhone.sync.fetchPhoto('cover')).toBe(true);
 });

@@ -9,9 +9,10 @@ import { parseBackupData } from '@/services/backup/parse-data';
 import { describeError } from '@/services/errors';
 import { createTask } from '@/services/task';
 import { createPhone } from '@/test/support/phone';
+import { writeTempFile } from '@/test/support/scratch';
 
 import { createSamplePhone } from './sample-library';
-import { exportToFile, modifyBackup, prepareFile, writeTempFile } from './support';
+import { exportToFile, modifyBackup, prepareFile } from './support';
 
 describe('the error names its cause', () => {
   let phone;

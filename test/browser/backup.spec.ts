@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import { chooseFiles } from './file-chooser';
 import { expect, test } from './fixtures';
 
 declare const dev;
@@ -18,9 +19,7 @@ async function exportBackup(page) {
 }
 
 async function pickBackup(page, file) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Import Backup').click();
-  await (await fileChooser).setFiles(file);
+  await chooseFiles(getButton(page, 'Import Backup'), file);
 }
 
 /** The dev entry treats a dropped file as one opened from another app. */

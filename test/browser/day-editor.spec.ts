@@ -1,5 +1,7 @@
-import { createRotatedJpeg, getCard } from './days-helpers';
+import { getCard } from './days-helpers';
+import { chooseFiles } from './file-chooser';
 import { expect, test } from './fixtures';
+import { createRotatedJpeg } from './rotated-jpeg';
 
 const getRow = (page, name) => page.getByRole('group', { name, exact: true });
 
@@ -88,9 +90,11 @@ test('a cover with an EXIF rotation is stored upright', async ({ app, page }) =>
   await app.open('/days/new');
   await app.field('Title').fill('Trip');
   const buffer = await createRotatedJpeg(page, { width: 60, height: 40 });
-  const fileChooser = page.waitForEvent('filechooser');
-  await app.button('Cover image').click();
-  await (await fileChooser).setFiles({ name: 'cover.jpg', mimeType: 'image/jpeg', buffer });
+  await chooseFiles(app.button('Cover image'), {
+    name: 'cover.jpg',
+    mimeType: 'image/jpeg',
+    buffer,
+  });
   await expect(app.button('Cover image').locator('img')).toBeVisible();
   await app.button('Save').click();
 

@@ -39,18 +39,3 @@ export async function dragByTouch(locator: Locator, { deltaX = 0, deltaY = 0 }) 
   await page.waitForTimeout(200);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
-
-/** A JPEG stored at the given size, with EXIF orientation 8 (rotate 90° anticlockwise). */
-export async function createRotatedJpeg(page: Page, size) {
-  const dataUrl = await page.evaluate(
-    (canvasSize) =>
-      Object.assign(document.createElement('canvas'), canvasSize).toDataURL('image/jpeg'),
-    size,
-  );
-  const jpeg = Buffer.from(dataUrl.split(',')[1], 'base64');
-  const exifSegment = Buffer.from(
-    'ffe100224578696600004d4d002a00000008000101120003000000010008000000000000',
-    'hex',
-  );
-  return Buffer.concat([jpeg.subarray(0, 2), exifSegment, jpeg.subarray(2)]);
-}

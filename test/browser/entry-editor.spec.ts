@@ -1,23 +1,20 @@
+import { chooseFiles } from './file-chooser';
 import { expect, test } from './fixtures';
 import { createRotatedJpeg } from './rotated-jpeg';
 import { DEFAULT_TIMELINE_PATH, getEntryCard, getTimelineTile } from './timeline-helpers';
 
 async function pickPhotos(app, page, photoCount) {
   const buffer = await createRotatedJpeg(page);
-  const fileChooser = page.waitForEvent('filechooser');
-  await app.button('Add photos').click();
+
   const files = Array.from({ length: photoCount }, (_, index) => ({
     name: `${index}.jpg`,
     mimeType: 'image/jpeg',
     buffer,
   }));
-  await (await fileChooser).setFiles(files);
+  await chooseFiles(app.button('Add photos'), files);
 }
 
-test('photo-rotated: a saved memory shows its photos upright after a relaunch', async ({
-  app,
-  page,
-}) => {
+test('a saved memory shows its photos upright after a relaunch', async ({ app, page }) => {
   await app.open(DEFAULT_TIMELINE_PATH);
   await expect(app.text('Record your first memory')).toBeVisible();
   await app.button('Add a memory').click();

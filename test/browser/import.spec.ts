@@ -11,19 +11,19 @@ import {
   LOOP_FILES,
 } from '@/test/import/fixtures';
 
+import { chooseFiles } from './file-chooser';
 import { expect, test } from './fixtures';
 
 /** The file has no extension, so only its content identifies the format. */
-async function chooseFile(page, content) {
-  const chooserPromise = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: /^Choose (a|another) file$/ }).click();
+async function pickImportFile(page, content) {
+  const button = page.getByRole('button', { name: /^Choose (a|another) file$/ });
   const file = { name: 'export', mimeType: 'application/octet-stream' };
-  await (await chooserPromise).setFiles({ ...file, buffer: Buffer.from(content) });
+  await chooseFiles(button, { ...file, buffer: Buffer.from(content) });
 }
 
 async function importFile(app, page, content) {
   await app.open('/import');
-  await chooseFile(page, content);
+  await pickImportFile(page, content);
   await app.button('Import').click();
   await app.button('Done').click();
 }
@@ -34,12 +34,12 @@ test('a second import of contacts offers only what was left unticked', async ({ 
   const contacts = buildVCard('FN:Ann', 'BDAY:1980-01-17') + buildVCard('FN:Bo', 'BDAY:--0509');
   await app.open('/days');
   await app.button('Import from another app').click();
-  await chooseFile(page, contacts);
+  await pickImportFile(page, contacts);
   await page.getByRole('checkbox', { name: /^Bo's birthday, 9 May, Yearly/ }).uncheck();
   await app.button('Import').click();
   await expect(app.text('1 Day')).toBeVisible();
 
-  await chooseFile(page, contacts);
+  await pickImportFile(page, contacts);
 
   await expect(page.getByRole('checkbox', { name: /^Ann.*Already here/ })).toBeDisabled();
   await expect(page.getByRole('checkbox', { name: /^Bo/ })).toBeChecked();
@@ -56,7 +56,7 @@ test('a future calendar event becomes a Moment', async ({ app, page }) => {
 
 test('an ambiguous CSV date is imported as answered', async ({ app, page }) => {
   await app.open('/import');
-  await chooseFile(page, 'Title;Date\nTrip;01/02/2027');
+  await pickImportFile(page, 'Title;Date\nTrip;01/02/2027');
   await app.button('Day first: 1 Feb 2027').click();
   await app.button('Import').click();
   await app.button('Done').click();
@@ -77,7 +77,7 @@ test('Undo removes an imported Day One journal', async ({ app, page }) => {
     'photos/aa.png': PNG.sync.write(new PNG({ width: 8, height: 6 })),
   });
   await app.open('/import');
-  await chooseFile(page, zip);
+  await pickImportFile(page, zip);
   await app.button('Import').click();
   await expect(app.text('1 memory · 1 photo')).toBeVisible();
 
@@ -90,7 +90,7 @@ test('Undo removes an imported Day One journal', async ({ app, page }) => {
 test('text that is not UTF-8 gets a message that says so', async ({ app, page }) => {
   await app.open('/import');
 
-  await chooseFile(page, Buffer.from('title,date\nCafé,2027-01-17', 'latin1'));
+  await pickImportFile(page, Buffer.from('title,date\nCafé,2027-01-17', 'latin1'));
 
   await expect(page.getByRole('alert')).toContainText("isn't UTF-8");
 });

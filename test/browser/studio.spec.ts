@@ -1,3 +1,4 @@
+import { chooseFiles } from './file-chooser';
 import { expect, test } from './fixtures';
 import { createRotatedJpeg, ROTATED_JPEG_TOP_COLOR } from './rotated-jpeg';
 import { exportImage, getMaxEdgeContrast, locateColor } from './studio-helpers';
@@ -59,16 +60,16 @@ test('the details of Moments, entries and Goals share their cards', async ({ app
   }
 });
 
-test('photo-rotated: a card shows its photo upright', async ({ app, page }) => {
+test('a card shows its photo upright', async ({ app, page }) => {
   await app.open('/entries/snow/edit', {
     seed: { entries: [{ id: 'snow', date: '2027-01-02', text: 'First snow' }] },
   });
   const buffer = await createRotatedJpeg(page);
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    app.button('Add photos').click(),
-  ]);
-  await fileChooser.setFiles({ name: 'rotated.jpg', mimeType: 'image/jpeg', buffer });
+  await chooseFiles(app.button('Add photos'), {
+    name: 'rotated.jpg',
+    mimeType: 'image/jpeg',
+    buffer,
+  });
   await expect(page.locator('img[src^="blob:"]')).toBeVisible();
   await app.button('Save').click();
   await expect(app.field('Memory')).toBeHidden();

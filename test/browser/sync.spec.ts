@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 
 import { expect, test } from './fixtures';
+import { DEFAULT_TIMELINE_PATH } from './timeline-helpers';
 
 declare const dev;
 
@@ -47,7 +48,7 @@ test('Sync now shows its progress on a slow connection', async ({ app, page }) =
 });
 
 test('a memory from another device appears with its photo', async ({ app, page }) => {
-  await app.open('/timeline/00000000-0000-4000-8000-000000000001', ONLINE);
+  await app.open(DEFAULT_TIMELINE_PATH, ONLINE);
   await pressPanelButton(app, 'Tablet: Add a photo memory');
   await expect(app.button(/Taken on the tablet/)).toBeVisible();
   await expect(page.locator('img[src^="blob:"]').filter({ visible: true }).first()).toBeVisible();

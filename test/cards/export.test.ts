@@ -1,18 +1,16 @@
 import { CAPTURE_TIMEOUT_MS, saveCard, shareCard } from '@/services/cards/export';
-import { createPhone } from '@/test/support/phone';
+import { createSeededPhone } from '@/test/support/phone';
 
 const DAY = { kind: 'day', id: 'day' };
 const JPEG_BYTES = Buffer.from([0xff, 0xd8, 0x00, 0x80, 0xff, 0xd9]);
 
 const captureCard = async () => JPEG_BYTES.toString('base64');
 
-async function createPhoneWithDay(dayFields = {}) {
-  const phone = await createPhone();
-  await phone.seed({
+function createPhoneWithDay(dayFields = {}) {
+  return createSeededPhone({
     photos: [{ id: 'not-downloaded' }],
     days: [{ id: DAY.id, title: 'Trip', date: '2027-01-17', ...dayFields }],
   });
-  return phone;
 }
 
 test('saveCard adds the captured bytes to the album', async () => {

@@ -1,33 +1,31 @@
 import { buildCategoryFormSchema } from '@/domain/days/category-form';
 import { deleteCategory, readCategories, saveCategory } from '@/services/days/categories';
 import { reorderCategory } from '@/services/days/reorder';
-import { createPhone } from '@/test/support/phone';
+import { createSeededPhone } from '@/test/support/phone';
 
-import { TODAY } from './helpers';
+import { TODAY } from './support';
 
 const ROSE = '#B52F5B';
 
-async function createDevice() {
-  const device = await createPhone();
-  await device.seed({
+function createPhoneWithCategories() {
+  return createSeededPhone({
     categories: [
       { id: 'family', name: 'Family' },
       { id: 'work', name: 'Work' },
     ],
   });
-  return device;
 }
 
 const readNames = async (device) => (await readCategories(device.library)).map(({ name }) => name);
 
 test('a new category is appended', async () => {
-  const device = await createDevice();
+  const device = await createPhoneWithCategories();
   await saveCategory(device, { id: 'art', name: 'Art', color: ROSE });
   expect(await readNames(device)).toEqual(['Family', 'Work', 'Art']);
 });
 
 test('an edited category keeps its position', async () => {
-  const device = await createDevice();
+  const device = await createPhoneWithCategories();
   await saveCategory(device, { id: 'family', name: 'Home', color: ROSE });
   expect(await readCategories(device.library)).toMatchObject([
     { name: 'Home', color: ROSE },
@@ -36,7 +34,7 @@ test('an edited category keeps its position', async () => {
 });
 
 test('categories can be reordered', async () => {
-  const device = await createDevice();
+  const device = await createPhoneWithCategories();
   await reorderCategory(device, 'work', 'family');
   expect(await readNames(device)).toEqual(['Work', 'Family']);
 });
@@ -44,7 +42,7 @@ test('categories can be reordered', async () => {
 test.each(['active', 'archived'])(
   'deleting a category uncategorises its %s Days while the Archive is locked',
   async (state) => {
-    const device = await createDevice();
+    const device = await createPhoneWithCategories();
     await device.seed({
       days: [{ id: 'day', title: 'Day', date: TODAY, categoryId: 'family', state }],
     });

@@ -5,10 +5,10 @@ import { BLANK_DAY } from '@/domain/records/blanks';
 import { readSortedDays } from '@/services/days/list';
 import { setDayPinned } from '@/services/days/save';
 import { anyDate } from '@/test/support/arbitraries';
-import { createPhone } from '@/test/support/phone';
+import { createPhone, createSeededPhone } from '@/test/support/phone';
 import { shelvedItems } from '@/test/support/shelved-items';
 
-import { buildDays, OWN_ORDER, readTitles, TODAY } from './helpers';
+import { buildDays, OWN_ORDER, readTitles, TODAY } from './support';
 
 test('the list omits archived and trashed Days', async () => {
   const device = await createPhone();
@@ -16,11 +16,16 @@ test('the list omits archived and trashed Days', async () => {
   expect(await readTitles(device)).toEqual([]);
 });
 
-test('unpinning returns a Day to its position', async () => {
+test('a pinned Day is listed first', async () => {
   const device = await createPhone();
   await device.seed({ days: buildDays('a', 'b', 'c') });
   await setDayPinned(device, 'b', true);
   expect(await readTitles(device)).toEqual(['b', 'a', 'c']);
+});
+
+test('unpinning returns a Day to its position', async () => {
+  const device = await createSeededPhone({ days: buildDays('a', 'b', 'c') });
+  await setDayPinned(device, 'b', true);
   await setDayPinned(device, 'b', false);
   expect(await readTitles(device)).toEqual(['a', 'b', 'c']);
 });

@@ -4,24 +4,22 @@ import { bySortIndex } from '@/domain/ordering';
 import { planReorder } from '@/domain/reorder';
 import { reorderDay } from '@/services/days/reorder';
 import { setDayPinned } from '@/services/days/save';
-import { createPhone } from '@/test/support/phone';
+import { createSeededPhone } from '@/test/support/phone';
 
-import { buildDays, readTitles } from './helpers';
+import { buildDays, readTitles } from './support';
 
-async function createDevice() {
-  const device = await createPhone();
-  await device.seed({ days: buildDays('a', 'b', 'c', 'd') });
-  return device;
+function createPhoneWithDays() {
+  return createSeededPhone({ days: buildDays('a', 'b', 'c', 'd') });
 }
 
 test('a drag over Days that a filter hides keeps their order', async () => {
-  const device = await createDevice();
+  const device = await createPhoneWithDays();
   await reorderDay(device, 'a', 'c');
   expect(await readTitles(device)).toEqual(['b', 'c', 'a', 'd']);
 });
 
 test('a drag writes only the moved Day', async () => {
-  const device = await createDevice();
+  const device = await createPhoneWithDays();
   const writtenIds = [];
   device.events.on('changed', ({ records }) => writtenIds.push(...records.day.keys()));
   await reorderDay(device, 'd', 'b');
@@ -29,7 +27,7 @@ test('a drag writes only the moved Day', async () => {
 });
 
 test('an unpinned Day dropped on a pinned one stops below the pinned group', async () => {
-  const device = await createDevice();
+  const device = await createPhoneWithDays();
   await setDayPinned(device, 'b', true);
   await reorderDay(device, 'd', 'b');
   expect(await readTitles(device)).toEqual(['b', 'd', 'a', 'c']);

@@ -1,14 +1,13 @@
-import { cpSync, readFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { cpSync, readFileSync } from 'node:fs';
 
 import { countDay } from '@/domain/days/count';
 import { buildDateFields, isEndOfShortLunarMonth } from '@/domain/days/edit-date';
 import { BLANK_DAY } from '@/domain/records/blanks';
 import { saveDay, setDayPinned } from '@/services/days/save';
 import { createPhone } from '@/test/support/phone';
-import { makeScratchFolder } from '@/test/support/scratch';
+import { makeScratchFolder, writeTempFile } from '@/test/support/scratch';
 
-import { buildDays, readTitles, TODAY } from './helpers';
+import { buildDays, readTitles, TODAY } from './support';
 
 const NEW_DAY = { ...BLANK_DAY, id: 'new', title: 'new', date: TODAY };
 
@@ -19,9 +18,7 @@ async function saveAndRead(edited) {
 }
 
 function pickPhoto(device, content) {
-  const path = join(makeScratchFolder(), 'picked.jpg');
-  writeFileSync(path, content);
-  return device.photos.copyIn(path);
+  return device.photos.copyIn(writeTempFile(content, 'picked.jpg'));
 }
 
 test('a new Day is the first after the pinned Days', async () => {

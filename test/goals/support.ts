@@ -1,5 +1,5 @@
 import { addDays } from '@/domain/calendar/iso-date';
-import { createPhone } from '@/test/support/phone';
+import { createSeededPhone } from '@/test/support/phone';
 
 export const GOAL_ID = 'read';
 
@@ -8,11 +8,12 @@ export function listConsecutiveDays(lastDay, dayCount) {
 }
 
 /** A device with one Goal, `GOAL_ID`, checked on each of `days`. */
-export async function createPhoneWithGoal(days = [], phoneOptions = {}) {
-  const phone = await createPhone(phoneOptions);
-  await phone.seed({
-    goals: [{ id: GOAL_ID, title: 'Read', startDate: '2026-01-01', sortIndex: 0 }],
-    checkIns: days.map((day) => ({ goalId: GOAL_ID, day })),
-  });
-  return phone;
+export function createPhoneWithGoal(days = [], phoneOptions = {}) {
+  return createSeededPhone(
+    {
+      goals: [{ id: GOAL_ID, title: 'Read', startDate: '2026-01-01', sortIndex: 0 }],
+      checkIns: days.map((day) => ({ goalId: GOAL_ID, day })),
+    },
+    phoneOptions,
+  );
 }

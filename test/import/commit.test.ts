@@ -1,8 +1,10 @@
 import { DEFAULT_TIMELINE_ID } from '@/domain/records/ids';
 import { undoImport } from '@/services/import/commit';
-import { createTask, CancellationError } from '@/services/task';
+import { CancellationError } from '@/services/task';
 import { createPhone } from '@/test/support/phone';
-import { createSyncedPair, syncInOrder, updateItem } from '@/test/sync/support/devices';
+import { updateItem } from '@/test/support/records';
+import { createTaskCancelledAt } from '@/test/support/tasks';
+import { createSyncedPair, syncInOrder } from '@/test/sync/support/devices';
 
 import { buildJournal, buildVCard, buildZip, LOOP_FILES } from './fixtures';
 import { importContent, previewContent } from './run-import';
@@ -134,13 +136,23 @@ test('photos beyond nine continue in another entry', async () => {
   expect((await listEntries()).map(({ photoIds }) => photoIds.length)).toEqual([9, 2]);
 });
 
-test('an undecodable photo is counted and the rest are imported', async () => {
-  jest.spyOn(services.ports.pictures, 'writeJpeg').mockRejectedValueOnce(new Error('bad image'));
+describe('an undecodable photo', () => {
+  let result;
 
-  const result = await importContent(services, await buildPhotoJournal(3));
+  beforeEach(async () => {
+    jest
+      .spyOn(services.ports.pictures, 'writeJpeg')
+      .mockRejectedValueOnce(new Error('Invalid image data.'));
+    result = await importContent(services, await buildPhotoJournal(3));
+  });
 
-  expect(result.unreadablePhotoCount).toBe(1);
-  expect((await listEntries())[0].photoIds).toHaveLength(2);
+  test('is counted in the result', () => {
+    expect(result.unreadablePhotoCount).toBe(1);
+  });
+
+  test('does not stop the other photos', async () => {
+    expect((await listEntries())[0].photoIds).toHaveLength(2);
+  });
 });
 
 test('a journal goes to the Default Timeline without the pack', async () => {
@@ -174,9 +186,7 @@ test('Undo removes every record that the import added', async () => {
 });
 
 test.each([50, 95])('a cancellation at %d%% leaves no record or file', async (cancelPercent) => {
-  const controller = new AbortController();
-  const onProgress = (percent) => percent >= cancelPercent && controller.abort();
-  const task = createTask({ signal: controller.signal, onProgress });
+  const task = createTaskCancelledAt(cancelPercent);
 
   await expect(importContent(services, await buildPhotoJournal(4), task)).rejects.toThrow(
     CancellationError,

@@ -3,7 +3,7 @@ import { createPhone } from '@/test/support/phone';
 export const ARCHIVED = { state: 'archived' };
 
 /** One archived item of each kind, whose id is its kind. */
-export const ARCHIVED_ITEMS = {
+const ARCHIVED_ITEMS = {
   days: [{ ...ARCHIVED, id: 'day', title: 'Secret', date: '2027-01-17' }],
   moments: [{ ...ARCHIVED, id: 'moment', title: 'Secret', targetAt: '2027-01-17T12:00:00.000Z' }],
   entries: [{ ...ARCHIVED, id: 'entry', text: 'Secret', date: '2027-01-02' }],

@@ -38,7 +38,7 @@ export async function startDevice({
   return startScheduler(device);
 }
 
-export function formatInstant(instant) {
+function formatInstant(instant) {
   return isoInstant(instant).slice(0, 16);
 }
 

@@ -30,3 +30,9 @@ export function createPhone({
 } = {}) {
   return launch(createTestPorts({ folder: makeScratchFolder(), now, zone, name }, ports));
 }
+
+export async function createSeededPhone(records, options = {}) {
+  const phone = await createPhone(options);
+  await phone.seed(records);
+  return phone;
+}

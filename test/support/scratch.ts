@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -11,4 +11,10 @@ export function makeScratchFolder() {
 
 export function removeScratchFolders() {
   for (const folder of folders.splice(0)) rmSync(folder, { recursive: true, force: true });
+}
+
+export function writeTempFile(content, name = 'file.tmp') {
+  const path = join(makeScratchFolder(), name);
+  writeFileSync(path, content);
+  return path;
 }

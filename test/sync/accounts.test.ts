@@ -1,5 +1,6 @@
 import { createMemoryCloud } from '@/dev/cloud/memory-cloud';
 import { createPhone } from '@/test/support/phone';
+import { updateItem } from '@/test/support/records';
 
 import {
   createSignedInDevice,
@@ -11,7 +12,6 @@ import {
   readItem,
   readPhoto,
   syncInOrder,
-  updateItem,
 } from './support/devices';
 
 test('signing out keeps local data', async () => {

@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS } from '@/constants/time';
 import { removeExpiredData } from '@/services/cleanup';
 import { moveItem } from '@/services/items/move';
 import { SyncError } from '@/services/ports/sync-store';
+import { updateItem } from '@/test/support/records';
 
 import {
   createSignedInDevice,
@@ -19,7 +20,6 @@ import {
   readItem,
   readPhoto,
   syncInOrder,
-  updateItem,
 } from './support/devices';
 
 const compactSmallBatches = ({ ports }) =>

@@ -3,6 +3,7 @@ import { removeExpiredData } from '@/services/cleanup';
 import { setCheckIn } from '@/services/goals/check-ins';
 import { moveItem } from '@/services/items/move';
 import { saveItem } from '@/services/items/save';
+import { updateItem } from '@/test/support/records';
 
 import {
   createSyncedPair,
@@ -15,7 +16,6 @@ import {
   readItem,
   readPhoto,
   syncInOrder,
-  updateItem,
 } from './support/devices';
 
 /** Applies `earlier` on the phone and `later` on the tablet, then syncs both. */

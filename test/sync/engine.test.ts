@@ -1,5 +1,6 @@
 import { setCheckIn } from '@/services/goals/check-ins';
 import { SyncError } from '@/services/ports/sync-store';
+import { updateItem } from '@/test/support/records';
 
 import {
   createSignedInDevice,
@@ -11,7 +12,6 @@ import {
   readCloudText,
   readItem,
   syncInOrder,
-  updateItem,
 } from './support/devices';
 
 test('offline changes wait with their count and reason', async () => {
@@ -59,14 +59,25 @@ test('a page that fails to commit is pulled again', async () => {
   expect(await readItem(tablet, DAY)).toMatchObject({ title: 'Kyoto' });
 });
 
-test('a full account still receives changes', async () => {
-  const { phone, tablet } = await createSyncedPair();
-  await updateItem(phone, DAY, { title: 'Kyoto' });
-  await updateItem(tablet, GOAL, { title: 'Swim' });
-  tablet.ports.syncStore.condition = 'full';
-  await syncInOrder(phone, tablet);
-  expect(await readItem(tablet, DAY)).toMatchObject({ title: 'Kyoto' });
-  expect(tablet.sync.getStatus().error).toMatchObject({ key: 'sync.errors.quotaExceeded' });
+describe('a full account', () => {
+  async function syncTabletWithFullAccount() {
+    const { phone, tablet } = await createSyncedPair();
+    await updateItem(phone, DAY, { title: 'Kyoto' });
+    await updateItem(tablet, GOAL, { title: 'Swim' });
+    tablet.ports.syncStore.condition = 'full';
+    await syncInOrder(phone, tablet);
+    return tablet;
+  }
+
+  test('still receives changes', async () => {
+    const tablet = await syncTabletWithFullAccount();
+    expect(await readItem(tablet, DAY)).toMatchObject({ title: 'Kyoto' });
+  });
+
+  test('is reported in the status', async () => {
+    const tablet = await syncTabletWithFullAccount();
+    expect(tablet.sync.getStatus().error).toMatchObject({ key: 'sync.errors.quotaExceeded' });
+  });
 });
 
 test('one check-in uploads under 2 KB', async () => {

@@ -86,19 +86,29 @@ test('a visible photo arrives when the other device finishes uploading it', asyn
   expect(await readPhoto(tablet, 'lake')).toEqual(PHOTO_BYTES);
 });
 
-test('a new record is pushed before a long photo upload ends, and the upload resumes', async () => {
-  const device = await createSignedInDevice();
-  const { clock, syncStore } = device.ports;
-  await device.seed(ALBUM, [PHOTO_BYTES]);
-  syncStore.condition = 'slow';
-  device.sync.start();
-  await clock.advance(17 * SECOND_MS);
-  await device.seed({ categories: [{ name: 'Family' }] });
-  await clock.advance(16 * SECOND_MS);
-  expect(readCloudText(syncStore.cloud)).toContain('Family');
-  expect(device.sync.getStatus().pendingUploadCount).toBeGreaterThan(0);
-  await clock.advance(MINUTE_MS);
-  expect(listBlobNames(syncStore.cloud, 'photo')).toHaveLength(PHOTO_IDS.length);
+describe('a record added during a long photo upload', () => {
+  let device;
+
+  beforeEach(async () => {
+    device = await createSignedInDevice();
+    const { clock, syncStore } = device.ports;
+    await device.seed(ALBUM, [PHOTO_BYTES]);
+    syncStore.condition = 'slow';
+    device.sync.start();
+    await clock.advance(17 * SECOND_MS);
+    await device.seed({ categories: [{ name: 'Family' }] });
+    await clock.advance(16 * SECOND_MS);
+  });
+
+  test('is pushed before the upload ends', () => {
+    expect(readCloudText(device.ports.syncStore.cloud)).toContain('Family');
+    expect(device.sync.getStatus().pendingUploadCount).toBeGreaterThan(0);
+  });
+
+  test('does not prevent the upload from resuming', async () => {
+    await device.ports.clock.advance(MINUTE_MS);
+    expect(listBlobNames(device.ports.syncStore.cloud, 'photo')).toHaveLength(PHOTO_IDS.length);
+  });
 });
 
 test('fetchPhoto downloads a photo that is not here yet', async () => {

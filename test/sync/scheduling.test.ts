@@ -1,14 +1,8 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/constants/time';
 import { SyncError } from '@/services/ports/sync-store';
+import { updateItem } from '@/test/support/records';
 
-import {
-  createSyncedPair,
-  DAY,
-  readCloudText,
-  readItem,
-  syncInOrder,
-  updateItem,
-} from './support/devices';
+import { createSyncedPair, DAY, readCloudText, readItem, syncInOrder } from './support/devices';
 
 async function startPhone() {
   const pair = await createSyncedPair();

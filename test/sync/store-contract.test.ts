@@ -73,15 +73,25 @@ describe.each([
     expect([...(await readPhoto(tablet, 'lake'))]).toEqual([...PHOTO_BYTES]);
   });
 
-  test('lets the engine detect a wipe and recover from it', async () => {
-    const phone = await createPhone({ ports: { syncStore: writer } });
-    await syncInOrder(phone, phone);
-    provider.wipeData();
-    await syncInOrder(phone);
-    expect(phone.sync.getStatus().link).toBe('cloudWiped');
-    await phone.sync.confirmUpload();
-    await syncInOrder(phone, phone);
-    expect(phone.sync.getStatus().state).toBe('upToDate');
+  describe('after a wipe', () => {
+    let phone;
+
+    beforeEach(async () => {
+      phone = await createPhone({ ports: { syncStore: writer } });
+      await syncInOrder(phone, phone);
+      provider.wipeData();
+      await syncInOrder(phone);
+    });
+
+    test('the engine detects it', () => {
+      expect(phone.sync.getStatus().link).toBe('cloudWiped');
+    });
+
+    test('a confirmed upload completes', async () => {
+      await phone.sync.confirmUpload();
+      await syncInOrder(phone, phone);
+      expect(phone.sync.getStatus().state).toBe('upToDate');
+    });
   });
 
   describe('once initialized', () => {

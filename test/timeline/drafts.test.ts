@@ -1,4 +1,4 @@
-import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { cpSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { sweepPhotoFiles } from '@/services/cleanup/photo-sweep';
@@ -7,18 +7,14 @@ import { NEW_ENTRY_DRAFT_KEY, readDrafts, recoverDrafts } from '@/services/timel
 import { createEditSession } from '@/services/timeline/edit-session';
 import { createBlankEntry } from '@/services/timeline/entries';
 import { createPhone } from '@/test/support/phone';
-import { makeScratchFolder } from '@/test/support/scratch';
+import { makeScratchFolder, writeTempFile } from '@/test/support/scratch';
 
 let device;
 beforeEach(async () => {
   device = await createPhone();
 });
 
-function createPictureFile(content = 'pixels') {
-  const path = join(makeScratchFolder(), 'picture.jpg');
-  writeFileSync(path, content);
-  return path;
-}
+const createPictureFile = () => writeTempFile('pixels', 'picture.jpg');
 
 async function openSession(draftKey = NEW_ENTRY_DRAFT_KEY) {
   const entry =
@@ -107,7 +103,7 @@ describe('a new entry', () => {
     expect(await countDraftRows()).toBe(1);
   });
 
-  test('photo-duplicate: saving twice makes one entry with two photos', async () => {
+  test('saving twice makes one entry with two photos', async () => {
     const session = await openSession();
     const photoIds = [await addPhoto(session), await addPhoto(session)];
     const fields = { ...session.initialFields, photoIds };
@@ -176,7 +172,7 @@ describe('copying pictures', () => {
     expect(device.ports.pictures.deletedPaths).toEqual(paths);
   });
 
-  test('photo-lost: a photo resolves after the documents directory moves', async () => {
+  test('a photo resolves after the documents directory moves', async () => {
     const session = await openSession();
     const photoId = await addPhoto(session);
     await session.saveEntry({ ...session.initialFields, photoIds: [photoId] });

@@ -4,18 +4,11 @@ import { WIDGET_NAMES } from '@/domain/widgets/feed';
 import { createWidgetHost } from '@/lib/widget-host.android';
 import { moveItem } from '@/services/items/move';
 import { readSelection, saveSelection } from '@/services/widgets/selection';
+import { createSeededPhone } from '@/test/support/phone';
 import { createTestKeyValue } from '@/test/support/ports/key-value';
 import { registerAndroidWidgets } from '@/widgets/android/register';
 
-import {
-  createDays,
-  createDevice,
-  listNodes,
-  listTexts,
-  ONE_OF_EACH,
-  READ,
-  READ_STREAK,
-} from './support';
+import { createDays, listNodes, listTexts, ONE_OF_EACH, READ, READ_STREAK } from './support';
 
 const mockLauncher = { instance: null, drawing: null, alarms: {}, runTask: null };
 
@@ -57,7 +50,7 @@ function sendAction(widgetAction, extras = {}) {
 async function addWidget(widgetName, size, records, options = {}) {
   const keyValue = createTestKeyValue();
   const ports = { keyValue, widgetHost: createWidgetHost(keyValue) };
-  const device = await createDevice(records, { ...options, ports });
+  const device = await createSeededPhone(records, { ...options, ports });
   const instance = { widgetName, widgetId: WIDGET_ID, ...SIZES[size] };
   Object.assign(mockLauncher, { instance, drawing: null, alarms: {} });
   registerAndroidWidgets({ services: device });

@@ -6,18 +6,18 @@ import { addDays } from '@/domain/calendar/iso-date';
 import { instantAt, isoInstant } from '@/domain/calendar/local-time';
 import { countDay } from '@/domain/days/count';
 import { streakOn } from '@/domain/goals/streak';
-import { toLunar } from '@/domain/lunar/lunar-date';
 import { readSortedDays } from '@/services/days/list';
 import { setCheckIn } from '@/services/goals/check-ins';
 import { readRecentCheckIns } from '@/services/goals/summaries';
 import { moveItem } from '@/services/items/move';
 import { countText, streakText } from '@/services/language/wording';
 import { anyInstant, anyZoneName } from '@/test/support/arbitraries';
+import { createSeededPhone } from '@/test/support/phone';
+import { addLunarFields } from '@/test/support/records';
 
 import {
   buildIosTimeline,
   createDays,
-  createDevice,
   getContentAt,
   ONE_OF_EACH,
   READ,
@@ -92,10 +92,7 @@ describe('with the app closed', () => {
     });
 
     function buildDay({ offset, ...fields }, today) {
-      const day = { ...fields, title: 'Day', date: addDays(today, offset) };
-      if (!day.isLunar) return day;
-      const lunar = toLunar(day.date);
-      return { ...day, lunarMonth: lunar.month, lunarDay: lunar.day, lunarLeap: lunar.leap };
+      return addLunarFields({ ...fields, title: 'Day', date: addDays(today, offset) });
     }
 
     async function readListTexts({ library, language }, today) {
@@ -116,7 +113,7 @@ describe('with the app closed', () => {
     }
 
     const property = fc.asyncProperty(anyCase, async ({ now, zone, days, checkInOffsets }) => {
-      const device = await createDevice({}, { now, zone });
+      const device = await createSeededPhone({}, { now, zone });
       const today = device.time.today();
       await device.seed({
         days: days.map((day) => buildDay(day, today)),
@@ -139,9 +136,13 @@ describe('with the app closed', () => {
 });
 
 describe('the snapshot', () => {
-  test('holds 20 items and the total', async () => {
+  test('holds at most 20 items', async () => {
     const { entries } = await buildIosTimeline('DaysWidget', { days: createDays(25) });
     expect(entries[0].content.items).toHaveLength(20);
+  });
+
+  test('counts the omitted items in the total', async () => {
+    const { entries } = await buildIosTimeline('DaysWidget', { days: createDays(25) });
     expect(entries[0].content.totalCount).toBe(25);
   });
 
@@ -187,7 +188,7 @@ describe('the snapshot', () => {
     ],
     ['notes', { note: 'Secret' }],
   ])('never contains %s', async (_, fields) => {
-    const device = await createDevice({
+    const device = await createSeededPhone({
       days: [{ ...TRIP, ...fields }],
       moments: [{ ...TEA, ...fields }],
       goals: [{ ...READ, ...fields }],
@@ -201,7 +202,7 @@ describe('the snapshot', () => {
 
 describe('the running service', () => {
   async function startDevice() {
-    const device = await createDevice(ONE_OF_EACH);
+    const device = await createSeededPhone(ONE_OF_EACH);
     // While inactive, a refresh is still debounced but does not yield to real timers.
     device.ports.lifecycle.become('inactive');
     device.time.watch();

@@ -3,11 +3,11 @@ import { readFileSync } from 'node:fs';
 import { ACCENTS, PALETTES } from '@/constants/tokens';
 import widgetConfig from '@/config/widgets';
 import { createWidgetHost } from '@/lib/widget-host.ios';
+import { createSeededPhone } from '@/test/support/phone';
 
 import { loadIosRuntime } from './ios-runtime';
 import {
   createDays,
-  createDevice,
   listNodes,
   listTexts,
   ONE_OF_EACH,
@@ -43,7 +43,7 @@ beforeAll(async () => {
 });
 
 async function publishRecords(records) {
-  const device = await createDevice(records, { ports: { widgetHost: createWidgetHost() } });
+  const device = await createSeededPhone(records, { ports: { widgetHost: createWidgetHost() } });
   device.ports.lifecycle.become('background');
   mockStorage.clear();
   await refreshAllWidgets(device);

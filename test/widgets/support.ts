@@ -1,6 +1,6 @@
 import { IOS_FEED_REQUEST, WIDGET_NAMES } from '@/domain/widgets/feed';
 import { buildTimeline } from '@/services/widgets/feed';
-import { createPhone } from '@/test/support/phone';
+import { createSeededPhone } from '@/test/support/phone';
 
 export const TRIP = { id: 'trip', title: 'Trip', date: '2027-01-17' };
 export const TEA = { id: 'tea', title: 'Tea', targetAt: '2027-01-07T15:30:00.000Z' };
@@ -22,18 +22,12 @@ export function createDays(count) {
   }));
 }
 
-export async function createDevice(records, options = {}) {
-  const device = await createPhone(options);
-  await device.seed(records);
-  return device;
-}
-
 export function refreshAllWidgets(device) {
   return Promise.all(WIDGET_NAMES.map((name) => device.widgets.refresh(name)));
 }
 
 export async function buildIosTimeline(name, records, options = {}) {
-  return buildTimeline(await createDevice(records, options), name, IOS_FEED_REQUEST);
+  return buildTimeline(await createSeededPhone(records, options), name, IOS_FEED_REQUEST);
 }
 
 /** Returns the content that WidgetKit would show at `instant`. */

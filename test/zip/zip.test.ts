@@ -4,6 +4,7 @@ import { CancellationError, createTask } from '@/services/task';
 import { createZipWriter, listZipEntries, readZipEntry } from '@/services/zip';
 import { encodeDirectory } from '@/services/zip/headers';
 import { createMemorySource, generateBytes, hashBytes } from '@/test/support/bytes';
+import { createTaskCancelledAt } from '@/test/support/tasks';
 
 const MAX_SIZE = 64 * 1024 * 1024;
 const CENTRAL_FIELD_OFFSETS = { flags: 8, method: 10, crc32: 16, size: 24 };
@@ -95,8 +96,7 @@ test('rejects an entry larger than maxSize', async () => {
 });
 
 test('cancels in the middle of an entry', async () => {
-  const controller = new AbortController();
-  const task = createTask({ signal: controller.signal, onProgress: () => controller.abort() });
+  const task = createTaskCancelledAt(1);
   await expect(writeArchive(generateBytes('content', 600_000), 'DEFLATE', task)).rejects.toThrow(
     CancellationError,
   );

@@ -1,5 +1,5 @@
 /** Records each sound and haptic in call order. */
-export function createTestSpeaker(_basics) {
+export function createTestSpeaker() {
   const playedSounds = [];
   const playedHaptics = [];
   return {

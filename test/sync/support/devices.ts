@@ -46,9 +46,6 @@ export const listTrashed = ({ library }, kind) => library.select(kind, "WHERE st
 
 export const readPhoto = ({ ports }, id) => ports.files.read(photoPath(id));
 
-export const updateItem = ({ library }, { kind, id }, fields) =>
-  library.write(async (tx) => tx.save(kind, { ...(await tx.get(kind, id)), ...fields }));
-
 export async function eraseItem(device, ref) {
   await moveItem(device, ref, 'trash');
   await deleteForever(device, [ref]);
