@@ -8,8 +8,9 @@ import Screen from '@/components/ui/screen';
 import SearchButton from '@/components/ui/search-button';
 import TabHeader from '@/components/ui/tab-header';
 import { SPACE } from '@/constants/tokens';
+import { DEFAULT_TIMELINE_ID } from '@/domain/records/ids';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
-import { useIsScreenVisible } from '@/hooks/navigation/use-split-pane';
+import { useDefaultDetail, useIsScreenVisible } from '@/hooks/navigation/use-split-pane';
 import { useTimelines } from '@/hooks/timeline/use-timelines';
 import { useLanguage } from '@/hooks/use-language';
 import { useAppStore } from '@/hooks/use-services';
@@ -29,6 +30,7 @@ export default function TimelineHome() {
   const hasNoEntries =
     summaries && [...summaries.values()].every(({ entryCount }) => entryCount === 0);
   const showsOnThisDay = useSetting('onThisDay');
+  useDefaultDetail(summaries?.get(DEFAULT_TIMELINE_ID)?.latestId);
   return (
     <Screen>
       <TabHeader title={t('screens.timeline')}>

@@ -8,6 +8,7 @@ const RECENT_ENTRY_COUNT = 10;
 
 export interface TimelineSummary {
   readonly entryCount: number;
+  readonly latestId: string | undefined;
   readonly latestDate: IsoDate | undefined;
   readonly recentPhotoIds: readonly string[];
 }
@@ -24,6 +25,7 @@ export async function readTimelineSummaries({ library }: Core) {
     );
     summaries.set(id, {
       entryCount: await library.count('entry', filter, [id]),
+      latestId: recentEntries[0]?.id,
       latestDate: recentEntries[0]?.date,
       recentPhotoIds: recentEntries.flatMap((entry) => entry.photoIds),
     });
