@@ -8,6 +8,7 @@ import { ALL_CATEGORIES, UNCATEGORISED } from '@/domain/days/list';
 import { useCategories } from '@/hooks/days/use-categories';
 import { useDayFilter } from '@/hooks/days/use-day-filter';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
+import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import { useLanguage } from '@/hooks/use-language';
 import { useServices } from '@/hooks/use-services';
 import { useTheme } from '@/hooks/use-theme';
@@ -18,6 +19,7 @@ import CategoryChips from './category-chips';
 export default function CategoryFilter() {
   const { t } = useLanguage();
   const { colors } = useTheme();
+  const isNarrowLayout = useIsNarrowLayout();
   const services = useServices();
   const navigator = useNavigator();
   const categoryCount = useCategories().data?.length;
@@ -51,7 +53,7 @@ export default function CategoryFilter() {
           {Boolean(categoryCount) && renderChip(UNCATEGORISED, t('days.categories.none'))}
         </View>
       </ScrollView>
-      {categoryCount === 0 ? (
+      {categoryCount === 0 && !isNarrowLayout ? (
         <Button look="quiet" {...manageAction} />
       ) : (
         <>

@@ -70,7 +70,12 @@ function CategoryForm({ category, onSaved, onDismiss, onDirtyChange }: FormProps
         control={form.control}
         name="color"
         render={({ field: { value, onChange } }) => (
-          <Swatches label={t('days.categories.colour')} value={value} onChange={onChange} />
+          <Swatches
+            isInDialog
+            label={t('days.categories.colour')}
+            value={value}
+            onChange={onChange}
+          />
         )}
       />
       <FieldError message={failure} />

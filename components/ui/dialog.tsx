@@ -43,7 +43,10 @@ export default function Dialog({ title, onDismiss, children }: Props) {
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t('common.dismiss')}
         style={{ marginBottom }}
-        contentContainerStyle={[styles.dialog, { width, backgroundColor: colors.page }]}
+        contentContainerStyle={[
+          styles.dialog,
+          { width, backgroundColor: colors.page, borderColor: colors.rule },
+        ]}
       >
         <ScrollView
           role="dialog"
@@ -63,7 +66,7 @@ export default function Dialog({ title, onDismiss, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  dialog: { alignSelf: 'center', borderRadius: RADIUS.dialog },
+  dialog: { alignSelf: 'center', borderRadius: RADIUS.dialog, borderWidth: SIZE.line },
   scroll: { flexGrow: 0 },
   content: { gap: SPACE.md },
 });

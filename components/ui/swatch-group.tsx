@@ -2,9 +2,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
 import { chunks } from '@/domain/chunks';
+import { useColumnWidth } from '@/hooks/navigation/use-split-pane';
 
 import Icon from './icon';
 import Touch from './touch';
+
+const TARGET_PADDING = (SIZE.touch - SIZE.swatch) / 2;
+/** A page's side margins and its spine. */
+const PAGE_INSETS = 2 * SPACE.lg + SIZE.spine;
 
 export interface SwatchOption {
   readonly value: string;
@@ -19,16 +24,26 @@ interface Props {
   readonly label: string;
   readonly options: readonly SwatchOption[];
   readonly value: string;
+  /** A dialog is too narrow for a single row. */
+  readonly isInDialog?: boolean;
   readonly onChange: (value: string) => void;
 }
 
+/** Moves a swatch within its target toward the row's centre, away from the page's edges. */
+function getInwardOffset(index: number, swatchCount: number): number {
+  return TARGET_PADDING * (1 - (2 * index) / (swatchCount - 1));
+}
+
 /** Colour radio buttons in one row, or in two where the touch targets would not fit. */
-export default function SwatchGroup({ label, options, value, onChange }: Props) {
+export default function SwatchGroup({ label, options, value, isInDialog, onChange }: Props) {
+  const pageWidth = useColumnWidth() - PAGE_INSETS;
+  const isSingleRow = !isInDialog && pageWidth >= options.length * SIZE.touch;
+  const rows = isSingleRow ? [options] : chunks(options, options.length / 2);
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
-      {chunks(options, options.length / 2).map((half, index) => (
-        <View key={index} style={styles.half}>
-          {half.map((option) => (
+      {rows.map((row, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {row.map((option, index) => (
             <Touch
               key={option.value}
               role="radio"
@@ -40,6 +55,7 @@ export default function SwatchGroup({ label, options, value, onChange }: Props) 
               <View
                 style={[
                   styles.swatch,
+                  isSingleRow && { left: getInwardOffset(index, row.length) },
                   {
                     backgroundColor: option.color,
                     borderColor: option.borderColor ?? option.color,
@@ -60,9 +76,9 @@ export default function SwatchGroup({ label, options, value, onChange }: Props) 
 
 const styles = StyleSheet.create({
   // The targets extend into the page's padding, so that eight fit on a common phone.
-  group: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACE.lg + SIZE.line },
-  half: { flexDirection: 'row', flexGrow: 1, justifyContent: 'space-around' },
-  target: { padding: (SIZE.touch - SIZE.swatch) / 2 },
+  group: { marginHorizontal: -SPACE.lg },
+  row: { flexDirection: 'row', justifyContent: 'space-around' },
+  target: { padding: TARGET_PADDING },
   swatch: {
     width: SIZE.swatch,
     height: SIZE.swatch,

@@ -8,11 +8,12 @@ import SwatchGroup from './swatch-group';
 interface Props {
   readonly label: string;
   readonly value: string;
+  readonly isInDialog?: boolean;
   readonly onChange: (color: string) => void;
 }
 
 /** The eight accents, in the current scheme. */
-export default function Swatches({ label, value, onChange }: Props) {
+export default function Swatches({ value, ...groupProps }: Props) {
   const { t } = useLanguage();
   const { scheme, colors } = useTheme();
   const options = ACCENTS.map((accent) => ({
@@ -21,12 +22,5 @@ export default function Swatches({ label, value, onChange }: Props) {
     color: accent[scheme],
     checkColor: colors.onAccent,
   }));
-  return (
-    <SwatchGroup
-      label={label}
-      options={options}
-      value={accentOf(value).light}
-      onChange={onChange}
-    />
-  );
+  return <SwatchGroup {...groupProps} options={options} value={accentOf(value).light} />;
 }

@@ -15,7 +15,7 @@ export const settings: Translation<typeof english> = {
   off: '关闭',
   appearance: { title: '外观模式', light: '浅色', dark: '深色', system: '跟随系统' },
   accent: '主题色',
-  batterySaver: { title: '省电模式', hint: '背景保持静止，不播放动画' },
+  batterySaver: { title: '省电模式', hint: '关闭动画效果' },
   minimalDisplay: {
     title: '极简显示',
     hint: '只显示主要设置',
