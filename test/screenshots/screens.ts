@@ -1,0 +1,174 @@
+import type { Page } from '@playwright/test';
+
+import { DEFAULT_TIMELINE_ID } from '@/domain/records/ids';
+import type { Settings } from '@/domain/settings';
+
+type Step = (page: Page) => Promise<unknown>;
+
+export interface Screen {
+  readonly name: string;
+  readonly path: string;
+  readonly settings?: Partial<Settings>;
+  /** Run in order after `path` has opened. */
+  readonly steps?: readonly Step[];
+}
+
+const DEFAULT_TIMELINE_PATH = `/timeline/${DEFAULT_TIMELINE_ID}`;
+const LONG_PRESS_MS = 700;
+const CSV_FILE = {
+  name: 'days.csv',
+  mimeType: 'text/csv',
+  buffer: Buffer.from('Title,Date\nHalf marathon,2027-05-16\nTemple fair,2027-02-20\nPicnic,soon'),
+};
+
+function press(name, role: Parameters<Page['getByRole']>[0] = 'button'): Step {
+  return (page) => page.getByRole(role, { name, exact: true }).first().click();
+}
+
+function longPress(name): Step {
+  return (page) => page.getByRole('button', { name }).first().click({ delay: LONG_PRESS_MS });
+}
+
+function fillField(name, text): Step {
+  return (page) => page.getByRole('textbox', { name, exact: true }).fill(text);
+}
+
+/** `resultText` appears once the file has been read. */
+function chooseFile(buttonName, file, resultText): Step {
+  return async (page) => {
+    const fileChooser = page.waitForEvent('filechooser');
+    await press(buttonName)(page);
+    await (await fileChooser).setFiles(file);
+    await page.getByText(resultText).waitFor();
+  };
+}
+
+async function openWidgetGallery(page: Page) {
+  for (const name of ['Developer panel', 'Open the widget gallery']) {
+    await page.getByRole('button', { name, includeHidden: true }).dispatchEvent('click');
+  }
+  await page.getByRole('figure').first().waitFor();
+}
+
+/** Welcome's steps share one route, so each screen continues from the one listed before it. */
+function buildWelcomeScreen(name, ...steps: Step[]): Screen {
+  return { name, path: '/welcome', settings: { onboarded: false }, steps };
+}
+
+export const TAB_SCREENS: readonly Screen[] = [
+  'days',
+  'moments',
+  'timeline',
+  'goals',
+  'settings',
+].map((name) => ({ name, path: `/${name}` }));
+
+export const WIDGET_GALLERY: Screen = {
+  name: 'gallery',
+  path: '/days',
+  steps: [openWidgetGallery],
+};
+
+/** Every screen and main dialog, for the screenshots and the accessibility tests. */
+export const SCREENS: readonly Screen[] = [
+  ...TAB_SCREENS,
+  { name: 'days-menu', path: '/days', steps: [press('More')] },
+  { name: 'day-actions', path: '/days', steps: [longPress(/pinned/)] },
+  { name: 'day', path: '/days/trip' },
+  { name: 'day-count-up', path: '/days/count-up' },
+  { name: 'day-new', path: '/days/new' },
+  { name: 'day-invalid', path: '/days/new', steps: [press('Save')] },
+  { name: 'day-edit', path: '/days/lunar/edit' },
+  {
+    name: 'day-reminder-dialog',
+    path: '/days/trip/edit',
+    steps: [press(/^Reminders/), press('Other…')],
+  },
+  { name: 'categories', path: '/categories' },
+  { name: 'category-dialog', path: '/categories', steps: [press('Add a category')] },
+  { name: 'moment', path: '/moments/bread' },
+  { name: 'moment-new', path: '/moments/new' },
+  { name: 'moment-edit', path: '/moments/bread/edit' },
+  { name: 'timeline-dialog', path: '/timeline', steps: [press('New timeline')] },
+  {
+    name: 'timeline-delete-dialog',
+    path: '/timeline/travels',
+    steps: [press('Timeline options'), press('Delete')],
+  },
+  { name: 'timeline-entries', path: DEFAULT_TIMELINE_PATH },
+  { name: 'timeline-read-only', path: '/timeline/travels' },
+  { name: 'timeline-year-dialog', path: DEFAULT_TIMELINE_PATH, steps: [press(/jump to a year/)] },
+  { name: 'entry', path: '/entries/snow' },
+  { name: 'entry-new', path: '/entries/new' },
+  { name: 'entry-edit', path: '/entries/snow/edit' },
+  { name: 'photo-viewer', path: '/entries/snow/photos/1' },
+  { name: 'goal', path: '/goals/read' },
+  { name: 'goal-new', path: '/goals/new' },
+  { name: 'goal-edit', path: '/goals/read/edit' },
+  { name: 'studio', path: '/studio/day/trip' },
+  { name: 'calendar', path: '/calendar' },
+  { name: 'calendar-month-jump', path: '/calendar', steps: [press(/choose a year and month/)] },
+  { name: 'calculator', path: '/calculator' },
+  {
+    name: 'calculator-result',
+    path: '/calculator',
+    steps: [
+      press('Date ± N days', 'radio'),
+      press(/^Start date/),
+      press(/ 21 January 2027/, 'radio'),
+      fillField('Number of days', '10000'),
+    ],
+  },
+  { name: 'search', path: '/search' },
+  { name: 'search-results', path: '/search', steps: [fillField('Search', 'er')] },
+  { name: 'archive', path: '/archive' },
+  { name: 'archive-locked', path: '/archive', settings: { archiveLock: true } },
+  { name: 'trash', path: '/trash' },
+  { name: 'trash-dialog', path: '/trash', steps: [press('Empty')] },
+  { name: 'item-trashed', path: '/items/day/trashed' },
+  { name: 'backup', path: '/backup' },
+  {
+    name: 'backup-preview-dialog',
+    path: '/backup',
+    steps: [
+      chooseFile('Import Backup', 'test/fixtures/version-1/backup.daymark', 'Import this backup?'),
+    ],
+  },
+  {
+    name: 'backup-error-dialog',
+    path: '/backup',
+    steps: [chooseFile('Import Backup', CSV_FILE, "This backup can't be read")],
+  },
+  { name: 'import', path: '/import' },
+  {
+    name: 'import-preview',
+    path: '/import',
+    steps: [chooseFile('Choose a file', CSV_FILE, 'Temple fair')],
+  },
+  { name: 'reminders', path: '/reminders' },
+  { name: 'cloud', path: '/cloud' },
+  { name: 'paywall', path: '/paywall' },
+  { name: 'settings-minimal', path: '/settings', settings: { minimalDisplay: true } },
+  {
+    name: 'settings-more',
+    path: '/settings/more',
+    settings: { minimalDisplay: true, dndStart: '22:00', dndEnd: '07:00' },
+  },
+  { name: 'language-dialog', path: '/settings', steps: [press(/^Language/)] },
+  { name: 'background', path: '/settings/background' },
+  { name: 'sounds', path: '/settings/sounds' },
+  { name: 'text-size', path: '/settings/text-size' },
+  { name: 'about', path: '/about' },
+  { name: 'licences', path: '/about/licences' },
+  { name: 'not-found', path: '/unknown' },
+  buildWelcomeScreen('welcome'),
+  buildWelcomeScreen('welcome-accent', press('Get started')),
+  buildWelcomeScreen('welcome-appearance', press('Continue')),
+  buildWelcomeScreen('welcome-notifications', press('Continue')),
+  // Last, because it has its own root and stays open over the app.
+  {
+    name: 'widget-configuration',
+    path: '/days',
+    steps: [openWidgetGallery, press('Configure Days')],
+  },
+];
