@@ -6,3 +6,8 @@
   display: flex !important;
   content-visibility: hidden;
 }
+
+/* A phone detaches an inactive tab. The browser only stacks it behind, where Tab would reach it. */
+#root [style*='z-index: -1'] > [aria-hidden='true'] {
+  content-visibility: hidden;
+}
