@@ -28,6 +28,7 @@ jest.mock('expo-widgets', () => ({
 const NOW = '2027-01-07T12:00Z';
 
 const CONFIGURED_SIZES = widgetConfig.plugins
+  .filter(Array.isArray)
   .find(([name]) => name === 'expo-widgets')[1]
   .widgets.flatMap(({ name, ios }) => ios.supportedFamilies.map((family) => [name, family]));
 
