@@ -3,7 +3,7 @@ const SUNRISE_HOUR = 6;
 const SUNSET_HOUR = 18;
 const DAYLIGHT_HOURS = SUNSET_HOUR - SUNRISE_HOUR;
 
-export interface SundialShadow {
+interface SundialShadow {
   /** Clockwise from straight down: 90 at 06:00, 0 at noon, approaching -90 at 18:00. */
   readonly angleDegrees: number;
   readonly isNight: boolean;

@@ -9,7 +9,7 @@ export interface TaskProgress {
   readonly onCancel: () => void;
 }
 
-export type TaskResult<Value> =
+type TaskResult<Value> =
   | { readonly status: 'completed'; readonly value: Value }
   | { readonly status: 'failed'; readonly error: unknown }
   | { readonly status: 'cancelled' };

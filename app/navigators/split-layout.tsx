@@ -12,7 +12,7 @@ import type { ItemKind } from '@/domain/records/kinds';
 import { ITEM_ROUTES } from '@/hooks/navigation/use-open-item';
 import { SplitPaneContext } from '@/hooks/navigation/use-split-pane';
 
-export interface SplitLayoutProps {
+interface SplitLayoutProps {
   readonly kind: ItemKind;
   readonly state: NavigationState;
   readonly descriptors: Readonly<Record<string, { render(): ReactNode }>>;

@@ -4,12 +4,11 @@ import { View } from 'react-native';
 import Button from '@/components/ui/button';
 import Dialog from '@/components/ui/dialog';
 import Lines from '@/components/ui/lines';
+import RadioRow from '@/components/ui/radio-row';
 import Row from '@/components/ui/row';
 import { LANGUAGE_CHOICES, type Settings } from '@/domain/settings';
 import { useLanguage } from '@/hooks/use-language';
 import { useChangeSettings, useSetting } from '@/hooks/use-setting';
-
-import RadioRow from './radio-row';
 
 export default function LanguageControl() {
   const { t } = useLanguage();

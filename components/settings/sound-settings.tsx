@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import Chip from '@/components/ui/chip';
+import RadioRow from '@/components/ui/radio-row';
 import Ruled from '@/components/ui/ruled';
 import ScrollScreen from '@/components/ui/scroll-screen';
 import Section from '@/components/ui/section';
@@ -14,7 +15,6 @@ import { useChangeSettings, useSetting } from '@/hooks/use-setting';
 import { previewSound } from '@/services/feedback';
 
 import Footnote from './footnote';
-import RadioRow from './radio-row';
 
 export default function SoundSettings() {
   const { t } = useLanguage();

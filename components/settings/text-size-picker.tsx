@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import PreviewPage from '@/components/ui/preview-page';
+import RadioRow from '@/components/ui/radio-row';
 import ScrollScreen from '@/components/ui/scroll-screen';
 import Section from '@/components/ui/section';
 import { TEXT_SCALES } from '@/domain/settings';
@@ -8,7 +9,6 @@ import { useLanguage } from '@/hooks/use-language';
 import { useChangeSettings, useSetting } from '@/hooks/use-setting';
 
 import Footnote from './footnote';
-import RadioRow from './radio-row';
 import { getTextScaleLabel } from './text-scale-label';
 
 export default function TextSizePicker() {

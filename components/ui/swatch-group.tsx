@@ -11,7 +11,7 @@ const TARGET_PADDING = (SIZE.touch - SIZE.swatch) / 2;
 /** A page's side margins and its spine. */
 const PAGE_INSETS = 2 * SPACE.lg + SIZE.spine;
 
-export interface SwatchOption {
+interface SwatchOption {
   readonly value: string;
   readonly label: string;
   readonly color: string;

@@ -19,7 +19,7 @@ export async function loadSample(
   await writeWithPhotoFiles(core, sample, pictures, async (tx) => {
     // With the default 2 MB, a large transaction writes each index page many times.
     await tx.run(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
-    // Unchecked, since checking 340,000 made-up records would take most of the time.
+    // Skips validation, which would dominate the time to load 340,000 generated records.
     const stamp = nextStamp(undefined, tx.author);
     for (const kind of KINDS) {
       const stamped = (records[kind] ?? []).map((record) =>

@@ -83,11 +83,11 @@ async function writePhotoFiles(
 /** Runs `writeRecords` while each photo gets one of `pictures` as its file, and commits after both. */
 export async function writeWithPhotoFiles(
   core: Core,
-  given: Seed,
+  seedRecords: Seed,
   pictures: readonly Uint8Array[],
   writeRecords: (tx: Transaction) => Promise<void>,
 ): Promise<void> {
-  const ids = pictures.length > 0 ? (given.photos ?? []).map(({ id }) => id) : [];
+  const ids = pictures.length > 0 ? (seedRecords.photos ?? []).map(({ id }) => id) : [];
   const release = core.photos.hold(ids);
   await core.library
     .write((tx) => Promise.all([writePhotoFiles(core, ids, pictures), writeRecords(tx)]), 'import')

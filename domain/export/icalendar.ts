@@ -10,7 +10,7 @@ import type { Day, Moment } from '@/domain/records/kinds';
 /** A property in jCal form (RFC 7265), which ical.js escapes and folds. */
 type JcalProperty = [name: string, parameters: object, type: string, value: string];
 
-export interface ExportContext {
+interface ExportContext {
   readonly now: number;
   readonly today: IsoDate;
   readonly categoryNameById: ReadonlyMap<string | null, string>;

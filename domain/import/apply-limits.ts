@@ -49,7 +49,7 @@ function splitText(text: string, limit: number): string[] {
   return parts;
 }
 
-export type EntryPart = Pick<EntryCandidate, 'text' | 'photoPaths'>;
+type EntryPart = Pick<EntryCandidate, 'text' | 'photoPaths'>;
 
 /** Distributes the text and photos of `entry` over as many entries as the limits require. */
 export function splitEntry(entry: EntryCandidate): EntryPart[] {

@@ -7,7 +7,7 @@ import { findNamedZone } from '@/domain/calendar/named-zone';
 import { ImportError, parseOrSkip } from './errors';
 import type { EntryCandidate, ImportMessage, ParseContext, ParserOutput } from './types';
 
-export interface DayOneJournal {
+interface DayOneJournal {
   readonly name: string;
   readonly json: string;
   /** Zip paths by lower-case MD5. A photo's `type`, and so its file extension, can be absent. */

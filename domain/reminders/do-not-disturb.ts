@@ -3,7 +3,7 @@ import { addDays, LAST_DATE } from '@/domain/calendar/iso-date';
 import { instantAt, localTime, type Zone } from '@/domain/calendar/local-time';
 import type { Settings } from '@/domain/settings';
 
-export type DoNotDisturbSettings = Pick<Settings, 'dndStart' | 'dndEnd'>;
+type DoNotDisturbSettings = Pick<Settings, 'dndStart' | 'dndEnd'>;
 
 // Past this instant, the end of a window could fall after `LAST_DATE`.
 const MAX_INSTANT = Date.parse(LAST_DATE) - DAY_MS;

@@ -21,7 +21,7 @@ export interface PlanContext {
   readonly firedIds: ReadonlySet<string>;
 }
 
-export interface ReminderTiming {
+interface ReminderTiming {
   readonly id: string;
   /** The instant before Do Not Disturb is applied. */
   readonly dueAt: number;

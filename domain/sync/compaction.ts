@@ -12,7 +12,7 @@ export interface StoredBatch {
   readonly changes: readonly unknown[];
 }
 
-export interface CompactionPlan {
+interface CompactionPlan {
   /** Must be uploaded before any batch in `replacedRefs` is removed. */
   readonly changes: readonly unknown[];
   readonly replacedRefs: readonly string[];

@@ -15,7 +15,7 @@ import type { Version } from './change';
 
 type VersionVector = Item['contentSeen'];
 
-export interface MergeResult {
+interface MergeResult {
   readonly merged: Version;
   /** Concurrent versions whose content `merged` lacks. The caller keeps a copy of each. */
   readonly conflicts: readonly Item[];

@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { SIZE } from '@/constants/tokens';
 
-export interface SplitPane {
+interface SplitPane {
   readonly side: 'list' | 'detail';
   readonly width: number;
   /** The focus state of the tab. The list's own route is unfocused while a detail is open. */

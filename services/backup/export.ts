@@ -20,7 +20,7 @@ export const BACKUP_FILE_TYPE: FileType = {
 
 const FILE_EXTENSION = '.daymark';
 
-export interface ExportResult {
+interface ExportResult {
   readonly exportedAt: string;
   readonly missingPhotoCount: number;
 }

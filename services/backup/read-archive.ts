@@ -19,7 +19,7 @@ import {
 import { InvalidBackupError } from './errors';
 import { parseBackupData } from './parse-data';
 
-export interface BackupArchive {
+interface BackupArchive {
   readonly data: BackupData;
   /** By photo id. Their content has not been verified yet. */
   readonly photoEntries: ReadonlyMap<string, ZipEntry>;

@@ -18,7 +18,7 @@ import type { Task } from '@/services/task';
 const PAGE_SIZE = 500;
 
 /** A consistent copy of the library, already serialized. */
-export interface Snapshot {
+interface Snapshot {
   /** UTF-8 fragments of data.json: `,"days":[…]` for each collection. */
   readonly collectionChunks: readonly Uint8Array[];
   readonly photoIds: readonly string[];

@@ -10,7 +10,7 @@ export const CAPTURE_TIMEOUT_MS = 30 * SECOND_MS;
 const JPEG_TYPE = { mimeType: 'image/jpeg', uti: 'public.jpeg' };
 
 /** Renders `card` and resolves with a base64-encoded JPEG. */
-export type CaptureCard = (card: Card) => Promise<string>;
+type CaptureCard = (card: Card) => Promise<string>;
 
 function captureWithTimeout({ ports }: Core, card: Card, captureCard: CaptureCard) {
   return new Promise<string>((resolve, reject) => {

@@ -10,7 +10,7 @@ import type { Core } from '@/services/core';
  */
 export type DuplicateStatus = 'new' | 'imported' | 'matching' | 'deleted';
 
-export type DuplicateChecker = (id: string, candidate: Candidate) => DuplicateStatus;
+type DuplicateChecker = (id: string, candidate: Candidate) => DuplicateStatus;
 
 export async function createDuplicateChecker(
   { library, lock }: Core,

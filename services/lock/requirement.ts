@@ -13,7 +13,7 @@ interface StoredState {
 }
 
 /** Decides whether archived items require authentication on this device. */
-export interface LockRequirement {
+interface LockRequirement {
   isRequired(): boolean;
   refresh(): Promise<void>;
   enable(): Promise<void>;

@@ -7,7 +7,7 @@ import type { Presence } from '@/services/ports/lifecycle';
 export const SYSTEM_PROMPT_TIMEOUT_MS = 2 * MINUTE_MS;
 
 /** The period between an authentication and the next relock. */
-export interface LockSession {
+interface LockSession {
   isOpen(): boolean;
   open(): Promise<void>;
   close(): void;

@@ -10,7 +10,7 @@ const MAX_CONCURRENT_TRANSFERS = 3;
 const MAX_FAILED_TRANSFERS = 10;
 const CLOUD_PHOTO_IDS = "(SELECT id FROM cloud_blobs WHERE type = 'photo')";
 
-export interface TransferControl {
+interface TransferControl {
   isCancelled(): boolean;
   onProgress(remainingCount: number): void;
 }

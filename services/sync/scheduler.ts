@@ -8,7 +8,7 @@ const DEBOUNCE_MS = 1.5 * SECOND_MS;
 const MIN_BACKOFF_MS = 2 * SECOND_MS;
 const MAX_BACKOFF_MS = 5 * MINUTE_MS;
 
-export interface Scheduler {
+interface Scheduler {
   /** Runs now and on every foreground until stopped. No timer is set before this call. */
   start(): Stop;
   /** Runs within `delayMs`, so a burst of requests causes one run. */

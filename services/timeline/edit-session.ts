@@ -22,7 +22,7 @@ export interface EditTarget {
 }
 
 /** One open entry editor. It mirrors the form into a draft until the entry is saved or discarded. */
-export interface EditSession {
+interface EditSession {
   readonly initialFields: EntryFields;
   updateFields(fields: EntryFields): void;
   addPhoto(photo: NewPhoto): void;

@@ -1,6 +1,6 @@
 import { AppError } from '@/services/errors';
 
-export type ZipErrorReason =
+type ZipErrorReason =
   | 'notZip'
   | 'truncated'
   | 'corrupt'

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import RadioRow from '@/components/settings/radio-row';
 import Page from '@/components/ui/page';
+import RadioRow from '@/components/ui/radio-row';
 import Text from '@/components/ui/text';
 import TextField from '@/components/ui/text-field';
 import { SPACE } from '@/constants/tokens';

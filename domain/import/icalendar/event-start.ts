@@ -7,7 +7,7 @@ import type { ImportMessage, ParseContext } from '@/domain/import/types';
 
 import type { InstantResolver } from './time-zones';
 
-export interface EventStart {
+interface EventStart {
   /** The date in the event's own zone. For a UTC time, the date in the device's zone. */
   readonly date: IsoDate;
   /** Set only for a future time of day in a known zone. */

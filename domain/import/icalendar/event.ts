@@ -25,7 +25,7 @@ export interface CalendarEvent {
   readonly isComplete: boolean;
 }
 
-export interface CalendarContext extends ParseContext {
+interface CalendarContext extends ParseContext {
   readonly resolveInstant: InstantResolver;
   /** The UID lines of the events that have an RRULE. */
   readonly recurringUidLines: ReadonlySet<string | undefined>;

@@ -1,5 +1,5 @@
-import Icon from '@/components/ui/icon';
-import Row, { type RowProps } from '@/components/ui/row';
+import Icon from './icon';
+import Row, { type RowProps } from './row';
 
 interface Props extends Pick<RowProps, 'label' | 'hint'> {
   readonly isSelected: boolean;
