@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 
 import Icon from '@/components/ui/icon';
@@ -13,6 +14,7 @@ import { useArchive } from '@/hooks/archive/use-archive';
 import { useIsLocked } from '@/hooks/lock/use-is-locked';
 import { useIsPasscodeMissing } from '@/hooks/lock/use-is-passcode-missing';
 import { useLockSession, useRelockOnUnmount } from '@/hooks/lock/use-lock-session';
+import { useUnlock } from '@/hooks/lock/use-unlock';
 import { useLanguage } from '@/hooks/use-language';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -26,6 +28,12 @@ export default function ArchivePage() {
   const archive = useArchive();
   useLockSession();
   useRelockOnUnmount();
+
+  // A link opens this screen without unlocking it first.
+  const unlock = useEffectEvent(useUnlock());
+  useEffect(() => {
+    if (isPasscodeMissing) unlock();
+  }, [isPasscodeMissing]);
 
   return (
     <Screen>

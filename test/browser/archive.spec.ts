@@ -121,3 +121,8 @@ test('without a device passcode the Archive opens and says why', async ({ app })
   await expect(app.text('Secret')).toHaveCount(4);
   await expect(app.text('This device has no passcode')).toBeVisible();
 });
+
+test('without a device passcode a link opens the Archive', async ({ app }) => {
+  await app.open('/archive', { ...LOCKED_ARCHIVE, knobs: { passcode: 'not set' } });
+  await expect(app.text('Secret')).toHaveCount(4);
+});
