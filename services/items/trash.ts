@@ -11,6 +11,8 @@ import { dropDependents, eraseItems } from './erase';
 import { countItems, MOVED_AT, selectSummaries, type ItemSummary } from './summaries';
 
 const IS_TRASHED = `state = 'trashed'`;
+/** Sorts before every device id, since a restore on a slow clock has the same time as the purge. */
+const PURGE_AUTHOR_ID = '-purge';
 
 export interface TrashedItem extends ItemSummary {
   readonly remainingDays: number;
@@ -58,20 +60,18 @@ export async function deleteForever(core: Core, refs: readonly ItemRef[]): Promi
   await removeOrphanFiles(core, photoIds);
 }
 
-// Only 1 ms after the trashed version, so that a restore on another device wins.
-function buildPurgeTombstone({ id, updatedAt }: Item, deviceId: string): Tombstone {
-  return { id, updatedAt: isoInstant(Date.parse(updatedAt) + 1), updatedBy: deviceId };
+// Only 1 ms after the move to the Trash, so that any restore on another device wins.
+function buildPurgeTombstone({ id, stateAt }: Item): Tombstone {
+  return { id, updatedAt: isoInstant(Date.parse(stateAt) + 1), updatedBy: PURGE_AUTHOR_ID };
 }
 
 /** Erases the items whose retention has expired, locked ones included. */
 export function purgeTrash({ library }: Core): Promise<void> {
   return library.write(async (tx) => {
-    const { now, deviceId } = tx.author;
-    const cutoff = isoInstant(now - TRASH_RETENTION_MS);
+    const cutoff = isoInstant(tx.author.now - TRASH_RETENTION_MS);
     for (const kind of ITEM_KINDS) {
       const items = await tx.select(kind, `WHERE ${IS_TRASHED} AND ${MOVED_AT} <= ?`, [cutoff]);
-      const tombstones = items.map((item) => buildPurgeTombstone(item, deviceId));
-      await tx.bury(kind, tombstones, 'synced');
+      await tx.bury(kind, items.map(buildPurgeTombstone), 'synced');
       await dropDependents(tx, items);
     }
   }, 'upkeep');

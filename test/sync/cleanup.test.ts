@@ -1,0 +1,45 @@
+import { DAY_MS } from '@/constants/time';
+import { removeExpiredData } from '@/services/cleanup';
+import { moveItem } from '@/services/items/move';
+import { deleteTimeline } from '@/services/timeline/timelines';
+
+import { createSyncedPair, ENTRY, LIBRARY, readItem, syncInOrder } from './support/devices';
+
+test('an offline restore wins over the purge of an item that was rewritten in the Trash', async () => {
+  const { phone, tablet, advanceClocks } = await createSyncedPair({
+    timelines: [{ id: 'travel', name: 'Travel' }],
+    entries: [{ ...LIBRARY.entries[0], timelineId: 'travel' }],
+  });
+  for (const { pack } of [phone, tablet]) await pack.buy();
+  await moveItem(phone, ENTRY, 'trash');
+  await syncInOrder(phone, tablet);
+  await advanceClocks();
+  await moveItem(tablet, ENTRY, 'restore');
+  await advanceClocks();
+  await deleteTimeline(phone, 'travel', 'moveToDefault');
+  await advanceClocks(30 * DAY_MS);
+
+  await removeExpiredData(phone);
+  await syncInOrder(phone, tablet);
+
+  expect(await readItem(tablet, ENTRY)).toMatchObject({ state: 'active' });
+});
+
+// Either device may hold the greater id, which breaks ties between equal times.
+test.each([
+  ['phone', 'tablet'],
+  ['tablet', 'phone'],
+])('a restore on a %s with a slow clock wins over the purge on the %s', async (first, second) => {
+  const pair = await createSyncedPair();
+  const [restoringDevice, purgingDevice] = [pair[first], pair[second]];
+  await moveItem(purgingDevice, ENTRY, 'trash');
+  await syncInOrder(purgingDevice, restoringDevice);
+  restoringDevice.ports.clock.set('2026-01-01T00:00:00Z');
+  await moveItem(restoringDevice, ENTRY, 'restore');
+  await purgingDevice.ports.clock.advance(30 * DAY_MS);
+
+  await removeExpiredData(purgingDevice);
+  await syncInOrder(purgingDevice, restoringDevice);
+
+  expect(await readItem(restoringDevice, ENTRY)).toMatchObject({ state: 'active' });
+});
