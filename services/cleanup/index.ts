@@ -16,11 +16,10 @@ async function clearScratchDirectory(files: Files): Promise<void> {
 
 /** Purges expired Trash, then deletes the photo records and files that nothing refers to. */
 export async function removeExpiredData(services: Services): Promise<void> {
-  // After a failed pull, another device may have restored an item that looks expired here.
-  if ((await services.sync.pullNow()) !== 'failed') {
-    await purgeTrash(services);
-    await sweepPhotoRecords(services);
-  }
+  // The cloud may hold a restore of an expired item, or an item that references an orphan file.
+  if ((await services.sync.pullNow()) === 'failed') return;
+  await purgeTrash(services);
+  await sweepPhotoRecords(services);
   await sweepPhotoFiles(services);
 }
 

@@ -1,9 +1,19 @@
+import { rmSync } from 'node:fs';
+
 import { DAY_MS } from '@/constants/time';
 import { removeExpiredData } from '@/services/cleanup';
 import { moveItem } from '@/services/items/move';
 import { deleteTimeline } from '@/services/timeline/timelines';
 
-import { createSyncedPair, ENTRY, LIBRARY, readItem, syncInOrder } from './support/devices';
+import {
+  createSyncedPair,
+  ENTRY,
+  LIBRARY,
+  PHOTO_BYTES,
+  readItem,
+  readPhoto,
+  syncInOrder,
+} from './support/devices';
 
 test('an offline restore wins over the purge of an item that was rewritten in the Trash', async () => {
   const { phone, tablet, advanceClocks } = await createSyncedPair({
@@ -42,4 +52,16 @@ test.each([
   await syncInOrder(purgingDevice, restoringDevice);
 
   expect(await readItem(restoringDevice, ENTRY)).toMatchObject({ state: 'active' });
+});
+
+test('an offline launch without the database keeps a photo that was never uploaded', async () => {
+  const { phone, cloud } = await createSyncedPair();
+  cloud.removeBlob('photo-lake');
+  phone.ports.database.kill();
+  rmSync(phone.ports.database.path);
+  phone.ports.syncStore.condition = 'offline';
+
+  await removeExpiredData(await phone.relaunch());
+
+  expect(await readPhoto(phone, 'lake')).toEqual(PHOTO_BYTES);
 });
