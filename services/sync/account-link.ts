@@ -1,5 +1,7 @@
 import type { Core } from '@/services/core';
+import { countItems } from '@/services/items/summaries';
 import type { Transaction } from '@/services/library/transaction';
+import { BELONGS_TO_ARCHIVE } from '@/services/lock/guard';
 
 import { insertBlobs } from './cloud-blobs';
 import { META_KEYS } from './meta-keys';
@@ -47,9 +49,16 @@ export async function ensureMarker({ library, ports }: Core): Promise<void> {
   }, 'sync');
 }
 
-/** Without a usable account the first pull cannot complete, and must not keep the Archive locked. */
-export async function cancelFirstPull({ library, lock }: Core): Promise<void> {
+/**
+ * Without a usable account the first pull cannot complete. Its remaining pages may hold a
+ * `lockRequest`, so archived items stay behind the setting, which the user can turn off.
+ */
+export async function cancelFirstPull({ library, lock, ports, settings }: Core): Promise<void> {
   if (!(await library.meta(META_KEYS.firstPullPending))) return;
+  const hasArchivedItems = (await countItems(library, BELONGS_TO_ARCHIVE)) > 0;
+  if (hasArchivedItems && (await ports.deviceLock.hasPasscode())) {
+    await settings.update({ archiveLock: true });
+  }
   await library.write((tx) => tx.setMeta(META_KEYS.firstPullPending, null), 'sync');
   await lock.refresh();
 }

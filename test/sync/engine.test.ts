@@ -128,6 +128,34 @@ test('the Archive of a restored database is locked until its own first pull comp
   expect(clone.lock.isLocked()).toBe(true);
 });
 
+describe('after signing out during the first pull', () => {
+  async function interruptFirstPull(state) {
+    const { cloud } = await createSyncedPair({ days: [{ ...LIBRARY.days[0], state }] });
+    const device = await createSignedInDevice(cloud);
+    failAfterFirstPage(device);
+    await syncInOrder(device);
+    device.ports.syncStore.condition = 'signed out';
+    await syncInOrder(device);
+    return device;
+  }
+
+  test('pulled archived items stay locked', async () => {
+    const { lock } = await interruptFirstPull('archived');
+    expect(lock.isLocked()).toBe(true);
+  });
+
+  test('authenticating turns the lock off', async () => {
+    const { lock } = await interruptFirstPull('archived');
+    await lock.disable();
+    expect(lock.isLocked()).toBe(false);
+  });
+
+  test('an empty Archive is not locked', async () => {
+    const { lock } = await interruptFirstPull('active');
+    expect(lock.isLocked()).toBe(false);
+  });
+});
+
 test.each([
   ['online', 'pulled'],
   ['offline', 'failed'],
