@@ -83,9 +83,12 @@ export async function pullChanges({
   let hasNewPhotos = false;
   let listingCount = 0;
   let isComplete = false;
+  let nextPageCursor: string | undefined;
   while (!isComplete) {
-    const cursor = await library.read((reader) => readCursor(reader, deviceId));
+    const cursor = nextPageCursor ?? (await library.read((reader) => readCursor(reader, deviceId)));
     const page = await ports.syncStore.pull(cursor);
+    // A required full pull starts after the last page, so that it covers every returning item.
+    nextPageCursor = page.hasMore ? page.cursor : undefined;
     if (page.isListingStart && ++listingCount > MAX_LISTINGS_PER_PULL) {
       throw new SyncError('unavailable');
     }

@@ -1,3 +1,5 @@
+import { createMemoryCloud } from '@/dev/cloud/memory-cloud';
+import { BLANK_DAY } from '@/domain/records/blanks';
 import { setCheckIn } from '@/services/goals/check-ins';
 import { SyncError } from '@/services/ports/sync-store';
 import { updateItem } from '@/test/support/records';
@@ -6,6 +8,7 @@ import {
   createSignedInDevice,
   createSyncedPair,
   DAY,
+  eraseItem,
   GOAL,
   LIBRARY,
   putBatch,
@@ -154,6 +157,23 @@ describe('after signing out during the first pull', () => {
     const { lock } = await interruptFirstPull('active');
     expect(lock.isLocked()).toBe(false);
   });
+});
+
+test('erased items that return on many pages cause one full listing', async () => {
+  const cloud = createMemoryCloud({ pageSize: 1 });
+  const [phone, tablet] = [await createSignedInDevice(cloud), await createSignedInDevice(cloud)];
+  const days = ['a', 'b', 'c', 'd', 'e'].map((id) => ({ ...LIBRARY.days[0], id }));
+  await phone.seed({ days });
+  for (const { id } of days) await eraseItem(phone, { kind: 'day', id });
+  await syncInOrder(phone, tablet);
+  for (const day of days) {
+    await phone.library.write((tx) => tx.save('day', { ...BLANK_DAY, ...day }));
+    await syncInOrder(phone);
+  }
+  const pull = jest.spyOn(tablet.ports.syncStore, 'pull');
+
+  expect(await tablet.sync.pullNow()).toBe('pulled');
+  expect(pull.mock.calls.filter(([cursor]) => cursor === null)).toHaveLength(1);
 });
 
 test.each([
