@@ -8,9 +8,10 @@ import { useServices } from '@/hooks/use-services';
 import { useTask } from '@/hooks/use-task';
 import { closeDocument, openDocument, pickDocument } from '@/services/documents';
 import { playCue } from '@/services/feedback';
-import { commitImport, undoImport, type ImportResult } from '@/services/import/commit';
+import { commitImport, type ImportResult } from '@/services/import/commit';
 import { buildPreview, type ImportPreview, type PreviewItem } from '@/services/import/preview';
 import { readImportFile, type ImportFile } from '@/services/import/read-file';
+import { undoImport } from '@/services/import/undo';
 import type { ByteSource } from '@/services/ports/files';
 import type { Task } from '@/services/task';
 

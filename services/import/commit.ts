@@ -1,7 +1,7 @@
+import { DAY_MS } from '@/constants/time';
 import { chunks } from '@/domain/chunks';
 import { ITEM_KINDS, type Kind, type Unstamped } from '@/domain/records/kinds';
 import type { Services } from '@/services';
-import { eraseItems } from '@/services/items/erase';
 import type { Reader } from '@/services/library/reader';
 import type { Transaction } from '@/services/library/transaction';
 import { removeOrphanFiles } from '@/services/photos/orphans';
@@ -14,10 +14,21 @@ import { buildRecords, IMPORTED_KINDS, type ImportRecords } from './records';
 
 const SAVE_BATCH_SIZE = 250;
 const PHOTO_PROGRESS_SHARE = 0.9;
+const STAMP_BACKDATE_MS = 50 * 365 * DAY_MS;
 
 export interface ImportResult {
   readonly records: ImportRecords;
   readonly unreadablePhotoCount: number;
+  /** Ids that another device may hold too. Empty when the pull before the import succeeded. */
+  readonly unverifiedIds: ReadonlySet<string>;
+}
+
+/**
+ * Imports and their Undo are backdated. They keep their order among themselves, but lose to every
+ * edit, move or deletion that the user made to the same derived id on another device.
+ */
+export function getImportStampTime({ time }: Services): number {
+  return time.now() - STAMP_BACKDATE_MS;
 }
 
 function planPhotoCopies(services: Services, file: ImportFile, items: readonly PreviewItem[]) {
@@ -49,6 +60,17 @@ async function excludeStoredEntryParts(reader: Reader, records: ImportRecords) {
   return { ...records, entry, photo: records.photo.filter(({ id }) => photoIds.has(id)) };
 }
 
+/** Returns the ids of the items, categories and timelines in `records` that have no tombstone. */
+async function findUnknownIds(reader: Reader, records: ImportRecords): Promise<Set<string>> {
+  const unknownIds = new Set<string>();
+  for (const kind of [...ITEM_KINDS, 'category', 'timeline'] as const) {
+    const ids = records[kind].map(({ id }) => id);
+    const tombstones = await reader.tombstones(kind, ids);
+    for (const id of ids) if (!tombstones.has(id)) unknownIds.add(id);
+  }
+  return unknownIds;
+}
+
 async function saveRecords(tx: Transaction, records: ImportRecords, task: Task): Promise<void> {
   const totalCount = IMPORTED_KINDS.reduce((total, kind) => total + records[kind].length, 0);
   let savedCount = 0;
@@ -75,38 +97,19 @@ export async function commitImport(
   try {
     const photoByPath = await copyPhotos(services, file, copies, task.createSubtask(0, photoShare));
     // Another device may have imported the same items, and edited or archived them since.
-    await task.waitFor(sync.pullNow());
+    const wasPulled = (await task.waitFor(sync.pullNow())) === 'pulled';
     const isPackOwned = await pack.owned();
     const context = { now: time.now(), today: time.today(), isPackOwned, photoByPath };
-    return await library.write(async (tx) => {
+    const storeItems = async (tx: Transaction): Promise<ImportResult> => {
       const newItems = await excludeStoredItems(tx, items);
       const records = await excludeStoredEntryParts(tx, await buildRecords(tx, newItems, context));
+      const unverifiedIds = wasPulled ? new Set<string>() : await findUnknownIds(tx, records);
       await saveRecords(tx, records, task.createSubtask(photoShare, 1));
-      return { records, unreadablePhotoCount: copies.length - photoByPath.size };
-    }, 'import');
+      return { records, unverifiedIds, unreadablePhotoCount: copies.length - photoByPath.size };
+    };
+    return await library.write(storeItems, 'import', getImportStampTime(services));
   } finally {
     photos.release(photoIds);
     await removeOrphanFiles(services, photoIds);
   }
-}
-
-/** Permanently deletes the records and photo files that the import added. */
-export async function undoImport(services: Services, { records }: ImportResult): Promise<void> {
-  await services.library.write(async (tx) => {
-    for (const kind of ITEM_KINDS) {
-      const ids = records[kind].map(({ id }) => id);
-      const storedItems = await tx.getMany(kind, ids);
-      await eraseItems(tx, kind, [...storedItems.values()]);
-    }
-    for (const { id } of records.category) {
-      const dayCount = await tx.count('day', 'WHERE categoryId = ?', [id]);
-      if (dayCount === 0) await tx.erase('category', [id]);
-    }
-    for (const { id } of records.timeline) {
-      const entryCount = await tx.count('entry', 'WHERE timelineId = ?', [id]);
-      if (entryCount === 0) await tx.erase('timeline', [id]);
-    }
-  }, 'undo');
-  const photoIds = records.photo.map(({ id }) => id);
-  await removeOrphanFiles(services, photoIds);
 }

@@ -17,8 +17,15 @@ export interface Library extends Reader {
   deviceId(): Promise<string>;
   /** Several reads with no write between them. */
   read<Result>(work: (reader: Reader) => Promise<Result>): Promise<Result>;
-  /** The one write path: all of `work` commits or none of it, and then `changed` is emitted. */
-  write<Result>(work: (tx: Transaction) => Promise<Result>, origin?: Origin): Promise<Result>;
+  /**
+   * The one write path: all of `work` commits or none of it, and then `changed` is emitted.
+   * Records are stamped with `stampTime`, which defaults to the current time.
+   */
+  write<Result>(
+    work: (tx: Transaction) => Promise<Result>,
+    origin?: Origin,
+    stampTime?: number,
+  ): Promise<Result>;
   addGuard(guard: Guard): void;
 }
 
@@ -34,10 +41,10 @@ export function createLibrary(ports: Ports, events: Events): Library {
     deviceId,
     addGuard: (guard) => guards.push(guard),
     read: (work) => enqueue(async () => work(createReader((await open()).all))),
-    write: (work, origin = 'owner') =>
+    write: (work, origin = 'owner', stampTime) =>
       enqueue(async () => {
         const sql = await open();
-        const author = { deviceId: await deviceId(), now: ports.clock.now() };
+        const author = { deviceId: await deviceId(), now: stampTime ?? ports.clock.now() };
         const changes: ChangeSet = { origin, records: {} };
         const tx = createTransaction(sql, author, changes, origin === 'owner' ? guards : []);
         const result = await inTransaction(sql, () => work(tx));

@@ -1,5 +1,5 @@
 import { DEFAULT_TIMELINE_ID } from '@/domain/records/ids';
-import { undoImport } from '@/services/import/commit';
+import { undoImport } from '@/services/import/undo';
 import { CancellationError } from '@/services/task';
 import { createPhone } from '@/test/support/phone';
 import { updateItem } from '@/test/support/records';

@@ -1,0 +1,66 @@
+import { ITEM_KINDS, type Item, type Kind } from '@/domain/records/kinds';
+import type { Services } from '@/services';
+import { eraseItems } from '@/services/items/erase';
+import { IN_LIST } from '@/services/library/reader';
+import type { Transaction } from '@/services/library/transaction';
+import { removeOrphanFiles } from '@/services/photos/orphans';
+
+import { getImportStampTime, type ImportResult } from './commit';
+
+/**
+ * A tombstone would also erase another device's record with the same id, so a record in
+ * `unverifiedIds` that was never uploaded gets none.
+ */
+async function dropUnsyncedRecords(
+  tx: Transaction,
+  kind: Kind,
+  ids: readonly string[],
+  unverifiedIds: ReadonlySet<string>,
+): Promise<void> {
+  const queuedRows = await tx.all<{ id: string }>(
+    `SELECT id FROM outbox WHERE kind = ? AND id ${IN_LIST}`,
+    [kind, JSON.stringify(ids.filter((id) => unverifiedIds.has(id)))],
+  );
+  const queuedIds = queuedRows.map(({ id }) => id);
+  await tx.drop(kind, queuedIds);
+}
+
+async function removeImportedRecords(tx: Transaction, { records, unverifiedIds }: ImportResult) {
+  const isMergedWithRemote = ({ id, contentSeen }: Item) =>
+    unverifiedIds.has(id) &&
+    Object.keys(contentSeen).some((deviceId) => deviceId !== tx.author.deviceId);
+
+  for (const kind of ITEM_KINDS) {
+    const importedIds = records[kind].map(({ id }) => id);
+    const storedItems = await tx.getMany(kind, importedIds);
+    const items = [...storedItems.values()].filter((item) => !isMergedWithRemote(item));
+    const itemIds = items.map(({ id }) => id);
+    await dropUnsyncedRecords(tx, kind, itemIds, unverifiedIds);
+    await eraseItems(tx, kind, items);
+  }
+  for (const { id } of records.category) {
+    const dayCount = await tx.count('day', 'WHERE categoryId = ?', [id]);
+    if (dayCount > 0) continue;
+    await dropUnsyncedRecords(tx, 'category', [id], unverifiedIds);
+    await tx.erase('category', [id]);
+  }
+  for (const { id } of records.timeline) {
+    const entryCount = await tx.count('entry', 'WHERE timelineId = ?', [id]);
+    if (entryCount > 0) continue;
+    await dropUnsyncedRecords(tx, 'timeline', [id], unverifiedIds);
+    await tx.erase('timeline', [id]);
+  }
+}
+
+/** Permanently deletes the records and photo files that the import added. */
+export async function undoImport(services: Services, result: ImportResult): Promise<void> {
+  // The pull also waits for a running push, whose records are in the outbox until it ends.
+  if (result.unverifiedIds.size > 0) await services.sync.pullNow();
+  await services.library.write(
+    (tx) => removeImportedRecords(tx, result),
+    'undo',
+    getImportStampTime(services),
+  );
+  const photoIds = result.records.photo.map(({ id }) => id);
+  await removeOrphanFiles(services, photoIds);
+}
