@@ -32,12 +32,14 @@ export default function MonthCalendar() {
     <ScrollScreen
       title={t('screens.calendar')}
       actions={
-        <Button
-          pill
-          look="secondary"
-          label={t('count.today')}
-          onPress={() => setSelectedDate(today)}
-        />
+        <View style={styles.todayButton}>
+          <Button
+            pill
+            look="secondary"
+            label={t('count.today')}
+            onPress={() => setSelectedDate(today)}
+          />
+        </View>
       }
     >
       <Page style={styles.page}>
@@ -73,6 +75,7 @@ export default function MonthCalendar() {
 }
 
 const styles = StyleSheet.create({
+  todayButton: { marginHorizontal: SPACE.sm },
   page: { paddingTop: SPACE.xs, paddingBottom: SPACE.md },
   legend: { justifyContent: 'space-evenly', marginTop: SPACE.sm },
   legendEntry: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },

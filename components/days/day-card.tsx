@@ -11,6 +11,7 @@ import type { DayCount } from '@/domain/days/count';
 import type { DaySummary } from '@/domain/days/list';
 import { useLanguage } from '@/hooks/use-language';
 import { useLineHeight } from '@/hooks/use-line-height';
+import { useLongestWordWidth } from '@/hooks/use-longest-word-width';
 import { countParts } from '@/services/language/wording';
 
 /** In line heights. When the title would be narrower than this, the count wraps below it. */
@@ -26,7 +27,10 @@ interface Props {
 
 export default function DayCard({ day, count, subtitle, color, hasDragHandle }: Props) {
   const language = useLanguage();
-  const flexBasis = useLineHeight('heading') * MIN_TITLE_WIDTH;
+  const flexBasis = Math.max(
+    useLineHeight('heading') * MIN_TITLE_WIDTH,
+    useLongestWordWidth(day.title),
+  );
   return (
     <Page spine={color} style={[styles.page, hasDragHandle && styles.besideHandle]}>
       {day.coverImageId && <Photo id={day.coverImageId} size="thumbnail" style={styles.cover} />}

@@ -21,7 +21,7 @@ import Heatmap from './heatmap';
 
 function StreakHeading({ title, streak }: { readonly title: string; readonly streak: number }) {
   const { t, format } = useLanguage();
-  const isCompact = useIsCompactLayout();
+  const isCompact = useIsCompactLayout(title);
   const streakNumber = (
     <BigNumber
       centered={isCompact}

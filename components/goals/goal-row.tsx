@@ -31,7 +31,7 @@ export default function GoalRow({ goalSummary, recentDays }: Props) {
   const language = useLanguage();
   const { t, format } = language;
   const today = useToday();
-  const isCompact = useIsCompactLayout();
+  const isCompact = useIsCompactLayout(goal.title);
   const isTitleAbove = useIsNarrowLayout();
   const recent = updateRecentCheckIns(goalSummary.recent, usePendingCheckIns(goal.id));
 

@@ -6,9 +6,10 @@ import Button from '@/components/ui/button';
 import Row from '@/components/ui/row';
 import Screen from '@/components/ui/screen';
 import Text from '@/components/ui/text';
+import TextScaleLimit from '@/components/ui/text-scale-limit';
 import TopBar from '@/components/ui/top-bar';
 import Wrap from '@/components/ui/wrap';
-import { SPACE } from '@/constants/tokens';
+import { MAX_BAR_TEXT_SCALE, SPACE } from '@/constants/tokens';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useLanguage } from '@/hooks/use-language';
 import { getDefaultSelection, type PreviewItem } from '@/services/import/preview';
@@ -82,23 +83,25 @@ export default function PreviewStep({ onImport, ...summaryProps }: Props) {
       />
       <View style={{ paddingBottom: bottomInset }}>
         {preview.items.length > 0 && (
-          <Wrap style={styles.footer}>
-            <Text variant="smallLabel" aria-live="polite">
-              {t('importing.selected', { total: selectedIds.size })}
-            </Text>
-            <Button
-              look="quiet"
-              label={t(hasSelection ? 'importing.selectNone' : 'importing.selectAll')}
-              disabled={!hasSelection && absentIds.length === 0}
-              onPress={() => setSelectedIds(new Set(hasSelection ? [] : absentIds))}
-            />
-            <Button
-              grow
-              label={t('importing.import')}
-              disabled={!hasSelection}
-              onPress={() => onImport(preview.items.filter(({ id }) => selectedIds.has(id)))}
-            />
-          </Wrap>
+          <TextScaleLimit maxScale={MAX_BAR_TEXT_SCALE}>
+            <Wrap style={styles.footer}>
+              <Text variant="smallLabel" aria-live="polite">
+                {t('importing.selected', { total: selectedIds.size })}
+              </Text>
+              <Button
+                look="quiet"
+                label={t(hasSelection ? 'importing.selectNone' : 'importing.selectAll')}
+                disabled={!hasSelection && absentIds.length === 0}
+                onPress={() => setSelectedIds(new Set(hasSelection ? [] : absentIds))}
+              />
+              <Button
+                grow
+                label={t('importing.import')}
+                disabled={!hasSelection}
+                onPress={() => onImport(preview.items.filter(({ id }) => selectedIds.has(id)))}
+              />
+            </Wrap>
+          </TextScaleLimit>
         )}
       </View>
     </Screen>

@@ -6,8 +6,10 @@ import Text from '@/components/ui/text';
 import Touch from '@/components/ui/touch';
 import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
+import { useColumnWidth } from '@/hooks/navigation/use-split-pane';
 import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import { useLanguage } from '@/hooks/use-language';
+import { useLongestWordWidth } from '@/hooks/use-longest-word-width';
 import { useNotice } from '@/hooks/use-notice';
 import { useTheme } from '@/hooks/use-theme';
 import type { TimelineSummary } from '@/services/timeline/summaries';
@@ -17,6 +19,9 @@ import Grid from './grid';
 import TimelineDialog from './timeline-dialog';
 import TimelineMenu from './timeline-menu';
 import TimelineTile from './timeline-tile';
+
+/** A tile's padding and spine, and its share of the screen's margins and of the gap. */
+const TILE_INSETS = 2 * SPACE.md + SIZE.spine + SPACE.lg + SPACE.md / 2;
 
 interface Props {
   readonly timelines: readonly TimelineInfo[];
@@ -31,7 +36,9 @@ export default function TimelineGrid({ timelines, summaries }: Props) {
   const showNotice = useNotice();
   const [menuTimeline, setMenuTimeline] = useState<TimelineInfo>();
   const [isCreating, setCreating] = useState(false);
-  const columnCount = useIsNarrowLayout() ? 1 : 2;
+  const nameWidth = useLongestWordWidth(timelines.map(({ name }) => name).join(' '));
+  const isNameTooWide = nameWidth + TILE_INSETS > useColumnWidth() / 2;
+  const columnCount = useIsNarrowLayout() || isNameTooWide ? 1 : 2;
 
   function openMenu(timeline: TimelineInfo) {
     if (timeline.isDefault) showNotice({ message: t('timeline.defaultIsFixed') });

@@ -1,9 +1,11 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
 
+import { getScaledType } from '@/constants/theme';
 import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppStore } from '@/hooks/use-services';
+import { useTextScale } from '@/hooks/use-text-scale';
 import { noticeStore } from '@/stores/notice-store';
 
 import Text from './text';
@@ -22,13 +24,15 @@ function NoticeText({ message }: { readonly message: string }) {
 /** Shows what `useNotice` says, above the tab bar and the add button. The root mounts it once. */
 export default function NoticeBar() {
   const { notice, shown, dismiss } = useAppStore(noticeStore, (notices) => notices);
+  const labelStyle = getScaledType('smallLabel', useTextScale());
   if (!notice) return null;
+  const actionProps = { labelStyle, contentStyle: styles.action, maxFontSizeMultiplier: 1 };
   return (
     <Portal key={shown}>
       <Snackbar
         visible
         duration={SHOWN_FOR_MS}
-        action={notice.action && { ...notice.action, contentStyle: styles.action }}
+        action={notice.action && { ...notice.action, ...actionProps }}
         onDismiss={() => dismiss(notice)}
         wrapperStyle={styles.place}
         style={styles.bar}

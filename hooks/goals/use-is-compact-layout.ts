@@ -1,14 +1,17 @@
 import { useColumnWidth } from '@/hooks/navigation/use-split-pane';
+import { useLongestWordWidth } from '@/hooks/use-longest-word-width';
 import { useTextScale } from '@/hooks/use-text-scale';
 
-/** A row's margins, padding, check button and dots. */
-const FIXED_CONTENT_WIDTH = 270;
+/** A row's margins, padding and check button. */
+const FIXED_CONTENT_WIDTH = 136;
+const DOTS_WIDTH = 134;
 /** The streak caption at a text scale of 1. */
 const STREAK_COLUMN_WIDTH = 86;
 
 /** True when the streak does not fit beside a Goal's title and must go under it. */
-export function useIsCompactLayout(): boolean {
+export function useIsCompactLayout(title: string): boolean {
   const columnWidth = useColumnWidth();
   const textScale = useTextScale();
-  return columnWidth < FIXED_CONTENT_WIDTH + STREAK_COLUMN_WIDTH * textScale;
+  const titleWidth = Math.max(DOTS_WIDTH, useLongestWordWidth(title));
+  return columnWidth < FIXED_CONTENT_WIDTH + titleWidth + STREAK_COLUMN_WIDTH * textScale;
 }
