@@ -12,6 +12,8 @@ import { findAxeViolations, findSmallTargets, findTextFaults } from './page-audi
 async function auditScreens(page, library, findFaults) {
   test.slow();
   const faults = new Set();
+  page.on('pageerror', (error) => faults.add(error.stack));
+  page.on('console', (message) => message.type() === 'error' && faults.add(message.text()));
   async function auditScreen(screen) {
     await openScreen(page, screen);
     for (const fault of await findFaults()) faults.add(`${screen.name}: ${fault}`);

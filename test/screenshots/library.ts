@@ -25,7 +25,7 @@ export const LIBRARY = {
   categories: [
     { id: 'family', name: 'Family', color: rose },
     { id: 'travel', name: 'Travel', color: teal },
-    { id: 'work', name: 'Work', color: indigo },
+    { id: 'paperwork', name: 'Paperwork', color: indigo },
   ],
   days: [
     {
@@ -51,7 +51,7 @@ export const LIBRARY = {
       coverImageId: 'photo-3',
     },
     { id: 'count-up', title: 'Together', date: '2019-09-14', coverImageId: 'photo-2' },
-    { title: 'Visa renewal', date: '2027-04-30', categoryId: 'work' },
+    { title: 'Visa renewal', date: '2027-04-30', categoryId: 'paperwork' },
     { title: 'Moved house', date: '2026-06-01', categoryId: 'family' },
     { title: 'Graduation', date: '2018-07-12', ...ARCHIVED },
     { id: 'trashed', title: 'Dentist', date: '2027-01-12', ...TRASHED },
