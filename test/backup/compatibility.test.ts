@@ -3,7 +3,9 @@ import { copyFileSync, readdirSync, readFileSync } from 'node:fs';
 import { createPhone } from '@/test/support/phone';
 import { createTestDatabase } from '@/test/support/ports/database';
 import { makeScratchFolder, writeTempFile } from '@/test/support/scratch';
+import { createSignedInDevice } from '@/test/sync/support/devices';
 
+import { ERASED_RECORDS } from './sample-library';
 import { importFile, readState } from './support';
 
 const VERSIONS = readdirSync('test/fixtures').filter((name) => name.startsWith('version-'));
@@ -35,5 +37,32 @@ describe.each(VERSIONS)('%s', (version) => {
     const phone = await createPhone();
     await importFile(phone, writeTempFile(readFileSync(`${directory}/backup.daymark`), '1000042'));
     expect(await readState(phone)).toMatchObject(expected);
+  });
+
+  describe('the sync batch', () => {
+    let phone;
+
+    beforeEach(async () => {
+      phone = await createSignedInDevice();
+      phone.ports.syncStore.cloud.putBlob('batch-fixture', readFileSync(`${directory}/sync.batch`));
+    });
+
+    test('adds every record', async () => {
+      await phone.sync.syncNow();
+      expect((await readState(phone)).records).toMatchObject(expected.records);
+    });
+
+    test('deletes the records that have tombstones', async () => {
+      phone.ports.clock.set('2027-01-06T12:00:00Z');
+      await phone.seed(ERASED_RECORDS);
+      await phone.sync.syncNow();
+      expect(await phone.library.get('day', 'erased')).toBeUndefined();
+      expect(await phone.library.get('checkIn', 'read_2027-01-04')).toBeUndefined();
+    });
+
+    test('turns Archive Lock on', async () => {
+      await phone.sync.syncNow();
+      expect(phone.settings.current().archiveLock).toBe(true);
+    });
   });
 });

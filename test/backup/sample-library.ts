@@ -59,6 +59,12 @@ const SAMPLE_RECORDS = {
   checkIns: ['2027-01-05', '2027-01-06'].map((day) => ({ goalId: 'read', day })),
 };
 
+/** The sync batch fixture holds a tombstone for each of these. */
+export const ERASED_RECORDS = {
+  days: [{ id: 'erased', title: 'Erased', date: '2027-01-01' }],
+  checkIns: [{ goalId: 'read', day: '2027-01-04' }],
+};
+
 export async function createSamplePhone(options = {}) {
   const phone = await createPhone(options);
   await phone.seed(SAMPLE_RECORDS, PHOTO_IDS.map(generatePhoto));
