@@ -217,6 +217,14 @@ describe('data that this version cannot read', () => {
     ]);
   });
 
+  test('a truncated batch blocks no later batch', async () => {
+    const { phone, tablet, cloud } = await createSyncedPair();
+    cloud.putBlob('batch-truncated', Buffer.from('{"format":1,"changes":[{"ki'));
+    await updateItem(phone, DAY, { title: 'Kyoto' });
+    await syncInOrder(phone, tablet);
+    expect(await readItem(tablet, DAY)).toMatchObject({ title: 'Kyoto' });
+  });
+
   test('a batch in a newer format is reported in the status', async () => {
     const { phone, cloud } = await createSyncedPair();
     putBatch(cloud, [], 2);

@@ -111,6 +111,18 @@ describe('a record added during a long photo upload', () => {
   });
 });
 
+test('a download truncated by a full disk is repeated by the next run', async () => {
+  const device = await createSignedInDevice((await createSyncedPair()).cloud);
+  await device.sync.pullNow();
+  const { write } = device.ports.files;
+  jest.spyOn(device.ports.files, 'write').mockImplementationOnce(async (path, bytes) => {
+    await write(path, bytes.subarray(0, 1));
+    throw new Error('ENOSPC');
+  });
+  await syncInOrder(device, device);
+  expect(await readPhoto(device, 'lake')).toEqual(PHOTO_BYTES);
+});
+
 test('fetchPhoto downloads a photo that is not here yet', async () => {
   const device = await createDeviceWithRecordsOnly();
   expect(await device.sync.fetchPhoto(PHOTO_IDS[0])).toBe(true);
