@@ -5,8 +5,17 @@ module.exports = {
   // Only spells out the `@/` path of tsconfig.json.
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   transform: {
-    '\\.[jt]sx?$': ['babel-jest', { plugins: ['@babel/plugin-transform-dynamic-import'] }],
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        // The phone's transform profile, which keeps async functions and destructuring native.
+        caller: { engine: 'hermes' },
+        plugins: ['@babel/plugin-transform-dynamic-import'],
+      },
+    ],
   },
+  // Looking a global up through Jest's sandbox is slow.
+  sandboxInjectedGlobals: ['Array', 'JSON', 'Map', 'Math', 'Number', 'Object', 'Set', 'String'],
   setupFilesAfterEnv: ['<rootDir>/test/support/jest-setup.ts'],
   testTimeout: 60_000,
 };
