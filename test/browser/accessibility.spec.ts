@@ -59,6 +59,7 @@ test('every screen has enough contrast in the dark scheme', async ({ page }) => 
 
 test('every screen fits long titles and five-digit counts at 200% text', async ({ page }) => {
   await launchApp(page, { fontScale: '200%' });
+  await expect(page.getByText('Import from another app')).toHaveCSS('font-size', '32px');
 
   const faults = await auditScreens(page, EXTREME_LIBRARY, () => page.evaluate(findTextFaults));
 
