@@ -14,6 +14,9 @@ import { ADD_BUTTON_ROOM } from './add-button';
 
 const DRAG_THRESHOLD = 10;
 const CELL_ANIMATIONS = { opacity: 1 };
+// Otherwise FlatList renders every mounted cell whenever a scroll mounts another. It is spread
+// because React Native's TypeScript types omit this prop.
+const MEMOIZED_CELL_PROPS = { strictMode: true };
 
 const getItemId = ({ id }: { readonly id: string }) => id;
 
@@ -49,7 +52,9 @@ export default function DraggableList<Item extends { readonly id: string }>({
   return (
     <ReorderableList
       {...listProps}
+      {...MEMOIZED_CELL_PROPS}
       data={items}
+      extraData={items}
       keyExtractor={getItemId}
       panGesture={panGesture}
       cellAnimations={CELL_ANIMATIONS}
