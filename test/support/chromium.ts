@@ -1,12 +1,19 @@
 import which from 'which';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+// The headless shell comes first because it uses less CPU per test.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'google-chrome-stable',
+];
 
 /** Launch options for the Chromium on PATH, or the one that CHROMIUM_PATH names. */
 export function chromiumOptions() {
   const executablePath =
     process.env.CHROMIUM_PATH ??
-    NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+    EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
   if (!executablePath) throw new Error('Put Chromium on PATH, or name it in CHROMIUM_PATH.');
   return {
     executablePath,
