@@ -47,17 +47,20 @@ export default function Swipeable(props: Props) {
   const offset = useSharedValue(0);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
+  // A mouse ends its swipe with a click, which must still find the row swiped.
+  const markClosed = () => setTimeout(() => onSwipedChange(false));
+
   const slideTo = (targetOffset: number, velocity: number) => {
     'worklet';
     offset.set(
       withSpring(targetOffset, { ...SPRING, velocity }, (isFinished) => {
         'worklet';
-        if (isFinished && targetOffset === 0) scheduleOnRN(onSwipedChange, false);
+        if (isFinished && targetOffset === 0) scheduleOnRN(markClosed);
       }),
     );
   };
 
-  const handleSwipeStart = () => {
+  const markSwiped = () => {
     setOpenRow({ key: offset, close: () => slideTo(0, 0) });
     onSwipedChange(true);
   };
@@ -68,7 +71,7 @@ export default function Swipeable(props: Props) {
     .activeOffsetX(isSwiped ? [-DRAG_THRESHOLD, DRAG_THRESHOLD] : -DRAG_THRESHOLD)
     .onStart(() => {
       'worklet';
-      scheduleOnRN(handleSwipeStart);
+      scheduleOnRN(markSwiped);
     })
     .onChange(({ changeX }) => {
       'worklet';
@@ -76,8 +79,10 @@ export default function Swipeable(props: Props) {
     })
     .onEnd(({ velocityX }) => {
       'worklet';
-      const projectedOffset = offset.get() + velocityX * PROJECTION_SECONDS;
-      slideTo(projectedOffset < -actionsWidth / 2 ? -actionsWidth : 0, velocityX);
+      const isOpening = offset.get() + velocityX * PROJECTION_SECONDS < -actionsWidth / 2;
+      // Again, because a scroll during the swipe clears `openRow`.
+      if (isOpening) scheduleOnRN(markSwiped);
+      slideTo(isOpening ? -actionsWidth : 0, velocityX);
     });
 
   return (

@@ -19,6 +19,17 @@ test('a swipe reveals Delete, which Undo reverses', async ({ app, page }) => {
   await expect.poll(() => readCardTitles(page)).toEqual(['Wedding', 'Visa', 'Trip']);
 });
 
+test('a tap on a swiped row closes it without opening the Day', async ({ app, page }) => {
+  await app.open('/days', { seed: { days: THREE_DAYS } });
+  await dragByTouch(getCard(page, 'Visa'), { deltaX: -170 });
+  const { y, height } = await app.button('Archive').boundingBox();
+
+  await page.touchscreen.tap(40, y + height / 2);
+
+  await expect(app.button('Archive')).toHaveCount(0);
+  await expect(page).toHaveURL(/\/days$/);
+});
+
 test('the long-press menu pins a Day', async ({ app, page }) => {
   await app.open('/days', { seed: { days: THREE_DAYS } });
   await getCard(page, 'Trip').hover();
