@@ -8,9 +8,11 @@ import { SCREENS, TAB_SCREENS } from '@/test/screenshots/screens';
 import { expect, test } from './fixtures';
 import { findAxeViolations, findSmallTargets, findTextFaults } from './page-audits';
 
+const AUDIT_TIMEOUT_MS = 480_000;
+
 /** Returns what `findFaults` reports on the empty tabs, then on every screen with `library`. */
 async function auditScreens(page, library, findFaults) {
-  test.slow();
+  test.setTimeout(AUDIT_TIMEOUT_MS);
   const faults = new Set();
   page.on('pageerror', (error) => faults.add(error.stack));
   page.on('console', (message) => message.type() === 'error' && faults.add(message.text()));

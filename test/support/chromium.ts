@@ -22,6 +22,8 @@ export function chromiumOptions() {
       '--disable-component-update',
       '--disable-quic',
       '--disable-sync',
+      // Hinting rounds glyph widths, so text would wrap differently than on a phone.
+      '--font-render-hinting=none',
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
     ],
   };
