@@ -1,10 +1,11 @@
 /**
  * On a phone `onLayout` fires when a view moves or resizes. React Native for Web builds it on
  * ResizeObserver, which misses moves, so a draggable list would keep stale row offsets after an
- * insertion or a removal. This reports the siblings that follow such a change.
+ * insertion or a removal. This reports the following siblings whose offset has changed.
  */
 export function installMoveLayoutEvents(): void {
   const observersByElement = new WeakMap<Node, ResizeObserver>();
+  const offsetsByElement = new WeakMap<Node, string>();
 
   window.ResizeObserver = class extends ResizeObserver {
     override observe(element: Element, options?: ResizeObserverOptions) {
@@ -18,18 +19,24 @@ export function installMoveLayoutEvents(): void {
     }
   };
 
+  function reportIfMoved(element: HTMLElement) {
+    const offset = `${element.offsetLeft},${element.offsetTop}`;
+    if (offsetsByElement.get(element) === offset) return;
+    offsetsByElement.set(element, offset);
+    // A new observation always delivers one entry.
+    const observer = observersByElement.get(element);
+    observer?.unobserve(element);
+    observer?.observe(element);
+  }
+
   new MutationObserver((mutations) => {
-    const movedElements = new Set<Element>();
+    const followingElements = new Set<HTMLElement>();
     for (const mutation of mutations) {
-      for (let node = mutation.nextSibling; node instanceof Element; node = node.nextSibling) {
-        movedElements.add(node);
+      for (let node = mutation.nextSibling; node instanceof HTMLElement; node = node.nextSibling) {
+        if (observersByElement.has(node)) followingElements.add(node);
       }
     }
-    for (const element of movedElements) {
-      // A new observation always delivers one entry.
-      const observer = observersByElement.get(element);
-      observer?.unobserve(element);
-      observer?.observe(element);
-    }
+    if (followingElements.size > 0)
+      requestAnimationFrame(() => followingElements.forEach(reportIfMoved));
   }).observe(document.body, { childList: true, subtree: true });
 }
