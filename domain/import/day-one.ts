@@ -19,12 +19,15 @@ const ENTRY_SCHEMA = object({
   creationDate: string().nullable(),
   timeZone: string().nullable(),
   text: string().nullable(),
+  richText: string().nullable(),
   tags: array(string().defined()).nullable(),
   photos: array(object({ md5: string().nullable(), orderInEntry: number().nullable() })).nullable(),
   videos: array().nullable(),
   audios: array().nullable(),
   pdfAttachments: array().nullable(),
 }).required();
+
+const RICH_TEXT_SCHEMA = object({ contents: array(object({ text: string() })).default([]) }).json();
 
 type DayOneEntry = InferType<typeof ENTRY_SCHEMA>;
 
@@ -43,6 +46,16 @@ function convertMarkdown(markdown: string, context: ParseContext): string {
     .replace(EMPHASIS, '$2')
     .replace(ESCAPED_PUNCTUATION, '$1')
     .replace(/\n{3,}/g, '\n\n')
+    .trim();
+}
+
+function getEntryText({ text, richText }: DayOneEntry, context: ParseContext): string {
+  if (text) return convertMarkdown(text, context);
+  if (!richText) return '';
+  const { contents } = RICH_TEXT_SCHEMA.validateSync(richText);
+  return contents
+    .map((span) => span.text ?? '')
+    .join('')
     .trim();
 }
 
@@ -67,7 +80,7 @@ function parseEntry(
   const entry = ENTRY_SCHEMA.validateSync(source, { strict: true });
   const date = getEntryDate(entry, context);
   const tagLine = entry.tags?.map((tag) => `#${tag}`).join(' ');
-  const text = [convertMarkdown(entry.text ?? '', context), tagLine].filter(Boolean).join('\n\n');
+  const text = [getEntryText(entry, context), tagLine].filter(Boolean).join('\n\n');
   const photos = [...(entry.photos ?? [])].sort(
     (left, right) => (left.orderInEntry ?? 0) - (right.orderInEntry ?? 0),
   );

@@ -25,6 +25,14 @@ test.each([
   expect((await previewEntries({ text: markdown })).candidates).toMatchObject([{ text }]);
 });
 
+test('richText is used when text is absent', async () => {
+  const contents = [{ text: 'Cold ' }, { embeddedObjects: [] }, { text: 'lake.' }];
+
+  const { candidates } = await previewEntries({ richText: JSON.stringify({ contents }) });
+
+  expect(candidates).toMatchObject([{ text: 'Cold lake.' }]);
+});
+
 test('photos are found by MD5 and ordered by orderInEntry', async () => {
   const photos = [
     { md5: 'aa', orderInEntry: 1 },
