@@ -5,7 +5,7 @@ import type { TextKey } from '@/services/language/translate';
 import type { ChangeSet } from '@/services/library/changes';
 import type { Stop } from '@/services/ports/clock';
 
-export interface Problem {
+interface Problem {
   readonly title: TextKey;
   readonly error: unknown;
 }

@@ -11,7 +11,7 @@ import { readActiveGoals } from './goals/summaries';
 const ACTIVE = "WHERE state = 'active'";
 const OF_ACTIVE_GOALS = `FROM check_ins WHERE goalId IN (SELECT id FROM goals ${ACTIVE})`;
 
-export type ItemsByDate = Readonly<Partial<Record<IsoDate, readonly KindedItem[]>>>;
+type ItemsByDate = Readonly<Partial<Record<IsoDate, readonly KindedItem[]>>>;
 
 function occurrencesWithin(day: Day, first: IsoDate, last: IsoDate): IsoDate[] {
   const next = nextOccurrence(day, first);

@@ -1,4 +1,4 @@
-export type Enqueue = <Result>(job: () => Promise<Result>) => Promise<Result>;
+type Enqueue = <Result>(job: () => Promise<Result>) => Promise<Result>;
 
 /** Runs jobs one at a time, in order. A job that waits for a later one never ends. */
 export function createQueue(): Enqueue {

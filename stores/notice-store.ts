@@ -2,7 +2,7 @@ import { describeError } from '@/services/errors';
 
 import { defineStore } from './define-store';
 
-export interface Notice {
+interface Notice {
   readonly message: string;
   readonly action?: { readonly label: string; readonly onPress: () => void };
 }

@@ -1,6 +1,6 @@
 import { addMonths, daysBetween, monthsApart, type IsoDate } from './iso-date';
 
-export interface Breakdown {
+interface Breakdown {
   readonly years: number;
   readonly months: number;
   readonly days: number;

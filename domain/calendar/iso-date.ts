@@ -5,7 +5,7 @@ import { DAY_MS } from '@/constants/time';
 /** A calendar day, `YYYY-MM-DD`. It has no time and no zone, and sorts as text. */
 export type IsoDate = string;
 
-export interface DateParts {
+interface DateParts {
   readonly year: number;
   readonly month: number;
   readonly day: number;

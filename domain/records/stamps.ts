@@ -5,7 +5,7 @@ import { pickFieldGroup } from './field-groups';
 import { isItem, sameContent } from './items';
 import type { Item, ItemKind, Kind, RecordOf, Unstamped } from './kinds';
 
-export interface Stamp {
+interface Stamp {
   readonly updatedAt: string;
   /** The device, which breaks ties. */
   readonly updatedBy: string;

@@ -15,7 +15,7 @@ import { undoImport } from '@/services/import/undo';
 import type { ByteSource } from '@/services/ports/files';
 import type { Task } from '@/services/task';
 
-export type ImportState =
+type ImportState =
   | { readonly step: 'start'; readonly error?: unknown }
   | {
       readonly step: 'parsed';

@@ -5,7 +5,7 @@ import type { Core } from '@/services/core';
 import { AppError } from '@/services/errors';
 import type { Reader } from '@/services/library/reader';
 
-export type Undo = () => Promise<void>;
+type Undo = () => Promise<void>;
 
 export async function requireItem<K extends ItemKind>(
   reader: Reader,

@@ -2,7 +2,7 @@ import type { Core } from '@/services/core';
 
 import type { NewPhoto } from './index';
 
-export interface PickOutcome {
+interface PickOutcome {
   /** How many more were chosen than there was room for. */
   readonly leftOut: number;
   /** Why each of the pictures that could not be copied failed. */
