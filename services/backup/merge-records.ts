@@ -8,6 +8,8 @@ import {
 import { isoInstant } from '@/domain/calendar/local-time';
 import { chunks } from '@/domain/chunks';
 import { isItemKind, type Item, type RecordOf } from '@/domain/records/kinds';
+import { getParentId } from '@/domain/sync/change';
+import { findErasedItemIds } from '@/services/items/erase';
 import type { Reader } from '@/services/library/reader';
 import type { Transaction } from '@/services/library/transaction';
 import type { Task } from '@/services/task';
@@ -84,9 +86,15 @@ export function mergeRecords(tx: Transaction, records: BackupRecords, task: Task
   return processBatches(records, task, async (kind, batch, ids) => {
     const storedRecords = await tx.getMany(kind, ids);
     const tombstones = await tx.tombstones(kind, ids);
+    const erasedIds = await findErasedItemIds(
+      tx,
+      ids.map((id) => getParentId(kind, id)),
+    );
     const additions: RecordOf<BackupKind>[] = [];
     const replacements: RecordOf<BackupKind>[] = [];
     for (const imported of batch) {
+      // A backup made during a sync can hold child records of an item that is already erased.
+      if (erasedIds.has(getParentId(kind, imported.id))) continue;
       // Restarts the retention period, or the next launch could purge the item unseen.
       const isTrashed = isItemKind(kind) && (imported as Item).state === 'trashed';
       const record = isTrashed ? { ...imported, trashedAt } : imported;

@@ -10,6 +10,18 @@ const CHILD_KINDS = [
   { kind: 'cardStyle', itemIdColumn: 'id' },
 ] as const;
 
+/** Returns those of `itemIds` that have an item tombstone. Absent ids are ignored. */
+export async function findErasedItemIds<Id extends string | null | undefined>(
+  tx: Transaction,
+  itemIds: readonly Id[],
+): Promise<Set<Id>> {
+  const rows = await tx.all<{ id: Id }>(
+    `SELECT id FROM tombstones WHERE itemHistory IS NOT NULL AND id ${IN_LIST}`,
+    [JSON.stringify([...new Set(itemIds)])],
+  );
+  return new Set(rows.map(({ id }) => id));
+}
+
 /** Removes the check-ins and card styles of `itemIds` locally, without tombstones. */
 export async function dropChildRecords(tx: Transaction, itemIds: readonly string[]): Promise<void> {
   for (const { kind, itemIdColumn } of CHILD_KINDS) {

@@ -7,6 +7,7 @@ import { getParentId, getRecordId, type Change, type Version } from '@/domain/sy
 import { getConflictCopyId } from '@/domain/sync/conflict-copy';
 import { isSameVersion } from '@/domain/sync/merge';
 import { resolveVersions, type Resolution } from '@/domain/sync/resolve';
+import { findErasedItemIds } from '@/services/items/erase';
 import { IN_LIST } from '@/services/library/reader';
 import type { Transaction } from '@/services/library/transaction';
 
@@ -111,12 +112,8 @@ async function applyItemChanges(tx: Transaction, kind: Kind, changes: readonly C
 
 async function excludeChildrenOfErasedItems(tx: Transaction, changes: readonly Change[]) {
   const parentIds = changes.map(({ kind, record }) => record && getParentId(kind, record.id));
-  const erasedParents = await tx.all<{ id: string }>(
-    `SELECT id FROM tombstones WHERE itemHistory IS NOT NULL AND id ${IN_LIST}`,
-    [JSON.stringify([...new Set(parentIds)])],
-  );
-  const erasedIds = new Set(erasedParents.map(({ id }) => id));
-  return changes.filter((_change, index) => !erasedIds.has(parentIds[index] ?? ''));
+  const erasedIds = await findErasedItemIds(tx, parentIds);
+  return changes.filter((_change, index) => !erasedIds.has(parentIds[index]));
 }
 
 async function applyPlainChanges(tx: Transaction, kind: Kind, changes: readonly Change[]) {

@@ -18,6 +18,11 @@ for (const seeds of chunks(listSeeds(FIRST_SEED, RUN_COUNT), RUNS_PER_TEST)) {
   });
 }
 
+// These seeds import a backup that holds the check-ins or card style of an erased item.
+test.each([2274, 2354, 3508])('three devices keep every invariant, seed %d', async (seed) => {
+  expect(await runSimulation(seed)).toEqual({});
+});
+
 describe('the simulation detects a broken merge rule', () => {
   const { mergeVersions } = merge;
   const getStamp = ({ record, tombstone }) => record ?? tombstone;
