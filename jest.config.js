@@ -2,6 +2,8 @@ module.exports = {
   testEnvironment: 'node',
   roots: ['<rootDir>/test'],
   testMatch: ['**/*.test.ts?(x)'],
+  // These need built bundles, and run from their own configuration.
+  testPathIgnorePatterns: ['<rootDir>/test/native/'],
   // Only spells out the `@/` path of tsconfig.json.
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   transform: {

@@ -1,3 +1,5 @@
+import { toAsyncFunctions } from './async-functions';
+
 const PAGE_SIZE = 3;
 
 function createError(code, retryAfterSeconds = 0) {
@@ -26,17 +28,17 @@ export function createCloudKitDouble() {
     return zone;
   }
 
-  const nativeModule = {
-    getAccountStatus: async () => state.accountStatus,
-    async getUserId() {
+  const functions = {
+    getAccountStatus: () => state.accountStatus,
+    getUserId() {
       sendRequest();
       return '_user';
     },
-    async createZone() {
+    createZone() {
       sendRequest();
       zone ??= { records: new Map(), changedNames: [] };
     },
-    async listChanges(token) {
+    listChanges(token) {
       const { records, changedNames } = requestZone();
       const [epoch, start] = token ? token.split(':').map(Number) : [tokenEpoch, 0];
       if (epoch !== tokenEpoch) throw createError(21);
@@ -51,19 +53,19 @@ export function createCloudKitDouble() {
         moreComing: end < changedNames.length,
       });
     },
-    async saveBlob(name, bytes) {
+    saveBlob(name, bytes) {
       const { records, changedNames } = requestZone();
       if (records.has(name)) throw createError(14);
       if (state.isFull) throw createError(25);
       records.set(name, bytes);
       changedNames.push(name);
     },
-    async fetchBlob(name) {
+    fetchBlob(name) {
       const { records } = requestZone();
       if (!records.has(name)) throw createError(11);
       return records.get(name);
     },
-    async deleteBlob(name) {
+    deleteBlob(name) {
       const { records, changedNames } = requestZone();
       if (!records.delete(name)) throw createError(11);
       changedNames.push(name);
@@ -71,7 +73,8 @@ export function createCloudKitDouble() {
   };
 
   return {
-    nativeModule,
+    functions,
+    nativeModule: toAsyncFunctions(functions),
     state,
     signOut: () => (state.accountStatus = 3),
     expireCursors: () => tokenEpoch++,

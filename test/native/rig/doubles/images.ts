@@ -1,0 +1,118 @@
+import { createCodedError } from '../runtime/native-module';
+import { getTextContent, isText } from '../views/shadow-node';
+import { decodeImage, encodeImage } from './image-file';
+
+const IMAGE_VIEW = 'ViewManagerAdapter_ExpoImage';
+
+const readImage = (disk, uri) => (disk.exists(uri) ? decodeImage(disk.read(uri)) : null);
+
+/** expo-image's view, which reports whether its source could be decoded. */
+function installImageView({ views, ...runtime }, disk) {
+  function loadSource(node) {
+    const uri = node.name === IMAGE_VIEW && node.props.source?.[0]?.uri;
+    if (!uri) return;
+    const isAsset = !uri.startsWith(disk.documentDirectory) && !uri.startsWith(disk.cacheDirectory);
+    const image = isAsset ? node.props.source[0] : readImage(disk, uri);
+    if (!image) return views.dispatchEvent(node, 'topError', { error: `Cannot decode ${uri}` });
+    const source = { url: uri, width: image.width, height: image.height };
+    views.dispatchEvent(node, 'topLoad', { cacheType: 'none', source });
+    views.dispatchEvent(node, 'topDisplay');
+  }
+
+  views.on('mount', loadSource);
+  views.on('update', ({ node, previous }) => {
+    if (node.props.source !== previous.props.source) loadSource(node);
+  });
+  runtime.defineExpoModule('ExpoImage', { classes: { Image: {} }, absent: ['ViewPrototypes'] });
+  runtime.defineExpoView('ExpoImage', {
+    props: ['source'],
+    events: ['onLoad', 'onDisplay', 'onError'],
+  });
+}
+
+/** expo-image-manipulator. A context keeps its transformations between renders. */
+function installManipulator(runtime, disk) {
+  const imageClass = {
+    properties: { width: ({ width }) => width, height: ({ height }) => height },
+    asyncFunctions: {
+      saveAsync(image, { base64 } = {}) {
+        const bytes = encodeImage(image);
+        const uri = disk.writeCacheFile('ImageManipulator', 'jpg', bytes);
+        const { width, height } = image;
+        return { uri, width, height, base64: base64 ? bytes.toString('base64') : null };
+      },
+    },
+  };
+  const contextClass = {
+    functions: {
+      resize(context, { width, height }) {
+        context.image &&= { ...context.image, width, height };
+        return context.sharedObject;
+      },
+    },
+    asyncFunctions: {
+      renderAsync({ image, uri }) {
+        if (!image) throw createCodedError('ERR_IMAGE_LOADING_FAILED', `Could not load ${uri}`);
+        return runtime.createSharedObject('ImageRef', imageClass, { ...image });
+      },
+    },
+  };
+  runtime.defineExpoModule('ExpoImageManipulator', {
+    functions: {
+      manipulate(uri) {
+        const context = { uri, image: readImage(disk, uri) };
+        context.sharedObject = runtime.createSharedObject('Context', contextClass, context);
+        return context.sharedObject;
+      },
+    },
+  });
+}
+
+const listDescendants = (node) => [node, ...node.children.flatMap(listDescendants)];
+const formatColor = (argb) => `#${(argb & 0xffffff).toString(16).padStart(6, '0').toUpperCase()}`;
+
+/** react-native-view-shot. A capture describes the text and photos of its view. */
+function installViewShot({ views, ...runtime }, display) {
+  function captureRef(tag, { result }) {
+    if (result !== 'base64') throw new Error(`captureRef has no double for result "${result}".`);
+    const view = views.getNode(tag);
+    const { width, height } = views.getFrame(view);
+    const nodes = listDescendants(view);
+    return encodeImage({
+      width: width * display.window.scale,
+      height: height * display.window.scale,
+      texts: nodes
+        .filter(isText)
+        .map((node) => ({ text: getTextContent(node), color: formatColor(node.props.color) })),
+      photoUris: nodes.flatMap(({ name, props }) =>
+        name === IMAGE_VIEW ? props.source[0].uri : [],
+      ),
+    }).toString('base64');
+  }
+  runtime.defineTurboModule('RNViewShot', { asyncFunctions: { captureRef } });
+}
+
+/** The libraries that draw, decode and capture images, and those that load fonts and assets. */
+export function createImagesDouble(device) {
+  return {
+    install(runtime) {
+      const loadedFonts = [];
+      installImageView(runtime, device.disk);
+      installManipulator(runtime, device.disk);
+      installViewShot(runtime, device.display);
+      runtime.defineExpoModule('ExpoLinearGradient', { absent: ['ViewPrototypes'] });
+      runtime.defineExpoView('ExpoLinearGradient', { props: ['colors'] });
+      runtime.defineExpoModule('ExpoAsset', {
+        asyncFunctions: {
+          downloadAsync: (_url, hash, type) =>
+            device.disk.write(`${device.disk.cacheDirectory}ExponentAsset-${hash}.${type}`, ''),
+        },
+      });
+      runtime.defineExpoModule('ExpoFontUtils', {});
+      runtime.defineExpoModule('ExpoFontLoader', {
+        functions: { getLoadedFonts: () => loadedFonts },
+        asyncFunctions: { loadAsync: (name) => void loadedFonts.push(name) },
+      });
+    },
+  };
+}

@@ -1,0 +1,31 @@
+/** Incoming URLs, and the URLs and system settings that the app opens. */
+export function createLinkingDouble(device) {
+  const recordOpening = (target) => void linking.openedTargets.push(target);
+
+  const linking = {
+    /** The URL that launched the process or, on Android, the activity. */
+    initialUrl: null,
+    openedTargets: [],
+    deliverUrl: (url) => device.runtime.emitDeviceEvent('url', { url }),
+    install(runtime) {
+      const asyncFunctions = {
+        getInitialURL: () => linking.initialUrl,
+        openURL: recordOpening,
+        openSettings: () => recordOpening('app-settings:'),
+      };
+      runtime.defineTurboModule('LinkingManager', { platform: 'ios', asyncFunctions });
+      runtime.defineTurboModule('IntentAndroid', { platform: 'android', asyncFunctions });
+      runtime.defineExpoModule('ExpoLinking', {});
+      runtime.defineExpoModule('ExpoIntentLauncher', {
+        platform: 'android',
+        asyncFunctions: {
+          startActivity(action) {
+            recordOpening(action);
+            return device.lifecycle.presentSystemSheet(() => ({ resultCode: 0 }));
+          },
+        },
+      });
+    },
+  };
+  return linking;
+}

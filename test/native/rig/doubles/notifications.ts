@@ -1,0 +1,165 @@
+import { SECOND_MS } from '@/constants/time';
+
+import { createCodedError } from '../runtime/native-module';
+
+const DEFAULT_ACTION = 'expo.modules.notifications.actions.DEFAULT';
+const IOS_PENDING_LIMIT = 64;
+
+/** expo-notifications, and the system's notification centre behind it. */
+export function createNotificationsDouble(device) {
+  const { platform, loop } = device;
+  const pending = new Map();
+  const presented = new Map();
+  const awaitingHandler = new Map();
+  let lastResponse = null;
+
+  /** Android returns `data` as a JSON string, and iOS a date trigger as an interval. */
+  function serializeRequest({ identifier, content, fireAt, channelId }) {
+    if (platform === 'ios') {
+      const seconds = (fireAt - loop.now()) / SECOND_MS;
+      return { identifier, content, trigger: { type: 'timeInterval', seconds, repeats: false } };
+    }
+    const { data, ...fields } = content;
+    return {
+      identifier,
+      content: { ...fields, dataString: JSON.stringify(data) },
+      trigger: { type: 'date', value: fireAt, repeats: false, channelId },
+    };
+  }
+
+  const serializeNotification = (request) => ({
+    request: serializeRequest(request),
+    date: request.fireAt,
+  });
+
+  const describeRequest = ({ identifier, content, fireAt, channelId }) => ({
+    ...content,
+    identifier,
+    channelId,
+    at: new Date(fireAt).toISOString(),
+  });
+
+  function present(request) {
+    presented.set(request.identifier, request);
+    notifications.delivered.push(describeRequest(request));
+  }
+
+  function deliver(request) {
+    pending.delete(request.identifier);
+    if (notifications.permission !== 'granted') return;
+    if (!device.runtime || device.lifecycle.getState() === 'background') return present(request);
+    // In the foreground, a notification appears only if the app's handler asks for it.
+    const notification = serializeNotification(request);
+    const { emitModuleEvent } = device.runtime;
+    awaitingHandler.set(request.identifier, request);
+    emitModuleEvent('ExpoNotificationsEmitter', 'onDidReceiveNotification', notification);
+    emitModuleEvent('ExpoNotificationsHandlerModule', 'onHandleNotification', {
+      id: request.identifier,
+      notification,
+    });
+  }
+
+  function cancel(identifier) {
+    pending.get(identifier)?.cancelAlarm();
+    pending.delete(identifier);
+  }
+
+  function schedule(identifier, content, { timestamp, channelId }) {
+    const fireAt = platform === 'ios' ? timestamp - (timestamp % SECOND_MS) : timestamp;
+    cancel(identifier);
+    if (platform === 'ios' && (fireAt <= loop.now() || pending.size >= IOS_PENDING_LIMIT)) {
+      throw createCodedError('ERR_NOTIFICATIONS_FAILED_TO_SCHEDULE');
+    }
+    if (fireAt < loop.now()) return identifier;
+    const request = { identifier, content, fireAt, channelId };
+    const cancelAlarm = loop.schedule(() => deliver(request), fireAt - loop.now());
+    pending.set(identifier, { ...request, cancelAlarm });
+    return identifier;
+  }
+
+  function getPermissions() {
+    const { permission } = notifications;
+    // `NotificationPermissionsModule.kt` reports a permission that was never requested as denied.
+    const status = permission === 'undetermined' && platform === 'android' ? 'denied' : permission;
+    const canAskAgain = permission !== 'denied';
+    return { status, granted: status === 'granted', canAskAgain, expires: 'never' };
+  }
+
+  function requestPermissions() {
+    if (notifications.permission === 'undetermined') {
+      notifications.permission = notifications.promptAnswer;
+    }
+    return getPermissions();
+  }
+
+  /** Android keeps every setting of an existing channel except its name. */
+  function setChannel(id, channel) {
+    const { channels } = notifications;
+    channels.set(id, { ...(channels.get(id) ?? channel), name: channel.name });
+  }
+
+  const MODULES = {
+    ExpoNotificationPermissionsModule: {
+      getPermissionsAsync: getPermissions,
+      requestPermissionsAsync: requestPermissions,
+    },
+    ExpoNotificationScheduler: {
+      scheduleNotificationAsync: schedule,
+      cancelScheduledNotificationAsync: cancel,
+      cancelAllScheduledNotificationsAsync: () => [...pending.keys()].forEach(cancel),
+      getAllScheduledNotificationsAsync: () => [...pending.values()].map(serializeRequest),
+    },
+    ExpoNotificationPresenter: {
+      getPresentedNotificationsAsync: () => [...presented.values()].map(serializeNotification),
+      dismissNotificationAsync: (identifier) => void presented.delete(identifier),
+    },
+    ExpoNotificationsHandlerModule: {
+      handleNotificationAsync(identifier, { shouldShowBanner, shouldShowList }) {
+        if (shouldShowBanner || shouldShowList) present(awaitingHandler.get(identifier));
+      },
+    },
+    ExpoNotificationCategoriesModule: {
+      setNotificationCategoryAsync: (id, actions) => void notifications.categories.set(id, actions),
+    },
+    ExpoNotificationChannelManager: { setNotificationChannelAsync: setChannel },
+    ExpoPushTokenManager: {},
+  };
+
+  const notifications = {
+    /** `undetermined`, `granted` or `denied`. */
+    permission: 'granted',
+    /** What the user answers when the app requests the permission. */
+    promptAnswer: 'granted',
+    channels: new Map(),
+    categories: new Map(),
+    /** Every notification that has appeared, in order. */
+    delivered: [],
+    listPresented: () => [...presented.values()].map(describeRequest),
+    listPending: () =>
+      [...pending.values()].sort((a, b) => a.fireAt - b.fireAt).map(describeRequest),
+
+    /** Records a tap on the presented notification with `title`, or on one of its actions. */
+    respond(title, actionIdentifier = DEFAULT_ACTION) {
+      const request = [...presented.values()].find(({ content }) => content.title === title);
+      if (!request) throw new Error(`No presented notification has the title "${title}".`);
+      presented.delete(request.identifier);
+      lastResponse = { actionIdentifier, notification: serializeNotification(request) };
+      const eventName = 'onDidReceiveNotificationResponse';
+      device.runtime?.emitModuleEvent('ExpoNotificationsEmitter', eventName, lastResponse);
+    },
+
+    install(runtime) {
+      runtime.onExit(() => (lastResponse = null));
+      for (const [name, asyncFunctions] of Object.entries(MODULES)) {
+        runtime.defineExpoModule(name, { asyncFunctions });
+      }
+      runtime.defineExpoModule('ExpoNotificationsEmitter', {
+        functions: {
+          getLastNotificationResponse: () => lastResponse,
+          clearLastNotificationResponse: () => void (lastResponse = null),
+        },
+      });
+    },
+  };
+  return notifications;
+}

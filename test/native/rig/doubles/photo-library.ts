@@ -1,0 +1,48 @@
+import { createCodedError } from '../runtime/native-module';
+import { decodeImage, encodeImage } from './image-file';
+
+/** expo-image-picker and expo-media-library. */
+export function createPhotoLibraryDouble({ disk, lifecycle, platform }) {
+  function copySelection({ allowsMultipleSelection, selectionLimit }) {
+    const limit = allowsMultipleSelection ? selectionLimit || Infinity : 1;
+    const assets = photoLibrary.selection.slice(0, limit).map((description) => {
+      const bytes = encodeImage(description);
+      const { width, height } = decodeImage(bytes);
+      return { uri: disk.writeCacheFile('ImagePicker', 'heic', bytes), width, height };
+    });
+    return assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
+  }
+
+  function saveImage(uri) {
+    if (platform === 'ios' && !photoLibrary.canSave) throw createCodedError('ERR_PERMISSIONS');
+    photoLibrary.savedImages.push(decodeImage(disk.read(uri)));
+  }
+
+  const photoLibrary = {
+    /** Descriptions of the photos that the user picks. None means that the user cancels. */
+    selection: [],
+    /** The picker closes first, and fetches the originals afterwards. */
+    fetchDelayMs: 0,
+    canSave: true,
+    savedImages: [],
+    install(runtime) {
+      runtime.defineExpoModule('ExponentImagePicker', {
+        asyncFunctions: {
+          launchImageLibraryAsync: (options) =>
+            lifecycle.presentSystemSheet(() => copySelection(options), photoLibrary.fetchDelayMs),
+          ...(platform === 'android' && { getPendingResultAsync: () => null }),
+        },
+        absent: ['getPendingResultAsync'],
+      });
+      runtime.defineExpoModule('ExpoMediaLibraryNext', {
+        classes: {
+          Query: {},
+          Album: {},
+          Asset: { statics: { asyncFunctions: { create: saveImage } } },
+        },
+        asyncFunctions: { requestPermissionsAsync: () => ({ granted: photoLibrary.canSave }) },
+      });
+    },
+  };
+  return photoLibrary;
+}

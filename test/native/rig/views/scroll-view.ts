@@ -1,0 +1,38 @@
+import { isScrollView } from './shadow-node';
+
+const clamp = (value, max) => Math.max(0, Math.min(value, max));
+
+/** Moves a scroll view to `offset`, within its content, and emits `onScroll`. */
+export function scrollTo(views, scrollView, offset) {
+  const state = views.getViewState(scrollView);
+  const viewport = views.getFrame(scrollView);
+  const content = views.getFrame(views.getNode(scrollView.tag).children.at(-1));
+  // react-native-keyboard-controller extends the content through a decorator view.
+  const bottomInset = views.getProps(views.getParent(scrollView)).contentInsetBottom ?? 0;
+  const { x, y } = { ...state.scrollOffset, ...offset };
+  const contentOffset = {
+    x: clamp(x, content.width - viewport.width),
+    y: clamp(y, content.height + bottomInset - viewport.height),
+  };
+  if (contentOffset.x === state.scrollOffset.x && contentOffset.y === state.scrollOffset.y) return;
+  state.scrollOffset = contentOffset;
+  views.dispatchEvent(scrollView, 'topScroll', {
+    contentOffset,
+    contentInset: { top: 0, left: 0, bottom: bottomInset, right: 0 },
+    contentSize: { width: content.width, height: content.height },
+    layoutMeasurement: { width: viewport.width, height: viewport.height },
+    velocity: { x: 0, y: 0 },
+    zoomScale: 1,
+  });
+}
+
+/** Handles the commands of scroll views, and keeps each within content that has shrunk. */
+export function installScrollViews(views) {
+  views.on('command', ({ node, name, args: [x, y] }) => {
+    if (name === 'scrollTo') scrollTo(views, node, { x, y });
+    if (name === 'scrollToEnd') scrollTo(views, node, { x: Infinity, y: Infinity });
+  });
+  views.on('layout', () => {
+    for (const node of views.listNodes().filter(isScrollView)) scrollTo(views, node, {});
+  });
+}

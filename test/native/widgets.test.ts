@@ -1,0 +1,16 @@
+import { installApp, launchApp } from './rig';
+
+const seed = { days: [{ title: 'Trip', date: '2027-01-17' }] };
+
+test('iOS stores a timeline for the Days widget at launch', async () => {
+  const app = await launchApp('ios', 'days', { seed });
+  const [firstEntry] = app.device.widgets.timelines.get('DaysWidget');
+  expect(JSON.stringify(firstEntry)).toContain('Trip');
+});
+
+test('Android draws a new widget without the app being open', async () => {
+  const app = await installApp('android', { seed });
+  const widgetId = app.device.widgets.add('DaysWidget');
+  app.wait(60_000);
+  expect(JSON.stringify(app.device.widgets.drawings.get(widgetId))).toContain('Trip');
+});

@@ -1,0 +1,61 @@
+import { createDriveApi, createErrorResponse } from './drive-api';
+
+/** Behaves as the Kotlin module does: Play services returns its cached token until it is cleared. */
+function createAuthorizationDouble(state) {
+  let cachedToken = null;
+  return {
+    isAvailable: () => state.hasPlayServices,
+    requestConsent: () => void (state.hasConsent = true),
+    getToken() {
+      if (cachedToken) return cachedToken;
+      if (state.isOffline)
+        throw Object.assign(new Error('Network error'), { code: 'ApiException:7' });
+      cachedToken = state.hasConsent ? state.validToken : null;
+      return cachedToken;
+    },
+    clearToken(token) {
+      if (token === cachedToken) cachedToken = null;
+    },
+  };
+}
+
+/** One Google account: its authorization, and the HTTP responses of its Drive. */
+export function createDriveDouble() {
+  const state = {
+    hasPlayServices: true,
+    hasConsent: true,
+    validToken: 'token',
+    isOffline: false,
+    isFull: false,
+  };
+  const api = createDriveApi(state);
+  const queuedResponses = [];
+
+  function respond(request) {
+    const isAuthorized =
+      state.hasConsent && request.headers.authorization === `Bearer ${state.validToken}`;
+    const {
+      status = 200,
+      headers,
+      json,
+      body,
+    } = isAuthorized
+      ? (queuedResponses.shift() ?? api.handleRequest(request))
+      : createErrorResponse(401, 'authError');
+    return {
+      status,
+      headers: { ...(json && { 'Content-Type': 'application/json; charset=UTF-8' }), ...headers },
+      body: Buffer.from(json ? JSON.stringify(json) : (body ?? '')),
+    };
+  }
+
+  return {
+    state,
+    respond,
+    authorization: createAuthorizationDouble(state),
+    expireCursors: api.expireCursors,
+    wipeData: api.wipeData,
+    signOut: () => (state.hasConsent = false),
+    queueResponse: (response) => queuedResponses.push(response),
+  };
+}
