@@ -49,8 +49,8 @@ module.exports = defineConfig([
   restrict('index.ts'),
   layer('app'),
   layer('components', {
-    regex: '^@/components/(?!ui/)',
-    message: 'Feature folders share through components/ui/.',
+    regex: '^@/components/(?!(ui|backdrop|card)(/|$))',
+    message: 'Feature folders share through components/ui/, backdrop/ and card/.',
   }),
   layer('hooks'),
   layer('stores'),

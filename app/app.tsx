@@ -4,9 +4,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import DialogHost from '@/components/ui/dialog-host';
-import NoticeBar from '@/components/ui/notice-bar';
-import QuestionDialog from '@/components/ui/question-dialog';
+import DialogHost from '@/components/ui/dialog/dialog-host';
+import NoticeBar from '@/components/ui/dialog/notice-bar';
+import QuestionDialog from '@/components/ui/dialog/question-dialog';
 import ThemeProvider from '@/components/ui/theme-provider';
 import { preloadLaunchResources } from '@/hooks/start-up/use-opening';
 import { HandoverContext, type Handover } from '@/hooks/use-services';

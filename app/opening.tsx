@@ -1,5 +1,5 @@
-import Loaded from '@/components/ui/loaded';
-import Screen from '@/components/ui/screen';
+import Loaded from '@/components/ui/screen/loaded';
+import Screen from '@/components/ui/screen/screen';
 import { useOpening } from '@/hooks/start-up/use-opening';
 import { useLanguage } from '@/hooks/use-language';
 

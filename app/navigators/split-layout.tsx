@@ -4,9 +4,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import ItemDetail from '@/app/screens/item-detail';
+import Backdrop from '@/components/backdrop';
 import EmptyDetail from '@/components/split/empty-detail';
 import RingBinding, { RING_BINDING_WIDTH } from '@/components/split/ring-binding';
-import Backdrop from '@/components/ui/backdrop';
 import { SIZE } from '@/constants/tokens';
 import type { ItemKind } from '@/domain/records/kinds';
 import { ITEM_ROUTES } from '@/hooks/navigation/use-open-item';

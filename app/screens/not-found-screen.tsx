@@ -1,6 +1,6 @@
-import EmptyState from '@/components/ui/empty-state';
-import Screen from '@/components/ui/screen';
-import TopBar from '@/components/ui/top-bar';
+import EmptyState from '@/components/ui/list/empty-state';
+import Screen from '@/components/ui/screen/screen';
+import TopBar from '@/components/ui/screen/top-bar';
 import { useLanguage } from '@/hooks/use-language';
 
 export default function NotFoundScreen() {

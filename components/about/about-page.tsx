@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import AppLogo from '@/components/ui/app-logo';
 import { KIND_ICONS } from '@/components/ui/kind-icons';
-import Row from '@/components/ui/row';
-import ScrollScreen from '@/components/ui/scroll-screen';
-import Section from '@/components/ui/section';
+import Row from '@/components/ui/list/row';
+import Section from '@/components/ui/list/section';
+import ScrollScreen from '@/components/ui/screen/scroll-screen';
 import Text from '@/components/ui/text';
 import { APP_VERSION } from '@/constants/release';
 import { SPACE } from '@/constants/tokens';

@@ -4,13 +4,13 @@ import { StyleSheet } from 'react-native';
 
 import licences from '@/assets/licences.json';
 import Button from '@/components/ui/button';
-import Dialog from '@/components/ui/dialog';
-import Page from '@/components/ui/page';
-import Row from '@/components/ui/row';
-import Screen from '@/components/ui/screen';
+import Dialog from '@/components/ui/dialog/dialog';
+import Row from '@/components/ui/list/row';
+import Page from '@/components/ui/page/page';
+import Screen from '@/components/ui/screen/screen';
+import TopBar from '@/components/ui/screen/top-bar';
 import Text from '@/components/ui/text';
 import TextScaleLimit from '@/components/ui/text-scale-limit';
-import TopBar from '@/components/ui/top-bar';
 import { SPACE } from '@/constants/tokens';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useLanguage } from '@/hooks/use-language';

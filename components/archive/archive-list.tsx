@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import EmptyState from '@/components/ui/empty-state';
-import PageList from '@/components/ui/page-list';
+import EmptyState from '@/components/ui/list/empty-state';
+import PageList from '@/components/ui/list/page-list';
 import { itemPath } from '@/domain/links';
 import { ITEM_KINDS } from '@/domain/records/kinds';
 import { useLanguage } from '@/hooks/use-language';

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import IconButton from '@/components/ui/icon-button';
-import Page from '@/components/ui/page';
-import SummaryHeading from '@/components/ui/summary-heading';
-import SwipeRow from '@/components/ui/swipe-row';
+import SwipeRow from '@/components/ui/list/swipe-row';
+import Page from '@/components/ui/page/page';
+import SummaryHeading from '@/components/ui/page/summary-heading';
 import { SIZE, SPACE } from '@/constants/tokens';
 import { useMoveItem } from '@/hooks/items/use-move-item';
 import { useSummaryText } from '@/hooks/items/use-summary-text';

@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
-import Chip from '@/components/ui/chip';
+import Chip from '@/components/ui/form/chip';
 import { SPACE } from '@/constants/tokens';
 import type { ItemKind } from '@/domain/records/kinds';
 import { useLanguage } from '@/hooks/use-language';

@@ -1,6 +1,6 @@
-import ImportLink from '@/components/ui/import-link';
-import ProgressDialog from '@/components/ui/progress-dialog';
-import ScrollScreen from '@/components/ui/scroll-screen';
+import ProgressDialog from '@/components/ui/dialog/progress-dialog';
+import ImportLink from '@/components/ui/list/import-link';
+import ScrollScreen from '@/components/ui/screen/scroll-screen';
 import { useBackupFlow } from '@/hooks/backup/use-backup-flow';
 import { useLanguage } from '@/hooks/use-language';
 

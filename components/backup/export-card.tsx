@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import BigNumber from '@/components/ui/big-number';
 import Button from '@/components/ui/button';
-import Lines from '@/components/ui/lines';
-import Page from '@/components/ui/page';
-import PageHeading from '@/components/ui/page-heading';
-import Row from '@/components/ui/row';
+import Row from '@/components/ui/list/row';
+import BigNumber from '@/components/ui/page/big-number';
+import Lines from '@/components/ui/page/lines';
+import Page from '@/components/ui/page/page';
+import PageHeading from '@/components/ui/page/page-heading';
 import { SPACE } from '@/constants/tokens';
 import { omitSeconds } from '@/domain/calendar/local-time';
 import { useLastBackup } from '@/hooks/backup/use-last-backup';

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import Button from '@/components/ui/button';
-import Page from '@/components/ui/page';
-import PageHeading from '@/components/ui/page-heading';
+import Page from '@/components/ui/page/page';
+import PageHeading from '@/components/ui/page/page-heading';
 import Text from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
 import { useLanguage } from '@/hooks/use-language';

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
 import Button from '@/components/ui/button';
-import Dialog from '@/components/ui/dialog';
-import DialogActions from '@/components/ui/dialog-actions';
-import FieldError from '@/components/ui/field-error';
-import Lines from '@/components/ui/lines';
-import Ruled from '@/components/ui/ruled';
+import Dialog from '@/components/ui/dialog/dialog';
+import DialogActions from '@/components/ui/dialog/dialog-actions';
+import FieldError from '@/components/ui/form/field-error';
+import Lines from '@/components/ui/page/lines';
+import Ruled from '@/components/ui/page/ruled';
 import Text from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
 import type { BackupKind } from '@/domain/backup/format';

@@ -1,6 +1,6 @@
 import Button from '@/components/ui/button';
-import Dialog from '@/components/ui/dialog';
-import DialogActions from '@/components/ui/dialog-actions';
+import Dialog from '@/components/ui/dialog/dialog';
+import DialogActions from '@/components/ui/dialog/dialog-actions';
 import Text from '@/components/ui/text';
 import type { BackupMessage } from '@/hooks/backup/use-backup-flow';
 import { useLanguage } from '@/hooks/use-language';

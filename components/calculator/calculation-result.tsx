@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import BigNumber from '@/components/ui/big-number';
 import Button from '@/components/ui/button';
-import BreakdownFigures from '@/components/ui/breakdown-figures';
-import Page from '@/components/ui/page';
-import PageHeading from '@/components/ui/page-heading';
-import Row from '@/components/ui/row';
+import Row from '@/components/ui/list/row';
+import BigNumber from '@/components/ui/page/big-number';
+import BreakdownFigures from '@/components/ui/page/breakdown-figures';
+import Page from '@/components/ui/page/page';
+import PageHeading from '@/components/ui/page/page-heading';
 import { daysBetween, type IsoDate } from '@/domain/calendar/iso-date';
 import { toLunar } from '@/domain/lunar/lunar-date';
 import { useNavigator } from '@/hooks/navigation/use-navigator';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import DateField from '@/components/ui/calendar/date-field';
-import ChoiceChips from '@/components/ui/choice-chips';
-import ScrollScreen from '@/components/ui/scroll-screen';
-import Section from '@/components/ui/section';
+import ChoiceChips from '@/components/ui/form/choice-chips';
+import Section from '@/components/ui/list/section';
+import ScrollScreen from '@/components/ui/screen/scroll-screen';
 import { shiftDate } from '@/domain/calendar/shift';
 import { useLanguage } from '@/hooks/use-language';
 

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import ChoiceChips from '@/components/ui/choice-chips';
-import FieldError from '@/components/ui/field-error';
-import Row from '@/components/ui/row';
-import Ruled from '@/components/ui/ruled';
-import TextField from '@/components/ui/text-field';
+import ChoiceChips from '@/components/ui/form/choice-chips';
+import FieldError from '@/components/ui/form/field-error';
+import TextField from '@/components/ui/form/text-field';
+import Row from '@/components/ui/list/row';
+import Ruled from '@/components/ui/page/ruled';
 import { SPACE } from '@/constants/tokens';
 import { SHIFT_DIRECTIONS, type ShiftDirection, type Shifted } from '@/domain/calendar/shift';
 import { useLanguage } from '@/hooks/use-language';

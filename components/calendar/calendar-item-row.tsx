@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import Ruled from '@/components/ui/ruled';
+import Ruled from '@/components/ui/page/ruled';
 import Text from '@/components/ui/text';
 import Touch from '@/components/ui/touch';
 import { SPACE } from '@/constants/tokens';

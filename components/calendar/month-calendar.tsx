@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import Button from '@/components/ui/button';
 import MonthView from '@/components/ui/calendar/month-view';
-import Loaded from '@/components/ui/loaded';
-import Page from '@/components/ui/page';
-import ScrollScreen from '@/components/ui/scroll-screen';
+import Page from '@/components/ui/page/page';
+import Loaded from '@/components/ui/screen/loaded';
+import ScrollScreen from '@/components/ui/screen/scroll-screen';
 import Text from '@/components/ui/text';
 import Wrap from '@/components/ui/wrap';
 import { SPACE } from '@/constants/tokens';
@@ -15,9 +15,9 @@ import { useLanguage } from '@/hooks/use-language';
 import { useMonthItems, useYearsWithItems } from '@/hooks/use-month-items';
 import { useToday } from '@/hooks/use-today';
 
-import SelectedDatePage from './selected-date-page';
 import CalendarDayCell from './calendar-day-cell';
 import KindMarker from './kind-marker';
+import SelectedDatePage from './selected-date-page';
 
 export default function MonthCalendar() {
   const { t } = useLanguage();

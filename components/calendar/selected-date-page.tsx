@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 
 import Button from '@/components/ui/button';
-import DateHeading from '@/components/ui/date-heading';
-import Lines from '@/components/ui/lines';
-import Page from '@/components/ui/page';
-import Row from '@/components/ui/row';
+import Row from '@/components/ui/list/row';
+import DateHeading from '@/components/ui/page/date-heading';
+import Lines from '@/components/ui/page/lines';
+import Page from '@/components/ui/page/page';
 import Wrap from '@/components/ui/wrap';
 import { SPACE } from '@/constants/tokens';
 import type { IsoDate } from '@/domain/calendar/iso-date';

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
-import AddButton from '@/components/ui/add-button';
-import CategoryDialog from '@/components/ui/category-dialog';
-import DraggableList from '@/components/ui/draggable-list';
-import EmptyState from '@/components/ui/empty-state';
-import Loaded from '@/components/ui/loaded';
-import Screen from '@/components/ui/screen';
-import TopBar from '@/components/ui/top-bar';
+import CategoryDialog from '@/components/ui/dialog/category-dialog';
+import AddButton from '@/components/ui/list/add-button';
+import DraggableList from '@/components/ui/list/draggable-list';
+import EmptyState from '@/components/ui/list/empty-state';
+import Loaded from '@/components/ui/screen/loaded';
+import Screen from '@/components/ui/screen/screen';
+import TopBar from '@/components/ui/screen/top-bar';
 import type { Category } from '@/domain/records/kinds';
 import { useCategories } from '@/hooks/days/use-categories';
 import { useAction } from '@/hooks/use-action';

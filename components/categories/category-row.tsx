@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import DragHandle, { DRAG_HANDLE_INSET } from '@/components/ui/drag-handle';
 import Icon from '@/components/ui/icon';
 import IconButton from '@/components/ui/icon-button';
-import Page from '@/components/ui/page';
-import SwipeRow from '@/components/ui/swipe-row';
+import DragHandle, { DRAG_HANDLE_INSET } from '@/components/ui/list/drag-handle';
+import SwipeRow from '@/components/ui/list/swipe-row';
+import Page from '@/components/ui/page/page';
 import Text from '@/components/ui/text';
 import { SIZE, SPACE } from '@/constants/tokens';
 import type { Category } from '@/domain/records/kinds';

@@ -1,6 +1,6 @@
-import Row from '@/components/ui/row';
-import ScrollScreen from '@/components/ui/scroll-screen';
-import Section from '@/components/ui/section';
+import Row from '@/components/ui/list/row';
+import Section from '@/components/ui/list/section';
+import ScrollScreen from '@/components/ui/screen/scroll-screen';
 import { useSyncStatus } from '@/hooks/cloud/use-sync-status';
 import { useLanguage } from '@/hooks/use-language';
 

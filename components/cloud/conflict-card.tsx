@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import Button from '@/components/ui/button';
-import Page from '@/components/ui/page';
+import Page from '@/components/ui/page/page';
 import Text from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
 import { useNavigator } from '@/hooks/navigation/use-navigator';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import Icon from '@/components/ui/icon';
-import Page from '@/components/ui/page';
+import Page from '@/components/ui/page/page';
 import Text from '@/components/ui/text';
 import { SIZE, SPACE } from '@/constants/tokens';
 import { useSyncStatus } from '@/hooks/cloud/use-sync-status';

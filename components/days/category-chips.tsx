@@ -1,4 +1,4 @@
-import Chip from '@/components/ui/chip';
+import Chip from '@/components/ui/form/chip';
 import { accentOf } from '@/constants/theme';
 import { useCategories } from '@/hooks/days/use-categories';
 import { useTheme } from '@/hooks/use-theme';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import CategoryDialog from '@/components/ui/category-dialog';
-import Chip from '@/components/ui/chip';
-import DisclosureRow from '@/components/ui/disclosure-row';
+import CategoryDialog from '@/components/ui/dialog/category-dialog';
+import Chip from '@/components/ui/form/chip';
+import DisclosureRow from '@/components/ui/form/disclosure-row';
 import Wrap from '@/components/ui/wrap';
 import { SPACE } from '@/constants/tokens';
 import { useCategory } from '@/hooks/days/use-categories';

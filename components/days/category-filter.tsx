@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import Button from '@/components/ui/button';
-import Chip from '@/components/ui/chip';
+import Chip from '@/components/ui/form/chip';
 import IconButton from '@/components/ui/icon-button';
 import { SIZE, SPACE } from '@/constants/tokens';
 import { ALL_CATEGORIES, UNCATEGORISED } from '@/domain/days/list';

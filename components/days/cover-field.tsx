@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import ActionSheet from '@/components/ui/action-sheet';
+import ActionSheet from '@/components/ui/dialog/action-sheet';
 import Icon from '@/components/ui/icon';
+import Row from '@/components/ui/list/row';
 import Photo from '@/components/ui/photo';
-import Row from '@/components/ui/row';
 import { SIZE } from '@/constants/tokens';
 import { useLanguage } from '@/hooks/use-language';
 

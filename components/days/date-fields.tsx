@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 
 import DateField from '@/components/ui/calendar/date-field';
-import SwitchRow from '@/components/ui/switch-row';
+import SwitchRow from '@/components/ui/form/switch-row';
 import type { IsoDate } from '@/domain/calendar/iso-date';
 import { buildDateFields } from '@/domain/days/edit-date';
 import { useLanguage } from '@/hooks/use-language';

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import BigNumber from '@/components/ui/big-number';
-import { DRAG_HANDLE_INSET } from '@/components/ui/drag-handle';
 import Icon from '@/components/ui/icon';
-import Page from '@/components/ui/page';
+import { DRAG_HANDLE_INSET } from '@/components/ui/list/drag-handle';
+import BigNumber from '@/components/ui/page/big-number';
+import Page from '@/components/ui/page/page';
 import Photo from '@/components/ui/photo';
 import Text from '@/components/ui/text';
 import { SIZE, SPACE } from '@/constants/tokens';

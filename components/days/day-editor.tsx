@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
-import EditorScreen from '@/components/ui/editor-screen';
-import FormNote from '@/components/ui/form-note';
-import FormTitle from '@/components/ui/form-title';
-import Lines from '@/components/ui/lines';
-import Section from '@/components/ui/section';
+import FormNote from '@/components/ui/form/form-note';
+import FormTitle from '@/components/ui/form/form-title';
+import Section from '@/components/ui/list/section';
+import Lines from '@/components/ui/page/lines';
+import EditorScreen from '@/components/ui/screen/editor-screen';
 import type { Unstamped } from '@/domain/records/kinds';
 import { useCategory } from '@/hooks/days/use-categories';
 import { usePhotoPicker } from '@/hooks/photos/use-photo-picker';

@@ -1,7 +1,7 @@
-import AddButton from '@/components/ui/add-button';
-import Loaded from '@/components/ui/loaded';
-import PageList from '@/components/ui/page-list';
-import Screen from '@/components/ui/screen';
+import AddButton from '@/components/ui/list/add-button';
+import PageList from '@/components/ui/list/page-list';
+import Loaded from '@/components/ui/screen/loaded';
+import Screen from '@/components/ui/screen/screen';
 import { ALL_CATEGORIES, type DaySummary } from '@/domain/days/list';
 import { useDayFilter } from '@/hooks/days/use-day-filter';
 import { useVisibleDays } from '@/hooks/days/use-visible-days';

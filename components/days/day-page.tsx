@@ -1,13 +1,13 @@
 import { StyleSheet } from 'react-native';
 
-import BreakdownFigures from '@/components/ui/breakdown-figures';
-import Lines from '@/components/ui/lines';
-import NoteText from '@/components/ui/note-text';
-import Page from '@/components/ui/page';
-import PageHeading from '@/components/ui/page-heading';
+import Row from '@/components/ui/list/row';
+import BreakdownFigures from '@/components/ui/page/breakdown-figures';
+import Lines from '@/components/ui/page/lines';
+import NoteText from '@/components/ui/page/note-text';
+import Page from '@/components/ui/page/page';
+import PageHeading from '@/components/ui/page/page-heading';
+import Ruled from '@/components/ui/page/ruled';
 import Photo from '@/components/ui/photo';
-import Row from '@/components/ui/row';
-import Ruled from '@/components/ui/ruled';
 import { SPACE } from '@/constants/tokens';
 import { countDay } from '@/domain/days/count';
 import type { Day } from '@/domain/records/kinds';

@@ -1,5 +1,5 @@
-import DragHandle from '@/components/ui/drag-handle';
-import ItemSwipeRow from '@/components/ui/item-swipe-row';
+import DragHandle from '@/components/ui/list/drag-handle';
+import ItemSwipeRow from '@/components/ui/list/item-swipe-row';
 import { countDay } from '@/domain/days/count';
 import type { DaySummary } from '@/domain/days/list';
 import { useCategory } from '@/hooks/days/use-categories';

@@ -1,7 +1,7 @@
+import MenuButton from '@/components/ui/dialog/menu-button';
 import IconButton from '@/components/ui/icon-button';
-import MenuButton from '@/components/ui/menu-button';
-import SearchButton from '@/components/ui/search-button';
-import TabHeader from '@/components/ui/tab-header';
+import SearchButton from '@/components/ui/screen/search-button';
+import TabHeader from '@/components/ui/screen/tab-header';
 import { useOpenArchive } from '@/hooks/lock/use-open-archive';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
 import { useLanguage } from '@/hooks/use-language';

@@ -1,4 +1,4 @@
-import ItemGate from '@/components/ui/item-gate';
+import ItemGate from '@/components/ui/screen/item-gate';
 import { useCloseDayDetail } from '@/hooks/days/use-close-day-detail';
 
 import DayEditor from './day-editor';

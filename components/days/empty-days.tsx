@@ -1,6 +1,6 @@
-import EmptyState from '@/components/ui/empty-state';
-import ImportLink from '@/components/ui/import-link';
 import { KIND_ICONS } from '@/components/ui/kind-icons';
+import EmptyState from '@/components/ui/list/empty-state';
+import ImportLink from '@/components/ui/list/import-link';
 import { useLanguage } from '@/hooks/use-language';
 
 export default function EmptyDays({ isFiltered }: { readonly isFiltered: boolean }) {

@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 
 import OptionGrid from '@/components/ui/calendar/option-grid';
 import YearGrid from '@/components/ui/calendar/year-grid';
-import Ruled from '@/components/ui/ruled';
+import Ruled from '@/components/ui/page/ruled';
 import Wrap from '@/components/ui/wrap';
 import type { IsoDate } from '@/domain/calendar/iso-date';
 import {

@@ -1,8 +1,8 @@
 import { memo, useRef, useState } from 'react';
 import type { FlatList } from 'react-native';
 
-import DraggableList from '@/components/ui/draggable-list';
-import { closeOpenSwipeRow } from '@/components/ui/swipeable';
+import DraggableList from '@/components/ui/list/draggable-list';
+import { closeOpenSwipeRow } from '@/components/ui/list/swipeable';
 import type { DaySummary } from '@/domain/days/list';
 import { useScrollTarget } from '@/hooks/days/use-scroll-target';
 import { useAction } from '@/hooks/use-action';

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import Lines from '@/components/ui/lines';
-import Row from '@/components/ui/row';
-import Ruled from '@/components/ui/ruled';
+import Row from '@/components/ui/list/row';
+import Lines from '@/components/ui/page/lines';
+import Ruled from '@/components/ui/page/ruled';
 import Text from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
 import { nextMilestones } from '@/domain/days/milestones';

@@ -1,4 +1,4 @@
-import Row from '@/components/ui/row';
+import Row from '@/components/ui/list/row';
 import { daysBetween } from '@/domain/calendar/iso-date';
 import { anniversaryAt, type DatedDay } from '@/domain/days/anniversary';
 import type { DayCount } from '@/domain/days/count';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
-import DisclosureRow from '@/components/ui/disclosure-row';
-import ReminderNotice from '@/components/ui/reminder-notice';
-import SwitchRow from '@/components/ui/switch-row';
+import DisclosureRow from '@/components/ui/form/disclosure-row';
+import ReminderNotice from '@/components/ui/form/reminder-notice';
+import SwitchRow from '@/components/ui/form/switch-row';
 import { hasMilestones } from '@/domain/days/milestones';
 import { useLanguage } from '@/hooks/use-language';
 import { useSetting } from '@/hooks/use-setting';

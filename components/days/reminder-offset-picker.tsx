@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import OptionGrid from '@/components/ui/calendar/option-grid';
 import Button from '@/components/ui/button';
-import Chip from '@/components/ui/chip';
-import Dialog from '@/components/ui/dialog';
+import OptionGrid from '@/components/ui/calendar/option-grid';
+import Dialog from '@/components/ui/dialog/dialog';
+import Chip from '@/components/ui/form/chip';
 import Wrap from '@/components/ui/wrap';
 import { LIMITS } from '@/constants/limits';
 import { SPACE } from '@/constants/tokens';

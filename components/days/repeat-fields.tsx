@@ -1,6 +1,6 @@
-import ChoiceChips from '@/components/ui/choice-chips';
-import Row from '@/components/ui/row';
-import SwitchRow from '@/components/ui/switch-row';
+import ChoiceChips from '@/components/ui/form/choice-chips';
+import SwitchRow from '@/components/ui/form/switch-row';
+import Row from '@/components/ui/list/row';
 import {
   isEndOfShortLunarMonth,
   LONG_LUNAR_MONTH,

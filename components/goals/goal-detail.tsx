@@ -1,5 +1,5 @@
-import DetailScreen from '@/components/ui/detail-screen';
-import ItemGate from '@/components/ui/item-gate';
+import DetailScreen from '@/components/ui/screen/detail-screen';
+import ItemGate from '@/components/ui/screen/item-gate';
 
 import GoalPage from './goal-page';
 

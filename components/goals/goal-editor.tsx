@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 
 import DateField from '@/components/ui/calendar/date-field';
-import EditorScreen from '@/components/ui/editor-screen';
-import FormTitle from '@/components/ui/form-title';
-import Section from '@/components/ui/section';
+import FormTitle from '@/components/ui/form/form-title';
+import Section from '@/components/ui/list/section';
+import EditorScreen from '@/components/ui/screen/editor-screen';
 import type { Unstamped } from '@/domain/records/kinds';
 import { SCHEMAS } from '@/domain/records/schemas';
 import { useEditorForm } from '@/hooks/use-editor-form';

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import BigNumber from '@/components/ui/big-number';
-import Figures from '@/components/ui/figures';
-import Loaded from '@/components/ui/loaded';
-import Page from '@/components/ui/page';
-import PageHeading from '@/components/ui/page-heading';
-import Ruled from '@/components/ui/ruled';
+import BigNumber from '@/components/ui/page/big-number';
+import Figures from '@/components/ui/page/figures';
+import Page from '@/components/ui/page/page';
+import PageHeading from '@/components/ui/page/page-heading';
+import Ruled from '@/components/ui/page/ruled';
+import Loaded from '@/components/ui/screen/loaded';
 import Text from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
 import { monthStart, type IsoDate } from '@/domain/calendar/iso-date';

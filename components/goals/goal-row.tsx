@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import BigNumber from '@/components/ui/big-number';
-import ItemSwipeRow from '@/components/ui/item-swipe-row';
-import Page from '@/components/ui/page';
+import ItemSwipeRow from '@/components/ui/list/item-swipe-row';
+import BigNumber from '@/components/ui/page/big-number';
+import Page from '@/components/ui/page/page';
 import Text from '@/components/ui/text';
 import { SIZE, SPACE } from '@/constants/tokens';
 import { updateRecentCheckIns } from '@/domain/goals/check-in-changes';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import IconChoices from '@/components/ui/icon-choices';
+import IconChoices from '@/components/ui/form/icon-choices';
 import Text from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
 import { useLanguage } from '@/hooks/use-language';

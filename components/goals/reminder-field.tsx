@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import ReminderNotice from '@/components/ui/reminder-notice';
-import SwitchRow from '@/components/ui/switch-row';
-import TimeRow from '@/components/ui/time-row';
+import ReminderNotice from '@/components/ui/form/reminder-notice';
+import SwitchRow from '@/components/ui/form/switch-row';
+import TimeRow from '@/components/ui/form/time-row';
 import type { TimeOfDay } from '@/domain/calendar/local-time';
 import { useLanguage } from '@/hooks/use-language';
 

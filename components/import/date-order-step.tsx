@@ -1,7 +1,7 @@
 import Button from '@/components/ui/button';
-import EmptyState from '@/components/ui/empty-state';
-import Screen from '@/components/ui/screen';
-import TopBar from '@/components/ui/top-bar';
+import EmptyState from '@/components/ui/list/empty-state';
+import Screen from '@/components/ui/screen/screen';
+import TopBar from '@/components/ui/screen/top-bar';
 import type { DateOrder } from '@/domain/calendar/written-date';
 import type { DateOrderQuestion } from '@/domain/import/types';
 import { useLanguage } from '@/hooks/use-language';

@@ -1,4 +1,4 @@
-import ProgressDialog from '@/components/ui/progress-dialog';
+import ProgressDialog from '@/components/ui/dialog/progress-dialog';
 import { useImport } from '@/hooks/import/use-import';
 
 import DateOrderStep from './date-order-step';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Ruled from '@/components/ui/ruled';
+import Ruled from '@/components/ui/page/ruled';
 import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
 import { useTheme } from '@/hooks/use-theme';
 

@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import Button from '@/components/ui/button';
-import Row from '@/components/ui/row';
-import Screen from '@/components/ui/screen';
+import Row from '@/components/ui/list/row';
+import Screen from '@/components/ui/screen/screen';
+import TopBar from '@/components/ui/screen/top-bar';
 import Text from '@/components/ui/text';
 import TextScaleLimit from '@/components/ui/text-scale-limit';
-import TopBar from '@/components/ui/top-bar';
 import Wrap from '@/components/ui/wrap';
 import { MAX_BAR_TEXT_SCALE, SPACE } from '@/constants/tokens';
 import { useBottomInset } from '@/hooks/use-bottom-inset';

@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 
-import BigNumber from '@/components/ui/big-number';
-import ChoiceChips from '@/components/ui/choice-chips';
-import Lines from '@/components/ui/lines';
-import Page from '@/components/ui/page';
-import PageHeading from '@/components/ui/page-heading';
-import Row from '@/components/ui/row';
-import Ruled from '@/components/ui/ruled';
+import ChoiceChips from '@/components/ui/form/choice-chips';
+import Row from '@/components/ui/list/row';
+import BigNumber from '@/components/ui/page/big-number';
+import Lines from '@/components/ui/page/lines';
+import Page from '@/components/ui/page/page';
+import PageHeading from '@/components/ui/page/page-heading';
+import Ruled from '@/components/ui/page/ruled';
 import Text from '@/components/ui/text';
 import { DATE_CALENDARS, type ParseOptions } from '@/domain/import/types';
 import { useLanguage } from '@/hooks/use-language';

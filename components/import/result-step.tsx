@@ -1,8 +1,8 @@
 import Button from '@/components/ui/button';
-import EmptyState from '@/components/ui/empty-state';
-import FieldError from '@/components/ui/field-error';
-import Screen from '@/components/ui/screen';
-import TopBar from '@/components/ui/top-bar';
+import FieldError from '@/components/ui/form/field-error';
+import EmptyState from '@/components/ui/list/empty-state';
+import Screen from '@/components/ui/screen/screen';
+import TopBar from '@/components/ui/screen/top-bar';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
 import { useLanguage } from '@/hooks/use-language';
 import type { ImportResult } from '@/services/import/commit';

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 
 import Button from '@/components/ui/button';
-import Page from '@/components/ui/page';
-import PageHeading from '@/components/ui/page-heading';
-import Row from '@/components/ui/row';
-import ScrollScreen from '@/components/ui/scroll-screen';
+import Row from '@/components/ui/list/row';
+import Page from '@/components/ui/page/page';
+import PageHeading from '@/components/ui/page/page-heading';
+import ScrollScreen from '@/components/ui/screen/scroll-screen';
 import Text from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
 import { ImportError } from '@/domain/import/errors';

@@ -1,4 +1,4 @@
-import ItemGate from '@/components/ui/item-gate';
+import ItemGate from '@/components/ui/screen/item-gate';
 
 import MomentEditor from './moment-editor';
 

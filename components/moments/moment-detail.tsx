@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import DetailScreen from '@/components/ui/detail-screen';
-import ItemGate from '@/components/ui/item-gate';
-import NoteText from '@/components/ui/note-text';
-import Page from '@/components/ui/page';
-import PageHeading from '@/components/ui/page-heading';
-import ReminderNotice from '@/components/ui/reminder-notice';
-import Row from '@/components/ui/row';
-import Ruled from '@/components/ui/ruled';
+import ReminderNotice from '@/components/ui/form/reminder-notice';
+import Row from '@/components/ui/list/row';
+import NoteText from '@/components/ui/page/note-text';
+import Page from '@/components/ui/page/page';
+import PageHeading from '@/components/ui/page/page-heading';
+import Ruled from '@/components/ui/page/ruled';
+import DetailScreen from '@/components/ui/screen/detail-screen';
+import ItemGate from '@/components/ui/screen/item-gate';
 import { SPACE } from '@/constants/tokens';
 import { localTime } from '@/domain/calendar/local-time';
 import { soundOf } from '@/domain/moments/countdown';

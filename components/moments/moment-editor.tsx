@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 
-import EditorScreen from '@/components/ui/editor-screen';
-import FormNote from '@/components/ui/form-note';
-import FormTitle from '@/components/ui/form-title';
-import Section from '@/components/ui/section';
+import FormNote from '@/components/ui/form/form-note';
+import FormTitle from '@/components/ui/form/form-title';
+import Section from '@/components/ui/list/section';
+import EditorScreen from '@/components/ui/screen/editor-screen';
 import { isoInstant } from '@/domain/calendar/local-time';
 import { createMomentFormSchema } from '@/domain/moments/form-schema';
 import { createTargetInput } from '@/domain/moments/target-input';

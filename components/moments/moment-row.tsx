@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import Icon from '@/components/ui/icon';
-import ItemSwipeRow from '@/components/ui/item-swipe-row';
-import Page from '@/components/ui/page';
+import ItemSwipeRow from '@/components/ui/list/item-swipe-row';
+import Page from '@/components/ui/page/page';
 import Text from '@/components/ui/text';
 import { SIZE, SPACE } from '@/constants/tokens';
 import { localTime } from '@/domain/calendar/local-time';

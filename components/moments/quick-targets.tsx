@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
-import Chip from '@/components/ui/chip';
+import Chip from '@/components/ui/form/chip';
 import { MINUTE_MS, SECOND_MS } from '@/constants/time';
 import { SPACE } from '@/constants/tokens';
 import { floorInstant } from '@/domain/calendar/local-time';

@@ -1,6 +1,6 @@
 import { StyleSheet, TextInput } from 'react-native';
 
-import Row from '@/components/ui/row';
+import Row from '@/components/ui/list/row';
 import { getScaledType } from '@/constants/theme';
 import { FONTS, RADIUS, SIZE, SPACE } from '@/constants/tokens';
 import { useLanguage } from '@/hooks/use-language';

@@ -1,5 +1,5 @@
-import ChoiceChips from '@/components/ui/choice-chips';
-import Row from '@/components/ui/row';
+import ChoiceChips from '@/components/ui/form/choice-chips';
+import Row from '@/components/ui/list/row';
 import { MOMENT_SOUNDS, type MomentSound } from '@/constants/sounds';
 import { soundOf } from '@/domain/moments/countdown';
 import { useLanguage } from '@/hooks/use-language';

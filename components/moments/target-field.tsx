@@ -1,7 +1,7 @@
 import DateField from '@/components/ui/calendar/date-field';
-import FieldError from '@/components/ui/field-error';
-import ReminderNotice from '@/components/ui/reminder-notice';
-import TimeRow from '@/components/ui/time-row';
+import FieldError from '@/components/ui/form/field-error';
+import ReminderNotice from '@/components/ui/form/reminder-notice';
+import TimeRow from '@/components/ui/form/time-row';
 import {
   createTargetInput,
   parseTargetFields,

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import BigNumber from '@/components/ui/big-number';
 import Button from '@/components/ui/button';
-import FieldError from '@/components/ui/field-error';
-import Loading from '@/components/ui/loading';
-import Page from '@/components/ui/page';
+import FieldError from '@/components/ui/form/field-error';
+import BigNumber from '@/components/ui/page/big-number';
+import Page from '@/components/ui/page/page';
+import Loading from '@/components/ui/screen/loading';
 import Text from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
 import { useAnnouncement } from '@/hooks/use-announcement';

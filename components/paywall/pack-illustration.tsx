@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import Icon from '@/components/ui/icon';
-import Page from '@/components/ui/page';
+import Page from '@/components/ui/page/page';
 import { ACCENTS, SIZE, SPACE } from '@/constants/tokens';
 import { useTheme } from '@/hooks/use-theme';
 

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 
 import Button from '@/components/ui/button';
-import Loaded from '@/components/ui/loaded';
-import Page from '@/components/ui/page';
-import Row from '@/components/ui/row';
-import ScrollScreen from '@/components/ui/scroll-screen';
-import Section from '@/components/ui/section';
+import Row from '@/components/ui/list/row';
+import Section from '@/components/ui/list/section';
+import Page from '@/components/ui/page/page';
+import Loaded from '@/components/ui/screen/loaded';
+import ScrollScreen from '@/components/ui/screen/scroll-screen';
 import Text from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
 import { useNavigator } from '@/hooks/navigation/use-navigator';

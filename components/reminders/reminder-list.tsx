@@ -1,6 +1,6 @@
 import { FlatList, StyleSheet } from 'react-native';
 
-import Section from '@/components/ui/section';
+import Section from '@/components/ui/list/section';
 import Text from '@/components/ui/text';
 import { LIMITS } from '@/constants/limits';
 import { SPACE } from '@/constants/tokens';

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import Icon from '@/components/ui/icon';
 import { KIND_ICONS } from '@/components/ui/kind-icons';
-import Ruled from '@/components/ui/ruled';
+import Ruled from '@/components/ui/page/ruled';
 import Text from '@/components/ui/text';
 import Touch from '@/components/ui/touch';
 import { SIZE, SPACE } from '@/constants/tokens';

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import EmptyState from '@/components/ui/empty-state';
-import ReminderNotice from '@/components/ui/reminder-notice';
-import Section from '@/components/ui/section';
+import ReminderNotice from '@/components/ui/form/reminder-notice';
+import EmptyState from '@/components/ui/list/empty-state';
+import Section from '@/components/ui/list/section';
 import { SPACE } from '@/constants/tokens';
 import { useNotificationPermission } from '@/hooks/reminders/use-notification-permission';
 import { useLanguage } from '@/hooks/use-language';

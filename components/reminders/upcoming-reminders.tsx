@@ -1,6 +1,6 @@
-import Loaded from '@/components/ui/loaded';
-import Screen from '@/components/ui/screen';
-import TopBar from '@/components/ui/top-bar';
+import Loaded from '@/components/ui/screen/loaded';
+import Screen from '@/components/ui/screen/screen';
+import TopBar from '@/components/ui/screen/top-bar';
 import { useUpcomingReminders } from '@/hooks/reminders/use-upcoming-reminders';
 import { useLanguage } from '@/hooks/use-language';
 

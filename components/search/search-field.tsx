@@ -2,7 +2,7 @@ import { StyleSheet, TextInput } from 'react-native';
 
 import Icon from '@/components/ui/icon';
 import IconButton from '@/components/ui/icon-button';
-import Page from '@/components/ui/page';
+import Page from '@/components/ui/page/page';
 import { getScaledType } from '@/constants/theme';
 import { SIZE, SPACE, TYPE } from '@/constants/tokens';
 import { withoutNul } from '@/domain/text';

@@ -1,14 +1,14 @@
-import EmptyState from '@/components/ui/empty-state';
-import Loaded from '@/components/ui/loaded';
-import Row from '@/components/ui/row';
-import ScrollScreen from '@/components/ui/scroll-screen';
-import Section from '@/components/ui/section';
+import EmptyState from '@/components/ui/list/empty-state';
+import Row from '@/components/ui/list/row';
+import Section from '@/components/ui/list/section';
+import Loaded from '@/components/ui/screen/loaded';
+import ScrollScreen from '@/components/ui/screen/scroll-screen';
 import { useLanguage } from '@/hooks/use-language';
 import { useSearch } from '@/hooks/use-search';
 import type { Found } from '@/services/search';
 
-import SearchResultRow from './search-result-row';
 import SearchField from './search-field';
+import SearchResultRow from './search-result-row';
 
 export default function SearchPage() {
   const { t } = useLanguage();

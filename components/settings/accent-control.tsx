@@ -1,5 +1,5 @@
-import AccentSwatches from '@/components/ui/accent-swatches';
-import Ruled from '@/components/ui/ruled';
+import AccentSwatches from '@/components/ui/form/accent-swatches';
+import Ruled from '@/components/ui/page/ruled';
 
 export default function AccentControl() {
   return (

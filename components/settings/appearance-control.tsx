@@ -1,5 +1,5 @@
-import ChoiceChips from '@/components/ui/choice-chips';
-import Ruled from '@/components/ui/ruled';
+import ChoiceChips from '@/components/ui/form/choice-chips';
+import Ruled from '@/components/ui/page/ruled';
 import { APPEARANCES } from '@/domain/settings';
 import { useLanguage } from '@/hooks/use-language';
 import { useChangeSettings, useSetting } from '@/hooks/use-setting';

@@ -1,5 +1,5 @@
 import Icon from '@/components/ui/icon';
-import Row from '@/components/ui/row';
+import Row from '@/components/ui/list/row';
 import { SIZE } from '@/constants/tokens';
 import { useIsLocked } from '@/hooks/lock/use-is-locked';
 import { useOpenArchive } from '@/hooks/lock/use-open-archive';

@@ -1,4 +1,4 @@
-import SwitchRow from '@/components/ui/switch-row';
+import SwitchRow from '@/components/ui/form/switch-row';
 import { useIsPasscodeMissing } from '@/hooks/lock/use-is-passcode-missing';
 import { useAction } from '@/hooks/use-action';
 import { useLanguage } from '@/hooks/use-language';

@@ -1,11 +1,11 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import SizedBackdrop from '@/components/ui/backdrop/sized-backdrop';
-import { usePlayState } from '@/components/ui/backdrop/use-play-state';
-import ScrollScreen from '@/components/ui/scroll-screen';
-import Section from '@/components/ui/section';
-import ThumbnailRadio from '@/components/ui/thumbnail-radio';
+import SizedBackdrop from '@/components/backdrop/sized-backdrop';
+import { usePlayState } from '@/components/backdrop/use-play-state';
+import ThumbnailRadio from '@/components/ui/form/thumbnail-radio';
+import Section from '@/components/ui/list/section';
+import ScrollScreen from '@/components/ui/screen/scroll-screen';
 import { SIZE, SPACE } from '@/constants/tokens';
 import { BACKGROUNDS } from '@/domain/settings';
 import { useLanguage } from '@/hooks/use-language';

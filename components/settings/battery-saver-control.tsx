@@ -1,4 +1,4 @@
-import SwitchRow from '@/components/ui/switch-row';
+import SwitchRow from '@/components/ui/form/switch-row';
 import { useLanguage } from '@/hooks/use-language';
 import { useChangeSettings, useSetting } from '@/hooks/use-setting';
 

@@ -1,5 +1,5 @@
-import ProgressDialog from '@/components/ui/progress-dialog';
-import Row from '@/components/ui/row';
+import ProgressDialog from '@/components/ui/dialog/progress-dialog';
+import Row from '@/components/ui/list/row';
 import { useAction } from '@/hooks/use-action';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useLanguage } from '@/hooks/use-language';

@@ -1,4 +1,4 @@
-import Row from '@/components/ui/row';
+import Row from '@/components/ui/list/row';
 import { useSyncStatus } from '@/hooks/cloud/use-sync-status';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
 

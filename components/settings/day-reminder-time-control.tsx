@@ -1,5 +1,5 @@
-import ReminderDelayNotice from '@/components/ui/reminder-delay-notice';
-import TimeRow from '@/components/ui/time-row';
+import ReminderDelayNotice from '@/components/ui/form/reminder-delay-notice';
+import TimeRow from '@/components/ui/form/time-row';
 import { useLanguage } from '@/hooks/use-language';
 import { useChangeSettings, useSetting } from '@/hooks/use-setting';
 

@@ -1,5 +1,5 @@
-import SwitchRow from '@/components/ui/switch-row';
-import TimeRow from '@/components/ui/time-row';
+import SwitchRow from '@/components/ui/form/switch-row';
+import TimeRow from '@/components/ui/form/time-row';
 import { useLanguage } from '@/hooks/use-language';
 import { useChangeSettings, useSetting } from '@/hooks/use-setting';
 

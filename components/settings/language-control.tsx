@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import Button from '@/components/ui/button';
-import Dialog from '@/components/ui/dialog';
-import Lines from '@/components/ui/lines';
-import RadioRow from '@/components/ui/radio-row';
-import Row from '@/components/ui/row';
+import Dialog from '@/components/ui/dialog/dialog';
+import RadioRow from '@/components/ui/form/radio-row';
+import Row from '@/components/ui/list/row';
+import Lines from '@/components/ui/page/lines';
 import { LANGUAGE_CHOICES, type Settings } from '@/domain/settings';
 import { useLanguage } from '@/hooks/use-language';
 import { useChangeSettings, useSetting } from '@/hooks/use-setting';

@@ -1,4 +1,4 @@
-import ScrollScreen from '@/components/ui/scroll-screen';
+import ScrollScreen from '@/components/ui/screen/scroll-screen';
 import { useLanguage } from '@/hooks/use-language';
 
 import SettingsGroups from './settings-groups';

@@ -1,5 +1,5 @@
-import ReminderNotice from '@/components/ui/reminder-notice';
-import SwitchRow from '@/components/ui/switch-row';
+import ReminderNotice from '@/components/ui/form/reminder-notice';
+import SwitchRow from '@/components/ui/form/switch-row';
 import { useLanguage } from '@/hooks/use-language';
 import { useChangeSettings, useSetting } from '@/hooks/use-setting';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import Row from '@/components/ui/row';
+import Row from '@/components/ui/list/row';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
 import { useOwnership } from '@/hooks/pack/use-ownership';
 import { useAction } from '@/hooks/use-action';

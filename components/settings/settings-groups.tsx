@@ -1,6 +1,6 @@
 import { useDeferredValue, type ComponentType } from 'react';
 
-import Section from '@/components/ui/section';
+import Section from '@/components/ui/list/section';
 import { useLanguage } from '@/hooks/use-language';
 import type { TextKey } from '@/services/language/translate';
 

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 
-import Screen from '@/components/ui/screen';
-import Section from '@/components/ui/section';
-import TabHeader from '@/components/ui/tab-header';
+import Section from '@/components/ui/list/section';
+import Screen from '@/components/ui/screen/screen';
+import TabHeader from '@/components/ui/screen/tab-header';
 import { SPACE } from '@/constants/tokens';
 import { useLanguage } from '@/hooks/use-language';
 import { useSetting } from '@/hooks/use-setting';

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import Chip from '@/components/ui/chip';
-import RadioRow from '@/components/ui/radio-row';
-import Ruled from '@/components/ui/ruled';
-import ScrollScreen from '@/components/ui/scroll-screen';
-import Section from '@/components/ui/section';
-import SwitchRow from '@/components/ui/switch-row';
+import Chip from '@/components/ui/form/chip';
+import RadioRow from '@/components/ui/form/radio-row';
+import SwitchRow from '@/components/ui/form/switch-row';
+import Section from '@/components/ui/list/section';
+import Ruled from '@/components/ui/page/ruled';
+import ScrollScreen from '@/components/ui/screen/scroll-screen';
 import Wrap from '@/components/ui/wrap';
 import { CUES, SOUND_PACKS, type SoundPack } from '@/constants/sounds';
 import { useAction } from '@/hooks/use-action';

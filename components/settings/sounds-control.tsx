@@ -1,4 +1,4 @@
-import Row from '@/components/ui/row';
+import Row from '@/components/ui/list/row';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
 import { useLanguage } from '@/hooks/use-language';
 import { useSetting } from '@/hooks/use-setting';

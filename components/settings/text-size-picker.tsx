@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import PreviewPage from '@/components/ui/preview-page';
-import RadioRow from '@/components/ui/radio-row';
-import ScrollScreen from '@/components/ui/scroll-screen';
-import Section from '@/components/ui/section';
+import RadioRow from '@/components/ui/form/radio-row';
+import Section from '@/components/ui/list/section';
+import PreviewPage from '@/components/ui/page/preview-page';
+import ScrollScreen from '@/components/ui/screen/scroll-screen';
 import { TEXT_SCALES } from '@/domain/settings';
 import { useLanguage } from '@/hooks/use-language';
 import { useChangeSettings, useSetting } from '@/hooks/use-setting';

@@ -1,4 +1,4 @@
-import Row from '@/components/ui/row';
+import Row from '@/components/ui/list/row';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
 import { useTrashCount } from '@/hooks/trash/use-trash';
 import { useLanguage } from '@/hooks/use-language';

@@ -1,4 +1,4 @@
-import Row from '@/components/ui/row';
+import Row from '@/components/ui/list/row';
 import { APP_VERSION } from '@/constants/release';
 import { useLanguage } from '@/hooks/use-language';
 

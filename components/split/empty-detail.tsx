@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import Page from '@/components/ui/page';
-import Screen from '@/components/ui/screen';
+import Page from '@/components/ui/page/page';
+import Screen from '@/components/ui/screen/screen';
 import Text from '@/components/ui/text';
 import { SIZE, SPACE } from '@/constants/tokens';
 import type { ItemKind } from '@/domain/records/kinds';

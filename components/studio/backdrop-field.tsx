@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import SizedBackdrop from '@/components/ui/backdrop/sized-backdrop';
+import SizedBackdrop from '@/components/backdrop/sized-backdrop';
+import Ruled from '@/components/ui/page/ruled';
 import Photo from '@/components/ui/photo';
-import Ruled from '@/components/ui/ruled';
 import Text from '@/components/ui/text';
 import Wrap from '@/components/ui/wrap';
 import { SPACE } from '@/constants/tokens';

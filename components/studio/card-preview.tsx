@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import CardView from '@/components/ui/card/card-view';
+import CardView from '@/components/card/card-view';
 import { CARD_SIZE } from '@/constants/cards';
 import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
 import { useColumnWidth } from '@/hooks/navigation/use-split-pane';

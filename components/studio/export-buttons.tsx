@@ -1,5 +1,5 @@
+import CardCapture from '@/components/card/card-capture';
 import Button from '@/components/ui/button';
-import CardCapture from '@/components/ui/card/card-capture';
 import Wrap from '@/components/ui/wrap';
 import type { ItemRef } from '@/domain/records/kinds';
 import { useCardExport } from '@/hooks/cards/use-card-export';

@@ -1,10 +1,10 @@
 import { useWindowDimensions } from 'react-native';
 
-import ChoiceChips from '@/components/ui/choice-chips';
-import Loaded from '@/components/ui/loaded';
-import Row from '@/components/ui/row';
-import ScrollScreen from '@/components/ui/scroll-screen';
-import Section from '@/components/ui/section';
+import ChoiceChips from '@/components/ui/form/choice-chips';
+import Row from '@/components/ui/list/row';
+import Section from '@/components/ui/list/section';
+import Loaded from '@/components/ui/screen/loaded';
+import ScrollScreen from '@/components/ui/screen/scroll-screen';
 import type { CardOptions } from '@/domain/cards/style';
 import { CARD_LAYOUTS, type Item, type ItemKind } from '@/domain/records/kinds';
 import { useCard } from '@/hooks/cards/use-card';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import Ruled from '@/components/ui/ruled';
-import SwatchGroup from '@/components/ui/swatch-group';
+import SwatchGroup from '@/components/ui/form/swatch-group';
+import Ruled from '@/components/ui/page/ruled';
 import Text from '@/components/ui/text';
 import { CARD_TEXT_COLORS } from '@/constants/cards';
 import { PALETTES } from '@/constants/tokens';

@@ -1,6 +1,6 @@
 import Icon from '@/components/ui/icon';
-import Row from '@/components/ui/row';
-import Section from '@/components/ui/section';
+import Row from '@/components/ui/list/row';
+import Section from '@/components/ui/list/section';
 import { useOpenDraft } from '@/hooks/timeline/use-open-draft';
 import { useLanguage } from '@/hooks/use-language';
 import { useQuery } from '@/hooks/use-query';

@@ -1,4 +1,4 @@
-import ItemGate from '@/components/ui/item-gate';
+import ItemGate from '@/components/ui/screen/item-gate';
 import type { Entry } from '@/domain/records/kinds';
 import { useQuery } from '@/hooks/use-query';
 import { readDrafts, type EntryDraft } from '@/services/timeline/drafts';

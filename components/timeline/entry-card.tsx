@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import DateHeading from '@/components/ui/date-heading';
-import ItemSwipeRow from '@/components/ui/item-swipe-row';
-import NoteText from '@/components/ui/note-text';
-import Page from '@/components/ui/page';
+import ItemSwipeRow from '@/components/ui/list/item-swipe-row';
+import DateHeading from '@/components/ui/page/date-heading';
+import NoteText from '@/components/ui/page/note-text';
+import Page from '@/components/ui/page/page';
 import Touch from '@/components/ui/touch';
 import { SPACE } from '@/constants/tokens';
 import { useOpenItem } from '@/hooks/navigation/use-open-item';

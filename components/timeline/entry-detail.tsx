@@ -1,9 +1,9 @@
-import DateHeading from '@/components/ui/date-heading';
-import DetailScreen from '@/components/ui/detail-screen';
-import ItemGate from '@/components/ui/item-gate';
-import NoteText from '@/components/ui/note-text';
-import Page from '@/components/ui/page';
-import Section from '@/components/ui/section';
+import Section from '@/components/ui/list/section';
+import DateHeading from '@/components/ui/page/date-heading';
+import NoteText from '@/components/ui/page/note-text';
+import Page from '@/components/ui/page/page';
+import DetailScreen from '@/components/ui/screen/detail-screen';
+import ItemGate from '@/components/ui/screen/item-gate';
 import type { Entry } from '@/domain/records/kinds';
 import { useTimelines } from '@/hooks/timeline/use-timelines';
 import { useAction } from '@/hooks/use-action';

@@ -2,12 +2,12 @@ import { useEffect, useState } from 'react';
 import { Controller } from 'react-hook-form';
 
 import DateField from '@/components/ui/calendar/date-field';
-import EditorScreen from '@/components/ui/editor-screen';
-import FieldError from '@/components/ui/field-error';
-import NoteField from '@/components/ui/note-field';
-import Row from '@/components/ui/row';
-import Ruled from '@/components/ui/ruled';
-import Section from '@/components/ui/section';
+import FieldError from '@/components/ui/form/field-error';
+import NoteField from '@/components/ui/form/note-field';
+import Row from '@/components/ui/list/row';
+import Section from '@/components/ui/list/section';
+import Ruled from '@/components/ui/page/ruled';
+import EditorScreen from '@/components/ui/screen/editor-screen';
 import { LIMITS } from '@/constants/limits';
 import * as fieldRules from '@/domain/records/fields';
 import { SCHEMAS } from '@/domain/records/schemas';

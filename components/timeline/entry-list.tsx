@@ -2,8 +2,8 @@ import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ADD_BUTTON_ROOM } from '@/components/ui/add-button';
-import { closeOpenSwipeRow } from '@/components/ui/swipeable';
+import { ADD_BUTTON_ROOM } from '@/components/ui/list/add-button';
+import { closeOpenSwipeRow } from '@/components/ui/list/swipeable';
 import { SPACE } from '@/constants/tokens';
 import { dateParts } from '@/domain/calendar/iso-date';
 import { useDefaultDetail } from '@/hooks/navigation/use-split-pane';

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import BigNumber from '@/components/ui/big-number';
-import Loaded from '@/components/ui/loaded';
+import Row from '@/components/ui/list/row';
+import Section from '@/components/ui/list/section';
+import BigNumber from '@/components/ui/page/big-number';
+import Ruled from '@/components/ui/page/ruled';
 import Photo from '@/components/ui/photo';
-import Row from '@/components/ui/row';
-import Ruled from '@/components/ui/ruled';
-import Section from '@/components/ui/section';
+import Loaded from '@/components/ui/screen/loaded';
 import Text from '@/components/ui/text';
 import Touch from '@/components/ui/touch';
 import { FONTS, SIZE, SPACE } from '@/constants/tokens';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import ActionSheet, { type MenuAction } from '@/components/ui/action-sheet';
+import ActionSheet, { type MenuAction } from '@/components/ui/dialog/action-sheet';
 import Icon from '@/components/ui/icon';
+import Row from '@/components/ui/list/row';
 import Photo from '@/components/ui/photo';
-import Row from '@/components/ui/row';
 import Touch from '@/components/ui/touch';
 import { LIMITS } from '@/constants/limits';
 import { RADIUS, SIZE, SPACE } from '@/constants/tokens';

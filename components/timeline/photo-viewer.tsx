@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
 import IconButton from '@/components/ui/icon-button';
-import ItemGate from '@/components/ui/item-gate';
+import ItemGate from '@/components/ui/screen/item-gate';
 import Text from '@/components/ui/text';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useNavigator } from '@/hooks/navigation/use-navigator';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import Dialog from '@/components/ui/dialog';
+import Dialog from '@/components/ui/dialog/dialog';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useLanguage } from '@/hooks/use-language';

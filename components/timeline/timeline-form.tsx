@@ -2,10 +2,10 @@ import { useEffect, useState } from 'react';
 import { Controller } from 'react-hook-form';
 
 import Button from '@/components/ui/button';
-import DialogActions from '@/components/ui/dialog-actions';
-import FieldError from '@/components/ui/field-error';
-import FormTitle from '@/components/ui/form-title';
-import IconChoices from '@/components/ui/icon-choices';
+import DialogActions from '@/components/ui/dialog/dialog-actions';
+import FieldError from '@/components/ui/form/field-error';
+import FormTitle from '@/components/ui/form/form-title';
+import IconChoices from '@/components/ui/form/icon-choices';
 import Text from '@/components/ui/text';
 import { SCHEMAS } from '@/domain/records/schemas';
 import { useOwnership } from '@/hooks/pack/use-ownership';

@@ -1,12 +1,12 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
-import AddButton, { ADD_BUTTON_ROOM } from '@/components/ui/add-button';
-import EmptyState from '@/components/ui/empty-state';
-import ImportLink from '@/components/ui/import-link';
-import Loaded from '@/components/ui/loaded';
-import Screen from '@/components/ui/screen';
-import SearchButton from '@/components/ui/search-button';
-import TabHeader from '@/components/ui/tab-header';
+import AddButton, { ADD_BUTTON_ROOM } from '@/components/ui/list/add-button';
+import EmptyState from '@/components/ui/list/empty-state';
+import ImportLink from '@/components/ui/list/import-link';
+import Loaded from '@/components/ui/screen/loaded';
+import Screen from '@/components/ui/screen/screen';
+import SearchButton from '@/components/ui/screen/search-button';
+import TabHeader from '@/components/ui/screen/tab-header';
 import { SPACE } from '@/constants/tokens';
 import { DEFAULT_TIMELINE_ID } from '@/domain/records/ids';
 import { useNavigator } from '@/hooks/navigation/use-navigator';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import Button from '@/components/ui/button';
-import Dialog from '@/components/ui/dialog';
-import Lines from '@/components/ui/lines';
-import Row from '@/components/ui/row';
+import Dialog from '@/components/ui/dialog/dialog';
+import Row from '@/components/ui/list/row';
+import Lines from '@/components/ui/page/lines';
 import { useAction } from '@/hooks/use-action';
 import { useLanguage } from '@/hooks/use-language';
 import { useNotice } from '@/hooks/use-notice';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import ActionSheet from '@/components/ui/action-sheet';
+import ActionSheet from '@/components/ui/dialog/action-sheet';
 import Icon, { iconNamed } from '@/components/ui/icon';
-import Row from '@/components/ui/row';
+import Row from '@/components/ui/list/row';
 import { SIZE } from '@/constants/tokens';
 import { useTimelines } from '@/hooks/timeline/use-timelines';
 import { useLanguage } from '@/hooks/use-language';

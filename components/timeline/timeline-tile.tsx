@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import BigNumber from '@/components/ui/big-number';
 import Icon, { iconNamed } from '@/components/ui/icon';
-import Page from '@/components/ui/page';
+import BigNumber from '@/components/ui/page/big-number';
+import Page from '@/components/ui/page/page';
 import Photo from '@/components/ui/photo';
 import Text from '@/components/ui/text';
 import Touch from '@/components/ui/touch';

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import AddButton from '@/components/ui/add-button';
-import EmptyState from '@/components/ui/empty-state';
 import { iconNamed } from '@/components/ui/icon';
 import IconButton from '@/components/ui/icon-button';
-import ImportLink from '@/components/ui/import-link';
-import Loaded from '@/components/ui/loaded';
-import Screen from '@/components/ui/screen';
-import SearchButton from '@/components/ui/search-button';
-import TopBar from '@/components/ui/top-bar';
+import AddButton from '@/components/ui/list/add-button';
+import EmptyState from '@/components/ui/list/empty-state';
+import ImportLink from '@/components/ui/list/import-link';
+import Loaded from '@/components/ui/screen/loaded';
+import Screen from '@/components/ui/screen/screen';
+import SearchButton from '@/components/ui/screen/search-button';
+import TopBar from '@/components/ui/screen/top-bar';
 import { SPACE } from '@/constants/tokens';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
 import { useEntryWindow } from '@/hooks/timeline/use-entry-window';

@@ -1,7 +1,7 @@
 import Button from '@/components/ui/button';
 import YearGrid from '@/components/ui/calendar/year-grid';
-import Dialog from '@/components/ui/dialog';
-import Loaded from '@/components/ui/loaded';
+import Dialog from '@/components/ui/dialog/dialog';
+import Loaded from '@/components/ui/screen/loaded';
 import { useLanguage } from '@/hooks/use-language';
 import { useQuery } from '@/hooks/use-query';
 import { listEntryYears } from '@/services/timeline/entry-window';

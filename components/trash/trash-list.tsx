@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import EmptyState from '@/components/ui/empty-state';
-import PageList from '@/components/ui/page-list';
-import Row from '@/components/ui/row';
-import Section from '@/components/ui/section';
+import EmptyState from '@/components/ui/list/empty-state';
+import PageList from '@/components/ui/list/page-list';
+import Row from '@/components/ui/list/row';
+import Section from '@/components/ui/list/section';
 import Text from '@/components/ui/text';
 import { LIMITS } from '@/constants/limits';
 import { SPACE } from '@/constants/tokens';

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import Button from '@/components/ui/button';
-import Loaded from '@/components/ui/loaded';
-import Screen from '@/components/ui/screen';
-import TopBar from '@/components/ui/top-bar';
+import Loaded from '@/components/ui/screen/loaded';
+import Screen from '@/components/ui/screen/screen';
+import TopBar from '@/components/ui/screen/top-bar';
 import { SPACE } from '@/constants/tokens';
 import { useLockSession, useRelockOnUnmount } from '@/hooks/lock/use-lock-session';
 import { useDeleteForever } from '@/hooks/trash/use-delete-forever';

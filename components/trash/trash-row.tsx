@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
 import Button from '@/components/ui/button';
-import Page from '@/components/ui/page';
-import Ruled from '@/components/ui/ruled';
-import SummaryHeading from '@/components/ui/summary-heading';
+import Page from '@/components/ui/page/page';
+import Ruled from '@/components/ui/page/ruled';
+import SummaryHeading from '@/components/ui/page/summary-heading';
 import Text from '@/components/ui/text';
 import Wrap from '@/components/ui/wrap';
 import { SPACE } from '@/constants/tokens';

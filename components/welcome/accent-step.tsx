@@ -1,8 +1,8 @@
-import AccentSwatches from '@/components/ui/accent-swatches';
-import PreviewPage from '@/components/ui/preview-page';
-import Row from '@/components/ui/row';
-import Ruled from '@/components/ui/ruled';
-import Section from '@/components/ui/section';
+import AccentSwatches from '@/components/ui/form/accent-swatches';
+import Row from '@/components/ui/list/row';
+import Section from '@/components/ui/list/section';
+import PreviewPage from '@/components/ui/page/preview-page';
+import Ruled from '@/components/ui/page/ruled';
 import { accentOf } from '@/constants/theme';
 import { useLanguage } from '@/hooks/use-language';
 import { useSetting } from '@/hooks/use-setting';

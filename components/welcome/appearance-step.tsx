@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import ThumbnailRadio from '@/components/ui/thumbnail-radio';
+import ThumbnailRadio from '@/components/ui/form/thumbnail-radio';
 import { SIZE, SPACE } from '@/constants/tokens';
 import { APPEARANCES } from '@/domain/settings';
 import { useLanguage } from '@/hooks/use-language';

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import BigNumber from '@/components/ui/big-number';
 import Icon from '@/components/ui/icon';
 import { KIND_ICONS } from '@/components/ui/kind-icons';
-import Page from '@/components/ui/page';
+import BigNumber from '@/components/ui/page/big-number';
+import Page from '@/components/ui/page/page';
 import Text from '@/components/ui/text';
 import { ACCENTS, SPACE } from '@/constants/tokens';
 import { useLanguage } from '@/hooks/use-language';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import SizedBackdrop from '@/components/ui/backdrop/sized-backdrop';
+import SizedBackdrop from '@/components/backdrop/sized-backdrop';
 import { accentOf } from '@/constants/theme';
 import { PALETTES, RADIUS, SIZE, SPACE, type Scheme } from '@/constants/tokens';
 import { useSetting } from '@/hooks/use-setting';

@@ -11,8 +11,8 @@ import {
 
 import AppLogo from '@/components/ui/app-logo';
 import Button from '@/components/ui/button';
-import EntranceView from '@/components/ui/entrance-view';
-import Screen from '@/components/ui/screen';
+import EntranceView from '@/components/ui/list/entrance-view';
+import Screen from '@/components/ui/screen/screen';
 import Text from '@/components/ui/text';
 import { SIZE, SPACE } from '@/constants/tokens';
 import { useAction } from '@/hooks/use-action';

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import NoticeBar from '@/components/ui/dialog/notice-bar';
 import IconButton from '@/components/ui/icon-button';
-import Loaded from '@/components/ui/loaded';
-import NoticeBar from '@/components/ui/notice-bar';
-import Screen from '@/components/ui/screen';
+import Loaded from '@/components/ui/screen/loaded';
+import Screen from '@/components/ui/screen/screen';
 import Text from '@/components/ui/text';
 import ThemeProvider from '@/components/ui/theme-provider';
 import { SPACE } from '@/constants/tokens';

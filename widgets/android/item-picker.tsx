@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import Page from '@/components/ui/page';
-import RadioRow from '@/components/ui/radio-row';
+import RadioRow from '@/components/ui/form/radio-row';
+import TextField from '@/components/ui/form/text-field';
+import Page from '@/components/ui/page/page';
 import Text from '@/components/ui/text';
-import TextField from '@/components/ui/text-field';
 import { SPACE } from '@/constants/tokens';
 import { foldForSearch } from '@/domain/text';
 import type { WidgetSnapshot } from '@/domain/widgets/feed';

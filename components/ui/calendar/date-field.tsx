@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import DisclosureRow from '@/components/ui/disclosure-row';
-import FieldError from '@/components/ui/field-error';
+import DisclosureRow from '@/components/ui/form/disclosure-row';
+import FieldError from '@/components/ui/form/field-error';
 import { SPACE } from '@/constants/tokens';
 import type { IsoDate } from '@/domain/calendar/iso-date';
 import { useLanguage } from '@/hooks/use-language';

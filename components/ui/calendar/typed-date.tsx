@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import TextField from '@/components/ui/text-field';
+import TextField from '@/components/ui/form/text-field';
 import type { IsoDate } from '@/domain/calendar/iso-date';
 import { readWrittenDate } from '@/domain/calendar/written-date';
 import { useLanguage } from '@/hooks/use-language';

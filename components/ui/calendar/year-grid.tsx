@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import Ruled from '@/components/ui/ruled';
+import Ruled from '@/components/ui/page/ruled';
 import { FIRST_LUNAR_YEAR, LAST_LUNAR_YEAR } from '@/domain/lunar/lunar-date';
 import { useLanguage } from '@/hooks/use-language';
 

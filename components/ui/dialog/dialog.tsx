@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import Text from '@/components/ui/text';
+import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
+import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
+import { useLanguage } from '@/hooks/use-language';
+import { useTheme } from '@/hooks/use-theme';
+
+import { useDialogRegistration } from './dialog-host';
+
+const WINDOW_WIDTH_FRACTION = 0.9;
+
+interface Props {
+  readonly title: string;
+  readonly onDismiss: () => void;
+  /** Rendered through a portal, so a text field's state must be held inside `children`. */
+  readonly children: ReactNode;
+}
+
+/** Open for as long as it is mounted. */
+export default function Dialog({ title, onDismiss, children }: Props) {
+  const { t } = useLanguage();
+  const { colors } = useTheme();
+  const windowSize = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({ height }) => height);
+  const padding = useIsNarrowLayout() ? SPACE.lg : SPACE.xl;
+  useDialogRegistration();
+
+  // In points, because on iOS Paper splits relative sizes between two nested views.
+  const marginBottom = Math.max(insets.bottom, keyboardHeight);
+  const width = Math.min(windowSize.width * WINDOW_WIDTH_FRACTION, SIZE.dialog);
+  const maxHeight = windowSize.height - insets.top - marginBottom - 2 * SPACE.lg;
+
+  return (
+    <Portal>
+      <Modal
+        visible
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel={t('common.dismiss')}
+        style={{ marginBottom }}
+        contentContainerStyle={[
+          styles.dialog,
+          { width, backgroundColor: colors.page, borderColor: colors.rule },
+        ]}
+      >
+        <ScrollView
+          role="dialog"
+          aria-label={title}
+          keyboardShouldPersistTaps="handled"
+          style={[styles.scroll, { maxHeight }]}
+          contentContainerStyle={[styles.content, { padding }]}
+        >
+          <Text variant="heading" role="heading">
+            {title}
+          </Text>
+          {children}
+        </ScrollView>
+      </Modal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { alignSelf: 'center', borderRadius: RADIUS.dialog, borderWidth: SIZE.line },
+  scroll: { flexGrow: 0 },
+  content: { gap: SPACE.md },
+});

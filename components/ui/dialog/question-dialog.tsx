@@ -1,0 +1,33 @@
+import Button from '@/components/ui/button';
+import Text from '@/components/ui/text';
+import { useLanguage } from '@/hooks/use-language';
+import { useAppStore } from '@/hooks/use-services';
+import { questionStore } from '@/stores/question-store';
+
+import Dialog from './dialog';
+import DialogActions from './dialog-actions';
+
+/** Shows what `useConfirm` asks. The root mounts it once. */
+export default function QuestionDialog() {
+  const { t } = useLanguage();
+  const question = useAppStore(questionStore, ({ open }) => open);
+  if (!question) return null;
+  const { title, message, confirmLabel, cancelLabel, destructive, answer } = question;
+  return (
+    <Dialog title={title} onDismiss={() => answer(false)}>
+      {message ? <Text tone="muted">{message}</Text> : null}
+      <DialogActions>
+        <Button
+          look="quiet"
+          label={cancelLabel ?? t('common.cancel')}
+          onPress={() => answer(false)}
+        />
+        <Button
+          look={destructive ? 'danger' : 'primary'}
+          label={confirmLabel}
+          onPress={() => answer(true)}
+        />
+      </DialogActions>
+    </Dialog>
+  );
+}

@@ -1,0 +1,74 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import Button from '@/components/ui/button';
+import FieldError from '@/components/ui/form/field-error';
+import Page from '@/components/ui/page/page';
+import { SPACE } from '@/constants/tokens';
+import { useLeaveGuard } from '@/hooks/navigation/use-leave-guard';
+import { useLanguage } from '@/hooks/use-language';
+import { useServices } from '@/hooks/use-services';
+import { useTheme } from '@/hooks/use-theme';
+import { describeError } from '@/services/errors';
+import { playCue } from '@/services/feedback';
+
+import ScrollScreen from './scroll-screen';
+
+interface Props {
+  readonly title: string;
+  readonly unsaved: boolean;
+  /** Holds Save back, as while photos are being copied. */
+  readonly busy?: boolean;
+  /** True once saved, and false when a field was refused. A rejection is shown above the form. */
+  readonly onSave: () => Promise<boolean>;
+  readonly onDiscard?: () => unknown;
+  readonly children: ReactNode;
+}
+
+/** What every editor shares: Save, the question before leaving, and a failed save's reason. */
+export default function EditorScreen({ title, unsaved, busy, onSave, onDiscard, children }: Props) {
+  const { t } = useLanguage();
+  const { colors } = useTheme();
+  const services = useServices();
+  const leave = useLeaveGuard(unsaved, onDiscard);
+  const [failure, setFailure] = useState<string>();
+  const saving = useRef(false);
+
+  async function save() {
+    if (saving.current) return;
+    saving.current = true;
+    setFailure(undefined);
+    const saved = await onSave().catch((error: unknown) =>
+      setFailure(t('editor.saveFailed', { reason: describeError(t, error) })),
+    );
+    playCue(services, saved ? 'save' : 'error');
+    if (saved) leave();
+    else saving.current = false;
+  }
+
+  return (
+    <ScrollScreen
+      title={title}
+      exit="close"
+      actions={
+        <View style={styles.save}>
+          <Button pill label={t('common.save')} busy={busy} onPress={save} />
+        </View>
+      }
+      banner={
+        failure ? (
+          <Page spine={colors.danger} style={styles.failure}>
+            <FieldError message={failure} />
+          </Page>
+        ) : null
+      }
+    >
+      {children}
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  save: { marginHorizontal: SPACE.sm },
+  failure: { marginHorizontal: SPACE.lg, marginBottom: SPACE.sm, paddingVertical: SPACE.xs },
+});
