@@ -6,6 +6,7 @@ import {
   SyncError,
   type CloudBlob,
   type CompactionRequest,
+  type ListedBlob,
   type PullPage,
   type SyncStore,
 } from '@/services/ports/sync-store';
@@ -17,13 +18,11 @@ const MAX_CONCURRENT_REQUESTS = 4;
 const MAX_PAGE_BYTES = 1_000_000;
 const BLOB_NAME_PATTERN = /^(batch|photo|marker)-([\w-]{1,64})$/;
 
-type BatchRef = Pick<CloudBlob, 'ref' | 'size'>;
-
 interface Cursor {
   readonly driverCursor: string | null;
   readonly hasMoreBlobs: boolean;
   /** Listed, but not yet returned in a page. */
-  readonly pendingBatches: readonly BatchRef[];
+  readonly pendingBatches: readonly ListedBlob[];
 }
 
 /** Skips blobs whose names this app version does not recognize. */
@@ -35,8 +34,8 @@ function parseBlobs(blobs: readonly BlobMetadata[]): CloudBlob[] {
 }
 
 /** Always takes the first batch, whatever its size. */
-function takePage(batches: readonly BatchRef[]): BatchRef[] {
-  const page: BatchRef[] = [];
+function takePage(batches: readonly ListedBlob[]): ListedBlob[] {
+  const page: ListedBlob[] = [];
   let pageBytes = 0;
   for (const batch of batches) {
     pageBytes += batch.size;
@@ -55,6 +54,13 @@ export function createBlobSyncStore(driver: BlobDriver, generateId: () => string
     return { ref: await driver.putBlob(`${type}-${id}`, bytes), type, id, size: bytes.length };
   }
 
+  /** On Android, expo/fetch reports a truncated body as complete (`NativeResponse.kt`). */
+  async function downloadBlob({ ref, size }: ListedBlob): Promise<Uint8Array | null> {
+    const bytes = await driver.getBlob(ref);
+    if (bytes && bytes.length < size) throw new SyncError('offline');
+    return bytes;
+  }
+
   async function uploadBatches(changes: readonly unknown[]): Promise<string[]> {
     const refs: string[] = [];
     for (const bytes of encodeBatches(changes)) {
@@ -63,12 +69,12 @@ export function createBlobSyncStore(driver: BlobDriver, generateId: () => string
     return refs;
   }
 
-  async function downloadBatches(batches: readonly BatchRef[]) {
-    const downloads: (BatchRef & { bytes: Uint8Array | null })[] = [];
+  async function downloadBatches(batches: readonly ListedBlob[]) {
+    const downloads: (ListedBlob & { bytes: Uint8Array | null })[] = [];
     for (const group of chunks(batches, MAX_CONCURRENT_REQUESTS)) {
       const requests = group.map(async (batch) => ({
         ...batch,
-        bytes: await driver.getBlob(batch.ref),
+        bytes: await downloadBlob(batch),
       }));
       downloads.push(...(await Promise.all(requests)));
     }
@@ -173,7 +179,7 @@ export function createBlobSyncStore(driver: BlobDriver, generateId: () => string
       return putBlob('marker', generateId(), new Uint8Array(1));
     },
     uploadPhoto: (id, bytes) => putBlob('photo', id, bytes),
-    downloadPhoto: (ref) => driver.getBlob(ref),
+    downloadPhoto: downloadBlob,
     removePhoto: (ref) => driver.removeBlob(ref),
   };
 }

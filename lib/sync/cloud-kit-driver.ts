@@ -52,14 +52,20 @@ function parseNativeError(error: unknown): { code: number; retryAfterMs: number 
 
 /** Stores blobs as records in the private database. A blob's ref is its record name. */
 export function createCloudKitDriver(cloudKit: CloudKitModule, clock: Clock): BlobDriver {
+  let lastRequestId = 0;
+
   /** `handlers` maps the error codes that are not failures of this call to its result. */
   async function callNative<Result>(
     timeoutMs: number,
-    request: () => Promise<Result>,
+    request: (requestId: number) => Promise<Result>,
     handlers: Partial<Record<number, () => Result>> = {},
   ): Promise<Result> {
+    const requestId = ++lastRequestId;
     try {
-      return await runWithTimeout(clock, timeoutMs, request);
+      return await runWithTimeout(clock, timeoutMs, (signal) => {
+        signal.addEventListener('abort', () => void cloudKit.cancelRequest(requestId));
+        return request(requestId);
+      });
     } catch (error) {
       const { code, retryAfterMs } = parseNativeError(error);
       const handler = handlers[code];
@@ -76,8 +82,8 @@ export function createCloudKitDriver(cloudKit: CloudKitModule, clock: Clock): Bl
     throw new SyncError('unavailable');
   }
 
-  async function listZoneChanges(cursor: string | null): Promise<BlobChanges> {
-    const page: ZoneChanges = JSON.parse(await cloudKit.listChanges(cursor));
+  async function listZoneChanges(cursor: string | null, requestId: number): Promise<BlobChanges> {
+    const page: ZoneChanges = JSON.parse(await cloudKit.listChanges(cursor, requestId));
     return {
       added: page.added.map(({ name, size }) => ({ ref: name, name, size })),
       removedRefs: page.deletedNames,
@@ -94,31 +100,31 @@ export function createCloudKitDriver(cloudKit: CloudKitModule, clock: Clock): Bl
       }),
       canConnect: false,
     }),
-    createContainer: () => callNative(REQUEST_TIMEOUT_MS, () => cloudKit.createZone()),
+    createContainer: () => callNative(REQUEST_TIMEOUT_MS, (id) => cloudKit.createZone(id)),
     listChanges(cursor) {
       function restartListing() {
         if (cursor !== null) throw new CursorExpiredError();
         return EMPTY_LISTING;
       }
-      return callNative(REQUEST_TIMEOUT_MS, () => listZoneChanges(cursor), {
+      return callNative(REQUEST_TIMEOUT_MS, (id) => listZoneChanges(cursor, id), {
         [CK_ERROR.changeTokenExpired]: restartListing,
         [CK_ERROR.zoneNotFound]: restartListing,
         [CK_ERROR.userDeletedZone]: restartListing,
       });
     },
     async putBlob(name, bytes) {
-      await callNative(TRANSFER_TIMEOUT_MS, () => cloudKit.saveBlob(name, bytes), {
+      await callNative(TRANSFER_TIMEOUT_MS, (id) => cloudKit.saveBlob(name, bytes, id), {
         // Blobs are immutable, so an existing record already has these bytes.
         [CK_ERROR.serverRecordChanged]: () => undefined,
       });
       return name;
     },
     getBlob: (ref) =>
-      callNative<Uint8Array | null>(TRANSFER_TIMEOUT_MS, () => cloudKit.fetchBlob(ref), {
+      callNative<Uint8Array | null>(TRANSFER_TIMEOUT_MS, (id) => cloudKit.fetchBlob(ref, id), {
         [CK_ERROR.unknownItem]: () => null,
       }),
     removeBlob: (ref) =>
-      callNative(REQUEST_TIMEOUT_MS, () => cloudKit.deleteBlob(ref), {
+      callNative(REQUEST_TIMEOUT_MS, (id) => cloudKit.deleteBlob(ref, id), {
         [CK_ERROR.unknownItem]: () => undefined,
       }),
   };

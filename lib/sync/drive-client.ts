@@ -37,7 +37,12 @@ export class DriveHttpError extends Error {
 }
 
 export function parseJsonBody<Body>({ bytes }: DriveResponse): Body {
-  return JSON.parse(new TextDecoder().decode(bytes));
+  try {
+    return JSON.parse(new TextDecoder().decode(bytes));
+  } catch {
+    // On Android, expo/fetch reports a truncated body as complete. A truncated object never parses.
+    throw new SyncError('offline');
+  }
 }
 
 function parseErrorReason(response: DriveResponse): string {

@@ -32,6 +32,8 @@ export interface CloudBlob {
   readonly size: number;
 }
 
+export type ListedBlob = Pick<CloudBlob, 'ref' | 'size'>;
+
 export interface PullPage {
   /** Not yet validated. */
   readonly changes: readonly unknown[];
@@ -64,8 +66,8 @@ export interface SyncStore {
   /** Prepares an empty account for uploads and returns its new marker. */
   initialize(): Promise<CloudBlob>;
   uploadPhoto(id: string, bytes: Uint8Array): Promise<CloudBlob>;
-  /** Null when the blob no longer exists. */
-  downloadPhoto(ref: string): Promise<Uint8Array | null>;
+  /** Null when the blob no longer exists. Rejects when fewer than `size` bytes arrive. */
+  downloadPhoto(blob: ListedBlob): Promise<Uint8Array | null>;
   removePhoto(ref: string): Promise<void>;
   compact(request: CompactionRequest): Promise<void>;
 }

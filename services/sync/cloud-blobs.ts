@@ -1,6 +1,6 @@
 import { IN_LIST, type Reader } from '@/services/library/reader';
 import type { Transaction } from '@/services/library/transaction';
-import type { CloudBlob } from '@/services/ports/sync-store';
+import type { CloudBlob, ListedBlob } from '@/services/ports/sync-store';
 
 // The `cloud_blobs` table mirrors the cloud's listing as of the stored cursor.
 
@@ -18,10 +18,13 @@ export async function deleteBlobs(tx: Transaction, refs: readonly string[]): Pro
   await tx.run(`DELETE FROM cloud_blobs WHERE ref ${IN_LIST}`, [JSON.stringify(refs)]);
 }
 
-export async function findPhotoRef(reader: Reader, photoId: string): Promise<string | undefined> {
-  const [row] = await reader.all<{ ref: string }>(
-    "SELECT ref FROM cloud_blobs WHERE type = 'photo' AND id = ?",
+export async function findPhotoBlob(
+  reader: Reader,
+  photoId: string,
+): Promise<ListedBlob | undefined> {
+  const [blob] = await reader.all<ListedBlob>(
+    "SELECT ref, size FROM cloud_blobs WHERE type = 'photo' AND id = ?",
     [photoId],
   );
-  return row?.ref;
+  return blob;
 }

@@ -2,7 +2,7 @@ import type { Core } from '@/services/core';
 import { photoFileName, photoPath } from '@/services/photos/paths';
 import { SyncError } from '@/services/ports/sync-store';
 
-import { findPhotoRef, insertBlobs } from './cloud-blobs';
+import { findPhotoBlob, insertBlobs } from './cloud-blobs';
 import { runEach } from './run-each';
 
 const MAX_CONCURRENT_TRANSFERS = 3;
@@ -76,8 +76,8 @@ export function createPhotoTransfer({ events, library, ports: { files, syncStore
 
   async function downloadToFile(id: string): Promise<boolean> {
     if (await files.exists(photoPath(id))) return true;
-    const ref = await findPhotoRef(library, id);
-    const bytes = ref ? await syncStore.downloadPhoto(ref) : null;
+    const blob = await findPhotoBlob(library, id);
+    const bytes = blob ? await syncStore.downloadPhoto(blob) : null;
     if (!bytes) return false;
     // The move is atomic, so a kill never leaves a truncated photo.
     const temporaryPath = `cache/download-${photoFileName(id)}` as const;

@@ -148,7 +148,7 @@ describe.each([
       const bytes = randomBytes(size);
       const blob = await writer.uploadPhoto('lake', bytes);
       expect((await pullAll(reader)).addedBlobs).toContainEqual(blob);
-      expect(bytes.equals(await reader.downloadPhoto(blob.ref))).toBe(true);
+      expect(bytes.equals(await reader.downloadPhoto(blob))).toBe(true);
     });
 
     test('accepts a repeated upload', async () => {
@@ -164,7 +164,7 @@ describe.each([
     });
 
     test('returns null for a missing photo', async () => {
-      expect(await reader.downloadPhoto('missing')).toBeNull();
+      expect(await reader.downloadPhoto({ ref: 'missing', size: 1 })).toBeNull();
     });
 
     test('accepts the removal of a missing photo', async () => {

@@ -5,6 +5,7 @@ import { createCodedError, settleLater } from '../runtime/native-module';
 
 const DRIVE_ORIGIN = 'https://www.googleapis.com';
 const CLOUD_KIT_OFFLINE_CODE = 'CKError:3:0';
+const CANCELLED_CODES = { ios: 'CKError:20:0', android: 'ERR_FETCH_REQUEST_CANCELED' };
 
 /** A signed-in iCloud or Google account, which several devices can share. */
 export const createCloudAccount = (platform) =>
@@ -15,37 +16,51 @@ export const createCloudAccount = (platform) =>
  * answered in this process by `account`; no socket is opened.
  */
 export function createNetworkDouble({ loop, platform }) {
-  const respondAfterLatency = (getResponse) =>
+  /** The function that cancels each request in flight, by request id or `NativeRequest`. */
+  const cancellers = new Map();
+
+  const respondAfterLatency = (requestKey, getResponse) =>
     settleLater((resolve, reject) => {
-      loop.schedule(() => {
+      const cancelResponse = loop.schedule(() => {
+        cancellers.delete(requestKey);
         try {
           resolve(getResponse());
         } catch (error) {
           reject(error);
         }
       }, network.latencyMs);
+      cancellers.set(requestKey, () => {
+        cancellers.delete(requestKey);
+        cancelResponse();
+        network.cancelledRequestCount++;
+        reject(createCodedError(CANCELLED_CODES[platform]));
+      });
     });
 
+  const cancelRequest = (requestKey) => cancellers.get(requestKey)?.();
+
+  function callCloudKit(name, args) {
+    if (network.isOffline && name !== 'getAccountStatus') {
+      throw createCodedError(CLOUD_KIT_OFFLINE_CODE);
+    }
+    const result = network.account.functions[name](...args);
+    if (name !== 'fetchBlob') return result;
+    return Uint8Array.from(network.receiveBody(Buffer.from(result)));
+  }
+
   function installCloudKit(runtime) {
-    const callCloudKit =
-      (name) =>
-      (...args) =>
-        respondAfterLatency(() => {
-          if (network.isOffline && name !== 'getAccountStatus') {
-            throw createCodedError(CLOUD_KIT_OFFLINE_CODE);
-          }
-          return network.account.functions[name](...args);
-        });
-    const names = Object.keys(network.account.functions);
-    runtime.defineExpoModule('CloudKitBlobs', {
-      asyncFunctions: Object.fromEntries(names.map((name) => [name, callCloudKit(name)])),
-    });
+    const asyncFunctions = { cancelRequest };
+    for (const name in network.account.functions) {
+      // A cancellable function takes its request id last.
+      asyncFunctions[name] = (...args) =>
+        respondAfterLatency(args.at(-1), () => callCloudKit(name, args));
+    }
+    runtime.defineExpoModule('CloudKitBlobs', { asyncFunctions });
   }
 
   function sendRequest(request, href, { method, headers }, body) {
     const url = new URL(href);
     if (url.origin !== DRIVE_ORIGIN) throw new Error(`The app requested the unknown URL ${href}.`);
-    if (request.isCancelled) throw createCodedError('ERR_FETCH_REQUEST_CANCELED');
     if (network.isOffline) throw createCodedError('ERR_UNEXPECTED', 'Unable to resolve host');
     const response = network.account.respond({
       url,
@@ -53,7 +68,7 @@ export function createNetworkDouble({ loop, platform }) {
       headers: Object.fromEntries(headers.map(([name, value]) => [name.toLowerCase(), value])),
       body: Buffer.from(body ?? []),
     });
-    Object.assign(request.response, response, { body: network.receiveBody(response.body, url) });
+    Object.assign(request.response, response, { body: network.receiveBody(response.body) });
   }
 
   function installDrive(runtime) {
@@ -85,8 +100,9 @@ export function createNetworkDouble({ loop, platform }) {
         NativeRequest: {
           construct: (response) => ({ response }),
           asyncFunctions: {
-            start: (...args) => respondAfterLatency(() => sendRequest(...args)),
-            cancel: (request) => void (request.isCancelled = true),
+            start: (request, ...args) =>
+              respondAfterLatency(request, () => sendRequest(request, ...args)),
+            cancel: cancelRequest,
           },
         },
       },
@@ -100,8 +116,9 @@ export function createNetworkDouble({ loop, platform }) {
     account: signedOutAccount,
     isOffline: false,
     latencyMs: 20,
+    cancelledRequestCount: 0,
     /** May shorten a response body: `NativeResponse.kt` reports a cut-off one as complete. */
-    receiveBody: (body, _url) => body,
+    receiveBody: (body) => body,
     install: platform === 'ios' ? installCloudKit : installDrive,
   };
   return network;
