@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import ActionSheet from '@/components/ui/dialog/action-sheet';
 import Icon from '@/components/ui/icon';
@@ -7,30 +7,32 @@ import Row from '@/components/ui/list/row';
 import Photo from '@/components/ui/photo';
 import { SIZE } from '@/constants/tokens';
 import { useLanguage } from '@/hooks/use-language';
+import { useTheme } from '@/hooks/use-theme';
 
 interface Props {
   readonly photoId: string | null;
-  readonly isBusy: boolean;
+  readonly isLoading: boolean;
   readonly onPick: () => void;
   readonly onRemove: () => void;
 }
 
-export default function CoverField({ photoId, isBusy, onPick, onRemove }: Props) {
+export default function CoverField({ photoId, isLoading, onPick, onRemove }: Props) {
   const { t } = useLanguage();
+  const { colors } = useTheme();
   const [isMenuOpen, setMenuOpen] = useState(false);
+  const preview = photoId ? (
+    <Photo id={photoId} size="thumbnail" style={styles.thumbnail} />
+  ) : (
+    <Icon name="image-plus-outline" tone="muted" />
+  );
   return (
     <>
       <Row
         label={t('days.fields.cover')}
-        disabled={isBusy}
+        hint={isLoading ? t('photo.loading') : undefined}
+        disabled={isLoading}
         onPress={photoId ? () => setMenuOpen(true) : onPick}
-        end={
-          photoId ? (
-            <Photo id={photoId} size="thumbnail" style={styles.thumbnail} />
-          ) : (
-            <Icon name="image-plus-outline" tone="muted" />
-          )
-        }
+        end={isLoading ? <ActivityIndicator aria-hidden color={colors.accent} /> : preview}
       />
       {isMenuOpen && (
         <ActionSheet

@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 
+import ProgressDialog from '@/components/ui/dialog/progress-dialog';
 import FormNote from '@/components/ui/form/form-note';
 import FormTitle from '@/components/ui/form/form-title';
 import Section from '@/components/ui/list/section';
@@ -34,7 +35,8 @@ export default function DayEditor({ initialDay, isNew = false, onBeforeSave, onS
   const { t } = useLanguage();
   const services = useServices();
   const [opened] = useState(initialDay);
-  const [photos, setPhotos] = useState<readonly NewPhoto[]>([]);
+  // A ref, because a cover can arrive after Save was pressed.
+  const newPhotos = useRef<NewPhoto[]>([]);
   const { form, submit, unsaved } = useEditorForm(DAY_FORM_SCHEMA, pickFormValues(opened));
   const { control } = form;
   const { value: categoryId, onChange: setCategoryId } = useController({
@@ -47,23 +49,22 @@ export default function DayEditor({ initialDay, isNew = false, onBeforeSave, onS
   }).field;
   const { color } = useCategory(categoryId);
   const photoPicker = usePhotoPicker((photo) => {
-    setPhotos((previous) => [...previous, photo]);
+    newPhotos.current.push(photo);
     setCoverId(photo.id);
   });
 
   async function saveValues(edited: DayFormValues) {
     onBeforeSave?.(edited);
-    await saveDay(services, { opened, edited, photos });
+    await saveDay(services, { opened, edited, photos: newPhotos.current });
     onSaved?.();
   }
 
   return (
     <EditorScreen
       title={t(isNew ? 'days.new' : 'days.edit')}
-      unsaved={unsaved}
-      busy={photoPicker.copying}
-      onSave={() => submit(saveValues)}
-      onDiscard={() => services.photos.release(photos.map(({ id }) => id))}
+      unsaved={unsaved || photoPicker.isLoading}
+      onSave={async () => (await photoPicker.waitForPhotos()) && submit(saveValues)}
+      onDiscard={() => services.photos.release(newPhotos.current.map(({ id }) => id))}
     >
       <Section spine={color}>
         <FormTitle
@@ -83,13 +84,14 @@ export default function DayEditor({ initialDay, isNew = false, onBeforeSave, onS
         <CategoryField value={categoryId} onChange={setCategoryId} />
         <CoverField
           photoId={coverId}
-          isBusy={photoPicker.copying}
+          isLoading={photoPicker.isLoading}
           onPick={() => photoPicker.pick(1)}
           onRemove={() => setCoverId(null)}
         />
         <ReminderFields form={form} />
         <FormNote control={control} name="note" />
       </Section>
+      <ProgressDialog progress={photoPicker.waitProgress} />
     </EditorScreen>
   );
 }

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { Controller } from 'react-hook-form';
 
 import DateField from '@/components/ui/calendar/date-field';
+import ProgressDialog from '@/components/ui/dialog/progress-dialog';
 import FieldError from '@/components/ui/form/field-error';
 import NoteField from '@/components/ui/form/note-field';
 import Row from '@/components/ui/list/row';
@@ -47,7 +48,7 @@ export default function EntryEditor({ target }: { readonly target: EditTarget })
   const hasRestoredDraft = target.draft !== undefined;
   const initialTimeline = timelines.find(({ id }) => id === session.initialFields.timelineId);
 
-  const { pick, copying } = usePhotoPicker((photo) => {
+  const photoPicker = usePhotoPicker((photo) => {
     session.addPhoto(photo);
     form.setValue('photoIds', [...form.getValues('photoIds'), photo.id], { shouldDirty: true });
     // A photo satisfies the text field's `emptyEntry` rule.
@@ -69,16 +70,15 @@ export default function EntryEditor({ target }: { readonly target: EditTarget })
 
   async function addPhotos() {
     await session.setPickerOpen(true);
-    await pick(LIMITS.entryPhotos - form.getValues('photoIds').length);
+    await photoPicker.pick(LIMITS.entryPhotos - form.getValues('photoIds').length);
     await session.setPickerOpen(false);
   }
 
   return (
     <EditorScreen
       title={t(isNewEntry ? 'timeline.newEntry' : 'timeline.editEntry')}
-      unsaved={unsaved || hasRestoredDraft || copying}
-      busy={copying}
-      onSave={() => submit(session.saveEntry)}
+      unsaved={unsaved || hasRestoredDraft || photoPicker.isLoading}
+      onSave={async () => (await photoPicker.waitForPhotos()) && submit(session.saveEntry)}
       onDiscard={() => runAction(session.discardDraft)}
     >
       {initialTimeline?.isReadOnly && <ReadOnlyNotice />}
@@ -135,7 +135,7 @@ export default function EntryEditor({ target }: { readonly target: EditTarget })
           <Section>
             <PhotoField
               photoIds={field.value}
-              isCopying={copying}
+              isLoading={photoPicker.isLoading}
               onAdd={addPhotos}
               onChange={field.onChange}
             />
@@ -143,6 +143,7 @@ export default function EntryEditor({ target }: { readonly target: EditTarget })
           </Section>
         )}
       />
+      <ProgressDialog progress={photoPicker.waitProgress} />
     </EditorScreen>
   );
 }

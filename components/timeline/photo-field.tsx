@@ -15,13 +15,13 @@ import Grid from './grid';
 
 interface Props {
   readonly photoIds: readonly string[];
-  readonly isCopying: boolean;
+  readonly isLoading: boolean;
   readonly onAdd: () => void;
   readonly onChange: (photoIds: string[]) => void;
 }
 
 /** An entry's photos in its editor, where they can be added, removed and reordered. */
-export default function PhotoField({ photoIds, isCopying, onAdd, onChange }: Props) {
+export default function PhotoField({ photoIds, isLoading, onAdd, onChange }: Props) {
   const { t } = useLanguage();
   const { colors } = useTheme();
   const [menuIndex, setMenuIndex] = useState<number>();
@@ -62,6 +62,7 @@ export default function PhotoField({ photoIds, isCopying, onAdd, onChange }: Pro
     <View style={styles.field}>
       <Row
         label={t('timeline.photos')}
+        hint={isLoading ? t('photo.loading') : undefined}
         value={t('timeline.fraction', { value: photoIds.length, total: LIMITS.entryPhotos })}
       />
       <Grid columnCount={3} gap={SPACE.sm}>
@@ -84,12 +85,12 @@ export default function PhotoField({ photoIds, isCopying, onAdd, onChange }: Pro
         {photoIds.length < LIMITS.entryPhotos && (
           <Touch
             aria-label={t('timeline.addPhotos')}
-            aria-busy={isCopying}
-            disabled={isCopying}
+            aria-busy={isLoading}
+            disabled={isLoading}
             onPress={onAdd}
             style={[styles.cell, styles.addCell, { borderColor: colors.outline }]}
           >
-            {isCopying ? (
+            {isLoading ? (
               <ActivityIndicator aria-hidden color={colors.accent} />
             ) : (
               <Icon name="image-plus" size={SIZE.swatch} tone="accent" />

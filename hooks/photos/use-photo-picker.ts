@@ -1,31 +1,87 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
-import { useAction } from '@/hooks/use-action';
 import { useLanguage } from '@/hooks/use-language';
 import { useNotice } from '@/hooks/use-notice';
+import { useServices } from '@/hooks/use-services';
+import { useTask } from '@/hooks/use-task';
 import type { NewPhoto } from '@/services/photos';
-import { choosePictures, copyPictures } from '@/services/photos/pick';
+import { copyPictures, pickPhotos } from '@/services/photos/pick';
 
 import { usePhotoAccessPrompt } from './use-photo-access-prompt';
 
-/** `pick(room)` opens the system's picker; `onPhoto` gets each photo once it is copied in. */
+/**
+ * Passes each picked photo to `onPhoto` once it is stored. The system's picker closes first and
+ * fetches the originals afterwards, so the editor is usable while `isLoading`.
+ */
 export function usePhotoPicker(onPhoto: (photo: NewPhoto) => void) {
   const { t } = useLanguage();
-  const run = useAction();
-  const notify = useNotice();
+  const services = useServices();
+  const showNotice = useNotice();
   const promptForAccess = usePhotoAccessPrompt();
-  const [copying, setCopying] = useState(false);
+  const { progress, runTask } = useTask();
+  const [isLoading, setLoading] = useState(false);
+  const [percent, setPercent] = useState(0);
+  const pendingPick = useRef<Promise<boolean>>(null);
+  const isMounted = useRef(false);
 
-  const pick = (room: number) =>
-    run(async (services) => {
-      const uris = await choosePictures(services, room);
-      if (uris === 'denied') return promptForAccess();
-      setCopying(true);
-      const { leftOut, failures } = await copyPictures(services, uris, room, onPhoto);
-      if (leftOut > 0) notify({ message: t('photo.leftOut', { count: leftOut }) });
-      for (const error of failures)
-        services.events.emit('problem', { title: 'photo.unreadable', error });
-    }).then(() => setCopying(false));
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
-  return { pick, copying };
+  function reportFailure(error: unknown) {
+    services.events.emit('problem', { title: 'photo.unreadable', error });
+  }
+
+  /** Resolves to whether every picked photo was added. */
+  async function addPhotos(maxCount: number): Promise<boolean> {
+    const uris = await pickPhotos(services, maxCount);
+    if (uris === 'denied') {
+      await promptForAccess();
+      return false;
+    }
+    const addedIds: string[] = [];
+    const lateIds: string[] = [];
+    const { leftOut, failures } = await copyPictures(services, uris, maxCount, (photo) => {
+      if (!isMounted.current) {
+        lateIds.push(photo.id);
+        return;
+      }
+      onPhoto(photo);
+      addedIds.push(photo.id);
+      setPercent(Math.round((100 * addedIds.length) / uris.length));
+    });
+    if (leftOut > 0) showNotice({ message: t('photo.leftOut', { count: leftOut }) });
+    failures.forEach(reportFailure);
+    if (lateIds.length > 0) {
+      services.photos.release(lateIds);
+      showNotice({ message: t('photo.editorClosed', { count: lateIds.length }) });
+    }
+    return addedIds.length === uris.length;
+  }
+
+  async function pick(maxCount: number): Promise<void> {
+    if (pendingPick.current) return;
+    setLoading(true);
+    setPercent(0);
+    pendingPick.current = addPhotos(maxCount).catch((error: unknown) => {
+      reportFailure(error);
+      return false;
+    });
+    await pendingPick.current;
+    pendingPick.current = null;
+    setLoading(false);
+  }
+
+  /** Await before saving. False if the user cancels the wait, or a photo could not be added. */
+  async function waitForPhotos(): Promise<boolean> {
+    const operation = pendingPick.current;
+    if (!operation) return true;
+    const result = await runTask(t('photo.adding'), (task) => task.waitFor(operation));
+    return result.status === 'completed' && result.value;
+  }
+
+  return { pick, isLoading, waitForPhotos, waitProgress: progress && { ...progress, percent } };
 }

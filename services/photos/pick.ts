@@ -13,18 +13,18 @@ interface PickOutcome {
 export async function copyPictures(
   { photos, ports }: Core,
   uris: readonly string[],
-  room: number,
+  maxCount: number,
   onPhoto: (photo: NewPhoto) => void,
 ): Promise<PickOutcome> {
   const failures: unknown[] = [];
-  for (const uri of uris.slice(0, room)) {
+  for (const uri of uris.slice(0, maxCount)) {
     await photos.copyIn(uri).then(onPhoto, (error: unknown) => failures.push(error));
   }
   // A copy that cannot be deleted stays in the cache directory, which the system purges.
   await Promise.allSettled(uris.map((uri) => ports.pictures.deletePicked(uri)));
-  return { leftOut: Math.max(0, uris.length - room), failures };
+  return { leftOut: Math.max(0, uris.length - maxCount), failures };
 }
 
-export function choosePictures({ ports, lock }: Core, room: number) {
-  return lock.duringSystemPrompt(() => ports.pictures.pick(room));
+export function pickPhotos({ ports, lock }: Core, maxCount: number) {
+  return lock.duringSystemPrompt(() => ports.pictures.pick(maxCount));
 }

@@ -105,6 +105,10 @@ export const shared = {
   },
   photo: {
     absent: "This photo isn't on this device yet",
+    loading: 'Loading from your library…',
+    adding: 'Adding your photos',
+    editorClosed_one: "The editor closed before {{count}} photo loaded, so it wasn't added.",
+    editorClosed_other: "The editor closed before {{count}} photos loaded, so they weren't added.",
     leftOut_one: 'There was no room for {{count}} of the photos, so it was left out.',
     leftOut_other: 'There was no room for {{count}} of the photos, so they were left out.',
     unreadable: "A photo couldn't be added.",

@@ -95,6 +95,9 @@ export const shared: Translation<typeof english> = {
   },
   photo: {
     absent: '这张照片还不在本机上',
+    loading: '正在从图库载入…',
+    adding: '正在添加照片',
+    editorClosed_other: '编辑页面已关闭，有 {{count}} 张照片未能添加。',
     leftOut_other: '照片已达上限，有 {{count}} 张未添加。',
     unreadable: '有一张照片无法添加。',
     deniedTitle: '照片权限已关闭',

@@ -4,6 +4,7 @@ import { decodeImage, encodeImage } from './image-file';
 /** expo-image-picker and expo-media-library. */
 export function createPhotoLibraryDouble({ disk, lifecycle, platform }) {
   function copySelection({ allowsMultipleSelection, selectionLimit }) {
+    if (!photoLibrary.canFetch) throw createCodedError('ERR_FAILED_TO_READ_IMAGE', 'No data.');
     const limit = allowsMultipleSelection ? selectionLimit || Infinity : 1;
     const assets = photoLibrary.selection.slice(0, limit).map((description) => {
       const bytes = encodeImage(description);
@@ -11,6 +12,17 @@ export function createPhotoLibraryDouble({ disk, lifecycle, platform }) {
       return { uri: disk.writeCacheFile('ImagePicker', 'heic', bytes), width, height };
     });
     return assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
+  }
+
+  function takePendingResult() {
+    if (!photoLibrary.hasPendingResult) return null;
+    photoLibrary.hasPendingResult = false;
+    return copySelection({ allowsMultipleSelection: true, selectionLimit: 0 });
+  }
+
+  function requestPermission(writeOnly) {
+    photoLibrary.permissionRequests.push({ writeOnly });
+    return { granted: photoLibrary.canSave };
   }
 
   function saveImage(uri) {
@@ -23,14 +35,19 @@ export function createPhotoLibraryDouble({ disk, lifecycle, platform }) {
     selection: [],
     /** The picker closes first, and fetches the originals afterwards. */
     fetchDelayMs: 0,
+    canFetch: true,
+    /** Android only: the `selection` was made while the app's process was dead. */
+    hasPendingResult: false,
     canSave: true,
+    /** The `{ writeOnly }` of each permission request. */
+    permissionRequests: [],
     savedImages: [],
     install(runtime) {
       runtime.defineExpoModule('ExponentImagePicker', {
         asyncFunctions: {
           launchImageLibraryAsync: (options) =>
             lifecycle.presentSystemSheet(() => copySelection(options), photoLibrary.fetchDelayMs),
-          ...(platform === 'android' && { getPendingResultAsync: () => null }),
+          ...(platform === 'android' && { getPendingResultAsync: takePendingResult }),
         },
         absent: ['getPendingResultAsync'],
       });
@@ -40,7 +57,7 @@ export function createPhotoLibraryDouble({ disk, lifecycle, platform }) {
           Album: {},
           Asset: { statics: { asyncFunctions: { create: saveImage } } },
         },
-        asyncFunctions: { requestPermissionsAsync: () => ({ granted: photoLibrary.canSave }) },
+        asyncFunctions: { requestPermissionsAsync: requestPermission },
       });
     },
   };
