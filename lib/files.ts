@@ -1,11 +1,12 @@
-import { FileMode, type File } from 'expo-file-system';
+import { File, FileMode } from 'expo-file-system';
+import { deleteAsync, getInfoAsync, moveAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 
-import type { ByteSource, Files } from '@/services/ports/files';
+import type { ByteSource, FilePath, Files } from '@/services/ports/files';
 
-import { directoryAt, fileAt, writableFileAt } from './folders';
+import { ensureDirectory, getFileUri, prepareDestination } from './folders';
 
-export function sourceOf(file: File): ByteSource {
-  const handle = file.open(FileMode.ReadOnly);
+export async function openSource(path: FilePath): Promise<ByteSource> {
+  const handle = new File(getFileUri(path)).open(FileMode.ReadOnly);
   const size = handle.size ?? 0;
   return {
     size,
@@ -18,18 +19,23 @@ export function sourceOf(file: File): ByteSource {
   };
 }
 
+export async function moveFile(sourceUri: string, to: FilePath): Promise<void> {
+  await moveAsync({ from: sourceUri, to: await prepareDestination(to) });
+}
+
+export function removeFile(path: FilePath): Promise<void> {
+  return deleteAsync(getFileUri(path), { idempotent: true });
+}
+
 export function createFiles(): Files {
   return {
-    exists: async (path) => fileAt(path).exists,
-    async list(folder) {
-      const directory = directoryAt(folder);
-      return directory.exists ? directory.list().map(({ name }) => name) : [];
-    },
-    read: (path) => fileAt(path).bytes(),
-    write: async (path, bytes) => writableFileAt(path).write(bytes),
-    openSource: async (path) => sourceOf(fileAt(path)),
+    exists: async (path) => (await getInfoAsync(getFileUri(path))).exists,
+    list: async (folder) => readDirectoryAsync(await ensureDirectory(folder)),
+    read: (path) => new File(getFileUri(path)).bytes(),
+    write: async (path, bytes) => new File(await prepareDestination(path)).write(bytes),
+    openSource,
     async openSink(path) {
-      const file = writableFileAt(path);
+      const file = new File(await prepareDestination(path));
       file.create({ overwrite: true });
       const handle = file.open(FileMode.WriteOnly);
       return {
@@ -37,11 +43,8 @@ export function createFiles(): Files {
         close: async () => handle.close(),
       };
     },
-    move: (from, to) => fileAt(from).move(writableFileAt(to), { overwrite: true }),
-    async remove(path) {
-      const file = fileAt(path);
-      if (file.exists) file.delete();
-    },
-    uri: async (path) => fileAt(path).uri,
+    move: (from, to) => moveFile(getFileUri(from), to),
+    remove: removeFile,
+    uri: async (path) => getFileUri(path),
   };
 }

@@ -1,19 +1,28 @@
-import { Directory, File, Paths } from 'expo-file-system';
+// Each `File` and `Directory` object parses its URL in JavaScript, which is too slow to repeat for
+// every photo. The legacy API takes URI strings, so objects are created only to transfer bytes.
+import { cacheDirectory, documentDirectory, makeDirectoryAsync } from 'expo-file-system/legacy';
 
 import { splitPath, type FilePath, type Folder } from '@/services/ports/files';
 
-export function directoryAt(folder: Folder): Directory {
+function getDirectoryUri(folder: Folder): string {
   // Thumbnails are remade on demand, so they can stay out of the system's backups.
-  return new Directory(folder === 'photos' ? Paths.document : Paths.cache, folder);
+  return `${folder === 'photos' ? documentDirectory : cacheDirectory}${folder}/`;
 }
 
-export function fileAt(path: FilePath): File {
+export function getFileUri(path: FilePath): string {
   const [folder, name] = splitPath(path);
-  return new File(directoryAt(folder), name);
+  return getDirectoryUri(folder) + encodeURIComponent(name);
 }
 
-/** The system may remove a cache folder at any time, so it is made before each write. */
-export function writableFileAt(path: FilePath): File {
-  directoryAt(splitPath(path)[0]).create({ idempotent: true, intermediates: true });
-  return fileAt(path);
+/** Creates the directory if it is missing, and returns its URI. */
+export async function ensureDirectory(folder: Folder): Promise<string> {
+  const uri = getDirectoryUri(folder);
+  await makeDirectoryAsync(uri, { intermediates: true });
+  return uri;
+}
+
+/** Returns the URI of `path`. Call before each write: the system may purge the cache at any time. */
+export async function prepareDestination(path: FilePath): Promise<string> {
+  await ensureDirectory(splitPath(path)[0]);
+  return getFileUri(path);
 }

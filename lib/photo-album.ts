@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import type { PhotoAlbum } from '@/services/ports/photo-album';
 
-import { fileAt } from './folders';
+import { getFileUri } from './folders';
 
 /** From Android 11, `Asset.create` inserts through MediaStore, which requires no permission. */
 const SCOPED_STORAGE_API_LEVEL = 30;
@@ -18,7 +18,7 @@ export function createPhotoAlbum(): PhotoAlbum {
       return granted ? 'granted' : 'denied';
     },
     async saveImage(path) {
-      await Asset.create(fileAt(path).uri);
+      await Asset.create(getFileUri(path));
     },
   };
 }

@@ -1,10 +1,11 @@
-import { File } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { deleteAsync } from 'expo-file-system/legacy';
+import { ImageManipulator } from 'expo-image-manipulator';
 import { getPendingResultAsync } from 'expo-image-picker';
 
-import { fitWithin, type Pictures } from '@/services/ports/pictures';
+import { limitPixelCount, type Pictures } from '@/services/ports/pictures';
 
-import { writableFileAt } from './folders';
+import { moveFile } from './files';
+import { encodeJpegFile } from './jpeg-encoder';
 import { pickPictures } from './picture-picker';
 
 export function createPictures(): Pictures {
@@ -16,20 +17,20 @@ export function createPictures(): Pictures {
     },
     async deletePicked(uri) {
       // Android returns the provider's own content URI for a file of unknown type.
-      if (uri.startsWith('file:')) new File(uri).delete();
+      if (uri.startsWith('file:')) await deleteAsync(uri);
     },
-    async writeJpeg(sourceUri, to, { longSide, quality }) {
+    async writeJpeg(sourceUri, to, { maxPixelCount, quality }) {
       // Loading turns the picture upright, and saving writes its pixels alone.
       const context = ImageManipulator.manipulate(sourceUri);
       const bitmaps: { release(): void }[] = [context];
       try {
         const upright = await context.renderAsync();
         bitmaps.push(upright);
-        const fitted = await context.resize(fitWithin(upright, longSide)).renderAsync();
-        bitmaps.push(fitted);
-        const saved = await fitted.saveAsync({ format: SaveFormat.JPEG, compress: quality });
-        await new File(saved.uri).move(writableFileAt(to), { overwrite: true });
-        return { width: saved.width, height: saved.height };
+        const size = limitPixelCount(upright, maxPixelCount);
+        const resized = await context.resize(size).renderAsync();
+        bitmaps.push(resized);
+        await moveFile(await encodeJpegFile(resized, quality), to);
+        return size;
       } finally {
         bitmaps.forEach((bitmap) => bitmap.release());
       }

@@ -2,10 +2,10 @@ import { shareAsync } from 'expo-sharing';
 
 import type { Sharing } from '@/services/ports/sharing';
 
-import { fileAt } from './folders';
+import { getFileUri } from './folders';
 
 export function createSharing(): Sharing {
   return {
-    share: (path, { mimeType, uti }) => shareAsync(fileAt(path).uri, { mimeType, UTI: uti }),
+    share: (path, { mimeType, uti }) => shareAsync(getFileUri(path), { mimeType, UTI: uti }),
   };
 }

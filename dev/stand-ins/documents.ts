@@ -4,9 +4,10 @@ import type { DocumentReference, Documents } from '@/services/ports/documents';
 
 import type { Basics } from './basics';
 import { sourceOfBlob } from './files';
+import { download } from './sharing';
 
 /** Dropping a file on the page simulates opening it from another app. */
-export function createDevDocuments({ device }: Basics): Documents {
+export function createDevDocuments({ device, files }: Basics): Documents {
   const filesByUri = new Map<string, File>();
 
   function registerFile(file: File): DocumentReference {
@@ -26,6 +27,11 @@ export function createDevDocuments({ device }: Basics): Documents {
       if (!file) throw new Error(`Document ${uri} is unknown or has been opened already.`);
       filesByUri.delete(uri);
       return sourceOfBlob(file);
+    },
+    pickDirectory: async () => ({ uri: 'downloads:' }),
+    async moveToDirectory(path) {
+      await download(files, path);
+      await files.remove(path);
     },
     onIncoming(listener) {
       function handleDrop(event: DragEvent) {

@@ -1,6 +1,6 @@
 import { PALETTES } from '@/constants/tokens';
 import { pickPictures } from '@/lib/picture-picker';
-import { fitWithin, type Pictures } from '@/services/ports/pictures';
+import { limitPixelCount, type Pictures } from '@/services/ports/pictures';
 
 import type { Basics } from './basics';
 import { createKnob } from './knob';
@@ -21,9 +21,9 @@ export function createDevPictures({ files }: Basics): Pictures {
     // A browser is never killed behind its picker.
     recoverPicked: async () => [],
     deletePicked: async (uri) => URL.revokeObjectURL(uri),
-    async writeJpeg(sourceUri, to, { longSide, quality }) {
+    async writeJpeg(sourceUri, to, { maxPixelCount, quality }) {
       const upright = await createImageBitmap(await (await fetch(sourceUri)).blob());
-      const { width, height } = fitWithin(upright, longSide);
+      const { width, height } = limitPixelCount(upright, maxPixelCount);
       const canvas = new OffscreenCanvas(width, height);
       const pen = canvas.getContext('2d')!;
       pen.fillStyle = PALETTES.light.page;

@@ -8,8 +8,8 @@ import { createQueue } from '@/services/queue';
 import { photoFileName, photoPath, type PhotoSize } from './paths';
 
 const JPEG: Record<PhotoSize, JpegOptions> = {
-  full: { longSide: 2560, quality: 0.85 },
-  thumbnail: { longSide: 400, quality: 0.75 },
+  full: { maxPixelCount: 2560 * 1920, quality: 0.85 },
+  thumbnail: { maxPixelCount: 400 * 300, quality: 0.75 },
 };
 
 /** A photo whose files are written. Its record commits with the item that uses it. */

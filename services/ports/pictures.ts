@@ -6,7 +6,7 @@ export interface PixelSize {
 }
 
 export interface JpegOptions {
-  readonly longSide: number;
+  readonly maxPixelCount: number;
   /** From 0 to 1. */
   readonly quality: number;
 }
@@ -22,9 +22,9 @@ export interface Pictures {
   writeJpeg(sourceUri: string, to: FilePath, options: JpegOptions): Promise<PixelSize>;
 }
 
-/** Never enlarges. */
-export function fitWithin({ width, height }: PixelSize, longSide: number): PixelSize {
-  const scale = Math.min(1, longSide / Math.max(width, height));
+/** Limits the area and not a side, so that a long screenshot stays legible. Never enlarges. */
+export function limitPixelCount({ width, height }: PixelSize, maxPixelCount: number): PixelSize {
+  const scale = Math.min(1, Math.sqrt(maxPixelCount / (width * height)));
   const scaled = (side: number) => Math.max(1, Math.round(side * scale));
   return { width: scaled(width), height: scaled(height) };
 }

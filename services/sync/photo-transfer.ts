@@ -55,8 +55,8 @@ export function createPhotoTransfer({ events, library, ports: { files, syncStore
 
   async function listPendingUploads(): Promise<string[]> {
     const ids = await selectPhotoIds(`NOT IN ${CLOUD_PHOTO_IDS}`);
-    const fileExists = await Promise.all(ids.map((id) => files.exists(photoPath(id))));
-    return ids.filter((_id, index) => fileExists[index]);
+    const fileNames = new Set(ids.length > 0 ? await files.list('photos') : []);
+    return ids.filter((id) => fileNames.has(photoFileName(id)));
   }
 
   async function listPendingDownloads(): Promise<string[]> {

@@ -32,6 +32,8 @@ export function createDisk(platform) {
     write,
     exists: (uri) => fs.existsSync(toPath(uri)),
     read: (uri) => fs.readFileSync(toPath(uri)),
+    remove: (uri) => fs.rmSync(toPath(uri), { recursive: true }),
+    makeDirectory: (uri) => void fs.mkdirSync(toPath(uri), { recursive: true }),
     list: (uri) => fs.readdirSync(toPath(uri)),
     /** Writes a file with a new name under `directory` in the cache, and returns its URI. */
     writeCacheFile: (directory, extension, content) =>

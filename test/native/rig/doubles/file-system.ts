@@ -27,7 +27,7 @@ const FILE_HANDLE = {
 };
 
 /** expo-file-system (`FileSystemModule` and `FileSystemLegacyModule`, in Swift and Kotlin). */
-export function createFileSystemDouble({ disk }) {
+export function createFileSystemDouble({ disk, documents }) {
   const { documentDirectory, cacheDirectory, toPath } = disk;
   const constants = { documentDirectory, cacheDirectory, bundleDirectory: null };
   const stat = (uri) => fs.statSync(toPath(uri), { throwIfNoEntry: false });
@@ -65,7 +65,9 @@ export function createFileSystemDouble({ disk }) {
       base64: ({ uri }) => disk.read(uri).toString('base64'),
       text: ({ uri }) => disk.read(uri).toString(),
       copy(file, destination, options) {
-        fs.copyFileSync(toPath(file.uri), toPath(resolveDestination(file, destination, options)));
+        // `copyFileViaChannel` in fsops/Utilities.kt copies `size()` bytes, and a pipe's size is 0.
+        const content = documents.isPipe(file.uri) ? '' : disk.read(file.uri);
+        fs.writeFileSync(toPath(resolveDestination(file, destination, options)), content);
       },
       move(file, destination, options) {
         const uri = resolveDestination(file, destination, options);
@@ -102,6 +104,7 @@ export function createFileSystemDouble({ disk }) {
     install(runtime) {
       runtime.defineExpoModule('FileSystem', {
         constants,
+        asyncFunctions: { pickDirectoryAsync: documents.pickDirectory },
         classes: {
           FileSystemFile: defineFileClass(runtime),
           FileSystemDirectory: directoryClass,
@@ -118,6 +121,12 @@ export function createFileSystemDouble({ disk }) {
             return { exists: true, isDirectory: stats.isDirectory(), uri, size: stats.size };
           },
           readDirectoryAsync: disk.list,
+          makeDirectoryAsync: (uri, { intermediates }) =>
+            void fs.mkdirSync(toPath(uri), { recursive: intermediates ?? false }),
+          deleteAsync: (uri, { idempotent }) =>
+            fs.rmSync(toPath(uri), { recursive: true, force: idempotent ?? false }),
+          moveAsync: ({ from, to }) => fs.renameSync(toPath(from), toPath(to)),
+          copyAsync: ({ from, to }) => fs.copyFileSync(toPath(from), toPath(to)),
         },
       });
     },

@@ -30,13 +30,20 @@ function installImageView({ views, ...runtime }, disk) {
   });
 }
 
-/** expo-image-manipulator. A context keeps its transformations between renders. */
-function installManipulator(runtime, disk) {
+/** JPEG has no alpha channel, so a transparent `background` becomes `matte`. */
+const encodeJpeg = (image, matte) =>
+  encodeImage(image.background === 'transparent' ? { ...image, background: matte } : image);
+
+/** `UIImage.jpegData` composites onto white. `Bitmap.compress` writes premultiplied colours. */
+const DEFAULT_MATTES = { ios: 'white', android: 'black' };
+
+/** expo-image-manipulator and modules/jpeg-encoder. A context keeps its transformations. */
+function installManipulator(runtime, { disk, platform }) {
   const imageClass = {
     properties: { width: ({ width }) => width, height: ({ height }) => height },
     asyncFunctions: {
       saveAsync(image, { base64 } = {}) {
-        const bytes = encodeImage(image);
+        const bytes = encodeJpeg(image, DEFAULT_MATTES[platform]);
         const uri = disk.writeCacheFile('ImageManipulator', 'jpg', bytes);
         const { width, height } = image;
         return { uri, width, height, base64: base64 ? bytes.toString('base64') : null };
@@ -64,6 +71,13 @@ function installManipulator(runtime, disk) {
         context.sharedObject = runtime.createSharedObject('Context', contextClass, context);
         return context.sharedObject;
       },
+    },
+  });
+  runtime.defineExpoModule('JpegEncoder', {
+    platform: 'android',
+    asyncFunctions: {
+      encodeToCacheFile: (image) =>
+        disk.writeCacheFile('JpegEncoder', 'jpg', encodeJpeg(image, 'white')),
     },
   });
 }
@@ -98,7 +112,7 @@ export function createImagesDouble(device) {
     install(runtime) {
       const loadedFonts = [];
       installImageView(runtime, device.disk);
-      installManipulator(runtime, device.disk);
+      installManipulator(runtime, device);
       installViewShot(runtime, device.display);
       runtime.defineExpoModule('ExpoLinearGradient', { absent: ['ViewPrototypes'] });
       runtime.defineExpoView('ExpoLinearGradient', { props: ['colors'] });
