@@ -1,5 +1,5 @@
 import type { Core } from './core';
-import type { DocumentReference } from './ports/documents';
+import type { DirectoryReference, DocumentReference } from './ports/documents';
 import type { ByteSource } from './ports/files';
 import type { Task } from './task';
 
@@ -7,6 +7,10 @@ const DECODE_CHUNK_SIZE = 64 * 1024;
 
 export function pickDocument({ ports, lock }: Core): Promise<DocumentReference | null> {
   return lock.duringSystemPrompt(() => ports.documents.pick());
+}
+
+export function pickDirectory({ ports, lock }: Core): Promise<DirectoryReference | null> {
+  return lock.duringSystemPrompt(() => ports.documents.pickDirectory());
 }
 
 /** Never throws: a failure to delete the local copy is reported as a problem. */

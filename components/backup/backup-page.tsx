@@ -14,7 +14,7 @@ export default function BackupPage() {
   const flow = useBackupFlow();
   return (
     <ScrollScreen title={t('backup.title')}>
-      <ExportCard onExport={flow.startExport} />
+      <ExportCard onExport={flow.startExport} onShare={flow.startShare} />
       <ImportCard onImport={flow.startImport} />
       <ImportLink />
       <ProgressDialog progress={flow.progress} />

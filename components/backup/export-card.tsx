@@ -13,6 +13,7 @@ import { useLanguage } from '@/hooks/use-language';
 
 interface Props {
   readonly onExport: () => void;
+  readonly onShare: () => void;
 }
 
 function LastBackupHeading() {
@@ -38,7 +39,7 @@ function LastBackupHeading() {
   );
 }
 
-export default function ExportCard({ onExport }: Props) {
+export default function ExportCard({ onExport, onShare }: Props) {
   const { t } = useLanguage();
   return (
     <Page style={styles.page}>
@@ -55,7 +56,13 @@ export default function ExportCard({ onExport }: Props) {
           hint={t('backup.export.privacyHint')}
         />
       </Lines>
-      <Button icon="export-variant" label={t('backup.export.button')} onPress={onExport} />
+      <Button icon="folder-download-outline" label={t('backup.export.button')} onPress={onExport} />
+      <Button
+        look="secondary"
+        icon="export-variant"
+        label={t('backup.share.button')}
+        onPress={onShare}
+      />
     </Page>
   );
 }

@@ -2,7 +2,7 @@ import Button from '@/components/ui/button';
 import Dialog from '@/components/ui/dialog/dialog';
 import DialogActions from '@/components/ui/dialog/dialog-actions';
 import Text from '@/components/ui/text';
-import type { BackupMessage } from '@/hooks/backup/use-backup-flow';
+import type { BackupMessage } from '@/hooks/backup/use-backup-export';
 import { useLanguage } from '@/hooks/use-language';
 
 interface Props extends BackupMessage {

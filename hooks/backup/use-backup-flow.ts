@@ -6,20 +6,14 @@ import { useNotice } from '@/hooks/use-notice';
 import { useServices } from '@/hooks/use-services';
 import { useTask } from '@/hooks/use-task';
 import { isUnreadableBackup } from '@/services/backup/errors';
-import { exportBackup } from '@/services/backup/export';
 import { prepareImport, type ImportSummary, type PreparedImport } from '@/services/backup/import';
 import { pickDocument } from '@/services/documents';
 import { describeError } from '@/services/errors';
 import { playCue } from '@/services/feedback';
 import type { DocumentReference } from '@/services/ports/documents';
-import { lastExportStore } from '@/stores/backup-store';
 
+import { useBackupExport, type BackupMessage } from './use-backup-export';
 import { useIncomingDocument } from './use-incoming-document';
-
-export interface BackupMessage {
-  readonly title: string;
-  readonly body: string;
-}
 
 /** The state and commands of the Backup screen. */
 export function useBackupFlow() {
@@ -40,21 +34,11 @@ export function useBackupFlow() {
     });
   }
 
-  async function startExport() {
-    playCue(services, 'tap');
-    const result = await runTask(t('backup.export.running'), (task) =>
-      exportBackup(services, task),
-    );
-    if (result.status === 'failed') showFailure(t('backup.export.failed'), result.error);
-    if (result.status !== 'completed') return;
-    const { exportedAt, missingPhotoCount } = result.value;
-    lastExportStore(services).setState({ exportedAt });
-    if (missingPhotoCount === 0) return;
-    setMessage({
-      title: t('backup.export.missingPhotos', { count: missingPhotoCount }),
-      body: t('backup.export.missingPhotosAdvice'),
-    });
-  }
+  const { startExport, startShare } = useBackupExport({
+    runTask,
+    showMessage: setMessage,
+    showFailure,
+  });
 
   function takePendingImport() {
     const preparedImport = pendingImport.current;
@@ -108,6 +92,7 @@ export function useBackupFlow() {
     message,
     importSummary,
     startExport,
+    startShare,
     startImport,
     confirmImport,
     cancelImport,

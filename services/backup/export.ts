@@ -1,15 +1,15 @@
 import { DATA_ENTRY_NAME, getPhotoEntryName, MAX_PHOTO_SIZE } from '@/domain/backup/format';
-import { isoInstant } from '@/domain/calendar/local-time';
+import { isoInstant, localTime } from '@/domain/calendar/local-time';
 import type { Services } from '@/services';
 import { AppError } from '@/services/errors';
 import { photoPath } from '@/services/photos/paths';
+import type { DirectoryReference } from '@/services/ports/documents';
 import type { FilePath, Files } from '@/services/ports/files';
 import type { FileType } from '@/services/ports/sharing';
 import type { Task } from '@/services/task';
 import { createZipWriter, MAX_ENTRY_COUNT, type ZipWriter } from '@/services/zip';
 
 import { runAfterAuthentication } from './authentication';
-import { saveLastExportTime } from './last-export';
 import { createSnapshot, encodeBackupData } from './snapshot';
 
 /** Registered with both platforms in config/backup.js. */
@@ -20,7 +20,7 @@ export const BACKUP_FILE_TYPE: FileType = {
 
 const FILE_EXTENSION = '.daymark';
 
-interface ExportResult {
+export interface ExportResult {
   readonly exportedAt: string;
   readonly missingPhotoCount: number;
 }
@@ -84,33 +84,55 @@ async function removePreviousExports(files: Files): Promise<void> {
   }
 }
 
-async function writeAndShare(services: Services, task: Task): Promise<ExportResult> {
-  const { ports, lock, time } = services;
-  const path: FilePath = `scratch/Countdown-Memory-${time.today()}${FILE_EXTENSION}`;
-  const shareFile = () =>
-    lock.duringSystemPrompt(() => ports.sharing.share(path, BACKUP_FILE_TYPE));
+async function exportArchive(
+  services: Services,
+  task: Task,
+  deliverFile: (path: FilePath) => Promise<void>,
+): Promise<ExportResult> {
+  const { files } = services.ports;
+  const startedAt = services.time.now();
+  const { date, time } = localTime(startedAt, services.time.zone);
+  // The time keeps the name distinct from earlier backups in the same directory.
+  const path: FilePath = `scratch/Countdown-Memory-${date}-${time.replaceAll(':', '')}${FILE_EXTENSION}`;
+  try {
+    await removePreviousExports(files);
+    const missingPhotoCount = await writeArchive(services, path, task);
+    await deliverFile(path);
+    return { exportedAt: isoInstant(startedAt), missingPhotoCount };
+  } catch (error) {
+    await files.remove(path);
+    throw error;
+  }
+}
 
+/** Writes a backup of the whole library to `directory`. */
+export function saveBackup(
+  services: Services,
+  directory: DirectoryReference,
+  task: Task,
+): Promise<ExportResult> {
+  const moveFile = (path: FilePath) => services.ports.documents.moveToDirectory(path, directory);
+  return runAfterAuthentication(services, () => exportArchive(services, task, moveFile));
+}
+
+function writeAndShare(services: Services, task: Task): Promise<ExportResult> {
+  const { ports, lock } = services;
   let wasInBackground = false;
   const unsubscribe = ports.lifecycle.onChange((presence) => {
     if (presence === 'background') wasInBackground = true;
   });
-  try {
-    await removePreviousExports(ports.files);
-    const missingPhotoCount = await writeArchive(services, path, task);
+
+  function shareFile(path: FilePath) {
+    const openSheet = () =>
+      lock.duringSystemPrompt(() => ports.sharing.share(path, BACKUP_FILE_TYPE));
     // An authentication is no longer valid once the app has been in the background.
-    await (wasInBackground ? runAfterAuthentication(services, shareFile) : shareFile());
-    return { exportedAt: isoInstant(time.now()), missingPhotoCount };
-  } catch (error) {
-    await ports.files.remove(path);
-    throw error;
-  } finally {
-    unsubscribe();
+    return wasInBackground ? runAfterAuthentication(services, openSheet) : openSheet();
   }
+
+  return exportArchive(services, task, shareFile).finally(unsubscribe);
 }
 
-/** Writes a backup of the whole library and opens the share sheet with it. */
-export async function exportBackup(services: Services, task: Task): Promise<ExportResult> {
-  const result = await runAfterAuthentication(services, () => writeAndShare(services, task));
-  await saveLastExportTime(services, result.exportedAt);
-  return result;
+/** Opens the share sheet with a backup. Also resolves if the user dismisses the sheet. */
+export function shareBackup(services: Services, task: Task): Promise<ExportResult> {
+  return runAfterAuthentication(services, () => writeAndShare(services, task));
 }

@@ -7,7 +7,7 @@ export function getLastExportTime({ library }: Core): Promise<string | null> {
   return library.meta(META_KEY);
 }
 
-/** Never rejects: the backup has been shared by now, and must not be reported as failed. */
+/** Never rejects: the backup has been saved by now, and must not be reported as failed. */
 export function saveLastExportTime({ library, events }: Core, exportedAt: string): Promise<void> {
   return library
     .write((tx) => tx.setMeta(META_KEY, exportedAt), 'upkeep')

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import JSZip from 'jszip';
 
 import { BACKUP_KINDS } from '@/domain/backup/format';
-import { exportBackup } from '@/services/backup/export';
+import { shareBackup } from '@/services/backup/export';
 import { prepareImport } from '@/services/backup/import';
 import { createTask } from '@/services/task';
 import { hashBytes } from '@/test/support/bytes';
@@ -12,7 +12,7 @@ import { writeTempFile } from '@/test/support/scratch';
 
 /** Returns the path of the shared file. */
 export async function exportToFile(phone, task = createTask()) {
-  await exportBackup(phone, task);
+  await shareBackup(phone, task);
   return phone.ports.sharing.shared.at(-1).path;
 }
 

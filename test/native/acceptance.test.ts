@@ -173,7 +173,7 @@ describeEachPlatform((platform) => {
     original.tap('Export Backup');
 
     const reinstalled = await launchApp(platform, 'backup');
-    [reinstalled.device.documents.selection] = original.device.documents.sharedFiles;
+    [reinstalled.device.documents.selection] = original.device.documents.readSavedFiles();
     reinstalled.tap('Import Backup');
     reinstalled.tap('Import');
 

@@ -17,6 +17,7 @@ export const backup = {
     privacy: 'Keep it somewhere private',
     privacyHint: 'The file holds your Archive too, and is not encrypted.',
     running: 'Making your backup',
+    saved: 'Backup saved to the folder you chose',
     failed: "The backup couldn't be made",
     dateNotSaved: "The backup was made, but its date couldn't be saved.",
     missingPhotos_one: '{{count, number}} photo is not in this backup',
@@ -26,6 +27,14 @@ export const backup = {
     tooMuchText:
       'A backup holds at most {{limit, number}} MB of text. Empty the Trash and try again.',
     tooManyPhotos: 'A backup holds at most {{limit, number}} files. Empty the Trash and try again.',
+  },
+  share: {
+    button: 'Share Backup',
+    question: 'Was the backup saved?',
+    explanation:
+      "Countdown Memory can't see where a shared file goes, and doesn't keep a copy. Check that it arrived.",
+    saved: "It's Saved",
+    notSaved: 'Not Saved',
   },
   import: {
     heading: 'Restore from a backup',

@@ -1,0 +1,80 @@
+import { useAction } from '@/hooks/use-action';
+import { useConfirm } from '@/hooks/use-confirm';
+import { useLanguage } from '@/hooks/use-language';
+import { useNotice } from '@/hooks/use-notice';
+import { useServices } from '@/hooks/use-services';
+import type { useTask } from '@/hooks/use-task';
+import { saveBackup, shareBackup, type ExportResult } from '@/services/backup/export';
+import { saveLastExportTime } from '@/services/backup/last-export';
+import { pickDirectory } from '@/services/documents';
+import { playCue } from '@/services/feedback';
+import type { Task } from '@/services/task';
+import { lastExportStore } from '@/stores/backup-store';
+
+export interface BackupMessage {
+  readonly title: string;
+  readonly body: string;
+}
+
+interface Options {
+  readonly runTask: ReturnType<typeof useTask>['runTask'];
+  readonly showMessage: (message: BackupMessage) => void;
+  readonly showFailure: (title: string, error: unknown) => void;
+}
+
+/** The export commands. A backup is recorded only once it is known to exist outside the app. */
+export function useBackupExport({ runTask, showMessage, showFailure }: Options) {
+  const services = useServices();
+  const { t } = useLanguage();
+  const runAction = useAction();
+  const confirm = useConfirm();
+  const showNotice = useNotice();
+
+  async function runExport(work: (task: Task) => Promise<ExportResult>) {
+    const result = await runTask(t('backup.export.running'), work);
+    if (result.status === 'failed') showFailure(t('backup.export.failed'), result.error);
+    return result.status === 'completed' ? result.value : null;
+  }
+
+  async function recordExport({ exportedAt, missingPhotoCount }: ExportResult) {
+    await saveLastExportTime(services, exportedAt);
+    lastExportStore(services).setState({ exportedAt });
+    if (missingPhotoCount === 0) return;
+    showMessage({
+      title: t('backup.export.missingPhotos', { count: missingPhotoCount }),
+      body: t('backup.export.missingPhotosAdvice'),
+    });
+  }
+
+  async function exportToDirectory() {
+    const directory = await pickDirectory(services);
+    if (!directory) return;
+    const result = await runExport((task) => saveBackup(services, directory, task));
+    if (!result) return;
+    playCue(services, 'save');
+    showNotice({ message: t('backup.export.saved') });
+    await recordExport(result);
+  }
+
+  async function exportToShareSheet() {
+    const result = await runExport((task) => shareBackup(services, task));
+    if (!result) return;
+    const isSaved = await confirm({
+      title: t('backup.share.question'),
+      message: t('backup.share.explanation'),
+      confirmLabel: t('backup.share.saved'),
+      cancelLabel: t('backup.share.notSaved'),
+    });
+    if (isSaved) await recordExport(result);
+  }
+
+  function startCommand(command: () => Promise<void>) {
+    playCue(services, 'tap');
+    void runAction(command);
+  }
+
+  return {
+    startExport: () => startCommand(exportToDirectory),
+    startShare: () => startCommand(exportToShareSheet),
+  };
+}
