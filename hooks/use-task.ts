@@ -2,6 +2,8 @@ import { useEffect, useRef, useState } from 'react';
 
 import { CancellationError, createTask, type Task } from '@/services/task';
 
+import { useServices } from './use-services';
+
 export interface TaskProgress {
   readonly title: string;
   readonly percent: number;
@@ -29,6 +31,7 @@ async function getTaskResult<Value>(
 
 /** Runs one cancellable task at a time; pass `progress` to ProgressDialog. Unmounting cancels. */
 export function useTask() {
+  const { lifecycle } = useServices().ports;
   const [progress, setProgress] = useState<TaskProgress | null>(null);
   const activeController = useRef<AbortController>(null);
 
@@ -50,7 +53,10 @@ export function useTask() {
       setProgress((current) => current && { ...current, percent });
 
     setProgress({ title, percent: 0, isCancelling: false, onCancel });
-    const result = await getTaskResult(work, createTask({ signal: controller.signal, onProgress }));
+    const task = createTask({ signal: controller.signal, onProgress });
+    const result = await lifecycle.runWithBackgroundTime(() =>
+      lifecycle.runWithScreenOn(() => getTaskResult(work, task)),
+    );
     if (activeController.current === controller) setProgress(null);
     return result;
   }

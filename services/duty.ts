@@ -39,16 +39,18 @@ export function createDuty({ ports, events }: Core, plan: DutyPlan): Duty {
     cancelWait = undefined;
   }
 
+  async function runWork() {
+    nextRun = undefined;
+    try {
+      await plan.work();
+    } catch (error) {
+      events.emit('problem', { title: plan.failure, error });
+    }
+  }
+
   function runNow(): Promise<void> {
     stopWaiting();
-    return (nextRun ??= enqueue(async () => {
-      nextRun = undefined;
-      try {
-        await plan.work();
-      } catch (error) {
-        events.emit('problem', { title: plan.failure, error });
-      }
-    }));
+    return (nextRun ??= ports.lifecycle.runWithBackgroundTime(() => enqueue(runWork)));
   }
 
   function request() {

@@ -1,3 +1,8 @@
+import {
+  unstable_LowPriority as LOW_PRIORITY,
+  unstable_scheduleCallback as scheduleCallback,
+} from 'scheduler';
+
 import { addDays, type IsoDate } from '@/domain/calendar/iso-date';
 import { instantAt, localTime, type Zone } from '@/domain/calendar/local-time';
 
@@ -13,9 +18,12 @@ export interface Time {
   watch(): Stop;
 }
 
-/** Lets the screen draw during long work. It tells no time, so it needs no clock. */
+/**
+ * Lets React render and handle touches during long work. It queues a task instead of a timer,
+ * because Android fires no timers while the app is in the background.
+ */
 export function yieldToScreen(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
+  return new Promise((resolve) => scheduleCallback(LOW_PRIORITY, () => resolve()));
 }
 
 export function createTime({ clock, lifecycle }: Ports, events: Events): Time {

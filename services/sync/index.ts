@@ -79,12 +79,14 @@ export function createSync(core: Core): Sync {
     }
   }
 
+  async function runQueuedSync() {
+    queuedRun = undefined;
+    scheduler.cancelTimer();
+    if (await runJob(() => getEngine().syncAll(hasQueuedJob))) scheduler.resetBackoff();
+  }
+
   function syncNow(): Promise<void> {
-    return (queuedRun ??= enqueue(async () => {
-      queuedRun = undefined;
-      scheduler.cancelTimer();
-      if (await runJob(() => getEngine().syncAll(hasQueuedJob))) scheduler.resetBackoff();
-    }));
+    return (queuedRun ??= ports.lifecycle.runWithBackgroundTime(() => enqueue(runQueuedSync)));
   }
 
   const pullNow: Sync['pullNow'] = () => {

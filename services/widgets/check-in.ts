@@ -1,9 +1,13 @@
+import { SECOND_MS } from '@/constants/time';
 import type { IsoDate } from '@/domain/calendar/iso-date';
 import { WIDGET_NAMES, type WidgetName } from '@/domain/widgets/feed';
 import type { Services } from '@/services';
 import { setCheckIn } from '@/services/goals/check-ins';
 
 export const CHECK_IN_ACTION = 'CHECK_IN';
+
+/** Android stops a widget task after 30 seconds. The remainder is for the final redraw. */
+const SYNC_DEADLINE_MS = 20 * SECOND_MS;
 
 export type CheckInRequest = {
   readonly goalId: string;
@@ -21,12 +25,31 @@ async function refreshWidgetsAndReminders(
   await reminders.refresh();
 }
 
+async function refreshAfterPull(services: Services) {
+  if (services.sync.getStatus().state === 'localOnly') return;
+  // The pull may have changed or archived any item.
+  await refreshWidgetsAndReminders(services, WIDGET_NAMES);
+}
+
+/** Past `deadline`, the sync continues unawaited for as long as the process lives. */
+async function syncUntil(services: Services, deadline: number) {
+  const { clock } = services.ports;
+  const syncRun = services.sync.syncNow();
+  const isComplete = await new Promise<boolean>((resolve) => {
+    const cancelTimer = clock.after(deadline - clock.now(), () => resolve(false));
+    void syncRun.then(() => resolve(true)).finally(cancelTimer);
+  });
+  await refreshAfterPull(services);
+  if (!isComplete) void syncRun.then(() => refreshAfterPull(services));
+}
+
 /** Applies a tap on a widget's check button. A tap on a stale widget only redraws it. */
 export async function applyWidgetCheckIn(
   services: Services,
   { goalId, day, isChecked }: CheckInRequest,
 ): Promise<void> {
-  const { library, time, events, sync } = services;
+  const { library, time, events } = services;
+  const syncDeadline = time.now() + SYNC_DEADLINE_MS;
   try {
     await services.open();
     const goal = await library.get('goal', goalId);
@@ -38,8 +61,5 @@ export async function applyWidgetCheckIn(
   }
   // A headless task has no change listeners, and its process can end once it resolves.
   await refreshWidgetsAndReminders(services, ['GoalsWidget', 'OverviewWidget']);
-  await sync.syncNow();
-  // The pull may have changed or archived any item.
-  if (sync.getStatus().state !== 'localOnly')
-    await refreshWidgetsAndReminders(services, WIDGET_NAMES);
+  await syncUntil(services, syncDeadline);
 }

@@ -48,7 +48,7 @@ export async function buildTimeline(
   const entries: [WidgetEntry, ...WidgetEntry[]] = [buildEntry(now)];
   let previousJson = JSON.stringify(entries[0].content);
   for (const batch of chunks(changeTimes, ENTRIES_PER_TASK)) {
-    // In the background nothing paints, and the app can be suspended before a timer fires.
+    // In the background nothing paints.
     if (core.ports.lifecycle.presence() === 'active') await yieldToScreen();
     for (const entry of batch.map(buildEntry)) {
       // WidgetKit renders every entry in advance, so an unchanged one only costs memory.

@@ -9,6 +9,8 @@ export function createTestLifecycle() {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
+    runWithBackgroundTime: (work) => work(),
+    runWithScreenOn: (work) => work(),
     become(next: Presence) {
       presence = next;
       [...listeners].forEach((listener) => listener(next));

@@ -2,13 +2,19 @@ import { settleLater } from '../runtime/native-module';
 
 /** iOS suspends a background app that holds no background task almost at once. */
 const IOS_SUSPENSION_DELAY_MS = 100;
+const IOS_BACKGROUND_TIME_MS = 30_000;
 const SYSTEM_SHEET_MS = 200;
 
-/** `AppState`, and what each system does to a process in the background. */
+/**
+ * `AppState`, expo-keep-awake, our background time module, and what each system does to a process
+ * in the background.
+ */
 export function createLifecycleDouble(device) {
   const { platform, loop } = device;
   /** Running Android headless tasks and iOS background tasks. */
   const backgroundTasks = new Set();
+  const keepAwakeTags = new Set();
+  let lastTaskId = 0;
   let state = 'background';
   let changedAt = loop.now();
 
@@ -19,19 +25,24 @@ export function createLifecycleDouble(device) {
     device.runtime?.emitDeviceEvent('appStateDidChange', { app_state: state });
   }
 
+  function beginBackgroundTask() {
+    backgroundTasks.add(++lastTaskId);
+    return lastTaskId;
+  }
+
   return {
     backgroundTasks,
+    isScreenKeptOn: () => keepAwakeTags.size > 0,
     setState,
     getState: () => state,
     enterBackground() {
       if (platform === 'ios') setState('inactive');
       setState('background');
     },
-    isSuspended: () =>
-      platform === 'ios' &&
-      state === 'background' &&
-      backgroundTasks.size === 0 &&
-      loop.now() - changedAt >= IOS_SUSPENSION_DELAY_MS,
+    isSuspended() {
+      const allowedMs = backgroundTasks.size > 0 ? IOS_BACKGROUND_TIME_MS : IOS_SUSPENSION_DELAY_MS;
+      return platform === 'ios' && state === 'background' && loop.now() - changedAt >= allowedMs;
+    },
     /** `JavaTimerManager.kt` fires no timer while the activity is paused, except for a headless task. */
     areTimersPaused: () => state === 'background' && backgroundTasks.size === 0,
 
@@ -57,6 +68,20 @@ export function createLifecycleDouble(device) {
 
     install(runtime) {
       backgroundTasks.clear();
+      keepAwakeTags.clear();
+      runtime.defineExpoModule('ExpoKeepAwake', {
+        asyncFunctions: {
+          activate: (tag) => void keepAwakeTags.add(tag),
+          deactivate: (tag) => void keepAwakeTags.delete(tag),
+        },
+      });
+      runtime.defineExpoModule('BackgroundTime', {
+        platform: 'ios',
+        asyncFunctions: {
+          beginTask: beginBackgroundTask,
+          endTask: (taskId) => void backgroundTasks.delete(taskId),
+        },
+      });
       runtime.defineTurboModule('AppState', {
         constants: { initialAppState: state },
         functions: { getCurrentAppState: (onSuccess) => onSuccess({ app_state: state }) },

@@ -49,6 +49,8 @@ export function createRuntime(device) {
     post,
     postNative,
     reportError,
+    /** How long each asynchronous native call takes. Raise it to observe work in progress. */
+    asyncCallDelayMs: 0,
     onExit: (listener) => void exitListeners.push(listener),
     exit() {
       hasExited = true;

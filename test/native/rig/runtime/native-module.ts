@@ -85,7 +85,7 @@ export function createModuleBuilder(runtime, SharedObject) {
           } catch (error) {
             reject(error);
           }
-        });
+        }, runtime.asyncCallDelayMs);
       });
     };
 
