@@ -19,6 +19,7 @@ import {
   setNotificationChannelAsync,
   setNotificationHandler,
   type NotificationResponse as ExpoResponse,
+  type NotificationPermissionsStatus,
   type NotificationRequest,
   type NotificationRequestInput,
 } from 'expo-notifications';
@@ -64,9 +65,19 @@ function parseRequests(requests: readonly NotificationRequest[]): LocalNotificat
     .map((json) => JSON.parse(json) as LocalNotification);
 }
 
-async function getPermission(): Promise<NotificationPermission> {
+function parsePermission({
+  status,
+  granted,
+  canAskAgain,
+}: NotificationPermissionsStatus): NotificationPermission {
+  // Android 13 and later report a permission that was never requested as denied.
+  if (!granted && canAskAgain) return 'undetermined';
   // On Android, `granted` ignores the app's notification switch in system Settings; `status` does not.
-  return (await getPermissionsAsync()).status;
+  return status;
+}
+
+async function getPermission(): Promise<NotificationPermission> {
+  return parsePermission(await getPermissionsAsync());
 }
 
 export function createNotifier(): Notifier {
@@ -114,10 +125,9 @@ export function createNotifier(): Notifier {
     dismiss: (id) => dismissNotificationAsync(id),
     getPermission,
     async requestPermission() {
-      const { status } = await requestPermissionsAsync({
-        ios: { allowAlert: true, allowSound: true },
-      });
-      return status;
+      return parsePermission(
+        await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }),
+      );
     },
 
     onDelivery(listener) {

@@ -4,6 +4,7 @@ import type { ItemRef } from '@/domain/records/kinds';
 
 import type { Stop } from './clock';
 
+/** `undetermined`: a request can still show the system's prompt. */
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
 /** `expired` means that `fireAt` had passed. */

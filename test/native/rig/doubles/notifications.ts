@@ -39,9 +39,9 @@ export function createNotificationsDouble(device) {
     at: new Date(fireAt).toISOString(),
   });
 
-  function present(request) {
+  function present(request, playsSound = true) {
     presented.set(request.identifier, request);
-    notifications.delivered.push(describeRequest(request));
+    notifications.delivered.push({ ...describeRequest(request), playsSound });
   }
 
   function deliver(request) {
@@ -78,11 +78,11 @@ export function createNotificationsDouble(device) {
   }
 
   function getPermissions() {
-    const { permission } = notifications;
-    // `NotificationPermissionsModule.kt` reports a permission that was never requested as denied.
-    const status = permission === 'undetermined' && platform === 'android' ? 'denied' : permission;
-    const canAskAgain = permission !== 'denied';
-    return { status, granted: status === 'granted', canAskAgain, expires: 'never' };
+    const { permission, isSwitchedOff } = notifications;
+    const granted = permission === 'granted';
+    // `NotificationPermissionsModule.kt` also reports a permission that was never requested as denied.
+    const status = platform === 'android' && (!granted || isSwitchedOff) ? 'denied' : permission;
+    return { status, granted, canAskAgain: permission !== 'denied', expires: 'never' };
   }
 
   function requestPermissions() {
@@ -114,8 +114,9 @@ export function createNotificationsDouble(device) {
       dismissNotificationAsync: (identifier) => void presented.delete(identifier),
     },
     ExpoNotificationsHandlerModule: {
-      handleNotificationAsync(identifier, { shouldShowBanner, shouldShowList }) {
-        if (shouldShowBanner || shouldShowList) present(awaitingHandler.get(identifier));
+      handleNotificationAsync(identifier, { shouldShowBanner, shouldShowList, shouldPlaySound }) {
+        if (shouldShowBanner || shouldShowList)
+          present(awaitingHandler.get(identifier), shouldPlaySound);
       },
     },
     ExpoNotificationCategoriesModule: {
@@ -128,6 +129,8 @@ export function createNotificationsDouble(device) {
   const notifications = {
     /** `undetermined`, `granted` or `denied`. */
     permission: 'granted',
+    /** Android: the app's notifications are off in system Settings, whatever the permission. */
+    isSwitchedOff: false,
     /** What the user answers when the app requests the permission. */
     promptAnswer: 'granted',
     channels: new Map(),
@@ -144,8 +147,14 @@ export function createNotificationsDouble(device) {
       if (!request) throw new Error(`No presented notification has the title "${title}".`);
       presented.delete(request.identifier);
       lastResponse = { actionIdentifier, notification: serializeNotification(request) };
+      notifications.emitResponse(lastResponse);
+      return lastResponse;
+    },
+
+    /** The response that launched the app can also arrive as an event. */
+    emitResponse(response) {
       const eventName = 'onDidReceiveNotificationResponse';
-      device.runtime?.emitModuleEvent('ExpoNotificationsEmitter', eventName, lastResponse);
+      device.runtime?.emitModuleEvent('ExpoNotificationsEmitter', eventName, response);
     },
 
     install(runtime) {
