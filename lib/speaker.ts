@@ -1,7 +1,7 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
 
 import type { SoundName } from '@/constants/sounds';
-import type { Speaker } from '@/services/ports/speaker';
+import type { PlaybackOptions, Speaker } from '@/services/ports/speaker';
 
 import { playHaptic } from './haptics';
 import { SOUND_ASSETS } from './sound-assets';
@@ -9,16 +9,21 @@ import { SOUND_ASSETS } from './sound-assets';
 export function createSpeaker(): Speaker {
   const players: Partial<Record<SoundName, AudioPlayer>> = {};
   let activePlayer: AudioPlayer | undefined;
-  let isAudioModeSet = false;
+  // Undefined until the audio mode is set, and while it is changing.
+  let appliedOptions: PlaybackOptions | undefined;
 
-  async function playSound(sound: SoundName): Promise<void> {
-    if (!isAudioModeSet) {
+  async function playSound(
+    sound: SoundName,
+    { playsInSilentMode = false }: PlaybackOptions = {},
+  ): Promise<void> {
+    if (appliedOptions?.playsInSilentMode !== playsInSilentMode) {
+      appliedOptions = undefined;
       await setAudioModeAsync({
-        playsInSilentMode: false,
+        playsInSilentMode,
         interruptionMode: 'mixWithOthers',
         shouldPlayInBackground: false,
       });
-      isAudioModeSet = true;
+      appliedOptions = { playsInSilentMode };
     }
     // Also pauses a finished player: on Android, seeking would restart it even in silent mode.
     activePlayer?.pause();

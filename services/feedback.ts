@@ -12,9 +12,9 @@ export function playCue({ ports, settings }: Core, cue: Cue): void {
   ]);
 }
 
-/** Plays `sound` regardless of the `soundsOn` setting. A failure is emitted as a `problem`. */
+/** Plays `sound` regardless of `soundsOn` and silent mode. A failure is emitted as a `problem`. */
 export function previewSound({ ports, events }: Core, sound: SoundName): void {
   ports.speaker
-    .playSound(sound)
+    .playSound(sound, { playsInSilentMode: true })
     .catch((error: unknown) => events.emit('problem', { title: 'settings.sounds.failed', error }));
 }

@@ -22,7 +22,7 @@ export default function SoundField({ value, onChange }: Props) {
   }
 
   return (
-    <Row label={t('moments.sound')}>
+    <Row label={t('moments.sound')} hint={t('moments.soundHint')}>
       <ChoiceChips
         label={t('moments.sound')}
         choices={MOMENT_SOUNDS}

@@ -1,10 +1,15 @@
 import type { Cue, SoundName } from '@/constants/sounds';
 
+export interface PlaybackOptions {
+  /** False by default. */
+  readonly playsInSilentMode?: boolean;
+}
+
 export interface Speaker {
   /**
    * Stops the app's previous sound and resolves once `sound` has started.
-   * Obeys the silent switch and does not interrupt other apps' audio.
+   * Does not interrupt other apps' audio.
    */
-  playSound(sound: SoundName): Promise<void>;
+  playSound(sound: SoundName, options?: PlaybackOptions): Promise<void>;
   playHaptic(cue: Cue): Promise<void>;
 }

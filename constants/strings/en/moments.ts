@@ -21,5 +21,6 @@ export const moments = {
   time: 'Time',
   seconds: 'Seconds',
   sound: 'Sound',
+  soundHint: 'If your device is on silent, the reminder arrives without it.',
   sounds: { chime: 'Chime', bell: 'Bell', marimba: 'Marimba', pulse: 'Pulse' },
 };

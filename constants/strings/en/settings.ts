@@ -41,7 +41,7 @@ export const settings = {
       remove: 'Delete',
       error: 'Error',
     },
-    hint: 'Sounds stay quiet while your device is on silent, and never stop your music.',
+    hint: 'While your device is on silent, only previews play. Sounds never stop your music.',
     failed: "The sound couldn't be played.",
   },
   about: {

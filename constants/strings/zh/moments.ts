@@ -22,5 +22,6 @@ export const moments: Translation<typeof english> = {
   time: '时间',
   seconds: '秒',
   sound: '提示音',
+  soundHint: '设备静音时，提醒不会发声。',
   sounds: { chime: '风铃', bell: '钟声', marimba: '马林巴', pulse: '脉冲' },
 };

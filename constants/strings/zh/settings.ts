@@ -37,7 +37,7 @@ export const settings: Translation<typeof english> = {
     packHints: { paper: '轻柔短促的敲击声', glass: '清脆悠扬的叮咚声' },
     listen: '试听“{{pack}}”',
     cues: { tap: '点按', save: '保存', check: '打卡', undo: '撤销', remove: '删除', error: '出错' },
-    hint: '设备静音时不会发声，也不会打断你正在听的音乐。',
+    hint: '设备静音时只有试听会发声。音效不会打断你正在听的音乐。',
     failed: '无法播放这个声音。',
   },
   about: {

@@ -1,18 +1,32 @@
 import { ignoreCalls } from '../runtime/native-module';
 
 /** expo-audio and expo-haptics. */
-export function createSpeakerDouble() {
+export function createSpeakerDouble({ platform }) {
   let audioMode = {};
+  const unpausedPlayers = new Set();
+
+  const isMuted = () => speaker.isSilent && !audioMode.playsInSilentMode;
+  const recordHaptic = (name) => void speaker.playedHaptics.push(name);
 
   const playerClass = {
     construct: (source) => ({ source }),
     functions: {
-      ...ignoreCalls('pause', 'replace'),
-      play({ source }) {
-        if (!speaker.isSilent || audioMode.playsInSilentMode) speaker.playedUris.push(source.uri);
+      ...ignoreCalls('replace'),
+      pause: (player) => void unpausedPlayers.delete(player),
+      play(player) {
+        if (isMuted()) return;
+        unpausedPlayers.add(player);
+        speaker.playedUris.push(player.source.uri);
       },
     },
-    asyncFunctions: ignoreCalls('seekTo'),
+    asyncFunctions: {
+      /** ExoPlayer restarts a finished player that was not paused, whatever the ringer mode. */
+      seekTo(player) {
+        if (platform === 'android' && unpausedPlayers.has(player)) {
+          speaker.playedUris.push(player.source.uri);
+        }
+      },
+    },
   };
 
   const speaker = {
@@ -20,8 +34,14 @@ export function createSpeakerDouble() {
     isSilent: false,
     /** The sounds that were audible. */
     playedUris: [],
+    /** `selection`, an impact style or a notification type. */
+    playedHaptics: [],
+    getAudioMode: () => audioMode,
+    /** The sounds that were started and not paused since. */
+    listUnpausedUris: () => [...unpausedPlayers].map(({ source }) => source.uri),
     install(runtime) {
-      audioMode = {};
+      audioMode = { playsInSilentMode: platform === 'android' };
+      unpausedPlayers.clear();
       runtime.defineExpoModule('ExpoAudio', {
         classes: {
           AudioPlayer: playerClass,
@@ -32,7 +52,11 @@ export function createSpeakerDouble() {
         asyncFunctions: { setAudioModeAsync: (mode) => void (audioMode = mode) },
       });
       runtime.defineExpoModule('ExpoHaptics', {
-        asyncFunctions: ignoreCalls('impactAsync', 'notificationAsync', 'selectionAsync'),
+        asyncFunctions: {
+          impactAsync: recordHaptic,
+          notificationAsync: recordHaptic,
+          selectionAsync: () => recordHaptic('selection'),
+        },
       });
       runtime.defineTurboModule('SoundManager', {
         platform: 'android',
