@@ -69,6 +69,8 @@ export function createDriver(device) {
     /** Android does this for a configuration change that the manifest does not handle. */
     recreateActivity() {
       lifecycle.setState('background');
+      // FLAG_SECURE belongs to the destroyed activity's window.
+      device.deviceLock.isScreenProtected = false;
       device.startSurface();
       open();
     },
