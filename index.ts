@@ -35,7 +35,7 @@ const basics = {
 // Built once, so the app and Android's widget handler share one write queue.
 const services = createServices({
   ...basics,
-  billing: createBilling(),
+  billing: createBilling(basics),
   database: createDatabase(),
   deviceLock: createDeviceLock(),
   documents: createDocuments(),

@@ -11,12 +11,24 @@ import {
   type Purchase,
 } from 'expo-iap';
 
-import type { Billing, Ownership, StoreOutcome } from '@/services/ports/billing';
+import { DAY_MS } from '@/constants/time';
+import type { Ports } from '@/services/ports';
+import {
+  BillingError,
+  type Billing,
+  type Ownership,
+  type StoreOutcome,
+} from '@/services/ports/billing';
 
+import { mapStoreError } from './billing-errors';
 import { getErrorCode } from './error-code';
 
 /** A non-consumable product with this id in both App Store Connect and the Play Console. */
 const PACK_PRODUCT_ID = 'app.countdownmemory.expansion_pack';
+
+// StoreKit neither lists an Ask to Buy request nor reports its refusal, so its expiry is stored.
+const ASK_TO_BUY_EXPIRY_KEY = 'billing.askToBuyExpiresAt';
+const ASK_TO_BUY_LIFETIME_MS = DAY_MS;
 
 const isPackPurchase = (purchase: Purchase) =>
   purchase.productId === PACK_PRODUCT_ID &&
@@ -25,11 +37,11 @@ const isPackPurchase = (purchase: Purchase) =>
 const isAcknowledged = (purchase: Purchase) =>
   'isAcknowledgedAndroid' in purchase && purchase.isAcknowledgedAndroid === true;
 
-/** Shows the store's purchase sheet. The result comes from a listener or from the request itself. */
-async function requestPackPurchase(): Promise<Purchase> {
+/** Shows the store's purchase sheet. Null when it closes with neither a purchase nor an error. */
+async function requestPackPurchase(): Promise<Purchase | null> {
   const subscriptions: { remove(): void }[] = [];
   try {
-    return await new Promise<Purchase>((resolve, reject) => {
+    return await new Promise<Purchase | null>((resolve, reject) => {
       const handlePurchase = (purchase: Purchase) => {
         if (isPackPurchase(purchase)) resolve(purchase);
       };
@@ -44,14 +56,21 @@ async function requestPackPurchase(): Promise<Purchase> {
       requestPurchase({
         type: 'in-app',
         request: { apple: { sku: PACK_PRODUCT_ID }, google: { skus: [PACK_PRODUCT_ID] } },
-      }).then((result) => [result ?? []].flat().forEach(handlePurchase), reject);
+      }).then((result) => resolve([result ?? []].flat().find(isPackPurchase) ?? null), reject);
     });
   } finally {
     subscriptions.forEach((subscription) => subscription.remove());
   }
 }
 
-export function createBilling(): Billing {
+async function fetchPrice(): Promise<string> {
+  const products = await fetchProducts({ skus: [PACK_PRODUCT_ID], type: 'in-app' });
+  const price = products?.[0]?.displayPrice;
+  if (!price) throw new Error(`The store returned no price for ${PACK_PRODUCT_ID}.`);
+  return price;
+}
+
+export function createBilling({ clock, keyValue }: Pick<Ports, 'clock' | 'keyValue'>): Billing {
   const unfinishedPurchases = new Map<string, Purchase>();
   const finishedIds = new Set<string>();
   let connection: Promise<boolean> | undefined;
@@ -60,11 +79,12 @@ export function createBilling(): Billing {
   async function callStore<Result>(operation: () => Promise<Result>): Promise<Result> {
     try {
       connection ??= initConnection();
-      if (!(await connection)) throw new Error('initConnection() returned false.');
+      // iOS returns false when `AppStore.canMakePayments` is false.
+      if (!(await connection)) throw new BillingError('blocked');
       return await operation();
     } catch (error) {
       connection = undefined;
-      throw error;
+      throw mapStoreError(error);
     }
   }
 
@@ -81,7 +101,12 @@ export function createBilling(): Billing {
   }
 
   async function queryOwnership(): Promise<Ownership> {
-    return registerPurchases((await getAvailablePurchases()).filter(isPackPurchase));
+    const ownership = registerPurchases((await getAvailablePurchases()).filter(isPackPurchase));
+    const askToBuyExpiry = await keyValue.get(ASK_TO_BUY_EXPIRY_KEY);
+    if (askToBuyExpiry === null) return ownership;
+    if (ownership === 'none' && clock.now() < Number(askToBuyExpiry)) return 'pending';
+    await keyValue.remove(ASK_TO_BUY_EXPIRY_KEY);
+    return ownership;
   }
 
   /** The stores report these ordinary outcomes as errors. Any other error is rethrown. */
@@ -90,6 +115,8 @@ export function createBilling(): Billing {
       case ErrorCode.UserCancelled:
         return 'cancelled';
       case ErrorCode.DeferredPayment:
+        await keyValue.set(ASK_TO_BUY_EXPIRY_KEY, String(clock.now() + ASK_TO_BUY_LIFETIME_MS));
+        return 'pending';
       case ErrorCode.Pending:
         return 'pending';
       case ErrorCode.AlreadyOwned:
@@ -100,19 +127,30 @@ export function createBilling(): Billing {
     }
   }
 
+  async function buyPack(): Promise<StoreOutcome> {
+    const purchase = await requestPackPurchase();
+    const ownership = purchase ? registerPurchases([purchase]) : await queryOwnership();
+    if (ownership === 'none') throw new Error(`requestPurchase did not grant ${PACK_PRODUCT_ID}.`);
+    return ownership;
+  }
+
+  async function restorePack(): Promise<StoreOutcome> {
+    try {
+      await restorePurchases();
+    } catch (error) {
+      if (getErrorCode(error) !== 'ERR_UNEXPECTED') throw error;
+      // On iOS every failure has this code and a localized message. If the store is reachable,
+      // the sign-in prompt was dismissed.
+      await fetchPrice();
+      return 'cancelled';
+    }
+    return queryOwnership();
+  }
+
   return {
-    getPrice: () =>
-      callStore(async () => {
-        const products = await fetchProducts({ skus: [PACK_PRODUCT_ID], type: 'in-app' });
-        const price = products?.[0]?.displayPrice;
-        if (!price) throw new Error(`The store returned no price for ${PACK_PRODUCT_ID}.`);
-        return price;
-      }),
-    buy: () =>
-      callStore(() =>
-        requestPackPurchase().then((purchase) => registerPurchases([purchase]), mapErrorToOutcome),
-      ),
-    restore: () => callStore(() => restorePurchases().then(queryOwnership, mapErrorToOutcome)),
+    getPrice: () => callStore(fetchPrice),
+    buy: () => callStore(() => buyPack().catch(mapErrorToOutcome)),
+    restore: () => callStore(() => restorePack().catch(mapErrorToOutcome)),
     entitlement: () => callStore(queryOwnership),
     finishPurchases: () =>
       callStore(async () => {

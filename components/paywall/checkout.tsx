@@ -8,6 +8,7 @@ import Page from '@/components/ui/page/page';
 import Loading from '@/components/ui/screen/loading';
 import Text from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
+import { useTimelineRequest } from '@/hooks/pack/use-timeline-request';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useLanguage } from '@/hooks/use-language';
 import { useQuery } from '@/hooks/use-query';
@@ -15,11 +16,9 @@ import { useServices } from '@/hooks/use-services';
 import { describeError } from '@/services/errors';
 import { playCue } from '@/services/feedback';
 import type { TimelineFields } from '@/services/timeline/timelines';
-import type { Query } from '@/stores/query';
+import { PRICE_QUERY } from '@/stores/pack-store';
 
 type StoreCall = 'buy' | 'restore';
-
-const PRICE_QUERY: Query<string> = { kinds: [], read: ({ ports }) => ports.billing.getPrice() };
 
 interface Props {
   readonly isPending: boolean;
@@ -34,6 +33,7 @@ export default function Checkout({ isPending, requestedTimeline, onOwned }: Prop
   const price = useQuery(PRICE_QUERY);
   const [activeCall, setActiveCall] = useState<StoreCall>();
   const [failureMessage, setFailureMessage] = useState<string>();
+  useTimelineRequest(requestedTimeline);
 
   function showFailure(message: string) {
     playCue(services, 'error');
@@ -43,7 +43,7 @@ export default function Checkout({ isPending, requestedTimeline, onOwned }: Prop
   async function callStore(call: StoreCall) {
     setActiveCall(call);
     setFailureMessage(undefined);
-    const outcome = await services.pack[call](requestedTimeline).catch((error: unknown) =>
+    const outcome = await services.pack[call]().catch((error: unknown) =>
       showFailure(describeError(t, error)),
     );
     setActiveCall(undefined);
@@ -57,6 +57,7 @@ export default function Checkout({ isPending, requestedTimeline, onOwned }: Prop
     return requestedTimeline && t('pack.requestedTimeline', { name: requestedTimeline.name });
   }
 
+  const priceFailure = price.status === 'failed' ? describeError(t, price.error) : undefined;
   const statusText = getStatusText();
   useAnnouncement(statusText);
   return (
@@ -70,9 +71,7 @@ export default function Checkout({ isPending, requestedTimeline, onOwned }: Prop
           {statusText}
         </Text>
       )}
-      <FieldError
-        message={failureMessage ?? (price.status === 'failed' ? t('pack.unavailable') : undefined)}
-      />
+      <FieldError message={failureMessage ?? priceFailure} />
       {price.status === 'failed' ? (
         <Button
           label={t('common.retry')}
@@ -85,7 +84,8 @@ export default function Checkout({ isPending, requestedTimeline, onOwned }: Prop
         <Button
           label={t('pack.buy')}
           busy={activeCall === 'buy'}
-          disabled={activeCall !== undefined || isPending || price.status === 'loading'}
+          // Enabled while pending, because iOS does not report a declined Ask to Buy request.
+          disabled={activeCall !== undefined || price.status === 'loading'}
           onPress={() => callStore('buy')}
         />
       )}

@@ -1,4 +1,4 @@
-import type { Billing, Ownership } from '@/services/ports/billing';
+import { BillingError, type Billing, type Ownership } from '@/services/ports/billing';
 
 import { createKnob } from './knob';
 
@@ -24,7 +24,7 @@ export function createDevBilling(createValue = createKnob) {
   const stalledCalls: (() => void)[] = [];
 
   function assertOnline() {
-    if (behavior.get() === 'offline') throw new Error('Sandbox store behavior is "offline".');
+    if (behavior.get() === 'offline') throw new BillingError('unavailable');
   }
 
   async function waitWhileStalled() {

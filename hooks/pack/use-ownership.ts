@@ -1,12 +1,5 @@
 import { useQuery } from '@/hooks/use-query';
-import type { Ownership } from '@/services/ports/billing';
-import type { Query } from '@/stores/query';
-
-const OWNERSHIP_QUERY: Query<Ownership> = {
-  kinds: [],
-  events: ['pack'],
-  read: ({ pack }) => pack.getOwnership(),
-};
+import { OWNERSHIP_QUERY } from '@/stores/pack-store';
 
 export function useOwnership() {
   return useQuery(OWNERSHIP_QUERY);

@@ -3,7 +3,7 @@ import type { Core } from '@/services/core';
 import { AppError } from '@/services/errors';
 import { stopAll } from '@/services/events';
 import type { TextKey } from '@/services/language/translate';
-import type { Ownership, StoreOutcome } from '@/services/ports/billing';
+import { BillingError, type Ownership, type StoreOutcome } from '@/services/ports/billing';
 import type { Stop } from '@/services/ports/clock';
 import { createQueue, once } from '@/services/queue';
 import type { TimelineFields } from '@/services/timeline/timelines';
@@ -29,9 +29,18 @@ export interface Pack {
   getOwnership(): Promise<Ownership>;
   /** Never rejects. A store error leaves the ownership unchanged. */
   refreshOwnership(): Promise<void>;
-  /** `requestedTimeline` is created once the pack is owned, even if the purchase completes later. */
-  buy(requestedTimeline?: TimelineFields): Promise<StoreOutcome>;
-  restore(requestedTimeline?: TimelineFields): Promise<StoreOutcome>;
+  getPrice(): Promise<string>;
+  buy(): Promise<StoreOutcome>;
+  restore(): Promise<StoreOutcome>;
+  /** Creates the timeline once the pack is owned, even after a restart. Replaces an earlier request. */
+  requestTimeline(fields: TimelineFields): Promise<void>;
+  /** Does nothing while a purchase can still complete. */
+  withdrawTimelineRequest(): Promise<void>;
+}
+
+function localizeStoreError(cause: unknown, fallbackKey: TextKey): AppError {
+  const key: TextKey = cause instanceof BillingError ? `pack.${cause.reason}` : fallbackKey;
+  return new AppError(key, undefined, { cause });
 }
 
 export function createPack(core: Core): Pack {
@@ -40,6 +49,8 @@ export function createPack(core: Core): Pack {
   let latestOwnership: Ownership | undefined;
   // Increments with each query and each checkout result, so that a stale query result is dropped.
   let queryVersion = 0;
+  // Stays true after a failure, because the store may have charged before the connection dropped.
+  let isCheckoutUnresolved = false;
 
   const loadOwnership = once(async (): Promise<Ownership> => {
     const stored = await keyValue.get(ENTITLEMENT_KEY);
@@ -77,21 +88,22 @@ export function createPack(core: Core): Pack {
   async function runCheckout(
     callStore: () => Promise<StoreOutcome>,
     failureKey: TextKey,
-    requestedTimeline?: TimelineFields,
   ): Promise<StoreOutcome> {
-    if (requestedTimeline) await setRequestedTimeline(core, requestedTimeline);
-    const outcome = await callStore().catch(async (cause: unknown) => {
-      if (requestedTimeline) await setRequestedTimeline(core, null);
-      throw new AppError(failureKey, undefined, { cause });
+    isCheckoutUnresolved = true;
+    const outcome = await callStore().catch((error: unknown) => {
+      throw localizeStoreError(error, failureKey);
     });
-    if (requestedTimeline && (outcome === 'cancelled' || outcome === 'none')) {
-      await setRequestedTimeline(core, null);
-    }
     if (outcome !== 'cancelled') {
       queryVersion++;
       await applyOwnership(outcome);
     }
+    isCheckoutUnresolved = false;
     return outcome;
+  }
+
+  async function withdrawTimelineRequest() {
+    if (isCheckoutUnresolved || (await getOwnership()) !== 'none') return;
+    await setRequestedTimeline(core, null);
   }
 
   function watchOwnership(): Stop {
@@ -113,7 +125,13 @@ export function createPack(core: Core): Pack {
     getOwnership,
     refreshOwnership,
     owned: isOwned,
-    buy: (timeline) => runCheckout(() => billing.buy(), 'pack.buyFailed', timeline),
-    restore: (timeline) => runCheckout(() => billing.restore(), 'pack.unavailable', timeline),
+    getPrice: () =>
+      billing.getPrice().catch((error: unknown) => {
+        throw localizeStoreError(error, 'pack.unavailable');
+      }),
+    buy: () => runCheckout(() => billing.buy(), 'pack.buyFailed'),
+    restore: () => runCheckout(() => billing.restore(), 'pack.unavailable'),
+    requestTimeline: (fields) => setRequestedTimeline(core, fields),
+    withdrawTimelineRequest,
   };
 }

@@ -5,6 +5,16 @@ export type Ownership = 'owned' | 'pending' | 'none';
 
 export type StoreOutcome = Ownership | 'cancelled';
 
+/** A store failure with a known cause. `blocked`: the device or account may not make purchases. */
+export class BillingError extends Error {
+  constructor(
+    readonly reason: 'unavailable' | 'blocked',
+    options?: ErrorOptions,
+  ) {
+    super(`Store call failed with reason ${reason}.`, options);
+  }
+}
+
 /** Sells the expansion pack. Each call rejects when the store fails or is unreachable. */
 export interface Billing {
   /** The price as the store formats it for the user's storefront. */

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import Button from '@/components/ui/button';
@@ -33,6 +33,9 @@ export default function EditorScreen({ title, unsaved, busy, onSave, onDiscard, 
   const leave = useLeaveGuard(unsaved, onDiscard);
   const [failure, setFailure] = useState<string>();
   const saving = useRef(false);
+
+  // Buying the pack resolves a read-only timeline's failure.
+  useEffect(() => services.events.on('pack', () => setFailure(undefined)), [services]);
 
   async function save() {
     if (saving.current) return;

@@ -23,6 +23,8 @@ export const pack = {
   },
   buyFailed: "The purchase didn't go through. Check your payment method and try again.",
   unavailable: 'The store is unavailable. Check your connection and try again.',
+  blocked:
+    "Purchases aren't allowed right now. Check this device's restrictions, and your store account and its payment method.",
   saveFailed: "Your purchases couldn't be brought up to date.",
   required: 'Extra timelines need the Expansion Pack.',
   readOnly: 'Read-only',

@@ -26,6 +26,7 @@ export const pack: Translation<typeof english> = {
   },
   buyFailed: '购买未能完成。请检查付款方式后重试。',
   unavailable: '商店暂时不可用。请检查网络后重试。',
+  blocked: '目前不允许购买。请检查此设备的购买限制，以及商店账户和付款方式。',
   saveFailed: '无法更新购买状态。',
   required: '更多时间线需要扩展包。',
   readOnly: '只读',

@@ -1,15 +1,38 @@
 import { createCodedError } from '../runtime/native-module';
 
-/** expo-iap (`ExpoIapModule`), over a store that sells any product id for one price. */
+/**
+ * expo-iap (`ExpoIapModule`) and the OpenIAP library behind it, over a store that sells any product
+ * id for one price.
+ */
 export function createStoreDouble(device) {
-  const isIos = device.platform === 'ios';
+  const { platform } = device;
+  const isIos = platform === 'ios';
   let purchaseCount = 0;
+  let isConnected = false;
   let requestedSku;
 
   const emit = (name, payload) => device.runtime?.emitModuleEvent('ExpoIap', name, payload);
 
   const serializePurchase = () =>
     isIos ? store.purchase : { ...store.purchase, isAcknowledgedAndroid: store.isFinished };
+
+  function createStoreError(code) {
+    const envelope = JSON.stringify({ code, message: code, platform });
+    return createCodedError(code, `OPENIAP_ERROR_JSON:${envelope}`);
+  }
+
+  function initConnection() {
+    isConnected = !store.isBlocked;
+    if (!isConnected && !isIos) throw createCodedError('init-connection');
+    return isConnected;
+  }
+
+  /** iOS reconnects by itself. */
+  function findFailureCode() {
+    if (!isConnected && !isIos) return 'not-prepared';
+    if (store.isBlocked) return isIos ? 'iap-not-available' : 'billing-unavailable';
+    return device.network.isOffline ? 'network-error' : null;
+  }
 
   function completePurchase(purchaseState) {
     const id = `transaction-${purchaseCount++}`;
@@ -31,46 +54,81 @@ export function createStoreDouble(device) {
 
   function failPurchase(code) {
     emit('purchase-error', { code, message: code });
-    throw createCodedError(code);
+    throw createStoreError(code);
   }
 
   function requestPurchase(params) {
     requestedSku = isIos ? params.request.apple.sku : params.skus[0];
-    if (store.outcome === 'purchased') return completePurchase('purchased');
-    if (store.outcome !== 'pending') return failPurchase(store.outcome);
-    return isIos ? failPurchase('deferred-payment') : completePurchase('pending');
+    const failureCode = findFailureCode();
+    if (failureCode) return failPurchase(failureCode);
+    // iOS returns a transaction that it has already delivered, without an event.
+    if (store.purchase) return isIos ? serializePurchase() : failPurchase('already-owned');
+    switch (store.outcome) {
+      case 'purchased':
+        return completePurchase('purchased');
+      case 'pending':
+        // StoreKit has no transaction until an Ask to Buy request is approved.
+        return isIos ? failPurchase('deferred-payment') : completePurchase('pending');
+      case 'empty':
+        return isIos ? null : [];
+      default:
+        return failPurchase(store.outcome);
+    }
   }
 
   function fetchProducts(...args) {
-    if (device.network.isOffline) throw createCodedError('network-error');
+    const failureCode = findFailureCode();
+    if (failureCode) throw createStoreError(failureCode);
     const skus = isIos ? args[0].skus : args[1];
-    const { platform } = device;
     return skus.map((id) => ({ id, platform, type: 'in-app', displayPrice: '£4.99' }));
+  }
+
+  /** Both stores answer from a cache on the device, also offline. */
+  function getAvailableItems() {
+    if (!isConnected && !isIos) throw createCodedError('service-error');
+    return store.purchase ? [serializePurchase()] : [];
+  }
+
+  /** The Swift function does not wrap its errors, so Expo replaces their code. */
+  function syncIOS() {
+    store.signInPromptCount++;
+    if (findFailureCode() || store.outcome === 'user-cancelled') {
+      throw createCodedError('ERR_UNEXPECTED', 'A localized description');
+    }
+    return true;
   }
 
   const finishPurchase = () => (store.isFinished = true);
 
   const store = {
-    /** `purchased`, `pending`, or an `ErrorCode` such as `user-cancelled`. */
+    /** `purchased`, `pending`, `empty` (no result or event) or an `ErrorCode`, as `user-cancelled`. */
     outcome: 'purchased',
+    /** Screen Time or a device policy forbids purchases. */
+    isBlocked: false,
     purchase: null,
     isFinished: false,
+    signInPromptCount: 0,
     approvePendingPurchase: () => void completePurchase('purchased'),
-    /** Records a purchase made before the app was launched. */
+    /** A refund, or a pending payment that lapsed. Neither emits an event. */
+    revokePurchase: () => void (store.purchase = null),
+    /** Play's billing service disconnects, for example while the Play Store updates. */
+    disconnect: () => void (isConnected = false),
+    /** Records a purchase made outside the app. */
     grantProduct(sku) {
       requestedSku = sku;
       completePurchase('purchased');
     },
     install(runtime) {
+      isConnected = false;
       runtime.defineExpoModule('ExpoIap', {
         constants: { ERROR_CODES: {} },
         asyncFunctions: {
-          initConnection: () => true,
+          initConnection,
           fetchProducts,
           requestPurchase,
-          getAvailableItems: () => (store.purchase ? [serializePurchase()] : []),
+          getAvailableItems,
           ...(isIos
-            ? { finishTransaction: finishPurchase, syncIOS: () => true }
+            ? { finishTransaction: finishPurchase, syncIOS }
             : { acknowledgePurchaseAndroid: finishPurchase }),
         },
       });
