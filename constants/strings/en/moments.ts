@@ -21,6 +21,6 @@ export const moments = {
   time: 'Time',
   seconds: 'Seconds',
   sound: 'Sound',
-  soundHint: 'If your device is on silent, the reminder arrives without it.',
+  soundHint: 'On silent, the reminder makes no sound.',
   sounds: { chime: 'Chime', bell: 'Bell', marimba: 'Marimba', pulse: 'Pulse' },
 };
