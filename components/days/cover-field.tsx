@@ -20,6 +20,7 @@ export default function CoverField({ photoId, isLoading, onPick, onRemove }: Pro
   const { t } = useLanguage();
   const { colors } = useTheme();
   const [isMenuOpen, setMenuOpen] = useState(false);
+  const handlePress = photoId ? () => setMenuOpen(true) : onPick;
   const preview = photoId ? (
     <Photo id={photoId} size="thumbnail" style={styles.thumbnail} />
   ) : (
@@ -30,8 +31,7 @@ export default function CoverField({ photoId, isLoading, onPick, onRemove }: Pro
       <Row
         label={t('days.fields.cover')}
         hint={isLoading ? t('photo.loading') : undefined}
-        disabled={isLoading}
-        onPress={photoId ? () => setMenuOpen(true) : onPick}
+        onPress={isLoading ? undefined : handlePress}
         end={isLoading ? <ActivityIndicator aria-hidden color={colors.accent} /> : preview}
       />
       {isMenuOpen && (

@@ -86,6 +86,14 @@ describeEachPlatform((platform) => {
     expect(app.device.disk.exists(uri)).toBe(true);
   });
 
+  test('a document that cannot be copied shows a failure and leaves no file', () => {
+    const uri = documents.provideDocument(BACKUP);
+    app.device.disk.remove(uri);
+    app.open(uri);
+    expect(app.readTexts()).toContain("The backup couldn't be imported");
+    expect(listScratchFiles(app)).toEqual([]);
+  });
+
   test('cancelling the file picker changes nothing', () => {
     const initialTexts = app.readTexts();
     app.tap('Import Backup');

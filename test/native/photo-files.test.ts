@@ -19,11 +19,6 @@ describeEachPlatform((platform) => {
     return app;
   }
 
-  async function openStudio() {
-    const seed = { days: [{ id: 'trip', title: 'Trip', date: '2027-01-17' }] };
-    return launchApp(platform, 'studio/day/trip', { seed });
-  }
-
   test.each([
     { width: 3024, height: 4032, photo: [1920, 2560], thumbnail: [300, 400] },
     { width: 1080, height: 18_000, photo: [543, 9051], thumbnail: [85, 1414] },
@@ -52,7 +47,8 @@ describeEachPlatform((platform) => {
   });
 
   test('Save to Photos never asks for read access', async () => {
-    const app = await openStudio();
+    const seed = { days: [{ id: 'trip', title: 'Trip', date: '2027-01-17' }] };
+    const app = await launchApp(platform, 'studio/day/trip', { seed });
     app.tap('Save to Photos');
     const { permissionRequests } = app.device.photoLibrary;
     expect(permissionRequests).toEqual(platform === 'ios' ? [{ writeOnly: true }] : []);
