@@ -18,7 +18,13 @@ export default function Loading() {
   return (
     <View style={styles.loading}>
       {slow && (
-        <ActivityIndicator size="large" aria-label={t('common.loading')} color={colors.accent} />
+        // React Native maps `aria-label` for View and Text, but not for ActivityIndicator.
+        <ActivityIndicator
+          size="large"
+          accessible
+          accessibilityLabel={t('common.loading')}
+          color={colors.accent}
+        />
       )}
     </View>
   );
