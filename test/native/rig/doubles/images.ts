@@ -1,5 +1,5 @@
 import { createCodedError } from '../runtime/native-module';
-import { getTextContent, isText } from '../views/shadow-node';
+import { formatColor, getTextContent, isText, listDescendants } from '../views/shadow-node';
 import { decodeImage, encodeImage } from './image-file';
 
 const IMAGE_VIEW = 'ViewManagerAdapter_ExpoImage';
@@ -81,9 +81,6 @@ function installManipulator(runtime, { disk, platform }) {
     },
   });
 }
-
-const listDescendants = (node) => [node, ...node.children.flatMap(listDescendants)];
-const formatColor = (argb) => `#${(argb & 0xffffff).toString(16).padStart(6, '0').toUpperCase()}`;
 
 /** react-native-view-shot. A capture describes the text and photos of its view. */
 function installViewShot({ views, ...runtime }, display) {

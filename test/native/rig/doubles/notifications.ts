@@ -86,6 +86,7 @@ export function createNotificationsDouble(device) {
   }
 
   function requestPermissions() {
+    if (notifications.promptAnswer === 'error') throw createCodedError('ERR_UNEXPECTED');
     if (notifications.permission === 'undetermined') {
       notifications.permission = notifications.promptAnswer;
     }
@@ -131,7 +132,7 @@ export function createNotificationsDouble(device) {
     permission: 'granted',
     /** Android: the app's notifications are off in system Settings, whatever the permission. */
     isSwitchedOff: false,
-    /** What the user answers when the app requests the permission. */
+    /** What the user answers when the app requests the permission. `error` rejects the request. */
     promptAnswer: 'granted',
     channels: new Map(),
     categories: new Map(),

@@ -3,10 +3,10 @@ import { dirname } from 'node:path';
 
 import { Database } from 'node-sqlite3-wasm';
 
-import { createCodedError } from '../runtime/native-module';
+import { createCodedError, settleLater } from '../runtime/native-module';
 
 /** expo-sqlite (`SQLiteModule`), over real SQLite files on the device's disk. */
-export function createSqliteDouble({ disk }) {
+export function createSqliteDouble({ disk, loop }) {
   const directoryUri = `${disk.documentDirectory}SQLite`;
   const openDatabases = new Set();
 
@@ -35,7 +35,10 @@ export function createSqliteDouble({ disk }) {
       },
       closeAsync: closeDatabase,
       execAsync: ({ connection }, sql) => execute(sql, () => connection.exec(sql)),
-      prepareAsync: (_database, statement, sql) => void (statement.sql = sql),
+      prepareAsync(_database, statement, sql) {
+        statement.sql = sql;
+        return settleLater((resolve) => loop.schedule(resolve, sqlite.latencyMs));
+      },
     },
   };
 
@@ -58,6 +61,8 @@ export function createSqliteDouble({ disk }) {
 
   const sqlite = {
     databaseUri: `${directoryUri}/countdown-memory.db`,
+    /** How long each prepared statement takes. */
+    latencyMs: 0,
     /** May throw, to make a statement fail. */
     beforeStatement: (_sql) => {},
     /** Queries the library through the running app's connection. */

@@ -1,3 +1,5 @@
+import './matchers';
+
 import { SECOND_MS } from '@/constants/time';
 import { LINK_PREFIX } from '@/domain/links';
 

@@ -132,6 +132,13 @@ export function createInput(device, queries, settle) {
       settle();
     },
 
+    /** Presses the keyboard's return key in a text field. */
+    pressReturn(label) {
+      const input = queries.find(label, { filter: isTextInput });
+      getViews().dispatchEvent(input, 'topSubmitEditing', { text: queries.getInputText(label) });
+      settle();
+    },
+
     /** Sets the time picker named `label` to `time`, given as `HH:mm`. */
     pickTime(label, time) {
       const timestamp = Date.parse(`2000-01-01T${time}Z`);

@@ -1,5 +1,5 @@
-import { getWindowBounds, listAttachedChildren } from '../views/geometry';
-import { getTextContent, isText, isTextInput } from '../views/shadow-node';
+import { getWindowBounds, listAncestry, listAttachedChildren } from '../views/geometry';
+import { getTextContent, isScrollView, isText, isTextInput } from '../views/shadow-node';
 
 const ICON_GLYPHS = /\p{Private_Use}/gu;
 
@@ -58,10 +58,25 @@ export function createQueries(device) {
     throw new Error(`No element matches ${label}. The screen has:\n${readLabels().join(' | ')}`);
   }
 
+  /** Whether the whole height of an element is inside every scroll view around it. */
+  function isInViewport(label, criteria?) {
+    const node = find(label, criteria);
+    const { y, height } = getWindowBounds(getViews(), node);
+    return listAncestry(getViews(), node)
+      .filter(isScrollView)
+      .map((scrollView) => getWindowBounds(getViews(), scrollView))
+      .every(
+        (viewport) =>
+          Math.round(y - viewport.y) >= 0 &&
+          Math.round(y + height - viewport.y - viewport.height) <= 0,
+      );
+  }
+
   return {
     find,
     findAll,
     getLabel,
+    isInViewport,
     listVisibleNodes: () => listVisibleNodes(getViews().getRoot()),
     /** The accessible name of every element. */
     readLabels,

@@ -104,6 +104,7 @@ export function installFabric(runtime, display) {
       views.commit(rootTag, [...children]);
     },
     dispatchCommand: views.dispatchCommand,
+    findShadowNodeByTag_DEPRECATED: (tag) => views.getNode(tag) ?? null,
     registerEventHandler: (handler) => void (handleEvent = handler),
     unstable_DefaultEventPriority: EVENT_PRIORITY.default,
     unstable_DiscreteEventPriority: EVENT_PRIORITY.discrete,

@@ -26,13 +26,34 @@ export function scrollTo(views, scrollView, offset) {
   });
 }
 
-/** Handles the commands of scroll views, and keeps each within content that has shrunk. */
+/**
+ * `maintainVisibleContentPosition` in `RCTScrollViewComponentView.mm`, for vertical lists: how far
+ * the first visible child has moved since the previous layout.
+ */
+function updateScrollAnchor(views, scrollView) {
+  const options = scrollView.props.maintainVisibleContentPosition;
+  if (!options) return 0;
+  const state = views.getViewState(scrollView);
+  const previousFrames = state.childFrames ?? [];
+  state.childFrames = scrollView.children
+    .at(-1)
+    .children.slice(options.minIndexForVisible)
+    .map((child) => ({ tag: child.tag, ...views.getFrame(child) }));
+  const previous = previousFrames.find(({ y, height }) => y + height > state.scrollOffset.y);
+  const current = state.childFrames.find(({ tag }) => tag === previous?.tag);
+  return current ? current.y - previous.y : 0;
+}
+
+/** Handles the commands of scroll views, and corrects their offsets after each layout. */
 export function installScrollViews(views) {
   views.on('command', ({ node, name, args: [x, y] }) => {
     if (name === 'scrollTo') scrollTo(views, node, { x, y });
     if (name === 'scrollToEnd') scrollTo(views, node, { x: Infinity, y: Infinity });
   });
   views.on('layout', () => {
-    for (const node of views.listNodes().filter(isScrollView)) scrollTo(views, node, {});
+    for (const node of views.listNodes().filter(isScrollView)) {
+      const shift = updateScrollAnchor(views, node);
+      scrollTo(views, node, { y: views.getViewState(node).scrollOffset.y + shift });
+    }
   });
 }

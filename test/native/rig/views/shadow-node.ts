@@ -26,3 +26,8 @@ export function getTextContent(node) {
     ? (node.props.text ?? '')
     : node.children.map(getTextContent).join('');
 }
+
+export const listDescendants = (node) => [node, ...node.children.flatMap(listDescendants)];
+
+export const formatColor = (argb) =>
+  `#${(argb & 0xffffff).toString(16).padStart(6, '0').toUpperCase()}`;
