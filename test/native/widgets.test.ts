@@ -14,3 +14,20 @@ test('Android draws a new widget without the app being open', async () => {
   app.wait(60_000);
   expect(JSON.stringify(app.device.widgets.drawings.get(widgetId))).toContain('Trip');
 });
+
+test('a check-in from the Android widget appears in the Goals list', async () => {
+  const app = await launchApp('android', 'goals', { seed: { goals: [{ title: 'Read' }] } });
+  const { widgets } = app.device;
+  app.leave();
+  const widgetId = widgets.add('GoalsWidget');
+  app.wait(1000);
+
+  const listViews = (view) => [view, ...(view.children ?? []).flatMap(listViews)];
+  const { props } = listViews(widgets.drawings.get(widgetId).light).find(
+    (view) => view.props?.accessibilityLabel === 'Check in: Read',
+  );
+  widgets.click(widgetId, props.clickAction, props.clickActionData);
+  app.wait(1000);
+  app.open();
+  expect(app.getState('Check in: Read').checked).toBe(true);
+});

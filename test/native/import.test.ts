@@ -1,0 +1,99 @@
+import {
+  buildCalendar,
+  buildEvent,
+  buildJournal,
+  buildVCard,
+  buildZip,
+  LOOP_FILES,
+} from '@/test/import/fixtures';
+
+import { describeEachPlatform, launchApp } from './rig';
+import { encodeImage } from './rig/doubles/image-file';
+import { openTab } from './support';
+
+/** The file has no extension, so only its content identifies the format. */
+function pickImportFile(app, content) {
+  app.device.documents.selection = { name: 'export', content };
+  app.tap(/^Choose (a|another) file$/);
+}
+
+async function importFile(content) {
+  const app = await launchApp('android', 'import');
+  pickImportFile(app, content);
+  app.tap('Import');
+  app.tap('Done');
+  return app;
+}
+
+test('a second import of contacts offers only what was left unchecked', async () => {
+  const contacts = buildVCard('FN:Ann', 'BDAY:1980-01-17') + buildVCard('FN:Bo', 'BDAY:--0509');
+  const app = await launchApp('android', 'days');
+  app.tap('Import from another app');
+  pickImportFile(app, contacts);
+  app.tap(/^Bo's birthday, 9 May, Yearly/);
+  app.tap('Import');
+  expect(app).toShow('1 Day');
+
+  pickImportFile(app, contacts);
+  expect(app.getState(/^Ann.*Already here/).disabled).toBe(true);
+  expect(app.getState(/^Bo/).checked).toBe(true);
+});
+
+test('a future calendar event becomes a Moment', async () => {
+  const event = buildEvent('SUMMARY:Concert', 'DTSTART;TZID=Europe/Paris:20270109T200000');
+  const app = await importFile(buildCalendar(event));
+  openTab(app, 'Moments');
+
+  expect(app).toShow(/^Concert, .*9 Jan.* 19:00:00$/);
+});
+
+test('an ambiguous CSV date is imported as answered', async () => {
+  const app = await launchApp('android', 'import');
+  pickImportFile(app, 'Title;Date\nTrip;01/02/2027');
+  for (const label of ['Day first: 1 Feb 2027', 'Import', 'Done']) app.tap(label);
+
+  expect(app).toShow(/^Trip, 25 days left/);
+});
+
+test('a Loop export becomes a Goal with its streak', async () => {
+  const app = await importFile(await buildZip(LOOP_FILES));
+  openTab(app, 'Goals');
+
+  expect(app).toShow(/^Stretch, 2 day streak/);
+});
+
+test('text that is not UTF-8 gets a message that says so', async () => {
+  const app = await launchApp('android', 'import');
+  pickImportFile(app, Buffer.from('title,date\nCafé,2027-01-17', 'latin1'));
+
+  expect(app).toShow(/isn't UTF-8/);
+});
+
+describeEachPlatform((platform) => {
+  test('Undo removes an imported Day One journal', async () => {
+    const zip = await buildZip({
+      'Travel.json': buildJournal({ text: 'At the lake', photos: [{ md5: 'aa' }] }),
+      'photos/aa.jpeg': encodeImage(),
+    });
+    const app = await launchApp(platform, 'import');
+    pickImportFile(app, zip);
+    app.tap('Import');
+    expect(app).toShow(/1 memory · 1 photo/);
+
+    app.tap('Undo');
+    expect(app).toShow(/The import was undone/);
+    app.open('timeline');
+    expect(app).toShow(/^Default Timeline, 0/);
+  });
+
+  test('Settings exports the Days as an .ics file', async () => {
+    const days = [{ title: 'Trip', date: '2027-01-17' }];
+    const app = await launchApp(platform, 'settings', { seed: { days } });
+    app.tap('Export to a calendar');
+    expect(app).toShow(/It is not a backup/);
+
+    app.tap('Export');
+    const [file] = app.device.documents.sharedFiles;
+    expect(file.content.toString()).toContain('SUMMARY:Trip');
+  });
+});

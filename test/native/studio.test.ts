@@ -1,0 +1,22 @@
+import { launchApp } from './rig';
+
+test('denied photo access leads to system Settings', async () => {
+  const days = [{ id: 'trip', title: 'Trip', date: '2027-01-17' }];
+  const app = await launchApp('ios', 'studio/day/trip', { seed: { days } });
+  app.device.photoLibrary.canSave = false;
+  app.tap('Save to Photos');
+  expect(app).toShow(/Photo access is off/);
+
+  app.tap('Open Settings');
+  expect(app.device.linking.openedTargets).toEqual(['app-settings:']);
+  expect(app).not.toShow('Saved to Photos');
+});
+
+test("a Moment's preview counts down", async () => {
+  const moments = [{ id: 'tea', title: 'Tea', targetAt: '2027-01-07T15:30:00.000Z' }];
+  const app = await launchApp('ios', 'studio/moment/tea', { seed: { moments } });
+  expect(app).toShow(/^Card preview.*Tea, 03:29:57 left/);
+
+  app.skipTo('2027-01-07T13:00:00Z');
+  expect(app).toShow(/^Card preview.*Tea, 02:29:59 left/);
+});
