@@ -87,6 +87,9 @@ export function createViewTree(display) {
     getParent: readAfterLayout((node) => parentsByTag.get(node.tag)),
     getFrame: readAfterLayout(layout.getFrame),
     /** React's props, overridden by those that the UI runtime has set. */
-    getProps: (node) => ({ ...node.props, ...viewStates.get(node.tag)?.animatedProps }),
+    getProps(node) {
+      const animatedProps = viewStates.get(node.tag)?.animatedProps;
+      return animatedProps ? { ...node.props, ...animatedProps } : node.props;
+    },
   };
 }
