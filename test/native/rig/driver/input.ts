@@ -123,12 +123,15 @@ export function createInput(device, queries, settle) {
       settle();
     },
 
-    /** Focuses a text field and replaces its text. */
+    /** Focuses a text field and replaces its text, up to its `maxLength`. */
     type(label, text) {
       tap(label, { filter: isTextInput });
       const input = queries.find(label, { filter: isTextInput });
       const eventCount = (input.props.mostRecentEventCount ?? 0) + 1;
-      getViews().dispatchEvent(input, 'topChange', { text, eventCount });
+      getViews().dispatchEvent(input, 'topChange', {
+        text: text.slice(0, input.props.maxLength ?? Infinity),
+        eventCount,
+      });
       settle();
     },
 

@@ -43,9 +43,7 @@ function createExpoBaseClasses() {
       return getListeners(this, name).size;
     }
   }
-  class SharedObject extends EventEmitter {
-    release() {}
-  }
+  class SharedObject extends EventEmitter {}
   class SharedRef extends SharedObject {}
   class NativeModule extends EventEmitter {}
   return { EventEmitter, SharedObject, SharedRef, NativeModule };

@@ -44,10 +44,21 @@ export function forbidUndoubledMembers(runtime, name, target, absentKeys = []) {
 export function createModuleBuilder(runtime, SharedObject) {
   const { global } = runtime.realm;
   const nativeStates = new WeakMap();
+  const releasedObjects = new WeakSet();
+
+  // `SharedObject.cpp` detaches the native state, so any later native use of the object fails.
+  SharedObject.prototype.release = function () {
+    releasedObjects.add(this);
+  };
+
+  function getNativeState(object) {
+    if (releasedObjects.has(object)) throw new Error('A shared object was used after release().');
+    return nativeStates.get(object);
+  }
 
   const toNative = (value) =>
     copyToRealm(globalThis, value, (other) => {
-      if (typeof other !== 'function') return nativeStates.get(other) ?? other;
+      if (typeof other !== 'function') return getNativeState(other) ?? other;
       return (...args) => void runtime.post(() => other(...runtime.realm.copy(args)));
     });
 
@@ -58,7 +69,7 @@ export function createModuleBuilder(runtime, SharedObject) {
   }
 
   const getNativeArguments = (receiver, args) => [
-    ...(nativeStates.has(receiver) ? [nativeStates.get(receiver)] : []),
+    ...(nativeStates.has(receiver) ? [getNativeState(receiver)] : []),
     ...args.map(toNative),
   ];
 

@@ -61,7 +61,7 @@ export function installTimers(runtime, { loop, lifecycle }) {
 
   Object.assign(realm.global, {
     setTimeout: (callback, delayMs, ...args) => startTimer(() => callback(...args), delayMs),
-    setInterval: (callback, delayMs) => startTimer(callback, delayMs, true),
+    setInterval: (callback, delayMs, ...args) => startTimer(() => callback(...args), delayMs, true),
     requestAnimationFrame: (callback) => startTimer(() => callback(getUptime()), FRAME_MS),
     clearTimeout: cancelTimer,
     clearInterval: cancelTimer,
