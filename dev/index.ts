@@ -5,9 +5,11 @@ import { createServices } from '@/services';
 
 import { mountPanel } from './panel/mount';
 import { chooseDevPorts } from './settings';
+import './stand-ins/controls.css';
 import { installFontScale } from './stand-ins/font-scale';
 import { installKeyboardHandling } from './stand-ins/keyboard';
 import { installMoveLayoutEvents } from './stand-ins/layout-events';
+import { suppressClickAfterSwipe } from './stand-ins/mouse';
 import './stand-ins/stack-screens.css';
 import TimePicker from './stand-ins/time-picker';
 import { createWorkbench } from './workbench';
@@ -19,6 +21,9 @@ const workbench = createWorkbench(services, ports);
 installFontScale();
 installKeyboardHandling();
 installMoveLayoutEvents();
+suppressClickAfterSwipe();
+// Shadows the setter, with which React Navigation would title the tab with a route name.
+Object.defineProperty(document, 'title', { value: document.title, writable: true });
 registerRootComponent(createApp({ services, TimePicker }));
 mountPanel(workbench);
 // For the browser's console and the browser tests.

@@ -11,9 +11,8 @@ export class AppError extends Error {
   }
 }
 
-// How SQLite, Android, iOS and browsers each say it.
-const DISK_FULL =
-  /disk is full|SQLITE_FULL|ENOSPC|no space left|out of space|enough space|QuotaExceededError/i;
+// How SQLite, Android and iOS each report it.
+const DISK_FULL = /disk is full|SQLITE_FULL|ENOSPC|no space left|out of space|enough space/i;
 
 export function isDiskFullError(error: unknown): boolean {
   return DISK_FULL.test(String(error));

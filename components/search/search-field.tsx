@@ -65,11 +65,8 @@ const styles = StyleSheet.create({
   },
   input: {
     flex: 1,
-    minWidth: 0,
     minHeight: SIZE.row,
     padding: 0,
     fontFamily: TYPE.body.fontFamily,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });

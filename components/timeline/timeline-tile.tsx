@@ -86,7 +86,7 @@ export default function TimelineTile({ timeline, summary, onPress, onLongPress }
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, userSelect: 'none' },
+  tile: { flexGrow: 1 },
   page: { flexGrow: 1, gap: SPACE.sm, padding: SPACE.md },
   header: {
     flexDirection: 'row',

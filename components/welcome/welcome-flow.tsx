@@ -79,7 +79,7 @@ export default function WelcomeFlow() {
         stepCount={STEPS.length}
         onBack={() => showStep(stepIndex - 1)}
       />
-      <ScrollView key={name} tabIndex={0} contentContainerStyle={styles.scrollContent}>
+      <ScrollView key={name} contentContainerStyle={styles.scrollContent}>
         <EntranceView style={[styles.column, styles.step]}>
           <View style={styles.heading}>
             {name === 'intro' && hasSpaceForLogo && <AppLogo />}

@@ -19,6 +19,12 @@ function unlessMissing(error: unknown): undefined {
   if (!(error instanceof DOMException && error.name === 'NotFoundError')) throw error;
 }
 
+/** Reports an exhausted storage quota as a phone reports a full disk. */
+function rethrowWriteError(error: unknown): never {
+  const isDiskFull = error instanceof DOMException && error.name === 'QuotaExceededError';
+  throw isDiskFull ? new Error('ENOSPC (No space left on device)', { cause: error }) : error;
+}
+
 /** The app's folders, in the browser's origin-private file system. */
 export function createDevFiles(): Files {
   const directories: Partial<Record<Folder, Promise<FileSystemDirectoryHandle>>> = {};
@@ -54,6 +60,8 @@ export function createDevFiles(): Files {
       const stream = await openStream(path);
       await stream.write(content);
       await stream.close();
+    } catch (error) {
+      rethrowWriteError(error);
     } finally {
       incompletePaths.delete(path);
     }
@@ -70,7 +78,7 @@ export function createDevFiles(): Files {
     async openSink(path) {
       const stream = await openStream(path);
       return {
-        write: (bytes) => stream.write(bytes as Uint8Array<ArrayBuffer>),
+        write: (bytes) => stream.write(bytes as Uint8Array<ArrayBuffer>).catch(rethrowWriteError),
         close: () => stream.close(),
       };
     },

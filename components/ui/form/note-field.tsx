@@ -71,8 +71,6 @@ const styles = StyleSheet.create({
     padding: 0,
     fontFamily: TYPE.note.fontFamily,
     verticalAlign: 'top',
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   counter: { alignSelf: 'flex-end' },
 });

@@ -71,7 +71,5 @@ const styles = StyleSheet.create({
     minHeight: SIZE.touch,
     padding: 0,
     borderBottomWidth: SIZE.headingRule,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });

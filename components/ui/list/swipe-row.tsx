@@ -91,7 +91,6 @@ export default function SwipeRow(props: Props) {
           if (!isSwiped) onPress();
         }}
         onLongPress={allActions.length > 0 ? () => setMenuOpen(!isSwiped) : undefined}
-        style={styles.content}
       >
         {children}
       </Touch>
@@ -104,7 +103,6 @@ export default function SwipeRow(props: Props) {
 }
 
 const styles = StyleSheet.create({
-  content: { userSelect: 'none' },
   tile: {
     flex: 1,
     marginLeft: SPACE.xs,

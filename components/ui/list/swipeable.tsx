@@ -47,8 +47,7 @@ export default function Swipeable(props: Props) {
   const offset = useSharedValue(0);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
-  // A mouse ends its swipe with a click, which must still find the row swiped.
-  const markClosed = () => setTimeout(() => onSwipedChange(false));
+  const markClosed = () => onSwipedChange(false);
 
   const slideTo = (targetOffset: number, velocity: number) => {
     'worklet';
@@ -86,7 +85,7 @@ export default function Swipeable(props: Props) {
     });
 
   return (
-    <GestureDetector gesture={panGesture} touchAction="pan-y">
+    <GestureDetector gesture={panGesture}>
       <View collapsable={false} style={style}>
         {isSwiped && (
           <View style={[styles.actions, { width: actionsWidth }]}>{renderActions()}</View>
