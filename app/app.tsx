@@ -1,6 +1,4 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -8,6 +6,7 @@ import DialogHost from '@/components/ui/dialog/dialog-host';
 import NoticeBar from '@/components/ui/dialog/notice-bar';
 import QuestionDialog from '@/components/ui/dialog/question-dialog';
 import ThemeProvider from '@/components/ui/theme-provider';
+import TouchRoot from '@/components/ui/touch-root';
 import { preloadLaunchResources } from '@/hooks/start-up/use-opening';
 import { HandoverContext, type Handover } from '@/hooks/use-services';
 
@@ -20,7 +19,7 @@ export function createApp(handover: Handover) {
     preloadLaunchResources(handover.services);
     return (
       <HandoverContext value={handover}>
-        <GestureHandlerRootView style={styles.root}>
+        <TouchRoot>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
               <ThemeProvider>
@@ -32,10 +31,8 @@ export function createApp(handover: Handover) {
               </ThemeProvider>
             </KeyboardProvider>
           </SafeAreaProvider>
-        </GestureHandlerRootView>
+        </TouchRoot>
       </HandoverContext>
     );
   };
 }
-
-const styles = StyleSheet.create({ root: { flex: 1 } });

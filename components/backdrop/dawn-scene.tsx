@@ -1,36 +1,18 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { steps, type CSSStyle } from 'react-native-reanimated';
+import { StyleSheet, View } from 'react-native';
 
 import { getCircleStyle } from './geometry';
-import LoopingLayer from './looping-layer';
 import type { SceneProps } from './scene-props';
 
 const SUN_RADII = [150, 104, 62];
 
-const SKY_FADE: CSSStyle<ViewStyle> = {
-  animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
-  animationDuration: '12s',
-  // Each step is below one colour level, so two redraws a second look continuous.
-  animationTimingFunction: steps(24),
-};
-
-/** A pale sun above distant hills, under a sky that slowly changes colour. */
-export default function DawnScene({ width, height, scale, colors, playState }: SceneProps) {
+/** A pale sun above distant hills. It is the default, so it is static and lets the phone idle. */
+export default function DawnScene({ width, height, scale, colors }: SceneProps) {
   const sunStyle = [styles.sun, { backgroundColor: colors.primary }];
   const hillStyle = [styles.hill, { backgroundColor: colors.tertiary }];
   return (
     <>
-      <LoopingLayer
-        animation={SKY_FADE}
-        playState={playState}
-        style={{ width, height: height * 0.45, opacity: 0 }}
-      >
-        <LinearGradient
-          colors={[colors.secondary, `${colors.secondary}00`]}
-          style={StyleSheet.absoluteFill}
-        />
-      </LoopingLayer>
+      <LinearGradient colors={[colors.secondary, `${colors.secondary}00`]} style={styles.sky} />
       {SUN_RADII.map((radius) => (
         <View
           key={radius}
@@ -43,4 +25,8 @@ export default function DawnScene({ width, height, scale, colors, playState }: S
   );
 }
 
-const styles = StyleSheet.create({ sun: { opacity: 0.26 }, hill: { opacity: 0.4 } });
+const styles = StyleSheet.create({
+  sky: { position: 'absolute', width: '100%', height: '45%', opacity: 0.3 },
+  sun: { opacity: 0.26 },
+  hill: { opacity: 0.4 },
+});

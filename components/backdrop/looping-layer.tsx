@@ -2,6 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { type CSSStyle } from 'react-native-reanimated';
 
+import { useAppStore } from '@/hooks/use-services';
+import { idleStore } from '@/stores/idle-store';
+
 import type { PlayState } from './scene-props';
 
 const LOOP_DEFAULTS: CSSStyle<ViewStyle> = {
@@ -20,20 +23,27 @@ interface Props {
   readonly children?: ReactNode;
 }
 
-/** An absolutely positioned layer whose animation loops without running any JavaScript. */
-export default function LoopingLayer({ animation, playState, style, children }: Props) {
-  if (playState === 'static') return <View style={[styles.layer, style]}>{children}</View>;
+function AnimatedLayer({ animation, playState, style, children }: Props) {
+  // Reanimated commits on every frame of a CSS animation, which keeps the phone from idling.
+  const isIdle = useAppStore(idleStore, (state) => state.isIdle);
+  const isRunning = playState === 'running' && !isIdle;
   return (
     <Animated.View
       style={[
         styles.layer,
         style,
-        { ...LOOP_DEFAULTS, ...animation, animationPlayState: playState },
+        { ...LOOP_DEFAULTS, ...animation, animationPlayState: isRunning ? 'running' : 'paused' },
       ]}
     >
       {children}
     </Animated.View>
   );
+}
+
+/** An absolutely positioned layer whose animation loops while the app is in use. */
+export default function LoopingLayer(props: Props) {
+  if (props.playState !== 'static') return <AnimatedLayer {...props} />;
+  return <View style={[styles.layer, props.style]}>{props.children}</View>;
 }
 
 const styles = StyleSheet.create({ layer: { position: 'absolute' } });

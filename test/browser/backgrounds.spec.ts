@@ -76,15 +76,15 @@ test('Reduce Motion stops the background and its thumbnails', async ({ app, page
 });
 
 test('a background animates only while it is visible', async ({ app, page }) => {
-  await app.open('/days');
+  await app.open('/days', { settings: { background: 'particles' } });
   await app.openTab('Settings');
-  await expect(app.button('Background, Dawn Gradient')).toBeVisible();
-  // Dawn Gradient has one animation, and two tabs are mounted.
-  await expect.poll(() => countRunningAnimations(page)).toBe(1);
+  await expect(app.button('Background, Floating Particles')).toBeVisible();
+  // Floating Particles has three animations, and two tabs are mounted.
+  await expect.poll(() => countRunningAnimations(page)).toBe(3);
   await app.setVisible(false);
   await expect.poll(() => countRunningAnimations(page)).toBe(0);
   await app.setVisible(true);
-  await expect.poll(() => countRunningAnimations(page)).toBe(1);
+  await expect.poll(() => countRunningAnimations(page)).toBe(3);
 });
 
 test("the Sundial's shadow follows the local time", async ({ app, page }) => {
