@@ -29,7 +29,7 @@ export default function CalculationResult({ start, end, caption }: Props) {
   return (
     <>
       <Page style={styles.page}>
-        <View aria-live="polite">
+        <View collapsable={false} aria-live="polite">
           <PageHeading caption={caption} title={format.date(end, 'medium')}>
             <BigNumber
               value={format.number(dayCount)}

@@ -28,7 +28,7 @@ export default function SyncStatusCard() {
   return (
     <Page style={styles.card}>
       <View style={[styles.header, { borderBottomColor: colors.accent }]}>
-        <View aria-live="polite" style={styles.summary}>
+        <View collapsable={false} aria-live="polite" style={styles.summary}>
           <Text variant="caption">{provider}</Text>
           <Text variant="headline" role="heading">
             {stateText}

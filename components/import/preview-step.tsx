@@ -10,6 +10,7 @@ import Text from '@/components/ui/text';
 import TextScaleLimit from '@/components/ui/text-scale-limit';
 import Wrap from '@/components/ui/wrap';
 import { MAX_BAR_TEXT_SCALE, SPACE } from '@/constants/tokens';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useLanguage } from '@/hooks/use-language';
 import { getDefaultSelection, type PreviewItem } from '@/services/import/preview';
@@ -36,6 +37,8 @@ export default function PreviewStep({ onImport, ...summaryProps }: Props) {
     .filter(({ status }) => status === 'new' || status === 'deleted')
     .map(({ id }) => id);
   const hasSelection = selectedIds.size > 0;
+  const selectionText = t('importing.selected', { total: selectedIds.size });
+  useAnnouncement(preview.items.length > 0 ? selectionText : undefined);
 
   function toggleItem(id: string) {
     const nextIds = new Set(selectedIds);
@@ -86,7 +89,7 @@ export default function PreviewStep({ onImport, ...summaryProps }: Props) {
           <TextScaleLimit maxScale={MAX_BAR_TEXT_SCALE}>
             <Wrap style={styles.footer}>
               <Text variant="smallLabel" aria-live="polite">
-                {t('importing.selected', { total: selectedIds.size })}
+                {selectionText}
               </Text>
               <Button
                 look="quiet"

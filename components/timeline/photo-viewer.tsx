@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +5,7 @@ import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
 import IconButton from '@/components/ui/icon-button';
 import ItemGate from '@/components/ui/screen/item-gate';
+import SystemBars from '@/components/ui/screen/system-bars';
 import Text from '@/components/ui/text';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
@@ -35,7 +35,7 @@ function PhotoGallery({ photoIds, initialIndex }: GalleryProps) {
   useAnnouncement(t('timeline.photoPosition', { position: currentIndex + 1, total }));
   return (
     <View style={[styles.viewer, { backgroundColor: colors.viewer }]}>
-      <StatusBar style="light" />
+      <SystemBars scheme="dark" />
       <Gallery
         ref={galleryRef}
         data={photoIds}

@@ -6,12 +6,13 @@ import { useTheme } from '@/hooks/use-theme';
 
 export type Tone = keyof Theme['colors'];
 
-interface Props extends Omit<TextProps, 'allowFontScaling'> {
+interface Props extends Omit<TextProps, 'allowFontScaling' | 'accessibilityLiveRegion'> {
   readonly variant?: TypeVariant;
   readonly tone?: Tone;
   /** For a colour that comes from data, such as a category's. */
   readonly color?: string;
   readonly centered?: boolean;
+  readonly 'aria-live'?: 'polite' | 'assertive';
 }
 
 /** Applies the theme's `textScale`, so `maxFontSizeMultiplier` limits the app's setting too. */
@@ -22,6 +23,8 @@ export default function Text(props: Props) {
   return (
     <NativeText
       {...rest}
+      // React Native translates `aria-live` for View, but not for Text.
+      accessibilityLiveRegion={props['aria-live']}
       allowFontScaling={false}
       style={[
         styles[variant],

@@ -1,8 +1,8 @@
-import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 import { configureFonts, DefaultTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
 
+import SystemBars from '@/components/ui/screen/system-bars';
 import { accentOf, limitTextScale, themeFor, type Theme } from '@/constants/theme';
 import { FONTS } from '@/constants/tokens';
 import { useSetting } from '@/hooks/use-setting';
@@ -56,7 +56,7 @@ export default function ThemeProvider({ children }: PropsWithChildren) {
   useWindowTheme(appearance, theme.colors.desk);
   return (
     <ThemeContext value={theme}>
-      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <SystemBars scheme={scheme} />
       <PaperProvider theme={toPaperTheme(theme, accent, still)}>{children}</PaperProvider>
     </ThemeContext>
   );

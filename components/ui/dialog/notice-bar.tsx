@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Portal, Snackbar } from 'react-native-paper';
 
 import Text from '@/components/ui/text';
@@ -10,6 +11,7 @@ import { useTextScale } from '@/hooks/use-text-scale';
 import { noticeStore } from '@/stores/notice-store';
 
 const SHOWN_FOR_MS = 7000;
+const MIN_BOTTOM_OFFSET = SIZE.tabBar + SIZE.addButton + SPACE.lg;
 
 function NoticeText({ message }: { readonly message: string }) {
   useAnnouncement(message);
@@ -20,10 +22,11 @@ function NoticeText({ message }: { readonly message: string }) {
   );
 }
 
-/** Shows what `useNotice` says, above the tab bar and the add button. The root mounts it once. */
+/** Shows what `useNotice` says, above the keyboard, the tab bar and the add button. Mount it once. */
 export default function NoticeBar() {
   const { notice, shown, dismiss } = useAppStore(noticeStore, (notices) => notices);
   const labelStyle = getScaledType('smallLabel', useTextScale());
+  const keyboardHeight = useKeyboardState(({ height }) => height);
   if (!notice) return null;
   const actionProps = { labelStyle, contentStyle: styles.action, maxFontSizeMultiplier: 1 };
   return (
@@ -33,7 +36,7 @@ export default function NoticeBar() {
         duration={SHOWN_FOR_MS}
         action={notice.action && { ...notice.action, ...actionProps }}
         onDismiss={() => dismiss(notice)}
-        wrapperStyle={styles.place}
+        wrapperStyle={[styles.place, { bottom: Math.max(MIN_BOTTOM_OFFSET, keyboardHeight) }]}
         style={styles.bar}
       >
         {/* The bar can cover a button, so a tap removes it. */}
@@ -51,11 +54,7 @@ export default function NoticeBar() {
 }
 
 const styles = StyleSheet.create({
-  place: {
-    bottom: SIZE.tabBar + SIZE.addButton + SPACE.lg,
-    maxWidth: SIZE.column,
-    alignSelf: 'center',
-  },
+  place: { maxWidth: SIZE.column, alignSelf: 'center' },
   bar: { borderRadius: RADIUS.page, marginHorizontal: SPACE.lg },
   action: { minHeight: SIZE.touch },
 });

@@ -32,6 +32,8 @@ export function createDisplayDouble(device) {
     window: { width: 390, height: 844, scale: 3, fontScale: 1 },
     systemScheme: 'light',
     statusBarStyle: 'default',
+    /** The colour of Android's navigation buttons, once the app has set it. */
+    navigationButtonStyle: null,
     isSplashVisible: false,
     setSystemScheme: (scheme) => changeScheme(() => (display.systemScheme = scheme)),
 
@@ -67,6 +69,13 @@ export function createDisplayDouble(device) {
           ...ignoreCalls('setColor', 'setHidden', 'setTranslucent'),
           ...ignoreCalls('setNetworkActivityIndicatorVisible'),
           setStyle: (style) => void (display.statusBarStyle = style),
+        },
+      });
+      runtime.defineExpoModule('ExpoNavigationBar', {
+        platform: 'android',
+        asyncFunctions: {
+          ...ignoreCalls('setHidden'),
+          setStyle: (style) => void (display.navigationButtonStyle = style),
         },
       });
       runtime.defineExpoModule('ExpoSystemUI', {
