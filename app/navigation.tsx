@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 
-import { useLanguage } from '@/hooks/use-language';
+import { useRetainedNavigation } from '@/hooks/navigation/use-retained-navigation';
 import { useTheme } from '@/hooks/use-theme';
 
 import BackgroundDuties from './background-duties';
@@ -8,7 +8,7 @@ import { LINKS } from './links';
 import RootStack from './navigators/root-stack';
 
 export default function Navigation() {
-  const { t } = useLanguage();
+  const retainedProps = useRetainedNavigation();
   const { scheme, colors } = useTheme();
   const theme = {
     ...DefaultTheme,
@@ -23,11 +23,7 @@ export default function Navigation() {
     },
   };
   return (
-    <NavigationContainer
-      linking={LINKS}
-      theme={theme}
-      documentTitle={{ formatter: () => t('appName') }}
-    >
+    <NavigationContainer linking={LINKS} theme={theme} {...retainedProps}>
       <RootStack />
       <BackgroundDuties />
     </NavigationContainer>

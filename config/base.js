@@ -27,6 +27,7 @@ module.exports = {
   plugins: [
     // An app built with the iOS 27 SDK terminates at launch without the scene life cycle.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    './config/plugins/with-config-changes',
     ['expo-localization', { supportedLocales: ['en', 'zh-Hans'], supportsRTL: false }],
     ['expo-image-picker', { microphonePermission: false }],
     [

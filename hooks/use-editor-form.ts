@@ -1,5 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import {
+  createFormControl,
   useForm,
   useFormState,
   type DefaultValues,
@@ -8,17 +9,19 @@ import {
 } from 'react-hook-form';
 import type { AnyObjectSchema, InferType } from 'yup';
 
+import { useRetainedValue } from './use-retained-state';
+
 /** A form over part of a record's schema. `submit(save)` suits `EditorScreen`'s `onSave`. */
 export function useEditorForm<Schema extends AnyObjectSchema>(
   schema: Schema,
   initial: InferType<Schema>,
 ) {
   type Values = InferType<Schema> & FieldValues;
-  const form = useForm<Values>({
-    resolver: yupResolver(schema) as Resolver<Values>,
-    defaultValues: initial as DefaultValues<Values>,
-    mode: 'onChange',
-  });
+  const options = { resolver: yupResolver(schema) as Resolver<Values>, mode: 'onChange' } as const;
+  const { formControl } = useRetainedValue(`form:${Object.keys(initial).join()}`, () =>
+    createFormControl<Values>({ ...options, defaultValues: initial as DefaultValues<Values> }),
+  );
+  const form = useForm<Values>({ ...options, formControl });
 
   const submit = (save: (values: Values) => Promise<unknown>) =>
     new Promise<boolean>((resolve, reject) => {

@@ -7,12 +7,14 @@ import { Appearance, Platform } from 'react-native';
 
 import type { Device } from '@/services/ports/device';
 
+import { getLaunchKind } from './launch-kind';
 import { readLocale } from './locale';
 
 export function createDevice(): Device {
   return {
     randomId: () => randomUUID(),
     locale: readLocale,
+    getLaunchKind,
     setAppearance: (appearance) =>
       Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     setWindowColor: (color) => setBackgroundColorAsync(color),

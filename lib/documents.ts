@@ -10,6 +10,7 @@ import type { ByteSource, FilePath } from '@/services/ports/files';
 import { getErrorCode } from './error-code';
 import { openSource, removeFile } from './files';
 import { getFileUri, prepareDestination } from './folders';
+import { getLaunchKind } from './launch-kind';
 
 const FILE_URL = /^(file|content):\/\//;
 /** Where iOS puts its copy of a picked or shared file. Deleting that copy is the app's job. */
@@ -60,7 +61,7 @@ export function createDocuments(): Documents {
         if (url && FILE_URL.test(url)) listener({ uri: url, name: new File(url).name });
       }
       // Read for each subscriber: on Android, one process can serve several activity launches.
-      void getInitialURL().then(handleUrl);
+      if (getLaunchKind() === 'new') void getInitialURL().then(handleUrl);
       const subscription = addEventListener('url', ({ url }) => handleUrl(url));
       return () => subscription.remove();
     },

@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import CategoryDialog from '@/components/ui/dialog/category-dialog';
 import AddButton from '@/components/ui/list/add-button';
 import DraggableList from '@/components/ui/list/draggable-list';
@@ -11,6 +9,7 @@ import type { Category } from '@/domain/records/kinds';
 import { useCategories } from '@/hooks/days/use-categories';
 import { useAction } from '@/hooks/use-action';
 import { useLanguage } from '@/hooks/use-language';
+import { useRetainedState } from '@/hooks/use-retained-state';
 import { reorderCategory } from '@/services/days/reorder';
 
 import CategoryRow from './category-row';
@@ -19,7 +18,7 @@ export default function CategoryManager() {
   const { t } = useLanguage();
   const categories = useCategories();
   const runAction = useAction();
-  const [dialog, setDialog] = useState<{ category?: Category }>();
+  const [dialog, setDialog] = useRetainedState<{ category?: Category } | null>('dialog', null);
 
   const moveCategory = (id: string, targetId: string) =>
     runAction((services) => reorderCategory(services, id, targetId), 'tap');
@@ -53,7 +52,7 @@ export default function CategoryManager() {
         }
       </Loaded>
       <AddButton label={t('days.categories.add')} onPress={() => setDialog({})} />
-      {dialog && <CategoryDialog {...dialog} onDismiss={() => setDialog(undefined)} />}
+      {dialog && <CategoryDialog {...dialog} onDismiss={() => setDialog(null)} />}
     </Screen>
   );
 }

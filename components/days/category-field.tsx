@@ -8,6 +8,7 @@ import Wrap from '@/components/ui/wrap';
 import { SPACE } from '@/constants/tokens';
 import { useCategory } from '@/hooks/days/use-categories';
 import { useLanguage } from '@/hooks/use-language';
+import { useRetainedState } from '@/hooks/use-retained-state';
 
 import CategoryChips from './category-chips';
 
@@ -20,7 +21,7 @@ export default function CategoryField({ value, onChange }: Props) {
   const { t } = useLanguage();
   const { name } = useCategory(value);
   const [isExpanded, setExpanded] = useState(false);
-  const [isDialogOpen, setDialogOpen] = useState(false);
+  const [isDialogOpen, setDialogOpen] = useRetainedState('isCategoryDialogOpen', false);
 
   function selectCategory(categoryId: string | null) {
     onChange(categoryId);

@@ -1,4 +1,3 @@
-import { useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 
 import ProgressDialog from '@/components/ui/dialog/progress-dialog';
@@ -12,6 +11,7 @@ import { useCategory } from '@/hooks/days/use-categories';
 import { usePhotoPicker } from '@/hooks/photos/use-photo-picker';
 import { useEditorForm } from '@/hooks/use-editor-form';
 import { useLanguage } from '@/hooks/use-language';
+import { useRetainedValue } from '@/hooks/use-retained-state';
 import { useServices } from '@/hooks/use-services';
 import { saveDay } from '@/services/days/save';
 import type { NewPhoto } from '@/services/photos';
@@ -34,9 +34,9 @@ interface Props {
 export default function DayEditor({ initialDay, isNew = false, onBeforeSave, onSaved }: Props) {
   const { t } = useLanguage();
   const services = useServices();
-  const [opened] = useState(initialDay);
-  // A ref, because a cover can arrive after Save was pressed.
-  const newPhotos = useRef<NewPhoto[]>([]);
+  const opened = useRetainedValue('snapshot', () => initialDay);
+  // Mutable, because a cover can arrive after Save was pressed.
+  const newPhotos = useRetainedValue<NewPhoto[]>('newPhotos', () => []);
   const { form, submit, unsaved } = useEditorForm(DAY_FORM_SCHEMA, pickFormValues(opened));
   const { control } = form;
   const { value: categoryId, onChange: setCategoryId } = useController({
@@ -49,13 +49,13 @@ export default function DayEditor({ initialDay, isNew = false, onBeforeSave, onS
   }).field;
   const { color } = useCategory(categoryId);
   const photoPicker = usePhotoPicker((photo) => {
-    newPhotos.current.push(photo);
+    newPhotos.push(photo);
     setCoverId(photo.id);
   });
 
   async function saveValues(edited: DayFormValues) {
     onBeforeSave?.(edited);
-    await saveDay(services, { opened, edited, photos: newPhotos.current });
+    await saveDay(services, { opened, edited, photos: newPhotos });
     onSaved?.();
   }
 
@@ -64,7 +64,7 @@ export default function DayEditor({ initialDay, isNew = false, onBeforeSave, onS
       title={t(isNew ? 'days.new' : 'days.edit')}
       unsaved={unsaved || photoPicker.isLoading}
       onSave={async () => (await photoPicker.waitForPhotos()) && submit(saveValues)}
-      onDiscard={() => services.photos.release(newPhotos.current.map(({ id }) => id))}
+      onDiscard={() => services.photos.release(newPhotos.map(({ id }) => id))}
     >
       <Section spine={color}>
         <FormTitle

@@ -1,9 +1,8 @@
-import { useState } from 'react';
-
 import { isIsoDate } from '@/domain/calendar/iso-date';
 import { ALL_CATEGORIES } from '@/domain/days/list';
 import { BLANK_DAY } from '@/domain/records/blanks';
 import { useDayFilter } from '@/hooks/days/use-day-filter';
+import { useRetainedValue } from '@/hooks/use-retained-state';
 import { useAppStore, useServices } from '@/hooks/use-services';
 import { daysStore } from '@/stores/days-store';
 
@@ -15,7 +14,7 @@ export default function NewDay({ date }: { readonly date?: unknown }) {
   const { ports, time } = useServices();
   const { categoryId, setFilter } = useDayFilter();
   const setScrollTarget = useAppStore(daysStore, (state) => state.setScrollTarget);
-  const [initialDay] = useState(() => ({
+  const initialDay = useRetainedValue('initialDay', () => ({
     ...BLANK_DAY,
     id: ports.device.randomId(),
     title: '',

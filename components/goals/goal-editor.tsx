@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 
 import DateField from '@/components/ui/calendar/date-field';
@@ -9,6 +8,7 @@ import type { Unstamped } from '@/domain/records/kinds';
 import { SCHEMAS } from '@/domain/records/schemas';
 import { useEditorForm } from '@/hooks/use-editor-form';
 import { useLanguage } from '@/hooks/use-language';
+import { useRetainedValue } from '@/hooks/use-retained-state';
 import { useServices } from '@/hooks/use-services';
 import { saveGoal } from '@/services/goals/save';
 
@@ -26,7 +26,7 @@ export default function GoalEditor({ initialGoal, isNew }: Props) {
   const { t } = useLanguage();
   const services = useServices();
   // Save diffs against this snapshot, so it keeps fields that sync changes during the edit.
-  const [snapshot] = useState(initialGoal);
+  const snapshot = useRetainedValue('snapshot', () => initialGoal);
   const { title, icon, reminderTime, startDate } = snapshot;
   const { form, submit, unsaved } = useEditorForm(FORM_SCHEMA, {
     title,

@@ -11,6 +11,7 @@ import { createTargetInput } from '@/domain/moments/target-input';
 import type { Unstamped } from '@/domain/records/kinds';
 import { useEditorForm } from '@/hooks/use-editor-form';
 import { useLanguage } from '@/hooks/use-language';
+import { useRetainedValue } from '@/hooks/use-retained-state';
 import { useServices } from '@/hooks/use-services';
 import { saveMoment } from '@/services/moments/save';
 
@@ -26,7 +27,7 @@ export default function MomentEditor({ initialMoment, isNew }: Props) {
   const { t } = useLanguage();
   const services = useServices();
   // Save diffs against this snapshot, so it keeps fields that sync changes during the edit.
-  const [snapshot] = useState(initialMoment);
+  const snapshot = useRetainedValue('snapshot', () => initialMoment);
   const { title, sound, note } = snapshot;
   const initialInstant = Date.parse(snapshot.targetAt);
   const [initialTarget] = useState(() => createTargetInput(initialInstant, services.time.zone));

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { Controller } from 'react-hook-form';
 
 import DateField from '@/components/ui/calendar/date-field';
@@ -17,6 +17,7 @@ import { useTimelines } from '@/hooks/timeline/use-timelines';
 import { useAction } from '@/hooks/use-action';
 import { useEditorForm } from '@/hooks/use-editor-form';
 import { useLanguage } from '@/hooks/use-language';
+import { useRetainedValue } from '@/hooks/use-retained-state';
 import { useServices } from '@/hooks/use-services';
 import { useTheme } from '@/hooks/use-theme';
 import { stopAll } from '@/services/events';
@@ -42,7 +43,7 @@ export default function EntryEditor({ target }: { readonly target: EditTarget })
   const services = useServices();
   const runAction = useAction();
   const timelines = useTimelines().data ?? [];
-  const [session] = useState(() => createEditSession(services, target));
+  const session = useRetainedValue('session', () => createEditSession(services, target));
   const { form, submit, unsaved } = useEditorForm(FORM_SCHEMA, session.initialFields);
   const isNewEntry = target.draftKey === NEW_ENTRY_DRAFT_KEY;
   const hasRestoredDraft = target.draft !== undefined;

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import Icon from '@/components/ui/icon';
@@ -11,6 +10,7 @@ import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import { useLanguage } from '@/hooks/use-language';
 import { useLongestWordWidth } from '@/hooks/use-longest-word-width';
 import { useNotice } from '@/hooks/use-notice';
+import { useRetainedState } from '@/hooks/use-retained-state';
 import { useTheme } from '@/hooks/use-theme';
 import type { TimelineSummary } from '@/services/timeline/summaries';
 import type { TimelineInfo } from '@/stores/timelines-store';
@@ -34,8 +34,11 @@ export default function TimelineGrid({ timelines, summaries }: Props) {
   const { colors } = useTheme();
   const navigator = useNavigator();
   const showNotice = useNotice();
-  const [menuTimeline, setMenuTimeline] = useState<TimelineInfo>();
-  const [isCreating, setCreating] = useState(false);
+  const [menuTimeline, setMenuTimeline] = useRetainedState<TimelineInfo | undefined>(
+    'menuTimeline',
+    undefined,
+  );
+  const [isCreating, setCreating] = useRetainedState('isCreating', false);
   const nameWidth = useLongestWordWidth(timelines.map(({ name }) => name).join(' '));
   const isNameTooWide = nameWidth + TILE_INSETS > useColumnWidth() / 2;
   const columnCount = useIsNarrowLayout() || isNameTooWide ? 1 : 2;

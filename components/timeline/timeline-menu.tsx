@@ -7,6 +7,7 @@ import Lines from '@/components/ui/page/lines';
 import { useAction } from '@/hooks/use-action';
 import { useLanguage } from '@/hooks/use-language';
 import { useNotice } from '@/hooks/use-notice';
+import { useRetainedState } from '@/hooks/use-retained-state';
 import { playCue } from '@/services/feedback';
 import {
   deleteTimeline,
@@ -29,7 +30,7 @@ export default function TimelineMenu({ timeline, onClose, onDeleted }: Props) {
   const { t } = language;
   const runAction = useAction();
   const showNotice = useNotice();
-  const [step, setStep] = useState<'menu' | 'edit' | 'delete'>('menu');
+  const [step, setStep] = useRetainedState<'menu' | 'edit' | 'delete'>('menuStep', 'menu');
   const [isDeleting, setDeleting] = useState(false);
   const name = getTimelineName(language, timeline);
 

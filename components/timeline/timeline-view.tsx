@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { iconNamed } from '@/components/ui/icon';
@@ -15,6 +14,7 @@ import { useNavigator } from '@/hooks/navigation/use-navigator';
 import { useEntryWindow } from '@/hooks/timeline/use-entry-window';
 import { useTimelines } from '@/hooks/timeline/use-timelines';
 import { useLanguage } from '@/hooks/use-language';
+import { useRetainedState } from '@/hooks/use-retained-state';
 import { getTimelineName } from '@/services/timeline/timelines';
 
 import EntryList from './entry-list';
@@ -27,7 +27,7 @@ export default function TimelineView({ id }: { readonly id: string }) {
   const navigator = useNavigator();
   const timelines = useTimelines();
   const { entryWindow, loadNewerPage, loadOlderPage, jumpToCursor } = useEntryWindow(id);
-  const [isMenuOpen, setMenuOpen] = useState(false);
+  const [isMenuOpen, setMenuOpen] = useRetainedState('isMenuOpen', false);
   const timeline = timelines.data?.find((candidate) => candidate.id === id);
 
   if (!timeline) {

@@ -6,5 +6,8 @@ import { startLaunchCleanup } from '@/services/cleanup';
 /** Empties `scratch`, so it must be called before any hook that writes there. */
 export function useLaunchCleanup(): void {
   const services = useServices();
-  useEffect(() => startLaunchCleanup(services), [services]);
+  useEffect(() => {
+    // Work that the previous activity started may still be using its files.
+    if (services.ports.device.getLaunchKind() !== 'recreated') return startLaunchCleanup(services);
+  }, [services]);
 }

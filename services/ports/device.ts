@@ -9,9 +9,16 @@ export interface DeviceLocale {
   readonly uses24Hours: boolean;
 }
 
+/**
+ * How the app's window came to exist; always `new` on iOS. For the other two, Android repeats the
+ * launch intent of an earlier activity.
+ */
+export type LaunchKind = 'new' | 'recreated' | 'fromRecents';
+
 export interface Device {
   randomId(): string;
   locale(): DeviceLocale;
+  getLaunchKind(): LaunchKind;
   /** Sets the scheme of the system's pickers, sheets and prompts while they are over the app. */
   setAppearance(appearance: Scheme | 'system'): void;
   /** Sets the colour behind the app's views, which shows during a rotation or a resize. */

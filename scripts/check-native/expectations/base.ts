@@ -17,4 +17,19 @@ export function expectBase({ infoPlist, permissions, application }: NativeProjec
 
   assert.match(JSON.stringify(infoPlist.CFBundleURLTypes), /"countdownmemory"/);
   assert.match(JSON.stringify(application.activity), /"android:scheme":"countdownmemory"/);
+
+  const mainActivity = application.activity?.find(({ $ }) => $['android:name'] === '.MainActivity');
+  const handledChanges = String(mainActivity?.$['android:configChanges']).split('|');
+  for (const change of [
+    'fontScale',
+    'locale',
+    'layoutDirection',
+    'mcc',
+    'mnc',
+    'navigation',
+    'uiMode',
+  ]) {
+    assert.ok(handledChanges.includes(change), `MainActivity's configChanges lacks ${change}.`);
+  }
+  assert.ok(!handledChanges.includes('density'), 'A density change must recreate MainActivity.');
 }

@@ -5,6 +5,8 @@ export function createLinkingDouble(device) {
   const linking = {
     /** The URL that launched the process or, on Android, the activity. */
     initialUrl: null,
+    /** How Android created the current activity (`ActivityLaunchListener.kt`). */
+    launchKind: 'new',
     openedTargets: [],
     deliverUrl: (url) => device.runtime.emitDeviceEvent('url', { url }),
     install(runtime) {
@@ -16,6 +18,12 @@ export function createLinkingDouble(device) {
       runtime.defineTurboModule('LinkingManager', { platform: 'ios', asyncFunctions });
       runtime.defineTurboModule('IntentAndroid', { platform: 'android', asyncFunctions });
       runtime.defineExpoModule('ExpoLinking', {});
+      runtime.defineExpoModule('ActivityLaunch', {
+        platform: 'android',
+        functions: { getLaunchKind: () => linking.launchKind },
+      });
+      // `requireOptionalNativeModule` also looks for a TurboModule, which iOS must report as absent.
+      runtime.defineTurboModule('ActivityLaunch', { platform: 'android' });
       runtime.defineExpoModule('ExpoIntentLauncher', {
         platform: 'android',
         asyncFunctions: {

@@ -19,10 +19,23 @@ export function createDriver(device) {
   const queries = createQueries(device);
   const input = createInput(device, queries, settle);
 
+  function setLaunchLink(link) {
+    linking.initialUrl = link ? toUrl(link) : null;
+    linking.launchKind = 'new';
+  }
+
+  function replaceActivity() {
+    lifecycle.setState('background');
+    // FLAG_SECURE belongs to the destroyed activity's window.
+    device.deviceLock.isScreenProtected = false;
+    device.startSurface();
+    open();
+  }
+
   /** Brings the app to the foreground, launching it if necessary. `link` is a path or a URL. */
   function open(link?) {
     const isLaunch = !device.rootTag;
-    if (isLaunch) linking.initialUrl = link ? toUrl(link) : null;
+    if (isLaunch) setLaunchLink(link);
     lifecycle.setState('active');
     if (!device.runtime) device.startProcess();
     if (isLaunch) device.startSurface();
@@ -70,11 +83,13 @@ export function createDriver(device) {
     },
     /** Android does this for a configuration change that the manifest does not handle. */
     recreateActivity() {
-      lifecycle.setState('background');
-      // FLAG_SECURE belongs to the destroyed activity's window.
-      device.deviceLock.isScreenProtected = false;
-      device.startSurface();
-      open();
+      linking.launchKind = 'recreated';
+      replaceActivity();
+    },
+    /** Finishes the Android activity, then launches a new one at `link` in the same process. */
+    restartActivity(link?) {
+      setLaunchLink(link);
+      replaceActivity();
     },
   };
 }

@@ -1,0 +1,113 @@
+import { installApp, launchApp } from './rig';
+import { readPhotoFiles } from './support';
+
+const seed = {
+  days: [{ id: 'trip', title: 'Trip', date: '2027-01-17' }],
+  moments: [{ id: 'bread', title: 'Bread', targetAt: '2027-01-07T12:05:00.000Z' }],
+  entries: [{ id: 'picnic', date: '2026-06-01', text: 'Picnic' }],
+  goals: [{ id: 'read', title: 'Read' }],
+};
+
+describe('when Android recreates the activity', () => {
+  test.each([
+    ['days/new', 'Title'],
+    ['days/trip/edit', 'Title'],
+    ['moments/bread/edit', 'Title'],
+    ['goals/new', 'Title'],
+    ['entries/new', 'Memory'],
+    ['entries/picnic/edit', 'Memory'],
+  ])('an unsaved edit in %s can still be saved', async (link, label) => {
+    const app = await launchApp('android', link, { seed });
+    app.type(label, 'Lighthouse');
+    app.recreateActivity();
+    expect(app.getInputText(label)).toBe('Lighthouse');
+    app.tap('Save');
+    app.open('search');
+    app.type(/Search/, 'Lighth');
+    expect(app.readTexts()).toContain('Lighthouse');
+  });
+
+  test('closing a restored editor asks before discarding', async () => {
+    const app = await launchApp('android', 'goals/read/edit', { seed });
+    app.type('Title', 'Write');
+    app.recreateActivity();
+    app.recreateActivity();
+    app.goBack();
+    expect(app.readLabels()).toContain('Discard');
+  });
+
+  test('a discarded edit is not restored', async () => {
+    const app = await launchApp('android', 'goals/read/edit', { seed });
+    app.type('Title', 'Write');
+    app.goBack();
+    app.tap('Discard');
+    app.recreateActivity();
+    app.open('goals/read/edit');
+    expect(app.getInputText('Title')).toBe('Read');
+  });
+
+  test('a picked cover is saved with its Day', async () => {
+    const app = await launchApp('android', 'days/trip/edit', { seed });
+    app.device.photoLibrary.selection = [{ subject: 'lake' }];
+    app.tap(/cover/i, { role: 'button' });
+    app.recreateActivity();
+    app.tap('Save');
+    const photoRows = app.device.sqlite.query('SELECT id FROM photos');
+    expect(photoRows).toHaveLength(1);
+    expect(Object.keys(readPhotoFiles(app))).toEqual([expect.stringContaining(photoRows[0].id)]);
+  });
+
+  test('a dialog stays open with its typed text', async () => {
+    const app = await launchApp('android', 'categories');
+    app.tap('Add a category');
+    app.type('Name', 'Travel');
+    app.recreateActivity();
+    expect(app.getInputText('Name')).toBe('Travel');
+  });
+
+  test('the launch link is not followed again', async () => {
+    const app = await launchApp('android', 'days/trip', { seed });
+    app.tap(/^Goals/);
+    app.recreateActivity();
+    expect(app.readTexts()).toContain('Read');
+  });
+
+  test('the launch notification is not opened again', async () => {
+    const app = await installApp('android', { seed });
+    app.device.notifications.permission = 'granted';
+    app.open();
+    app.device.killProcess();
+    app.waitUntil('2027-01-07T12:06:00Z');
+    app.openNotification('Bread');
+    app.tap(/^Goals/);
+    app.recreateActivity();
+    expect(app.readTexts()).toContain('Read');
+  });
+
+  test('the launch file is not offered again', async () => {
+    const app = await installApp('android', { seed });
+    app.openFile({ name: 'notes.daymark', content: 'Milk, eggs' });
+    expect(app.readTexts()).toContain("This backup can't be read");
+    app.tap('Close');
+    app.recreateActivity();
+    expect(app.readTexts()).not.toContain("This backup can't be read");
+  });
+});
+
+describe('when Android starts a new activity in a running process', () => {
+  test('the same link is followed again', async () => {
+    const app = await launchApp('android', 'days/trip', { seed });
+    app.tap(/^Goals/);
+    app.restartActivity('days/trip');
+    expect(app.readTexts()).toContain('Next occurrence');
+  });
+
+  test('a dialog does not get the text typed in the previous activity', async () => {
+    const app = await launchApp('android', 'categories');
+    app.tap('Add a category');
+    app.type('Name', 'Travel');
+    app.restartActivity('categories');
+    app.tap('Add a category');
+    expect(app.getInputText('Name')).toBe('');
+  });
+});
