@@ -65,6 +65,17 @@ describe('when Android recreates the activity', () => {
     expect(app.getInputText('Name')).toBe('Travel');
   });
 
+  test('the Archive is locked again', async () => {
+    const days = [{ title: 'Secret', date: '2027-01-17', state: 'archived' }];
+    const app = await launchApp('android', 'settings', { seed: { days } });
+    app.tap('Archive Lock');
+    app.tap('Archive');
+    expect(app.readTexts()).toContain('Secret');
+    app.device.deviceLock.answer = 'user_cancel';
+    app.recreateActivity();
+    expect(app.readTexts()).not.toContain('Secret');
+  });
+
   test('the launch link is not followed again', async () => {
     const app = await launchApp('android', 'days/trip', { seed });
     app.tap(/^Goals/);
