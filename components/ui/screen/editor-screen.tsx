@@ -17,8 +17,6 @@ import ScrollScreen from './scroll-screen';
 interface Props {
   readonly title: string;
   readonly unsaved: boolean;
-  /** Holds Save back, as while photos are being copied. */
-  readonly busy?: boolean;
   /** True once saved, and false when a field was refused. A rejection is shown above the form. */
   readonly onSave: () => Promise<boolean>;
   readonly onDiscard?: () => unknown;
@@ -26,7 +24,7 @@ interface Props {
 }
 
 /** What every editor shares: Save, the question before leaving, and a failed save's reason. */
-export default function EditorScreen({ title, unsaved, busy, onSave, onDiscard, children }: Props) {
+export default function EditorScreen({ title, unsaved, onSave, onDiscard, children }: Props) {
   const { t } = useLanguage();
   const { colors } = useTheme();
   const services = useServices();
@@ -55,7 +53,7 @@ export default function EditorScreen({ title, unsaved, busy, onSave, onDiscard, 
       exit="close"
       actions={
         <View style={styles.save}>
-          <Button pill label={t('common.save')} busy={busy} onPress={save} />
+          <Button pill label={t('common.save')} onPress={save} />
         </View>
       }
       banner={
