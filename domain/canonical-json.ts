@@ -7,3 +7,8 @@ function sortKeys(_key: string, value: unknown): unknown {
 export function toCanonicalJson(value: unknown): string {
   return JSON.stringify(value, sortKeys);
 }
+
+export function isSameJson(a: unknown, b: unknown): boolean {
+  if (a === b) return true;
+  return typeof a === 'object' && toCanonicalJson(a) === toCanonicalJson(b);
+}

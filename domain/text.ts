@@ -2,6 +2,7 @@ import { countGraphemes } from 'unicode-segmenter/grapheme';
 
 // No emoji or script needs more; without a bound, one "character" could fill the disk.
 const MOST_UNITS_PER_CHARACTER = 20;
+const SURROGATES = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
 
 /** Characters as people see them: a family emoji is one. */
 export function characterCount(text: string): number {
@@ -16,6 +17,11 @@ export function fitsLimit(text: string, limit: number): boolean {
 /** SQLite would cut a string short at a NUL. */
 export function withoutNul(text: string): string {
   return text.replaceAll('\0', '');
+}
+
+/** Replaces each unpaired surrogate, such as half of an emoji, with U+FFFD. */
+export function toWellFormed(text: string): string {
+  return text.replace(SURROGATES, (match) => (match.length === 2 ? match : '\uFFFD'));
 }
 
 /** The form in which search compares text: no case, no accents, and straight quotes. */

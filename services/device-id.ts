@@ -11,3 +11,11 @@ export async function loadDeviceId({ files, device }: Ports): Promise<string> {
   await files.write(PATH, new TextEncoder().encode(id));
   return id;
 }
+
+/**
+ * Required whenever the database is replaced by an empty or older one. Under its old id, the
+ * device's next edit would claim to include its earlier edits, and a merge would drop those.
+ */
+export function discardDeviceId({ files }: Ports): Promise<void> {
+  return files.remove(PATH);
+}

@@ -1,6 +1,6 @@
 import { isIsoDate } from '@/domain/calendar/iso-date';
 import { ALL_CATEGORIES } from '@/domain/days/list';
-import { BLANK_DAY } from '@/domain/records/blanks';
+import { DEFAULT_DAY } from '@/domain/records/defaults';
 import { useDayFilter } from '@/hooks/days/use-day-filter';
 import { useRetainedValue } from '@/hooks/use-retained-state';
 import { useAppStore, useServices } from '@/hooks/use-services';
@@ -15,7 +15,7 @@ export default function NewDay({ date }: { readonly date?: unknown }) {
   const { categoryId, setFilter } = useDayFilter();
   const setScrollTarget = useAppStore(daysStore, (state) => state.setScrollTarget);
   const initialDay = useRetainedValue('initialDay', () => ({
-    ...BLANK_DAY,
+    ...DEFAULT_DAY,
     id: ports.device.randomId(),
     title: '',
     date: typeof date === 'string' && isIsoDate(date) ? date : time.today(),

@@ -6,7 +6,6 @@ import {
   LONG_LUNAR_MONTH,
   SHORT_LUNAR_MONTH,
 } from '@/domain/days/edit-date';
-import { REPEATS } from '@/domain/records/kinds';
 import { useLanguage } from '@/hooks/use-language';
 
 import { useDateValues, type DayForm } from './day-form';
@@ -20,7 +19,7 @@ export default function RepeatFields({ form }: { readonly form: DayForm }) {
       <Row label={t('days.fields.repeat')}>
         <ChoiceChips
           label={t('days.fields.repeat')}
-          choices={REPEATS}
+          choices={['none', 'yearly', 'monthly'] as const}
           value={values.repeat}
           labelOf={(repeat) => t(`days.repeat.${repeat}`)}
           // Only a yearly Day can omit its year.

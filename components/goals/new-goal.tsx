@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { BLANK_GOAL } from '@/domain/records/blanks';
+import { getGoalDefaults } from '@/domain/records/defaults';
 import { useServices } from '@/hooks/use-services';
 
 import GoalEditor from './goal-editor';
@@ -8,10 +8,9 @@ import GoalEditor from './goal-editor';
 export default function NewGoal() {
   const { ports, time } = useServices();
   const [goal] = useState(() => ({
-    ...BLANK_GOAL,
+    ...getGoalDefaults(time.today()),
     id: ports.device.randomId(),
     title: '',
-    startDate: time.today(),
   }));
   return <GoalEditor isNew initialGoal={goal} />;
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { HOUR_MS, MINUTE_MS } from '@/constants/time';
 import { floorInstant, isoInstant } from '@/domain/calendar/local-time';
-import { BLANK_MOMENT } from '@/domain/records/blanks';
+import { DEFAULT_MOMENT } from '@/domain/records/defaults';
 import { useServices } from '@/hooks/use-services';
 
 import MomentEditor from './moment-editor';
@@ -12,7 +12,7 @@ export default function NewMoment() {
   const [moment] = useState(() => {
     const currentMinute = floorInstant(time.now(), MINUTE_MS);
     return {
-      ...BLANK_MOMENT,
+      ...DEFAULT_MOMENT,
       id: ports.device.randomId(),
       title: '',
       startedAt: isoInstant(currentMinute),

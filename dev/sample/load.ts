@@ -1,5 +1,5 @@
 import { KINDS, type Kind } from '@/domain/records/kinds';
-import { nextStamp, stampRecord } from '@/domain/records/stamps';
+import { stampNewRecord } from '@/domain/records/stamps';
 import type { Core } from '@/services/core';
 
 import { generateSample } from './generate';
@@ -20,12 +20,11 @@ export async function loadSample(
     // With the default 2 MB, a large transaction writes each index page many times.
     await tx.run(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
     // Skips validation, which would dominate the time to load 340,000 generated records.
-    const stamp = nextStamp(undefined, tx.author);
     for (const kind of KINDS) {
       const stamped = (records[kind] ?? []).map((record) =>
-        stampRecord<Kind>(record, undefined, stamp),
+        stampNewRecord<Kind>(record, tx.author),
       );
-      await tx.put(kind, stamped, 'synced');
+      await tx.writeRecords(kind, stamped, { enqueueUpload: true });
     }
   });
 }

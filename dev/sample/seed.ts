@@ -2,7 +2,13 @@ import { ACCENTS } from '@/constants/tokens';
 import { isoInstant } from '@/domain/calendar/local-time';
 import { chunks } from '@/domain/chunks';
 import { SORT_GAP } from '@/domain/ordering';
-import { BLANK_DAY, BLANK_ENTRY, BLANK_GOAL, BLANK_MOMENT } from '@/domain/records/blanks';
+import {
+  DEFAULT_CHECK_IN,
+  DEFAULT_DAY,
+  DEFAULT_ENTRY,
+  DEFAULT_MOMENT,
+  getGoalDefaults,
+} from '@/domain/records/defaults';
 import { checkInId } from '@/domain/records/ids';
 import { KINDS, type Kind, type Unstamped } from '@/domain/records/kinds';
 import type { Core } from '@/services/core';
@@ -49,16 +55,21 @@ export function completeSeed({ ports, time }: Core, given: Seed): { [K in Kind]?
       cloudAssetRef: null,
       ...one,
     })),
-    day: given.days?.map((one, index) => ({ ...BLANK_DAY, ...placed(index), ...one })),
-    moment: given.moments?.map((one) => ({ ...BLANK_MOMENT, ...named(), startedAt: now, ...one })),
-    entry: given.entries?.map((one) => ({ ...BLANK_ENTRY, ...named(), ...one })),
+    day: given.days?.map((one, index) => ({ ...DEFAULT_DAY, ...placed(index), ...one })),
+    moment: given.moments?.map((one) => ({
+      ...DEFAULT_MOMENT,
+      ...named(),
+      startedAt: now,
+      ...one,
+    })),
+    entry: given.entries?.map((one) => ({ ...DEFAULT_ENTRY, ...named(), ...one })),
     goal: given.goals?.map((one, index) => ({
-      ...BLANK_GOAL,
+      ...getGoalDefaults(one.startDate ?? time.today()),
       ...placed(index),
-      startDate: time.today(),
       ...one,
     })),
     checkIn: given.checkIns?.map((one) => ({
+      ...DEFAULT_CHECK_IN,
       id: checkInId(one.goalId, one.day),
       createdAt: now,
       ...one,

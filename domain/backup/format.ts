@@ -3,7 +3,6 @@ import type { Day, Entry, Kind, RecordOf } from '@/domain/records/kinds';
 import type { Settings } from '@/domain/settings';
 
 export const FORMAT_NAME = 'daymark';
-export const FORMAT_VERSION = 1;
 export const DATA_ENTRY_NAME = 'data.json';
 
 export const MAX_DATA_MEGABYTES = 128;

@@ -1,24 +1,21 @@
 // Converts between stored records and their form in data.json. Nothing here validates.
 import { isIsoDate } from '@/domain/calendar/iso-date';
 import { isoInstant } from '@/domain/calendar/local-time';
+import type { JsonObject } from '@/domain/json';
 import { toLunar } from '@/domain/lunar/lunar-date';
 import { checkInId, DEFAULT_TIMELINE_ID } from '@/domain/records/ids';
 import { isItemKind } from '@/domain/records/kinds';
+import { upgradeRecord } from '@/domain/records/upgrade';
 
 import type { BackupKind, BackupRecords } from './format';
-
-export type JsonObject = Record<string, unknown>;
 
 /** The `updatedBy` of an imported record that names no device. */
 const UNKNOWN_DEVICE_ID = 'backup';
 const INSTANT_FIELDS = ['updatedAt', 'createdAt', 'stateAt', 'trashedAt', 'targetAt', 'startedAt'];
+// The pattern bounds the time, because `Date.parse` in Hermes accepts `T25:61`.
 const ZONED_INSTANT =
-  /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?)(?:Z|([+-]\d\d):?(\d\d))$/;
+  /^(\d{4}-\d\d-\d\d)[T ]((?:[01]\d|2[0-3]):[0-5]\d(?::[0-5]\d(?:\.\d+)?)?)(?:Z|([+-](?:[01]\d|2[0-3])):?([0-5]\d))$/;
 const STORED_INSTANT_SUFFIX = /T[\d:]{8}\.\d{3}Z$/;
-
-export function isJsonObject(value: unknown): value is JsonObject {
-  return typeof value === 'object' && value !== null && !Array.isArray(value);
-}
 
 /** Converts an ISO instant with any offset or precision to UTC with milliseconds. */
 export function normalizeInstant(value: unknown): unknown {
@@ -35,11 +32,10 @@ function applyDefaults(record: JsonObject, defaults: JsonObject): void {
 }
 
 function normalizeItem(item: JsonObject): void {
-  const { state, updatedAt, updatedBy } = item;
-  const contentSeen = typeof updatedBy === 'string' ? { [updatedBy]: updatedAt } : {};
-  applyDefaults(item, { stateAt: updatedAt, stateBy: updatedBy, detailsStamp: null, contentSeen });
+  const { state, updatedAt } = item;
+  item.stateAt ??= updatedAt;
   if (state === 'trashed') applyDefaults(item, { trashedAt: updatedAt, trashedFrom: 'active' });
-  else Object.assign(item, { trashedAt: null, trashedFrom: null });
+  else Object.assign(item, { trashedAt: null, trashedFrom: null, copyOf: null });
 }
 
 function normalizeDay(day: JsonObject): void {
@@ -83,8 +79,18 @@ const NORMALIZERS: { [K in BackupKind]?: (record: JsonObject) => void } = {
   cardStyle: normalizeCardStyle,
 };
 
+export interface FileContext {
+  readonly version: number;
+  /** For a record that has no time of its own. */
+  readonly defaultUpdatedAt: string;
+}
+
 /** Fills in optional and derived fields. The result still has to pass its schema. */
-export function normalizeRecord(kind: BackupKind, source: JsonObject, defaultUpdatedAt: string) {
+export function normalizeRecord(
+  kind: BackupKind,
+  source: JsonObject,
+  { version, defaultUpdatedAt }: FileContext,
+) {
   const record = { ...source };
   for (const field of INSTANT_FIELDS) {
     if (field in record) record[field] = normalizeInstant(record[field]);
@@ -95,7 +101,7 @@ export function normalizeRecord(kind: BackupKind, source: JsonObject, defaultUpd
   });
   if (isItemKind(kind)) normalizeItem(record);
   NORMALIZERS[kind]?.(record);
-  return record;
+  return upgradeRecord(kind, version, record);
 }
 
 export function serializeRecord(kind: BackupKind, record: Readonly<JsonObject>): string {

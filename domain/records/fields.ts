@@ -1,4 +1,4 @@
-import { boolean, mixed, number, string } from 'yup';
+import { boolean, number, string } from 'yup';
 
 import { isIsoDate } from '@/domain/calendar/iso-date';
 import { fitsLimit } from '@/domain/text';
@@ -10,7 +10,7 @@ const INSTANT = /^\d{4}-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
 const passing = (message: string, rule: (text: string) => boolean) =>
   string().defined('required').test({ name: message, message, skipAbsent: true, test: rule });
 
-const isInstant = (text: string) => INSTANT.test(text) && isIsoDate(text.slice(0, 10));
+export const isInstant = (text: string) => INSTANT.test(text) && isIsoDate(text.slice(0, 10));
 
 /** Ids name files and links, so they hold nothing that a path could misread. */
 export const id = () => passing('format', (text) => /^[\w-]{1,64}$/.test(text));
@@ -22,12 +22,16 @@ export const timeOfDay = () => passing('time', (text) => /^([01]\d|2[0-3]):[0-5]
 export const hexColor = () => passing('format', (text) => /^#[\da-f]{6}$/i.test(text));
 export const flag = () => boolean().defined('required');
 
-export const whole = (min = Number.MIN_SAFE_INTEGER, max = Number.MAX_SAFE_INTEGER) =>
+export const whole = (
+  min = Number.MIN_SAFE_INTEGER,
+  max = Number.MAX_SAFE_INTEGER,
+  message = 'format',
+) =>
   number()
     .defined('required')
     .test({
       name: 'whole',
-      message: 'format',
+      message,
       skipAbsent: true,
       test: (value) => Number.isInteger(value) && value >= min && value <= max,
     });
@@ -46,11 +50,3 @@ export const title = (limit: number) =>
   prose(limit)
     .transform((text: string) => text.trim())
     .test('filled', 'required', (text) => Boolean(text?.trim()));
-
-export const stampsByDevice = () =>
-  mixed(
-    (value): value is Readonly<Record<string, string>> =>
-      typeof value === 'object' &&
-      !Array.isArray(value) &&
-      Object.values(value).every((stamp) => typeof stamp === 'string' && isInstant(stamp)),
-  ).defined('required');

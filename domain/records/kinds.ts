@@ -3,7 +3,25 @@ import type { InferType } from 'yup';
 import type { SCHEMAS } from './schemas';
 
 export const ITEM_STATES = ['active', 'archived', 'trashed'] as const;
-export const REPEATS = ['none', 'yearly', 'monthly'] as const;
+export const REPEATS = ['none', 'yearly', 'monthly', 'weekly', 'daily'] as const;
+export const REPEAT_ANCHORS = [
+  'date',
+  'weekday',
+  'lastWeekday',
+  'lastDay',
+  'solarTerm',
+  'easter',
+] as const;
+export const WEEKEND_SHIFTS = ['before', 'after'] as const;
+export const OCCASIONS = [
+  'event',
+  'birthday',
+  'anniversary',
+  'memorial',
+  'deadline',
+  'holiday',
+] as const;
+export const SCHEDULE_KINDS = ['daily', 'weekdays', 'weekly', 'monthly', 'paused'] as const;
 export const CARD_LAYOUTS = ['centered', 'left', 'split'] as const;
 
 /** Items are the records that can be archived, trashed and shared. */
@@ -32,11 +50,11 @@ export type Timeline = RecordOf<'timeline'>;
 export type Entry = RecordOf<'entry'>;
 export type Photo = RecordOf<'photo'>;
 export type Goal = RecordOf<'goal'>;
+export type CheckIn = RecordOf<'checkIn'>;
 export type CardStyle = RecordOf<'cardStyle'>;
 export type Item = RecordOf<ItemKind>;
 
-type StampField =
-  'updatedAt' | 'updatedBy' | 'stateAt' | 'stateBy' | 'contentSeen' | 'detailsStamp';
+type StampField = 'updatedAt' | 'updatedBy' | 'history' | 'stateAt';
 
 /** A record as an action hands it to the write path, which stamps it. */
 export type Unstamped<K extends Kind> = {

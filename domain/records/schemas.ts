@@ -1,13 +1,29 @@
-import { array, object, string } from 'yup';
+import { array, number, object, string } from 'yup';
 
 import { LIMITS } from '@/constants/limits';
 import { toLunar } from '@/domain/lunar/lunar-date';
 
+import type { Fields } from './field-groups';
 import * as field from './fields';
+import { historySchema } from './history-schema';
 import { checkInId } from './ids';
-import { CARD_LAYOUTS, ITEM_STATES, REPEATS } from './kinds';
+import {
+  CARD_LAYOUTS,
+  ITEM_STATES,
+  OCCASIONS,
+  REPEAT_ANCHORS,
+  REPEATS,
+  WEEKEND_SHIFTS,
+  type Kind,
+} from './kinds';
+import { schedulesSchema } from './schedule-schema';
 
-const stamped = { id: field.id(), updatedAt: field.instant(), updatedBy: field.id() };
+const stamped = {
+  id: field.id(),
+  updatedAt: field.instant(),
+  updatedBy: field.id(),
+  history: historySchema,
+};
 
 const item = {
   ...stamped,
@@ -15,12 +31,10 @@ const item = {
   trashedAt: field.instant().nullable(),
   /** Where Restore returns a trashed item to. */
   trashedFrom: field.choice(['active', 'archived'] as const).nullable(),
+  /** When the item last moved. */
   stateAt: field.instant(),
-  stateBy: field.id(),
-  /** The last edit to the text, note or photos that this version has seen from each device. */
-  contentSeen: field.stampsByDevice(),
-  /** The last edit to the `details` field group. Null or absent when that is the record's stamp. */
-  detailsStamp: string().nullable(),
+  /** For a conflict copy in the Trash, the id of its original. */
+  copyOf: field.id().nullable(),
 };
 
 const note = field.prose(LIMITS.note).nullable();
@@ -28,6 +42,7 @@ const note = field.prose(LIMITS.note).nullable();
 const day = object({
   ...item,
   title: field.title(LIMITS.dayTitle),
+  occasion: field.choice(OCCASIONS),
   date: field
     .date()
     .test('lunarRange', 'lunarRange', (date, { parent }) => !parent.isLunar || !!toLunar(date)),
@@ -44,12 +59,23 @@ const day = object({
   lunarDay: field.whole(1, 30).nullable(),
   lunarLeap: field.flag(),
   repeat: field.choice(REPEATS),
+  repeatInterval: field.whole(1, LIMITS.repeatInterval, `interval:${LIMITS.repeatInterval}`),
+  repeatOn: field.choice(REPEAT_ANCHORS),
+  repeatUntil: field
+    .date()
+    .nullable()
+    .test('afterStart', 'endBeforeStart', (end, { parent }) => !end || end >= parent.date),
+  weekendShift: field.choice(WEEKEND_SHIFTS).nullable(),
+  previousStarts: array(field.date()).defined('required'),
   categoryId: field.id().nullable(),
   coverImageId: field.id().nullable(),
   note,
   reminderOffsets: array(field.whole(0, LIMITS.reminderOffsetDays))
     .defined('required')
     .max(LIMITS.reminderOffsetDays + 1, 'format'),
+  reminderMonths: array(field.whole(LIMITS.minReminderMonths, LIMITS.maxReminderMonths))
+    .defined('required')
+    .max(LIMITS.maxReminderMonths, 'format'),
   remindMilestones: field.flag(),
   pinned: field.flag(),
   sortIndex: field.whole(),
@@ -70,6 +96,13 @@ export const SCHEMAS = {
     targetAt: field.instant(),
     /** When the target was chosen: the start of the progress line. */
     startedAt: field.instant(),
+    /** An IANA name, or null for the device's zone. */
+    timeZone: field.symbolKey().nullable(),
+    timerSeconds: field.whole(1, LIMITS.timerSeconds).nullable(),
+    alertMinutes: array(field.whole(1, LIMITS.alertMinutes))
+      .defined('required')
+      .max(LIMITS.momentAlerts, 'format'),
+    ignoresDnd: field.flag(),
     sound: field.symbolKey(),
     note,
   }),
@@ -83,6 +116,7 @@ export const SCHEMAS = {
   entry: object({
     ...item,
     timelineId: field.id(),
+    dayId: field.id().nullable(),
     date: field.date(),
     photoIds: array(field.id())
       .defined('required')
@@ -100,6 +134,9 @@ export const SCHEMAS = {
     ...item,
     title: field.title(LIMITS.goalTitle),
     icon: field.symbolKey(),
+    color: field.hexColor().nullable(),
+    schedules: schedulesSchema,
+    unit: field.prose(LIMITS.goalUnit).nullable(),
     reminderTime: field.timeOfDay().nullable(),
     startDate: field.date(),
     sortIndex: field.whole(),
@@ -112,6 +149,14 @@ export const SCHEMAS = {
     goalId: field.id(),
     day: field.date(),
     createdAt: field.instant(),
+    /** Null completes the day whatever its target is. */
+    amount: number()
+      .defined('required')
+      .nullable()
+      .min(0, 'format')
+      .max(LIMITS.goalAmount, `tooLarge:${LIMITS.goalAmount}`),
+    isSkipped: field.flag(),
+    note: field.prose(LIMITS.mergedCheckInNote).nullable(),
   }),
   /** Its id is its item's. */
   cardStyle: object({
@@ -124,3 +169,12 @@ export const SCHEMAS = {
   /** Says that Archive Lock was turned on somewhere; each device obeys a version once. */
   lockRequest: object(stamped),
 };
+
+export function isValidField(kind: Kind, record: Fields, name: string): boolean {
+  try {
+    SCHEMAS[kind].validateSyncAt(name, record, { strict: true });
+    return true;
+  } catch {
+    return false;
+  }
+}

@@ -1,105 +1,103 @@
 import { isoInstant } from '@/domain/calendar/local-time';
-import { toCanonicalJson } from '@/domain/canonical-json';
 
-import { pickFieldGroup } from './field-groups';
-import { isItem, sameContent } from './items';
-import type { Item, ItemKind, Kind, RecordOf, Unstamped } from './kinds';
-
-interface Stamp {
-  readonly updatedAt: string;
-  /** The device, which breaks ties. */
-  readonly updatedBy: string;
-}
-
-/** The metadata of an erased item that a merge requires to keep a concurrent edit to it. */
-export interface ItemHistory {
-  readonly contentSeen: Item['contentSeen'];
-  readonly wasArchived: boolean;
-}
+import { listChangedGroups } from './field-groups';
+import {
+  createHistory,
+  getHistory,
+  type EditSource,
+  type Stamp,
+  type Stamped,
+  type VersionVector,
+} from './history';
+import { belongsToArchive, isItem } from './items';
+import type { Item, Kind, RecordOf, Unstamped } from './kinds';
 
 /** Marks a permanently deleted record. It holds none of the record's content. */
-export interface Tombstone extends Stamp {
+export interface Tombstone extends Stamped {
   readonly id: string;
-  /** Items only. The row writer derives it from the deleted row when it is absent. */
-  readonly itemHistory?: ItemHistory;
+  readonly wasArchived: boolean;
+  /** For a Goal: the `updatedAt`, in milliseconds, of each device's latest erased check-in. */
+  readonly checkInsSeen: VersionVector | null;
 }
 
 export interface Author {
   readonly now: number;
   readonly deviceId: string;
+  readonly source: EditSource;
 }
 
-const EPOCH_STAMP: Stamp = { updatedAt: '1970-01-01T00:00:00.000Z', updatedBy: 'app' };
-
-export function isLater(one: Stamp, other: Stamp): boolean {
-  if (one.updatedAt !== other.updatedAt) return one.updatedAt > other.updatedAt;
-  return one.updatedBy > other.updatedBy;
+function createStamp(previous: Stamped | undefined, { now, deviceId, source }: Author): Stamp {
+  const lastSequence = (previous && getHistory(previous).seen[deviceId]) ?? -Infinity;
+  const sequence = Math.max(now, lastSequence + 1);
+  return { writer: deviceId, sequence, at: isoInstant(now), source };
 }
 
-/** Later than the last stamp even when the clock is not. */
-export function nextStamp(last: Stamp | undefined, { now, deviceId }: Author): Stamp {
-  const at = last ? Math.max(now, Date.parse(last.updatedAt) + 1) : now;
-  return { updatedAt: isoInstant(at), updatedBy: deviceId };
-}
-
-/** The result sorts in the order of `isLater`. */
-export function formatStamp({ updatedAt, updatedBy }: Stamp): string {
-  return `${updatedAt} ${updatedBy}`;
-}
-
-export function getDetailsStamp(item: Item): string {
-  return item.detailsStamp ?? formatStamp(item);
-}
-
-/** The stamp of the last content edit, which is the latest entry of the version vector. */
-export function getContentStamp({ contentSeen }: Pick<Item, 'contentSeen'>): Stamp {
-  return Object.entries(contentSeen)
-    .map(([updatedBy, updatedAt]) => ({ updatedAt, updatedBy }))
-    .reduce((latest, stamp) => (isLater(stamp, latest) ? stamp : latest), EPOCH_STAMP);
-}
-
-/** The stamp that a record must exceed to replace `tombstone` and every edit that it covers. */
-export function getLatestStamp(tombstone: Tombstone): Stamp {
-  const contentStamp = tombstone.itemHistory && getContentStamp(tombstone.itemHistory);
-  return contentStamp && isLater(contentStamp, tombstone) ? contentStamp : tombstone;
-}
-
-function serializeDetails(item: object): string {
-  return toCanonicalJson({ ...pickFieldGroup(item, 'details'), detailsStamp: null });
-}
-
-function buildItemStamps(
-  item: Unstamped<ItemKind>,
-  before: Item | undefined,
-  stamp: Stamp,
-  history: ItemHistory | undefined,
-) {
-  const hasSameState = before?.state === item.state && before.trashedAt === item.trashedAt;
-  const hasSameDetails = before && serializeDetails(before) === serializeDetails(item);
+/** The metadata of an edit that replaces all of `previous`, or that creates a record. */
+function stampAllGroups(previous: Stamped | undefined, author: Author): Stamped {
+  const stamp = createStamp(previous, author);
+  const isOnlyEdit = !previous && stamp.source === 'owner';
   return {
-    stateAt: hasSameState ? before.stateAt : stamp.updatedAt,
-    stateBy: hasSameState ? before.stateBy : stamp.updatedBy,
-    detailsStamp: hasSameDetails ? getDetailsStamp(before) : null,
-    contentSeen:
-      before && sameContent(before, item)
-        ? before.contentSeen
-        : { ...(before ?? history)?.contentSeen, [stamp.updatedBy]: stamp.updatedAt },
+    updatedAt: isoInstant(stamp.sequence),
+    updatedBy: stamp.writer,
+    history: isOnlyEdit ? null : createHistory(stamp, previous && getHistory(previous).seen),
   };
 }
 
-/**
- * An item's state, details and content each keep their stamp until they change.
- * `tombstone` is the one that `record` replaces, if any.
- */
-export function stampRecord<K extends Kind>(
+/** The metadata of an edit to `groups` of `previous`. */
+export function stampGroups(previous: Stamped, groups: readonly string[], author: Author): Stamped {
+  const stamp = createStamp(previous, author);
+  const { seen, base, stamps } = getHistory(previous);
+  return {
+    updatedAt: isoInstant(stamp.sequence),
+    updatedBy: stamp.writer,
+    history: {
+      seen: { ...seen, [stamp.writer]: stamp.sequence },
+      base,
+      stamps: { ...stamps, ...Object.fromEntries(groups.map((group) => [group, stamp])) },
+    },
+  };
+}
+
+/** Stamps a record that is not stored. `tombstone` is the one that it replaces, if any. */
+export function stampNewRecord<K extends Kind>(
   record: Unstamped<K>,
-  before: RecordOf<K> | undefined,
-  stamp: Stamp,
+  author: Author,
   tombstone?: Tombstone,
 ): RecordOf<K> {
   const fields: Unstamped<Kind> = record;
-  const itemStamps =
-    isItem(fields) &&
-    buildItemStamps(fields, before as Item | undefined, stamp, tombstone?.itemHistory);
-  return { ...fields, ...stamp, ...itemStamps } as RecordOf<K>;
+  const stamped = { ...fields, ...stampAllGroups(tombstone, author) };
+  return (
+    isItem(fields) ? { ...stamped, stateAt: isoInstant(author.now) } : stamped
+  ) as RecordOf<K>;
+}
+
+/** Stamps the field groups in which `record` differs from `stored`. */
+export function stampEditedRecord<K extends Kind>(
+  record: Unstamped<K>,
+  stored: RecordOf<K>,
+  author: Author,
+): RecordOf<K> {
+  const fields: Unstamped<Kind> = record;
+  if (!isItem(fields)) {
+    // A tombstone competes with the `state` stamp, so a later edit outlives a concurrent deletion.
+    const groups = ['state', ...listChangedGroups(stored, fields)];
+    return { ...stored, ...fields, ...stampGroups(stored, groups, author) };
+  }
+  const { stateAt } = stored as Item;
+  const groups = listChangedGroups(stored, { ...fields, stateAt });
+  return {
+    ...stored,
+    ...fields,
+    ...stampGroups(stored, groups, author),
+    stateAt: groups.includes('state') ? isoInstant(author.now) : stateAt,
+  };
+}
+
+export function createTombstone(
+  record: RecordOf<Kind>,
+  author: Author,
+  checkInsSeen: VersionVector | null,
+): Tombstone {
+  const wasArchived = isItem(record) && belongsToArchive(record);
+  return { id: record.id, ...stampAllGroups(record, author), wasArchived, checkInsSeen };
 }

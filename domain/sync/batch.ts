@@ -1,11 +1,12 @@
-const BATCH_FORMAT = 1;
+import { isJsonObject } from '@/domain/json';
+import { RECORD_VERSION } from '@/domain/records/upgrade';
 
 /** Leaves space for the envelope within the limit of 700 KB per batch. */
 const MAX_PAYLOAD_BYTES = 690_000;
 
 function encodeBatch(serializedChanges: readonly string[]): Uint8Array {
   return new TextEncoder().encode(
-    `{"format":${BATCH_FORMAT},"changes":[${serializedChanges.join()}]}`,
+    `{"format":${RECORD_VERSION},"changes":[${serializedChanges.join()}]}`,
   );
 }
 
@@ -27,11 +28,15 @@ export function encodeBatches(changes: readonly unknown[]): Uint8Array[] {
   return batches.map(encodeBatch);
 }
 
-/** Returns unvalidated changes, or null when the batch is corrupt or has a newer format. */
+/**
+ * Returns unvalidated changes, or null when the batch is corrupt. Each carries the `format` in
+ * which it was first written, so compaction can move it to another batch unchanged.
+ */
 export function decodeBatch(bytes: Uint8Array): unknown[] | null {
   try {
     const { format, changes } = JSON.parse(new TextDecoder().decode(bytes));
-    return format === BATCH_FORMAT && Array.isArray(changes) ? changes : null;
+    if (!Number.isInteger(format) || !Array.isArray(changes)) return null;
+    return changes.map((change) => (isJsonObject(change) ? { format, ...change } : change));
   } catch {
     return null;
   }

@@ -1,10 +1,13 @@
 import { object, string, type Schema } from 'yup';
 
+import { isJsonObject, isNestedTooDeeply, type JsonObject } from '@/domain/json';
 import * as field from '@/domain/records/fields';
+import { historySchema, versionVectorSchema } from '@/domain/records/history-schema';
 import { DEFAULT_TIMELINE_ID, splitCheckInId } from '@/domain/records/ids';
-import { isItemKind, KINDS, type Kind, type Photo, type RecordOf } from '@/domain/records/kinds';
+import { KINDS, type Kind, type Photo, type RecordOf } from '@/domain/records/kinds';
 import { SCHEMAS } from '@/domain/records/schemas';
 import type { Tombstone } from '@/domain/records/stamps';
+import { RECORD_VERSION, upgradeRecord, upgradeTombstone } from '@/domain/records/upgrade';
 
 export type Version =
   | { readonly record: RecordOf<Kind>; readonly tombstone?: undefined }
@@ -17,36 +20,67 @@ export type Change = Version & {
   readonly photos?: readonly Photo[];
 };
 
+/** What can be read from a change of any format, without validating it. */
+export interface ChangeHeader {
+  readonly kind: string;
+  readonly id: string;
+  readonly updatedAt: string;
+  readonly format: number;
+}
+
 const tombstoneSchema = object({
   id: string().required().notOneOf([DEFAULT_TIMELINE_ID]),
   updatedAt: field.instant(),
   updatedBy: field.id(),
+  history: historySchema,
+  wasArchived: field.flag(),
+  checkInsSeen: versionVectorSchema,
 });
 
-const itemTombstoneSchema = tombstoneSchema.shape({
-  itemHistory: object({
-    contentSeen: field.stampsByDevice(),
-    wasArchived: field.flag(),
-  }).required(),
-});
+const toObject = (value: unknown): JsonObject => (isJsonObject(value) ? value : {});
+const toText = (value: unknown): string => (typeof value === 'string' ? value : '');
 
 function matchesSchema(schema: Schema, value: unknown): boolean {
+  if (Object.values(toObject(value)).some((child) => isNestedTooDeeply(child))) return false;
   try {
-    return value !== undefined && schema.isValidSync(value, { strict: true });
+    return schema.isValidSync(value, { strict: true });
   } catch {
     // A cross-field rule can throw when the other field is malformed.
     return false;
   }
 }
 
-/** False for a malformed change, and for a kind or value that only a newer app version knows. */
-export function isValidChange(value: unknown): value is Change {
-  const { kind, record, tombstone, photos = [] } = (value ?? {}) as Partial<Change>;
-  if (!kind || !KINDS.includes(kind) || kind === 'photo' || !Array.isArray(photos)) return false;
-  if (!photos.every((photo) => matchesSchema(SCHEMAS.photo, photo))) return false;
-  if (tombstone === undefined) return matchesSchema(SCHEMAS[kind], record);
-  const schema = isItemKind(kind) ? itemTombstoneSchema : tombstoneSchema;
-  return record === undefined && matchesSchema(schema, tombstone);
+export function readChangeHeader(value: unknown): ChangeHeader {
+  const { kind, record, tombstone, format } = toObject(value);
+  const { id, updatedAt } = toObject(record ?? tombstone);
+  return {
+    kind: toText(kind),
+    id: toText(id),
+    updatedAt: toText(updatedAt),
+    format: typeof format === 'number' ? format : RECORD_VERSION,
+  };
+}
+
+/** Upgrades and validates a change. Null when it is malformed or from a newer app version. */
+export function parseChange(value: unknown): Change | null {
+  const { format, ...header } = readChangeHeader(value);
+  const kind = KINDS.find((known) => known === header.kind && known !== 'photo');
+  if (!kind || format > RECORD_VERSION) return null;
+
+  const { photos: sourcePhotos = [], ...source } = toObject(value);
+  if (source.record === undefined) {
+    const tombstone: unknown = upgradeTombstone(kind, format, toObject(source.tombstone));
+    return matchesSchema(tombstoneSchema, tombstone) ? ({ kind, tombstone } as Change) : null;
+  }
+  if (source.tombstone !== undefined || !Array.isArray(sourcePhotos)) return null;
+  const record: unknown = upgradeRecord(kind, format, toObject(source.record));
+  const photos: unknown[] = sourcePhotos.map((photo) =>
+    upgradeRecord('photo', format, toObject(photo)),
+  );
+  const isValid =
+    matchesSchema(SCHEMAS[kind], record) &&
+    photos.every((photo) => matchesSchema(SCHEMAS.photo, photo));
+  return isValid ? ({ kind, record, photos } as Change) : null;
 }
 
 export function getRecordId({ record, tombstone }: Version): string {

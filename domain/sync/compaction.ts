@@ -1,9 +1,9 @@
 import { groupBy } from '@/domain/group-by';
+import { hasSeenVersion } from '@/domain/records/history';
 import { isItem, photoIdsOf } from '@/domain/records/items';
 import { isItemKind } from '@/domain/records/kinds';
-import { isLater } from '@/domain/records/stamps';
 
-import { getParentId, isValidChange, type Change } from './change';
+import { getParentId, parseChange, readChangeHeader, type Change } from './change';
 import { isSameVersion, mergeVersions } from './merge';
 
 export interface StoredBatch {
@@ -18,63 +18,62 @@ interface CompactionPlan {
   readonly replacedRefs: readonly string[];
 }
 
-/** Reads the kind and id of an unvalidated change. */
-function readIdentity(value: unknown): { kind: string; id: string } {
-  const { kind, record, tombstone } = (value ?? {}) as Partial<Change>;
-  return { kind: String(kind), id: String((record ?? tombstone)?.id) };
-}
-
 function getRecordKey(value: unknown): string {
-  const { kind, id } = readIdentity(value);
+  const { kind, id } = readChangeHeader(value);
   return `${kind} ${id}`;
 }
 
 /** Whether `changes` hold a version of a record in `ids`, or of one of its child records. */
 export function hasAnyRecord(changes: readonly unknown[], ids: ReadonlySet<string>): boolean {
-  return changes.map(readIdentity).some(({ kind, id }) => ids.has(getParentId(kind, id) ?? id));
+  return changes.map(readChangeHeader).some(({ kind, id }) => ids.has(getParentId(kind, id) ?? id));
 }
 
 function hasPhotosOf(change: Change, other: Change): boolean {
   const referencedIds = change.record && isItem(change.record) ? photoIdsOf(change.record) : [];
   return (other.photos ?? [])
     .filter(({ id }) => referencedIds.includes(id))
-    .every((photo) => change.photos?.some((own) => own.id === photo.id && !isLater(photo, own)));
+    .every((photo) =>
+      change.photos?.some((own) => own.id === photo.id && hasSeenVersion(own, photo)),
+    );
 }
 
 /** Whether merging `other` into `change` has no effect. */
 function isSuperset(change: Change, other: Change): boolean {
   // A superseded item tombstone tells devices to upload the item's child records again.
-  if (other.tombstone?.itemHistory && !change.tombstone) return false;
-  const { merged, conflicts } = mergeVersions(change.kind, [change, other]);
+  if (isItemKind(other.kind) && other.tombstone && !change.tombstone) return false;
+  const { merged, conflicts } = mergeVersions(change.kind, [change, other], Infinity);
   return conflicts.length === 0 && isSameVersion(merged, change) && hasPhotosOf(change, other);
 }
 
 /** Changes that this app version cannot validate are never obsolete. */
-function findObsoleteVersions(versions: readonly unknown[]): Change[] {
-  if (versions.length === 1) return [];
-  const validChanges = versions.filter(isValidChange);
+function findObsoleteVersions(values: readonly unknown[]): unknown[] {
+  if (values.length === 1) return [];
+  const changes = values.map(parseChange);
   let retained: Change[] = [];
-  for (const change of validChanges) {
-    if (retained.some((other) => isSuperset(other, change))) continue;
+  for (const change of changes) {
+    if (!change || retained.some((other) => isSuperset(other, change))) continue;
     retained = [...retained.filter((other) => !isSuperset(change, other)), change];
   }
-  return validChanges.filter((change) => !retained.includes(change));
+  return values.filter((_value, index) => changes[index] && !retained.includes(changes[index]));
 }
 
 /** Rechecks `expiredIds` against `changes`, which can hold a restore that the caller has not pulled. */
 function findExpiredChildren(changes: readonly unknown[], expiredIds: ReadonlySet<string>) {
   const itemChanges = changes.filter((change) => {
-    const { kind, id } = readIdentity(change);
+    const { kind, id } = readChangeHeader(change);
     return isItemKind(kind) && expiredIds.has(id);
   });
   const erasedIds = new Set<string | null>();
-  for (const versions of groupBy(itemChanges, getRecordKey).values()) {
-    if (!versions.every(isValidChange) || !versions[0]) continue;
-    const { tombstone } = mergeVersions(versions[0].kind, versions).merged;
-    if (tombstone) erasedIds.add(tombstone.id);
+  for (const values of groupBy(itemChanges, getRecordKey).values()) {
+    const versions = values.map(parseChange);
+    if (!versions.every((version) => version !== null) || !versions[0]) continue;
+    const { merged } = mergeVersions(versions[0].kind, versions, Infinity);
+    // Until a device has uploaded the merged tombstone, a concurrent restore can still win.
+    const isSettled = versions.some((version) => isSameVersion(version, merged));
+    if (merged.tombstone && isSettled) erasedIds.add(merged.tombstone.id);
   }
   return changes.filter((change) => {
-    const { kind, id } = readIdentity(change);
+    const { kind, id } = readChangeHeader(change);
     return erasedIds.has(getParentId(kind, id));
   });
 }

@@ -1,33 +1,39 @@
 import { v5 as uuidV5 } from 'uuid';
 
+import { isoInstant } from '@/domain/calendar/local-time';
+import { createHistory, getStamp, type Stamp } from '@/domain/records/history';
 import { belongsToArchive } from '@/domain/records/items';
 import type { Item } from '@/domain/records/kinds';
-import { formatStamp, getContentStamp } from '@/domain/records/stamps';
+
+import type { Conflict } from './merge';
 
 const COPY_ID_NAMESPACE = '6f1d3b52-8c0e-4a47-9d25-b7e4a1c90f38';
 
-/** Derived from the losing edit, so every device that detects the conflict creates the same copy. */
-export function getConflictCopyId(loser: Item): string {
-  return uuidV5(`${loser.id} ${formatStamp(getContentStamp(loser))}`, COPY_ID_NAMESPACE);
+/** Derived from the edits that caused it, so every device that makes a copy makes the same one. */
+export function getCopyId(itemId: string, causes: readonly Stamp[]): string {
+  const names = causes.map(({ sequence, writer }) => `${isoInstant(sequence)} ${writer}`);
+  return uuidV5([itemId, ...new Set(names)].join(' '), COPY_ID_NAMESPACE);
 }
 
 /**
- * The copy carries the stamp of the losing edit, so a restore or deletion of it on one device
- * wins over the same copy created later on another.
+ * A copy of `item` for the Trash. Its stamp is the same on every device, so a restore or deletion
+ * of it on one wins over the same copy made later on another.
  */
-export function buildConflictCopy(loser: Item, isOriginalArchived: boolean, now: string): Item {
-  const { updatedAt, updatedBy } = getContentStamp(loser);
+export function buildTrashedCopy(item: Item, causes: readonly Stamp[], now: number): Item {
+  const stamp: Stamp = { ...causes[0]!, source: 'automatic' };
   return {
-    ...loser,
-    id: getConflictCopyId(loser),
-    updatedAt,
-    updatedBy,
+    ...item,
+    id: getCopyId(item.id, causes),
+    history: createHistory(stamp),
     state: 'trashed',
-    trashedAt: now,
-    trashedFrom: isOriginalArchived || belongsToArchive(loser) ? 'archived' : 'active',
-    stateAt: updatedAt,
-    stateBy: updatedBy,
-    detailsStamp: null,
-    contentSeen: { [updatedBy]: updatedAt },
+    stateAt: isoInstant(now),
+    trashedAt: isoInstant(now),
+    trashedFrom: belongsToArchive(item) ? 'archived' : 'active',
+    copyOf: item.copyOf ?? item.id,
   };
+}
+
+export function buildConflictCopy({ loser, lostFields }: Conflict, now: number): Item {
+  const lostEdits = lostFields.map((name) => getStamp(loser, name));
+  return buildTrashedCopy(loser, lostEdits, now);
 }

@@ -1,138 +1,154 @@
 import { toCanonicalJson } from '@/domain/canonical-json';
-import { groupBy } from '@/domain/group-by';
-import { pickFieldGroup, type FieldGroup } from '@/domain/records/field-groups';
-import { belongsToArchive, sameContent } from '@/domain/records/items';
-import { isItemKind, type Item, type Kind } from '@/domain/records/kinds';
+import { listFieldGroups } from '@/domain/records/field-groups';
 import {
-  formatStamp,
-  getContentStamp,
-  getDetailsStamp,
-  getLatestStamp,
-  type Tombstone,
-} from '@/domain/records/stamps';
+  getHistory,
+  getStamp,
+  hasSeenEdit,
+  isSameStamp,
+  joinVectors,
+  type Stamp,
+  type Stamped,
+} from '@/domain/records/history';
+import { belongsToArchive, isItem, listLostContent, placeInArchive } from '@/domain/records/items';
+import {
+  isItemKind,
+  type CheckIn,
+  type Item,
+  type Kind,
+  type RecordOf,
+} from '@/domain/records/kinds';
+import type { Tombstone } from '@/domain/records/stamps';
 
 import type { Version } from './change';
+import { combineEdits } from './combine-edits';
+import { omitAncestors, rankEdits } from './rank-edits';
 
-type VersionVector = Item['contentSeen'];
+type AnyRecord = RecordOf<Kind>;
 
-interface MergeResult {
+/** Text or photos of `loser` that a merge left out. The caller keeps a copy. */
+export interface Conflict {
+  readonly loser: Item;
+  readonly lostFields: readonly string[];
+}
+
+export interface MergeResult {
   readonly merged: Version;
-  /** Concurrent versions whose content `merged` lacks. The caller keeps a copy of each. */
-  readonly conflicts: readonly Item[];
+  readonly conflicts: readonly Conflict[];
 }
 
-/** Equal keys are ordered by canonical JSON, so every device selects the same value. */
-function selectMax<Value>(values: readonly Value[], getKey: (value: Value) => string): Value {
-  return values.reduce((max, value) => {
-    const maxKey = getKey(max);
-    const key = getKey(value);
-    if (key === maxKey) return toCanonicalJson(value) > toCanonicalJson(max) ? value : max;
-    return key > maxKey ? value : max;
-  });
+/** The metadata of a version that includes every edit of `versions`. */
+function joinMetadata(
+  versions: readonly Stamped[],
+  base: Stamp,
+  stamps: [string, Stamp][],
+): Stamped {
+  const [updatedAt, updatedBy] = versions
+    .map((version) => [version.updatedAt, version.updatedBy] as const)
+    .reduce((latest, other) => (other.join() > latest.join() ? other : latest));
+  const seen = joinVectors(versions.map((version) => getHistory(version).seen));
+  const ownStamps = stamps.filter(([, stamp]) => !isSameStamp(stamp, base));
+  return { updatedAt, updatedBy, history: { seen, base, stamps: Object.fromEntries(ownStamps) } };
 }
 
-export function formatStateStamp({ stateAt, stateBy }: Item): string {
-  return formatStamp({ updatedAt: stateAt, updatedBy: stateBy });
+/** Keeps those of `listLostFields` that no later edit in `items` has replaced. */
+function findConflicts(
+  items: readonly Item[],
+  listLostFields: (item: Item) => string[],
+): Conflict[] {
+  return items
+    .map((loser) => ({
+      loser,
+      lostFields: listLostFields(loser).filter((name) =>
+        rankEdits(items, name, Infinity).includes(loser),
+      ),
+    }))
+    .filter(({ lostFields }) => lostFields.length > 0);
 }
 
-function formatContentStamp(item: Item): string {
-  return formatStamp(getContentStamp(item));
+function isErasedEdit(record: AnyRecord, group: string, tombstones: readonly Tombstone[]) {
+  return tombstones.some((tombstone) => hasSeenEdit(tombstone, getStamp(record, group)));
 }
 
-const GROUP_SORT_KEYS: Record<FieldGroup, (item: Item) => string> = {
-  position: formatStamp,
-  details: getDetailsStamp,
-  content: formatContentStamp,
-  // Two devices can create the same conflict copy. The archived one wins, so it stays private.
-  state: (item) => `${formatStateStamp(item)} ${Number(belongsToArchive(item))}`,
-};
-
-function selectLatestFields(items: readonly Item[], group: FieldGroup): object {
-  const candidates = items.map((item) => ({
-    sortKey: GROUP_SORT_KEYS[group](item),
-    // These two fields are derived after the merge, so they must not break ties.
-    fields: pickFieldGroup({ ...item, contentSeen: null, detailsStamp: null }, group),
-  }));
-  return selectMax(candidates, ({ sortKey }) => sortKey).fields;
+interface MergeInput {
+  readonly kind: Kind;
+  readonly records: readonly AnyRecord[];
+  readonly tombstones: readonly Tombstone[];
+  /** Whether any of the concurrent state changes left the item in the Archive. */
+  readonly isArchived: boolean;
+  readonly now: number;
 }
 
-function joinVectors(vectors: readonly VersionVector[]): VersionVector {
-  const entries = vectors.flatMap((vector) => Object.entries(vector));
-  // Sorted ascending, so the latest stamp of each device overwrites its earlier ones.
-  return Object.fromEntries(entries.sort(([, a], [, b]) => (a < b ? -1 : 1)));
-}
-
-/** Whether `vector` includes the last content edit of `item`. */
-export function hasSeenContent(vector: VersionVector, item: Item): boolean {
-  const { updatedAt, updatedBy } = getContentStamp(item);
-  return !(updatedBy in item.contentSeen) || (vector[updatedBy] ?? '') >= updatedAt;
-}
-
-/** One version for each content edit that no other edit in `items` supersedes. */
-function findConcurrentEdits(items: readonly Item[]): Item[] {
-  const versionsByEdit = [...groupBy(items, formatContentStamp).values()];
-  return versionsByEdit.flatMap((versions) => {
-    const edit = selectMax(versions, formatStamp);
-    const isSuperseded = items.some(
-      (other) => !versions.includes(other) && hasSeenContent(other.contentSeen, edit),
-    );
-    return isSuperseded ? [] : [edit];
-  });
-}
-
-function mergeErasedItem(items: readonly Item[], tombstones: readonly Tombstone[]): MergeResult {
-  const latest = selectMax(tombstones, formatStamp);
-  const erasedVector = joinVectors(
-    tombstones.map(({ itemHistory }) => itemHistory?.contentSeen ?? {}),
+function mergeErased(input: MergeInput, winner: Tombstone): MergeResult {
+  const { kind, records, tombstones, isArchived } = input;
+  const checkInVectors = tombstones.flatMap(({ checkInsSeen }) =>
+    checkInsSeen ? [checkInsSeen] : [],
   );
-  const itemHistory = {
-    contentSeen: joinVectors([erasedVector, ...items.map(({ contentSeen }) => contentSeen)]),
-    wasArchived: latest.itemHistory?.wasArchived ?? false,
+  const tombstone = {
+    id: winner.id,
+    ...joinMetadata([...records, ...tombstones], getStamp(winner, 'state'), []),
+    wasArchived: isArchived,
+    checkInsSeen: checkInVectors.length > 0 ? joinVectors(checkInVectors) : null,
   };
+  const listUnseenContent = (item: Item) =>
+    listLostContent(item, undefined).filter((name) => !isErasedEdit(item, name, tombstones));
   return {
-    merged: { tombstone: { ...latest, itemHistory } },
-    conflicts: findConcurrentEdits(items).filter((edit) => !hasSeenContent(erasedVector, edit)),
+    merged: { tombstone },
+    conflicts: isItemKind(kind) ? findConflicts(records as Item[], listUnseenContent) : [],
   };
 }
 
-function mergeLiveItem(items: readonly Item[], tombstones: readonly Tombstone[]): MergeResult {
-  // The next local edit must be stamped after every edit that a tombstone covers, too.
-  const stamp = selectMax([...items, ...tombstones.map(getLatestStamp)], formatStamp);
-  const detailsStamp = selectMax(items.map(getDetailsStamp), String);
-  const record = {
-    ...selectLatestFields(items, 'position'),
-    ...selectLatestFields(items, 'details'),
-    ...selectLatestFields(items, 'content'),
-    ...selectLatestFields(items, 'state'),
-    updatedAt: stamp.updatedAt,
-    updatedBy: stamp.updatedBy,
-    detailsStamp: detailsStamp === formatStamp(stamp) ? null : detailsStamp,
-    contentSeen: joinVectors(items.map(({ contentSeen }) => contentSeen)),
-  } as Item;
+function mergeLive(input: MergeInput, stateWinner: AnyRecord): MergeResult {
+  const { kind, records, tombstones, isArchived, now } = input;
+  const fields = {};
+  const stamps = new Map<string, Stamp>();
+  for (const group of new Set(['state', ...listFieldGroups(records)])) {
+    const ranked = group === 'state' ? ([stateWinner] as const) : rankEdits(records, group, now);
+    Object.assign(fields, combineEdits(kind, group, ranked));
+    stamps.set(group, getStamp(ranked[0], group));
+  }
+  // The id never changes, so its stamp is the base of the history.
+  const metadata = joinMetadata([...records, ...tombstones], stamps.get('id')!, [...stamps]);
+  const record = { ...fields, ...metadata } as AnyRecord;
+  if (!isItemKind(kind)) return { merged: { record }, conflicts: [] };
+
+  const item = isArchived ? placeInArchive(record as Item) : (record as Item);
   return {
-    merged: { record },
-    conflicts: findConcurrentEdits(items).filter((edit) => !sameContent(edit, record)),
+    merged: { record: item },
+    conflicts: findConflicts(records as Item[], (loser) => listLostContent(loser, item)),
   };
 }
 
-function mergeItemVersions(versions: readonly Version[]): MergeResult {
-  const items = versions.flatMap(({ record }) => (record ? [record as Item] : []));
-  const tombstones = versions.flatMap(({ tombstone }) => (tombstone ? [tombstone] : []));
-  // Erasure is a state, so only a later state change (a restore or an import) reverses it.
-  const isErased = tombstones.some((tombstone) =>
-    items.every((item) => formatStateStamp(item) <= formatStamp(tombstone)),
+/** A check-in cannot go to the Trash as a copy, so it outlives an undo that had not seen its note. */
+function findUnseenNote(checkIns: readonly CheckIn[], tombstones: readonly Tombstone[]) {
+  if (tombstones.length === 0) return undefined;
+  return checkIns.find((checkIn) => checkIn.note && !isErasedEdit(checkIn, 'note', tombstones));
+}
+
+/** Merges one or more versions of one record, field group by field group, at the time `now`. */
+export function mergeVersions(kind: Kind, versions: readonly Version[], now: number): MergeResult {
+  if (versions.length === 1) return { merged: toVersion(versions[0]!), conflicts: [] };
+  const records = omitAncestors(versions.flatMap(({ record }) => record ?? []));
+  const tombstones = omitAncestors(versions.flatMap(({ tombstone }) => tombstone ?? []));
+  const isTombstone = (value: object): value is Tombstone =>
+    tombstones.includes(value as Tombstone);
+
+  const latest = omitAncestors([...records, ...tombstones]);
+  // Erasure is a state, so only another state change, such as a restore, competes with it.
+  const states = rankEdits(latest, 'state', now);
+  const winner =
+    (kind === 'checkIn' && findUnseenNote(records as CheckIn[], tombstones)) || states[0];
+  if (latest.every((version) => isSameValue(version, winner))) {
+    return {
+      merged: isTombstone(winner) ? { tombstone: winner } : { record: winner },
+      conflicts: [],
+    };
+  }
+
+  const isArchived = states.some((version) =>
+    isTombstone(version) ? version.wasArchived : isItem(version) && belongsToArchive(version),
   );
-  return isErased ? mergeErasedItem(items, tombstones) : mergeLiveItem(items, tombstones);
-}
-
-/** Merges one or more versions of one record. The result does not depend on their order. */
-export function mergeVersions(kind: Kind, versions: readonly Version[]): MergeResult {
-  if (isItemKind(kind) && versions.length > 1) return mergeItemVersions(versions);
-  const candidates = versions.map(toVersion);
-  return {
-    merged: selectMax(candidates, ({ record, tombstone }) => formatStamp(record ?? tombstone)),
-    conflicts: [],
-  };
+  const input = { kind, records, tombstones, isArchived, now };
+  return isTombstone(winner) ? mergeErased(input, winner) : mergeLive(input, winner);
 }
 
 /** Strips the other fields of a `Change`. */
@@ -140,12 +156,10 @@ function toVersion({ record, tombstone }: Version): Version {
   return record ? { record } : { tombstone };
 }
 
+function isSameValue(a: Stamped, b: Stamped): boolean {
+  return a === b || (a.updatedAt === b.updatedAt && toCanonicalJson(a) === toCanonicalJson(b));
+}
+
 export function isSameVersion(a: Version, b: Version): boolean {
-  const valueA = a.record ?? a.tombstone;
-  const valueB = b.record ?? b.tombstone;
-  if (valueA === valueB) return true;
-  return (
-    valueA.updatedAt === valueB.updatedAt &&
-    toCanonicalJson(toVersion(a)) === toCanonicalJson(toVersion(b))
-  );
+  return isSameValue(a.record ?? a.tombstone, b.record ?? b.tombstone);
 }

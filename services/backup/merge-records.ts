@@ -8,6 +8,7 @@ import {
 import { isoInstant } from '@/domain/calendar/local-time';
 import { chunks } from '@/domain/chunks';
 import { isItemKind, type Item, type RecordOf } from '@/domain/records/kinds';
+import { stampGroups, type Author } from '@/domain/records/stamps';
 import { getParentId } from '@/domain/sync/change';
 import { findErasedItemIds } from '@/services/items/erase';
 import type { Reader } from '@/services/library/reader';
@@ -77,6 +78,14 @@ export async function previewMerge(
   return { counts, newerCount };
 }
 
+/** Stamps only the state, so that a deletion in a cloud not yet pulled loses and its edits still win. */
+function stampRestore(kind: BackupKind, record: RecordOf<BackupKind>, author: Author) {
+  const isInUse = isItemKind(kind)
+    ? (record as Item).state !== 'trashed'
+    : kind === 'category' || kind === 'timeline';
+  return isInUse ? { ...record, history: stampGroups(record, ['state'], author).history } : record;
+}
+
 /**
  * A record that is new here keeps its stamps. One that replaces different data or a tombstone is
  * restamped, or the next sync would undo the restore.
@@ -99,10 +108,11 @@ export function mergeRecords(tx: Transaction, records: BackupRecords, task: Task
       const isTrashed = isItemKind(kind) && (imported as Item).state === 'trashed';
       const record = isTrashed ? { ...imported, trashedAt } : imported;
       const stored = storedRecords.get(record.id);
-      if (!stored && !tombstones.has(record.id)) additions.push(record);
+      if (!stored && !tombstones.has(record.id))
+        additions.push(stampRestore(kind, record, tx.author));
       else if (!stored || isTrashed || !hasSameData(stored, record)) replacements.push(record);
     }
-    await tx.put(kind, additions, 'synced');
+    await tx.writeRecords(kind, additions, { enqueueUpload: true });
     await tx.saveAll(kind, replacements);
   });
 }

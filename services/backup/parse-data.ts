@@ -5,21 +5,21 @@ import {
   COLLECTION_NAMES,
   countRecords,
   FORMAT_NAME,
-  FORMAT_VERSION,
   type BackupData,
   type BackupKind,
   type BackupRecords,
 } from '@/domain/backup/format';
 import {
-  isJsonObject,
   mergeDefaultTimeline,
   normalizeInstant,
   normalizeRecord,
-  type JsonObject,
+  type FileContext,
 } from '@/domain/backup/record-mapping';
 import { isoInstant } from '@/domain/calendar/local-time';
+import { isJsonObject, isNestedTooDeeply, type JsonObject } from '@/domain/json';
 import * as field from '@/domain/records/fields';
 import { SCHEMAS } from '@/domain/records/schemas';
+import { RECORD_VERSION } from '@/domain/records/upgrade';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import { pickValidSettings } from '@/domain/settings-schema';
 import { decodeUtf8 } from '@/services/documents';
@@ -43,12 +43,13 @@ function createFieldError(name: string): InvalidBackupError {
   return new InvalidBackupError('field', { field: name });
 }
 
-function assertSupportedFormat(json: unknown): asserts json is JsonObject {
+function assertSupportedFormat(json: unknown): asserts json is JsonObject & { version: number } {
   if (!isJsonObject(json) || json.format !== FORMAT_NAME) throw new InvalidBackupError('notBackup');
-  if (typeof json.version === 'number' && json.version > FORMAT_VERSION) {
+  if (typeof json.version === 'number' && json.version > RECORD_VERSION) {
     throw new InvalidBackupError('newerVersion');
   }
-  if (json.version !== FORMAT_VERSION) throw createFieldError('version');
+  if (!field.whole(1).isValidSync(json.version, { strict: true }))
+    throw createFieldError('version');
 }
 
 function parseExportedAt(json: JsonObject): string | null {
@@ -84,21 +85,27 @@ function getCollections(json: JsonObject): Record<BackupKind, unknown[]> {
   return Object.fromEntries(entries);
 }
 
-function parseRecord(kind: BackupKind, source: unknown, index: number, defaultUpdatedAt: string) {
-  const record = normalizeRecord(kind, isJsonObject(source) ? source : {}, defaultUpdatedAt);
+function parseRecord(kind: BackupKind, source: unknown, index: number, context: FileContext) {
+  const createRecordError = (name: string) =>
+    new InvalidBackupError('record', {
+      collection: COLLECTION_NAMES[kind],
+      position: index + 1,
+      field: name,
+    });
+  const fields = isJsonObject(source) ? source : {};
+  const deepField = Object.keys(fields).find((name) => isNestedTooDeeply(fields[name]));
+  if (deepField !== undefined) throw createRecordError(deepField);
+
+  const record = normalizeRecord(kind, fields, context);
   try {
     // Collecting all errors orders them by field, so a cause precedes the fields derived from it.
     return SCHEMAS[kind].validateSync(record, { strict: true, abortEarly: false });
   } catch (error) {
-    throw new InvalidBackupError('record', {
-      collection: COLLECTION_NAMES[kind],
-      position: index + 1,
-      field: (ValidationError.isError(error) && error.inner[0]?.path) || 'id',
-    });
+    throw createRecordError((ValidationError.isError(error) && error.inner[0]?.path) || 'id');
   }
 }
 
-async function parseRecords(json: JsonObject, defaultUpdatedAt: string, task: Task) {
+async function parseRecords(json: JsonObject, context: FileContext, task: Task) {
   const collections = getCollections(json);
   const totalCount = countRecords(collections);
   let parsedCount = 0;
@@ -106,7 +113,7 @@ async function parseRecords(json: JsonObject, defaultUpdatedAt: string, task: Ta
     const collection = collections[kind];
     const seenIds = new Set<string>();
     for (const [index, source] of collection.entries()) {
-      const record = parseRecord(kind, source, index, defaultUpdatedAt);
+      const record = parseRecord(kind, source, index, context);
       if (seenIds.has(record.id)) {
         throw new InvalidBackupError('duplicate', {
           collection: COLLECTION_NAMES[kind],
@@ -129,10 +136,11 @@ export async function parseBackupData(bytes: Uint8Array, task: Task): Promise<Ba
   const json = await parseJson(bytes, task.createSubtask(0, 0.2));
   assertSupportedFormat(json);
   const exportedAt = parseExportedAt(json);
+  const context = { version: json.version, defaultUpdatedAt: exportedAt ?? isoInstant(0) };
   return {
     exportedAt,
     settings: parseSettings(json),
     missingPhotoIds: parseMissingPhotoIds(json),
-    records: await parseRecords(json, exportedAt ?? isoInstant(0), task.createSubtask(0.2, 1)),
+    records: await parseRecords(json, context, task.createSubtask(0.2, 1)),
   };
 }

@@ -2,7 +2,6 @@ import {
   BACKUP_KINDS,
   COLLECTION_NAMES,
   FORMAT_NAME,
-  FORMAT_VERSION,
   MAX_DATA_MEGABYTES,
   MAX_DATA_SIZE,
   type BackupKind,
@@ -10,6 +9,7 @@ import {
 import { serializeRecord } from '@/domain/backup/record-mapping';
 import { isoInstant } from '@/domain/calendar/local-time';
 import { concatBytes } from '@/domain/concat-bytes';
+import { RECORD_VERSION } from '@/domain/records/upgrade';
 import type { Core } from '@/services/core';
 import { AppError } from '@/services/errors';
 import type { Reader } from '@/services/library/reader';
@@ -71,7 +71,7 @@ export function encodeBackupData(
 ): Uint8Array {
   const header = JSON.stringify({
     format: FORMAT_NAME,
-    version: FORMAT_VERSION,
+    version: RECORD_VERSION,
     exportedAt: isoInstant(time.now()),
     settings: settings.current(),
     missingPhotos: missingPhotoIds.length > 0 ? missingPhotoIds : undefined,

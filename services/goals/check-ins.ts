@@ -1,5 +1,6 @@
 import type { IsoDate } from '@/domain/calendar/iso-date';
 import { isoInstant } from '@/domain/calendar/local-time';
+import { DEFAULT_CHECK_IN } from '@/domain/records/defaults';
 import { checkInId } from '@/domain/records/ids';
 import type { Core } from '@/services/core';
 import { AppError } from '@/services/errors';
@@ -18,7 +19,13 @@ export function setCheckIn(
     if (day > time.today()) throw new AppError('errors.futureCheckIn');
     const goal = await requireItem(tx, { kind: 'goal', id: goalId });
     if (await tx.get('checkIn', id)) return;
-    await tx.save('checkIn', { id, goalId, day, createdAt: isoInstant(tx.author.now) });
+    await tx.save('checkIn', {
+      ...DEFAULT_CHECK_IN,
+      id,
+      goalId,
+      day,
+      createdAt: isoInstant(tx.author.now),
+    });
     if (day < goal.startDate) await tx.save('goal', { ...goal, startDate: day });
   });
 }

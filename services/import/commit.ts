@@ -1,4 +1,3 @@
-import { DAY_MS } from '@/constants/time';
 import { chunks } from '@/domain/chunks';
 import { ITEM_KINDS, type Kind, type Unstamped } from '@/domain/records/kinds';
 import type { Services } from '@/services';
@@ -14,21 +13,12 @@ import { buildRecords, IMPORTED_KINDS, type ImportRecords } from './records';
 
 const SAVE_BATCH_SIZE = 250;
 const PHOTO_PROGRESS_SHARE = 0.9;
-const STAMP_BACKDATE_MS = 50 * 365 * DAY_MS;
 
 export interface ImportResult {
   readonly records: ImportRecords;
   readonly unreadablePhotoCount: number;
   /** Ids that another device may hold too. Empty when the pull before the import succeeded. */
   readonly unverifiedIds: ReadonlySet<string>;
-}
-
-/**
- * Imports and their Undo are backdated. They keep their order among themselves, but lose to every
- * edit, move or deletion that the user made to the same derived id on another device.
- */
-export function getImportStampTime({ time }: Services): number {
-  return time.now() - STAMP_BACKDATE_MS;
 }
 
 function planPhotoCopies(services: Services, file: ImportFile, items: readonly PreviewItem[]) {
@@ -107,7 +97,7 @@ export async function commitImport(
       await saveRecords(tx, records, task.createSubtask(photoShare, 1));
       return { records, unverifiedIds, unreadablePhotoCount: copies.length - photoByPath.size };
     };
-    return await library.write(storeItems, 'import', getImportStampTime(services));
+    return await library.write(storeItems, 'import', /* source */ 'import');
   } finally {
     photos.release(photoIds);
     await removeOrphanFiles(services, photoIds);

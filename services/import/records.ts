@@ -5,7 +5,13 @@ import { splitEntry } from '@/domain/import/apply-limits';
 import { deriveId, getPartId } from '@/domain/import/identity';
 import type { Candidate, DayCandidate, EntryCandidate, GoalCandidate } from '@/domain/import/types';
 import { SORT_GAP } from '@/domain/ordering';
-import { BLANK_DAY, BLANK_ENTRY, BLANK_GOAL, BLANK_MOMENT } from '@/domain/records/blanks';
+import {
+  DEFAULT_CHECK_IN,
+  DEFAULT_DAY,
+  DEFAULT_ENTRY,
+  DEFAULT_MOMENT,
+  getGoalDefaults,
+} from '@/domain/records/defaults';
 import { checkInId, DEFAULT_TIMELINE_ID } from '@/domain/records/ids';
 import type { Unstamped } from '@/domain/records/kinds';
 import { foldForSearch } from '@/domain/text';
@@ -95,7 +101,7 @@ export async function buildRecords(
 
   function addDay(id: string, { title, note, categoryName, schedule }: DayCandidate) {
     records.day.push({
-      ...BLANK_DAY,
+      ...DEFAULT_DAY,
       ...schedule,
       id,
       title,
@@ -108,15 +114,20 @@ export async function buildRecords(
   function addGoal(id: string, { title, isArchived, checkInDates }: GoalCandidate) {
     const [firstDate = today] = checkInDates;
     records.goal.push({
-      ...BLANK_GOAL,
+      ...getGoalDefaults(firstDate < today ? firstDate : today),
       id,
       title,
       state: isArchived ? 'archived' : 'active',
-      startDate: firstDate < today ? firstDate : today,
       sortIndex: getNextGoalIndex(),
     });
     for (const day of checkInDates) {
-      records.checkIn.push({ id: checkInId(id, day), goalId: id, day, createdAt });
+      records.checkIn.push({
+        ...DEFAULT_CHECK_IN,
+        id: checkInId(id, day),
+        goalId: id,
+        day,
+        createdAt,
+      });
     }
   }
 
@@ -131,7 +142,7 @@ export async function buildRecords(
       .filter(({ text, photoIds }) => text !== '' || photoIds.length > 0);
     for (const [partIndex, part] of parts.entries()) {
       const partId = getPartId(id, partIndex);
-      records.entry.push({ ...BLANK_ENTRY, ...part, id: partId, timelineId, date: entry.date });
+      records.entry.push({ ...DEFAULT_ENTRY, ...part, id: partId, timelineId, date: entry.date });
     }
   }
 
@@ -142,7 +153,7 @@ export async function buildRecords(
     else {
       const { title, targetAt } = candidate;
       const note = candidate.note || null;
-      records.moment.push({ ...BLANK_MOMENT, id, title, targetAt, note, startedAt: createdAt });
+      records.moment.push({ ...DEFAULT_MOMENT, id, title, targetAt, note, startedAt: createdAt });
     }
   }
   return records;

@@ -1,3 +1,4 @@
+import { getHistory } from '@/domain/records/history';
 import { ITEM_KINDS, type Item, type Kind } from '@/domain/records/kinds';
 import type { Services } from '@/services';
 import { eraseItems } from '@/services/items/erase';
@@ -5,7 +6,7 @@ import { IN_LIST } from '@/services/library/reader';
 import type { Transaction } from '@/services/library/transaction';
 import { removeOrphanFiles } from '@/services/photos/orphans';
 
-import { getImportStampTime, type ImportResult } from './commit';
+import type { ImportResult } from './commit';
 
 /**
  * A tombstone would also erase another device's record with the same id, so a record in
@@ -26,9 +27,9 @@ async function dropUnsyncedRecords(
 }
 
 async function removeImportedRecords(tx: Transaction, { records, unverifiedIds }: ImportResult) {
-  const isMergedWithRemote = ({ id, contentSeen }: Item) =>
-    unverifiedIds.has(id) &&
-    Object.keys(contentSeen).some((deviceId) => deviceId !== tx.author.deviceId);
+  const isMergedWithRemote = (item: Item) =>
+    unverifiedIds.has(item.id) &&
+    Object.keys(getHistory(item).seen).some((deviceId) => deviceId !== tx.author.deviceId);
 
   for (const kind of ITEM_KINDS) {
     const importedIds = records[kind].map(({ id }) => id);
@@ -59,7 +60,7 @@ export async function undoImport(services: Services, result: ImportResult): Prom
   await services.library.write(
     (tx) => removeImportedRecords(tx, result),
     'undo',
-    getImportStampTime(services),
+    /* source */ 'import',
   );
   const photoIds = result.records.photo.map(({ id }) => id);
   await removeOrphanFiles(services, photoIds);

@@ -1,5 +1,5 @@
 import { photoIdsOf } from '@/domain/records/items';
-import type { Item, ItemKind } from '@/domain/records/kinds';
+import { ITEM_KINDS, type Item, type ItemKind } from '@/domain/records/kinds';
 import { IN_LIST } from '@/services/library/reader';
 import { TABLES } from '@/services/library/tables';
 import type { Transaction } from '@/services/library/transaction';
@@ -16,8 +16,8 @@ export async function findErasedItemIds<Id extends string | null | undefined>(
   itemIds: readonly Id[],
 ): Promise<Set<Id>> {
   const rows = await tx.all<{ id: Id }>(
-    `SELECT id FROM tombstones WHERE itemHistory IS NOT NULL AND id ${IN_LIST}`,
-    [JSON.stringify([...new Set(itemIds)])],
+    `SELECT id FROM tombstones WHERE kind ${IN_LIST} AND id ${IN_LIST}`,
+    [JSON.stringify(ITEM_KINDS), JSON.stringify([...new Set(itemIds)])],
   );
   return new Set(rows.map(({ id }) => id));
 }

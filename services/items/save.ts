@@ -1,3 +1,4 @@
+import { getFieldGroup, listChangedGroups, type Fields } from '@/domain/records/field-groups';
 import { photoIdsOf } from '@/domain/records/items';
 import type { ItemKind, Unstamped } from '@/domain/records/kinds';
 import type { Core } from '@/services/core';
@@ -16,18 +17,11 @@ export interface ItemEdit<K extends ItemKind> {
   readonly finish?: (item: Unstamped<K>, tx: Transaction, isNew: boolean) => Promise<Unstamped<K>>;
 }
 
-// A Day's date and its lunar reading only make sense together.
-const LINKED_FIELDS = ['date', 'yearKnown', 'isLunar', 'lunarMonth', 'lunarDay', 'lunarLeap'];
-
-function changedFields(opened: Readonly<Record<string, unknown>>, edited: object): object {
-  const fields = Object.entries(edited);
-  const changed = fields.filter(
-    ([name, value]) => JSON.stringify(value) !== JSON.stringify(opened[name]),
-  );
-  const isLinked = ([name]: [string, unknown]) => LINKED_FIELDS.includes(name);
-  return Object.fromEntries(
-    changed.some(isLinked) ? [...changed, ...fields.filter(isLinked)] : changed,
-  );
+/** The fields of `edited` in every field group that differs from `opened`. */
+function pickChangedGroups(opened: Fields, edited: Fields): Fields {
+  const groups = listChangedGroups(opened, edited);
+  const fields = Object.entries({ ...opened, ...edited });
+  return Object.fromEntries(fields.filter(([name]) => groups.includes(getFieldGroup(name))));
 }
 
 /** Writes only what the owner changed, so a change that synced in meanwhile is not undone. */
@@ -35,7 +29,7 @@ export async function saveItem<K extends ItemKind>(core: Core, edit: ItemEdit<K>
   const { kind, opened, edited, photos = [], finish } = edit;
   await core.library.write(async (tx) => {
     const stored = await tx.get(kind, opened.id);
-    const merged: Unstamped<K> = { ...opened, ...stored, ...changedFields(opened, edited) };
+    const merged: Unstamped<K> = { ...opened, ...stored, ...pickChangedGroups(opened, edited) };
     const item = finish ? await finish(merged, tx, !stored) : merged;
     if (stored) await keepOverwrittenContent(tx, { kind, opened, stored, saved: item });
     await tx.saveAll(

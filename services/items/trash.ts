@@ -1,18 +1,16 @@
 import { isoInstant } from '@/domain/calendar/local-time';
 import { photoIdsOf } from '@/domain/records/items';
 import { ITEM_KINDS, type Item, type ItemRef } from '@/domain/records/kinds';
-import type { Tombstone } from '@/domain/records/stamps';
 import { countRemainingDays, TRASH_RETENTION_MS } from '@/domain/trash-retention';
 import type { Core } from '@/services/core';
-import { BELONGS_TO_ARCHIVE } from '@/services/lock/guard';
+import { getReadOnlyCondition } from '@/services/library/read-only';
+import { BELONGS_TO_ARCHIVE } from '@/services/library/tables';
 import { removeOrphanFiles } from '@/services/photos/orphans';
 
-import { dropDependents, eraseItems } from './erase';
+import { eraseItems } from './erase';
 import { countItems, MOVED_AT, selectSummaries, type ItemSummary } from './summaries';
 
 const IS_TRASHED = `state = 'trashed'`;
-/** Sorts before every device id, since a restore on a slow clock has the same time as the purge. */
-const PURGE_AUTHOR_ID = '-purge';
 
 export interface TrashedItem extends ItemSummary {
   readonly remainingDays: number;
@@ -60,19 +58,13 @@ export async function deleteForever(core: Core, refs: readonly ItemRef[]): Promi
   await removeOrphanFiles(core, photoIds);
 }
 
-// Only 1 ms after the move to the Trash, so that any restore on another device wins.
-function buildPurgeTombstone({ id, stateAt }: Item): Tombstone {
-  return { id, updatedAt: isoInstant(Date.parse(stateAt) + 1), updatedBy: PURGE_AUTHOR_ID };
-}
-
 /** Erases the items whose retention has expired, locked ones included. */
 export function purgeTrash({ library }: Core): Promise<void> {
   return library.write(async (tx) => {
     const cutoff = isoInstant(tx.author.now - TRASH_RETENTION_MS);
     for (const kind of ITEM_KINDS) {
-      const items = await tx.select(kind, `WHERE ${IS_TRASHED} AND ${MOVED_AT} <= ?`, [cutoff]);
-      await tx.bury(kind, items.map(buildPurgeTombstone), 'synced');
-      await dropDependents(tx, items);
+      const clause = `WHERE ${IS_TRASHED} AND ${MOVED_AT} <= ? AND NOT ${getReadOnlyCondition(kind)}`;
+      await eraseItems(tx, kind, await tx.select(kind, clause, [cutoff]));
     }
   }, 'upkeep');
 }

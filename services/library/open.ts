@@ -2,6 +2,7 @@ import { AppError } from '@/services/errors';
 import type { Connection, Database } from '@/services/ports/database';
 
 import { MIGRATIONS } from './migrations';
+import { upgradeRows } from './migrations/upgrade-rows';
 
 export async function inTransaction<Result>(
   sql: Connection,
@@ -19,23 +20,31 @@ export async function inTransaction<Result>(
   }
 }
 
-async function migrate(sql: Connection): Promise<void> {
+async function migrate(sql: Connection, beforeCreate: () => Promise<void>): Promise<void> {
   const [stored] = await sql.all<{ user_version: number }>('PRAGMA user_version');
   const version = stored?.user_version ?? 0;
   if (version > MIGRATIONS.length) throw new AppError('errors.newerDatabase');
-  if (version === 0) await sql.exec('PRAGMA journal_mode = WAL');
-  for (let next = version; next < MIGRATIONS.length; next++) {
-    await inTransaction(sql, () =>
-      sql.exec(`${MIGRATIONS[next]} PRAGMA user_version = ${next + 1}`),
-    );
+  if (version === MIGRATIONS.length) return;
+  if (version === 0) {
+    await beforeCreate();
+    await sql.exec('PRAGMA journal_mode = WAL');
   }
+  await inTransaction(sql, async () => {
+    for (const script of MIGRATIONS.slice(version)) await sql.exec(script);
+    // The first script inserts the Default Timeline as version 1 wrote it.
+    await upgradeRows(sql, Math.max(version, 1));
+    await sql.exec(`PRAGMA user_version = ${MIGRATIONS.length}`);
+  });
 }
 
 /** A database that cannot be opened is left as it is, never replaced. */
-export async function openDatabase(database: Database): Promise<Connection> {
+export async function openDatabase(
+  database: Database,
+  beforeCreate: () => Promise<void>,
+): Promise<Connection> {
   const sql = await database.open();
   try {
-    await migrate(sql);
+    await migrate(sql, beforeCreate);
     return sql;
   } catch (error) {
     await sql.close();

@@ -5,7 +5,7 @@ import type { Connection, SqlValue } from '@/services/ports/database';
 import { decodeRows, readColumns, TABLES, type Row } from './tables';
 
 type Params = readonly SqlValue[];
-type TombstoneRow = Omit<Tombstone, 'itemHistory'> & { itemHistory: string | null };
+export type TombstoneRow = Pick<Tombstone, 'id' | 'updatedAt' | 'updatedBy'> & { details: string };
 
 /** Follows a column; its parameter is a JSON array. */
 export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
@@ -25,8 +25,8 @@ function byId<Value extends { id: string }>(values: readonly Value[]): Map<strin
   return new Map(values.map((value) => [value.id, value]));
 }
 
-function decodeTombstone({ itemHistory, ...row }: TombstoneRow): Tombstone {
-  return itemHistory ? { ...row, itemHistory: JSON.parse(itemHistory) } : row;
+export function decodeTombstone({ details, ...columns }: TombstoneRow): Tombstone {
+  return { ...columns, ...JSON.parse(details) };
 }
 
 export function createReader(all: Connection['all']): Reader {
@@ -47,7 +47,7 @@ export function createReader(all: Connection['all']): Reader {
       return (await all<{ total: number }>(query, params))[0]?.total ?? 0;
     },
     async tombstones(kind, ids) {
-      const query = `SELECT id, updatedAt, updatedBy, itemHistory FROM tombstones WHERE kind = ? AND id ${IN_LIST}`;
+      const query = `SELECT id, updatedAt, updatedBy, details FROM tombstones WHERE kind = ? AND id ${IN_LIST}`;
       const rows = ids.length ? await all<TombstoneRow>(query, [kind, JSON.stringify(ids)]) : [];
       return byId(rows.map(decodeTombstone));
     },

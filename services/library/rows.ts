@@ -1,5 +1,5 @@
 import { chunks } from '@/domain/chunks';
-import { isItemKind, type Kind, type RecordOf } from '@/domain/records/kinds';
+import type { Kind, RecordOf } from '@/domain/records/kinds';
 import type { Tombstone } from '@/domain/records/stamps';
 import type { Connection } from '@/services/ports/database';
 
@@ -7,78 +7,99 @@ import type { ChangeSet } from './changes';
 import { IN_LIST } from './reader';
 import { encodeRecords, TABLES, writeColumns } from './tables';
 
-const BATCH = 1000;
+const BATCH_SIZE = 1000;
 
-const ITEM_HISTORY_SQL = `json_object('contentSeen', json(contentSeen),
-  'wasArchived', json(iif('archived' IN (state, trashedFrom), 'true', 'false')))`;
+interface WriteOptions {
+  /** False when the cloud has these versions already. */
+  readonly enqueueUpload: boolean;
+}
 
-/** `local` keeps a change out of the outbox, because the cloud has it already. */
-type Reach = 'local' | 'synced';
-
-/** Writes what is already checked and stamped. */
+/** Writes what is already validated and stamped. */
 export interface RowWriter {
-  put<K extends Kind>(kind: K, records: readonly RecordOf<K>[], reach: Reach): Promise<void>;
-  bury(kind: Kind, tombstones: readonly Tombstone[], reach: Reach): Promise<void>;
-  /** Removes rows here alone, leaving no tombstone. */
+  writeRecords<K extends Kind>(
+    kind: K,
+    records: readonly RecordOf<K>[],
+    options: WriteOptions,
+  ): Promise<void>;
+  writeTombstones(
+    kind: Kind,
+    tombstones: readonly Tombstone[],
+    options: WriteOptions,
+  ): Promise<void>;
+  /** Removes rows from this device only, without tombstones. */
   drop(kind: Kind, ids: readonly string[]): Promise<void>;
 }
 
-export function createRowWriter(sql: Connection, { records: changed }: ChangeSet): RowWriter {
-  function note<K extends Kind>(kind: K, id: string, record: RecordOf<K> | null) {
-    const ofKind: Partial<Record<Kind, Map<string, unknown>>> = changed;
-    (ofKind[kind] ??= new Map()).set(id, record);
+export function replaceRows<K extends Kind>(
+  sql: Connection,
+  kind: K,
+  records: readonly RecordOf<K>[],
+): Promise<void> {
+  const columns = writeColumns(kind);
+  const values = columns.map((_, index) => `value ->> ${index}`);
+  return sql.run(
+    `REPLACE INTO ${TABLES[kind]} (${columns.join()}) SELECT ${values.join()} FROM json_each(?)`,
+    [encodeRecords(kind, records)],
+  );
+}
+
+export function replaceTombstones(
+  sql: Connection,
+  kind: Kind,
+  tombstones: readonly Tombstone[],
+): Promise<void> {
+  return sql.run(
+    `REPLACE INTO tombstones (kind, id, updatedAt, updatedBy, details)
+     SELECT ?, value ->> 'id', value ->> 'updatedAt', value ->> 'updatedBy',
+       json_remove(value, '$.id', '$.updatedAt', '$.updatedBy') FROM json_each(?)`,
+    [kind, JSON.stringify(tombstones)],
+  );
+}
+
+export function createRowWriter(sql: Connection, changes: ChangeSet): RowWriter {
+  function recordChange<K extends Kind>(kind: K, id: string, record: RecordOf<K> | null) {
+    const recordsByKind: Partial<Record<Kind, Map<string, unknown>>> = changes.records;
+    (recordsByKind[kind] ??= new Map()).set(id, record);
   }
 
-  const listOf = (batch: readonly { id: string }[]) => JSON.stringify(batch.map(({ id }) => id));
+  const enqueue = (kind: Kind, ids: readonly string[]) =>
+    sql.run('REPLACE INTO outbox (kind, id) SELECT ?, value FROM json_each(?)', [
+      kind,
+      JSON.stringify(ids),
+    ]);
 
-  const queue = (kind: Kind, ids: string) =>
-    sql.run('REPLACE INTO outbox (kind, id) SELECT ?, value FROM json_each(?)', [kind, ids]);
+  const deleteByKind = (table: 'outbox' | 'tombstones', kind: Kind, ids: readonly string[]) =>
+    sql.run(`DELETE FROM ${table} WHERE kind = ? AND id ${IN_LIST}`, [kind, JSON.stringify(ids)]);
 
   async function removeRows(kind: Kind, ids: readonly string[]) {
     await sql.run(`DELETE FROM ${TABLES[kind]} WHERE id ${IN_LIST}`, [JSON.stringify(ids)]);
-    for (const id of ids) note(kind, id, null);
+    for (const id of ids) recordChange(kind, id, null);
   }
 
   return {
-    async put(kind, records, reach) {
-      const columns = writeColumns(kind);
-      const values = columns.map((_, index) => `value ->> ${index}`);
-      const insert = `REPLACE INTO ${TABLES[kind]} (${columns.join()}) SELECT ${values.join()} FROM json_each(?)`;
-      for (const batch of chunks(records, BATCH)) {
-        const ids = listOf(batch);
-        await sql.run(insert, [encodeRecords(kind, batch)]);
-        await sql.run(`DELETE FROM tombstones WHERE kind = ? AND id ${IN_LIST}`, [kind, ids]);
-        if (reach === 'synced') await queue(kind, ids);
-        for (const record of batch) note(kind, record.id, record);
+    async writeRecords(kind, records, { enqueueUpload }) {
+      for (const batch of chunks(records, BATCH_SIZE)) {
+        const ids = batch.map(({ id }) => id);
+        await replaceRows(sql, kind, batch);
+        await deleteByKind('tombstones', kind, ids);
+        if (enqueueUpload) await enqueue(kind, ids);
+        for (const record of batch) recordChange(kind, record.id, record);
       }
     },
 
-    async bury(kind, tombstones, reach) {
-      const storedHistory = isItemKind(kind)
-        ? `(SELECT ${ITEM_HISTORY_SQL} FROM ${TABLES[kind]} AS item WHERE item.id = value ->> 'id')`
-        : 'NULL';
-      for (const batch of chunks(tombstones, BATCH)) {
-        await sql.run(
-          `REPLACE INTO tombstones (kind, id, updatedAt, updatedBy, itemHistory)
-           SELECT ?, value ->> 'id', value ->> 'updatedAt', value ->> 'updatedBy',
-             coalesce(value ->> 'itemHistory', ${storedHistory}) FROM json_each(?)`,
-          [kind, JSON.stringify(batch)],
-        );
-        await removeRows(
-          kind,
-          batch.map(({ id }) => id),
-        );
-        if (reach === 'synced') await queue(kind, listOf(batch));
+    async writeTombstones(kind, tombstones, { enqueueUpload }) {
+      for (const batch of chunks(tombstones, BATCH_SIZE)) {
+        const ids = batch.map(({ id }) => id);
+        await replaceTombstones(sql, kind, batch);
+        await removeRows(kind, ids);
+        if (enqueueUpload) await enqueue(kind, ids);
       }
     },
 
     async drop(kind, ids) {
-      for (const batch of chunks(ids, BATCH)) {
+      for (const batch of chunks(ids, BATCH_SIZE)) {
         await removeRows(kind, batch);
-        await sql.run(`DELETE FROM outbox WHERE kind = ? AND id ${IN_LIST}`, [
-          kind,
-          JSON.stringify(batch),
-        ]);
+        await deleteByKind('outbox', kind, batch);
       }
     },
   };

@@ -9,12 +9,11 @@ export type Row = Record<string, SqlValue>;
 const plain = <Name extends string>(...names: Name[]) =>
   Object.fromEntries(names.map((name) => [name, 'plain'])) as Record<NoInfer<Name>, Storage>;
 
-const stamped = plain('id', 'updatedAt', 'updatedBy');
-const item = {
-  ...stamped,
-  ...plain('state', 'trashedAt', 'trashedFrom', 'stateAt', 'stateBy', 'detailsStamp'),
-  contentSeen: 'json',
-} as const;
+const stamped = { ...plain('id', 'updatedAt', 'updatedBy'), history: 'json' } as const;
+const item = { ...stamped, ...plain('state', 'stateAt', 'trashedAt', 'trashedFrom', 'copyOf') };
+
+/** The SQL equivalent of `belongsToArchive`. */
+export const BELONGS_TO_ARCHIVE = `(state = 'archived' OR (state = 'trashed' AND trashedFrom IS 'archived'))`;
 
 export const TABLES: Record<Kind, string> = {
   category: 'categories',
@@ -34,7 +33,8 @@ const COLUMNS: { [K in Kind]: Record<keyof RecordOf<K>, Storage> } = {
   category: { ...stamped, ...plain('name', 'color', 'sortIndex') },
   day: {
     ...item,
-    ...plain('title', 'date', 'lunarMonth', 'lunarDay', 'repeat'),
+    ...plain('title', 'date', 'lunarMonth', 'lunarDay', 'occasion'),
+    ...plain('repeat', 'repeatInterval', 'repeatOn', 'repeatUntil', 'weekendShift'),
     ...plain('categoryId', 'coverImageId', 'note', 'sortIndex'),
     yearKnown: 'flag',
     isLunar: 'flag',
@@ -42,13 +42,28 @@ const COLUMNS: { [K in Kind]: Record<keyof RecordOf<K>, Storage> } = {
     pinned: 'flag',
     remindMilestones: 'flag',
     reminderOffsets: 'json',
+    reminderMonths: 'json',
+    previousStarts: 'json',
   },
-  moment: { ...item, ...plain('title', 'targetAt', 'startedAt', 'sound', 'note') },
+  moment: {
+    ...item,
+    ...plain('title', 'targetAt', 'startedAt', 'timeZone', 'timerSeconds', 'sound', 'note'),
+    ignoresDnd: 'flag',
+    alertMinutes: 'json',
+  },
   timeline: { ...stamped, ...plain('name', 'icon', 'sortIndex'), isDefault: 'flag' },
-  entry: { ...item, ...plain('timelineId', 'date', 'text'), photoIds: 'json' },
+  entry: { ...item, ...plain('timelineId', 'dayId', 'date', 'text'), photoIds: 'json' },
   photo: { ...stamped, ...plain('localUri', 'cloudAssetRef', 'width', 'height') },
-  goal: { ...item, ...plain('title', 'icon', 'reminderTime', 'startDate', 'sortIndex') },
-  checkIn: { ...stamped, ...plain('goalId', 'day', 'createdAt') },
+  goal: {
+    ...item,
+    ...plain('title', 'icon', 'color', 'unit', 'reminderTime', 'startDate', 'sortIndex'),
+    schedules: 'json',
+  },
+  checkIn: {
+    ...stamped,
+    ...plain('goalId', 'day', 'createdAt', 'amount', 'note'),
+    isSkipped: 'flag',
+  },
   cardStyle: { ...stamped, ...plain('layout', 'textColor', 'backdrop') },
   lockRequest: stamped,
 };
@@ -63,16 +78,23 @@ export function writeColumns(kind: Kind): string[] {
   return isItemKind(kind) ? [...readColumns(kind), 'searchText'] : readColumns(kind);
 }
 
+/** The fields of `row` that have a column. */
+export function decodeColumns(kind: Kind, row: Row): Record<string, unknown> {
+  const columns: Record<string, Storage> = COLUMNS[kind];
+  const fields: Record<string, unknown> = {};
+  for (const name in columns) {
+    const value = row[name];
+    if (columns[name] === 'flag') fields[name] = value === 1;
+    else
+      fields[name] = columns[name] === 'json' && value !== null ? JSON.parse(String(value)) : value;
+  }
+  return fields;
+}
+
 export function decodeRows<K extends Kind>(kind: K, rows: readonly Row[]): RecordOf<K>[] {
-  const columns = Object.entries<Storage>(COLUMNS[kind]);
   return rows.map((row) => {
-    const record: Record<string, unknown> = row.extra ? JSON.parse(String(row.extra)) : {};
-    for (const [name, storage] of columns) {
-      const value = row[name];
-      if (storage === 'plain') record[name] = value;
-      else record[name] = storage === 'flag' ? value === 1 : JSON.parse(String(value));
-    }
-    return record as RecordOf<K>;
+    const fields = decodeColumns(kind, row);
+    return row.extra ? { ...JSON.parse(String(row.extra)), ...fields } : fields;
   });
 }
 

@@ -1,11 +1,21 @@
 import { chunks } from '@/domain/chunks';
+import { groupBy } from '@/domain/group-by';
+import type { VersionVector } from '@/domain/records/history';
 import type { Kind, RecordOf, Unstamped } from '@/domain/records/kinds';
 import { SCHEMAS } from '@/domain/records/schemas';
-import { getLatestStamp, nextStamp, stampRecord, type Author } from '@/domain/records/stamps';
+import {
+  createTombstone,
+  stampEditedRecord,
+  stampNewRecord,
+  type Author,
+} from '@/domain/records/stamps';
+import { repairStrings } from '@/domain/records/upgrade';
+import { AppError } from '@/services/errors';
 import type { Connection } from '@/services/ports/database';
 
 import type { ChangeSet } from './changes';
-import { createReader, type Reader } from './reader';
+import { hasReadOnlyRecord } from './read-only';
+import { createReader, IN_LIST, type Reader } from './reader';
 import { createRowWriter, type RowWriter } from './rows';
 
 // Small enough that the screen draws between two batches.
@@ -31,6 +41,24 @@ export interface Transaction extends Reader, RowWriter {
   run: Connection['run'];
 }
 
+/** The `checkInsSeen` of each Goal in `goalIds`. */
+async function readCheckInVectors(
+  reader: Reader,
+  goalIds: readonly string[],
+): Promise<VersionVector[]> {
+  const rows = await reader.all<{ goalId: string; updatedBy: string; updatedAt: string }>(
+    `SELECT goalId, updatedBy, max(updatedAt) AS updatedAt FROM check_ins
+     WHERE goalId ${IN_LIST} GROUP BY goalId, updatedBy`,
+    [JSON.stringify(goalIds)],
+  );
+  const rowsByGoal = groupBy(rows, ({ goalId }) => goalId);
+  return goalIds.map((id) =>
+    Object.fromEntries(
+      (rowsByGoal.get(id) ?? []).map((row) => [row.updatedBy, Date.parse(row.updatedAt)]),
+    ),
+  );
+}
+
 export function createTransaction(
   sql: Connection,
   author: Author,
@@ -44,25 +72,31 @@ export function createTransaction(
     for (const guard of guards) await guard({ kind, before, after } as Edit, reader);
   }
 
+  async function assertWritable(kind: Kind, ids: readonly string[]) {
+    if (changes.origin === 'sync' || !(await hasReadOnlyRecord(reader, kind, ids))) return;
+    throw new AppError('errors.updateToEdit');
+  }
+
   async function saveAll<K extends Kind>(kind: K, records: readonly Unstamped<K>[]) {
     for (const batch of chunks(records, CHECKED_AT_ONCE)) {
       const ids = batch.map(({ id }) => id);
       const current = await reader.getMany(kind, ids);
+      await assertWritable(kind, [...current.keys()]);
       const tombstones = await reader.tombstones(
         kind,
         ids.filter((id) => !current.has(id)),
       );
       const stamped: RecordOf<K>[] = [];
-      for (const record of batch) {
+      for (const record of batch.map(repairStrings)) {
         const before = current.get(record.id);
-        const tombstone = tombstones.get(record.id);
-        const stamp = nextStamp(tombstone ? getLatestStamp(tombstone) : before, author);
-        const after = stampRecord(record, before, stamp, tombstone);
+        const after = before
+          ? stampEditedRecord(record, before, author)
+          : stampNewRecord(record, author, tombstones.get(record.id));
         SCHEMAS[kind].validateSync(after, { strict: true });
         await permit(kind, before, after);
         stamped.push(after);
       }
-      await rows.put(kind, stamped, 'synced');
+      await rows.writeRecords(kind, stamped, { enqueueUpload: true });
     }
   }
 
@@ -76,8 +110,13 @@ export function createTransaction(
     async erase(kind, ids) {
       const records = [...(await reader.getMany(kind, ids)).values()];
       for (const record of records) await permit(kind, record);
-      const tombstones = records.map((record) => ({ id: record.id, ...nextStamp(record, author) }));
-      await rows.bury(kind, tombstones, 'synced');
+      const storedIds = records.map(({ id }) => id);
+      await assertWritable(kind, storedIds);
+      const vectors = kind === 'goal' ? await readCheckInVectors(reader, storedIds) : [];
+      const tombstones = records.map((record, index) =>
+        createTombstone(record, author, vectors[index] ?? null),
+      );
+      await rows.writeTombstones(kind, tombstones, { enqueueUpload: true });
     },
     setMeta: (key, value) =>
       value === null

@@ -1,20 +1,15 @@
+import { listChangedGroups, type Fields } from '@/domain/records/field-groups';
 import { belongsToArchive } from '@/domain/records/items';
 import { ITEM_KINDS, type ItemKind } from '@/domain/records/kinds';
 import type { Reader } from '@/services/library/reader';
+import { BELONGS_TO_ARCHIVE } from '@/services/library/tables';
 import type { Edit } from '@/services/library/transaction';
 
-/** The SQL equivalent of `belongsToArchive`. */
-export const BELONGS_TO_ARCHIVE = `(state = 'archived' OR (state = 'trashed' AND trashedFrom IS 'archived'))`;
-
 // Deleting a category or renumbering a list changes these without exposing or losing content.
-const UNGUARDED_FIELDS = ['categoryId', 'sortIndex', 'updatedAt', 'updatedBy', 'detailsStamp'];
-
-type Fields = Readonly<Record<string, unknown>>;
+const UNGUARDED_FIELDS = ['categoryId', 'sortIndex'];
 
 function hasGuardedChange(before: Fields, after: Fields): boolean {
-  return Object.keys(after)
-    .filter((name) => !UNGUARDED_FIELDS.includes(name))
-    .some((name) => JSON.stringify(after[name]) !== JSON.stringify(before[name]));
+  return listChangedGroups(before, after).some((group) => !UNGUARDED_FIELDS.includes(group));
 }
 
 async function isArchivedId(reader: Reader, kinds: readonly ItemKind[], id: string) {

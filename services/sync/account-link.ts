@@ -1,7 +1,7 @@
 import type { Core } from '@/services/core';
 import { countItems } from '@/services/items/summaries';
 import type { Transaction } from '@/services/library/transaction';
-import { BELONGS_TO_ARCHIVE } from '@/services/lock/guard';
+import { BELONGS_TO_ARCHIVE } from '@/services/library/tables';
 
 import { insertBlobs } from './cloud-blobs';
 import { META_KEYS } from './meta-keys';

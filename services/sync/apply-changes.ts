@@ -1,75 +1,28 @@
-import { isoInstant } from '@/domain/calendar/local-time';
 import { groupBy } from '@/domain/group-by';
-import { photoIdsOf, sameContent } from '@/domain/records/items';
-import { isItemKind, KINDS, type Item, type Kind, type Photo } from '@/domain/records/kinds';
-import { formatStamp } from '@/domain/records/stamps';
-import { getParentId, getRecordId, type Change, type Version } from '@/domain/sync/change';
-import { getConflictCopyId } from '@/domain/sync/conflict-copy';
-import { isSameVersion } from '@/domain/sync/merge';
-import { resolveVersions, type Resolution } from '@/domain/sync/resolve';
+import { photoIdsOf } from '@/domain/records/items';
+import {
+  isItemKind,
+  KINDS,
+  type Item,
+  type ItemKind,
+  type Kind,
+  type Photo,
+} from '@/domain/records/kinds';
+import { getParentId, type Change } from '@/domain/sync/change';
 import { findErasedItemIds } from '@/services/items/erase';
 import { IN_LIST } from '@/services/library/reader';
 import type { Transaction } from '@/services/library/transaction';
 
-import { addConflictCount, writeConflictCopies } from './conflicts';
+import { addConflictNotices } from './conflicts';
+import { resolveRecords, writeMergedVersions, type ResolvedRecord } from './resolve-records';
+import { keepUnseenWork, restartTrashPeriods } from './unseen-work';
 
-interface ResolvedRecord extends Resolution {
-  readonly kind: Kind;
-  readonly id: string;
-  readonly local: Version | undefined;
-  readonly remote: readonly Version[];
-  /** False when the merge produced a version that none of `remote` equals. */
-  readonly isInCloud: boolean;
-}
-
-async function resolveRecords(
-  tx: Transaction,
-  kind: Kind,
-  versions: readonly Version[],
-): Promise<ResolvedRecord[]> {
-  const remoteById = groupBy(versions, getRecordId);
-  const ids = [...remoteById.keys()];
-  const records = await tx.getMany(kind, ids);
-  // A photo record exists for as long as an item references it, so no tombstone applies.
-  const tombstones = await tx.tombstones(kind, kind === 'photo' ? [] : ids);
-  const now = isoInstant(tx.author.now);
-
-  return [...remoteById].map(([id, remote]) => {
-    const record = records.get(id);
-    const tombstone = tombstones.get(id);
-    const local = record ? { record } : tombstone && { tombstone };
-    const { merged, conflictCopies } = resolveVersions(
-      kind,
-      local ? [local, ...remote] : remote,
-      now,
-    );
-    const isInCloud = remote.some((version) => isSameVersion(version, merged));
-    return { kind, id, local, remote, merged, conflictCopies, isInCloud };
+/** The conflict copies in `resolved` that another device made and that are new here. */
+function listPulledCopies(resolved: ResolvedRecord[]): Item[] {
+  return resolved.flatMap(({ local, merged }) => {
+    const item = merged.record as Item | undefined;
+    return !local && item?.copyOf ? item : [];
   });
-}
-
-async function writeMergedVersions(tx: Transaction, kind: Kind, resolved: ResolvedRecord[]) {
-  const changed = resolved.filter(({ local, merged }) => !local || !isSameVersion(local, merged));
-  for (const [isInCloud, group] of groupBy(changed, (record) => record.isInCloud)) {
-    const reach = isInCloud ? 'local' : 'synced';
-    const records = group.flatMap(({ merged }) => merged.record ?? []);
-    const tombstones = group.flatMap(({ merged }) => merged.tombstone ?? []);
-    await tx.put(kind, records, reach);
-    await tx.bury(kind, tombstones, reach);
-  }
-}
-
-/** Counts the local versions that another device has moved to the Trash as conflict copies. */
-function countPulledConflictCopies(resolved: ResolvedRecord[]): number {
-  const newIds = new Set(
-    resolved.filter(({ local, merged }) => !local && merged.record).map(({ id }) => id),
-  );
-  return resolved.filter(({ local, merged }) => {
-    const before = local?.record as Item | undefined;
-    const after = merged.record as Item | undefined;
-    if (!before || (after && sameContent(before, after))) return false;
-    return newIds.has(getConflictCopyId(before));
-  }).length;
 }
 
 async function writeReferencedPhotos(tx: Transaction, photos: Photo[], items: Item[]) {
@@ -88,25 +41,23 @@ async function recordSupersededTombstones(tx: Transaction, resolved: ResolvedRec
   for (const tombstone of tombstones) {
     await tx.run('INSERT OR IGNORE INTO superseded_tombstones (id, stamp) VALUES (?, ?)', [
       tombstone.id,
-      formatStamp(tombstone),
+      `${tombstone.updatedAt} ${tombstone.updatedBy}`,
     ]);
   }
 }
 
-async function applyItemChanges(tx: Transaction, kind: Kind, changes: readonly Change[]) {
-  const resolved = await resolveRecords(tx, kind, changes);
+async function applyItemChanges(tx: Transaction, kind: ItemKind, changes: readonly Change[]) {
+  let resolved = await resolveRecords(tx, kind, changes);
   // Copies are queued first, so they reach the cloud before the version that supersedes them.
-  const copies = await writeConflictCopies(
-    tx,
-    kind,
-    resolved.flatMap(({ conflictCopies }) => conflictCopies),
-  );
+  const copies = await keepUnseenWork(tx, kind, resolved);
+  // `changes` can hold another device's version of a copy that was just made here.
+  if (copies.length > 0) resolved = await resolveRecords(tx, kind, changes);
   await writeMergedVersions(tx, kind, resolved);
   const items = resolved.flatMap(({ merged }) => (merged.record as Item | undefined) ?? []);
   const photos = changes.flatMap((change) => change.photos ?? []);
   const resolvedPhotos = await writeReferencedPhotos(tx, photos, [...items, ...copies]);
   await recordSupersededTombstones(tx, resolved);
-  await addConflictCount(tx, countPulledConflictCopies(resolved));
+  await addConflictNotices(tx, kind, listPulledCopies(resolved));
   return [...resolved, ...resolvedPhotos];
 }
 
@@ -148,5 +99,6 @@ export async function applyChanges(
       ? await applyItemChanges(tx, kind, kindChanges)
       : await applyPlainChanges(tx, kind, kindChanges);
     if (isFirstPull) await dequeueUploadedVersions(tx, resolved);
+    if (isItemKind(kind)) await restartTrashPeriods(tx, kind, resolved);
   }
 }

@@ -1,16 +1,18 @@
-import { isoInstant } from '@/domain/calendar/local-time';
-import { pickFieldGroup } from '@/domain/records/field-groups';
-import type { Item, Kind } from '@/domain/records/kinds';
-import { getContentStamp } from '@/domain/records/stamps';
+import { isSameJson } from '@/domain/canonical-json';
+import type { Fields } from '@/domain/records/field-groups';
+import { getStamp } from '@/domain/records/history';
+import { listLostContent } from '@/domain/records/items';
+import type { Item, ItemKind } from '@/domain/records/kinds';
 import { buildConflictCopy } from '@/domain/sync/conflict-copy';
+import { countItems } from '@/services/items/summaries';
+import type { Reader } from '@/services/library/reader';
 import type { Transaction } from '@/services/library/transaction';
 
-import { META_KEYS } from './meta-keys';
-
-type Fields = Readonly<Record<string, unknown>>;
+/** The SQL condition for a copy that is still in the Trash and whose notice is unacknowledged. */
+const HAS_CONFLICT_NOTICE = 'copyOf IS NOT NULL AND id IN (SELECT id FROM conflict_notices)';
 
 interface EditorSave {
-  readonly kind: Kind;
+  readonly kind: ItemKind;
   /** The version that the editor opened. */
   readonly opened: Fields;
   readonly stored: Item;
@@ -18,16 +20,24 @@ interface EditorSave {
   readonly saved: Fields;
 }
 
-export async function addConflictCount(tx: Transaction, count: number): Promise<void> {
-  if (count === 0) return;
-  const total = Number(await tx.meta(META_KEYS.conflictCount)) + count;
-  await tx.setMeta(META_KEYS.conflictCount, String(total));
+export async function addConflictNotices(tx: Transaction, kind: ItemKind, copies: readonly Item[]) {
+  for (const { id } of copies) {
+    await tx.run('INSERT OR IGNORE INTO conflict_notices (kind, id) VALUES (?, ?)', [kind, id]);
+  }
+}
+
+export function countConflictNotices(reader: Reader): Promise<number> {
+  return countItems(reader, HAS_CONFLICT_NOTICE);
+}
+
+export function clearConflictNotices(tx: Transaction): Promise<void> {
+  return tx.run('DELETE FROM conflict_notices');
 }
 
 /** Skips the `copies` that exist or were erased here, and returns the others. */
 export async function writeConflictCopies(
   tx: Transaction,
-  kind: Kind,
+  kind: ItemKind,
   copies: readonly Item[],
 ): Promise<Item[]> {
   if (copies.length === 0) return [];
@@ -35,8 +45,8 @@ export async function writeConflictCopies(
   const records = await tx.getMany(kind, ids);
   const tombstones = await tx.tombstones(kind, ids);
   const newCopies = copies.filter(({ id }) => !records.has(id) && !tombstones.has(id));
-  await tx.put(kind, newCopies, 'synced');
-  await addConflictCount(tx, newCopies.length);
+  await tx.writeRecords(kind, newCopies, { enqueueUpload: true });
+  await addConflictNotices(tx, kind, newCopies);
   return newCopies;
 }
 
@@ -45,12 +55,13 @@ export async function keepOverwrittenContent(
   tx: Transaction,
   { kind, opened, stored, saved }: EditorSave,
 ): Promise<void> {
-  if (getContentStamp(stored).updatedBy === tx.author.deviceId) return;
-  const isOverwritten = Object.entries(pickFieldGroup(stored, 'content')).some(([name, value]) =>
-    [opened, saved].every((version) => JSON.stringify(version[name]) !== JSON.stringify(value)),
+  const storedFields: Fields = stored;
+  const lostFields = listLostContent(stored, saved).filter(
+    (name) =>
+      !isSameJson(opened[name], storedFields[name]) &&
+      getStamp(stored, name).writer !== tx.author.deviceId,
   );
-  if (!isOverwritten) return;
-  await writeConflictCopies(tx, kind, [
-    buildConflictCopy(stored, false, isoInstant(tx.author.now)),
-  ]);
+  if (lostFields.length === 0) return;
+  const copy = buildConflictCopy({ loser: stored, lostFields }, tx.author.now);
+  await writeConflictCopies(tx, kind, [copy]);
 }

@@ -8,6 +8,7 @@ import {
   relinkAccount,
   verifyMarker,
 } from './account-link';
+import { clearConflictNotices, countConflictNotices } from './conflicts';
 import { runMaintenance } from './maintenance';
 import { META_KEYS } from './meta-keys';
 import { countPendingChanges, pushChanges } from './outbox';
@@ -33,7 +34,7 @@ export function createEngine(core: Core, reportProgress: (update: Partial<SyncPr
     reportProgress(
       await library.read(async (reader) => ({
         pendingChangeCount: await countPendingChanges(reader),
-        conflictCount: Number(await reader.meta(META_KEYS.conflictCount)),
+        conflictCount: await countConflictNotices(reader),
         hasSkippedRecords: Boolean(await reader.meta(META_KEYS.hasSkippedRecords)),
         lastSyncedAt: Number(await reader.meta(META_KEYS.lastSyncedAt)) || null,
       })),
@@ -141,7 +142,7 @@ export function createEngine(core: Core, reportProgress: (update: Partial<SyncPr
     },
 
     async acknowledgeConflicts() {
-      await library.write((tx) => tx.setMeta(META_KEYS.conflictCount, null), 'sync');
+      await library.write(clearConflictNotices, 'sync');
       reportProgress({ conflictCount: 0 });
     },
   };

@@ -15,7 +15,6 @@ export const META_KEYS = {
   /** The id of the device that completed a first pull into this database. */
   firstPullCompleted: 'sync.firstPullCompleted',
   hasSkippedRecords: 'sync.hasSkippedRecords',
-  conflictCount: 'sync.conflictCount',
   lastSyncedAt: 'sync.lastSyncedAt',
   lastCompactedAt: 'sync.lastCompactedAt',
   lastPurgedAt: 'sync.lastPurgedAt',

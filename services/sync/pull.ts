@@ -1,5 +1,10 @@
 import { chunks } from '@/domain/chunks';
-import { isValidChange, type Change } from '@/domain/sync/change';
+import {
+  parseChange,
+  readChangeHeader,
+  type Change,
+  type ChangeHeader,
+} from '@/domain/sync/change';
 import type { Core } from '@/services/core';
 import { MIGRATIONS } from '@/services/library/migrations';
 import type { Reader } from '@/services/library/reader';
@@ -36,30 +41,55 @@ async function hasCompletedFirstPull(reader: Reader, deviceId: string): Promise<
   return (await reader.meta(META_KEYS.firstPullCompleted)) === deviceId;
 }
 
-async function selectValidChanges(values: readonly unknown[]): Promise<Change[]> {
-  const changes: Change[] = [];
+interface ParsedChanges {
+  readonly changes: Change[];
+  readonly unreadable: ChangeHeader[];
+}
+
+async function parseChanges(values: readonly unknown[]): Promise<ParsedChanges> {
+  const parsed: ParsedChanges = { changes: [], unreadable: [] };
   for (const [index, chunk] of chunks(values, VALIDATION_CHUNK_SIZE).entries()) {
     if (index > 0) await yieldToScreen();
-    changes.push(...chunk.filter(isValidChange));
+    for (const value of chunk) {
+      const change = parseChange(value);
+      if (change) parsed.changes.push(change);
+      else parsed.unreadable.push(readChangeHeader(value));
+    }
   }
-  return changes;
+  return parsed;
+}
+
+function recordUnreadableChanges(tx: Transaction, headers: readonly ChangeHeader[]) {
+  return tx.run(
+    `INSERT OR IGNORE INTO unreadable_changes (kind, id, updatedAt, format)
+     SELECT value ->> 'kind', value ->> 'id', value ->> 'updatedAt', value ->> 'format'
+     FROM json_each(?)`,
+    [JSON.stringify(headers)],
+  );
 }
 
 async function startFullListing(tx: Transaction) {
   await tx.run('DELETE FROM cloud_blobs');
+  await tx.run('DELETE FROM unreadable_changes');
   await tx.setMeta(META_KEYS.fullPullRequired, null);
   await tx.setMeta(META_KEYS.hasSkippedRecords, null);
   await tx.setMeta(META_KEYS.cursorScope, getCursorScope(tx.author.deviceId));
 }
 
 /** Commits `changes` together with the cursor of `page`. Returns whether the pull is complete. */
-async function applyPage(tx: Transaction, page: PullPage, changes: Change[], isFirstPull: boolean) {
+async function applyPage(
+  tx: Transaction,
+  page: PullPage,
+  { changes, unreadable }: ParsedChanges,
+  isFirstPull: boolean,
+) {
   if (page.isListingStart) await startFullListing(tx);
   await insertBlobs(tx, page.addedBlobs);
   await deleteBlobs(tx, page.removedRefs);
   await applyChanges(tx, changes, isFirstPull);
   await tx.setMeta(META_KEYS.cursor, page.cursor);
-  if (page.hasUnreadableBatch || changes.length < page.changes.length) {
+  if (page.hasUnreadableBatch || unreadable.length > 0) {
+    await recordUnreadableChanges(tx, unreadable);
     await tx.setMeta(META_KEYS.hasSkippedRecords, '1');
   }
 
@@ -92,7 +122,7 @@ export async function pullChanges({
     if (page.isListingStart && ++listingCount > MAX_LISTINGS_PER_PULL) {
       throw new SyncError('unavailable');
     }
-    const changes = await selectValidChanges(page.changes);
+    const changes = await parseChanges(page.changes);
     isComplete = await library.write((tx) => applyPage(tx, page, changes, isFirstPull), 'sync');
     hasNewPhotos ||= page.addedBlobs.some(({ type }) => type === 'photo');
   }

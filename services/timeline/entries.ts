@@ -1,5 +1,5 @@
 import { isIsoDate } from '@/domain/calendar/iso-date';
-import { BLANK_ENTRY } from '@/domain/records/blanks';
+import { DEFAULT_ENTRY } from '@/domain/records/defaults';
 import type { Unstamped } from '@/domain/records/kinds';
 import type { Services } from '@/services';
 import type { Core } from '@/services/core';
@@ -29,10 +29,10 @@ export async function createBlankEntry(
     (await pack.owned()) &&
     (await library.get('timeline', timelineId)) !== undefined;
   return {
-    ...BLANK_ENTRY,
+    ...DEFAULT_ENTRY,
     id: createEntryId(services),
     date: typeof date === 'string' && isIsoDate(date) ? date : time.today(),
-    timelineId: isWritableTimeline ? timelineId : BLANK_ENTRY.timelineId,
+    timelineId: isWritableTimeline ? timelineId : DEFAULT_ENTRY.timelineId,
   };
 }
 

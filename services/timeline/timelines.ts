@@ -8,7 +8,7 @@ import type { Language } from '@/services/language';
 import type { Reader } from '@/services/library/reader';
 import { readNextSortIndex } from '@/services/library/sort-index';
 import type { Transaction } from '@/services/library/transaction';
-import { BELONGS_TO_ARCHIVE } from '@/services/lock/guard';
+import { BELONGS_TO_ARCHIVE } from '@/services/library/tables';
 
 export type TimelineFields = Pick<Timeline, 'name' | 'icon'>;
 

@@ -9,10 +9,14 @@ import { ERASED_RECORDS } from './sample-library';
 import { importFile, readState } from './support';
 
 const VERSIONS = readdirSync('test/fixtures').filter((name) => name.startsWith('version-'));
+/** These fields of version 1 become `history`. */
+const CONVERTED_STAMP_FIELDS = ['contentSeen', 'detailsStamp', 'stateBy'];
 
 describe.each(VERSIONS)('%s', (version) => {
   const directory = `test/fixtures/${version}`;
-  const expected = JSON.parse(readFileSync(`${directory}/expected.json`, 'utf8'));
+  const expected = JSON.parse(readFileSync(`${directory}/expected.json`, 'utf8'), (name, value) =>
+    CONVERTED_STAMP_FIELDS.includes(name) ? undefined : value,
+  );
 
   function openFixtureDatabase() {
     const database = createTestDatabase(makeScratchFolder());

@@ -42,7 +42,12 @@ export async function modifyBackup(path, modify) {
 /** Everything that a backup covers, and any temporary files. */
 export async function readState({ library, settings, ports: { files } }) {
   const records = {};
-  for (const kind of BACKUP_KINDS) records[kind] = await library.select(kind, 'ORDER BY id');
+  for (const kind of BACKUP_KINDS) {
+    // An import adds its own edit to `history`.
+    records[kind] = (await library.select(kind, 'ORDER BY id')).map(
+      ({ history, ...fields }) => fields,
+    );
+  }
   const photoHashes = {};
   for (const name of await files.list('photos')) {
     photoHashes[name] = hashBytes(await files.read(`photos/${name}`));

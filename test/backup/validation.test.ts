@@ -46,7 +46,11 @@ describe('the error names its cause', () => {
   });
 
   test.each([
-    ['Update the app', (data) => (data.version = 2)],
+    [
+      'invalid “nested”',
+      (data) => (data.days[0].nested = JSON.parse('['.repeat(99) + ']'.repeat(99))),
+    ],
+    ['Update the app', (data) => (data.version = 99)],
     ['“goals” in its data.json is missing', (data) => delete data.goals],
     ['“settings.archiveLock”', (data) => (data.settings.archiveLock = 'true')],
     [

@@ -4,10 +4,10 @@ import { breakdown } from '@/domain/calendar/breakdown';
 import { addDays, addMonths, daysBetween, monthEnd } from '@/domain/calendar/iso-date';
 import { localTime } from '@/domain/calendar/local-time';
 import { countDay } from '@/domain/days/count';
-import { BLANK_DAY } from '@/domain/records/blanks';
+import { DEFAULT_DAY } from '@/domain/records/defaults';
 import { anyDate, anyInstant, anyZoneName, zoneNamed } from '@/test/support/arbitraries';
 
-const day = (date, repeat?) => ({ ...BLANK_DAY, date, repeat: repeat ?? 'none' });
+const day = (date, repeat?) => ({ ...DEFAULT_DAY, date, repeat: repeat ?? 'none' });
 
 test.each([
   ['2026-12-25', 'none', '2026-12-23', '2026-12-25', 2, 'left'],

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { applyDayChanges, filterDays, sortDays, UNCATEGORISED } from '@/domain/days/list';
-import { BLANK_DAY } from '@/domain/records/blanks';
+import { DEFAULT_DAY } from '@/domain/records/defaults';
 import { readSortedDays } from '@/services/days/list';
 import { setDayPinned } from '@/services/days/save';
 import { anyDate } from '@/test/support/arbitraries';
@@ -83,7 +83,7 @@ test('a patched list is a prefix of a fresh sort, and all of it when complete', 
         sortIndex: fc.nat(5),
         state: fc.constantFrom('active', 'active', 'trashed'),
       })
-      .map((fields) => ({ ...BLANK_DAY, ...fields })),
+      .map((fields) => ({ ...DEFAULT_DAY, ...fields })),
     { selector: (day) => day.id },
   );
   const indexById = (days) => new Map(days.map((day) => [day.id, day]));

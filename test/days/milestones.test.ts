@@ -5,10 +5,10 @@ import { anniversaryAt } from '@/domain/days/anniversary';
 import { countDay } from '@/domain/days/count';
 import { nextMilestones } from '@/domain/days/milestones';
 import { fromLunar } from '@/domain/lunar/lunar-date';
-import { BLANK_DAY } from '@/domain/records/blanks';
+import { DEFAULT_DAY } from '@/domain/records/defaults';
 import { anyDate } from '@/test/support/arbitraries';
 
-const day = (date, more = {}) => ({ ...BLANK_DAY, date, ...more });
+const day = (date, more = {}) => ({ ...DEFAULT_DAY, date, ...more });
 const lunarDay = (year, month, dayOfMonth, more = {}) =>
   day(fromLunar({ year, month, day: dayOfMonth, leap: false }), {
     isLunar: true,

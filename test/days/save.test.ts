@@ -2,14 +2,14 @@ import { cpSync, readFileSync } from 'node:fs';
 
 import { countDay } from '@/domain/days/count';
 import { buildDateFields, isEndOfShortLunarMonth } from '@/domain/days/edit-date';
-import { BLANK_DAY } from '@/domain/records/blanks';
+import { DEFAULT_DAY } from '@/domain/records/defaults';
 import { saveDay, setDayPinned } from '@/services/days/save';
 import { createPhone } from '@/test/support/phone';
 import { makeScratchFolder, writeTempFile } from '@/test/support/scratch';
 
 import { buildDays, readTitles, TODAY } from './support';
 
-const NEW_DAY = { ...BLANK_DAY, id: 'new', title: 'new', date: TODAY };
+const NEW_DAY = { ...DEFAULT_DAY, id: 'new', title: 'new', date: TODAY };
 
 async function saveAndRead(edited) {
   const device = await createPhone();

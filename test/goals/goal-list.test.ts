@@ -1,5 +1,5 @@
 import { streakOn } from '@/domain/goals/streak';
-import { BLANK_GOAL } from '@/domain/records/blanks';
+import { getGoalDefaults } from '@/domain/records/defaults';
 import { setCheckIn } from '@/services/goals/check-ins';
 import { saveGoal } from '@/services/goals/save';
 import { goalListStore } from '@/stores/goal-queries';
@@ -21,7 +21,7 @@ const readTitles = async (phone) => (await readGoalList(phone)).map(({ goal }) =
 
 test('a new Goal is appended to the list', async () => {
   const phone = await createPhoneWithGoal();
-  await saveGoal(phone, { ...BLANK_GOAL, id: 'a', title: '', startDate: TODAY }, { title: 'Run' });
+  await saveGoal(phone, { ...getGoalDefaults(TODAY), id: 'a', title: '' }, { title: 'Run' });
   expect(await readTitles(phone)).toEqual(['Read', 'Run']);
 });
 

@@ -1,3 +1,4 @@
+import { DEFAULT_CHECK_IN } from '@/domain/records/defaults';
 import { ITEM_KINDS } from '@/domain/records/kinds';
 import { listArchive } from '@/services/items/archive';
 import { moveItem } from '@/services/items/move';
@@ -43,6 +44,7 @@ test('an archived Day can change category while locked', async () => {
 
 test('an archived Goal cannot be checked in while locked', async () => {
   const checkIn = {
+    ...DEFAULT_CHECK_IN,
     id: 'goal_2027-01-07',
     goalId: 'goal',
     day: '2027-01-07',

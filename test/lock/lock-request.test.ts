@@ -13,7 +13,10 @@ beforeEach(async () => {
 
 function putRequest(updatedAt, origin = 'sync') {
   const request = { id: LOCK_REQUEST_ID, updatedAt, updatedBy: 'tablet' };
-  return phone.library.write((tx) => tx.put('lockRequest', [request], 'local'), origin);
+  return phone.library.write(
+    (tx) => tx.writeRecords('lockRequest', [request], { enqueueUpload: false }),
+    origin,
+  );
 }
 
 async function applyRequest(updatedAt) {

@@ -166,7 +166,9 @@ describeEachPlatform((platform) => {
     const readLibrary = (app) => ({
       photoFiles: readPhotoFiles(app),
       rows: KINDS.map((kind) =>
-        app.device.sqlite.query(`SELECT * FROM ${TABLES[kind]} ORDER BY id`),
+        app.device.sqlite
+          .query(`SELECT * FROM ${TABLES[kind]} ORDER BY id`)
+          .map(({ history, ...row }) => row),
       ),
     });
     const original = await launchApp(platform, 'backup', { sample: 'small' });

@@ -1,3 +1,4 @@
+import { DEFAULT_CHECK_IN } from '@/domain/records/defaults';
 import { DAY_MS } from '@/constants/time';
 import { setCheckIn } from '@/services/goals/check-ins';
 import { moveItem } from '@/services/items/move';
@@ -16,7 +17,10 @@ const startAt20 = () => startDevice({ now: '2027-01-07T20:00Z', seed: { goals: [
 
 function receiveSyncedCheckIn(device, day) {
   const checkIn = { id: `read_${day}`, goalId: 'read', day, createdAt: `${day}T10:00:00.000Z` };
-  return device.library.write((tx) => tx.save('checkIn', checkIn), 'sync');
+  return device.library.write(
+    (tx) => tx.save('checkIn', { ...DEFAULT_CHECK_IN, ...checkIn }),
+    'sync',
+  );
 }
 
 describe('Goal reminders', () => {

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { DAY_MS } from '@/constants/time';
 import { addDays } from '@/domain/calendar/iso-date';
 import { isoInstant, localTime } from '@/domain/calendar/local-time';
-import { BLANK_DAY } from '@/domain/records/blanks';
+import { DEFAULT_DAY } from '@/domain/records/defaults';
 import { checkInId } from '@/domain/records/ids';
 import { buildPlan } from '@/domain/reminders/plan';
 import { anyInstant, anyZoneName, zoneNamed } from '@/test/support/arbitraries';
@@ -53,7 +53,7 @@ const anyScenario = fc
     const today = localTime(now, zone).date;
     const records = {
       days: days.map((day, index) => ({
-        ...BLANK_DAY,
+        ...DEFAULT_DAY,
         ...day,
         id: `day${index}`,
         date: addDays(today, day.daysAhead),

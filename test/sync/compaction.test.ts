@@ -61,7 +61,7 @@ test('a losing version that no device has seen survives', async () => {
 
 test.each([
   ['an unknown kind', 1],
-  ['a batch in a newer format', 2],
+  ['a batch in a newer format', 99],
 ])('%s survives', async (_name, format) => {
   const { phone, cloud } = await createSyncedPair();
   putBatch(cloud, [{ kind: 'sticker', record: { id: 'star' } }], format);
@@ -104,7 +104,7 @@ describe('the check-ins and photos of purged items', () => {
     const { phone, cloud, advanceClocks } = await purgeOnPhone();
     await advanceClocks(dayCount * DAY_MS);
     await syncInOrder(phone);
-    expect(readCloudText(cloud).includes('checkIn')).toBe(expected);
+    expect(readCloudText(cloud).includes('"checkIn"')).toBe(expected);
     expect(cloud.blobs.has('photo-lake')).toBe(expected);
   });
 

@@ -68,6 +68,15 @@ test('the conflict copy of an archived item belongs to the Archive', async () =>
   ]);
 });
 
+test('archiving an item later puts its conflict copy behind the lock on every device', async () => {
+  const { phone, tablet } = await editConcurrently(DAY, { title: 'Kyoto' }, { title: 'Osaka' });
+  await moveItem(phone, DAY, 'archive');
+  await syncInOrder(phone, tablet);
+  for (const device of [phone, tablet]) {
+    expect(await listTrashed(device, 'day')).toMatchObject([{ trashedFrom: 'archived' }]);
+  }
+});
+
 test('several losing edits from one device leave one copy, of the last', async () => {
   const { phone, tablet, advanceClocks } = await createSyncedPair();
   for (const title of ['K', 'Kyo', 'Kyoto']) {
@@ -98,7 +107,11 @@ test('an edit made after seeing the other wins without a copy, even on a slow cl
 });
 
 test('a conflict copy keeps its photos', async () => {
-  const { tablet } = await editConcurrently(ENTRY, { text: 'Lake' }, { photoIds: [] });
+  const { tablet } = await editConcurrently(
+    ENTRY,
+    { text: 'Lake' },
+    { text: 'Hill', photoIds: [] },
+  );
   await removeExpiredData(tablet);
   expect(await readPhoto(tablet, 'lake')).toEqual(PHOTO_BYTES);
 });

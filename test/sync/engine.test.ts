@@ -1,5 +1,5 @@
 import { createMemoryCloud } from '@/dev/cloud/memory-cloud';
-import { BLANK_DAY } from '@/domain/records/blanks';
+import { DEFAULT_DAY } from '@/domain/records/defaults';
 import { setCheckIn } from '@/services/goals/check-ins';
 import { SyncError } from '@/services/ports/sync-store';
 import { updateItem } from '@/test/support/records';
@@ -167,7 +167,7 @@ test('erased items that return on many pages cause one full listing', async () =
   for (const { id } of days) await eraseItem(phone, { kind: 'day', id });
   await syncInOrder(phone, tablet);
   for (const day of days) {
-    await phone.library.write((tx) => tx.save('day', { ...BLANK_DAY, ...day }));
+    await phone.library.write((tx) => tx.save('day', { ...DEFAULT_DAY, ...day }));
     await syncInOrder(phone);
   }
   const pull = jest.spyOn(tablet.ports.syncStore, 'pull');
@@ -227,7 +227,7 @@ describe('data that this version cannot read', () => {
 
   test('a batch in a newer format is reported in the status', async () => {
     const { phone, cloud } = await createSyncedPair();
-    putBatch(cloud, [], 2);
+    putBatch(cloud, [{ kind: 'day', record: await readItem(phone, DAY) }], 99);
     await syncInOrder(phone);
     expect(phone.sync.getStatus()).toMatchObject({ error: null, hasSkippedRecords: true });
   });

@@ -1,3 +1,4 @@
+import { RECORD_VERSION } from '@/domain/records/upgrade';
 import { randomBytes } from 'node:crypto';
 
 import { createPhone } from '@/test/support/phone';
@@ -10,6 +11,7 @@ import {
 } from './support/providers';
 
 const createChange = (id, fields = {}) => ({
+  format: RECORD_VERSION,
   kind: 'category',
   record: {
     id,

@@ -24,7 +24,7 @@ export const days = {
     remindMilestones: 'Remind me of milestones',
     remindMilestonesHint: '100, 500, every 1,000 days and each year',
   },
-  repeat: { none: 'None', yearly: 'Yearly', monthly: 'Monthly' },
+  repeat: { none: 'None', yearly: 'Yearly', monthly: 'Monthly', weekly: 'Weekly', daily: 'Daily' },
   lunar: {
     year: 'Lunar year',
     month: 'Lunar month',

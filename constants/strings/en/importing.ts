@@ -35,7 +35,7 @@ export const importing = {
   selected: '{{total, number}} selected',
   import: 'Import',
   statuses: { imported: 'Already here', matching: 'Already here', deleted: 'Deleted earlier' },
-  repeats: { yearly: 'Yearly', monthly: 'Monthly' },
+  repeats: { yearly: 'Yearly', monthly: 'Monthly', weekly: 'weekly', daily: 'daily' },
   archived: 'Goes to the Archive',
   doneTitle: 'Import finished',
   undone: 'The import was undone',

@@ -127,6 +127,11 @@ export const shared = {
     emptyEntry: 'Write something or add a photo',
     nameTaken: 'That name is in use already',
     lunarRange: 'Lunar dates supported 1900–2100',
+    interval: 'Use a whole number from 1 to {{limit}}',
+    endBeforeStart: "The end can't be before the first date",
+    noWeekdays: 'Pick at least one day',
+    positiveNumber: 'Use a number above 0',
+    tooLarge: 'Use at most {{limit, number}}',
     format: "This value can't be used",
   },
   errors: {
@@ -139,6 +144,7 @@ export const shared = {
     newerDatabase:
       'A newer version of Countdown Memory saved this data. Update the app to open it.',
     diskFull: 'This device is out of storage. Free some space and try again.',
+    updateToEdit: 'A newer version of the app has changed this item. Update the app to edit it.',
     itemGone: 'This item no longer exists.',
     futureCheckIn: "A day that hasn't come yet can't be checked.",
   },

@@ -29,7 +29,7 @@ export const days: Translation<typeof english> = {
     remindMilestones: '里程碑提醒',
     remindMilestonesHint: '满 100 天、500 天、每 1,000 天及每周年',
   },
-  repeat: { none: '不重复', yearly: '每年', monthly: '每月' },
+  repeat: { none: '不重复', yearly: '每年', monthly: '每月', weekly: '每周', daily: '每天' },
   lunar: {
     year: '农历年',
     month: '农历月',

@@ -36,7 +36,7 @@ export const importing: Translation<typeof english> = {
   selected: '已选 {{total, number}} 项',
   import: '导入',
   statuses: { imported: '已存在', matching: '已存在', deleted: '之前已删除' },
-  repeats: { yearly: '每年', monthly: '每月' },
+  repeats: { yearly: '每年', monthly: '每月', weekly: '每周', daily: '每天' },
   archived: '将放入归档',
   doneTitle: '导入完成',
   undone: '已撤销导入',

@@ -1,4 +1,5 @@
 import { VERSION_1 } from './version-1';
+import { VERSION_2 } from './version-2';
 
-/** The nth script brings `user_version` to n. A released script never changes. */
-export const MIGRATIONS: readonly string[] = [VERSION_1];
+/** The nth script gives the tables of version n. A released script never changes. */
+export const MIGRATIONS: readonly string[] = [VERSION_1, VERSION_2];

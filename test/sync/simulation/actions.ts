@@ -8,19 +8,11 @@ import { deleteForever } from '@/services/items/trash';
 import { photoPath } from '@/services/photos/paths';
 import { createTask } from '@/services/task';
 
+import { listFieldEdits } from './field-edits';
 import { readSnapshot } from './snapshot';
 
 const DATES = ['2020-03-01', '2020-03-02', '2020-03-03'];
-export const CLOCK_SKEWS_MS = [
-  0,
-  0,
-  0,
-  MINUTE_MS,
-  -HOUR_MS,
-  3 * DAY_MS,
-  -45 * DAY_MS,
-  400 * DAY_MS,
-];
+const CLOCK_SKEWS_MS = [0, 0, 0, MINUTE_MS, -HOUR_MS, 3 * DAY_MS, -45 * DAY_MS, 400 * DAY_MS];
 
 async function pickItem({ phone, random }, { kinds = ITEM_KINDS } = {}) {
   const candidates = [];
@@ -62,14 +54,15 @@ async function editContent(context) {
   await saveRecord(context, target.kind, { ...target.item, ...fields });
 }
 
-async function editDayMetadata(context) {
+async function editField(context) {
   const { random } = context;
-  const target = await pickItem(context, { kinds: ['day'] });
-  const fields = random.pickOne([
-    { sortIndex: random.nextInteger(1000) },
-    { date: random.pickOne(DATES) },
-  ]);
-  if (target) await saveRecord(context, 'day', { ...target.item, ...fields });
+  const editsByKind = listFieldEdits(context, () => addPhoto(context));
+  const target = await pickItem(context, { kinds: Object.keys(editsByKind) });
+  if (!target || target.item.isDefault) return;
+  // The check-ins of an erased Goal stay stored until the next sync, but no screen reaches them.
+  if (target.item.goalId && !(await context.phone.library.get('goal', target.item.goalId))) return;
+  const fields = await random.pickOne(editsByKind[target.kind])();
+  await saveRecord(context, target.kind, { ...target.item, ...fields });
 }
 
 async function changeItemState(context) {
@@ -158,8 +151,8 @@ async function discardDeviceId({ phone }) {
   await phone.ports.files.remove('cache/device-id');
 }
 
-function skewClock({ device, random, clock }) {
-  clock.skewsMs[device.name] = random.pickOne(CLOCK_SKEWS_MS);
+export function skewClock({ device, random, clock }) {
+  clock.skewsMs[device.name] = clock.isCorrect ? 0 : random.pickOne(CLOCK_SKEWS_MS);
 }
 
 function advanceWeeks({ random, clock }) {
@@ -168,8 +161,8 @@ function advanceWeeks({ random, clock }) {
 
 const ACTION_WEIGHTS = [
   [createItem, 3],
-  [editContent, 9],
-  [editDayMetadata, 3],
+  [editContent, 6],
+  [editField, 14],
   [changeItemState, 8],
   [eraseItem, 3],
   [toggleCheckIn, 5],

@@ -1,12 +1,33 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+
 import { createMemoryFiles } from '@/dev/cloud/memory-storage';
 import { SyncError } from '@/services/ports/sync-store';
 import { createPhone } from '@/test/support/phone';
+import { createTestDatabase } from '@/test/support/ports/database';
+import { makeScratchFolder } from '@/test/support/scratch';
 
 const DRIVER_METHODS = ['getAccount', 'listChanges', 'putBlob', 'getBlob', 'removeBlob'];
 
+let emptyDatabaseBytes;
+
+/** Copies an empty database, because running the migrations would take a third of each run. */
+async function createEmptyDatabase() {
+  if (!emptyDatabaseBytes) {
+    const { ports } = await createPhone();
+    ports.database.kill();
+    emptyDatabaseBytes = readFileSync(ports.database.path);
+  }
+  const database = createTestDatabase(makeScratchFolder());
+  writeFileSync(database.path, emptyDatabaseBytes);
+  return database;
+}
+
 /** A device on real SQLite whose requests can fail and whose process can be killed. */
 export async function createSimulatedDevice({ name, cloud, random, onChange }) {
-  let phone = await createPhone({ name, ports: { files: createMemoryFiles() } });
+  let phone = await createPhone({
+    name,
+    ports: { files: createMemoryFiles(), database: await createEmptyDatabase() },
+  });
   const { ports } = phone;
   let failureRate = 0;
   let operationsUntilKill = Infinity;
@@ -32,6 +53,7 @@ export async function createSimulatedDevice({ name, cloud, random, onChange }) {
       return response;
     };
   }
+  await phone.pack.buy();
   ports.database.beforeStatement = throwIfKilled;
   ports.syncStore.signIn(cloud);
   phone.events.on('changed', onChange);

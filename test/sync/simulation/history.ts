@@ -1,35 +1,79 @@
-import { belongsToArchive, isItem, wordsOf } from '@/domain/records/items';
+import { getStamp } from '@/domain/records/history';
+import { belongsToArchive, isItem, photoIdsOf } from '@/domain/records/items';
 
-const formatStamp = ({ updatedAt, updatedBy }) => `${updatedAt} ${updatedBy}`;
+/** Checked through `moves`, or derived by the write path. */
+const UNTRACKED_FIELDS = /^(updated(At|By)|history|state(At)?|trashed(At|From)|copyOf)$/;
+/** An edit to one field of a set also sets the others. */
+const LINKED_FIELDS = [
+  /^(date|yearKnown|isLunar|lunar\w+|repeat\w*|weekendShift|previousStarts)$/,
+  /^(targetAt|startedAt|timeZone|timerSeconds)$/,
+  /^(amount|isSkipped)$/,
+];
 
-/** Records what the user did on each device. It does not use the merge rules under test. */
-export function createHistory() {
+/** Each text and photo id in `record`. The simulation never uses one twice. */
+export function listContent(record) {
+  if (!record) return [];
+  const texts = [record.title, record.text, ...(record.note?.split('\n') ?? [])];
+  return [...texts, ...(isItem(record) ? photoIdsOf(record) : [])].filter(Boolean);
+}
+
+function listEditedFields(before, after) {
+  const names = Object.keys(after).filter((name) => !UNTRACKED_FIELDS.test(name));
+  const changed = names.filter(
+    (name) => JSON.stringify(before[name]) !== JSON.stringify(after[name]),
+  );
+  const linkedSets = LINKED_FIELDS.filter((set) => changed.some((name) => set.test(name)));
+  return names.filter((name) => changed.includes(name) || linkedSets.some((set) => set.test(name)));
+}
+
+/** Only tells one move from another. Its content is never compared. */
+const getMoveId = (version) => {
+  const { writer, sequence } = getStamp(version, 'state');
+  return `${writer} ${sequence}`;
+};
+
+function append(listsByKey, key, value) {
+  listsByKey.set(key, [...(listsByKey.get(key) ?? []), value]);
+}
+
+/** Records what the user did on each device, in true time. It does not use the merge rules. */
+export function createHistory(clock) {
   const history = {
-    /** Every text that the user wrote. */
-    writtenTexts: new Set(),
-    /** Texts that the user overwrote or erased on a device that was showing them. */
-    discardedTexts: new Set(),
-    /** By `kind id`: the latest action that created, moved or imported the record. */
-    lastPlacements: new Map(),
-    /** By `kind id`: the stamp of the latest erasure. */
-    lastErasures: new Map(),
+    writtenContent: new Set(),
+    /** Content that the user overwrote or erased on a device that was showing it. */
+    discardedContent: new Set(),
+    /** By `kind id field`: each `{ time, value }` that the user set on a stored record. */
+    fieldEdits: new Map(),
+    /** By `kind id`: each action that created, moved, imported or erased the record. */
+    moves: new Map(),
   };
-  const pendingErasures = [];
 
-  function recordAction(kind, id, before, after) {
-    const [textBefore, textAfter] = [before, after].map(
-      (item) => item && isItem(item) && wordsOf(item),
-    );
-    if (textBefore && textBefore !== textAfter) history.discardedTexts.add(textBefore);
-    if (textAfter) history.writtenTexts.add(textAfter);
-    if (!after) return pendingErasures.push({ kind, id });
+  function recordMove(key, before, after, origin) {
+    const replacedMove = history.moves
+      .get(key)
+      ?.find(({ id }) => before && id === getMoveId(before));
+    if (replacedMove) replacedMove.isReplaced = true;
+    append(history.moves, key, {
+      id: after && getMoveId(after),
+      time: clock.now,
+      origin,
+      isCreation: !before,
+      isErasure: !after,
+      isTrashed: after?.state === 'trashed',
+      isArchived: Boolean(after && belongsToArchive(after)),
+    });
+  }
 
-    const isMoved = before?.state !== after.state || before?.trashedAt !== after.trashedAt;
-    if (isItem(after) && !isMoved) return;
-    const key = `${kind} ${id}`;
-    const stamp = isItem(after) ? `${after.stateAt} ${after.stateBy}` : formatStamp(after);
-    if (stamp > (history.lastPlacements.get(key)?.stamp ?? '')) {
-      history.lastPlacements.set(key, { stamp, isArchived: belongsToArchive(after) });
+  function recordAction(key, before, after, origin) {
+    for (const content of listContent(after)) history.writtenContent.add(content);
+    for (const content of listContent(before)) {
+      if (!listContent(after).includes(content)) history.discardedContent.add(content);
+    }
+    if (!before || !after || getMoveId(before) !== getMoveId(after)) {
+      recordMove(key, before, after, origin);
+    }
+    for (const name of before && after ? listEditedFields(before, after) : []) {
+      append(history.fieldEdits, `${key} ${name}`, { time: clock.now, value: after[name] });
     }
   }
 
@@ -41,23 +85,15 @@ export function createHistory() {
       return ({ origin, records }) => {
         for (const [kind, recordsById] of Object.entries(records)) {
           for (const [id, record] of recordsById) {
+            const key = `${kind} ${id}`;
             // A photo record's lifetime follows its item, so it is not an action of its own.
-            if (origin !== 'sync' && kind !== 'photo')
-              recordAction(kind, id, visibleRecords.get(`${kind} ${id}`), record);
-            visibleRecords.set(`${kind} ${id}`, record);
+            if (origin !== 'sync' && kind !== 'photo') {
+              recordAction(key, visibleRecords.get(key), record, origin);
+            }
+            visibleRecords.set(key, record);
           }
         }
       };
-    },
-    /** Reads the stamps of the tombstones that the last action wrote in `library`. */
-    async recordErasures(library) {
-      for (const { kind, id } of pendingErasures.splice(0)) {
-        const key = `${kind} ${id}`;
-        const tombstone = (await library.tombstones(kind, [id])).get(id);
-        if (tombstone && formatStamp(tombstone) > (history.lastErasures.get(key) ?? '')) {
-          history.lastErasures.set(key, formatStamp(tombstone));
-        }
-      }
     },
   };
 }

@@ -1,7 +1,9 @@
-import { toCanonicalJson } from '@/domain/canonical-json';
-import { belongsToArchive, photoIdsOf, wordsOf } from '@/domain/records/items';
+import { isSameJson, toCanonicalJson } from '@/domain/canonical-json';
+import { belongsToArchive, photoIdsOf } from '@/domain/records/items';
 import { KINDS } from '@/domain/records/kinds';
 import { getParentId } from '@/domain/sync/change';
+
+import { listContent } from './history';
 
 function indexRecords({ records }) {
   return new Map(
@@ -16,39 +18,76 @@ function findDivergentKeys(maps) {
   );
 }
 
-/** Records that are absent although neither they nor their item were erased. */
-function findLostRecords(records, { lastPlacements, lastErasures }) {
-  const erasedIds = new Set([...lastErasures.keys()].map((key) => key.split(' ')[1]));
-  return [...lastPlacements]
-    .filter(([key, { stamp }]) => !records.has(key) && stamp > (lastErasures.get(key) ?? ''))
-    .filter(([key]) => !erasedIds.has(getParentId(...key.split(' '))))
-    .map(([key]) => key);
-}
+/** With correct clocks the last action decides, or any of those in the same millisecond. */
+const listLatest = (actions) => actions.filter(({ time }) => time === actions.at(-1).time);
 
 /** Returns the violations of each invariant that does not hold, by the invariant's name. */
-export function findViolations(snapshots, history) {
+export function findViolations(snapshots, history, hasCorrectClocks) {
   const [{ items, photoFiles }] = snapshots;
   const records = indexRecords(snapshots[0]);
-  const texts = new Set(items.map(wordsOf));
-  const { writtenTexts, discardedTexts, lastPlacements, lastErasures } = history;
+  const content = new Set([...records.values()].flatMap(listContent));
+  const { writtenContent, discardedContent, fieldEdits, moves } = history;
+
+  const erasedIds = [...moves]
+    .filter(([, list]) => list.some(({ isErasure }) => isErasure))
+    .map(([key]) => key.split(' ')[1]);
+  const hasErasedParent = (key) => erasedIds.includes(getParentId(...key.split(' ')));
+
+  /** The keys for which every move that can have won satisfies `predicate`. */
+  const findKeys = (predicate) =>
+    [...moves.keys()].filter((key) => {
+      if (hasErasedParent(key)) return false;
+      const candidates = moves.get(key).filter(({ isReplaced }) => !isReplaced);
+      // A purge, and a Trash period that sync has restarted, lose to any concurrent move.
+      const isDecisive = (move) => move.origin !== 'upkeep' && !move.isTrashed;
+      const latest = listLatest(candidates);
+      return (hasCorrectClocks && latest.every(isDecisive) ? latest : candidates).every(predicate);
+    });
+
+  /** A record that was erased or created again starts from that version's values. */
+  function isEditLost([fieldKey, edits]) {
+    const [kind, id, name] = fieldKey.split(' ');
+    const key = `${kind} ${id}`;
+    const record = records.get(key);
+    if (!record || erasedIds.includes(id) || hasErasedParent(key)) return false;
+    const isChild = getParentId(kind, id) !== null;
+    if (isChild && moves.get(key).filter(({ isCreation }) => isCreation).length > 1) return false;
+    // Concurrent notes of a check-in are joined, which `lostContent` checks.
+    if (kind === 'checkIn' && name === 'note') return false;
+    const candidates = hasCorrectClocks ? listLatest(edits) : edits;
+    return !candidates.some(({ value }) => isSameJson(value, record[name]));
+  }
+
+  /** Sync keeps a check-in with an unseen note, and restarts the Trash period of unseen content. */
+  function canOutliveErasure(key) {
+    if (key.startsWith('checkIn')) return fieldEdits.has(`${key} note`);
+    const wasPurged = moves.get(key).some(({ origin }) => origin === 'upkeep');
+    return wasPurged && records.get(key).state === 'trashed';
+  }
 
   const violations = {
     divergentRecords: findDivergentKeys(snapshots.map(indexRecords)),
     divergentPhotos: findDivergentKeys(
       snapshots.map((snapshot) => new Map(Object.entries(snapshot.photoFiles))),
     ),
-    resurrectedRecords: [...lastErasures]
-      .filter(([key, stamp]) => records.has(key) && stamp > (lastPlacements.get(key)?.stamp ?? ''))
-      .map(([key]) => key),
-    unarchivedItems: [...records]
-      .filter(([key, record]) => lastPlacements.get(key)?.isArchived && !belongsToArchive(record))
-      .map(([key]) => key),
-    lostTexts: [...writtenTexts].filter((text) => !discardedTexts.has(text) && !texts.has(text)),
-    lostPhotos: items
-      .filter((item) => !discardedTexts.has(wordsOf(item)))
+    resurrectedRecords: findKeys(({ isErasure }) => isErasure).filter(
+      (key) => records.has(key) && !canOutliveErasure(key),
+    ),
+    lostRecords: findKeys(({ isErasure }) => !isErasure).filter((key) => !records.has(key)),
+    unarchivedItems: findKeys(({ isArchived }) => isArchived).filter(
+      (key) => records.has(key) && !belongsToArchive(records.get(key)),
+    ),
+    exposedCopies: items
+      .filter((copy) => !belongsToArchive(copy))
+      .filter(({ copyOf }) => items.some((item) => item.id === copyOf && belongsToArchive(item))),
+    lostEdits: [...fieldEdits].filter(isEditLost).map(([key]) => key),
+    lostContent: [...writtenContent].filter(
+      (value) => !discardedContent.has(value) && !content.has(value),
+    ),
+    lostPhotoFiles: items
       .flatMap(photoIdsOf)
+      .filter((id) => !discardedContent.has(id))
       .filter((id) => photoFiles[id] !== `photo ${id}` || !records.has(`photo ${id}`)),
-    lostRecords: findLostRecords(records, history),
   };
   return Object.fromEntries(Object.entries(violations).filter(([, keys]) => keys.length > 0));
 }

@@ -4,7 +4,7 @@ import { isoInstant } from '@/domain/calendar/local-time';
 import { ITEM_KINDS } from '@/domain/records/kinds';
 import { removeScratchFolders } from '@/test/support/scratch';
 
-import { CLOCK_SKEWS_MS, createItem, toggleCheckIn, WEIGHTED_ACTIONS } from './actions';
+import { createItem, skewClock, toggleCheckIn, WEIGHTED_ACTIONS } from './actions';
 import { createSimulatedDevice } from './device';
 import { createHistory } from './history';
 import { findViolations } from './invariants';
@@ -31,15 +31,19 @@ async function syncUntilStable(devices, cloud) {
 export async function runSimulation(seed) {
   const random = createRandom(seed);
   const cloud = createMemoryCloud({ pageSize: random.pickOne([3, 10, 200]) });
-  const history = createHistory();
-  const clock = { now: Date.parse('2027-01-07T12:00:00Z'), skewsMs: {} };
+  const clock = {
+    now: Date.parse('2027-01-07T12:00:00Z'),
+    isCorrect: random.nextBoolean(0.4),
+    skewsMs: {},
+  };
+  const history = createHistory(clock);
   const devices = [];
   for (const name of DEVICE_NAMES) {
-    clock.skewsMs[name] = random.pickOne(CLOCK_SKEWS_MS);
     devices.push(
       await createSimulatedDevice({ name, cloud, random, onChange: history.createListener() }),
     );
   }
+  for (const device of devices) skewClock({ device, random, clock });
   let textCount = 0;
   const sharedContext = {
     random,
@@ -58,11 +62,11 @@ export async function runSimulation(seed) {
     // An incomplete first pull locks the Archive.
     await device.phone.lock.unlock();
     await action({ ...sharedContext, device, phone: device.phone }, ...args);
-    await history.recordErasures(device.phone.library);
   }
 
   try {
     for (const kind of ITEM_KINDS) await runAction(createItem, devices[0], kind);
+    await runAction(({ phone }) => phone.seed({ timelines: [{ name: 'Travel' }] }), devices[0]);
     await runAction(toggleCheckIn, devices[0]);
     // In half of the scenarios the third device joins later.
     for (const { phone } of devices.slice(0, random.pickOne([2, 3]))) await phone.sync.syncNow();
@@ -76,6 +80,7 @@ export async function runSimulation(seed) {
     return findViolations(
       await Promise.all(devices.map(({ phone }) => readSnapshot(phone))),
       history,
+      clock.isCorrect,
     );
   } finally {
     for (const { phone } of devices) phone.ports.database.kill();

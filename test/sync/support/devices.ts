@@ -1,4 +1,5 @@
 import { createMemoryCloud } from '@/dev/cloud/memory-cloud';
+import { RECORD_VERSION } from '@/domain/records/upgrade';
 import { moveItem } from '@/services/items/move';
 import { deleteForever } from '@/services/items/trash';
 import { photoPath } from '@/services/photos/paths';
@@ -56,6 +57,6 @@ export const listBlobNames = (cloud, type) =>
 
 export const readCloudText = (cloud) => Buffer.concat([...cloud.blobs.values()]).toString();
 
-export function putBatch(cloud, changes, format = 1) {
+export function putBatch(cloud, changes, format = RECORD_VERSION) {
   cloud.putBlob(`batch-test-${cloud.blobs.size}`, Buffer.from(JSON.stringify({ format, changes })));
 }

@@ -1,0 +1,68 @@
+// A row with a non-null `extra` goes through `upgradeRecord` afterwards, which fills the new columns.
+
+const migrateItems = (table: string) => `
+UPDATE ${table} SET extra = json_set(coalesce(extra, '{}'),
+  '$.contentSeen', json(contentSeen), '$.detailsStamp', detailsStamp);
+ALTER TABLE ${table} DROP COLUMN stateBy;
+ALTER TABLE ${table} DROP COLUMN contentSeen;
+ALTER TABLE ${table} DROP COLUMN detailsStamp;
+ALTER TABLE ${table} ADD COLUMN history TEXT;
+ALTER TABLE ${table} ADD COLUMN copyOf TEXT;
+CREATE INDEX ${table}_by_original ON ${table} (copyOf) WHERE copyOf IS NOT NULL;`;
+
+const migrateEditableRecords = (table: string) => `
+UPDATE ${table} SET extra = coalesce(extra, '{}');
+ALTER TABLE ${table} ADD COLUMN history TEXT;`;
+
+export const VERSION_2 = `
+${['days', 'moments', 'entries', 'goals'].map(migrateItems).join('')}
+${['categories', 'timelines', 'card_styles'].map(migrateEditableRecords).join('')}
+
+ALTER TABLE photos ADD COLUMN history TEXT;
+ALTER TABLE lock_requests ADD COLUMN history TEXT;
+
+ALTER TABLE days ADD COLUMN occasion TEXT;
+ALTER TABLE days ADD COLUMN repeatInterval INTEGER;
+ALTER TABLE days ADD COLUMN repeatOn TEXT;
+ALTER TABLE days ADD COLUMN repeatUntil TEXT;
+ALTER TABLE days ADD COLUMN weekendShift TEXT;
+ALTER TABLE days ADD COLUMN reminderMonths TEXT;
+ALTER TABLE days ADD COLUMN previousStarts TEXT;
+
+ALTER TABLE moments ADD COLUMN timeZone TEXT;
+ALTER TABLE moments ADD COLUMN alertMinutes TEXT;
+ALTER TABLE moments ADD COLUMN ignoresDnd INTEGER;
+ALTER TABLE moments ADD COLUMN timerSeconds INTEGER;
+
+ALTER TABLE entries ADD COLUMN dayId TEXT;
+CREATE INDEX entries_by_day ON entries (dayId, state, date) WHERE dayId IS NOT NULL;
+
+ALTER TABLE goals ADD COLUMN schedules TEXT;
+ALTER TABLE goals ADD COLUMN color TEXT;
+ALTER TABLE goals ADD COLUMN unit TEXT;
+
+ALTER TABLE check_ins ADD COLUMN history TEXT;
+ALTER TABLE check_ins ADD COLUMN amount REAL;
+ALTER TABLE check_ins ADD COLUMN isSkipped INTEGER NOT NULL DEFAULT 0;
+ALTER TABLE check_ins ADD COLUMN note TEXT;
+
+-- "details" holds, as JSON, the fields of a tombstone that have no column.
+DROP TRIGGER require_full_pull;
+ALTER TABLE tombstones RENAME COLUMN itemHistory TO details;
+UPDATE tombstones SET details = json_object('itemHistory', json(details));
+
+-- An erased item's child records are dropped locally, so its return requires pulling them again.
+CREATE TRIGGER require_full_pull AFTER DELETE ON tombstones
+  WHEN old.kind IN ('day', 'moment', 'entry', 'goal')
+  BEGIN REPLACE INTO meta (key, value) VALUES ('sync.fullPullRequired', '1'); END;
+
+-- Changes in the cloud that this version could not read.
+CREATE TABLE unreadable_changes (
+  kind TEXT NOT NULL, id TEXT NOT NULL, updatedAt TEXT NOT NULL, format INTEGER NOT NULL,
+  PRIMARY KEY (kind, id, updatedAt, format)) WITHOUT ROWID;
+
+-- Conflict copies that the owner has not been told about.
+CREATE TABLE conflict_notices (
+  kind TEXT NOT NULL, id TEXT NOT NULL, PRIMARY KEY (kind, id)) WITHOUT ROWID;
+DELETE FROM meta WHERE key = 'sync.conflictCount';
+`;

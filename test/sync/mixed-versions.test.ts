@@ -1,0 +1,156 @@
+import { DAY_MS, MINUTE_MS } from '@/constants/time';
+import { createServices } from '@/services';
+import { setCheckIn } from '@/services/goals/check-ins';
+import { moveItem } from '@/services/items/move';
+import { updateItem } from '@/test/support/records';
+import { HAS_VERSION_1_SOURCE, loadVersion1 } from '@/test/support/released-version';
+
+import {
+  createSignedInDevice,
+  DAY,
+  GOAL,
+  LIBRARY,
+  listTrashed,
+  PHOTO_BYTES,
+  readItem,
+  syncInOrder,
+} from './support/devices';
+
+const describeWithHistory = HAS_VERSION_1_SOURCE ? describe : describe.skip;
+
+describeWithHistory('a version 1 device beside a version 2 device', () => {
+  let version1, oldPhone, newPhone;
+
+  const advanceClocks = (ms = MINUTE_MS) =>
+    Promise.all([oldPhone, newPhone].map(({ ports }) => ports.clock.advance(ms)));
+
+  /** Opens the storage of `oldPhone` with today's code. */
+  async function updateOldPhone() {
+    const { clock, database, device, files, keyValue } = oldPhone.ports;
+    const { ports } = await createSignedInDevice(oldPhone.ports.syncStore.cloud);
+    database.kill();
+    const services = createServices({
+      ...ports,
+      clock,
+      keyValue,
+      database: { ...ports.database, ...database },
+      device: { ...ports.device, ...device },
+      files: { ...ports.files, ...files },
+    });
+    await services.open();
+    return services;
+  }
+
+  beforeAll(() => {
+    version1 = loadVersion1();
+  });
+
+  afterAll(() => version1.removeScratchFolders());
+
+  beforeEach(async () => {
+    newPhone = await createSignedInDevice();
+    oldPhone = await version1.createPhone({ name: 'old phone' });
+    oldPhone.ports.syncStore.signIn(newPhone.ports.syncStore.cloud);
+    await oldPhone.seed({ ...LIBRARY, categories: [{ id: 'family', name: 'Family' }] }, [
+      PHOTO_BYTES,
+    ]);
+    await syncInOrder(oldPhone, newPhone);
+    await advanceClocks();
+  });
+
+  test('version 2 reads every record of version 1', async () => {
+    expect(newPhone.sync.getStatus()).toMatchObject({
+      state: 'upToDate',
+      hasSkippedRecords: false,
+    });
+    expect(await readItem(newPhone, GOAL)).toMatchObject({
+      schedules: [{ from: '2026-01-01', kind: 'daily' }],
+    });
+  });
+
+  test('version 1 reports the changes that it cannot read', async () => {
+    await updateItem(newPhone, DAY, { occasion: 'birthday' });
+    await syncInOrder(newPhone, oldPhone);
+    expect(oldPhone.sync.getStatus().hasSkippedRecords).toBe(true);
+  });
+
+  test('a later edit on version 1 reverts no field that version 2 changed', async () => {
+    const edit = { date: '2027-04-01', repeat: 'weekly', repeatInterval: 2, occasion: 'deadline' };
+    await updateItem(newPhone, DAY, edit);
+    await advanceClocks();
+    await updateItem(oldPhone, DAY, { reminderOffsets: [3], note: 'By train' });
+    await syncInOrder(newPhone, oldPhone, newPhone);
+    expect(await readItem(newPhone, DAY)).toMatchObject({
+      ...edit,
+      reminderOffsets: [3],
+      note: 'By train',
+    });
+  });
+
+  test("a later colour from version 1 keeps the category's new name", async () => {
+    const category = { kind: 'category', id: 'family' };
+    await updateItem(newPhone, category, { name: 'Kin' });
+    await advanceClocks();
+    await updateItem(oldPhone, category, { color: '#B52F5B' });
+    await syncInOrder(oldPhone, newPhone);
+    expect(await readItem(newPhone, category)).toMatchObject({ name: 'Kin', color: '#B52F5B' });
+  });
+
+  test('a restore wins over the purge of version 1', async () => {
+    await version1.moveItem(oldPhone, DAY, 'trash');
+    await syncInOrder(oldPhone, newPhone);
+    await moveItem(newPhone, DAY, 'restore');
+    await advanceClocks(31 * DAY_MS);
+    await version1.removeExpiredData(oldPhone);
+    await syncInOrder(oldPhone, newPhone);
+    expect(await readItem(newPhone, DAY)).toMatchObject({ state: 'active' });
+  });
+
+  test('a deletion for good on version 1 applies without a copy', async () => {
+    await version1.moveItem(oldPhone, GOAL, 'trash');
+    await version1.deleteForever(oldPhone, [GOAL]);
+    await syncInOrder(oldPhone, newPhone);
+    expect(await newPhone.library.select('goal')).toEqual([]);
+  });
+
+  test('a deletion for good on version 1 keeps a Goal with an unseen check-in', async () => {
+    await setCheckIn(newPhone, GOAL.id, '2027-01-07', true);
+    await version1.moveItem(oldPhone, GOAL, 'trash');
+    await version1.deleteForever(oldPhone, [GOAL]);
+    await syncInOrder(oldPhone, newPhone);
+    expect(await listTrashed(newPhone, 'goal')).toMatchObject([{ copyOf: GOAL.id }]);
+  });
+
+  test('a backdated import of version 1 becomes an import at its real time', async () => {
+    const { records } = await version1.importContent(oldPhone, 'title,date\nVisa,2027-05-01');
+    const day = await readItem(await updateOldPhone(), { kind: 'day', id: records.day[0].id });
+    expect(day.history.base).toMatchObject({ source: 'import', at: '2027-01-07T12:01:00.000Z' });
+  });
+
+  test('a 40-character title that version 1 stored with half an emoji syncs after the update', async () => {
+    await updateItem(oldPhone, DAY, { title: `${'a'.repeat(39)}\uD83D` });
+    await syncInOrder(await updateOldPhone(), newPhone);
+    expect((await readItem(newPhone, DAY)).title).toBe(`${'a'.repeat(39)}\uFFFD`);
+  });
+
+  test.each([
+    ['promotes a value kept in `extra`', { occasion: 'birthday' }, { occasion: 'birthday' }],
+    ['replaces an invalid value in `extra`', { occasion: 'wedding' }, { occasion: 'event' }],
+    ['keeps an unknown field', { sticker: 'star' }, { sticker: 'star' }],
+  ])('the update %s', async (_name, extra, expected) => {
+    await updateItem(oldPhone, DAY, extra);
+    expect(await readItem(await updateOldPhone(), DAY)).toMatchObject(expected);
+  });
+
+  test('after its update, the older device has the changes of both', async () => {
+    await updateItem(newPhone, DAY, { occasion: 'birthday' });
+    await updateItem(oldPhone, DAY, { pinned: true });
+    await syncInOrder(newPhone, oldPhone);
+    const updatedPhone = await updateOldPhone();
+    await syncInOrder(updatedPhone, newPhone, updatedPhone);
+    expect(await updatedPhone.library.select('day')).toMatchObject([
+      { occasion: 'birthday', pinned: true },
+    ]);
+    expect(await readItem(updatedPhone, DAY)).toEqual(await readItem(newPhone, DAY));
+  });
+});

@@ -1,0 +1,78 @@
+import { DAY_MS } from '@/constants/time';
+import { setCheckIn } from '@/services/goals/check-ins';
+import { undoImport } from '@/services/import/undo';
+import { eraseItems } from '@/services/items/erase';
+import { moveItem } from '@/services/items/move';
+import { listTrash } from '@/services/items/trash';
+import { buildZip, LOOP_FILES } from '@/test/import/fixtures';
+import { importContent } from '@/test/import/run-import';
+
+import {
+  createSyncedPair,
+  eraseItem,
+  GOAL,
+  listTrashed,
+  readItem,
+  syncInOrder,
+} from './support/devices';
+
+let phone, tablet, advanceClocks;
+
+beforeEach(async () => {
+  ({ phone, tablet, advanceClocks } = await createSyncedPair());
+});
+
+async function countTrashedCheckIns(device) {
+  const [goal] = await listTrashed(device, 'goal');
+  return device.library.count('checkIn', 'WHERE goalId = ?', [goal.id]);
+}
+
+describe('a Goal is trashed while an offline device checks in for 70 days', () => {
+  beforeEach(async () => {
+    await moveItem(phone, GOAL, 'trash');
+    await syncInOrder(phone);
+    for (let day = 0; day < 70; day++) {
+      await setCheckIn(tablet, GOAL.id, tablet.time.today(), true);
+      await advanceClocks(DAY_MS);
+    }
+  });
+
+  test('its 30 days start again', async () => {
+    await syncInOrder(tablet, phone);
+    expect((await listTrash(phone)).items).toMatchObject([{ id: GOAL.id, remainingDays: 30 }]);
+  });
+
+  test('after its purge, a copy with all 71 check-ins is in the Trash of both', async () => {
+    const goal = await readItem(phone, GOAL);
+    await phone.library.write((tx) => eraseItems(tx, 'goal', [goal]), 'upkeep');
+    await syncInOrder(phone, tablet, phone);
+    expect(await Promise.all([phone, tablet].map(countTrashedCheckIns))).toEqual([71, 71]);
+  });
+});
+
+test('a deletion for good keeps a check-in that was uploaded but not yet pulled', async () => {
+  await setCheckIn(tablet, GOAL.id, '2027-01-07', true);
+  await syncInOrder(tablet);
+  await advanceClocks();
+  await eraseItem(phone, GOAL);
+  await syncInOrder(phone, tablet, phone);
+  expect(await countTrashedCheckIns(phone)).toBe(2);
+});
+
+test('a deletion for good that saw every check-in leaves no copy', async () => {
+  await setCheckIn(tablet, GOAL.id, '2027-01-07', true);
+  await syncInOrder(tablet, phone);
+  await eraseItem(phone, GOAL);
+  await syncInOrder(phone, tablet);
+  expect(await tablet.library.select('goal')).toEqual([]);
+});
+
+test("undoing an import keeps another device's check-in", async () => {
+  const result = await importContent(phone, await buildZip(LOOP_FILES));
+  await syncInOrder(phone, tablet);
+  await setCheckIn(tablet, result.records.goal[0].id, '2027-01-07', true);
+  await undoImport(phone, result);
+  await syncInOrder(phone, tablet, phone);
+  const [copy] = await listTrashed(phone, 'goal');
+  expect(await phone.library.get('checkIn', `${copy.id}_2027-01-07`)).toBeDefined();
+});
