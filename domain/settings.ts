@@ -1,15 +1,14 @@
-import type { InferType } from 'yup';
-
 import { ACCENTS } from '@/constants/tokens';
 
 import type { settingsSchema } from './settings-schema';
+import type { Validated } from './stored-value';
 
 export const APPEARANCES = ['light', 'dark', 'system'] as const;
 export const BACKGROUNDS = ['dawn', 'particles', 'grid', 'circles', 'starry', 'sundial'] as const;
 export const LANGUAGE_CHOICES = ['system', 'en', 'zh'] as const;
 export const TEXT_SCALES = [0.9, 1, 1.15, 1.3] as const;
 
-export type Settings = Readonly<InferType<typeof settingsSchema>>;
+export type Settings = Readonly<Validated<typeof settingsSchema>>;
 
 export const DEFAULT_SETTINGS: Settings = {
   appearance: 'system',

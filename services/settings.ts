@@ -1,11 +1,15 @@
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
-import { settingsSchema } from '@/domain/settings-schema';
+import { isValidSetting, pickValidSettings } from '@/domain/settings-schema';
+import { isObject, parseStoredValue } from '@/domain/stored-value';
 
+import { AppError } from './errors';
 import type { Events } from './events';
 import type { KeyValue } from './ports/key-value';
 import { createQueue } from './queue';
 
 const KEY = 'settings';
+/** Replace damaged values. The lock may have been on, and damage must not open the Archive. */
+const FAIL_SAFE_SETTINGS: Partial<Settings> = { onboarded: true, archiveLock: true };
 
 export interface SettingsKeeper {
   load(): Promise<void>;
@@ -17,26 +21,26 @@ export function createSettings(keyValue: KeyValue, events: Events): SettingsKeep
   const enqueue = createQueue();
   let current = DEFAULT_SETTINGS;
 
-  function parse(stored: string): Partial<Settings> {
-    try {
-      return JSON.parse(stored) as Partial<Settings>;
-    } catch (error) {
+  function parseSettings(json: string): Partial<Settings> {
+    const stored = parseStoredValue(json, isObject);
+    if (!stored) {
+      const error = new AppError('errors.settingsReset');
       events.emit('problem', { title: 'errors.settingsDamaged', error });
-      // The lock may have been on, and damage must not open the Archive.
-      return { onboarded: true, archiveLock: true };
+      return FAIL_SAFE_SETTINGS;
     }
+    const fallbacks = Object.entries(FAIL_SAFE_SETTINGS).filter(([name]) => name in stored);
+    return { ...Object.fromEntries(fallbacks), ...pickValidSettings(stored) };
   }
 
   return {
     current: () => current,
     async load() {
-      current = { ...DEFAULT_SETTINGS, ...parse((await keyValue.get(KEY)) ?? '{}') };
+      current = { ...DEFAULT_SETTINGS, ...parseSettings((await keyValue.get(KEY)) ?? '{}') };
       events.emit('settings', current);
     },
     update: (changes) =>
       enqueue(async () => {
-        const names = Object.keys(changes) as (keyof Settings)[];
-        settingsSchema.pick(names).validateSync(changes, { strict: true });
+        if (!Object.entries(changes).every(isValidSetting)) throw new AppError('invalid.format');
         const next = { ...current, ...changes };
         await keyValue.set(KEY, JSON.stringify(next));
         current = next;

@@ -1,6 +1,7 @@
 import { boolean, number, string } from 'yup';
 
 import { isIsoDate } from '@/domain/calendar/iso-date';
+import { isHexColor, isTimeOfDay } from '@/domain/stored-value';
 import { fitsLimit } from '@/domain/text';
 
 // A failed rule's message is a key of the `invalid` strings, then its limit if it has one.
@@ -18,8 +19,8 @@ export const symbolKey = () => passing('format', (text) => /^[^\0]{1,64}$/.test(
 export const date = () => passing('date', isIsoDate);
 /** Always UTC with milliseconds, so that instants sort as text. */
 export const instant = () => passing('date', isInstant);
-export const timeOfDay = () => passing('time', (text) => /^([01]\d|2[0-3]):[0-5]\d$/.test(text));
-export const hexColor = () => passing('format', (text) => /^#[\da-f]{6}$/i.test(text));
+export const timeOfDay = () => passing('time', isTimeOfDay);
+export const hexColor = () => passing('format', isHexColor);
 export const flag = () => boolean().defined('required');
 
 export const whole = (

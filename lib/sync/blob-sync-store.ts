@@ -1,4 +1,13 @@
 import { chunks } from '@/domain/chunks';
+import {
+  arrayOf,
+  finiteNumber,
+  flag,
+  nullable,
+  objectOf,
+  parseStoredValue,
+  text,
+} from '@/domain/stored-value';
 import { decodeBatch, encodeBatches } from '@/domain/sync/batch';
 import { hasAnyRecord, planCompaction, type StoredBatch } from '@/domain/sync/compaction';
 import {
@@ -24,6 +33,12 @@ interface Cursor {
   /** Listed, but not yet returned in a page. */
   readonly pendingBatches: readonly ListedBlob[];
 }
+
+const isCursor = objectOf({
+  driverCursor: nullable(text()),
+  hasMoreBlobs: flag(),
+  pendingBatches: arrayOf(objectOf({ ref: text(), size: finiteNumber() })),
+});
 
 /** Skips blobs whose names this app version does not recognize. */
 function parseBlobs(blobs: readonly BlobMetadata[]): CloudBlob[] {
@@ -112,8 +127,8 @@ export function createBlobSyncStore(driver: BlobDriver, generateId: () => string
   }
 
   async function pullPage(since: string | null): Promise<PullPage> {
-    if (since === null) return listAndReadPage(null);
-    const cursor: Cursor = JSON.parse(since);
+    const cursor = parseStoredValue<Cursor>(since, isCursor);
+    if (!cursor) return listAndReadPage(null);
     if (cursor.pendingBatches.length > 0) return readPage(cursor);
     try {
       return await listAndReadPage(cursor.driverCursor);

@@ -1,3 +1,4 @@
+import { objectOf, optional, parseStoredValue, text } from '@/domain/stored-value';
 import { SyncError } from '@/services/ports/sync-store';
 
 import {
@@ -18,6 +19,8 @@ interface DriveCursor {
   /** Present while the initial file listing has more pages. */
   readonly filesToken?: string;
 }
+
+const isDriveCursor = objectOf({ changesToken: text(), filesToken: optional(text()) });
 
 interface DriveFile {
   readonly id: string;
@@ -105,7 +108,9 @@ export function createDriveDriver(options: DriveOptions): BlobDriver {
     return listFiles({ changesToken: startPageToken });
   }
 
-  async function continueListing(cursor: DriveCursor): Promise<BlobChanges> {
+  async function continueListing(json: string): Promise<BlobChanges> {
+    const cursor = parseStoredValue<DriveCursor>(json, isDriveCursor);
+    if (!cursor) throw new CursorExpiredError();
     try {
       return await (cursor.filesToken ? listFiles(cursor) : listFileChanges(cursor.changesToken));
     } catch (error) {
@@ -123,8 +128,7 @@ export function createDriveDriver(options: DriveOptions): BlobDriver {
       authorization.requestConsent().catch((error: unknown) => {
         throw mapAuthorizationError(error);
       }),
-    listChanges: (cursor) =>
-      cursor === null ? startListing() : continueListing(JSON.parse(cursor)),
+    listChanges: (cursor) => (cursor === null ? startListing() : continueListing(cursor)),
     putBlob: (name, bytes) => uploadFile(client, name, bytes),
     async getBlob(ref) {
       try {

@@ -2,10 +2,13 @@
 // transaction and applied after the commit, or at the next launch if the app is killed first.
 import { LOCK_REQUEST_ID } from '@/domain/records/ids';
 import type { Settings } from '@/domain/settings';
+import { pickValidSettings } from '@/domain/settings-schema';
+import { isObject, parseStoredValue } from '@/domain/stored-value';
 import type { Core } from '@/services/core';
 import type { Transaction } from '@/services/library/transaction';
 
 const META_KEY = 'backup.pendingSettings';
+const EXCLUDED_SETTINGS = { archiveLock: undefined, onboarded: undefined };
 
 export async function journalSettings(
   tx: Transaction,
@@ -16,10 +19,7 @@ export async function journalSettings(
   if (imported.archiveLock && !current.archiveLock) {
     await tx.save('lockRequest', { id: LOCK_REQUEST_ID });
   }
-  await tx.setMeta(
-    META_KEY,
-    JSON.stringify({ ...imported, archiveLock: undefined, onboarded: undefined }),
-  );
+  await tx.setMeta(META_KEY, JSON.stringify({ ...imported, ...EXCLUDED_SETTINGS }));
 }
 
 /** Never rejects: a failure is reported, and the journal is kept for the next launch. */
@@ -27,7 +27,8 @@ export async function applyPendingSettings({ library, settings, events }: Core):
   try {
     const pendingSettings = await library.meta(META_KEY);
     if (pendingSettings === null) return;
-    await settings.update(JSON.parse(pendingSettings) as Partial<Settings>);
+    const stored = parseStoredValue(pendingSettings, isObject);
+    await settings.update(pickValidSettings({ ...stored, ...EXCLUDED_SETTINGS }));
     await library.write((tx) => tx.setMeta(META_KEY, null), 'upkeep');
   } catch (error) {
     events.emit('problem', { title: 'backup.import.settingsFailed', error });

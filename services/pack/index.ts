@@ -1,4 +1,5 @@
 import { isoInstant } from '@/domain/calendar/local-time';
+import { flag, objectOf, parseStoredValue, text } from '@/domain/stored-value';
 import type { Core } from '@/services/core';
 import { AppError } from '@/services/errors';
 import { stopAll } from '@/services/events';
@@ -20,6 +21,8 @@ interface Entitlement {
   readonly packOwned: boolean;
   readonly verifiedAt: string;
 }
+
+const isEntitlement = objectOf({ packOwned: flag(), verifiedAt: text() });
 
 export interface Pack {
   /** Queries the store after launch, on foreground and on purchase updates, until stopped. */
@@ -54,7 +57,7 @@ export function createPack(core: Core): Pack {
 
   const loadOwnership = once(async (): Promise<Ownership> => {
     const stored = await keyValue.get(ENTITLEMENT_KEY);
-    return stored && (JSON.parse(stored) as Entitlement).packOwned ? 'owned' : 'none';
+    return parseStoredValue(stored, isEntitlement)?.packOwned ? 'owned' : 'none';
   });
   const getOwnership = async () => latestOwnership ?? loadOwnership();
   const isOwned = async () => (await getOwnership()) === 'owned';

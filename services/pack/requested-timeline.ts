@@ -1,3 +1,4 @@
+import { objectOf, parseStoredValue, text } from '@/domain/stored-value';
 import type { Core } from '@/services/core';
 import { insertTimeline, type TimelineFields } from '@/services/timeline/timelines';
 
@@ -13,7 +14,8 @@ export function createRequestedTimeline({ library, ports }: Core): Promise<void>
   return library.write(async (tx) => {
     const request = await tx.meta(META_KEY);
     if (request === null) return;
-    await insertTimeline(tx, ports.device.randomId(), JSON.parse(request) as TimelineFields);
+    const fields = parseStoredValue(request, objectOf({ name: text(), icon: text() }));
+    if (fields) await insertTimeline(tx, ports.device.randomId(), fields);
     await tx.setMeta(META_KEY, null);
   });
 }

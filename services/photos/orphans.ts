@@ -11,7 +11,7 @@ const GIVEN_IDS = 'SELECT value AS id FROM json_each(?)';
 const RECORDED_IDS = 'SELECT id FROM photos';
 const EXCEPT_REFERENCED_IDS = `
   EXCEPT SELECT photoId FROM photo_references
-  EXCEPT SELECT value FROM drafts, json_each(drafts.photoIds)`;
+  EXCEPT SELECT value FROM drafts, json_each(iif(json_valid(photoIds), photoIds, '[]'))`;
 
 async function selectIds(reader: Reader, query: string, givenIds?: readonly string[]) {
   if (givenIds?.length === 0) return [];

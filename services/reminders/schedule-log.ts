@@ -1,4 +1,5 @@
 import { DAY_MS } from '@/constants/time';
+import { arrayOf, finiteNumber, objectOf, parseStoredValue, text } from '@/domain/stored-value';
 import type { KeyValue } from '@/services/ports/key-value';
 
 const STORAGE_KEY = 'reminders.scheduleLog';
@@ -11,12 +12,14 @@ interface LogEntry {
   readonly fireAt: number;
 }
 
+const isScheduleLog = arrayOf(objectOf({ id: text(), fireAt: finiteNumber() }));
+
 export async function readFiredEntries(
   keyValue: KeyValue,
   pending: readonly LogEntry[],
   now: number,
 ): Promise<LogEntry[]> {
-  const entries = JSON.parse((await keyValue.get(STORAGE_KEY)) ?? '[]') as LogEntry[];
+  const entries = parseStoredValue(await keyValue.get(STORAGE_KEY), isScheduleLog) ?? [];
   // After a failed refresh, the log can hold the previous time of a reminder that was postponed.
   const futureIds = new Set(pending.filter(({ fireAt }) => fireAt > now).map(({ id }) => id));
   return entries.filter(

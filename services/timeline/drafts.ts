@@ -1,5 +1,16 @@
 import { LIMITS } from '@/constants/limits';
 import type { Entry } from '@/domain/records/kinds';
+import {
+  arrayOf,
+  date,
+  finiteNumber,
+  flag,
+  nullable,
+  objectOf,
+  optional,
+  parseStoredValue,
+  text,
+} from '@/domain/stored-value';
 import type { Core } from '@/services/core';
 import type { Transaction } from '@/services/library/transaction';
 import type { NewPhoto } from '@/services/photos';
@@ -20,6 +31,28 @@ export interface EntryDraft {
   /** True while the system picker is open, when Android may kill the process. */
   readonly isPickerOpen: boolean;
 }
+
+const isDraftFields = objectOf({
+  timelineId: optional(text()),
+  date: optional(date()),
+  text: optional(text()),
+  photoIds: optional(arrayOf(text())),
+});
+
+const isDraft = objectOf({
+  fields: isDraftFields,
+  baseFields: optional(isDraftFields),
+  photos: arrayOf(
+    objectOf({
+      id: text(),
+      localUri: text(),
+      cloudAssetRef: nullable(text()),
+      width: finiteNumber(),
+      height: finiteNumber(),
+    }),
+  ),
+  isPickerOpen: flag(),
+});
 
 export function writeDraft({ library }: Core, key: string, draft: EntryDraft): Promise<void> {
   // The photo sweep keeps every file listed in the photoIds column.
@@ -43,7 +76,7 @@ async function selectDrafts({ library }: Core) {
   return Promise.all(
     rows.map(async ({ key, form }) => ({
       key,
-      draft: JSON.parse(form) as EntryDraft,
+      draft: parseStoredValue<EntryDraft>(form, isDraft),
       entry: await library.get('entry', key),
     })),
   );
@@ -54,7 +87,7 @@ export async function readDrafts(core: Core): Promise<Map<string, EntryDraft>> {
   const accessible = (await selectDrafts(core)).filter(({ key, entry }) =>
     entry ? entry.state !== 'trashed' && !core.lock.hides(entry) : key === NEW_ENTRY_DRAFT_KEY,
   );
-  return new Map(accessible.map(({ key, draft }) => [key, draft]));
+  return new Map(accessible.flatMap(({ key, draft }) => (draft ? [[key, draft]] : [])));
 }
 
 async function addRecoveredPhotos(core: Core, draft: EntryDraft, entry: Entry | undefined) {
@@ -72,12 +105,12 @@ async function addRecoveredPhotos(core: Core, draft: EntryDraft, entry: Entry | 
 }
 
 /**
- * Runs at launch. Deletes the drafts of permanently deleted entries, and adds the photos that were
- * picked while Android had killed the process.
+ * Runs at launch. Deletes damaged drafts and those of permanently deleted entries, and adds the
+ * photos that were picked while Android had killed the process.
  */
 export async function recoverDrafts(core: Core): Promise<void> {
   for (const { key, draft, entry } of await selectDrafts(core)) {
-    if (!entry && key !== NEW_ENTRY_DRAFT_KEY) {
+    if (!draft || (!entry && key !== NEW_ENTRY_DRAFT_KEY)) {
       await core.library.write((tx) => deleteDraft(tx, key));
     } else if (draft.isPickerOpen) {
       const recovered = await addRecoveredPhotos(core, draft, entry);

@@ -141,6 +141,7 @@ export const shared = {
     nothingLost: 'Nothing has been changed or deleted.',
     refreshFailed: "The screen couldn't be brought up to date.",
     settingsDamaged: "Your settings couldn't be read and were reset. Your items are safe.",
+    settingsReset: 'Archive Lock is on, in case you were using it.',
     newerDatabase:
       'A newer version of Countdown Memory saved this data. Update the app to open it.',
     diskFull: 'This device is out of storage. Free some space and try again.',
