@@ -139,10 +139,11 @@ export function createBilling({ clock, keyValue }: Pick<Ports, 'clock' | 'keyVal
       await restorePurchases();
     } catch (error) {
       if (getErrorCode(error) !== 'ERR_UNEXPECTED') throw error;
-      // On iOS every failure has this code and a localized message. If the store is reachable,
-      // the sign-in prompt was dismissed.
+      // On iOS a dismissed sign-in and every failure have this code and a localized message.
+      if ((await queryOwnership()) === 'owned') return 'owned';
+      // Rejects with a specific code if the store is unreachable.
       await fetchPrice();
-      return 'cancelled';
+      return 'incomplete';
     }
     return queryOwnership();
   }

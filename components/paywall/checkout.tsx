@@ -33,6 +33,7 @@ export default function Checkout({ isPending, requestedTimeline, onOwned }: Prop
   const price = useQuery(PRICE_QUERY);
   const [activeCall, setActiveCall] = useState<StoreCall>();
   const [failureMessage, setFailureMessage] = useState<string>();
+  const [isRestoreIncomplete, setRestoreIncomplete] = useState(false);
   useTimelineRequest(requestedTimeline);
 
   function showFailure(message: string) {
@@ -47,12 +48,14 @@ export default function Checkout({ isPending, requestedTimeline, onOwned }: Prop
       showFailure(describeError(t, error)),
     );
     setActiveCall(undefined);
+    setRestoreIncomplete(outcome === 'incomplete');
     if (outcome === 'none') showFailure(t('pack.outcome.none'));
     if (outcome === 'owned') onOwned();
   }
 
   function getStatusText() {
     if (activeCall) return t('pack.busy');
+    if (isRestoreIncomplete) return t('pack.outcome.incomplete');
     if (isPending) return t('pack.outcome.pending');
     return requestedTimeline && t('pack.requestedTimeline', { name: requestedTimeline.name });
   }

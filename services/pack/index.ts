@@ -96,7 +96,7 @@ export function createPack(core: Core): Pack {
     const outcome = await callStore().catch((error: unknown) => {
       throw localizeStoreError(error, failureKey);
     });
-    if (outcome !== 'cancelled') {
+    if (outcome !== 'cancelled' && outcome !== 'incomplete') {
       queryVersion++;
       await applyOwnership(outcome);
     }

@@ -3,7 +3,8 @@ import type { Stop } from './clock';
 /** `pending`: the store is waiting for a payment or a parent's approval. */
 export type Ownership = 'owned' | 'pending' | 'none';
 
-export type StoreOutcome = Ownership | 'cancelled';
+/** `incomplete`: a restore was cancelled or failed, and the store does not say which. */
+export type StoreOutcome = Ownership | 'cancelled' | 'incomplete';
 
 /** A store failure with a known cause. `blocked`: the device or account may not make purchases. */
 export class BillingError extends Error {

@@ -20,6 +20,7 @@ export const pack = {
     owned: 'The Expansion Pack is yours. Thank you!',
     pending: 'Your purchase is pending. The pack unlocks by itself once the store approves it.',
     none: 'No purchase was found for this store account.',
+    incomplete: "Restore didn't finish. You can try again at any time.",
   },
   buyFailed: "The purchase didn't go through. Check your payment method and try again.",
   unavailable: 'The store is unavailable. Check your connection and try again.',

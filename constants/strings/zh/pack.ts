@@ -23,6 +23,7 @@ export const pack: Translation<typeof english> = {
     owned: '你已拥有扩展包，谢谢支持！',
     pending: '购买正在处理中。商店批准后，扩展包会自动解锁。',
     none: '此商店账户没有购买记录。',
+    incomplete: '恢复购买未完成，可随时重试。',
   },
   buyFailed: '购买未能完成。请检查付款方式后重试。',
   unavailable: '商店暂时不可用。请检查网络后重试。',
