@@ -1,7 +1,6 @@
-import { useEffect, useRef, useState } from 'react';
-
 import { CancellationError, createTask, type Task } from '@/services/task';
 
+import { useRetainedRef, useRetainedState } from './use-retained-state';
 import { useServices } from './use-services';
 
 export interface TaskProgress {
@@ -29,21 +28,24 @@ async function getTaskResult<Value>(
   }
 }
 
-/** Runs one cancellable task at a time; pass `progress` to ProgressDialog. Unmounting cancels. */
-export function useTask() {
+/**
+ * Runs one cancellable task at a time; pass `progress` to ProgressDialog. Closing the screen cancels
+ * the task, and a recreated activity continues it. `name` must be unique within the screen.
+ */
+export function useTask(name: string) {
   const { lifecycle } = useServices().ports;
-  const [progress, setProgress] = useState<TaskProgress | null>(null);
-  const activeController = useRef<AbortController>(null);
-
-  useEffect(() => () => activeController.current?.abort(), []);
+  const [progress, setProgress] = useRetainedState<TaskProgress | null>(`progress:${name}`, null);
+  const controllerRef = useRetainedRef<AbortController>(`controller:${name}`, (controller) =>
+    controller.abort(),
+  );
 
   async function runTask<Value>(
     title: string,
     work: (task: Task) => Promise<Value>,
   ): Promise<TaskResult<Value>> {
-    activeController.current?.abort();
+    controllerRef.current?.abort();
     const controller = new AbortController();
-    activeController.current = controller;
+    controllerRef.current = controller;
 
     function onCancel() {
       controller.abort();
@@ -57,7 +59,7 @@ export function useTask() {
     const result = await lifecycle.runWithBackgroundTime(() =>
       lifecycle.runWithScreenOn(() => getTaskResult(work, task)),
     );
-    if (activeController.current === controller) setProgress(null);
+    if (controllerRef.current === controller) setProgress(null);
     return result;
   }
 

@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import Button from '@/components/ui/button';
@@ -13,6 +12,7 @@ import { MAX_BAR_TEXT_SCALE, SPACE } from '@/constants/tokens';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useLanguage } from '@/hooks/use-language';
+import { useRetainedState } from '@/hooks/use-retained-state';
 import { getDefaultSelection, type PreviewItem } from '@/services/import/preview';
 
 import CandidateRow from './candidate-row';
@@ -31,7 +31,10 @@ export default function PreviewStep({ onImport, ...summaryProps }: Props) {
   const { t } = useLanguage();
   const bottomInset = useBottomInset();
   const { preview } = summaryProps;
-  const [selectedIds, setSelectedIds] = useState(() => getDefaultSelection(preview));
+  const [selectedIds, setSelectedIds] = useRetainedState(
+    'importSelection',
+    getDefaultSelection(preview),
+  );
   const rows = buildPreviewRows(preview);
   const absentIds = preview.items
     .filter(({ status }) => status === 'new' || status === 'deleted')

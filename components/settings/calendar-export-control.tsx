@@ -11,7 +11,7 @@ export default function CalendarExportControl() {
   const { t } = useLanguage();
   const askConfirmation = useConfirm();
   const runAction = useAction();
-  const { progress, runTask } = useTask();
+  const { progress, runTask } = useTask('calendarExport');
 
   async function confirmAndExport(core: Core) {
     const isConfirmed = await askConfirmation({

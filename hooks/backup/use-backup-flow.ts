@@ -1,8 +1,7 @@
-import { useEffect, useRef, useState } from 'react';
-
 import { useAction } from '@/hooks/use-action';
 import { useLanguage } from '@/hooks/use-language';
 import { useNotice } from '@/hooks/use-notice';
+import { useRetainedRef, useRetainedState } from '@/hooks/use-retained-state';
 import { useServices } from '@/hooks/use-services';
 import { useTask } from '@/hooks/use-task';
 import { isUnreadableBackup } from '@/services/backup/errors';
@@ -21,10 +20,16 @@ export function useBackupFlow() {
   const { t } = useLanguage();
   const runAction = useAction();
   const showNotice = useNotice();
-  const { progress, runTask } = useTask();
-  const [message, setMessage] = useState<BackupMessage | null>(null);
-  const [importSummary, setImportSummary] = useState<ImportSummary | null>(null);
-  const pendingImport = useRef<PreparedImport>(null);
+  const { progress, runTask } = useTask('backup');
+  const [message, setMessage] = useRetainedState<BackupMessage | null>('backupMessage', null);
+  const [importSummary, setImportSummary] = useRetainedState<ImportSummary | null>(
+    'importSummary',
+    null,
+  );
+  const pendingImportRef = useRetainedRef<PreparedImport>(
+    'preparedImport',
+    (preparedImport) => void preparedImport.discard(),
+  );
 
   function showFailure(title: string, error: unknown) {
     playCue(services, 'error');
@@ -41,8 +46,8 @@ export function useBackupFlow() {
   });
 
   function takePendingImport() {
-    const preparedImport = pendingImport.current;
-    pendingImport.current = null;
+    const preparedImport = pendingImportRef.current;
+    pendingImportRef.current = null;
     setImportSummary(null);
     return preparedImport;
   }
@@ -53,7 +58,7 @@ export function useBackupFlow() {
     );
     if (result.status === 'failed') showFailure(t('backup.import.failed'), result.error);
     if (result.status !== 'completed') return;
-    pendingImport.current = result.value;
+    pendingImportRef.current = result.value;
     setImportSummary(result.value.summary);
   }
 
@@ -84,8 +89,6 @@ export function useBackupFlow() {
     setMessage(null);
     void inspectDocument(document);
   });
-
-  useEffect(() => () => void pendingImport.current?.discard(), []);
 
   return {
     progress,

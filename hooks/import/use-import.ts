@@ -1,9 +1,8 @@
-import { useEffect, useState } from 'react';
-
 import type { DateOrderQuestion, ParseOptions } from '@/domain/import/types';
 import { useAction } from '@/hooks/use-action';
 import { useLanguage } from '@/hooks/use-language';
 import { useNotice } from '@/hooks/use-notice';
+import { useRetainedRef, useRetainedState } from '@/hooks/use-retained-state';
 import { useServices } from '@/hooks/use-services';
 import { useTask } from '@/hooks/use-task';
 import { closeDocument, openDocument, pickDocument } from '@/services/documents';
@@ -30,13 +29,16 @@ export function useImport() {
   const { t } = useLanguage();
   const runAction = useAction();
   const showNotice = useNotice();
-  const { progress, runTask } = useTask();
-  const [state, setState] = useState<ImportState>({ step: 'start' });
-  const [openSource, setOpenSource] = useState<ByteSource | null>(null);
+  const { progress, runTask } = useTask('import');
+  const [state, setState] = useRetainedState<ImportState>('importState', { step: 'start' });
+  const sourceRef = useRetainedRef<ByteSource>('importSource', (source) =>
+    closeDocument(services, source),
+  );
 
-  useEffect(() => {
-    if (openSource) return () => closeDocument(services, openSource);
-  }, [services, openSource]);
+  function replaceSource(source: ByteSource | null) {
+    if (sourceRef.current) closeDocument(services, sourceRef.current);
+    sourceRef.current = source;
+  }
 
   async function loadPreview(readFile: (task: Task) => Promise<ImportFile>, options: ParseOptions) {
     const outcome = await runTask(t('importing.reading'), async (task) => {
@@ -57,7 +59,7 @@ export function useImport() {
     setState({ step: 'start' });
     await loadPreview(async (task) => {
       const source = await openDocument(services, document, task);
-      setOpenSource(source);
+      replaceSource(source);
       return readImportFile(document.name, source, task);
     }, {});
   }
@@ -68,7 +70,7 @@ export function useImport() {
     );
     if (outcome.status === 'completed') {
       playCue(services, 'save');
-      setOpenSource(null);
+      replaceSource(null);
       setState({ step: 'committed', result: outcome.value });
     } else if (outcome.status === 'failed') {
       playCue(services, 'error');

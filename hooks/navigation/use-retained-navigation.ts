@@ -30,7 +30,11 @@ export function useRetainedNavigation() {
 
   // A layout effect, so that its cleanup precedes those of the container and of `useRetainedValue`.
   useLayoutEffect(() => {
-    if (!initialState) store.getState().values.clear();
+    if (!initialState) {
+      const { values } = store.getState();
+      values.forEach(({ dispose }) => dispose());
+      values.clear();
+    }
     store.setState({ isNavigationMounted: true });
     return () => {
       const rootState = container.isReady() ? container.getRootState() : initialState;

@@ -1,7 +1,8 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect } from 'react';
 
 import { useLanguage } from '@/hooks/use-language';
 import { useNotice } from '@/hooks/use-notice';
+import { useRetainedRef, useRetainedState } from '@/hooks/use-retained-state';
 import { useServices } from '@/hooks/use-services';
 import { useTask } from '@/hooks/use-task';
 import type { NewPhoto } from '@/services/photos';
@@ -9,34 +10,39 @@ import { copyPictures, pickPhotos } from '@/services/photos/pick';
 
 import { usePhotoAccessPrompt } from './use-photo-access-prompt';
 
+interface PendingPick {
+  readonly result: Promise<boolean>;
+  /** Aborted when the editor closes. */
+  readonly controller: AbortController;
+}
+
 /**
  * Passes each picked photo to `onPhoto` once it is stored. The system's picker closes first and
- * fetches the originals afterwards, so the editor is usable while `isLoading`.
+ * fetches the originals afterwards, so the editor is usable while `isLoading`. A pick outlives a
+ * recreated activity, so `onPhoto` must write to retained state.
  */
 export function usePhotoPicker(onPhoto: (photo: NewPhoto) => void) {
   const { t } = useLanguage();
   const services = useServices();
   const showNotice = useNotice();
   const promptForAccess = usePhotoAccessPrompt();
-  const { progress, runTask } = useTask();
-  const [isLoading, setLoading] = useState(false);
-  const [percent, setPercent] = useState(0);
-  const pendingPick = useRef<Promise<boolean>>(null);
-  const isMounted = useRef(false);
+  const { progress, runTask } = useTask('photoWait');
+  const [isLoading, setLoading] = useRetainedState('isPhotoLoading', false);
+  const [percent, setPercent] = useRetainedState('photoPercent', 0);
+  const pendingPickRef = useRetainedRef<PendingPick>('pendingPick', ({ controller }) =>
+    controller.abort(),
+  );
 
-  useEffect(() => {
-    isMounted.current = true;
-    return () => {
-      isMounted.current = false;
-    };
-  }, []);
+  // A Save that began in a destroyed activity could not close the new editor, so its wait ends.
+  const cancelWait = progress?.onCancel;
+  useEffect(() => cancelWait, [cancelWait]);
 
   function reportFailure(error: unknown) {
     services.events.emit('problem', { title: 'photo.unreadable', error });
   }
 
   /** Resolves to whether every picked photo was added. */
-  async function addPhotos(maxCount: number): Promise<boolean> {
+  async function addPhotos(maxCount: number, signal: AbortSignal): Promise<boolean> {
     const uris = await pickPhotos(services, maxCount);
     if (uris === 'denied') {
       await promptForAccess();
@@ -45,7 +51,7 @@ export function usePhotoPicker(onPhoto: (photo: NewPhoto) => void) {
     const addedIds: string[] = [];
     const lateIds: string[] = [];
     const { leftOut, failures } = await copyPictures(services, uris, maxCount, (photo) => {
-      if (!isMounted.current) {
+      if (signal.aborted) {
         lateIds.push(photo.id);
         return;
       }
@@ -63,21 +69,23 @@ export function usePhotoPicker(onPhoto: (photo: NewPhoto) => void) {
   }
 
   async function pick(maxCount: number): Promise<void> {
-    if (pendingPick.current) return;
+    if (pendingPickRef.current) return;
     setLoading(true);
     setPercent(0);
-    pendingPick.current = addPhotos(maxCount).catch((error: unknown) => {
+    const controller = new AbortController();
+    const result = addPhotos(maxCount, controller.signal).catch((error: unknown) => {
       reportFailure(error);
       return false;
     });
-    await pendingPick.current;
-    pendingPick.current = null;
+    pendingPickRef.current = { result, controller };
+    await result;
+    pendingPickRef.current = null;
     setLoading(false);
   }
 
   /** Await before saving. False if the user cancels the wait, or a photo could not be added. */
   async function waitForPhotos(): Promise<boolean> {
-    const operation = pendingPick.current;
+    const operation = pendingPickRef.current?.result;
     if (!operation) return true;
     const result = await runTask(t('photo.adding'), (task) => task.waitFor(operation));
     return result.status === 'completed' && result.value;

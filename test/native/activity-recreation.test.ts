@@ -1,5 +1,10 @@
+import { readFileSync } from 'node:fs';
+
+import { buildJournal, buildVCard, buildZip } from '@/test/import/fixtures';
+
 import { installApp, launchApp } from './rig';
-import { readPhotoFiles } from './support';
+import { encodeImage } from './rig/doubles/image-file';
+import { listScratchFiles, readPhotoFiles } from './support';
 
 const seed = {
   days: [{ id: 'trip', title: 'Trip', date: '2027-01-17' }],
@@ -7,6 +12,18 @@ const seed = {
   entries: [{ id: 'picnic', date: '2026-06-01', text: 'Picnic' }],
   goals: [{ id: 'read', title: 'Read' }],
 };
+
+const BACKUP = {
+  name: 'a.daymark',
+  content: readFileSync('test/fixtures/version-1/backup.daymark'),
+};
+
+async function previewImport(content) {
+  const app = await launchApp('android', 'import');
+  app.device.documents.selection = { name: 'export', content };
+  app.tap('Choose a file');
+  return app;
+}
 
 describe('when Android recreates the activity', () => {
   test.each([
@@ -55,6 +72,71 @@ describe('when Android recreates the activity', () => {
     const photoRows = app.device.sqlite.query('SELECT id FROM photos');
     expect(photoRows).toHaveLength(1);
     expect(Object.keys(readPhotoFiles(app))).toEqual([expect.stringContaining(photoRows[0].id)]);
+  });
+
+  describe.each([
+    ['days/trip/edit', /^Cover/],
+    ['entries/picnic/edit', /^Add photos/],
+  ])('in %s', (link, pickerLabel) => {
+    let app;
+    beforeEach(async () => {
+      app = await launchApp('android', link, { seed });
+      Object.assign(app.device.photoLibrary, { selection: [{}], fetchDelayMs: 8000 });
+    });
+
+    test('Save waits for a photo that is still loading', () => {
+      app.tap(pickerLabel);
+      app.tap('Save');
+      app.recreateActivity();
+      app.tap('Save');
+      app.wait(8000);
+      expect(app.device.sqlite.query('SELECT * FROM photo_references')).toHaveLength(1);
+      expect(app).not.toShow('Save');
+    });
+
+    test('the lost result of an open picker is reported', () => {
+      app.touchAt(app.reveal(pickerLabel));
+      app.wait(100);
+      app.recreateActivity();
+      expect(app).toShow(/^A photo couldn't be added/);
+      expect(app).not.toShow(/Loading from your library/);
+    });
+  });
+
+  test('an import preview keeps its selection', async () => {
+    const app = await previewImport(
+      buildVCard('FN:Ann', 'BDAY:--0117') + buildVCard('FN:Bo', 'BDAY:--0509'),
+    );
+    app.tap(/^Bo's birthday/);
+    app.recreateActivity();
+    app.tap('Import');
+    expect(app).toShow('1 Day');
+  });
+
+  test("an import preview can still read its file's photos", async () => {
+    const zip = await buildZip({
+      'Travel.json': buildJournal({ text: 'At the lake', photos: [{ md5: 'aa' }] }),
+      'photos/aa.jpeg': encodeImage(),
+    });
+    const app = await previewImport(zip);
+    app.recreateActivity();
+    app.tap('Import');
+    expect(app).toShow(/1 memory · 1 photo/);
+  });
+
+  test("closing a restored import preview deletes the file's copy", async () => {
+    const app = await previewImport(buildVCard('FN:Ann', 'BDAY:--0117'));
+    app.recreateActivity();
+    app.goBack();
+    expect(listScratchFiles(app)).toEqual([]);
+  });
+
+  test('a backup can still be confirmed', async () => {
+    const app = await installApp('android');
+    app.openFile(BACKUP);
+    app.recreateActivity();
+    app.tap('Import');
+    expect(app.device.sqlite.query('SELECT id FROM days')).not.toEqual([]);
   });
 
   test('a dialog stays open with its typed text', async () => {
@@ -111,6 +193,13 @@ describe('when Android starts a new activity in a running process', () => {
     app.tap(/^Goals/);
     app.restartActivity('days/trip');
     expect(app.readTexts()).toContain('Next occurrence');
+  });
+
+  test('its launch file is opened', async () => {
+    const app = await launchApp('android');
+    app.restartActivity(app.device.documents.provideDocument(BACKUP));
+    app.tap('Import');
+    expect(app.device.sqlite.query('SELECT id FROM days')).not.toEqual([]);
   });
 
   test('a dialog does not get the text typed in the previous activity', async () => {

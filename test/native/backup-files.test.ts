@@ -1,13 +1,12 @@
 import { readFileSync } from 'node:fs';
 
 import { describeEachPlatform, launchApp } from './rig';
+import { listScratchFiles } from './support';
 
 const BACKUP = {
   name: 'My backup.daymark',
   content: readFileSync('test/fixtures/version-1/backup.daymark'),
 };
-
-const listScratchFiles = ({ device: { disk } }) => disk.list(`${disk.cacheDirectory}scratch/`);
 
 describeEachPlatform((platform) => {
   let app;
@@ -33,6 +32,12 @@ describeEachPlatform((platform) => {
     app.tap('Export Backup');
     app.tap('Export Backup');
     expect(documents.readSavedFiles()).toHaveLength(2);
+  });
+
+  test('a double tap exports one backup', () => {
+    app.doubleTap('Export Backup', { intervalMs: 100 });
+    expect(documents.directoryPickerCount).toBe(1);
+    expect(documents.readSavedFiles()).toHaveLength(1);
   });
 
   test('cancelling the directory picker changes nothing', () => {
@@ -99,4 +104,15 @@ describeEachPlatform((platform) => {
     app.tap('Import Backup');
     expect(app.readTexts()).toEqual(initialTexts);
   });
+});
+
+test('android: a copy that fails midway is deleted, and earlier backups are kept', async () => {
+  const app = await launchApp('android', 'backup');
+  const { documents } = app.device;
+  app.tap('Export Backup');
+  const earlierFiles = documents.readSavedFiles();
+  documents.isDirectoryFull = true;
+  app.tap('Export Backup');
+  expect(app).toShow("The backup couldn't be made");
+  expect(documents.readSavedFiles()).toEqual(earlierFiles);
 });

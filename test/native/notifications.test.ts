@@ -34,6 +34,11 @@ describeEachPlatform((platform) => {
     expect(app.readTexts()).toContain(OPEN_SETTINGS);
   });
 
+  test('nothing is scheduled without the permission', async () => {
+    const app = await answerFirstPrompt('denied');
+    expect(app.device.notifications.listPending()).toEqual([]);
+  });
+
   test('a reminder appears with its sound while the app is open', async () => {
     const app = await launchWithTea(platform);
     app.skipTo(TEA.targetAt);
@@ -97,6 +102,14 @@ describe('android', () => {
 
   test("a Moment's channel has its sound", async () => {
     expect(getPendingChannel(await launchWithTea('android')).sound).toBe('moment_bell.wav');
+  });
+
+  test('a group summary does not prevent dismissing a reminder', async () => {
+    const app = await deliverGoalReminder('android');
+    app.device.notifications.presentGroupSummary();
+    app.open('goals');
+    app.tap('Check in: Read');
+    expect(app.device.notifications.listPresented()).toMatchObject([{ identifier: 'summary' }]);
   });
 
   test('a channel is renamed when the language changes', async () => {

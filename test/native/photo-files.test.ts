@@ -1,6 +1,8 @@
-import { describeEachPlatform, launchApp } from './rig';
+import { describeEachPlatform, installApp, launchApp } from './rig';
 import { decodeImage } from './rig/doubles/image-file';
 import { readPhotoFiles } from './support';
+
+const seed = { days: [{ id: 'trip', title: 'Trip', date: '2027-01-17' }] };
 
 const readPhoto = (app) => decodeImage(Object.values(readPhotoFiles(app))[0]);
 
@@ -39,6 +41,11 @@ describeEachPlatform((platform) => {
     expect(disk.list(`${disk.cacheDirectory}ImagePicker/`)).toEqual([]);
   });
 
+  test('releases every bitmap', async () => {
+    const { bitmaps } = (await addPhoto({})).device.images;
+    expect(new Set(bitmaps.map(({ isReleased }) => isReleased))).toEqual(new Set([true]));
+  });
+
   test('remakes a thumbnail after the system has purged the cache', async () => {
     const app = await addPhoto({ subject: 'lake' });
     app.device.disk.remove(app.device.disk.cacheDirectory);
@@ -47,10 +54,37 @@ describeEachPlatform((platform) => {
   });
 
   test('Save to Photos never asks for read access', async () => {
-    const seed = { days: [{ id: 'trip', title: 'Trip', date: '2027-01-17' }] };
     const app = await launchApp(platform, 'studio/day/trip', { seed });
     app.tap('Save to Photos');
     const { permissionRequests } = app.device.photoLibrary;
     expect(permissionRequests).toEqual(platform === 'ios' ? [{ writeOnly: true }] : []);
   });
+});
+
+describe('android', () => {
+  test("never deletes a provider's original", async () => {
+    const providerUri = 'content://com.example.files/lake';
+    const app = await launchApp('android', 'entries/new');
+    Object.assign(app.device.photoLibrary, { selection: [{ subject: 'lake' }], providerUri });
+    app.tap(/^Add photos/);
+    expect(readPhoto(app).subject).toBe('lake');
+    expect(app.device.disk.exists(providerUri)).toBe(true);
+  });
+
+  test.each([
+    { canSave: true, savedCount: 1 },
+    { canSave: false, savedCount: 0 },
+  ])(
+    'Android 10 asks for write access, and saves $savedCount images if the answer is $canSave',
+    async ({ canSave, savedCount }) => {
+      const app = await installApp('android', { seed });
+      const { photoLibrary, system } = app.device;
+      system.androidApiLevel = 29;
+      photoLibrary.canSave = canSave;
+      app.open('studio/day/trip');
+      app.tap('Save to Photos');
+      expect(photoLibrary.permissionRequests).toEqual([{ writeOnly: true }]);
+      expect(photoLibrary.savedImages).toHaveLength(savedCount);
+    },
+  );
 });

@@ -46,3 +46,17 @@ describeEachPlatform((platform) => {
     expect(listPlayedSounds(app)).toEqual(['paper_undo']);
   });
 });
+
+test('a repeated effect reuses its player', async () => {
+  const app = await launchApp('android', 'goals', { seed });
+  app.tap('Check in: Read');
+  app.tap('Check in: Run');
+  expect(listPlayedSounds(app)).toEqual(['paper_check', 'paper_check']);
+  expect(app.device.speaker.playerCount).toBe(1);
+});
+
+test('a refused Save plays the error haptic', async () => {
+  const app = await launchApp('ios', 'goals/new');
+  app.tap('Save');
+  expect(app.device.speaker.playedHaptics).toEqual(['error']);
+});

@@ -17,6 +17,9 @@ export function readPhotoFiles({ device: { disk } }) {
   return Object.fromEntries(names.map((name) => [name, disk.read(directory + name)]));
 }
 
+export const listScratchFiles = ({ device: { disk } }) =>
+  disk.list(`${disk.cacheDirectory}scratch/`);
+
 export const DEFAULT_TIMELINE_LINK = `timeline/${DEFAULT_TIMELINE_ID}`;
 
 /** The tab bar is last in tree order. Its role differs between the platforms. */

@@ -27,6 +27,7 @@ export function createDocumentsDouble({ disk, lifecycle, platform }) {
   }
 
   function pickDirectory() {
+    documents.directoryPickerCount++;
     if (documents.cancelsDirectoryPicker) throw createCodedError(CANCELLATION_CODES[platform]);
     return { uri: directoryUri };
   }
@@ -45,7 +46,10 @@ export function createDocumentsDouble({ disk, lifecycle, platform }) {
     /** The directory that the user picks, unless `cancelsDirectoryPicker`. */
     directoryUri,
     cancelsDirectoryPicker: false,
-    pickDirectory: () => lifecycle.presentSystemSheet(pickDirectory),
+    directoryPickerCount: 0,
+    /** The directory's volume fills up during a copy. */
+    isDirectoryFull: false,
+    pickDirectory: () => lifecycle.presentSystemSheet(pickDirectory, { usesResultRegistry: true }),
     /** The `{ name, content }` of each file in that directory. */
     readSavedFiles: () =>
       disk.list(directoryUri).map((name) => ({ name, content: disk.read(directoryUri + name) })),

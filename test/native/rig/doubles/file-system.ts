@@ -71,6 +71,11 @@ export function createFileSystemDouble({ disk, documents }) {
       },
       move(file, destination, options) {
         const uri = resolveDestination(file, destination, options);
+        if (documents.isDirectoryFull && uri.startsWith('content:')) {
+          // `DestinationSink.SAF` does not delete the document that it created.
+          disk.write(uri, disk.read(file.uri).subarray(0, 1));
+          throw createCodedError('ERR_UNEXPECTED', 'ENOSPC (No space left on device)');
+        }
         fs.renameSync(toPath(file.uri), toPath(uri));
         file.uri = uri;
       },

@@ -38,7 +38,7 @@ const encodeJpeg = (image, matte) =>
 const DEFAULT_MATTES = { ios: 'white', android: 'black' };
 
 /** expo-image-manipulator and modules/jpeg-encoder. A context keeps its transformations. */
-function installManipulator(runtime, { disk, platform }) {
+function installManipulator(runtime, { disk, platform }, bitmaps) {
   const imageClass = {
     properties: { width: ({ width }) => width, height: ({ height }) => height },
     asyncFunctions: {
@@ -60,7 +60,9 @@ function installManipulator(runtime, { disk, platform }) {
     asyncFunctions: {
       renderAsync({ image, uri }) {
         if (!image) throw createCodedError('ERR_IMAGE_LOADING_FAILED', `Could not load ${uri}`);
-        return runtime.createSharedObject('ImageRef', imageClass, { ...image });
+        const bitmap = { ...image };
+        bitmaps.push(bitmap);
+        return runtime.createSharedObject('ImageRef', imageClass, bitmap);
       },
     },
   };
@@ -68,6 +70,7 @@ function installManipulator(runtime, { disk, platform }) {
     functions: {
       manipulate(uri) {
         const context = { uri, image: readImage(disk, uri) };
+        bitmaps.push(context);
         context.sharedObject = runtime.createSharedObject('Context', contextClass, context);
         return context.sharedObject;
       },
@@ -105,11 +108,14 @@ function installViewShot({ views, ...runtime }, display) {
 
 /** The libraries that draw, decode and capture images, and those that load fonts and assets. */
 export function createImagesDouble(device) {
+  const bitmaps = [];
   return {
+    /** The native state of each manipulator context and rendered image. */
+    bitmaps,
     install(runtime) {
       const loadedFonts = [];
       installImageView(runtime, device.disk);
-      installManipulator(runtime, device);
+      installManipulator(runtime, device, bitmaps);
       installViewShot(runtime, device.display);
       runtime.defineExpoModule('ExpoLinearGradient', { absent: ['ViewPrototypes'] });
       runtime.defineExpoView('ExpoLinearGradient', { props: ['colors'] });

@@ -48,10 +48,13 @@ export function createLifecycleDouble(device) {
 
     /**
      * The result of a picker or share sheet, which arrives `resultDelayMs` after it closes. On
-     * Android it is another activity, so the app is in the background meanwhile.
+     * Android it is another activity, so the app is in the background meanwhile. With
+     * `usesResultRegistry`, the result is dropped if the app's activity was destroyed behind it
+     * (`AppContextActivityResultRegistry.kt`).
      */
-    presentSystemSheet: (getResult, resultDelayMs = 0) =>
+    presentSystemSheet: (getResult, { resultDelayMs = 0, usesResultRegistry = false } = {}) =>
       settleLater((resolve, reject) => {
+        const { rootTag } = device;
         function settle() {
           try {
             resolve(getResult());
@@ -62,6 +65,7 @@ export function createLifecycleDouble(device) {
         if (platform === 'android') setState('background');
         loop.schedule(() => {
           setState('active');
+          if (usesResultRegistry && device.rootTag !== rootTag) return;
           loop.schedule(settle, resultDelayMs);
         }, SYSTEM_SHEET_MS);
       }),

@@ -20,7 +20,7 @@ export function createLinkingDouble(device) {
       runtime.defineExpoModule('ExpoLinking', {});
       runtime.defineExpoModule('ActivityLaunch', {
         platform: 'android',
-        functions: { getLaunchKind: () => linking.launchKind },
+        functions: { getLaunchKind: () => linking.launchKind, getActivityId: () => device.rootTag },
       });
       // `requireOptionalNativeModule` also looks for a TurboModule, which iOS must report as absent.
       runtime.defineTurboModule('ActivityLaunch', { platform: 'android' });

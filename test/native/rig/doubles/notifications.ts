@@ -142,6 +142,9 @@ export function createNotificationsDouble(device) {
     listPending: () =>
       [...pending.values()].sort((a, b) => a.fireAt - b.fireAt).map(describeRequest),
 
+    /** Android adds a summary, without the app's data, when it groups notifications. */
+    presentGroupSummary: () => present({ identifier: 'summary', content: {}, fireAt: loop.now() }),
+
     /** Records a tap on the presented notification with `title`, or on one of its actions. */
     respond(title, actionIdentifier = DEFAULT_ACTION) {
       const request = [...presented.values()].find(({ content }) => content.title === title);

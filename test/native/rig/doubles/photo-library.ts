@@ -9,7 +9,11 @@ export function createPhotoLibraryDouble({ disk, lifecycle, platform }) {
     const assets = photoLibrary.selection.slice(0, limit).map((description) => {
       const bytes = encodeImage(description);
       const { width, height } = decodeImage(bytes);
-      return { uri: disk.writeCacheFile('ImagePicker', 'heic', bytes), width, height };
+      const { providerUri } = photoLibrary;
+      const uri = providerUri
+        ? disk.write(providerUri, bytes)
+        : disk.writeCacheFile('ImagePicker', 'heic', bytes);
+      return { uri, width, height };
     });
     return assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
   }
@@ -36,6 +40,8 @@ export function createPhotoLibraryDouble({ disk, lifecycle, platform }) {
     /** The picker closes first, and fetches the originals afterwards. */
     fetchDelayMs: 0,
     canFetch: true,
+    /** Android returns the provider's own URI, not a copy, for a file of unknown type. */
+    providerUri: null,
     /** Android only: the `selection` was made while the app's process was dead. */
     hasPendingResult: false,
     canSave: true,
@@ -46,7 +52,10 @@ export function createPhotoLibraryDouble({ disk, lifecycle, platform }) {
       runtime.defineExpoModule('ExponentImagePicker', {
         asyncFunctions: {
           launchImageLibraryAsync: (options) =>
-            lifecycle.presentSystemSheet(() => copySelection(options), photoLibrary.fetchDelayMs),
+            lifecycle.presentSystemSheet(() => copySelection(options), {
+              resultDelayMs: photoLibrary.fetchDelayMs,
+              usesResultRegistry: true,
+            }),
           ...(platform === 'android' && { getPendingResultAsync: takePendingResult }),
         },
         absent: ['getPendingResultAsync'],

@@ -9,7 +9,10 @@ export function createSpeakerDouble({ platform }) {
   const recordHaptic = (name) => void speaker.playedHaptics.push(name);
 
   const playerClass = {
-    construct: (source) => ({ source }),
+    construct(source) {
+      speaker.playerCount++;
+      return { source };
+    },
     functions: {
       ...ignoreCalls('replace'),
       pause: (player) => void unpausedPlayers.delete(player),
@@ -36,6 +39,7 @@ export function createSpeakerDouble({ platform }) {
     playedUris: [],
     /** `selection`, an impact style or a notification type. */
     playedHaptics: [],
+    playerCount: 0,
     getAudioMode: () => audioMode,
     /** The sounds that were started and not paused since. */
     listUnpausedUris: () => [...unpausedPlayers].map(({ source }) => source.uri),

@@ -14,7 +14,7 @@ const PLATFORM_CONSTANTS = {
     interfaceIdiom: 'phone',
     forceTouchAvailable: false,
   },
-  android: { Version: 35, Release: '15', uiMode: 'normal' },
+  android: { Release: '15', uiMode: 'normal' },
 };
 const SCRIPT_URLS = { ios: 'file:///app/main.jsbundle', android: 'assets://index.android.bundle' };
 /** The flags that JavaScript reads. Each is false in `ReactNativeFeatureFlagsDefaults.h`. */
@@ -30,11 +30,12 @@ const DISABLED_FEATURE_FLAGS = [
   'shouldPressibilityUseW3CPointerEventsForHover',
 ];
 
-function installReactNativeModules(runtime) {
+function installReactNativeModules(runtime, { androidApiLevel }) {
   const { platform } = runtime;
   runtime.defineTurboModule('PlatformConstants', {
     constants: {
       ...PLATFORM_CONSTANTS[platform],
+      ...(platform === 'android' && { Version: androidApiLevel }),
       isTesting: false,
       reactNativeVersion: { major: 0, minor: 86, patch: 3 },
     },
@@ -66,6 +67,7 @@ export function createSystemDouble(device) {
     uuidV4({ random: createHash('md5').update(`${device.name} ${uuidCount++}`).digest() });
 
   const system = {
+    androidApiLevel: 35,
     zone: 'Europe/London',
     locale: { languageTag: 'en-GB', regionCode: 'GB' },
     calendar: { firstWeekday: 2, uses24hourClock: true },
@@ -74,7 +76,7 @@ export function createSystemDouble(device) {
       device.runtime?.emitModuleEvent('DeviceZone', 'onClockChange');
     },
     install(runtime) {
-      installReactNativeModules(runtime);
+      installReactNativeModules(runtime, system);
       runtime.realm.global.expo.uuidv4 = createUuid;
       runtime.defineExpoModule('ExpoCrypto', { functions: { randomUUID: createUuid } });
       runtime.defineExpoModule('ExpoCryptoAES', { classes: { EncryptionKey: {}, SealedData: {} } });

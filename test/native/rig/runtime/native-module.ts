@@ -49,6 +49,7 @@ export function createModuleBuilder(runtime, SharedObject) {
   // `SharedObject.cpp` detaches the native state, so any later native use of the object fails.
   SharedObject.prototype.release = function () {
     releasedObjects.add(this);
+    if (nativeStates.has(this)) nativeStates.get(this).isReleased = true;
   };
 
   function getNativeState(object) {
