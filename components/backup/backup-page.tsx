@@ -2,6 +2,7 @@ import ProgressDialog from '@/components/ui/dialog/progress-dialog';
 import ImportLink from '@/components/ui/list/import-link';
 import ScrollScreen from '@/components/ui/screen/scroll-screen';
 import { useBackupFlow } from '@/hooks/backup/use-backup-flow';
+import { useLockSession, useRelockOnUnmount } from '@/hooks/lock/use-lock-session';
 import { useLanguage } from '@/hooks/use-language';
 
 import ExportCard from './export-card';
@@ -12,6 +13,9 @@ import MessageDialog from './message-dialog';
 export default function BackupPage() {
   const { t } = useLanguage();
   const flow = useBackupFlow();
+  // The preview can unlock the Archive to name archived items.
+  useLockSession();
+  useRelockOnUnmount();
   return (
     <ScrollScreen title={t('backup.title')}>
       <ExportCard onExport={flow.startExport} onShare={flow.startShare} />

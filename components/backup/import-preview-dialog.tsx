@@ -16,6 +16,8 @@ import type { ImportSummary } from '@/services/backup/import';
 import type { ChangeCounts } from '@/services/backup/merge-records';
 import type { TextKey, Translate } from '@/services/language/translate';
 
+import ReplacedItemList from './replaced-item-list';
+
 const KIND_LABELS: Record<BackupKind, TextKey> = {
   day: 'kindsPlural.day',
   moment: 'kindsPlural.moment',
@@ -74,6 +76,7 @@ export default function ImportPreviewDialog({ summary, onConfirm, onCancel }: Pr
           </Ruled>
         ))}
       </Lines>
+      {summary.replacedItems.length > 0 && <ReplacedItemList items={summary.replacedItems} />}
       <Text variant="small" tone="muted">
         {t(enablesArchiveLock ? 'backup.preview.footnoteWithLock' : 'backup.preview.footnote')}
       </Text>

@@ -30,6 +30,7 @@ export type BackupRecords = { readonly [K in BackupKind]: readonly RecordOf<K>[]
 
 /** The validated content of data.json. */
 export interface BackupData {
+  readonly version: number;
   readonly exportedAt: string | null;
   readonly records: BackupRecords;
   readonly settings: Partial<Settings>;

@@ -1,13 +1,15 @@
 // Converts between stored records and their form in data.json. Nothing here validates.
 import { isIsoDate } from '@/domain/calendar/iso-date';
 import { isoInstant } from '@/domain/calendar/local-time';
-import type { JsonObject } from '@/domain/json';
+import { isJsonObject, isNestedTooDeeply, type JsonObject } from '@/domain/json';
 import { toLunar } from '@/domain/lunar/lunar-date';
 import { checkInId, DEFAULT_TIMELINE_ID } from '@/domain/records/ids';
-import { isItemKind } from '@/domain/records/kinds';
-import { upgradeRecord } from '@/domain/records/upgrade';
+import { isItemKind, type RecordOf } from '@/domain/records/kinds';
+import { getVersion2Defaults, upgradeRecord } from '@/domain/records/upgrade';
 
 import type { BackupKind, BackupRecords } from './format';
+import { compactHistory, expandHistory } from './history-mapping';
+import { getOptionalFieldDefaults, omitDefaults } from './optional-fields';
 
 /** The `updatedBy` of an imported record that names no device. */
 const UNKNOWN_DEVICE_ID = 'backup';
@@ -33,7 +35,6 @@ function applyDefaults(record: JsonObject, defaults: JsonObject): void {
 
 function normalizeItem(item: JsonObject): void {
   const { state, updatedAt } = item;
-  item.stateAt ??= updatedAt;
   if (state === 'trashed') applyDefaults(item, { trashedAt: updatedAt, trashedFrom: 'active' });
   else Object.assign(item, { trashedAt: null, trashedFrom: null, copyOf: null });
 }
@@ -41,15 +42,7 @@ function normalizeItem(item: JsonObject): void {
 function normalizeDay(day: JsonObject): void {
   const { date, isLunar } = day;
   const lunarDate = isLunar && typeof date === 'string' && isIsoDate(date) ? toLunar(date) : null;
-  applyDefaults(day, {
-    lunarMonth: lunarDate?.month ?? null,
-    lunarDay: lunarDate?.day ?? null,
-    categoryId: null,
-    coverImageId: null,
-    note: null,
-    yearKnown: true,
-    remindMilestones: false,
-  });
+  if (lunarDate) applyDefaults(day, { lunarMonth: lunarDate.month, lunarDay: lunarDate.day });
 }
 
 function normalizeCheckIn(checkIn: JsonObject): void {
@@ -60,7 +53,6 @@ function normalizeCheckIn(checkIn: JsonObject): void {
 function normalizeCardStyle(cardStyle: JsonObject): void {
   cardStyle.id = cardStyle.itemId;
   delete cardStyle.itemId;
-  cardStyle.backdrop ??= null;
   if (typeof cardStyle.layout === 'string') cardStyle.layout = cardStyle.layout.toLowerCase();
 }
 
@@ -72,8 +64,6 @@ function normalizePhoto(photo: JsonObject): void {
 
 const NORMALIZERS: { [K in BackupKind]?: (record: JsonObject) => void } = {
   day: normalizeDay,
-  moment: (moment) => applyDefaults(moment, { note: null, startedAt: moment.updatedAt }),
-  goal: (goal) => applyDefaults(goal, { reminderTime: null, sortIndex: 0 }),
   photo: normalizePhoto,
   checkIn: normalizeCheckIn,
   cardStyle: normalizeCardStyle,
@@ -99,15 +89,36 @@ export function normalizeRecord(
     updatedAt: record.createdAt ?? defaultUpdatedAt,
     updatedBy: UNKNOWN_DEVICE_ID,
   });
+  applyDefaults(record, getOptionalFieldDefaults(kind, record));
+  if (isJsonObject(record.history)) record.history = expandHistory(record.history, record);
   if (isItemKind(kind)) normalizeItem(record);
   NORMALIZERS[kind]?.(record);
   return upgradeRecord(kind, version, record);
 }
 
-export function serializeRecord(kind: BackupKind, record: Readonly<JsonObject>): string {
-  if (kind !== 'cardStyle') return JSON.stringify(record);
-  const { id, ...fields } = record;
-  return JSON.stringify({ itemId: id, ...fields });
+/** `normalizeRecord` recomputes these. */
+const DERIVED_FIELDS: { [K in BackupKind]?: readonly string[] } = {
+  photo: ['localUri', 'cloudAssetRef'],
+  checkIn: ['id'],
+  cardStyle: ['id'],
+};
+
+/** The form of `record` in data.json, without the fields that `normalizeRecord` fills in. */
+export function compactRecord(kind: BackupKind, record: RecordOf<BackupKind>): JsonObject {
+  // Version 1 stored unknown fields of any depth, which import refuses.
+  const fields: JsonObject = Object.fromEntries(
+    Object.entries(record).filter(
+      ([name, value]) => !DERIVED_FIELDS[kind]?.includes(name) && !isNestedTooDeeply(value),
+    ),
+  );
+  if (kind === 'cardStyle') fields.itemId = record.id;
+  if (record.history) fields.history = compactHistory(record.history, record);
+  return omitDefaults(fields, {
+    history: null,
+    updatedAt: fields.createdAt,
+    ...getOptionalFieldDefaults(kind, record),
+    ...getVersion2Defaults(kind, record),
+  });
 }
 
 /** Every device already has the Default Timeline, so the file's only contributes its entries. */

@@ -53,6 +53,13 @@ function getDefaults(kind: Kind, record: Fields): Fields {
   }
 }
 
+/** The fields that version 2 added to `kind`, each with its default for `record`. */
+export function getVersion2Defaults(kind: Kind, record: Fields): Fields {
+  const defaults = getDefaults(kind, record);
+  const names: readonly string[] = FIELDS_SINCE_VERSION_2[kind] ?? [];
+  return Object.fromEntries(names.map((name) => [name, defaults[name]]));
+}
+
 /** SQLite stores an unpaired surrogate as three invalid bytes, which read back as three characters. */
 export function repairStrings<Value extends Fields>(record: Value): Value {
   const repaired: JsonObject = { ...record };

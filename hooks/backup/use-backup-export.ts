@@ -36,14 +36,24 @@ export function useBackupExport({ runTask, showMessage, showFailure }: Options) 
     return result.status === 'completed' ? result.value : null;
   }
 
-  async function recordExport({ exportedAt, missingPhotoCount }: ExportResult) {
+  async function recordExport({ exportedAt, missingPhotoCount, invalidRecordCount }: ExportResult) {
     await saveLastExportTime(services, exportedAt);
     lastExportStore(services).setState({ exportedAt });
-    if (missingPhotoCount === 0) return;
-    showMessage({
-      title: t('backup.export.missingPhotos', { count: missingPhotoCount }),
-      body: t('backup.export.missingPhotosAdvice'),
-    });
+    const warnings: string[] = [];
+    if (invalidRecordCount > 0) {
+      warnings.push(
+        t('backup.export.invalidRecords', { count: invalidRecordCount }),
+        t('backup.export.invalidRecordsAdvice'),
+      );
+    }
+    if (missingPhotoCount > 0) {
+      warnings.push(
+        t('backup.export.missingPhotos', { count: missingPhotoCount }),
+        t('backup.export.missingPhotosAdvice'),
+      );
+    }
+    const [title, ...paragraphs] = warnings;
+    if (title) showMessage({ title, body: paragraphs.join('\n\n') });
   }
 
   async function exportToDirectory() {

@@ -79,7 +79,8 @@ export function useImport() {
   }
 
   async function undoResult(result: ImportResult) {
-    if (!(await runAction(() => undoImport(services, result), 'undo'))) return;
+    if (!(await undoImport(services, result))) return;
+    playCue(services, 'undo');
     showNotice({ message: t('importing.undone') });
     setState({ step: 'start' });
   }
@@ -88,7 +89,7 @@ export function useImport() {
     state,
     progress,
     importItems,
-    undoResult,
+    undoResult: (result: ImportResult) => runAction(() => undoResult(result)),
     chooseFile: () => runAction(pickAndPreview),
     applyOptions: (file: ImportFile, options: ParseOptions) =>
       loadPreview(async () => file, options),

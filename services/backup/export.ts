@@ -23,6 +23,7 @@ const FILE_EXTENSION = '.daymark';
 export interface ExportResult {
   readonly exportedAt: string;
   readonly missingPhotoCount: number;
+  readonly invalidRecordCount: number;
 }
 
 /** Null when the photo is unavailable, or is one that import would reject. */
@@ -52,10 +53,10 @@ async function addPhotos(
   return missingIds;
 }
 
-/** Returns the number of missing photos. */
-async function writeArchive(services: Services, path: FilePath, task: Task): Promise<number> {
+/** Returns the counts of what was omitted. */
+async function writeArchive(services: Services, path: FilePath, task: Task) {
   const snapshot = await createSnapshot(services, task.createSubtask(0, 0.1));
-  const { photoIds } = snapshot;
+  const { photoIds, invalidRecordCount } = snapshot;
   if (photoIds.length + 1 > MAX_ENTRY_COUNT) {
     throw new AppError('backup.export.tooManyPhotos', { limit: MAX_ENTRY_COUNT });
   }
@@ -69,7 +70,7 @@ async function writeArchive(services: Services, path: FilePath, task: Task): Pro
     const data = encodeBackupData(services, snapshot, missingIds);
     await writer.addEntry(DATA_ENTRY_NAME, data, 'DEFLATE', task.createSubtask(0.9, 1));
     await writer.writeDirectory();
-    return missingIds.length;
+    return { missingPhotoCount: missingIds.length, invalidRecordCount };
   } finally {
     releasePhotos();
     await sink.close();
@@ -96,9 +97,9 @@ async function exportArchive(
   const path: FilePath = `scratch/Countdown-Memory-${date}-${time.replaceAll(':', '')}${FILE_EXTENSION}`;
   try {
     await removePreviousExports(files);
-    const missingPhotoCount = await writeArchive(services, path, task);
+    const omittedCounts = await writeArchive(services, path, task);
     await deliverFile(path);
-    return { exportedAt: isoInstant(startedAt), missingPhotoCount };
+    return { exportedAt: isoInstant(startedAt), ...omittedCounts };
   } catch (error) {
     await files.remove(path);
     throw error;
@@ -117,19 +118,15 @@ export function saveBackup(
 
 function writeAndShare(services: Services, task: Task): Promise<ExportResult> {
   const { ports, lock } = services;
-  let wasInBackground = false;
-  const unsubscribe = ports.lifecycle.onChange((presence) => {
-    if (presence === 'background') wasInBackground = true;
-  });
+  const grant = lock.createGrant();
 
   function shareFile(path: FilePath) {
     const openSheet = () =>
       lock.duringSystemPrompt(() => ports.sharing.share(path, BACKUP_FILE_TYPE));
-    // An authentication is no longer valid once the app has been in the background.
-    return wasInBackground ? runAfterAuthentication(services, openSheet) : openSheet();
+    return runAfterAuthentication(services, openSheet, grant);
   }
 
-  return exportArchive(services, task, shareFile).finally(unsubscribe);
+  return exportArchive(services, task, shareFile);
 }
 
 /** Opens the share sheet with a backup. Also resolves if the user dismisses the sheet. */

@@ -21,7 +21,7 @@ export interface ImportSummary extends MergePreview {
 /** A fully validated backup that has changed nothing yet. Call either method, once. */
 export interface PreparedImport {
   readonly summary: ImportSummary;
-  /** Imports everything or, if it rejects, nothing. */
+  /** Imports everything or, if it rejects, nothing. Authenticates again after a relock. */
   commit(task: Task): Promise<void>;
   discard(): Promise<void>;
 }
@@ -47,7 +47,7 @@ async function commitImport(
   const { library, lock, settings, events } = services;
   await staging.installNewPhotos(task.createSubtask(0, 0.4).reportProgress);
   await library.write(async (tx) => {
-    await mergeRecords(tx, data.records, task.createSubtask(0.4, 1));
+    await mergeRecords(tx, data, task.createSubtask(0.4, 1));
     await journalSettings(tx, data.settings, settings.current());
   }, 'import');
 
@@ -67,10 +67,11 @@ export function prepareImport(
   document: DocumentReference,
   task: Task,
 ): Promise<PreparedImport> {
-  const { library, settings, sync } = services;
+  const { library, lock, settings, sync } = services;
   const staging = createPhotoStaging(services);
 
   async function inspectSource(source: ByteSource): Promise<PreparedImport> {
+    const grant = lock.createGrant();
     const { data, missingPhotoCount, photoCounts } = await stageArchive(
       source,
       staging,
@@ -78,17 +79,21 @@ export function prepareImport(
     );
     // Replacements must be stamped later than whatever the cloud holds.
     await task.waitFor(sync.pullNow());
-    const preview = await previewMerge(library, data.records, task.createSubtask(0.95, 1));
+    const preview = await previewMerge(library, data, task.createSubtask(0.95, 1));
     return {
       summary: {
+        ...preview,
         counts: { ...preview.counts, photo: photoCounts },
-        newerCount: preview.newerCount,
         exportedAt: data.exportedAt,
         missingPhotoCount,
         enablesArchiveLock: data.settings.archiveLock === true && !settings.current().archiveLock,
       },
       commit: (commitTask) =>
-        commitImport(services, data, staging, commitTask).finally(staging.dispose),
+        runAfterAuthentication(
+          services,
+          () => commitImport(services, data, staging, commitTask),
+          grant,
+        ).finally(staging.dispose),
       discard: staging.dispose,
     };
   }

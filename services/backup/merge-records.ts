@@ -1,12 +1,5 @@
-import { hasSameData } from '@/domain/backup/comparison';
-import {
-  BACKUP_KINDS,
-  countRecords,
-  type BackupKind,
-  type BackupRecords,
-} from '@/domain/backup/format';
+import { BACKUP_KINDS, type BackupData, type BackupKind } from '@/domain/backup/format';
 import { isoInstant } from '@/domain/calendar/local-time';
-import { chunks } from '@/domain/chunks';
 import { isItemKind, type Item, type RecordOf } from '@/domain/records/kinds';
 import { stampGroups, type Author } from '@/domain/records/stamps';
 import { getParentId } from '@/domain/sync/change';
@@ -15,9 +8,8 @@ import type { Reader } from '@/services/library/reader';
 import type { Transaction } from '@/services/library/transaction';
 import type { Task } from '@/services/task';
 
-const BATCH_SIZE = 500;
-
-type Batch = readonly RecordOf<BackupKind>[];
+import { planMerge, type PlannedBatch } from './merge-plan';
+import { listReplacedItems, writeTrashCopies, type ReplacedItem } from './replaced-items';
 
 export interface ChangeCounts {
   added: number;
@@ -29,23 +21,8 @@ export interface MergePreview {
   readonly counts: Record<BackupKind, ChangeCounts>;
   /** How many of the replaced records were changed on this device after their imported version. */
   readonly newerCount: number;
-}
-
-async function processBatches(
-  records: BackupRecords,
-  task: Task,
-  processBatch: (kind: BackupKind, batch: Batch, ids: string[]) => Promise<void>,
-): Promise<void> {
-  const totalCount = countRecords(records);
-  let processedCount = 0;
-  for (const kind of BACKUP_KINDS) {
-    for (const batch of chunks<RecordOf<BackupKind>>(records[kind], BATCH_SIZE)) {
-      const ids = batch.map(({ id }) => id);
-      await processBatch(kind, batch, ids);
-      processedCount += batch.length;
-      await task.reportProgress(processedCount / totalCount);
-    }
-  }
+  /** Includes archived items, which a screen must not name while the Archive is locked. */
+  readonly replacedItems: readonly ReplacedItem[];
 }
 
 export function createChangeCounts(): ChangeCounts {
@@ -54,65 +31,72 @@ export function createChangeCounts(): ChangeCounts {
 
 export async function previewMerge(
   reader: Reader,
-  records: BackupRecords,
+  data: BackupData,
   task: Task,
 ): Promise<MergePreview> {
+  const plan = await planMerge(reader, data, task);
   const counts = Object.fromEntries(
     BACKUP_KINDS.map((kind) => [kind, createChangeCounts()]),
   ) as MergePreview['counts'];
   let newerCount = 0;
-  await processBatches(records, task, async (kind, batch, ids) => {
-    const storedRecords = await reader.getMany(kind, ids);
-    for (const record of batch) {
-      const stored = storedRecords.get(record.id);
-      if (!stored) {
-        counts[kind].added++;
-      } else if (hasSameData(stored, record)) {
-        counts[kind].unchanged++;
-      } else {
-        counts[kind].replaced++;
-        if (stored.updatedAt > record.updatedAt) newerCount++;
-      }
-    }
-  });
-  return { counts, newerCount };
+  for (const { kind, added, recreated, replaced, unchanged } of plan) {
+    counts[kind].added += added.length + recreated.length;
+    counts[kind].replaced += replaced.length;
+    counts[kind].unchanged += unchanged.length;
+    newerCount += replaced.filter(
+      ({ stored, record }) => stored.updatedAt > record.updatedAt,
+    ).length;
+  }
+  return { counts, newerCount, replacedItems: await listReplacedItems(reader, plan) };
 }
 
-/** Stamps only the state, so that a deletion in a cloud not yet pulled loses and its edits still win. */
+function isTrashedItem(kind: BackupKind, record: RecordOf<BackupKind>): boolean {
+  return isItemKind(kind) && (record as Item).state === 'trashed';
+}
+
+/**
+ * Stamps only the state, so that a deletion in a cloud not yet pulled loses and its edits still
+ * win. A trashed item only outranks a purge, or it would undo a later restore.
+ */
 function stampRestore(kind: BackupKind, record: RecordOf<BackupKind>, author: Author) {
-  const isInUse = isItemKind(kind)
-    ? (record as Item).state !== 'trashed'
-    : kind === 'category' || kind === 'timeline';
-  return isInUse ? { ...record, history: stampGroups(record, ['state'], author).history } : record;
+  if (!isItemKind(kind) && kind !== 'category' && kind !== 'timeline') return record;
+  const source = isTrashedItem(kind, record) ? 'import' : author.source;
+  return { ...record, history: stampGroups(record, ['state'], { ...author, source }).history };
 }
 
 /**
  * A record that is new here keeps its stamps. One that replaces different data or a tombstone is
  * restamped, or the next sync would undo the restore.
  */
-export function mergeRecords(tx: Transaction, records: BackupRecords, task: Task): Promise<void> {
+async function writeBatch(tx: Transaction, batch: PlannedBatch): Promise<void> {
+  const { kind, added, recreated, replaced, unchanged } = batch;
+  const restamped = [
+    ...recreated,
+    ...replaced.map(({ record }) => record),
+    ...unchanged.filter((record) => isTrashedItem(kind, record)),
+  ];
+  const parentIds = [...added, ...restamped].map(({ id }) => getParentId(kind, id));
+  const erasedIds = await findErasedItemIds(tx, parentIds);
   const trashedAt = isoInstant(tx.author.now);
-  return processBatches(records, task, async (kind, batch, ids) => {
-    const storedRecords = await tx.getMany(kind, ids);
-    const tombstones = await tx.tombstones(kind, ids);
-    const erasedIds = await findErasedItemIds(
-      tx,
-      ids.map((id) => getParentId(kind, id)),
-    );
-    const additions: RecordOf<BackupKind>[] = [];
-    const replacements: RecordOf<BackupKind>[] = [];
-    for (const imported of batch) {
+  const prepareRecords = (records: RecordOf<BackupKind>[]) =>
+    records
       // A backup made during a sync can hold child records of an item that is already erased.
-      if (erasedIds.has(getParentId(kind, imported.id))) continue;
+      .filter(({ id }) => !erasedIds.has(getParentId(kind, id)))
       // Restarts the retention period, or the next launch could purge the item unseen.
-      const isTrashed = isItemKind(kind) && (imported as Item).state === 'trashed';
-      const record = isTrashed ? { ...imported, trashedAt } : imported;
-      const stored = storedRecords.get(record.id);
-      if (!stored && !tombstones.has(record.id))
-        additions.push(stampRestore(kind, record, tx.author));
-      else if (!stored || isTrashed || !hasSameData(stored, record)) replacements.push(record);
-    }
-    await tx.writeRecords(kind, additions, { enqueueUpload: true });
-    await tx.saveAll(kind, replacements);
-  });
+      .map((record) => (isTrashedItem(kind, record) ? { ...record, trashedAt } : record));
+
+  const additions = prepareRecords(added).map((record) => stampRestore(kind, record, tx.author));
+  await tx.writeRecords(kind, additions, { enqueueUpload: true });
+  await tx.saveAll(kind, prepareRecords(restamped));
+}
+
+/** Plans again, because the library can change while the preview is open. */
+export async function mergeRecords(tx: Transaction, data: BackupData, task: Task): Promise<void> {
+  const plan = await planMerge(tx, data, task.createSubtask(0, 0.3));
+  await writeTrashCopies(tx, await listReplacedItems(tx, plan));
+  const writeTask = task.createSubtask(0.3, 1);
+  for (const [index, batch] of plan.entries()) {
+    await writeBatch(tx, batch);
+    await writeTask.reportProgress((index + 1) / plan.length);
+  }
 }

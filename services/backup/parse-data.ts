@@ -35,6 +35,8 @@ async function parseJson(bytes: Uint8Array, task: Task): Promise<unknown> {
   } catch (error) {
     const { name } = error as Error;
     if (name === 'TypeError') throw new InvalidBackupError('encoding');
+    // The JSON parser of Hermes is recursive, and reports a stack overflow as a RangeError.
+    if (name === 'RangeError') throw new InvalidBackupError('nesting');
     throw name === 'SyntaxError' ? new InvalidBackupError('syntax') : error;
   }
 }
@@ -138,6 +140,7 @@ export async function parseBackupData(bytes: Uint8Array, task: Task): Promise<Ba
   const exportedAt = parseExportedAt(json);
   const context = { version: json.version, defaultUpdatedAt: exportedAt ?? isoInstant(0) };
   return {
+    version: json.version,
     exportedAt,
     settings: parseSettings(json),
     missingPhotoIds: parseMissingPhotoIds(json),

@@ -6,46 +6,63 @@ import {
   MAX_DATA_SIZE,
   type BackupKind,
 } from '@/domain/backup/format';
-import { serializeRecord } from '@/domain/backup/record-mapping';
+import { compactRecord } from '@/domain/backup/record-mapping';
 import { isoInstant } from '@/domain/calendar/local-time';
 import { concatBytes } from '@/domain/concat-bytes';
+import type { RecordOf } from '@/domain/records/kinds';
+import { SCHEMAS } from '@/domain/records/schemas';
 import { RECORD_VERSION } from '@/domain/records/upgrade';
+import { pickValidSettings } from '@/domain/settings-schema';
 import type { Core } from '@/services/core';
 import { AppError } from '@/services/errors';
 import type { Reader } from '@/services/library/reader';
 import type { Task } from '@/services/task';
 
-const PAGE_SIZE = 500;
+const PAGE_SIZE = 250;
 
 /** A consistent copy of the library, already serialized. */
 interface Snapshot {
   /** UTF-8 fragments of data.json: `,"days":[…]` for each collection. */
   readonly collectionChunks: readonly Uint8Array[];
   readonly photoIds: readonly string[];
+  /** Stored records that fail their schema. They are omitted, or import would refuse the file. */
+  readonly invalidRecordCount: number;
 }
 
 const encodeUtf8 = (text: string) => new TextEncoder().encode(text);
+
+function isValidRecord(kind: BackupKind, record: RecordOf<BackupKind>): boolean {
+  try {
+    return SCHEMAS[kind].isValidSync(record, { strict: true });
+  } catch {
+    // A cross-field rule can throw when the other field is malformed.
+    return false;
+  }
+}
 
 async function serializeCollection(
   reader: Reader,
   kind: BackupKind,
   photoIds: ReadonlySet<string>,
   task: Task,
-): Promise<Uint8Array[]> {
+): Promise<{ chunks: Uint8Array[]; invalidCount: number }> {
   const rowCount = await reader.count(kind);
   const chunks = [encodeUtf8(`,\n"${COLLECTION_NAMES[kind]}":[`)];
   let lastId = '';
+  let invalidCount = 0;
   for (let offset = 0; offset < rowCount; offset += PAGE_SIZE) {
     const page = await reader.select(kind, 'WHERE id > ? ORDER BY id LIMIT ?', [lastId, PAGE_SIZE]);
     lastId = page.at(-1)?.id ?? lastId;
-    const lines = page
+    const validRecords = page.filter((record) => isValidRecord(kind, record));
+    invalidCount += page.length - validRecords.length;
+    const lines = validRecords
       // A photo that was removed from its item keeps its record until the next sweep.
       .filter(({ id }) => kind !== 'photo' || photoIds.has(id))
-      .map((record) => `\n${serializeRecord(kind, record)}`);
+      .map((record) => `\n${JSON.stringify(compactRecord(kind, record))}`);
     if (lines.length > 0) chunks.push(encodeUtf8((chunks.length > 1 ? ',' : '') + lines.join()));
     await task.reportProgress((offset + page.length) / rowCount);
   }
-  return [...chunks, encodeUtf8(']')];
+  return { chunks: [...chunks, encodeUtf8(']')], invalidCount };
 }
 
 export function createSnapshot({ library }: Core, task: Task): Promise<Snapshot> {
@@ -55,11 +72,14 @@ export function createSnapshot({ library }: Core, task: Task): Promise<Snapshot>
     );
     const photoIds = new Set(references.map(({ photoId }) => photoId));
     const collectionChunks: Uint8Array[] = [];
+    let invalidRecordCount = 0;
     for (const [index, kind] of BACKUP_KINDS.entries()) {
       const subtask = task.createStep(index, BACKUP_KINDS.length);
-      collectionChunks.push(...(await serializeCollection(reader, kind, photoIds, subtask)));
+      const { chunks, invalidCount } = await serializeCollection(reader, kind, photoIds, subtask);
+      collectionChunks.push(...chunks);
+      invalidRecordCount += invalidCount;
     }
-    return { collectionChunks, photoIds: [...photoIds] };
+    return { collectionChunks, photoIds: [...photoIds], invalidRecordCount };
   });
 }
 
@@ -73,7 +93,7 @@ export function encodeBackupData(
     format: FORMAT_NAME,
     version: RECORD_VERSION,
     exportedAt: isoInstant(time.now()),
-    settings: settings.current(),
+    settings: pickValidSettings(settings.current()),
     missingPhotos: missingPhotoIds.length > 0 ? missingPhotoIds : undefined,
   });
   const unclosedHeader = header.slice(0, -1);

@@ -53,15 +53,18 @@ async function removeImportedRecords(tx: Transaction, { records, unverifiedIds }
   }
 }
 
-/** Permanently deletes the records and photo files that the import added. */
-export async function undoImport(services: Services, result: ImportResult): Promise<void> {
+/** Permanently deletes the records and photo files that the import added. False on a cancelled prompt. */
+export async function undoImport(services: Services, result: ImportResult): Promise<boolean> {
   // The pull also waits for a running push, whose records are in the outbox until it ends.
   if (result.unverifiedIds.size > 0) await services.sync.pullNow();
-  await services.library.write(
-    (tx) => removeImportedRecords(tx, result),
-    'undo',
-    /* source */ 'import',
-  );
+  const removeRecords = () =>
+    services.library.write(
+      (tx) => removeImportedRecords(tx, result),
+      'undo',
+      /* source */ 'import',
+    );
+  if ((await services.lock.authenticateOnRefusal(removeRecords)) === 'cancelled') return false;
   const photoIds = result.records.photo.map(({ id }) => id);
   await removeOrphanFiles(services, photoIds);
+  return true;
 }

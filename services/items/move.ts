@@ -5,7 +5,8 @@ import type { Core } from '@/services/core';
 import { AppError } from '@/services/errors';
 import type { Reader } from '@/services/library/reader';
 
-type Undo = () => Promise<void>;
+/** False when the user cancels the Archive Lock prompt. */
+type Undo = () => Promise<boolean>;
 
 export async function requireItem<K extends ItemKind>(
   reader: Reader,
@@ -17,15 +18,18 @@ export async function requireItem<K extends ItemKind>(
 }
 
 /** Archives, unarchives, trashes or restores an item of any kind. */
-export async function moveItem({ library }: Core, ref: ItemRef, move: Move): Promise<Undo> {
+export async function moveItem({ library, lock }: Core, ref: ItemRef, move: Move): Promise<Undo> {
+  // The user has just seen the item that they archive. Every other Undo is an ordinary edit.
+  const grant = move === 'archive' ? lock.createGrant() : undefined;
   const before = await library.write(async (tx) => {
     const item = await requireItem(tx, ref);
     await tx.save(ref.kind, { ...item, ...placementAfter(item, move, isoInstant(tx.author.now)) });
     return placementOf(item);
   });
-  return () =>
+  const restorePlacement = () =>
     library.write(
       async (tx) => tx.save(ref.kind, { ...(await requireItem(tx, ref)), ...before }),
       'undo',
     );
+  return async () => (await lock.authenticateOnRefusal(restorePlacement, grant)) !== 'cancelled';
 }

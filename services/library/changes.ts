@@ -1,6 +1,6 @@
 import type { Kind, RecordOf } from '@/domain/records/kinds';
 
-/** Who caused a write. Guards check only the owner's own edits. */
+/** Who caused a write. Guards check every origin except `sync` and `upkeep`. */
 export type Origin = 'owner' | 'undo' | 'import' | 'sync' | 'upkeep';
 
 export interface ChangeSet {

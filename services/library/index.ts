@@ -52,7 +52,7 @@ export function createLibrary(ports: Ports, events: Events): Library {
         const sql = await open();
         const author = { deviceId: await deviceId(), now: ports.clock.now(), source };
         const changes: ChangeSet = { origin, records: {} };
-        const tx = createTransaction(sql, author, changes, origin === 'owner' ? guards : []);
+        const tx = createTransaction(sql, author, changes, guards);
         const result = await inTransaction(sql, async () => {
           const value = await work(tx);
           await protectConflictCopies(tx, changes);

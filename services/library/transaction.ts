@@ -13,7 +13,7 @@ import { repairStrings } from '@/domain/records/upgrade';
 import { AppError } from '@/services/errors';
 import type { Connection } from '@/services/ports/database';
 
-import type { ChangeSet } from './changes';
+import type { ChangeSet, Origin } from './changes';
 import { hasReadOnlyRecord } from './read-only';
 import { createReader, IN_LIST, type Reader } from './reader';
 import { createRowWriter, type RowWriter } from './rows';
@@ -27,7 +27,7 @@ export type Edit = {
 }[Kind];
 
 /** Throws to refuse an edit, which rolls its whole write back. */
-export type Guard = (edit: Edit, reader: Reader) => void | Promise<void>;
+export type Guard = (edit: Edit, reader: Reader, origin: Origin) => void | Promise<void>;
 
 export interface Transaction extends Reader, RowWriter {
   readonly author: Author;
@@ -69,7 +69,9 @@ export function createTransaction(
   const rows = createRowWriter(sql, changes);
 
   async function permit<K extends Kind>(kind: K, before?: RecordOf<K>, after?: RecordOf<K>) {
-    for (const guard of guards) await guard({ kind, before, after } as Edit, reader);
+    const { origin } = changes;
+    if (origin === 'sync' || origin === 'upkeep') return;
+    for (const guard of guards) await guard({ kind, before, after } as Edit, reader, origin);
   }
 
   async function assertWritable(kind: Kind, ids: readonly string[]) {

@@ -1,9 +1,16 @@
 import { listChangedGroups, type Fields } from '@/domain/records/field-groups';
 import { belongsToArchive } from '@/domain/records/items';
 import { ITEM_KINDS, type ItemKind } from '@/domain/records/kinds';
+import { AppError } from '@/services/errors';
 import type { Reader } from '@/services/library/reader';
 import { BELONGS_TO_ARCHIVE } from '@/services/library/tables';
 import type { Edit } from '@/services/library/transaction';
+
+export class ArchiveLockedError extends AppError {
+  constructor() {
+    super('lock.editRefused');
+  }
+}
 
 // Deleting a category or renumbering a list changes these without exposing or losing content.
 const UNGUARDED_FIELDS = ['categoryId', 'sortIndex'];

@@ -3,9 +3,14 @@ import type { Core } from '@/services/core';
 import { AppError } from '@/services/errors';
 import type { Stop } from '@/services/ports/clock';
 
-import { isArchiveEdit } from './guard';
+import { ArchiveLockedError, isArchiveEdit } from './guard';
 import { createLockRequirement } from './requirement';
-import { createLockSession } from './session';
+import { createLockSession, type AccessGrant } from './session';
+
+type JobRunner = <Result>(
+  job: () => Promise<Result>,
+  grant?: AccessGrant,
+) => Promise<Result | 'cancelled'>;
 
 /** Methods that prompt do so only while locked, and reject when the device cannot authenticate. */
 export interface ArchiveLock {
@@ -15,8 +20,12 @@ export interface ArchiveLock {
   /** Authenticates and unlocks the screens. False on cancel. */
   unlock(): Promise<boolean>;
   relock(): void;
-  /** Authenticates, then runs `job` past the write guard. The screens stay locked. */
-  runAuthenticated<Result>(job: () => Promise<Result>): Promise<Result | 'cancelled'>;
+  /** Runs `job` past the write guard, given a valid `grant` or authentication. Screens stay locked. */
+  runAuthenticated: JobRunner;
+  /** Runs `job`, which must be one write. If the guard refuses it, retries with `runAuthenticated`. */
+  authenticateOnRefusal: JobRunner;
+  /** Call only while the user has access to what the grant will be used for. */
+  createGrant(): AccessGrant;
   /** Held by a focused screen that can show archived items. Releasing the last hold relocks. */
   retainSession(): Stop;
   /** Suspends relocking while `prompt` shows a system prompt, picker or share sheet. */
@@ -57,14 +66,32 @@ export function createArchiveLock(core: Omit<Core, 'lock'>): ArchiveLock {
     return pendingPrompt;
   }
 
-  core.library.addGuard(async (edit, reader) => {
+  const runAuthenticated: JobRunner = async (job, grant) => {
+    if (!grant?.isValid() && !(await authenticateIfLocked())) return 'cancelled';
+    authenticatedJobCount++;
+    try {
+      return await job();
+    } finally {
+      authenticatedJobCount--;
+    }
+  };
+
+  core.events.on('lock', () => {
+    if (isLocked()) session.revokeGrants();
+  });
+
+  core.library.addGuard(async (edit, reader, origin) => {
     if (!isLocked() || authenticatedJobCount > 0) return;
-    if (await isArchiveEdit(edit, reader)) throw new AppError('lock.editRefused');
+    // An import from another app can add an archived Goal together with its check-ins.
+    if (origin === 'import' && !edit.before) return;
+    if (await isArchiveEdit(edit, reader)) throw new ArchiveLockedError();
   });
 
   return {
     isLocked,
     hides: (item) => isLocked() && belongsToArchive(item),
+    runAuthenticated,
+    createGrant: session.createGrant,
     relock: session.close,
     retainSession: session.retain,
     duringSystemPrompt: session.duringSystemPrompt,
@@ -75,13 +102,12 @@ export function createArchiveLock(core: Omit<Core, 'lock'>): ArchiveLock {
       if (isLocked()) await session.open();
       return true;
     },
-    async runAuthenticated(job) {
-      if (!(await authenticateIfLocked())) return 'cancelled';
-      authenticatedJobCount++;
+    async authenticateOnRefusal(job, grant) {
       try {
         return await job();
-      } finally {
-        authenticatedJobCount--;
+      } catch (error) {
+        if (error instanceof ArchiveLockedError) return runAuthenticated(job, grant);
+        throw error;
       }
     },
     async enable() {

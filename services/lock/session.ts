@@ -6,12 +6,19 @@ import type { Presence } from '@/services/ports/lifecycle';
 /** The user can leave the app from a picker or share sheet, so their exemption expires. */
 export const SYSTEM_PROMPT_TIMEOUT_MS = 2 * MINUTE_MS;
 
+/** Lets a pending action, such as an Undo, finish without a prompt until the next relock. */
+export interface AccessGrant {
+  isValid(): boolean;
+}
+
 /** The period between an authentication and the next relock. */
 interface LockSession {
   isOpen(): boolean;
   open(): Promise<void>;
   close(): void;
   retain(): Stop;
+  createGrant(): AccessGrant;
+  revokeGrants(): void;
   duringSystemPrompt<Result>(prompt: () => Promise<Result>): Promise<Result>;
   watchLifecycle(): Stop;
 }
@@ -22,6 +29,7 @@ export function createLockSession({ ports, events, library }: Omit<Core, 'lock'>
   let isScreenProtected = false;
   let retainCount = 0;
   let promptCount = 0;
+  let grantGeneration = 0;
   let exemptionDeadline: number | undefined;
 
   // Waits for the active state: the system may take its snapshot before the relock is rendered.
@@ -40,15 +48,24 @@ export function createLockSession({ ports, events, library }: Omit<Core, 'lock'>
     removeUnusedProtection();
   }
 
+  function revokeGrants() {
+    grantGeneration++;
+  }
+
+  function revokeAccess() {
+    revokeGrants();
+    closeSession();
+  }
+
   function handlePresence(presence: Presence) {
     if (presence === 'active') {
-      if (exemptionDeadline !== undefined && clock.now() > exemptionDeadline) closeSession();
+      if (exemptionDeadline !== undefined && clock.now() > exemptionDeadline) revokeAccess();
       exemptionDeadline = undefined;
       removeUnusedProtection();
     } else if (promptCount > 0) {
       exemptionDeadline ??= clock.now() + SYSTEM_PROMPT_TIMEOUT_MS;
     } else {
-      closeSession();
+      revokeAccess();
     }
   }
 
@@ -56,6 +73,11 @@ export function createLockSession({ ports, events, library }: Omit<Core, 'lock'>
     close: closeSession,
     isOpen: () => isOpen,
     watchLifecycle: () => lifecycle.onChange(handlePresence),
+    revokeGrants,
+    createGrant() {
+      const generation = grantGeneration;
+      return { isValid: () => generation === grantGeneration };
+    },
     async open() {
       await deviceLock.setScreenProtection(true);
       isScreenProtected = true;

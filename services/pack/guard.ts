@@ -8,7 +8,8 @@ const isRestore = (before: Entry | undefined, after: Entry) =>
 
 /** Protects the Default Timeline, and makes the other timelines read-only without the pack. */
 export function createPackGuard(isPackOwned: () => Promise<boolean>): Guard {
-  return async (edit, reader) => {
+  return async (edit, reader, origin) => {
+    if (origin !== 'owner') return;
     if (edit.kind === 'timeline') {
       if (edit.before?.id === DEFAULT_TIMELINE_ID) throw new AppError('timeline.defaultIsFixed');
       if (edit.after && !(await isPackOwned())) throw new AppError('pack.required');

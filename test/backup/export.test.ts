@@ -49,6 +49,11 @@ test('identifies a card style by itemId', async () => {
   expect((await exportAndLoad()).data.cardStyles).toMatchObject([{ itemId: 'trip' }]);
 });
 
+test('omits fields that hold their default', async () => {
+  const { data } = await exportAndLoad();
+  expect(Object.keys(data.checkIns[0]).sort()).toEqual(['createdAt', 'day', 'goalId', 'updatedBy']);
+});
+
 test('omits a photo that no item references', async () => {
   await updateItem(phone, { kind: 'day', id: 'trip' }, { coverImageId: null });
   const { zip, data } = await exportAndLoad();
@@ -95,7 +100,10 @@ test('a full disk leaves nothing behind', async () => {
 });
 
 describe('with Archive Lock on', () => {
-  beforeEach(() => phone.lock.enable());
+  beforeEach(async () => {
+    await phone.lock.enable();
+    phone.lock.start();
+  });
 
   test('cancelling authentication exports nothing', async () => {
     phone.ports.deviceLock.nextResult = 'cancelled';

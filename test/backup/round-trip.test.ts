@@ -11,8 +11,9 @@ import { anyDate, anyInstant } from '@/test/support/arbitraries';
 import { generateBytes } from '@/test/support/bytes';
 import { createPhone } from '@/test/support/phone';
 import { sourceOfPath } from '@/test/support/ports/files';
-import { addLunarFields } from '@/test/support/records';
+import { addLunarFields, updateItem } from '@/test/support/records';
 import { makeScratchFolder } from '@/test/support/scratch';
+import { createSyncedPair, readItem, syncInOrder } from '@/test/sync/support/devices';
 
 import { createSamplePhone, generatePhoto } from './sample-library';
 import { exportToFile, importFile, readState } from './support';
@@ -84,6 +85,20 @@ test('any library survives export and import', () =>
     }),
     { numRuns: 20 },
   ));
+
+test('the history of edits on two devices survives export and import', async () => {
+  const checkIn = { kind: 'checkIn', id: 'run_2027-01-01' };
+  const { phone, tablet, advanceClocks } = await createSyncedPair();
+  await updateItem(phone, checkIn, { amount: 3 });
+  await advanceClocks();
+  await updateItem(tablet, checkIn, { note: 'Rain' });
+  await updateItem(tablet, checkIn, { note: 'Heavy rain' });
+  await syncInOrder(tablet, phone);
+
+  const newPhone = await createPhone();
+  await importFile(newPhone, await exportToFile(phone));
+  expect(await readItem(newPhone, checkIn)).toEqual(await readItem(phone, checkIn));
+});
 
 test('a collection of several pages survives export and import', async () => {
   const phone = await createPhone();

@@ -24,6 +24,9 @@ export const backup = {
     missingPhotos_other: '{{count, number}} photos are not in this backup',
     missingPhotosAdvice:
       "Everything else is. Photos that aren't on this device come from your cloud account, so go online, let it sync and export again.",
+    invalidRecords_one: '{{count, number}} damaged item is not in this backup',
+    invalidRecords_other: '{{count, number}} damaged items are not in this backup',
+    invalidRecordsAdvice: 'Keep your earlier backups too. They may hold what was damaged.',
     tooMuchText:
       'A backup holds at most {{limit, number}} MB of text. Empty the Trash and try again.',
     tooManyPhotos: 'A backup holds at most {{limit, number}} files. Empty the Trash and try again.',
@@ -56,10 +59,18 @@ export const backup = {
     added: '{{total, number}} added',
     replaced: '{{total, number}} replaced',
     noChanges: 'Every item in this backup is already here.',
-    newer_one:
-      '{{count, number}} replaced item is newer on this device. Its later changes will be lost.',
-    newer_other:
-      '{{count, number}} replaced items are newer on this device. Their later changes will be lost.',
+    newer_one: '{{count, number}} replaced item is newer on this device.',
+    newer_other: '{{count, number}} replaced items are newer on this device.',
+    replacedHeading: 'Replaced by the backup',
+    copyKept: 'Your version is kept in the Trash',
+    movesTo: {
+      active: 'Leaves the Trash',
+      archived: 'Moves to the Archive',
+      trashed: 'Moves to the Trash',
+    },
+    showMore: 'Show More ({{total, number}})',
+    showLocked_one: 'Show {{count, number}} Locked Item',
+    showLocked_other: 'Show {{count, number}} Locked Items',
     missingPhotos_one: '{{count, number}} photo was missing when this backup was made.',
     missingPhotos_other: '{{count, number}} photos were missing when this backup was made.',
     footnote: "Your other items stay as they are. The backup's settings replace yours.",
@@ -80,6 +91,7 @@ export const backup = {
     multipleBackups: 'It holds more than one backup. Zip each one separately.',
     encoding: "Its data.json isn't saved as UTF-8 text.",
     syntax: "Its data.json isn't valid JSON.",
+    nesting: 'Its data.json is nested too deeply.',
     field: '“{{field}}” in its data.json is missing or invalid.',
     record: 'Item {{position, number}} of “{{collection}}” has a missing or invalid “{{field}}”.',
     duplicate: 'Item {{position, number}} of “{{collection}}” appears twice.',
