@@ -10,7 +10,7 @@ export type EditSource = (typeof EDIT_SOURCES)[number];
 
 /** Identifies one edit to a record. */
 export interface Stamp {
-  /** The key of the edit in a version vector: its device id. */
+  /** The key of the edit in a version vector. For an edit made on one device, that device's id. */
   readonly writer: string;
   /** Rises with each edit by `writer` to this record, even when its clock goes back. */
   readonly sequence: number;

@@ -9,7 +9,7 @@ import {
   type Stamp,
   type Stamped,
 } from '@/domain/records/history';
-import { belongsToArchive, isItem, listLostContent, placeInArchive } from '@/domain/records/items';
+import { listLostContent } from '@/domain/records/items';
 import {
   isItemKind,
   type CheckIn,
@@ -20,7 +20,7 @@ import {
 import type { Tombstone } from '@/domain/records/stamps';
 
 import type { Version } from './change';
-import { combineEdits } from './combine-edits';
+import { combineEdits, isBehindArchiveLock } from './combine-edits';
 import { omitAncestors, rankEdits } from './rank-edits';
 
 type AnyRecord = RecordOf<Kind>;
@@ -45,7 +45,10 @@ function joinMetadata(
   const [updatedAt, updatedBy] = versions
     .map((version) => [version.updatedAt, version.updatedBy] as const)
     .reduce((latest, other) => (other.join() > latest.join() ? other : latest));
-  const seen = joinVectors(versions.map((version) => getHistory(version).seen));
+  const seen = joinVectors([
+    ...versions.map((version) => getHistory(version).seen),
+    ...stamps.map(([, { writer, sequence }]) => ({ [writer]: sequence })),
+  ]);
   const ownStamps = stamps.filter(([, stamp]) => !isSameStamp(stamp, base));
   return { updatedAt, updatedBy, history: { seen, base, stamps: Object.fromEntries(ownStamps) } };
 }
@@ -73,20 +76,20 @@ interface MergeInput {
   readonly kind: Kind;
   readonly records: readonly AnyRecord[];
   readonly tombstones: readonly Tombstone[];
-  /** Whether any of the concurrent state changes left the item in the Archive. */
-  readonly isArchived: boolean;
+  /** The concurrent state changes and erasures, the winner first. */
+  readonly states: readonly Stamped[];
   readonly now: number;
 }
 
 function mergeErased(input: MergeInput, winner: Tombstone): MergeResult {
-  const { kind, records, tombstones, isArchived } = input;
+  const { kind, records, tombstones, states } = input;
   const checkInVectors = tombstones.flatMap(({ checkInsSeen }) =>
     checkInsSeen ? [checkInsSeen] : [],
   );
   const tombstone = {
     id: winner.id,
     ...joinMetadata([...records, ...tombstones], getStamp(winner, 'state'), []),
-    wasArchived: isArchived,
+    wasArchived: states.some(isBehindArchiveLock),
     checkInsSeen: checkInVectors.length > 0 ? joinVectors(checkInVectors) : null,
   };
   const listUnseenContent = (item: Item) =>
@@ -97,24 +100,23 @@ function mergeErased(input: MergeInput, winner: Tombstone): MergeResult {
   };
 }
 
-function mergeLive(input: MergeInput, stateWinner: AnyRecord): MergeResult {
-  const { kind, records, tombstones, isArchived, now } = input;
+function mergeLive(input: MergeInput): MergeResult {
+  const { kind, records, tombstones, states, now } = input;
   const fields = {};
   const stamps = new Map<string, Stamp>();
   for (const group of new Set(['state', ...listFieldGroups(records)])) {
-    const ranked = group === 'state' ? ([stateWinner] as const) : rankEdits(records, group, now);
-    Object.assign(fields, combineEdits(kind, group, ranked));
-    stamps.set(group, getStamp(ranked[0], group));
+    const ranked = group === 'state' ? states : rankEdits(records, group, now);
+    const combined = combineEdits(kind, group, ranked);
+    Object.assign(fields, combined.fields);
+    stamps.set(group, combined.stamp);
   }
   // The id never changes, so its stamp is the base of the history.
   const metadata = joinMetadata([...records, ...tombstones], stamps.get('id')!, [...stamps]);
   const record = { ...fields, ...metadata } as AnyRecord;
-  if (!isItemKind(kind)) return { merged: { record }, conflicts: [] };
-
-  const item = isArchived ? placeInArchive(record as Item) : (record as Item);
+  const listLostFields = (loser: Item) => listLostContent(loser, record);
   return {
-    merged: { record: item },
-    conflicts: findConflicts(records as Item[], (loser) => listLostContent(loser, item)),
+    merged: { record },
+    conflicts: isItemKind(kind) ? findConflicts(records as Item[], listLostFields) : [],
   };
 }
 
@@ -144,11 +146,8 @@ export function mergeVersions(kind: Kind, versions: readonly Version[], now: num
     };
   }
 
-  const isArchived = states.some((version) =>
-    isTombstone(version) ? version.wasArchived : isItem(version) && belongsToArchive(version),
-  );
-  const input = { kind, records, tombstones, isArchived, now };
-  return isTombstone(winner) ? mergeErased(input, winner) : mergeLive(input, winner);
+  const input = { kind, records, tombstones, states: [winner, ...states], now };
+  return isTombstone(winner) ? mergeErased(input, winner) : mergeLive(input);
 }
 
 /** Strips the other fields of a `Change`. */

@@ -67,6 +67,17 @@ test('a stale device that deletes an archived item leaves it behind the lock', a
   expect(await readItem(phone, DAY)).toMatchObject({ state: 'trashed', trashedFrom: 'archived' });
 });
 
+test('a stale device that deletes and restores an archived item leaves it archived', async () => {
+  await moveItem(phone, DAY, 'archive');
+  for (const move of ['trash', 'restore']) {
+    await advanceClocks();
+    await moveItem(tablet, DAY, move);
+    await syncInOrder(tablet);
+    await phone.sync.pullNow();
+  }
+  expect(await readItem(phone, DAY)).toMatchObject({ state: 'archived' });
+});
+
 describe('a check-in', () => {
   test('keeps two concurrent notes', async () => {
     await editConcurrently(CHECK_IN, { note: 'Windy' }, { note: 'New shoes' });
