@@ -70,6 +70,17 @@ async function fetchPrice(): Promise<string> {
   return price;
 }
 
+/** False if iOS did not finish. A dismissed sign-in and every failure have the same code there. */
+async function syncPurchases(): Promise<boolean> {
+  try {
+    await restorePurchases();
+    return true;
+  } catch (error) {
+    if (getErrorCode(error) === 'ERR_UNEXPECTED') return false;
+    throw error;
+  }
+}
+
 export function createBilling({ clock, keyValue }: Pick<Ports, 'clock' | 'keyValue'>): Billing {
   const unfinishedPurchases = new Map<string, Purchase>();
   const finishedIds = new Set<string>();
@@ -135,17 +146,12 @@ export function createBilling({ clock, keyValue }: Pick<Ports, 'clock' | 'keyVal
   }
 
   async function restorePack(): Promise<StoreOutcome> {
-    try {
-      await restorePurchases();
-    } catch (error) {
-      if (getErrorCode(error) !== 'ERR_UNEXPECTED') throw error;
-      // On iOS a dismissed sign-in and every failure have this code and a localized message.
-      if ((await queryOwnership()) === 'owned') return 'owned';
-      // Rejects with a specific code if the store is unreachable.
-      await fetchPrice();
-      return 'incomplete';
-    }
-    return queryOwnership();
+    const isSynced = await syncPurchases();
+    const ownership = await queryOwnership();
+    if (ownership !== 'none') return ownership;
+    // Ownership comes from a cache on the device. This rejects if the store is unreachable.
+    await fetchPrice();
+    return isSynced ? 'none' : 'incomplete';
   }
 
   return {

@@ -134,6 +134,13 @@ describeEachPlatform((platform) => {
     expect(readScreen(app)).toContain('No purchase was found');
   });
 
+  test('Restore reports a missing connection', async () => {
+    const app = await launchApp(platform, 'paywall');
+    app.device.network.isOffline = true;
+    app.tap('Restore');
+    expect(readScreen(app)).toContain(UNAVAILABLE);
+  });
+
   test('a refund after an approved purchase withdraws the pack on foreground', async () => {
     const app = await launchApp(platform, 'paywall');
     const initialScreen = readScreen(app);
@@ -159,13 +166,6 @@ describe('ios', () => {
       expect(readScreen(app)).not.toContain(UNAVAILABLE);
     },
   );
-
-  test('Restore reports a missing connection', async () => {
-    const app = await launchApp('ios', 'paywall');
-    app.device.network.isOffline = true;
-    app.tap('Restore');
-    expect(readScreen(app)).toContain(UNAVAILABLE);
-  });
 
   test('an Ask to Buy request expires after 24 hours', async () => {
     const app = await launchApp('ios', 'paywall');
