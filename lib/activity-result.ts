@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 
 import { activityLaunch } from '@/modules/activity-launch';
+import { PickerResultLostError } from '@/services/ports/device';
 
 /**
  * Rejects if Android destroys the activity while the picker is open. Expo's
@@ -13,8 +14,7 @@ export function awaitActivityResult<Result>(result: Promise<Result>): Promise<Re
     const subscription = AppState.addEventListener('change', (status) => {
       if (status !== 'active') return;
       subscription.remove();
-      if (activityLaunch?.getActivityId() === activityId) return;
-      reject(new Error(`Activity ${activityId} was destroyed before its picker returned.`));
+      if (activityLaunch?.getActivityId() !== activityId) reject(new PickerResultLostError());
     });
     void result.then(resolve, reject).finally(() => subscription.remove());
   });

@@ -1,4 +1,5 @@
 import type { TextKey, TextValues, Translate } from '@/services/language/translate';
+import { PickerResultLostError } from '@/services/ports/device';
 
 /** A refusal or failure whose explanation is in the string catalogue. */
 export class AppError extends Error {
@@ -26,6 +27,7 @@ export function describeInvalid(t: Translate, rule: string): string {
 
 export function describeError(t: Translate, error: unknown): string {
   if (error instanceof AppError) return t(error.key, error.values);
+  if (error instanceof PickerResultLostError) return t('errors.pickerLost');
   if (isDiskFullError(error)) return t('errors.diskFull');
   if (!(error instanceof Error)) return String(error);
   return error.name === 'ValidationError' ? describeInvalid(t, error.message) : error.message;

@@ -26,3 +26,9 @@ export interface Device {
   /** Opens this app's page in the system's Settings. */
   openSettings(page: 'app' | 'notifications'): Promise<void>;
 }
+
+export class PickerResultLostError extends Error {
+  constructor() {
+    super('Android destroyed the activity before its picker returned.');
+  }
+}

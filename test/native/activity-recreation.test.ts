@@ -98,7 +98,7 @@ describe('when Android recreates the activity', () => {
       app.touchAt(app.reveal(pickerLabel));
       app.wait(100);
       app.recreateActivity();
-      expect(app).toShow(/^A photo couldn't be added/);
+      expect(app).toShow(/^A photo couldn't be added.*Your choice was interrupted/);
       expect(app).not.toShow(/Loading from your library/);
     });
   });

@@ -60,3 +60,12 @@ test('a refused Save plays the error haptic', async () => {
   app.tap('Save');
   expect(app.device.speaker.playedHaptics).toEqual(['error']);
 });
+
+test('undoing a check-in plays a light haptic', async () => {
+  const app = await launchApp('ios', 'goals', { seed });
+  const point = app.reveal('Check in: Read');
+  app.tap('Check in: Read');
+  app.touchAt(point);
+  app.wait(1000);
+  expect(app.device.speaker.playedHaptics).toEqual(['success', 'light']);
+});

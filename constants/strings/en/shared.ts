@@ -144,6 +144,7 @@ export const shared = {
     settingsReset: 'Archive Lock is on, in case you were using it.',
     newerDatabase:
       'A newer version of Countdown Memory saved this data. Update the app to open it.',
+    pickerLost: 'Your choice was interrupted. Try again, and restart the app if nothing opens.',
     diskFull: 'This device is out of storage. Free some space and try again.',
     updateToEdit: 'A newer version of the app has changed this item. Update the app to edit it.',
     itemGone: 'This item no longer exists.',

@@ -131,6 +131,7 @@ export const shared: Translation<typeof english> = {
     settingsDamaged: '设置无法读取，已重置。你的项目不受影响。',
     settingsReset: '为保护隐私，归档锁已开启。',
     newerDatabase: '这些数据由更新版本的 Countdown Memory 保存。请更新应用后再打开。',
+    pickerLost: '选择已中断。请重试；如果没有反应，请重新启动应用。',
     diskFull: '设备存储空间不足。请清理空间后重试。',
     updateToEdit: '此项目已在新版本中修改过。请更新应用后再编辑。',
     itemGone: '此项目已不存在。',
