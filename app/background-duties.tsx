@@ -1,5 +1,6 @@
 import { useArchiveWatch } from '@/hooks/start-up/use-archive-watch';
 import { useCloudSync } from '@/hooks/start-up/use-cloud-sync';
+import { useDailySnapshots } from '@/hooks/start-up/use-daily-snapshots';
 import { useDraftRecovery } from '@/hooks/start-up/use-draft-recovery';
 import { useHomeScreenWidgets } from '@/hooks/start-up/use-home-screen-widgets';
 import { useImportRecovery } from '@/hooks/start-up/use-import-recovery';
@@ -23,6 +24,7 @@ export default function BackgroundDuties() {
   useIncomingFiles();
   useImportRecovery();
   useDraftRecovery();
+  useDailySnapshots();
   useTabPrefetch();
   return null;
 }

@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 
+import type { RootRoutes } from '@/hooks/navigation/routes';
 import { useRetainedNavigation } from '@/hooks/navigation/use-retained-navigation';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -7,7 +8,12 @@ import BackgroundDuties from './background-duties';
 import { LINKS } from './links';
 import RootStack from './navigators/root-stack';
 
-export default function Navigation() {
+interface Props {
+  /** Opens over the tabs, in place of the launch link. */
+  readonly initialScreen?: keyof RootRoutes;
+}
+
+export default function Navigation({ initialScreen }: Props) {
   const retainedProps = useRetainedNavigation();
   const { scheme, colors } = useTheme();
   const theme = {
@@ -22,8 +28,16 @@ export default function Navigation() {
       notification: colors.danger,
     },
   };
+  const initialState = initialScreen
+    ? { routes: [{ name: 'Tabs' }, { name: initialScreen }] }
+    : retainedProps.initialState;
   return (
-    <NavigationContainer linking={LINKS} theme={theme} {...retainedProps}>
+    <NavigationContainer
+      linking={LINKS}
+      theme={theme}
+      {...retainedProps}
+      initialState={initialState}
+    >
       <RootStack />
       <BackgroundDuties />
     </NavigationContainer>

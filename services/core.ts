@@ -26,6 +26,7 @@ export function createCore(ports: Ports): Core {
   const events = createEvents();
   const library = createLibrary(ports, events);
   const settings = createSettings(ports.keyValue, events);
+  const loadSettings = once(settings.load);
   const unguarded = {
     ports,
     events,
@@ -35,10 +36,12 @@ export function createCore(ports: Ports): Core {
     photos: createPhotos(ports, events),
     language: followLanguage(ports.device, settings, events),
     open: once(async () => {
-      await Promise.all([library.open(), settings.load()]);
+      // The recovery screen needs the language and Archive Lock, so a failure waits for the settings.
+      await Promise.all([library.open().finally(loadSettings), loadSettings()]);
       await lock.refresh();
     }),
   };
   const lock: ArchiveLock = createArchiveLock(unguarded);
+  events.on('damaged', () => lock.relock());
   return { ...unguarded, lock };
 }

@@ -32,6 +32,10 @@ type EventMap = {
   sync: undefined;
   /** The pending reminders or the notification permission may have changed. */
   reminders: undefined;
+  /** The database is damaged or missing. */
+  damaged: undefined;
+  /** The database works again, and any record may have changed. */
+  recovered: undefined;
   /** Background work failed, and the owner should know. */
   problem: Problem;
 };
@@ -39,7 +43,18 @@ type EventMap = {
 export interface Events {
   on<Name extends keyof EventMap>(name: Name, listener: (event: EventMap[Name]) => void): Stop;
   emit<Name extends keyof EventMap>(name: Name, event: EventMap[Name]): void;
-  emit(name: 'language' | 'lock' | 'pack' | 'time' | 'foreground' | 'sync' | 'reminders'): void;
+  emit(
+    name:
+      | 'language'
+      | 'lock'
+      | 'pack'
+      | 'time'
+      | 'foreground'
+      | 'sync'
+      | 'reminders'
+      | 'damaged'
+      | 'recovered',
+  ): void;
 }
 
 export function createEvents(): Events {

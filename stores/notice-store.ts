@@ -1,4 +1,5 @@
 import { describeError } from '@/services/errors';
+import { DatabaseDamageError } from '@/services/library/damage';
 
 import { defineStore } from './define-store';
 
@@ -18,6 +19,8 @@ interface Notices {
 export const noticeStore = defineStore<Notices>(({ events, language }, set, get) => {
   const show = (notice: Notice) => set(({ shown }) => ({ notice, shown: shown + 1 }));
   events.on('problem', ({ title, error }) => {
+    // The recovery screen explains the damage.
+    if (error instanceof DatabaseDamageError) return;
     const { t } = language();
     show({ message: `${t(title)}\n${describeError(t, error)}` });
   });

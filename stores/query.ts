@@ -60,6 +60,7 @@ export function followQuery<Data, Args extends unknown[]>(
   return stopAll(
     () => latestRead++,
     services.events.on('changed', follow),
+    services.events.on('recovered', read),
     ...(query.events ?? []).map((name) => services.events.on(name, read)),
   );
 }

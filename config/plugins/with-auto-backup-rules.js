@@ -1,5 +1,5 @@
-// Android stops backing an app up to the cloud once its data exceeds 25 MB, so photos are excluded
-// from cloud backups. Device-to-device transfers have no such quota and keep them.
+// Android stops backing an app up to the cloud once its data exceeds 25 MB, so photos and database
+// snapshots are excluded from cloud backups. Device-to-device transfers have no such quota.
 const { mkdirSync, writeFileSync } = require('node:fs');
 const { join } = require('node:path');
 
@@ -10,11 +10,13 @@ const XML_RESOURCES = {
   data_extraction_rules: `<data-extraction-rules>
   <cloud-backup>
     <exclude domain="file" path="photos" />
+    <exclude domain="file" path="SQLite/recovery" />
   </cloud-backup>
 </data-extraction-rules>`,
   // Android 11 and earlier, where an exclusion applies to transfers too.
   full_backup_content: `<full-backup-content>
   <exclude domain="file" path="photos" />
+  <exclude domain="file" path="SQLite/recovery" />
 </full-backup-content>`,
 };
 

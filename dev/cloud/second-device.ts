@@ -1,7 +1,7 @@
 import { drawScenes } from '@/dev/sample/scenes';
 import { seed } from '@/dev/sample/seed';
 import { addDays } from '@/domain/calendar/iso-date';
-import { createDatabase } from '@/lib/database';
+import { openConnection } from '@/lib/sqlite-connection';
 import { createCore, type Core } from '@/services/core';
 import { setCheckIn } from '@/services/goals/check-ins';
 import { moveItem } from '@/services/items/move';
@@ -43,10 +43,10 @@ export const SECOND_DEVICE_EDITS: Record<string, Edit> = {
 /** Starts a fresh installation with its own database, pulls, applies `edit` and pushes. */
 export function editOnSecondDevice(ports: Ports, edit: Edit): Promise<void> {
   return enqueue(async () => {
-    const connection = await createDatabase(':memory:').open();
+    const connection = await openConnection(':memory:');
     const core = createCore({
       ...ports,
-      database: { open: async () => connection },
+      database: { ...ports.database, open: async () => connection, exists: async () => false },
       files: createMemoryFiles(),
       keyValue: createMemoryKeyValue(),
     });

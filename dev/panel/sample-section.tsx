@@ -3,10 +3,11 @@ import { useState } from 'react';
 import { SAMPLE_SIZES, type SampleSize } from '@/dev/sample/sizes';
 import { DATABASE_CONDITIONS } from '@/dev/stand-ins/database';
 import type { Workbench } from '@/dev/workbench';
+import { takeSnapshot } from '@/services/recovery/snapshot';
 
 import KnobSelect from './knob-select';
 
-export default function SampleSection({ ports, loadSample }: Workbench) {
+export default function SampleSection({ services, ports, loadSample }: Workbench) {
   const [status, setStatus] = useState('');
 
   function load(size: SampleSize) {
@@ -15,6 +16,18 @@ export default function SampleSection({ ports, loadSample }: Workbench) {
       () => setStatus(`Loaded ${size}`),
       (error: unknown) => setStatus(String(error)),
     );
+  }
+
+  function saveSnapshot() {
+    takeSnapshot(services).then(
+      () => setStatus('Snapshot taken'),
+      (error: unknown) => setStatus(String(error)),
+    );
+  }
+
+  function damageDatabase() {
+    ports.database.condition.set('damaged');
+    services.library.verify().catch(() => setStatus('Database damaged'));
   }
 
   return (
@@ -26,6 +39,8 @@ export default function SampleSection({ ports, loadSample }: Workbench) {
         </button>
       ))}
       <KnobSelect label="Database" knob={ports.database.condition} choices={DATABASE_CONDITIONS} />
+      <button onClick={saveSnapshot}>Take snapshot</button>
+      <button onClick={damageDatabase}>Show recovery</button>
       <output>{status}</output>
     </fieldset>
   );

@@ -1,10 +1,10 @@
-import { createDatabase } from '@/lib/database';
 import type { Database } from '@/services/ports/database';
 import { once } from '@/services/queue';
 
+import { createBrowserDatabase } from './database-files';
 import { createKnob } from './knob';
 
-export const DATABASE_CONDITIONS = ['working', 'slow', 'full', 'unreadable'] as const;
+export const DATABASE_CONDITIONS = ['working', 'slow', 'full', 'unreadable', 'damaged'] as const;
 
 const SLOW_READ_MS = 800;
 // Long enough for the page before a reload to let go.
@@ -21,14 +21,16 @@ function claimForThisTab(): Promise<void> {
   });
 }
 
-/** The shipped database, which the developer panel can slow down or break. */
+/** SQLite in the browser, which the developer panel can slow down or break. */
 export function createDevDatabase() {
   const condition = createKnob<(typeof DATABASE_CONDITIONS)[number]>('database', 'working');
+  const database = createBrowserDatabase();
   const claim = once(claimForThisTab);
 
-  const open: Database['open'] = async () => {
+  const open: Database['open'] = async (file = 'library') => {
     await claim();
-    const sql = await createDatabase().open();
+    const sql = await database.open(file);
+    if (file !== 'library') return sql;
     return {
       ...sql,
       async run(query, params) {
@@ -37,11 +39,17 @@ export function createDevDatabase() {
       },
       async all(query, params) {
         if (condition.get() === 'unreadable') throw new Error('disk I/O error');
+        if (condition.get() === 'damaged') throw new Error('database disk image is malformed');
         if (condition.get() === 'slow') await new Promise((wake) => setTimeout(wake, SLOW_READ_MS));
         return sql.all(query, params);
       },
     };
   };
 
-  return { open, condition };
+  const move: Database['move'] = async (from, to) => {
+    await database.move(from, to);
+    if (to === 'library') condition.set('working');
+  };
+
+  return { ...database, open, move, condition };
 }

@@ -15,5 +15,8 @@ export function useLockSession(canShowArchive = true): void {
 export function useRelockOnUnmount(): void {
   const { library, lock } = useServices();
   // Queued, so that pending writes pass the guard.
-  useEffect(() => () => void library.read(async () => lock.relock()), [library, lock]);
+  useEffect(
+    () => () => void library.read(async () => lock.relock()).catch(lock.relock),
+    [library, lock],
+  );
 }

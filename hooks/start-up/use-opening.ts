@@ -35,7 +35,7 @@ async function openLibrary(services: Services) {
 
 const LAUNCH_RESOURCES_QUERY: Query<unknown> = {
   kinds: [],
-  read: (services) => Promise.all([openLibrary(services), loadFonts()]),
+  read: (services) => Promise.all([openLibrary(services).finally(loadFonts), loadFonts()]),
 };
 
 /** Starts the I/O of `useOpening` early, so that it overlaps with evaluating the UI libraries. */

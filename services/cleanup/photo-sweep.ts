@@ -1,5 +1,10 @@
 import type { Core } from '@/services/core';
-import { listUnreferencedPhotos, removeOrphanFiles } from '@/services/photos/orphans';
+import {
+  listPhotoFileIds,
+  listUnreferencedPhotos,
+  removeOrphanFiles,
+} from '@/services/photos/orphans';
+import { refreshRetainedPhotos } from '@/services/recovery/retained-photos';
 
 export function sweepPhotoRecords({ library, photos }: Core): Promise<void> {
   return library.write(async (tx) => {
@@ -10,8 +15,13 @@ export function sweepPhotoRecords({ library, photos }: Core): Promise<void> {
 }
 
 export async function sweepPhotoFiles(core: Core): Promise<void> {
-  const { files } = core.ports;
-  const fileNames = new Set([...(await files.list('photos')), ...(await files.list('thumbnails'))]);
-  const photoIds = [...fileNames].map((fileName) => fileName.replace(/\.jpg$/, ''));
-  await removeOrphanFiles(core, photoIds);
+  const { library, ports } = core;
+  const photoIds = new Set([
+    ...(await listPhotoFileIds(ports.files, 'photos')),
+    ...(await listPhotoFileIds(ports.files, 'thumbnails')),
+  ]);
+  if (photoIds.size === 0) return;
+  const retainedIds = await library.write((tx) => refreshRetainedPhotos(ports, tx), 'upkeep');
+  for (const id of retainedIds) photoIds.delete(id);
+  await removeOrphanFiles(core, [...photoIds]);
 }

@@ -1,12 +1,16 @@
 import type { EditSource } from '@/domain/records/history';
-import { discardDeviceId, loadDeviceId } from '@/services/device-id';
+import { loadDeviceId } from '@/services/device-id';
 import type { Events } from '@/services/events';
 import type { Ports } from '@/services/ports';
-import { createQueue, once } from '@/services/queue';
+import { once } from '@/services/queue';
+import { journalArchivedItems } from '@/services/recovery/archive-journal';
+import { incrementPhotoRevision, savePhotoRevision } from '@/services/recovery/retained-photos';
 
 import type { ChangeSet, Origin } from './changes';
+import { createConnectionQueue } from './connection-queue';
 import { protectConflictCopies } from './copy-privacy';
-import { inTransaction, openDatabase } from './open';
+import { DatabaseDamageError, isIntact, type Damage } from './damage';
+import { inTransaction } from './open';
 import { createReader, type Reader } from './reader';
 import { createTransaction, type Guard, type Transaction } from './transaction';
 
@@ -29,6 +33,12 @@ export interface Library extends Reader {
     source?: EditSource,
   ): Promise<Result>;
   addGuard(guard: Guard): void;
+  /** While this is not null, all access rejects with a `DatabaseDamageError`. */
+  getDamage(): Damage | null;
+  /** Checks the whole database, and rejects if it is damaged. */
+  verify(): Promise<void>;
+  /** Closes the database, lets `replaceFile` replace it, and opens it again. */
+  reopen(replaceFile?: () => Promise<void>): Promise<void>;
 }
 
 function getDefaultSource(origin: Origin): EditSource {
@@ -36,28 +46,48 @@ function getDefaultSource(origin: Origin): EditSource {
 }
 
 export function createLibrary(ports: Ports, events: Events): Library {
-  const enqueue = createQueue();
-  const open = once(() => openDatabase(ports.database, () => discardDeviceId(ports)));
-  const deviceId = once(() => loadDeviceId(ports));
+  const queue = createConnectionQueue(ports, events);
+  let deviceId = once(() => loadDeviceId(ports));
   const guards: Guard[] = [];
+  const read: Library['read'] = (work) => queue.run((sql) => work(createReader(sql.all)));
 
   return {
-    ...createReader((query, params) => enqueue(async () => (await open()).all(query, params))),
-    open,
-    deviceId,
+    ...createReader((query, params) => queue.run((sql) => sql.all(query, params))),
+    // These decode their rows inside the queue, which detects a row that is not valid JSON.
+    get: (kind, id) => read((reader) => reader.get(kind, id)),
+    getMany: (kind, ids) => read((reader) => reader.getMany(kind, ids)),
+    select: (kind, clause, params) => read((reader) => reader.select(kind, clause, params)),
+    open: () => queue.run(async () => undefined),
+    deviceId: () => deviceId(),
+    getDamage: queue.getDamage,
+    verify: () =>
+      queue.run(async (sql) => {
+        if (!(await isIntact(sql))) throw new DatabaseDamageError('corrupt');
+      }),
+    reopen: (replaceFile) =>
+      queue.reopen(async () => {
+        try {
+          await replaceFile?.();
+        } finally {
+          deviceId = once(() => loadDeviceId(ports));
+        }
+      }),
     addGuard: (guard) => guards.push(guard),
-    read: (work) => enqueue(async () => work(createReader((await open()).all))),
+    read,
     write: (work, origin = 'owner', source = getDefaultSource(origin)) =>
-      enqueue(async () => {
-        const sql = await open();
+      queue.run(async (sql) => {
         const author = { deviceId: await deviceId(), now: ports.clock.now(), source };
         const changes: ChangeSet = { origin, records: {} };
         const tx = createTransaction(sql, author, changes, guards);
+        let photoRevision: number | undefined;
         const result = await inTransaction(sql, async () => {
           const value = await work(tx);
           await protectConflictCopies(tx, changes);
+          await journalArchivedItems(ports.keyValue, changes);
+          if (changes.records.photo) photoRevision = await incrementPhotoRevision(ports, tx);
           return value;
         });
+        if (photoRevision) await savePhotoRevision(ports, photoRevision);
         if (Object.keys(changes.records).length > 0) events.emit('changed', changes);
         return result;
       }),

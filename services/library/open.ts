@@ -1,5 +1,5 @@
 import { AppError } from '@/services/errors';
-import type { Connection, Database } from '@/services/ports/database';
+import type { Connection, Database, DatabaseFile } from '@/services/ports/database';
 
 import { MIGRATIONS } from './migrations';
 import { upgradeRows } from './migrations/upgrade-rows';
@@ -20,13 +20,17 @@ export async function inTransaction<Result>(
   }
 }
 
-async function migrate(sql: Connection, beforeCreate: () => Promise<void>): Promise<void> {
+export async function readSchemaVersion(sql: Connection): Promise<number> {
   const [stored] = await sql.all<{ user_version: number }>('PRAGMA user_version');
-  const version = stored?.user_version ?? 0;
+  return stored?.user_version ?? 0;
+}
+
+async function migrate(sql: Connection, beforeCreate?: () => Promise<void>): Promise<void> {
+  const version = await readSchemaVersion(sql);
   if (version > MIGRATIONS.length) throw new AppError('errors.newerDatabase');
   if (version === MIGRATIONS.length) return;
   if (version === 0) {
-    await beforeCreate();
+    await beforeCreate?.();
     await sql.exec('PRAGMA journal_mode = WAL');
   }
   await inTransaction(sql, async () => {
@@ -37,12 +41,13 @@ async function migrate(sql: Connection, beforeCreate: () => Promise<void>): Prom
   });
 }
 
-/** A database that cannot be opened is left as it is, never replaced. */
+/** Opens and migrates `file`. A database that cannot be opened is left as it is. */
 export async function openDatabase(
   database: Database,
-  beforeCreate: () => Promise<void>,
+  file: DatabaseFile,
+  beforeCreate?: () => Promise<void>,
 ): Promise<Connection> {
-  const sql = await database.open();
+  const sql = await database.open(file);
   try {
     await migrate(sql, beforeCreate);
     return sql;

@@ -92,9 +92,11 @@ export function createLockSession({ ports, events, library }: Omit<Core, 'lock'>
       return () => {
         retainCount--;
         // Queued, so the next screen can retain the session and pending writes pass the guard.
-        void library.read(async () => {
-          if (retainCount === 0) closeSession();
-        });
+        void library
+          .read(async () => {
+            if (retainCount === 0) closeSession();
+          })
+          .catch(closeSession);
       };
     },
     async duringSystemPrompt(prompt) {

@@ -1,6 +1,7 @@
 import { chunks } from '@/domain/chunks';
 import type { Core } from '@/services/core';
 import type { Reader } from '@/services/library/reader';
+import type { Files } from '@/services/ports/files';
 import { yieldToScreen } from '@/services/time';
 
 import { photoPath } from './paths';
@@ -17,6 +18,10 @@ async function selectIds(reader: Reader, query: string, givenIds?: readonly stri
   if (givenIds?.length === 0) return [];
   const rows = await reader.all<{ id: string }>(query, givenIds && [JSON.stringify(givenIds)]);
   return rows.map(({ id }) => id);
+}
+
+export async function listPhotoFileIds(files: Files, folder: 'photos' | 'thumbnails') {
+  return (await files.list(folder)).map((fileName) => fileName.replace(/\.jpg$/, ''));
 }
 
 /** Those of `photoIds` that no item or draft refers to. */

@@ -9,6 +9,7 @@ import { importing } from './importing';
 import { lock } from './lock';
 import { moments } from './moments';
 import { pack } from './pack';
+import { recovery } from './recovery';
 import { reminders } from './reminders';
 import { search } from './search';
 import { settings } from './settings';
@@ -33,6 +34,7 @@ export const en = {
   lock,
   moments,
   pack,
+  recovery,
   reminders,
   search,
   settings,

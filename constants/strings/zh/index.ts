@@ -9,6 +9,7 @@ import { importing } from './importing';
 import { lock } from './lock';
 import { moments } from './moments';
 import { pack } from './pack';
+import { recovery } from './recovery';
 import { reminders } from './reminders';
 import { search } from './search';
 import { settings } from './settings';
@@ -34,6 +35,7 @@ export const zh = {
   lock,
   moments,
   pack,
+  recovery,
   reminders,
   search,
   settings,

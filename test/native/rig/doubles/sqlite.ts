@@ -1,7 +1,9 @@
 import fs from 'node:fs';
-import { dirname } from 'node:path';
+import { dirname, join } from 'node:path';
 
 import { Database } from 'node-sqlite3-wasm';
+
+import { makeScratchFolder } from '@/test/support/scratch';
 
 import { createCodedError, settleLater } from '../runtime/native-module';
 
@@ -24,10 +26,21 @@ export function createSqliteDouble({ disk, loop }) {
     database.connection.close();
   }
 
+  /** This build allows one connection per file, so a second one reads a copy of what is committed. */
+  function copyCommittedState(path) {
+    const copyPath = join(makeScratchFolder(), 'copy.db');
+    for (const suffix of ['', '-wal']) {
+      if (fs.existsSync(path + suffix)) fs.copyFileSync(path + suffix, copyPath + suffix);
+    }
+    return copyPath;
+  }
+
   const databaseClass = {
     construct: (path) => ({ path: disk.toPath(path) }),
     asyncFunctions: {
       initAsync(database) {
+        const isInUse = [...openDatabases].some(({ path }) => path === database.path);
+        if (isInUse) database.path = copyCommittedState(database.path);
         database.connection = new Database(database.path);
         openDatabases.add(database);
         // This build has no shared memory, so its write-ahead log needs the file to itself.
@@ -47,6 +60,7 @@ export function createSqliteDouble({ disk, loop }) {
     asyncFunctions: {
       runAsync(statement, { connection }, params, blobParams) {
         const values = Object.values({ ...params, ...blobParams });
+        if (statement.sql === 'VACUUM INTO ?') values[0] = disk.toPath(values[0]);
         const rows = execute(statement.sql, () => connection.all(statement.sql, values));
         const [firstRowValues = [], ...remainingRows] = rows.map(Object.values);
         Object.assign(statement, { columnNames: Object.keys(rows[0] ?? {}), remainingRows });

@@ -1,0 +1,25 @@
+import type { recovery as english } from '@/constants/strings/en/recovery';
+import type { Translation } from '@/constants/strings/translation';
+
+export const recovery: Translation<typeof english> = {
+  title: {
+    corrupt: '数据文件已损坏',
+    missing: '找不到数据文件',
+  },
+  snapshot: '本机有一份 {{date}} {{time}} 的安全副本。此后的更改可以从备份或云端补回。',
+  noSnapshot: '本机没有安全副本，但可以从备份或云端找回你的项目。',
+  choices: {
+    snapshot: '恢复安全副本',
+    backup: '用备份恢复',
+    cloud: '用云端恢复',
+    empty: '不恢复，重新开始',
+    retry: '再次尝试打开',
+  },
+  footnote: {
+    corrupt: '照片会保留在本机。损坏的文件将另行存放，{{days}} 天后删除。',
+    missing: '照片会保留在本机。',
+  },
+  stillDamaged: '无法读取数据文件。',
+  snapshotFailed: '今天的安全副本未能保存',
+  snapshotUnverified: '副本未通过校验，应用稍后会重试。',
+};

@@ -1,0 +1,71 @@
+import { deleteDatabaseAsync } from 'expo-sqlite';
+
+import { openConnection } from '@/lib/sqlite-connection';
+import type { Connection, Database, DatabaseFile } from '@/services/ports/database';
+
+import { createKnob } from './knob';
+
+const VACUUM_RETRY_MS = 100;
+
+async function vacuumInto(sql: Connection, fileName: string): Promise<void> {
+  try {
+    await sql.exec(`VACUUM INTO '${fileName}'`);
+  } catch (error) {
+    // The connection is shared with the library, which may be inside a transaction.
+    if (!String(error).includes('cannot VACUUM')) throw error;
+    await new Promise((resolve) => setTimeout(resolve, VACUUM_RETRY_MS));
+    await vacuumInto(sql, fileName);
+  }
+}
+
+/** SQLite's browser storage cannot rename a file or open one twice, so a table maps the names. */
+export function createBrowserDatabase(): Database {
+  const fileNames = createKnob<Partial<Record<DatabaseFile, string>>>('databaseFiles', {
+    library: 'countdown-memory.db',
+  });
+  const connections = new Map<DatabaseFile, Connection>();
+
+  function setFileName(file: DatabaseFile, fileName: string | undefined) {
+    fileNames.set({ ...fileNames.get(), [file]: fileName });
+  }
+
+  function ensureFileName(file: DatabaseFile): string {
+    const fileName = fileNames.get()[file] ?? `${crypto.randomUUID()}.db`;
+    setFileName(file, fileName);
+    return fileName;
+  }
+
+  async function openFile(file: DatabaseFile = 'library'): Promise<Connection> {
+    const sql = await openConnection(ensureFileName(file));
+    connections.set(file, sql);
+    return { ...sql, close: () => sql.close().finally(() => connections.delete(file)) };
+  }
+
+  async function removeFile(file: DatabaseFile) {
+    const fileName = fileNames.get()[file];
+    if (!fileName) return;
+    await deleteDatabaseAsync(fileName);
+    setFileName(file, undefined);
+  }
+
+  return {
+    open: openFile,
+    remove: removeFile,
+    exists: async (file) => file in fileNames.get(),
+    async copy(from, to) {
+      await removeFile(to);
+      const sharedConnection = connections.get(from);
+      const sql = sharedConnection ?? (await openFile(from));
+      try {
+        await vacuumInto(sql, ensureFileName(to));
+      } finally {
+        if (!sharedConnection) await sql.close();
+      }
+    },
+    async move(from, to) {
+      await removeFile(to);
+      setFileName(to, fileNames.get()[from]);
+      setFileName(from, undefined);
+    },
+  };
+}
