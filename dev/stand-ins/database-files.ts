@@ -6,6 +6,8 @@ import type { Connection, Database, DatabaseFile } from '@/services/ports/databa
 import { createKnob } from './knob';
 
 const VACUUM_RETRY_MS = 100;
+// expo-sqlite's worker would finalize them after closing, which throws.
+const OPEN_OPTIONS = { finalizeUnusedStatementsBeforeClosing: false };
 
 async function vacuumInto(sql: Connection, fileName: string): Promise<void> {
   try {
@@ -36,7 +38,7 @@ export function createBrowserDatabase(): Database {
   }
 
   async function openFile(file: DatabaseFile = 'library'): Promise<Connection> {
-    const sql = await openConnection(ensureFileName(file));
+    const sql = await openConnection(ensureFileName(file), OPEN_OPTIONS);
     connections.set(file, sql);
     return { ...sql, close: () => sql.close().finally(() => connections.delete(file)) };
   }

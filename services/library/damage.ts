@@ -1,3 +1,4 @@
+import { ITEM_KINDS } from '@/domain/records/kinds';
 import { AppError } from '@/services/errors';
 import type { Connection } from '@/services/ports/database';
 
@@ -23,14 +24,26 @@ export function isCorruptionError(error: unknown): boolean {
   return CORRUPTION.test(String(error));
 }
 
+/**
+ * `integrity_check` ignores the content of a long row's last page, which holds its `searchText` and
+ * `history`. Lost storage reads as 0x00 or 0xFF, and valid text has neither byte.
+ */
+function buildInvalidRowsQuery(): string {
+  const invalidHistory = "NOT json_valid(coalesce(history, 'null'))";
+  const invalidText =
+    "instr(CAST(searchText AS BLOB), x'00') OR instr(CAST(searchText AS BLOB), x'ff')";
+  return [
+    ...Object.values(TABLES).map((table) => `SELECT 1 FROM ${table} WHERE ${invalidHistory}`),
+    ...ITEM_KINDS.map((kind) => `SELECT 1 FROM ${TABLES[kind]} WHERE ${invalidText}`),
+  ].join(' UNION ALL ');
+}
+
 export async function isIntact(sql: Connection): Promise<boolean> {
-  // `integrity_check` ignores the content of a long row's last page, which holds its `history`.
-  const invalidRowsQuery = Object.values(TABLES)
-    .map((table) => `SELECT 1 FROM ${table} WHERE NOT json_valid(coalesce(history, 'null'))`)
-    .join(' UNION ALL ');
   try {
     const [result] = await sql.all<{ integrity_check: string }>('PRAGMA integrity_check(1)');
-    return result?.integrity_check === 'ok' && (await sql.all(invalidRowsQuery)).length === 0;
+    return (
+      result?.integrity_check === 'ok' && (await sql.all(buildInvalidRowsQuery())).length === 0
+    );
   } catch (error) {
     if (isCorruptionError(error)) return false;
     throw error;

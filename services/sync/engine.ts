@@ -29,6 +29,7 @@ export function createEngine(core: Core, reportProgress: (update: Partial<SyncPr
     const isExternal = changes.origin === 'sync' || changes.origin === 'import';
     if (isExternal && touches(changes, ['day', 'entry'])) isDownloadScanRequired = true;
   });
+  events.on('recovered', () => (isDownloadScanRequired = true));
 
   async function reportStoredProgress() {
     reportProgress(

@@ -91,9 +91,14 @@ test.each([0x00, 0xff])(
         fs.writeFileSync(path, bytes);
         overwritePage(path, pageIndex, byte);
       });
-      // Succeeds only if the page was free.
-      await takeSnapshot(phone).catch(() => undefined);
-      if (phone.library.getDamage()) await recoverLibrary(phone);
+      try {
+        await takeSnapshot(phone);
+        await readAllRecords(phone);
+        await phone.library.verify();
+      } catch (error) {
+        expect(error).toMatchObject({ damage: 'corrupt' });
+        await recoverLibrary(phone);
+      }
       expect(await readAllRecords(phone)).toEqual(records);
       await moveItem(phone, DAY, 'trash');
     }

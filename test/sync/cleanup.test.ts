@@ -1,9 +1,9 @@
-import { rmSync } from 'node:fs';
-
 import { DAY_MS } from '@/constants/time';
 import { removeExpiredData } from '@/services/cleanup';
 import { moveItem } from '@/services/items/move';
+import { recoverLibrary } from '@/services/recovery/restore';
 import { deleteTimeline } from '@/services/timeline/timelines';
+import { deleteFile, relaunchDamaged } from '@/test/recovery/support';
 
 import {
   createSyncedPair,
@@ -57,11 +57,11 @@ test.each([
 test('an offline launch without the database keeps a photo that was never uploaded', async () => {
   const { phone, cloud } = await createSyncedPair();
   cloud.removeBlob('photo-lake');
-  phone.ports.database.kill();
-  rmSync(phone.ports.database.path);
   phone.ports.syncStore.condition = 'offline';
+  const relaunched = await relaunchDamaged(phone, deleteFile);
+  await recoverLibrary(relaunched);
 
-  await removeExpiredData(await phone.relaunch());
+  await removeExpiredData(relaunched);
 
   expect(await readPhoto(phone, 'lake')).toEqual(PHOTO_BYTES);
 });
