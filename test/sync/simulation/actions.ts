@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/time';
 import { ITEM_KINDS } from '@/domain/records/kinds';
+import { RECORD_VERSION } from '@/domain/records/upgrade';
 import { mergeRecords } from '@/services/backup/merge-records';
 import { removeExpiredData } from '@/services/cleanup';
 import { setCheckIn } from '@/services/goals/check-ins';
@@ -117,7 +118,8 @@ async function importBackup({ device, random, backups }) {
   for (const [id, content] of Object.entries(backup.photoFiles)) {
     await ports.files.write(photoPath(id), Buffer.from(content));
   }
-  await library.write((tx) => mergeRecords(tx, backup.records, createTask()), 'import');
+  const data = { version: RECORD_VERSION, records: backup.records };
+  await library.write((tx) => mergeRecords(tx, data, createTask()), 'import');
 }
 
 async function runLaunchCleanup({ phone }) {
