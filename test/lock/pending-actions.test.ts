@@ -1,6 +1,9 @@
+import { undoImport } from '@/services/import/undo';
 import { moveItem } from '@/services/items/move';
 import { CancellationError, createTask } from '@/services/task';
 import { prepareFile } from '@/test/backup/support';
+import { buildVCard } from '@/test/import/fixtures';
+import { importContent } from '@/test/import/run-import';
 import { createPhone } from '@/test/support/phone';
 
 import { createLockedPhone } from './support';
@@ -47,6 +50,15 @@ describe('Undo', () => {
     phone.lock.relock();
     phone.ports.deviceLock.nextResult = 'cancelled';
     expect(await undo()).toBe(false);
+  });
+
+  test('of an import from another app prompts for an item archived since', async () => {
+    const result = await importContent(phone, buildVCard('FN:Ann', 'BDAY:1980-03-22'));
+    const [{ id }] = result.records.day;
+    await moveItem(phone, { kind: 'day', id }, 'archive');
+    phone.ports.deviceLock.nextResult = 'cancelled';
+    await undoImport(phone, result);
+    expect(await phone.library.get('day', id)).toBeDefined();
   });
 
   test('prompts when the item was archived after the move', async () => {
