@@ -14,6 +14,7 @@ import { createDocuments } from '@/lib/documents';
 import { createFiles } from '@/lib/files';
 import { createKeyValue } from '@/lib/key-value';
 import { createLifecycle } from '@/lib/lifecycle';
+import { createNetwork } from '@/lib/network';
 import { createNotifier } from '@/lib/notifier';
 import { createPhotoAlbum } from '@/lib/photo-album';
 import { createPictures } from '@/lib/pictures';
@@ -40,6 +41,7 @@ const services = createServices({
   deviceLock: createDeviceLock(),
   documents: createDocuments(),
   lifecycle: createLifecycle(),
+  network: createNetwork(),
   notifier: createNotifier(),
   photoAlbum: createPhotoAlbum(),
   pictures: createPictures(),

@@ -9,6 +9,7 @@ import { createDevDevice } from './stand-ins/device';
 import { createDevDeviceLock } from './stand-ins/device-lock';
 import { createDevDocuments } from './stand-ins/documents';
 import { createDevFiles } from './stand-ins/files';
+import { createDevNetwork } from './stand-ins/network';
 import { createDevNotifier } from './stand-ins/notifier';
 import { createDevPhotoAlbum } from './stand-ins/photo-album';
 import { createDevPictures } from './stand-ins/pictures';
@@ -33,6 +34,7 @@ export function chooseDevPorts() {
     billing: createDevBilling(),
     deviceLock: createDevDeviceLock(basics),
     documents: createDevDocuments(basics),
+    network: createDevNetwork(),
     notifier: createDevNotifier(basics),
     photoAlbum: createDevPhotoAlbum(basics),
     pictures: createDevPictures(basics),

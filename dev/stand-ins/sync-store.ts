@@ -25,6 +25,8 @@ export function createDevSyncStore({ clock, device }: Basics) {
   return {
     ...createStore(condition.get),
     connect: async () => condition.set('online'),
+    canDisconnect: true,
+    disconnect: async () => condition.set('signed out'),
     condition,
     account,
     getCloud,

@@ -22,7 +22,10 @@ export interface BlobDriver {
   readonly providerName: string;
   getAccount(): Promise<AccountStatus>;
   requestConsent?(): Promise<void>;
+  revokeConsent?(): Promise<void>;
   createContainer?(): Promise<void>;
+  /** Deletes every blob in one request. Succeeds when the container does not exist. */
+  deleteContainer?(): Promise<void>;
   /** A null `cursor` lists every blob. Throws `CursorExpiredError` when `cursor` is rejected. */
   listChanges(cursor: string | null): Promise<BlobChanges>;
   /** Returns the blob's ref. */

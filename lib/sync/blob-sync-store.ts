@@ -26,6 +26,9 @@ const MAX_CONCURRENT_REQUESTS = 4;
 /** Bounds the memory and the transaction of one pulled page. */
 const MAX_PAGE_BYTES = 1_000_000;
 const BLOB_NAME_PATTERN = /^(batch|photo|marker)-([\w-]{1,64})$/;
+/** Markers go first, so that other devices stop uploading even if the deletion is interrupted. */
+const DELETION_ORDER = ['marker', 'batch', 'photo'] as const;
+const MAX_DELETION_PASSES = 4;
 
 interface Cursor {
   readonly driverCursor: string | null;
@@ -138,7 +141,7 @@ export function createBlobSyncStore(driver: BlobDriver, generateId: () => string
     }
   }
 
-  async function listAllBatches(): Promise<CloudBlob[]> {
+  async function listBlobs(): Promise<CloudBlob[]> {
     const blobs = new Map<string, CloudBlob>();
     let cursor: string | null = null;
     let hasMore = true;
@@ -148,13 +151,13 @@ export function createBlobSyncStore(driver: BlobDriver, generateId: () => string
       for (const ref of changes.removedRefs) blobs.delete(ref);
       ({ cursor, hasMore } = changes);
     }
-    return [...blobs.values()].filter(({ type }) => type === 'batch');
+    return [...blobs.values()];
   }
 
   /** Keeps in memory only the small batches and those that mention `erasedIds`. */
   async function loadCompactionInput(erasedIds: ReadonlySet<string>): Promise<StoredBatch[]> {
-    const candidates = (await listAllBatches()).filter(
-      ({ size }) => erasedIds.size > 0 || size < SMALL_BATCH_BYTES,
+    const candidates = (await listBlobs()).filter(
+      ({ type, size }) => type === 'batch' && (erasedIds.size > 0 || size < SMALL_BATCH_BYTES),
     );
     const batches: StoredBatch[] = [];
     for (const group of chunks(candidates, MAX_CONCURRENT_REQUESTS)) {
@@ -180,12 +183,37 @@ export function createBlobSyncStore(driver: BlobDriver, generateId: () => string
     }
   }
 
+  /** Repeats until the listing is empty, because another device may be in the middle of a run. */
+  async function removeAllBlobs(onProgress: (fraction: number) => void) {
+    let removedCount = 0;
+    for (let pass = 0; pass < MAX_DELETION_PASSES; pass++) {
+      const blobs = await listBlobs();
+      if (blobs.length === 0) return;
+      const totalCount = removedCount + blobs.length;
+      for (const type of DELETION_ORDER) {
+        const blobsOfType = blobs.filter((blob) => blob.type === type);
+        for (const group of chunks(blobsOfType, MAX_CONCURRENT_REQUESTS)) {
+          onProgress(removedCount / totalCount);
+          await Promise.all(group.map(({ ref }) => driver.removeBlob(ref)));
+          removedCount += group.length;
+        }
+      }
+    }
+    throw new SyncError('unavailable');
+  }
+
   return {
     providerName: driver.providerName,
+    canDisconnect: driver.revokeConsent !== undefined,
+    listBlobs,
     pull: pullPage,
     compact: compactBatches,
     status: () => driver.getAccount(),
     connect: async () => driver.requestConsent?.(),
+    disconnect: async () => driver.revokeConsent?.(),
+    hasMarker: async (ref) => (await driver.getBlob(ref)) !== null,
+    deleteAll: (onProgress) =>
+      driver.deleteContainer ? driver.deleteContainer() : removeAllBlobs(onProgress),
     async push(changes) {
       for (const ref of await uploadBatches(changes)) pushedRefs.add(ref);
     },

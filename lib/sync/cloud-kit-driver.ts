@@ -36,7 +36,7 @@ const SYNC_ERROR_CODES: Partial<Record<number, SyncErrorCode>> = {
   [CK_ERROR.requestRateLimited]: 'unavailable',
   [CK_ERROR.zoneBusy]: 'unavailable',
   [CK_ERROR.accountTemporarilyUnavailable]: 'unavailable',
-  // The retry starts with a pull, which detects the missing zone.
+  // The retry starts by fetching the marker, which detects the missing zone.
   [CK_ERROR.zoneNotFound]: 'unavailable',
   [CK_ERROR.userDeletedZone]: 'unavailable',
   [CK_ERROR.notAuthenticated]: 'signedOut',
@@ -101,6 +101,11 @@ export function createCloudKitDriver(cloudKit: CloudKitModule, clock: Clock): Bl
       canConnect: false,
     }),
     createContainer: () => callNative(REQUEST_TIMEOUT_MS, (id) => cloudKit.createZone(id)),
+    deleteContainer: () =>
+      callNative(TRANSFER_TIMEOUT_MS, (id) => cloudKit.deleteZone(id), {
+        [CK_ERROR.zoneNotFound]: () => undefined,
+        [CK_ERROR.userDeletedZone]: () => undefined,
+      }),
     listChanges(cursor) {
       function restartListing() {
         if (cursor !== null) throw new CursorExpiredError();
@@ -122,6 +127,8 @@ export function createCloudKitDriver(cloudKit: CloudKitModule, clock: Clock): Bl
     getBlob: (ref) =>
       callNative<Uint8Array | null>(TRANSFER_TIMEOUT_MS, (id) => cloudKit.fetchBlob(ref, id), {
         [CK_ERROR.unknownItem]: () => null,
+        [CK_ERROR.zoneNotFound]: () => null,
+        [CK_ERROR.userDeletedZone]: () => null,
       }),
     removeBlob: (ref) =>
       callNative(REQUEST_TIMEOUT_MS, (id) => cloudKit.deleteBlob(ref, id), {

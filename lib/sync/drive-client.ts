@@ -3,7 +3,7 @@ import type { GoogleAuthorizationModule } from '@/modules/google-authorization';
 import type { Ports } from '@/services/ports';
 import { SyncError } from '@/services/ports/sync-store';
 
-import { requestAccessToken } from './drive-token';
+import { requestAccessToken, revokeAccess } from './drive-token';
 import { REQUEST_TIMEOUT_MS, runWithTimeout } from './timeout';
 
 const RATE_LIMIT_REASONS = ['rateLimitExceeded', 'userRateLimitExceeded', 'dailyLimitExceeded'];
@@ -119,7 +119,18 @@ export function createDriveClient({ origin, authorization, clock, keyValue }: Dr
     return parseJsonBody(await sendRequest(buildUrl(path, query)));
   }
 
-  return { refreshToken, sendRequest, buildUrl, getJson };
+  async function revokeConsent() {
+    const { user } = await getJson<{ user: { emailAddress: string } }>('/drive/v3/about', {
+      fields: 'user(emailAddress)',
+    });
+    await runWithTimeout(clock, REQUEST_TIMEOUT_MS, () =>
+      revokeAccess(authorization, keyValue, user.emailAddress),
+    );
+    if (accessToken !== null) await authorization.clearToken(accessToken);
+    accessToken = null;
+  }
+
+  return { refreshToken, revokeConsent, sendRequest, buildUrl, getJson };
 }
 
 export type DriveClient = ReturnType<typeof createDriveClient>;

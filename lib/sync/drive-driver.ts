@@ -8,7 +8,7 @@ import {
   type BlobMetadata,
 } from './blob-driver';
 import { createDriveClient, DriveHttpError, type DriveOptions } from './drive-client';
-import { mapAuthorizationError } from './drive-token';
+import { mapConsentError } from './drive-token';
 import { uploadFile } from './drive-upload';
 import { TRANSFER_TIMEOUT_MS } from './timeout';
 
@@ -126,8 +126,9 @@ export function createDriveDriver(options: DriveOptions): BlobDriver {
     }),
     requestConsent: () =>
       authorization.requestConsent().catch((error: unknown) => {
-        throw mapAuthorizationError(error);
+        throw mapConsentError(error);
       }),
+    revokeConsent: client.revokeConsent,
     listChanges: (cursor) => (cursor === null ? startListing() : continueListing(cursor)),
     putBlob: (name, bytes) => uploadFile(client, name, bytes),
     async getBlob(ref) {

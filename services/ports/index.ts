@@ -7,6 +7,7 @@ import type { Documents } from './documents';
 import type { Files } from './files';
 import type { KeyValue } from './key-value';
 import type { Lifecycle } from './lifecycle';
+import type { Network } from './network';
 import type { Notifier } from './notifier';
 import type { PhotoAlbum } from './photo-album';
 import type { Pictures } from './pictures';
@@ -26,6 +27,7 @@ export interface Ports {
   readonly files: Files;
   readonly keyValue: KeyValue;
   readonly lifecycle: Lifecycle;
+  readonly network: Network;
   readonly notifier: Notifier;
   readonly photoAlbum: PhotoAlbum;
   readonly pictures: Pictures;

@@ -16,6 +16,19 @@ export class SyncError extends Error {
   }
 }
 
+export type ConsentFailure =
+  'denied' | 'noAccount' | 'servicesOutdated' | 'appNotRegistered' | 'unknown';
+
+/** The provider did not grant access. */
+export class ConsentError extends Error {
+  constructor(
+    readonly reason: ConsentFailure,
+    readonly providerCode: string,
+  ) {
+    super(`Consent failed with reason ${reason} (${providerCode}).`);
+  }
+}
+
 export interface AccountStatus {
   /** Null when no cloud account is signed in. */
   readonly accountId: string | null;
@@ -57,17 +70,26 @@ export interface CompactionRequest {
 export interface SyncStore {
   /** The provider's product name, for display. */
   readonly providerName: string;
+  /** Whether access is granted inside the app, and so can be revoked there. */
+  readonly canDisconnect: boolean;
   status(): Promise<AccountStatus>;
-  /** Shows the provider's consent screen. Resolves when it closes, with or without consent. */
+  /** Shows the provider's consent screen. Rejects with a `ConsentError` without consent. */
   connect(): Promise<void>;
+  /** Revokes the app's access to the account. */
+  disconnect(): Promise<void>;
   /** `since` is the cursor of the last applied page. Null or an expired cursor lists everything. */
   pull(since: string | null): Promise<PullPage>;
   push(changes: readonly Change[]): Promise<void>;
   /** Prepares an empty account for uploads and returns its new marker. */
   initialize(): Promise<CloudBlob>;
+  /** Fetches the marker itself, because a change feed may not report its removal. */
+  hasMarker(ref: string): Promise<boolean>;
   uploadPhoto(id: string, bytes: Uint8Array): Promise<CloudBlob>;
   /** Null when the blob no longer exists. Rejects when fewer than `size` bytes arrive. */
   downloadPhoto(blob: ListedBlob): Promise<Uint8Array | null>;
   removePhoto(ref: string): Promise<void>;
   compact(request: CompactionRequest): Promise<void>;
+  listBlobs(): Promise<CloudBlob[]>;
+  /** Deletes every blob, markers first. An error thrown by `onProgress` stops the deletion. */
+  deleteAll(onProgress: (fraction: number) => void): Promise<void>;
 }

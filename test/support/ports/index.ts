@@ -1,3 +1,5 @@
+import { createDevNetwork } from '@/dev/stand-ins/network';
+
 import { createTestBilling } from './billing';
 import { createTestClock } from './clock';
 import { createTestDatabase } from './database';
@@ -30,6 +32,7 @@ export function createTestPorts({ folder, now, zone, name }, given = {}) {
     billing: createTestBilling(),
     deviceLock: createTestDeviceLock(basics),
     documents: createTestDocuments(),
+    network: createDevNetwork(),
     notifier: createTestNotifier(basics),
     photoAlbum: createTestPhotoAlbum(basics),
     pictures: createTestPictures(basics),

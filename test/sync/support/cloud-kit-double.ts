@@ -38,6 +38,12 @@ export function createCloudKitDouble() {
       sendRequest();
       zone ??= { records: new Map(), changedNames: [] };
     },
+    deleteZone() {
+      requestZone();
+      zone = null;
+      missingZoneCode = 26;
+      tokenEpoch++;
+    },
     listChanges(token) {
       const { records, changedNames } = requestZone();
       const [epoch, start] = token ? token.split(':').map(Number) : [tokenEpoch, 0];
@@ -76,6 +82,7 @@ export function createCloudKitDouble() {
     functions,
     nativeModule: toAsyncFunctions(functions),
     state,
+    countBlobs: () => zone?.records.size ?? 0,
     signOut: () => (state.accountStatus = 3),
     expireCursors: () => tokenEpoch++,
     failNextRequest: (code, retryAfterSeconds?) =>

@@ -103,12 +103,17 @@ export function createDriveApi(state) {
 
   return {
     expireCursors: () => tokenEpoch++,
-    wipeData: () => [...files.keys()].forEach(deleteFile),
+    countBlobs: () => files.size,
+    // Drive promises no removal events when the user deletes an app's hidden data.
+    wipeData: () => files.clear(),
     handleRequest(request) {
       const query = Object.fromEntries(request.url.searchParams);
       switch (request.url.pathname) {
         case '/drive/v3/about':
-          return selectFields({ user: { permissionId: '0123' } }, query.fields);
+          return selectFields(
+            { user: { permissionId: '0123', emailAddress: state.emailAddress } },
+            query.fields,
+          );
         case '/drive/v3/changes/startPageToken':
           return { json: { startPageToken: formatToken(changedIds.length) } };
         case '/drive/v3/changes':

@@ -1,15 +1,24 @@
 import { createDriveApi, createErrorResponse } from './drive-api';
 
+const createApiError = (status) =>
+  Object.assign(new Error('Play services error'), { code: `ApiException:${status}` });
+
 /** Behaves as the Kotlin module does: Play services returns its cached token until it is cleared. */
 function createAuthorizationDouble(state) {
   let cachedToken = null;
   return {
     isAvailable: () => state.hasPlayServices,
-    requestConsent: () => void (state.hasConsent = true),
+    requestConsent() {
+      if (state.consentFailureStatus) throw createApiError(state.consentFailureStatus);
+      state.hasConsent = true;
+    },
+    revokeAccess(emailAddress) {
+      if (emailAddress !== state.emailAddress) throw createApiError(5);
+      state.hasConsent = false;
+    },
     getToken() {
       if (cachedToken) return cachedToken;
-      if (state.isOffline)
-        throw Object.assign(new Error('Network error'), { code: 'ApiException:7' });
+      if (state.isOffline) throw createApiError(7);
       cachedToken = state.hasConsent ? state.validToken : null;
       return cachedToken;
     },
@@ -24,6 +33,9 @@ export function createDriveDouble() {
   const state = {
     hasPlayServices: true,
     hasConsent: true,
+    /** The value of `CommonStatusCodes` with which the consent screen fails. */
+    consentFailureStatus: null,
+    emailAddress: 'owner@example.com',
     validToken: 'token',
     isOffline: false,
     isFull: false,
@@ -54,6 +66,7 @@ export function createDriveDouble() {
     respond,
     authorization: createAuthorizationDouble(state),
     expireCursors: api.expireCursors,
+    countBlobs: api.countBlobs,
     wipeData: api.wipeData,
     signOut: () => (state.hasConsent = false),
     queueResponse: (response) => queuedResponses.push(response),

@@ -30,6 +30,7 @@ export function createMemoryProvider() {
     state,
     signOut: () => (state.isSignedOut = true),
     expireCursors: cloud.expireCursors,
+    countBlobs: () => cloud.blobs.size,
     wipeData: cloud.removeAllBlobs,
     createStore: () => createBlobSyncStore(driver, randomUUID),
   };

@@ -1,7 +1,7 @@
 import { createCloudKitDouble } from '@/test/sync/support/cloud-kit-double';
 import { createDriveDouble } from '@/test/sync/support/drive-double';
 
-import { createCodedError, settleLater } from '../runtime/native-module';
+import { createCodedError, ignoreCalls, settleLater } from '../runtime/native-module';
 
 const DRIVE_ORIGIN = 'https://www.googleapis.com';
 const CLOUD_KIT_OFFLINE_CODE = 'CKError:3:0';
@@ -12,10 +12,11 @@ export const createCloudAccount = (platform) =>
   platform === 'ios' ? createCloudKitDouble() : createDriveDouble();
 
 /**
- * Our CloudKit and Google authorization modules, and expo/fetch (`ExpoFetchModule`). Requests are
- * answered in this process by `account`; no socket is opened.
+ * Our CloudKit and Google authorization modules, expo/fetch (`ExpoFetchModule`) and NetInfo.
+ * Requests are answered in this process by `account`; no socket is opened.
  */
-export function createNetworkDouble({ loop, platform }) {
+export function createNetworkDouble(device) {
+  const { loop, platform } = device;
   /** The function that cancels each request in flight, by request id or `NativeRequest`. */
   const cancellers = new Map();
 
@@ -78,6 +79,7 @@ export function createNetworkDouble({ loop, platform }) {
       asyncFunctions: {
         getToken: () => getAuthorization().getToken(),
         clearToken: (token) => getAuthorization().clearToken(token),
+        revokeAccess: (emailAddress) => getAuthorization().revokeAccess(emailAddress),
         requestConsent: () => getAuthorization().requestConsent(),
       },
     });
@@ -109,6 +111,23 @@ export function createNetworkDouble({ loop, platform }) {
     });
   }
 
+  let isMetered = false;
+
+  /** Only Android reports reachability. On iOS, NetInfo's JavaScript tests it with a request. */
+  const getConnectionState = () => ({
+    type: isMetered ? 'cellular' : 'wifi',
+    isConnected: true,
+    details: { isConnectionExpensive: isMetered },
+    ...(platform === 'android' && { isInternetReachable: !network.isOffline }),
+  });
+
+  function installNetInfo(runtime) {
+    runtime.defineTurboModule('RNCNetInfo', {
+      functions: ignoreCalls('configure', 'addListener', 'removeListeners'),
+      asyncFunctions: { getCurrentState: getConnectionState },
+    });
+  }
+
   const signedOutAccount = createCloudAccount(platform);
   signedOutAccount.signOut();
 
@@ -119,7 +138,15 @@ export function createNetworkDouble({ loop, platform }) {
     cancelledRequestCount: 0,
     /** May shorten a response body: `NativeResponse.kt` reports a cut-off one as complete. */
     receiveBody: (body) => body,
-    install: platform === 'ios' ? installCloudKit : installDrive,
+    setMetered(value) {
+      isMetered = value;
+      device.runtime?.emitDeviceEvent('netInfo.networkStatusDidChange', getConnectionState());
+    },
+    install(runtime) {
+      installNetInfo(runtime);
+      if (platform === 'ios') installCloudKit(runtime);
+      else installDrive(runtime);
+    },
   };
   return network;
 }
