@@ -21,12 +21,16 @@ const LAUNCHER_BADGE_PERMISSIONS = [
   'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
 
+// NetInfo declares this for Wi-Fi details, which it skips without the permission.
+const WIFI_STATE_PERMISSION = 'android.permission.ACCESS_WIFI_STATE';
+
 module.exports = {
   android: {
     blockedPermissions: [
       PUSH_PERMISSION,
       INSTALL_REFERRER_PERMISSION,
       ...LAUNCHER_BADGE_PERMISSIONS,
+      WIFI_STATE_PERMISSION,
     ],
   },
 };

@@ -5,6 +5,7 @@ import { useSyncStatus } from '@/hooks/cloud/use-sync-status';
 import { useLanguage } from '@/hooks/use-language';
 
 import ConflictCard from './conflict-card';
+import SyncControls from './sync-controls';
 import SyncStatusCard from './sync-status-card';
 
 export default function CloudPage() {
@@ -14,7 +15,7 @@ export default function CloudPage() {
     <ScrollScreen title={t('sync.title')}>
       <SyncStatusCard />
       {status.conflictCount ? <ConflictCard count={status.conflictCount} /> : null}
-      {status.hasSkippedRecords && (
+      {status.hasSkippedRecords && status.state !== 'updateRequired' && (
         <Section>
           <Row
             icon="alert-circle-outline"
@@ -28,6 +29,7 @@ export default function CloudPage() {
           <Row icon="history" label={t('sync.lastSynced')} value={lastSyncedText} />
         </Section>
       )}
+      <SyncControls />
       <Section title={t('sync.about.title')}>
         <Row icon="devices" label={t('sync.about.content')} hint={t('sync.about.contentHint')} />
         <Row

@@ -7,9 +7,18 @@ import { isUploadBlocked } from '@/services/sync/status';
 /** The next step towards a synced library. */
 export default function SyncActionButton() {
   const { t } = useLanguage();
-  const { status, provider } = useSyncStatus();
+  const { status, provider, canDisconnect } = useSyncStatus();
   const runAction = useAction();
 
+  if (status.isDeletionPending) return null;
+  if (!status.isEnabled) {
+    return (
+      <Button
+        label={t('sync.turnOn')}
+        onPress={() => runAction(({ sync }) => sync.setEnabled(true), 'tap')}
+      />
+    );
+  }
   if (isUploadBlocked(status.link)) {
     return (
       <Button
@@ -28,10 +37,21 @@ export default function SyncActionButton() {
     );
   }
   if (status.link === 'signedOut') {
+    // The system settings cannot grant access that is granted inside the app.
+    if (canDisconnect) return null;
     return (
       <Button
         label={t('common.openSettings')}
         onPress={() => runAction(({ ports }) => ports.device.openSettings('app'), 'tap')}
+      />
+    );
+  }
+  if (status.state === 'waitingForWifi') {
+    return (
+      <Button
+        icon="signal-cellular-3"
+        label={t('sync.transferNow')}
+        onPress={() => runAction(async ({ sync }) => void sync.transferPhotosNow(), 'tap')}
       />
     );
   }

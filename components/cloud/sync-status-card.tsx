@@ -6,24 +6,13 @@ import Text from '@/components/ui/text';
 import { SIZE, SPACE } from '@/constants/tokens';
 import { useSyncStatus } from '@/hooks/cloud/use-sync-status';
 import { useAnnouncement } from '@/hooks/use-announcement';
-import { useLanguage } from '@/hooks/use-language';
 import { useTheme } from '@/hooks/use-theme';
-import type { TextKey } from '@/services/language/translate';
-import { isUploadBlocked, type SyncStatus } from '@/services/sync/status';
 
 import SyncActionButton from './sync-action-button';
 
-function getHintKey({ link, canConnect, state }: SyncStatus): TextKey | null {
-  if (isUploadBlocked(link)) return `sync.${link}.explanation`;
-  if (link === 'signedOut') return canConnect ? 'sync.connectHint' : 'sync.signInHint';
-  return state === 'waiting' ? 'sync.waitingHint' : null;
-}
-
 export default function SyncStatusCard() {
-  const { t } = useLanguage();
   const { colors } = useTheme();
-  const { status, provider, icon, stateText, detailText } = useSyncStatus();
-  const hintKey = getHintKey(status);
+  const { provider, icon, stateText, detailText, hintText } = useSyncStatus();
   useAnnouncement(stateText);
   return (
     <Page style={styles.card}>
@@ -37,7 +26,7 @@ export default function SyncStatusCard() {
         </View>
         <Icon name={icon} size={SIZE.thumbnail} tone="accent" />
       </View>
-      {hintKey && <Text>{t(hintKey, { provider })}</Text>}
+      {hintText ? <Text>{hintText}</Text> : null}
       <SyncActionButton />
     </Page>
   );

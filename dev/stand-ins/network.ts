@@ -11,6 +11,7 @@ export function createDevNetwork() {
     isMetered: async () => isMetered(),
     onChange(listener: (isMetered: boolean) => void) {
       listeners.add(listener);
+      listener(isMetered());
       return () => void listeners.delete(listener);
     },
     connectionType: {

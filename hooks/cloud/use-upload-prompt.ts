@@ -9,8 +9,8 @@ import { syncStatusStore } from '@/stores/sync-status-store';
 export function useUploadPrompt(): void {
   const services = useServices();
   const confirm = useConfirm();
-  const blockedLink = useAppStore(syncStatusStore, ({ link, isConfirmationPending }) =>
-    isConfirmationPending && isUploadBlocked(link) ? link : null,
+  const blockedLink = useAppStore(syncStatusStore, ({ isEnabled, link, isConfirmationPending }) =>
+    isEnabled && isConfirmationPending && isUploadBlocked(link) ? link : null,
   );
 
   useEffect(() => {

@@ -31,7 +31,7 @@ export interface BlobDriver {
   /** Returns the blob's ref. */
   putBlob(name: string, bytes: Uint8Array): Promise<string>;
   /** Null when the blob does not exist. */
-  getBlob(ref: string): Promise<Uint8Array | null>;
+  getBlob(ref: string, timeoutMs: number): Promise<Uint8Array | null>;
   /** Succeeds when the blob does not exist. */
   removeBlob(ref: string): Promise<void>;
 }

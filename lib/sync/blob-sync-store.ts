@@ -21,6 +21,7 @@ import {
 } from '@/services/ports/sync-store';
 
 import { CursorExpiredError, type BlobDriver, type BlobMetadata } from './blob-driver';
+import { REQUEST_TIMEOUT_MS, TRANSFER_TIMEOUT_MS } from './timeout';
 
 const MAX_CONCURRENT_REQUESTS = 4;
 /** Bounds the memory and the transaction of one pulled page. */
@@ -74,7 +75,7 @@ export function createBlobSyncStore(driver: BlobDriver, generateId: () => string
 
   /** On Android, expo/fetch reports a truncated body as complete (`NativeResponse.kt`). */
   async function downloadBlob({ ref, size }: ListedBlob): Promise<Uint8Array | null> {
-    const bytes = await driver.getBlob(ref);
+    const bytes = await driver.getBlob(ref, TRANSFER_TIMEOUT_MS);
     if (bytes && bytes.length < size) throw new SyncError('offline');
     return bytes;
   }
@@ -184,7 +185,7 @@ export function createBlobSyncStore(driver: BlobDriver, generateId: () => string
   }
 
   /** Repeats until the listing is empty, because another device may be in the middle of a run. */
-  async function removeAllBlobs(onProgress: (fraction: number) => void) {
+  async function removeAllBlobs(onProgress: (fraction: number) => Promise<void>) {
     let removedCount = 0;
     for (let pass = 0; pass < MAX_DELETION_PASSES; pass++) {
       const blobs = await listBlobs();
@@ -193,7 +194,7 @@ export function createBlobSyncStore(driver: BlobDriver, generateId: () => string
       for (const type of DELETION_ORDER) {
         const blobsOfType = blobs.filter((blob) => blob.type === type);
         for (const group of chunks(blobsOfType, MAX_CONCURRENT_REQUESTS)) {
-          onProgress(removedCount / totalCount);
+          await onProgress(removedCount / totalCount);
           await Promise.all(group.map(({ ref }) => driver.removeBlob(ref)));
           removedCount += group.length;
         }
@@ -211,7 +212,7 @@ export function createBlobSyncStore(driver: BlobDriver, generateId: () => string
     status: () => driver.getAccount(),
     connect: async () => driver.requestConsent?.(),
     disconnect: async () => driver.revokeConsent?.(),
-    hasMarker: async (ref) => (await driver.getBlob(ref)) !== null,
+    hasMarker: async (ref) => (await driver.getBlob(ref, REQUEST_TIMEOUT_MS)) !== null,
     deleteAll: (onProgress) =>
       driver.deleteContainer ? driver.deleteContainer() : removeAllBlobs(onProgress),
     async push(changes) {

@@ -124,8 +124,8 @@ export function createCloudKitDriver(cloudKit: CloudKitModule, clock: Clock): Bl
       });
       return name;
     },
-    getBlob: (ref) =>
-      callNative<Uint8Array | null>(TRANSFER_TIMEOUT_MS, (id) => cloudKit.fetchBlob(ref, id), {
+    getBlob: (ref, timeoutMs) =>
+      callNative<Uint8Array | null>(timeoutMs, (id) => cloudKit.fetchBlob(ref, id), {
         [CK_ERROR.unknownItem]: () => null,
         [CK_ERROR.zoneNotFound]: () => null,
         [CK_ERROR.userDeletedZone]: () => null,

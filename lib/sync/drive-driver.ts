@@ -10,7 +10,6 @@ import {
 import { createDriveClient, DriveHttpError, type DriveOptions } from './drive-client';
 import { mapConsentError } from './drive-token';
 import { uploadFile } from './drive-upload';
-import { TRANSFER_TIMEOUT_MS } from './timeout';
 
 const LIST_QUERY = { spaces: 'appDataFolder', pageSize: '1000' };
 
@@ -131,10 +130,10 @@ export function createDriveDriver(options: DriveOptions): BlobDriver {
     revokeConsent: client.revokeConsent,
     listChanges: (cursor) => (cursor === null ? startListing() : continueListing(cursor)),
     putBlob: (name, bytes) => uploadFile(client, name, bytes),
-    async getBlob(ref) {
+    async getBlob(ref, timeoutMs) {
       try {
         const url = buildFileUrl(ref, { alt: 'media' });
-        return (await client.sendRequest(url, { timeoutMs: TRANSFER_TIMEOUT_MS })).bytes;
+        return (await client.sendRequest(url, { timeoutMs })).bytes;
       } catch (error) {
         if (hasStatus(error, 404)) return null;
         throw error;

@@ -90,6 +90,6 @@ export interface SyncStore {
   removePhoto(ref: string): Promise<void>;
   compact(request: CompactionRequest): Promise<void>;
   listBlobs(): Promise<CloudBlob[]>;
-  /** Deletes every blob, markers first. An error thrown by `onProgress` stops the deletion. */
-  deleteAll(onProgress: (fraction: number) => void): Promise<void>;
+  /** Deletes every blob, markers first. A rejection of `onProgress` stops the deletion. */
+  deleteAll(onProgress: (fraction: number) => Promise<void>): Promise<void>;
 }

@@ -3,7 +3,7 @@ import { countItems } from '@/services/items/summaries';
 import type { Transaction } from '@/services/library/transaction';
 import { BELONGS_TO_ARCHIVE } from '@/services/library/tables';
 
-import { insertBlobs } from './cloud-blobs';
+import { insertBlobs, listMarkerRefs } from './cloud-blobs';
 import { META_KEYS } from './meta-keys';
 import { enqueueAllRecords } from './outbox';
 
@@ -26,18 +26,17 @@ export async function relinkAccount(tx: Transaction, accountId: string): Promise
   await enqueueAllRecords(tx);
 }
 
-/**
- * Call after a complete pull. Returns false when the marker that this library knew is gone, which
- * means that the cloud data was wiped. A library without a marker adopts an existing one.
- */
-export async function verifyMarker(tx: Transaction): Promise<boolean> {
-  const expectedRef = await tx.meta(META_KEYS.markerRef);
-  const markers = await tx.all<{ ref: string }>(
-    "SELECT ref FROM cloud_blobs WHERE type = 'marker'",
-  );
-  if (expectedRef !== null) return markers.some(({ ref }) => ref === expectedRef);
-  await tx.setMeta(META_KEYS.markerRef, markers[0]?.ref ?? null);
-  return true;
+/** Call after a complete pull. A library without a marker adopts an existing one. */
+export async function adoptMarker(tx: Transaction): Promise<void> {
+  if (await tx.meta(META_KEYS.markerRef)) return;
+  const [markerRef = null] = await listMarkerRefs(tx);
+  await tx.setMeta(META_KEYS.markerRef, markerRef);
+}
+
+/** Whether the marker that this library knew is gone from the cloud. */
+export async function isCloudWiped({ library, ports }: Core): Promise<boolean> {
+  const markerRef = await library.meta(META_KEYS.markerRef);
+  return markerRef !== null && !(await ports.syncStore.hasMarker(markerRef));
 }
 
 export async function ensureMarker({ library, ports }: Core): Promise<void> {

@@ -28,3 +28,10 @@ export async function findPhotoBlob(
   );
   return blob;
 }
+
+export async function listMarkerRefs(reader: Reader): Promise<string[]> {
+  const markers = await reader.all<{ ref: string }>(
+    "SELECT ref FROM cloud_blobs WHERE type = 'marker'",
+  );
+  return markers.map(({ ref }) => ref);
+}

@@ -1,27 +1,26 @@
 import type { Core } from '@/services/core';
 import { touches } from '@/services/library/changes';
+import { SyncError, type PullPage } from '@/services/ports/sync-store';
 
-import {
-  cancelFirstPull,
-  ensureMarker,
-  linkAccount,
-  relinkAccount,
-  verifyMarker,
-} from './account-link';
+import { adoptMarker, cancelFirstPull, ensureMarker, isCloudWiped } from './account-link';
 import { clearConflictNotices, countConflictNotices } from './conflicts';
+import { isSyncEnabled, throwIfSyncDisabled } from './enabled';
+import { createLinkMonitor } from './link-monitor';
 import { runMaintenance } from './maintenance';
 import { META_KEYS } from './meta-keys';
 import { countPendingChanges, pushChanges } from './outbox';
 import { createPhotoTransfer } from './photo-transfer';
 import { pullChanges } from './pull';
 import { runEach } from './run-each';
-import { isUploadBlocked, type LinkState, type SyncProgress } from './status';
+import type { ReportProgress } from './status';
 
 /** The steps of a sync run. The caller ensures that no two run concurrently. */
-export function createEngine(core: Core, reportProgress: (update: Partial<SyncProgress>) => void) {
+export function createEngine(core: Core, reportProgress: ReportProgress) {
   const { events, library, ports, time } = core;
   const photos = createPhotoTransfer(core);
-  let blockedAccountId: string | null = null;
+  const link = createLinkMonitor(core, reportProgress);
+  // The user's permission covers the current backlog, so a complete run resets it.
+  let isMeteredAllowed = false;
   // Scanning lists the whole photo directory, so a run that only syncs a check-in skips it.
   let isDownloadScanRequired = true;
 
@@ -42,72 +41,91 @@ export function createEngine(core: Core, reportProgress: (update: Partial<SyncPr
     );
   }
 
-  async function reportPendingUploads() {
-    reportProgress({ pendingUploadCount: (await photos.listPendingUploads()).length });
+  async function reportPendingUploads(): Promise<string[]> {
+    const { pendingIds, missingIds } = await photos.listPhotosNotInCloud();
+    reportProgress({ pendingUploadCount: pendingIds.length, missingPhotoCount: missingIds.length });
+    return pendingIds;
   }
 
-  async function reportLink(link: LinkState, accountId: string | null): Promise<boolean> {
-    blockedAccountId = isUploadBlocked(link) ? accountId : null;
-    if (link !== 'linked') await cancelFirstPull(core);
-    const isConfirmationPending =
-      isUploadBlocked(link) && (await library.meta(META_KEYS.declinedAccountId)) !== accountId;
-    reportProgress({ link, isConfirmationPending });
-    return link === 'linked';
+  /** Detects a wipe that happened after `checkLink`. The retry then reports it. */
+  async function throwIfWipedDuringPull({ isListingStart, removedRefs }: PullPage) {
+    const markerRef = await library.meta(META_KEYS.markerRef);
+    const isWipePossible = isListingStart || removedRefs.some((ref) => ref === markerRef);
+    if (isWipePossible && (await isCloudWiped(core))) throw new SyncError('unavailable');
   }
 
-  /** Returns false when the library is local only. */
-  async function pullFromAccount(): Promise<boolean> {
-    const { accountId, canConnect } = await ports.syncStore.status().catch((error: unknown) => {
-      // The store reports "signed out" without a request, so a failure implies an account.
-      if (!blockedAccountId) reportProgress({ link: 'unknown' });
-      throw error;
-    });
-    reportProgress({ canConnect });
-    if (accountId === null) return reportLink('signedOut', accountId);
-    if (!(await library.write((tx) => linkAccount(tx, accountId), 'sync'))) {
-      return reportLink('accountChanged', accountId);
-    }
-
-    await reportStoredProgress();
-    if (!blockedAccountId) reportProgress({ link: 'linked' });
-    const { hasNewPhotos } = await pullChanges(core).catch((error: unknown) => {
+  /** Call only after `checkLink` returned `linked`. `beforePage` rejects to end the pull. */
+  async function pullRecords(beforePage: () => Promise<void>) {
+    const { hasNewPhotos } = await pullChanges(core, async (page) => {
+      await beforePage();
+      await throwIfWipedDuringPull(page);
+    }).catch((error: unknown) => {
       isDownloadScanRequired = true;
       throw error;
     });
     isDownloadScanRequired ||= hasNewPhotos;
-    const hasMarker = await library.write(verifyMarker, 'sync');
-    return reportLink(hasMarker ? 'linked' : 'cloudWiped', accountId);
+    await library.write(adoptMarker, 'sync');
+  }
+
+  /** Returns false when the library is local only. */
+  async function pullFromAccount(): Promise<boolean> {
+    const isEnabled = await isSyncEnabled(ports.keyValue);
+    reportProgress({ isEnabled });
+    if (!isEnabled) {
+      await link.reportStoredLink();
+      await cancelFirstPull(core);
+      return false;
+    }
+    if ((await link.checkLink()) !== 'linked') return false;
+    await reportStoredProgress();
+    await pullRecords(() => throwIfSyncDisabled(ports.keyValue));
+    return true;
   }
 
   async function downloadPhotos(isCancelled: () => boolean) {
     if (!isDownloadScanRequired) return;
     isDownloadScanRequired = false;
     let isComplete = false;
-    function onProgress(pendingDownloadCount: number) {
+    function onProgress(pendingDownloadCount: number, areDownloadsDeferred: boolean) {
       isComplete = pendingDownloadCount === 0;
-      reportProgress({ pendingDownloadCount });
+      reportProgress({ pendingDownloadCount, areDownloadsDeferred });
     }
     try {
-      await photos.downloadAll({ isCancelled, onProgress });
+      await photos.downloadAll({ isCancelled, isMeteredAllowed, onProgress });
     } finally {
       isDownloadScanRequired ||= !isComplete;
     }
+    // A listed photo that proved to be gone now counts as missing.
+    await reportPendingUploads();
   }
 
   async function uploadLibrary(isCancelled: () => boolean) {
+    await throwIfSyncDisabled(ports.keyValue);
     await ensureMarker(core);
-    await pushChanges(core, reportStoredProgress);
-    await photos.uploadAll({
+    await pushChanges(core, async () => {
+      await reportStoredProgress();
+      await throwIfSyncDisabled(ports.keyValue);
+    });
+    await photos.uploadAll(await reportPendingUploads(), {
       isCancelled,
-      onProgress: (pendingUploadCount) => reportProgress({ pendingUploadCount }),
+      isMeteredAllowed,
+      onProgress: (pendingUploadCount, areUploadsDeferred) =>
+        reportProgress({ pendingUploadCount, areUploadsDeferred }),
     });
   }
 
   return {
+    link,
+    photos,
     pullFromAccount,
+    pullRecords,
     reportStoredProgress,
     reportPendingUploads,
-    downloadPhoto: photos.downloadPhoto,
+
+    allowMeteredTransfer() {
+      isMeteredAllowed = true;
+      reportProgress({ areUploadsDeferred: false, areDownloadsDeferred: false });
+    },
 
     requestVisiblePhoto(id: string, onDeferred: () => void) {
       photos.requestVisiblePhoto(id, () => {
@@ -123,23 +141,9 @@ export function createEngine(core: Core, reportProgress: (update: Partial<SyncPr
       const steps = [uploadLibrary, downloadPhotos, () => runMaintenance(core)];
       await runEach(steps, (runStep) => runStep(isCancelled));
       if (isCancelled()) return;
+      isMeteredAllowed = false;
       await library.write((tx) => tx.setMeta(META_KEYS.lastSyncedAt, String(time.now())), 'sync');
-    },
-
-    async confirmUpload() {
-      const accountId = blockedAccountId;
-      if (accountId === null) return;
-      await library.write((tx) => relinkAccount(tx, accountId), 'sync');
-      await reportStoredProgress();
-      await reportLink('linked', accountId);
-    },
-
-    async declineUpload() {
-      await library.write(
-        (tx) => tx.setMeta(META_KEYS.declinedAccountId, blockedAccountId),
-        'sync',
-      );
-      reportProgress({ isConfirmationPending: false });
+      reportProgress({ isRunComplete: true });
     },
 
     async acknowledgeConflicts() {

@@ -4,7 +4,10 @@ import { stopAll } from '@/services/events';
 import type { ChangeSet } from '@/services/library/changes';
 import type { Stop } from '@/services/ports/clock';
 import { createQueue } from '@/services/queue';
+import type { Task } from '@/services/task';
 
+import { deleteCloudData, disconnectAccount } from './account-removal';
+import { saveSyncEnabled, SyncDisabledError } from './enabled';
 import { createEngine, type Engine } from './engine';
 import { createScheduler } from './scheduler';
 import {
@@ -30,6 +33,14 @@ export interface Sync {
   pullNow(): Promise<'pulled' | 'localOnly' | 'failed'>;
   /** Downloads a photo's file. Resolves to false when it is unavailable. */
   fetchPhoto(id: string): Promise<boolean>;
+  /** Transfers the current photo backlog even on a metered network. */
+  transferPhotosNow(): Promise<void>;
+  /** Turning sync off also stops the current run, after its requests in flight. */
+  setEnabled(isEnabled: boolean): Promise<void>;
+  /** Downloads what only the cloud holds, then revokes access to the account. */
+  disconnectAccount(task: Task): Promise<void>;
+  /** Downloads what only the cloud holds, then deletes the cloud data. Stays local only. */
+  deleteCloudData(task: Task): Promise<void>;
   /** Shows the provider's consent screen, then starts a sync. */
   connectAccount(): Promise<void>;
   /** Allows uploading the library to a different or wiped account, then starts a sync. */
@@ -46,28 +57,58 @@ export function createSync(core: Core): Sync {
   let status = INITIAL_STATUS;
   let engine: Engine | undefined;
   let queuedRun: Promise<void> | undefined;
-  let queuedPullCount = 0;
+  let queuedJobCount = 0;
+  let stopWatchingNetwork: Stop | undefined;
 
   // Created on first use, so that launch does not evaluate the engine's modules.
   const getEngine = () => (engine ??= createEngine(core, updateStatus));
-  const hasQueuedJob = () => queuedRun !== undefined || queuedPullCount > 0;
+  const hasQueuedJob = () => queuedRun !== undefined || queuedJobCount > 0;
+
+  function throwLocalized(error: unknown): never {
+    throw localizeSyncError(error, ports.syncStore.providerName);
+  }
+
+  /** Interrupts the photo transfers of the current run. */
+  function enqueueWithPriority<Result>(job: () => Promise<Result>): Promise<Result> {
+    queuedJobCount++;
+    return enqueue(() => {
+      queuedJobCount--;
+      return job();
+    });
+  }
+
+  function setNetworkWatched(isWatched: boolean) {
+    if (isWatched) {
+      stopWatchingNetwork ??= ports.network.onChange((isMetered) => {
+        if (!isMetered) scheduler.requestRun();
+      });
+    } else {
+      stopWatchingNetwork?.();
+      stopWatchingNetwork = undefined;
+    }
+  }
 
   function updateStatus(update: Partial<SyncProgress>) {
     const progress = { ...status, ...update };
     status = { ...progress, state: deriveState(progress) };
+    setNetworkWatched(status.state === 'waitingForWifi' && !status.isRunning);
     events.emit('sync');
   }
 
   /** Runs `job`, and reports its failure through the status. Returns whether it succeeded. */
   async function runJob(job: () => Promise<unknown>): Promise<boolean> {
     const { reportStoredProgress, reportPendingUploads } = getEngine();
-    updateStatus({ isRunning: true });
+    updateStatus({ isRunning: true, isRunComplete: false });
     try {
       await job();
       if (status.state !== 'localOnly') await reportStoredProgress();
       updateStatus({ isRunning: false, error: null });
       return true;
     } catch (error) {
+      if (error instanceof SyncDisabledError) {
+        updateStatus({ isRunning: false, error: null });
+        return true;
+      }
       // `error` is the cause to show, even when the database cannot provide the counts either.
       await Promise.allSettled([reportStoredProgress(), reportPendingUploads()]);
       updateStatus({
@@ -89,17 +130,24 @@ export function createSync(core: Core): Sync {
     return (queuedRun ??= ports.lifecycle.runWithBackgroundTime(() => enqueue(runQueuedSync)));
   }
 
-  const pullNow: Sync['pullNow'] = () => {
-    queuedPullCount++;
-    return enqueue(async () => {
-      queuedPullCount--;
+  const pullNow: Sync['pullNow'] = () =>
+    enqueueWithPriority(async () => {
       if (!(await runJob(getEngine().pullFromAccount))) return 'failed';
       if (status.state === 'localOnly') return 'localOnly';
       // Uploads merge results, and resumes the run that this pull interrupted.
       scheduler.requestRun();
       return 'pulled';
     });
-  };
+
+  /** Rejects with the failure of `action`. A run follows either way, to refresh the status. */
+  function runAccountAction(action: () => Promise<void>): Promise<void> {
+    return enqueueWithPriority(() => {
+      updateStatus({ isRunComplete: false });
+      return action();
+    })
+      .catch(throwLocalized)
+      .finally(() => void syncNow());
+  }
 
   function handleLibraryChange({ origin }: ChangeSet) {
     if (origin === 'sync' || status.state === 'localOnly') return;
@@ -123,22 +171,27 @@ export function createSync(core: Core): Sync {
         events.on('changed', handleLibraryChange),
         events.on('photoWanted', handleVisiblePhoto),
         scheduler.start(),
+        () => setNetworkWatched(false),
       ),
-    fetchPhoto: (id) =>
-      getEngine()
-        .downloadPhoto(id)
-        .catch(() => false),
+    fetchPhoto: async (id) => status.state !== 'localOnly' && getEngine().photos.fetchPhoto(id),
+    transferPhotosNow() {
+      getEngine().allowMeteredTransfer();
+      return syncNow();
+    },
+    async setEnabled(isEnabled) {
+      await saveSyncEnabled(ports.keyValue, isEnabled);
+      // The account was not checked while sync was off.
+      updateStatus(isEnabled ? { isEnabled, link: 'unknown' } : { isEnabled });
+      void syncNow();
+    },
     async connectAccount() {
-      await ports.syncStore.connect().catch((error: unknown) => {
-        throw localizeSyncError(error, ports.syncStore.providerName);
-      });
+      await ports.syncStore.connect().catch(throwLocalized);
       void syncNow();
     },
-    async confirmUpload() {
-      await enqueue(getEngine().confirmUpload);
-      void syncNow();
-    },
-    declineUpload: () => enqueue(getEngine().declineUpload),
+    disconnectAccount: (task) => runAccountAction(() => disconnectAccount(core, getEngine(), task)),
+    deleteCloudData: (task) => runAccountAction(() => deleteCloudData(core, getEngine(), task)),
+    confirmUpload: () => runAccountAction(getEngine().link.confirmUpload),
+    declineUpload: () => enqueue(getEngine().link.declineUpload),
     acknowledgeConflicts: () => getEngine().acknowledgeConflicts(),
   };
 }

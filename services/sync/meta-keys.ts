@@ -4,6 +4,10 @@ export const META_KEYS = {
   accountId: 'sync.accountId',
   /** The account to which the user chose not to upload. */
   declinedAccountId: 'sync.declinedAccountId',
+  /** The last known `LinkState`, shown while the account cannot be checked. */
+  link: 'sync.link',
+  /** A deletion of the cloud data has started and not finished. */
+  deletionPending: 'sync.deletionPending',
   markerRef: 'sync.markerRef',
   cursor: 'sync.cursor',
   /** The device id and schema version for which the cursor is valid. */

@@ -1,44 +1,26 @@
 import type { Core } from '@/services/core';
 import { photoFileName, photoPath } from '@/services/photos/paths';
 import { SyncError } from '@/services/ports/sync-store';
+import type { Task } from '@/services/task';
 
-import { findPhotoBlob, insertBlobs } from './cloud-blobs';
+import { isCloudWiped } from './account-link';
+import { deleteBlobs, findPhotoBlob, insertBlobs } from './cloud-blobs';
+import { isSyncEnabled } from './enabled';
 import { runEach } from './run-each';
+import {
+  MAX_CONCURRENT_TRANSFERS,
+  transferBacklog,
+  type TransferControl,
+} from './transfer-backlog';
 
-const MAX_CONCURRENT_TRANSFERS = 3;
-/** More failures than this in one run point to the device, such as a full disk, not to one file. */
-const MAX_FAILED_TRANSFERS = 10;
+/** Bounds what a long upload adds to a cloud whose data was deleted meanwhile. */
+const UPLOADS_PER_WIPE_CHECK = 10;
 const CLOUD_PHOTO_IDS = "(SELECT id FROM cloud_blobs WHERE type = 'photo')";
 
-interface TransferControl {
-  isCancelled(): boolean;
-  onProgress(remainingCount: number): void;
-}
-
-function transferAll(
-  ids: readonly string[],
-  transferPhoto: (id: string) => Promise<unknown>,
-  { isCancelled, onProgress }: TransferControl,
-): Promise<void> {
-  let remainingCount = ids.length;
-  let failureCount = 0;
-  onProgress(remainingCount);
-  return runEach(
-    ids,
-    async (id) => {
-      await transferPhoto(id);
-      onProgress(--remainingCount);
-    },
-    {
-      concurrency: MAX_CONCURRENT_TRANSFERS,
-      isFatal: (error) => error instanceof SyncError || ++failureCount > MAX_FAILED_TRANSFERS,
-      isCancelled,
-    },
-  );
-}
-
 /** The transfer queues are derived from the library and the files, so they survive a restart. */
-export function createPhotoTransfer({ events, library, ports: { files, syncStore } }: Core) {
+export function createPhotoTransfer(core: Core) {
+  const { events, library, ports } = core;
+  const { files, keyValue, network, syncStore } = ports;
   const activeDownloads = new Map<string, Promise<boolean>>();
   // Photos that a screen requested before the cloud had them, in request order.
   const deferredVisibleIds = new Set<string>();
@@ -53,10 +35,22 @@ export function createPhotoTransfer({ events, library, ports: { files, syncStore
     return rows.map(({ photoId }) => photoId);
   }
 
-  async function listPendingUploads(): Promise<string[]> {
+  /** `missingIds` have no file here either, usually because another device has yet to upload them. */
+  async function listPhotosNotInCloud() {
     const ids = await selectPhotoIds(`NOT IN ${CLOUD_PHOTO_IDS}`);
     const fileNames = new Set(ids.length > 0 ? await files.list('photos') : []);
-    return ids.filter((id) => fileNames.has(photoFileName(id)));
+    return {
+      pendingIds: ids.filter((id) => fileNames.has(photoFileName(id))),
+      missingIds: ids.filter((id) => !fileNames.has(photoFileName(id))),
+    };
+  }
+
+  async function getFileSize(id: string): Promise<number> {
+    if (!(await files.exists(photoPath(id)))) return 0;
+    const source = await files.openSource(photoPath(id));
+    const { size } = source;
+    await source.close();
+    return size;
   }
 
   async function listPendingDownloads(): Promise<string[]> {
@@ -96,10 +90,30 @@ export function createPhotoTransfer({ events, library, ports: { files, syncStore
     return download;
   }
 
+  /** A download outside a run. Never rejects: the next run retries it and reports its error. */
+  async function fetchPhoto(id: string): Promise<boolean> {
+    try {
+      return (await isSyncEnabled(keyValue)) && (await downloadPhoto(id));
+    } catch {
+      return false;
+    }
+  }
+
+  /**
+   * Unlists each blob of the photo that no longer exists. Call only after the account was checked,
+   * because no blob exists in a different account.
+   */
+  async function downloadListedPhoto(id: string) {
+    while (!(await downloadPhoto(id))) {
+      const blob = await findPhotoBlob(library, id);
+      if (!blob) return;
+      await library.write((tx) => deleteBlobs(tx, [blob.ref]), 'sync');
+    }
+  }
+
   async function downloadVisiblePhotos(onDeferred: () => void) {
     for (let id = visibleIds.pop(); id !== undefined; id = visibleIds.pop()) {
-      // The next run retries a failed download and reports its error.
-      const isDownloaded = await downloadPhoto(id).catch(() => false);
+      const isDownloaded = await fetchPhoto(id);
       if (isDownloaded || deferredVisibleIds.has(id)) continue;
       deferredVisibleIds.add(id);
       onDeferred();
@@ -107,8 +121,8 @@ export function createPhotoTransfer({ events, library, ports: { files, syncStore
   }
 
   return {
-    listPendingUploads,
-    downloadPhoto,
+    listPhotosNotInCloud,
+    fetchPhoto,
 
     /** Downloads ahead of the background queue. Calls `onDeferred` once for an unavailable photo. */
     requestVisiblePhoto(id: string, onDeferred: () => void) {
@@ -118,16 +132,38 @@ export function createPhotoTransfer({ events, library, ports: { files, syncStore
       visibleWorkers.add(worker);
     },
 
-    async uploadAll(control: TransferControl) {
-      await transferAll(await listPendingUploads(), uploadPhoto, control);
+    async uploadAll(ids: readonly string[], control: TransferControl) {
+      let startedCount = 0;
+      async function transferPhoto(id: string) {
+        const isCheckDue = ++startedCount % UPLOADS_PER_WIPE_CHECK === 0;
+        // The retry reports the wipe.
+        if (isCheckDue && (await isCloudWiped(core))) throw new SyncError('unavailable');
+        await uploadPhoto(id);
+      }
+      await transferBacklog(network, { ids, getSize: getFileSize, transferPhoto }, control);
     },
 
     async downloadAll(control: TransferControl) {
-      const downloadInBackground = async (id: string) => {
-        await Promise.all(visibleWorkers);
-        await downloadPhoto(id);
+      const backlog = {
+        ids: await listPendingDownloads(),
+        getSize: async (id: string) => (await findPhotoBlob(library, id))?.size ?? 0,
+        async transferPhoto(id: string) {
+          await Promise.all(visibleWorkers);
+          await downloadListedPhoto(id);
+        },
       };
-      await transferAll(await listPendingDownloads(), downloadInBackground, control);
+      await transferBacklog(network, backlog, control);
+    },
+
+    /** Downloads on any network. Rejects unless this device ends with every photo in the cloud. */
+    async downloadCloudOnlyPhotos(task: Task) {
+      const ids = await listPendingDownloads();
+      let downloadedCount = 0;
+      async function download(id: string) {
+        await task.waitFor(downloadListedPhoto(id));
+        await task.reportProgress(++downloadedCount / ids.length);
+      }
+      await runEach(ids, download, { concurrency: MAX_CONCURRENT_TRANSFERS, isFatal: () => true });
     },
   };
 }

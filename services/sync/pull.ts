@@ -102,12 +102,14 @@ async function applyPage(
   return isComplete;
 }
 
-/** Applies every change since the stored cursor, one transaction per page. */
-export async function pullChanges({
-  library,
-  lock,
-  ports,
-}: Core): Promise<{ hasNewPhotos: boolean }> {
+/**
+ * Applies every change since the stored cursor, one transaction per page. `verifyPage` runs
+ * before a page is applied, and rejects to end the pull.
+ */
+export async function pullChanges(
+  { library, lock, ports }: Core,
+  verifyPage: (page: PullPage) => Promise<void>,
+): Promise<{ hasNewPhotos: boolean }> {
   const deviceId = await library.deviceId();
   const isFirstPull = !(await hasCompletedFirstPull(library, deviceId));
   let hasNewPhotos = false;
@@ -122,6 +124,7 @@ export async function pullChanges({
     if (page.isListingStart && ++listingCount > MAX_LISTINGS_PER_PULL) {
       throw new SyncError('unavailable');
     }
+    await verifyPage(page);
     const changes = await parseChanges(page.changes);
     isComplete = await library.write((tx) => applyPage(tx, page, changes, isFirstPull), 'sync');
     hasNewPhotos ||= page.addedBlobs.some(({ type }) => type === 'photo');

@@ -1,6 +1,9 @@
 import { SyncError } from '@/services/ports/sync-store';
 
+import { SyncDisabledError } from './enabled';
+
 function isCloudUnreachable(error: unknown): boolean {
+  if (error instanceof SyncDisabledError) return true;
   return error instanceof SyncError && error.code !== 'quotaExceeded';
 }
 

@@ -6,6 +6,7 @@ import {
   createSignedInDevice,
   createSyncedPair,
   DAY,
+  eraseItem,
   LIBRARY,
   PHOTO_BYTES,
   readCloudText,
@@ -67,6 +68,15 @@ describe.each([
     expect(await readPhoto(newDevice, 'lake')).toEqual(PHOTO_BYTES);
   });
 
+  test('the status stays local only after an offline restart', async () => {
+    const { phone } = await createBlockedDevice();
+    await phone.sync.declineUpload();
+    phone.ports.syncStore.condition = 'offline';
+    const relaunched = await phone.relaunch();
+    await syncInOrder(relaunched);
+    expect(relaunched.sync.getStatus()).toMatchObject({ state: 'localOnly', link });
+  });
+
   test('declining is remembered after a restart', async () => {
     const { phone } = await createBlockedDevice();
     await phone.sync.declineUpload();
@@ -92,6 +102,14 @@ describe('after another device refilled a wiped cloud', () => {
   test('this device still asks', async () => {
     const { tablet } = await refillCloud();
     expect(tablet.sync.getStatus().link).toBe('cloudWiped');
+  });
+
+  test('a device that stays local only applies no deletion', async () => {
+    const { phone, tablet } = await refillCloud();
+    await tablet.sync.declineUpload();
+    await eraseItem(phone, DAY);
+    await syncInOrder(phone, tablet);
+    expect(await readItem(tablet, DAY)).toMatchObject({ state: 'active' });
   });
 
   test('confirming does not upload records that the cloud has', async () => {

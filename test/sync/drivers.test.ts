@@ -17,6 +17,24 @@ describe('Drive', () => {
     expect((await store.status()).accountId).toBe('0123');
   });
 
+  test.each([
+    [4, { reason: 'noAccount' }],
+    [7, { code: 'offline' }],
+    [8, { reason: 'unknown', providerCode: 'ApiException:8' }],
+    [10, { reason: 'appNotRegistered' }],
+    [16, { reason: 'denied' }],
+    [17, { reason: 'servicesOutdated' }],
+  ])('maps consent status %d to %o', async (status, error) => {
+    drive.state.consentFailureStatus = status;
+    await expect(store.connect()).rejects.toMatchObject(error);
+  });
+
+  test('has no account after disconnecting, even while offline', async () => {
+    await store.disconnect();
+    drive.state.isOffline = true;
+    expect((await store.status()).accountId).toBeNull();
+  });
+
   test('cannot connect without Play services', async () => {
     drive.state.hasPlayServices = false;
     expect(await store.status()).toEqual({ accountId: null, canConnect: false });

@@ -1,6 +1,7 @@
 import { RECORD_VERSION } from '@/domain/records/upgrade';
 import { randomBytes } from 'node:crypto';
 
+import { createTask } from '@/services/task';
 import { createPhone } from '@/test/support/phone';
 
 import { DAY, LIBRARY, PHOTO_BYTES, readItem, readPhoto, syncInOrder } from './support/devices';
@@ -73,6 +74,18 @@ describe.each([
     await syncInOrder(tablet, phone, tablet);
     expect(await readItem(tablet, DAY)).toMatchObject({ title: 'Trip' });
     expect([...(await readPhoto(tablet, 'lake'))]).toEqual([...PHOTO_BYTES]);
+  });
+
+  test('stays empty after a deletion, although another device has changes to upload', async () => {
+    const phone = await createPhone({ ports: { syncStore: writer } });
+    const tablet = await createPhone({ ports: { syncStore: reader } });
+    await phone.seed(LIBRARY, [PHOTO_BYTES]);
+    await syncInOrder(phone, tablet);
+    for (const change of createChanges(8)) await writer.push([change]);
+    await phone.sync.deleteCloudData(createTask());
+    await tablet.seed({ categories: [{ name: 'Family' }] });
+    await syncInOrder(phone, tablet);
+    expect(provider.countBlobs()).toBe(0);
   });
 
   describe('after a wipe', () => {
