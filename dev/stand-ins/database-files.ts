@@ -5,9 +5,18 @@ import type { Connection, Database, DatabaseFile } from '@/services/ports/databa
 
 import { createKnob } from './knob';
 
-const VACUUM_RETRY_MS = 100;
+const RETRY_DELAY_MS = 100;
 // expo-sqlite's worker would finalize them after closing, which throws.
 const OPEN_OPTIONS = { finalizeUnusedStatementsBeforeClosing: false };
+
+const waitBeforeRetry = () => new Promise((resolve) => setTimeout(resolve, RETRY_DELAY_MS));
+
+/** Resolves to the function that releases the lock. */
+function acquireLock(name: string): Promise<() => void> {
+  return new Promise((resolve) => {
+    void navigator.locks.request(name, () => new Promise<void>((release) => resolve(release)));
+  });
+}
 
 async function vacuumInto(sql: Connection, fileName: string): Promise<void> {
   try {
@@ -15,7 +24,7 @@ async function vacuumInto(sql: Connection, fileName: string): Promise<void> {
   } catch (error) {
     // The connection is shared with the library, which may be inside a transaction.
     if (!String(error).includes('cannot VACUUM')) throw error;
-    await new Promise((resolve) => setTimeout(resolve, VACUUM_RETRY_MS));
+    await waitBeforeRetry();
     await vacuumInto(sql, fileName);
   }
 }
@@ -38,9 +47,19 @@ export function createBrowserDatabase(): Database {
   }
 
   async function openFile(file: DatabaseFile = 'library'): Promise<Connection> {
-    const sql = await openConnection(ensureFileName(file), OPEN_OPTIONS);
-    connections.set(file, sql);
-    return { ...sql, close: () => sql.close().finally(() => connections.delete(file)) };
+    const releaseLock = await acquireLock(`database.${file}`);
+    function releaseFile() {
+      connections.delete(file);
+      releaseLock();
+    }
+    try {
+      const sql = await openConnection(ensureFileName(file), OPEN_OPTIONS);
+      connections.set(file, sql);
+      return { ...sql, close: () => sql.close().finally(releaseFile) };
+    } catch (error) {
+      releaseFile();
+      throw error;
+    }
   }
 
   async function removeFile(file: DatabaseFile) {
