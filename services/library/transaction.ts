@@ -1,7 +1,7 @@
 import { chunks } from '@/domain/chunks';
 import { groupBy } from '@/domain/group-by';
 import type { VersionVector } from '@/domain/records/history';
-import type { Kind, RecordOf, Unstamped } from '@/domain/records/kinds';
+import { isItemKind, type Kind, type RecordOf, type Unstamped } from '@/domain/records/kinds';
 import { SCHEMAS } from '@/domain/records/schemas';
 import {
   createTombstone,
@@ -109,6 +109,13 @@ export function createTransaction(
     saveAll,
     run: sql.run,
     save: (kind, record) => saveAll(kind, [record]),
+    async drop(kind, ids) {
+      // Other kinds are dropped only once nothing refers to them.
+      if (isItemKind(kind)) {
+        for (const item of (await reader.getMany(kind, ids)).values()) await permit(kind, item);
+      }
+      await rows.drop(kind, ids);
+    },
     async erase(kind, ids) {
       const records = [...(await reader.getMany(kind, ids)).values()];
       for (const record of records) await permit(kind, record);
