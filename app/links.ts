@@ -52,6 +52,7 @@ export const LINKS: LinkingOptions<RootRoutes> = {
       Sounds: 'settings/sounds',
       TextSize: 'settings/text-size',
       About: 'about',
+      Privacy: 'about/privacy',
       Licences: 'about/licences',
       NotFound: '*',
     },

@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
-import { openSettings } from 'expo-linking';
+import { openSettings, openURL } from 'expo-linking';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Appearance, Platform } from 'react-native';
 
@@ -18,6 +18,9 @@ export function createDevice(): Device {
     setAppearance: (appearance) =>
       Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     setWindowColor: (color) => setBackgroundColorAsync(color),
+    async openUrl(url) {
+      await openURL(url);
+    },
     async openSettings(page) {
       if (Platform.OS !== 'android' || page === 'app') return openSettings();
       await startActivityAsync(ActivityAction.APP_NOTIFICATION_SETTINGS, {

@@ -21,6 +21,7 @@ import NewMomentScreen from '@/app/screens/new-moment-screen';
 import NotFoundScreen from '@/app/screens/not-found-screen';
 import PaywallScreen from '@/app/screens/paywall-screen';
 import PhotoViewerScreen from '@/app/screens/photo-viewer-screen';
+import PrivacyScreen from '@/app/screens/privacy-screen';
 import RemindersScreen from '@/app/screens/reminders-screen';
 import SearchScreen from '@/app/screens/search-screen';
 import SoundsScreen from '@/app/screens/sounds-screen';
@@ -72,6 +73,7 @@ export default function RootStack() {
           <Stack.Screen name="Sounds" getComponent={() => SoundsScreen} />
           <Stack.Screen name="TextSize" getComponent={() => TextSizeScreen} />
           <Stack.Screen name="About" getComponent={() => AboutScreen} />
+          <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
           <Stack.Screen name="Licences" getComponent={() => LicencesScreen} />
           <Stack.Screen name="NotFound" getComponent={() => NotFoundScreen} />
         </>

@@ -49,6 +49,12 @@ export default function AboutPage() {
         {PRIVACY_TOPICS.map(({ name, icon }) => (
           <Row key={name} icon={icon} label={t(`settings.about.privacyStatement.${name}`)} />
         ))}
+        <Row
+          icon="shield-lock-outline"
+          tone="accent"
+          label={t('privacy.title')}
+          onPress={() => navigator.navigate('Privacy')}
+        />
       </Section>
       <Section>
         <Row

@@ -14,7 +14,7 @@ export default function CloudPage() {
   return (
     <ScrollScreen title={t('sync.title')}>
       <SyncStatusCard />
-      {status.conflictCount ? <ConflictCard count={status.conflictCount} /> : null}
+      <ConflictCard />
       {status.hasSkippedRecords && status.state !== 'updateRequired' && (
         <Section>
           <Row

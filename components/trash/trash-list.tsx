@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import EmptyState from '@/components/ui/list/empty-state';
@@ -10,13 +11,17 @@ import { SPACE } from '@/constants/tokens';
 import { itemPath } from '@/domain/links';
 import { useUnlock } from '@/hooks/lock/use-unlock';
 import { useLanguage } from '@/hooks/use-language';
-import type { TrashContents } from '@/services/items/trash';
+import type { TrashContents, TrashedItem } from '@/services/items/trash';
 
 import TrashRow from './trash-row';
+import TrashedItemDialog from './trashed-item-dialog';
 
 export default function TrashList({ items, lockedCount }: TrashContents) {
   const { t } = useLanguage();
   const unlock = useUnlock();
+  const [openPath, setOpenPath] = useState<string>();
+  const openedItem = openPath && items.find((item) => itemPath(item) === openPath);
+  const openItem = (item: TrashedItem) => setOpenPath(itemPath(item));
   const retentionText = t('trash.retention', { days: LIMITS.trashDays });
 
   if (items.length === 0 && lockedCount === 0) {
@@ -25,28 +30,31 @@ export default function TrashList({ items, lockedCount }: TrashContents) {
     );
   }
   return (
-    <PageList
-      getKey={itemPath}
-      items={items}
-      renderItem={({ item }) => <TrashRow item={item} />}
-      header={
-        <View style={styles.header}>
-          <Text variant="small" tone="muted">
-            {retentionText}
-          </Text>
-          {lockedCount > 0 && (
-            <Section>
-              <Row
-                icon="lock-outline"
-                label={t('trash.lockedItems', { count: lockedCount })}
-                hint={t('trash.lockedHint')}
-                onPress={unlock}
-              />
-            </Section>
-          )}
-        </View>
-      }
-    />
+    <>
+      <PageList
+        getKey={itemPath}
+        items={items}
+        renderItem={({ item }) => <TrashRow item={item} onOpen={openItem} />}
+        header={
+          <View style={styles.header}>
+            <Text variant="small" tone="muted">
+              {retentionText}
+            </Text>
+            {lockedCount > 0 && (
+              <Section>
+                <Row
+                  icon="lock-outline"
+                  label={t('trash.lockedItems', { count: lockedCount })}
+                  hint={t('trash.lockedHint')}
+                  onPress={unlock}
+                />
+              </Section>
+            )}
+          </View>
+        }
+      />
+      {openedItem && <TrashedItemDialog item={openedItem} onClose={() => setOpenPath(undefined)} />}
+    </>
   );
 }
 

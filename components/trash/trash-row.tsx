@@ -5,6 +5,7 @@ import Page from '@/components/ui/page/page';
 import Ruled from '@/components/ui/page/ruled';
 import SummaryHeading from '@/components/ui/page/summary-heading';
 import Text from '@/components/ui/text';
+import Touch from '@/components/ui/touch';
 import Wrap from '@/components/ui/wrap';
 import { SPACE } from '@/constants/tokens';
 import { useMoveItem } from '@/hooks/items/use-move-item';
@@ -18,9 +19,10 @@ const EXPIRY_WARNING_DAYS = 3;
 
 interface Props {
   readonly item: TrashedItem;
+  readonly onOpen: (item: TrashedItem) => void;
 }
 
-export default function TrashRow({ item }: Props) {
+export default function TrashRow({ item, onOpen }: Props) {
   const { t } = useLanguage();
   const { colors } = useTheme();
   const { title } = useSummaryText(item);
@@ -30,11 +32,18 @@ export default function TrashRow({ item }: Props) {
 
   return (
     <Page role="group" aria-label={title} spine={colors[tone]} style={styles.page}>
-      <SummaryHeading summary={item}>
-        <Text variant="caption" tone={tone} style={styles.remainingDays}>
-          {t('trash.remainingDays', { count: item.remainingDays })}
-        </Text>
-      </SummaryHeading>
+      <Touch onPress={() => onOpen(item)}>
+        <SummaryHeading summary={item}>
+          {item.copyOf !== null && (
+            <Text variant="smallLabel" tone="accent">
+              {t('trash.conflict.mark')}
+            </Text>
+          )}
+          <Text variant="caption" tone={tone} style={styles.remainingDays}>
+            {t('trash.remainingDays', { count: item.remainingDays })}
+          </Text>
+        </SummaryHeading>
+      </Touch>
       <Ruled>
         <Wrap style={styles.actions}>
           <Button

@@ -19,7 +19,7 @@ const STORED_SURROGATE = '\uFFFD\uFFFD\uFFFD';
  * Version 1 ordered the edits to each of these groups by time alone, whichever device made them.
  * One writer per group keeps that order in a version vector.
  */
-const WRITERS = { state: 'v1:state', details: 'v1:details', position: 'v1:position' };
+export const WRITERS = { state: 'v1:state', details: 'v1:details', position: 'v1:position' };
 const POSITION_FIELDS = ['pinned', 'sortIndex'];
 
 /** These were never edited in place, so their one stamp is their whole history. */

@@ -1,9 +1,10 @@
 import { v5 as uuidV5 } from 'uuid';
 
 import { isoInstant } from '@/domain/calendar/local-time';
-import { createHistory, getStamp, type Stamp } from '@/domain/records/history';
+import { createHistory, getHistory, getStamp, type Stamp } from '@/domain/records/history';
 import { belongsToArchive } from '@/domain/records/items';
 import type { Item } from '@/domain/records/kinds';
+import { WRITERS } from '@/domain/records/version-1';
 
 import type { Conflict } from './merge';
 
@@ -36,4 +37,22 @@ export function buildTrashedCopy(item: Item, causes: readonly Stamp[], now: numb
 export function buildConflictCopy({ loser, lostFields }: Conflict, now: number): Item {
   const lostEdits = lostFields.map((name) => getStamp(loser, name));
   return buildTrashedCopy(loser, lostEdits, now);
+}
+
+const getContentStamp = (item: Item) => getStamp(item, 'text' in item ? 'text' : 'title');
+
+/** Version 1 wrote no `copyOf`, and set the `stateAt` of a copy to the time of its content edit. */
+export function isVersion1Copy(item: Item): boolean {
+  if (item.state !== 'trashed' || item.copyOf) return false;
+  const isFromVersion1 = WRITERS.state in getHistory(item).seen;
+  return isFromVersion1 && Date.parse(item.stateAt) === getContentStamp(item).sequence;
+}
+
+export function isConflictCopy(item: Item): boolean {
+  return Boolean(item.copyOf) || isVersion1Copy(item);
+}
+
+export function findVersion1OriginalId(copy: Item, ids: readonly string[]): string | undefined {
+  const causes = [getContentStamp(copy)];
+  return ids.find((id) => getCopyId(id, causes) === copy.id);
 }

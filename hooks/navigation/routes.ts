@@ -50,6 +50,7 @@ export type RootRoutes = {
   Sounds: undefined;
   TextSize: undefined;
   About: undefined;
+  Privacy: undefined;
   Licences: undefined;
   NotFound: undefined;
 };

@@ -1,8 +1,9 @@
-import { ITEM_KINDS } from '@/domain/records/kinds';
+import { ITEM_KINDS, type ItemRef } from '@/domain/records/kinds';
 import { useIsLocked } from '@/hooks/lock/use-is-locked';
 import { useQuery } from '@/hooks/use-query';
 import { removeMovedItems } from '@/services/items/summaries';
 import { countTrash, listTrash, type TrashContents } from '@/services/items/trash';
+import { TRASHED_CONTENT_QUERY } from '@/stores/item-queries';
 import type { Query } from '@/stores/query';
 
 const TRASH_QUERY: Query<TrashContents, [isLocked: boolean]> = {
@@ -24,4 +25,8 @@ export function useTrash() {
 
 export function useTrashCount(): number | undefined {
   return useQuery(TRASH_COUNT_QUERY).data;
+}
+
+export function useTrashedContent({ kind, id }: ItemRef) {
+  return useQuery(TRASHED_CONTENT_QUERY, { kind, id });
 }

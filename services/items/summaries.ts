@@ -18,6 +18,8 @@ export interface ItemSummary extends ItemRef {
   readonly icon: string | null;
   /** The instant at which the item was archived or trashed. */
   readonly movedAt: string;
+  /** For a conflict copy, the id of its original. */
+  readonly copyOf: string | null;
 }
 
 type SummaryRow = Omit<ItemSummary, 'yearKnown'> & { readonly yearKnown: number };
@@ -38,14 +40,16 @@ export async function selectSummaries(
   reader: Reader,
   condition: string,
   zone: Zone,
+  params: readonly string[] = [],
 ): Promise<ItemSummary[]> {
   const selects = ITEM_KINDS.map(
     (kind) =>
-      `SELECT '${kind}' AS kind, id, ${MOVED_AT} AS movedAt, ${SUMMARY_COLUMNS[kind]}
+      `SELECT '${kind}' AS kind, id, copyOf, ${MOVED_AT} AS movedAt, ${SUMMARY_COLUMNS[kind]}
        FROM ${TABLES[kind]} WHERE ${condition}`,
   );
   const rows = await reader.all<SummaryRow>(
     `${selects.join(' UNION ALL ')} ORDER BY movedAt DESC, date DESC, id`,
+    ITEM_KINDS.flatMap(() => params),
   );
   return rows.map((row) => ({
     ...row,

@@ -1,28 +1,31 @@
 import { belongsToArchive, placeInArchive } from '@/domain/records/items';
-import { ITEM_KINDS, type Item } from '@/domain/records/kinds';
+import { ITEM_KINDS, type Item, type ItemKind } from '@/domain/records/kinds';
 import { stampGroups } from '@/domain/records/stamps';
+import { isConflictCopy } from '@/domain/sync/conflict-copy';
 
 import type { ChangeSet } from './changes';
-import { BELONGS_TO_ARCHIVE, TABLES } from './tables';
+import { selectExposedCopies } from './exposed-copies';
 import type { Transaction } from './transaction';
+import { resolveVersion1Copies } from './version-1-copies';
 
-const canAffectPrivacy = (item: Item | null) => !item || !!item.copyOf || belongsToArchive(item);
+const canAffectPrivacy = (item: Item | null) =>
+  !item || isConflictCopy(item) || belongsToArchive(item);
+
+function writeStateChanges(tx: Transaction, kind: ItemKind, copies: readonly Item[]) {
+  const stampedCopies = copies.map((copy) => ({
+    ...copy,
+    ...stampGroups(copy, ['state'], { ...tx.author, source: 'automatic' }),
+  }));
+  return tx.writeRecords(kind, stampedCopies, { enqueueUpload: true });
+}
 
 /** Moves a conflict copy behind Archive Lock when `changes` leave its original there. */
 export async function protectConflictCopies(tx: Transaction, changes: ChangeSet): Promise<void> {
   for (const kind of ITEM_KINDS) {
-    if (![...(changes.records[kind]?.values() ?? [])].some(canAffectPrivacy)) continue;
-    const exposedCopies = await tx.select(
-      kind,
-      `AS copy WHERE copyOf IS NOT NULL AND trashedFrom = 'active' AND (
-         EXISTS (SELECT 1 FROM ${TABLES[kind]} WHERE id = copy.copyOf AND ${BELONGS_TO_ARCHIVE})
-         OR EXISTS (SELECT 1 FROM tombstones
-           WHERE kind = '${kind}' AND id = copy.copyOf AND details ->> 'wasArchived'))`,
-    );
-    const protectedCopies = exposedCopies.map((copy) => ({
-      ...placeInArchive(copy),
-      ...stampGroups(copy, ['state'], { ...tx.author, source: 'automatic' }),
-    }));
-    await tx.writeRecords(kind, protectedCopies, { enqueueUpload: true });
+    const changedItems = changes.records[kind];
+    if (!changedItems || ![...changedItems.values()].some(canAffectPrivacy)) continue;
+    const linkedCopies = await resolveVersion1Copies(tx, kind, [...changedItems.keys()]);
+    await writeStateChanges(tx, kind, linkedCopies);
+    await writeStateChanges(tx, kind, (await selectExposedCopies(tx, kind)).map(placeInArchive));
   }
 }

@@ -23,6 +23,8 @@ export interface Device {
   setAppearance(appearance: Scheme | 'system'): void;
   /** Sets the colour behind the app's views, which shows during a rotation or a resize. */
   setWindowColor(color: string): Promise<void>;
+  /** Opens a web page in the browser. */
+  openUrl(url: string): Promise<void>;
   /** Opens this app's page in the system's Settings. */
   openSettings(page: 'app' | 'notifications'): Promise<void>;
 }

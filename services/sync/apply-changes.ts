@@ -1,19 +1,24 @@
 import { groupBy } from '@/domain/group-by';
+import { getStamp } from '@/domain/records/history';
 import { photoIdsOf } from '@/domain/records/items';
 import {
   isItemKind,
   KINDS,
+  type Category,
   type Item,
   type ItemKind,
   type Kind,
   type Photo,
 } from '@/domain/records/kinds';
 import { getParentId, type Change } from '@/domain/sync/change';
+import { isConflictCopy } from '@/domain/sync/conflict-copy';
+import { redirectMergedCategory } from '@/services/days/duplicate-categories';
 import { findErasedItemIds } from '@/services/items/erase';
+import { clearTrashCheck } from '@/services/items/trash-periods';
 import { IN_LIST } from '@/services/library/reader';
 import type { Transaction } from '@/services/library/transaction';
 
-import { addConflictNotices } from './conflicts';
+import { addConflictNotices, removeConflictNotices } from './conflicts';
 import { resolveRecords, writeMergedVersions, type ResolvedRecord } from './resolve-records';
 import { keepUnseenWork, restartTrashPeriods } from './unseen-work';
 
@@ -21,7 +26,7 @@ import { keepUnseenWork, restartTrashPeriods } from './unseen-work';
 function listPulledCopies(resolved: ResolvedRecord[]): Item[] {
   return resolved.flatMap(({ local, merged }) => {
     const item = merged.record as Item | undefined;
-    return !local && item?.copyOf ? item : [];
+    return !local && item && isConflictCopy(item) ? item : [];
   });
 }
 
@@ -46,10 +51,34 @@ async function recordSupersededTombstones(tx: Transaction, resolved: ResolvedRec
   }
 }
 
-async function applyItemChanges(tx: Transaction, kind: ItemKind, changes: readonly Change[]) {
+/**
+ * A first pull replays the account's past conflicts. One is new only if this device has its own
+ * version of the original, and the cloud does not have the copy.
+ */
+async function removePastConflictNotices(
+  tx: Transaction,
+  kind: ItemKind,
+  copies: readonly Item[],
+  pulled: readonly ResolvedRecord[],
+) {
+  const ids = pulled.map(({ id }) => id);
+  for (const { id, copyOf } of copies) {
+    const queued = await tx.all('SELECT 1 FROM outbox WHERE kind = ? AND id = ?', [kind, copyOf]);
+    if (queued.length === 0) ids.push(id);
+  }
+  await removeConflictNotices(tx, kind, ids);
+}
+
+async function applyItemChanges(
+  tx: Transaction,
+  kind: ItemKind,
+  changes: readonly Change[],
+  isFirstPull: boolean,
+) {
   let resolved = await resolveRecords(tx, kind, changes);
   // Copies are queued first, so they reach the cloud before the version that supersedes them.
   const copies = await keepUnseenWork(tx, kind, resolved);
+  if (isFirstPull) await removePastConflictNotices(tx, kind, copies, resolved);
   // `changes` can hold another device's version of a copy that was just made here.
   if (copies.length > 0) resolved = await resolveRecords(tx, kind, changes);
   await writeMergedVersions(tx, kind, resolved);
@@ -57,7 +86,7 @@ async function applyItemChanges(tx: Transaction, kind: ItemKind, changes: readon
   const photos = changes.flatMap((change) => change.photos ?? []);
   const resolvedPhotos = await writeReferencedPhotos(tx, photos, [...items, ...copies]);
   await recordSupersededTombstones(tx, resolved);
-  await addConflictNotices(tx, kind, listPulledCopies(resolved));
+  if (!isFirstPull) await addConflictNotices(tx, kind, listPulledCopies(resolved));
   return [...resolved, ...resolvedPhotos];
 }
 
@@ -71,6 +100,14 @@ async function applyPlainChanges(tx: Transaction, kind: Kind, changes: readonly 
   const resolved = await resolveRecords(tx, kind, await excludeChildrenOfErasedItems(tx, changes));
   await writeMergedVersions(tx, kind, resolved);
   return resolved;
+}
+
+/** The app erases a category by itself only when it merges duplicates. */
+async function redirectMergedCategories(tx: Transaction, resolved: ResolvedRecord[]) {
+  for (const { local, merged } of resolved) {
+    const isMerged = merged.tombstone && getStamp(merged.tombstone, 'state').source === 'automatic';
+    if (isMerged && local?.record) await redirectMergedCategory(tx, local.record as Category);
+  }
 }
 
 async function dequeueUploadedVersions(tx: Transaction, resolved: ResolvedRecord[]) {
@@ -96,9 +133,11 @@ export async function applyChanges(
     const kindChanges = changesByKind.get(kind);
     if (!kindChanges) continue;
     const resolved = isItemKind(kind)
-      ? await applyItemChanges(tx, kind, kindChanges)
+      ? await applyItemChanges(tx, kind, kindChanges, isFirstPull)
       : await applyPlainChanges(tx, kind, kindChanges);
     if (isFirstPull) await dequeueUploadedVersions(tx, resolved);
     if (isItemKind(kind)) await restartTrashPeriods(tx, kind, resolved);
+    if (kind === 'category') await redirectMergedCategories(tx, resolved);
   }
+  if (isFirstPull && changes.length > 0) await clearTrashCheck(tx);
 }

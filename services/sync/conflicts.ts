@@ -5,11 +5,13 @@ import { listLostContent } from '@/domain/records/items';
 import type { Item, ItemKind } from '@/domain/records/kinds';
 import { buildConflictCopy } from '@/domain/sync/conflict-copy';
 import { countItems } from '@/services/items/summaries';
-import type { Reader } from '@/services/library/reader';
+import { IS_IN_TRASH } from '@/services/items/trash-periods';
+import { IN_LIST, type Reader } from '@/services/library/reader';
 import type { Transaction } from '@/services/library/transaction';
 
 /** The SQL condition for a copy that is still in the Trash and whose notice is unacknowledged. */
-const HAS_CONFLICT_NOTICE = 'copyOf IS NOT NULL AND id IN (SELECT id FROM conflict_notices)';
+export const HAS_CONFLICT_NOTICE = `copyOf IS NOT NULL
+  AND id IN (SELECT id FROM conflict_notices) AND ${IS_IN_TRASH}`;
 
 interface EditorSave {
   readonly kind: ItemKind;
@@ -24,6 +26,11 @@ export async function addConflictNotices(tx: Transaction, kind: ItemKind, copies
   for (const { id } of copies) {
     await tx.run('INSERT OR IGNORE INTO conflict_notices (kind, id) VALUES (?, ?)', [kind, id]);
   }
+}
+
+export function removeConflictNotices(tx: Transaction, kind: ItemKind, ids: readonly string[]) {
+  const query = `DELETE FROM conflict_notices WHERE kind = ? AND id ${IN_LIST}`;
+  return tx.run(query, [kind, JSON.stringify(ids)]);
 }
 
 export function countConflictNotices(reader: Reader): Promise<number> {

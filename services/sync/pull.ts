@@ -6,6 +6,7 @@ import {
   type ChangeHeader,
 } from '@/domain/sync/change';
 import type { Core } from '@/services/core';
+import { mergeDuplicateCategories } from '@/services/days/duplicate-categories';
 import { MIGRATIONS } from '@/services/library/migrations';
 import type { Reader } from '@/services/library/reader';
 import type { Transaction } from '@/services/library/transaction';
@@ -94,7 +95,10 @@ async function applyPage(
   }
 
   const isComplete = !page.hasMore && !(await tx.meta(META_KEYS.fullPullRequired));
-  if (isComplete) await enqueueChildrenOfRestoredItems(tx);
+  if (isComplete) {
+    await enqueueChildrenOfRestoredItems(tx);
+    await mergeDuplicateCategories(tx);
+  }
   if (isFirstPull) {
     await tx.setMeta(META_KEYS.firstPullPending, isComplete ? null : '1');
     await tx.setMeta(META_KEYS.firstPullCompleted, isComplete ? tx.author.deviceId : null);

@@ -1,8 +1,7 @@
-import { DAY_MS } from '@/constants/time';
 import { createMemoryCloud } from '@/dev/cloud/memory-cloud';
-import { removeExpiredData } from '@/services/cleanup';
 import { moveItem } from '@/services/items/move';
 import { createPhone } from '@/test/support/phone';
+import { launchWeekly } from '@/test/support/retention';
 import {
   createSignedInDevice,
   DAY,
@@ -44,11 +43,7 @@ describe.each([1, 200])('an import before the first sync, with pages of %i', (pa
   }
 
   async function compactCloud() {
-    for (let month = 0; month < 3; month++) {
-      await oldPhone.ports.clock.advance(31 * DAY_MS);
-      await removeExpiredData(oldPhone);
-      await oldPhone.sync.syncNow();
-    }
+    await launchWeekly(oldPhone, 93);
     expect(readCloudText(cloud)).not.toMatch(/Picnic|run_2027/);
     expect(listBlobNames(cloud, 'photo')).toEqual([]);
   }

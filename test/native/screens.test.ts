@@ -51,6 +51,7 @@ const SCREENS = {
   Sounds: ['settings/sounds', 'Haptics'],
   TextSize: ['settings/text-size', 'Text size'],
   About: ['about', 'Countdown Memory'],
+  Privacy: ['about/privacy', 'Privacy policy'],
   Licences: ['about/licences', 'Open-source licences'],
   NotFound: ['unknown-link', 'This link leads nowhere'],
 };

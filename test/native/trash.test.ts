@@ -1,6 +1,6 @@
 import { TRASHED } from '@/test/trash/support';
 
-import { createCloudAccount, launchApp } from './rig';
+import { createCloudAccount, describeEachPlatform, launchApp } from './rig';
 import { openTab } from './support';
 
 const seed = {
@@ -33,7 +33,7 @@ test('Empty keeps the locked items', async () => {
   expect(app).toShow('Secret');
 });
 
-test('a launch after 30 days purges the Trash', async () => {
+test('a launch after 30 days empties the Trash', async () => {
   const app = await launchApp('ios', 'trash', { seed });
   expect(app).toShow(/30 days remaining/);
 
@@ -41,6 +41,22 @@ test('a launch after 30 days purges the Trash', async () => {
   app.waitUntil('2027-02-06T12:00:00Z');
   app.open('trash');
   expect(app).toShow('The Trash is empty');
+});
+
+describeEachPlatform((platform) => {
+  test('items are back in the Trash when a clock that was ahead is corrected', async () => {
+    const app = await launchApp(platform, 'trash', { seed });
+    app.device.killProcess();
+    app.waitUntil('2027-03-07T12:00:00Z');
+    app.open('trash');
+    expect(app).toShow('The Trash is empty');
+
+    app.device.killProcess();
+    app.device.loop.rewindTo(Date.parse('2027-01-08T12:00:00Z'));
+    app.open('trash');
+    expect(app).toShow('Visa');
+    expect(app).toShow(/29 days remaining/);
+  });
 });
 
 test('a link to an item trashed from the Archive offers Restore once unlocked', async () => {

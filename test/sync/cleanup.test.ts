@@ -1,9 +1,9 @@
-import { DAY_MS } from '@/constants/time';
 import { removeExpiredData } from '@/services/cleanup';
 import { moveItem } from '@/services/items/move';
 import { recoverLibrary } from '@/services/recovery/restore';
 import { deleteTimeline } from '@/services/timeline/timelines';
 import { deleteFile, relaunchDamaged } from '@/test/recovery/support';
+import { DAYS_UNTIL_PURGE, launchWeekly } from '@/test/support/retention';
 
 import {
   createSyncedPair,
@@ -27,9 +27,8 @@ test('an offline restore wins over the purge of an item that was rewritten in th
   await moveItem(tablet, ENTRY, 'restore');
   await advanceClocks();
   await deleteTimeline(phone, 'travel', 'moveToDefault');
-  await advanceClocks(30 * DAY_MS);
 
-  await removeExpiredData(phone);
+  await launchWeekly(phone, DAYS_UNTIL_PURGE);
   await syncInOrder(phone, tablet);
 
   expect(await readItem(tablet, ENTRY)).toMatchObject({ state: 'active' });
@@ -46,9 +45,8 @@ test.each([
   await syncInOrder(purgingDevice, restoringDevice);
   restoringDevice.ports.clock.set('2026-01-01T00:00:00Z');
   await moveItem(restoringDevice, ENTRY, 'restore');
-  await purgingDevice.ports.clock.advance(30 * DAY_MS);
 
-  await removeExpiredData(purgingDevice);
+  await launchWeekly(purgingDevice, DAYS_UNTIL_PURGE);
   await syncInOrder(purgingDevice, restoringDevice);
 
   expect(await readItem(restoringDevice, ENTRY)).toMatchObject({ state: 'active' });

@@ -1,8 +1,8 @@
 import { DAY_MS, HOUR_MS } from '@/constants/time';
-import { removeExpiredData } from '@/services/cleanup';
 import { moveItem } from '@/services/items/move';
 import { SyncError } from '@/services/ports/sync-store';
 import { updateItem } from '@/test/support/records';
+import { DAYS_UNTIL_PURGE, launchWeekly } from '@/test/support/retention';
 
 import {
   createSignedInDevice,
@@ -91,27 +91,24 @@ describe('the check-ins and photos of purged items', () => {
     const pair = await createSyncedPair();
     for (const ref of [GOAL, ENTRY]) await moveItem(pair.phone, ref, 'trash');
     await syncInOrder(pair.phone, pair.tablet);
-    await pair.advanceClocks(31 * DAY_MS);
-    await removeExpiredData(pair.phone);
-    await syncInOrder(pair.phone);
+    await launchWeekly(pair.phone, DAYS_UNTIL_PURGE);
     return pair;
   }
 
   test.each([
-    [29, true],
-    [30, false],
+    [36, true],
+    [43, false],
   ])('after %d days, are in the cloud: %s', async (dayCount, expected) => {
-    const { phone, cloud, advanceClocks } = await purgeOnPhone();
-    await advanceClocks(dayCount * DAY_MS);
-    await syncInOrder(phone);
+    const { phone, cloud } = await purgeOnPhone();
+    await launchWeekly(phone, dayCount);
     expect(readCloudText(cloud).includes('"checkIn"')).toBe(expected);
     expect(cloud.blobs.has('photo-lake')).toBe(expected);
   });
 
   test.each([1, 45])('return with a restore that syncs %d days later', async (dayCount) => {
-    const { phone, tablet, advanceClocks } = await purgeOnPhone();
+    const { phone, tablet } = await purgeOnPhone();
     for (const ref of [GOAL, ENTRY]) await moveItem(tablet, ref, 'restore');
-    await advanceClocks(dayCount * DAY_MS);
+    await launchWeekly(phone, dayCount);
     await syncInOrder(phone, tablet, phone);
     expect(await phone.library.count('checkIn')).toBe(1);
     expect(await phone.library.count('photo')).toBe(1);

@@ -1,9 +1,9 @@
 import { DAY_MS } from '@/constants/time';
 import { createMemoryCloud } from '@/dev/cloud/memory-cloud';
-import { removeExpiredData } from '@/services/cleanup';
 import { setCheckIn } from '@/services/goals/check-ins';
 import { moveItem } from '@/services/items/move';
 import { SyncError } from '@/services/ports/sync-store';
+import { DAYS_UNTIL_PURGE, launchWeekly } from '@/test/support/retention';
 
 import {
   createSignedInDevice,
@@ -23,13 +23,12 @@ test('an item deleted forever does not return at the next sync', async () => {
   expect(await countDays(phone, tablet)).toEqual([0, 0]);
 });
 
-test('an item purged on day 31 does not return from a device that syncs on day 45', async () => {
+test('an item purged on day 37 does not return from a device that syncs on day 45', async () => {
   const { phone, tablet, advanceClocks } = await createSyncedPair();
   await moveItem(phone, DAY, 'trash');
-  await advanceClocks(31 * DAY_MS);
-  await removeExpiredData(phone);
-  await syncInOrder(phone);
-  await advanceClocks(14 * DAY_MS);
+  await launchWeekly(phone, DAYS_UNTIL_PURGE);
+  await tablet.ports.clock.advance(DAYS_UNTIL_PURGE * DAY_MS);
+  await advanceClocks(8 * DAY_MS);
   await syncInOrder(tablet, phone);
   expect(await countDays(phone, tablet)).toEqual([0, 0]);
 });

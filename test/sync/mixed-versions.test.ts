@@ -1,7 +1,11 @@
 import { DAY_MS, MINUTE_MS } from '@/constants/time';
+import { BACKUP_KINDS } from '@/domain/backup/format';
+import { upgradeRecord } from '@/domain/records/upgrade';
 import { createServices } from '@/services';
+import { mergeRecords } from '@/services/backup/merge-records';
 import { setCheckIn } from '@/services/goals/check-ins';
 import { moveItem } from '@/services/items/move';
+import { createTask } from '@/services/task';
 import { updateItem } from '@/test/support/records';
 import { HAS_VERSION_1_SOURCE, loadVersion1 } from '@/test/support/released-version';
 
@@ -94,6 +98,59 @@ describeWithHistory('a version 1 device beside a version 2 device', () => {
     await updateItem(oldPhone, category, { color: '#B52F5B' });
     await syncInOrder(oldPhone, newPhone);
     expect(await readItem(newPhone, category)).toMatchObject({ name: 'Kin', color: '#B52F5B' });
+  });
+
+  describe('a conflict copy that version 1 made', () => {
+    const PROTECTED_COPY = { title: 'Kyoto', copyOf: DAY.id, trashedFrom: 'archived' };
+
+    beforeEach(async () => {
+      const oldTablet = await version1.createPhone({ name: 'old tablet' });
+      oldTablet.ports.syncStore.signIn(newPhone.ports.syncStore.cloud);
+      await syncInOrder(oldTablet);
+      await updateItem(oldTablet, DAY, { title: 'Kyoto' });
+      await updateItem(oldPhone, DAY, { title: 'Osaka' });
+      await syncInOrder(oldTablet, oldPhone);
+    });
+
+    test('follows its original into the Archive after a pull', async () => {
+      await syncInOrder(newPhone);
+      await moveItem(newPhone, DAY, 'archive');
+      expect(await listTrashed(newPhone, 'day')).toMatchObject([PROTECTED_COPY]);
+    });
+
+    test('follows its original into the Archive after the update and a sync', async () => {
+      const updatedPhone = await updateOldPhone();
+      await syncInOrder(updatedPhone);
+      await moveItem(updatedPhone, DAY, 'archive');
+      expect(await listTrashed(updatedPhone, 'day')).toMatchObject([PROTECTED_COPY]);
+    });
+
+    test('is protected by the update if its original is already archived', async () => {
+      await version1.moveItem(oldPhone, DAY, 'archive');
+      expect(await listTrashed(await updateOldPhone(), 'day')).toMatchObject([PROTECTED_COPY]);
+    });
+
+    test('is protected when a backup brings it with its archived original', async () => {
+      await version1.moveItem(oldPhone, DAY, 'archive');
+      const records = Object.fromEntries(BACKUP_KINDS.map((kind) => [kind, []]));
+      records.day = (await oldPhone.library.select('day')).map((day) =>
+        upgradeRecord('day', 1, day),
+      );
+      const otherPhone = await createSignedInDevice();
+      await otherPhone.library.write(
+        (tx) => mergeRecords(tx, { version: 1, records } as never, createTask()),
+        'import',
+      );
+      expect(await listTrashed(otherPhone, 'day')).toMatchObject([PROTECTED_COPY]);
+    });
+
+    test('can still be restored on version 1 after version 2 has linked it', async () => {
+      await syncInOrder(newPhone);
+      const [{ id }] = await listTrashed(oldPhone, 'day');
+      await version1.moveItem(oldPhone, { kind: 'day', id }, 'restore');
+      await syncInOrder(oldPhone, newPhone);
+      expect(await newPhone.library.get('day', id)).toMatchObject({ state: 'active' });
+    });
   });
 
   test('a restore wins over the purge of version 1', async () => {

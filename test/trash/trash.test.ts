@@ -36,7 +36,8 @@ test.each([
   [EXPIRY_INSTANT, 0],
   ['2027-06-01T00:00:00.000Z', 0],
 ])('at %s, an item trashed on 7 January has %i days remaining', (now, expected) => {
-  expect(countRemainingDays(TRASHED.trashedAt, Date.parse(now))).toBe(expected);
+  const period = { trashedAt: TRASHED.trashedAt, isBackdated: false, countedMs: 0 };
+  expect(countRemainingDays(period, Date.parse(now))).toBe(expected);
 });
 
 describe('listTrash', () => {

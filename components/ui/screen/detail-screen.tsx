@@ -1,5 +1,5 @@
 import { useRoute } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 
 import ShareCardButton from '@/components/card/share-card-button';
 import Button from '@/components/ui/button';
@@ -13,6 +13,7 @@ import { ITEM_ROUTES } from '@/hooks/navigation/use-open-item';
 import { useLanguage } from '@/hooks/use-language';
 
 import ScrollScreen from './scroll-screen';
+import UpdateRequiredNotice, { UpdateRequiredContext } from './update-required-notice';
 
 interface Props {
   readonly kind: ItemKind;
@@ -29,6 +30,8 @@ export default function DetailScreen({ kind, item, readOnly, children }: Props) 
   const moveItem = useMoveItem();
   // The split layout shows its default item under the tab's route, with no route to pop.
   const hasOwnRoute = useRoute().name !== ITEM_ROUTES[kind].tab;
+  const isUpdateRequired = useContext(UpdateRequiredContext);
+  const isEditable = !readOnly && !isUpdateRequired;
   const { id } = item;
   const shelving = item.state === 'archived' ? 'unarchive' : 'archive';
 
@@ -39,9 +42,10 @@ export default function DetailScreen({ kind, item, readOnly, children }: Props) 
 
   return (
     <ScrollScreen
+      banner={isUpdateRequired && <UpdateRequiredNotice />}
       actions={
         <>
-          {!readOnly && (
+          {isEditable && (
             <IconButton
               icon="trash-can-outline"
               label={t('common.delete')}
@@ -60,7 +64,7 @@ export default function DetailScreen({ kind, item, readOnly, children }: Props) 
           label={t('item.studio')}
           onPress={() => navigator.navigate('Studio', { kind, id })}
         />
-        {!readOnly && (
+        {isEditable && (
           <>
             <Button
               grow

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useContext, useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import Button from '@/components/ui/button';
@@ -13,6 +13,7 @@ import { describeError } from '@/services/errors';
 import { playCue } from '@/services/feedback';
 
 import ScrollScreen from './scroll-screen';
+import UpdateRequiredNotice, { UpdateRequiredContext } from './update-required-notice';
 
 interface Props {
   readonly title: string;
@@ -30,6 +31,7 @@ export default function EditorScreen({ title, unsaved, onSave, onDiscard, childr
   const services = useServices();
   const leave = useLeaveGuard(unsaved, onDiscard);
   const [failure, setFailure] = useState<string>();
+  const isUpdateRequired = useContext(UpdateRequiredContext);
   const saving = useRef(false);
 
   // Buying the pack resolves a read-only timeline's failure.
@@ -61,7 +63,9 @@ export default function EditorScreen({ title, unsaved, onSave, onDiscard, childr
           <Page spine={colors.danger} style={styles.failure}>
             <FieldError message={failure} />
           </Page>
-        ) : null
+        ) : (
+          isUpdateRequired && <UpdateRequiredNotice />
+        )
       }
     >
       {children}

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { belongsToArchive } from '@/domain/records/items';
 import type { ItemKind, ItemRef, RecordOf } from '@/domain/records/kinds';
+import { useIsUpdateRequired } from '@/hooks/items/use-is-update-required';
 import { useItem } from '@/hooks/items/use-item';
 import { useIsLocked } from '@/hooks/lock/use-is-locked';
 import { useLockSession } from '@/hooks/lock/use-lock-session';
@@ -13,6 +14,7 @@ import LockedState from './locked-state';
 import Screen from './screen';
 import TopBar from './top-bar';
 import UnavailableItem from './unavailable-item';
+import { UpdateRequiredContext } from './update-required-notice';
 
 interface Props<K extends ItemKind> extends ItemRef<K> {
   /** Keeps `children` mounted, so unsaved edits survive a relock or a deletion on another device. */
@@ -60,5 +62,10 @@ function GateContent<K extends ItemKind>({ kind, id, editing, children }: Props<
 
 /** Wraps every screen about one item, and replaces it when the item is locked, trashed or missing. */
 export default function ItemGate<K extends ItemKind>(props: Props<K>) {
-  return <GateContent key={`${props.kind}/${props.id}`} {...props} />;
+  const isUpdateRequired = useIsUpdateRequired(props);
+  return (
+    <UpdateRequiredContext value={isUpdateRequired}>
+      <GateContent key={`${props.kind}/${props.id}`} {...props} />
+    </UpdateRequiredContext>
+  );
 }

@@ -9,6 +9,7 @@ import { importing } from './importing';
 import { lock } from './lock';
 import { moments } from './moments';
 import { pack } from './pack';
+import { privacy } from './privacy';
 import { recovery } from './recovery';
 import { reminders } from './reminders';
 import { search } from './search';
@@ -34,6 +35,7 @@ export const en = {
   lock,
   moments,
   pack,
+  privacy,
   recovery,
   reminders,
   search,

@@ -21,5 +21,18 @@ export const trash = {
   lockedHint: 'Deleted from the Archive. Tap to unlock.',
   itemTrashedTitle: 'This item is in the Trash',
   itemTrashedMessage: 'Restore it to see it again.',
+  checkIns_one: '{{count, number}} check-in',
+  checkIns_other: '{{count, number}} check-ins',
+  conflict: {
+    mark: 'Other version · Tap to read',
+    explanation:
+      'This version was kept when another one replaced it. Restoring it adds it as a separate item.',
+    quotedTitle: '“{{title}}”',
+    separator: ', ',
+    named_one: '{{names}} was changed in two places. The other version is in the Trash.',
+    named_other: 'Changed in two places: {{names}}. The other versions are in the Trash.',
+    partlyNamed:
+      'Changed in two places: {{names}} and {{otherCount, number}} more. The other versions are in the Trash.',
+  },
   cleanupFailed: "Deleted items couldn't be cleared from this device.",
 };

@@ -9,6 +9,7 @@ import { importing } from './importing';
 import { lock } from './lock';
 import { moments } from './moments';
 import { pack } from './pack';
+import { privacy } from './privacy';
 import { recovery } from './recovery';
 import { reminders } from './reminders';
 import { search } from './search';
@@ -35,6 +36,7 @@ export const zh = {
   lock,
   moments,
   pack,
+  privacy,
   recovery,
   reminders,
   search,

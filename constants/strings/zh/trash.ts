@@ -19,5 +19,15 @@ export const trash: Translation<typeof english> = {
   lockedHint: '从归档中删除。点按即可解锁。',
   itemTrashedTitle: '此项目在回收站中',
   itemTrashedMessage: '恢复后即可再次查看。',
+  checkIns_other: '{{count, number}} 次打卡',
+  conflict: {
+    mark: '另一个版本 · 点按查看',
+    explanation: '此版本被另一个版本替换时保留了下来。恢复后，它会成为一个单独的项目。',
+    quotedTitle: '“{{title}}”',
+    separator: '、',
+    named_other: '{{names}}在两处都被修改过，另一个版本已放入回收站。',
+    partlyNamed:
+      '{{names}}和另外 {{otherCount, number}} 项内容在两处都被修改过，其他版本已放入回收站。',
+  },
   cleanupFailed: '无法从本机清除已删除的项目。',
 };

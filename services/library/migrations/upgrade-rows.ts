@@ -4,6 +4,7 @@ import { upgradeRecord, upgradeTombstone } from '@/domain/records/upgrade';
 import { decodeTombstone, type TombstoneRow } from '@/services/library/reader';
 import { replaceRows, replaceTombstones } from '@/services/library/rows';
 import { decodeColumns, readColumns, TABLES, type Row } from '@/services/library/tables';
+import { upgradeVersion1Copies } from '@/services/library/version-1-copies';
 import type { Connection } from '@/services/ports/database';
 
 const PAGE_SIZE = 500;
@@ -38,4 +39,5 @@ export async function upgradeRows(sql: Connection, version: number): Promise<voi
     await upgradeTable(sql, kind, version);
     await upgradeTombstones(sql, kind, version);
   }
+  if (version === 1) await upgradeVersion1Copies(sql);
 }

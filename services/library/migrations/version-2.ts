@@ -61,6 +61,21 @@ CREATE TABLE unreadable_changes (
   kind TEXT NOT NULL, id TEXT NOT NULL, updatedAt TEXT NOT NULL, format INTEGER NOT NULL,
   PRIMARY KEY (kind, id, updatedAt, format)) WITHOUT ROWID;
 
+-- See domain/retention-clock.ts. "tombstones.syncedAt" and "cloud_blobs.unreferencedAt" are values
+-- of the clock named 'cloud', and "trash_periods.startedAtMs" of the one named 'trash'.
+CREATE TABLE retention_clocks (
+  name TEXT PRIMARY KEY NOT NULL, elapsedMs INTEGER NOT NULL,
+  lastReading INTEGER NOT NULL, highestReading INTEGER NOT NULL) WITHOUT ROWID;
+
+CREATE TABLE trash_periods (
+  itemKind TEXT NOT NULL, itemId TEXT NOT NULL, movedAt TEXT NOT NULL, startedAtMs INTEGER NOT NULL,
+  isBackdated INTEGER NOT NULL, isExpired INTEGER NOT NULL,
+  PRIMARY KEY (itemId, itemKind)) WITHOUT ROWID;
+
+-- The category into which each duplicate was merged, for Days that arrive afterwards.
+CREATE TABLE category_redirects (
+  id TEXT PRIMARY KEY NOT NULL, targetId TEXT NOT NULL) WITHOUT ROWID;
+
 -- Conflict copies that the owner has not been told about.
 CREATE TABLE conflict_notices (
   kind TEXT NOT NULL, id TEXT NOT NULL, PRIMARY KEY (kind, id)) WITHOUT ROWID;

@@ -5,7 +5,7 @@ import { mergeRecords } from '@/services/backup/merge-records';
 import { removeExpiredData } from '@/services/cleanup';
 import { setCheckIn } from '@/services/goals/check-ins';
 import { moveItem } from '@/services/items/move';
-import { deleteForever } from '@/services/items/trash';
+import { deleteForever, expireTrash } from '@/services/items/trash';
 import { photoPath } from '@/services/photos/paths';
 import { createTask } from '@/services/task';
 
@@ -122,7 +122,11 @@ async function importBackup({ device, random, backups }) {
   await library.write((tx) => mergeRecords(tx, data, createTask()), 'import');
 }
 
+/** Stands for the weeks of launches that confirm an expiry. */
 async function runLaunchCleanup({ phone }) {
+  await expireTrash(phone);
+  const query = "UPDATE retention_clocks SET elapsedMs = elapsedMs + ? WHERE name = 'trash'";
+  await phone.library.write((tx) => tx.run(query, [40 * DAY_MS]), 'upkeep');
   await removeExpiredData(phone);
 }
 

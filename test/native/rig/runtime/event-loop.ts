@@ -38,6 +38,11 @@ export function createEventLoop(startTime) {
     jumpTo(time) {
       now = Math.max(now, time);
     },
+    /** Sets the clock back to `time`. Pending tasks keep their remaining delays. */
+    rewindTo(time) {
+      for (const task of tasks) task.dueAt -= now - time;
+      now = time;
+    },
     /** A task waits past its delay for as long as `isBlocked` returns true. Returns its canceller. */
     schedule(run, delayMs = 0, isBlocked?) {
       const task = { run, dueAt: now + delayMs, isBlocked };
