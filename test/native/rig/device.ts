@@ -22,6 +22,7 @@ import { createTimePickerDouble } from './doubles/time-picker';
 import { createWidgetsDouble } from './doubles/widgets';
 import { createRuntime } from './runtime';
 import { createEventLoop } from './runtime/event-loop';
+import { DISABLED_METER } from './runtime/meter';
 import { FIRST_ROOT_TAG } from './views/view-tree';
 
 const ROOT_TAG_INCREMENT = 10;
@@ -52,11 +53,12 @@ const DOUBLES = {
 };
 
 /** A phone on which `bundle` is installed and has never run. */
-export function createDevice({ name, platform, bundle, now }) {
+export function createDevice({ name, platform, bundle, now, meter = DISABLED_METER }) {
   const device = {
     name,
     platform,
-    loop: createEventLoop(Date.parse(now)),
+    meter,
+    loop: createEventLoop(Date.parse(now), meter),
     disk: createDisk(platform),
     /** Every uncaught error, warning and undoubled native access of every process. */
     errors: new Set(),

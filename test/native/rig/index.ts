@@ -2,6 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 
 import { createDevice } from './device';
 import { createDriver } from './driver';
+import './driver/matchers';
 import { installLibrary } from './library';
 import { loadBundle } from './runtime/bundle';
 

@@ -18,7 +18,7 @@ export function installWorklets(runtime, { loop, lifecycle }) {
 
   function runOnUi(callback) {
     try {
-      const result = callback();
+      const result = runtime.meter.exclude(callback);
       uiRealm.global.__callMicrotasks?.();
       return result;
     } catch (error) {

@@ -84,6 +84,13 @@ export function createInput(device, queries, settle) {
   return {
     reveal,
     touchAt,
+    /** Puts a finger down for the length of a tap. Returns a function that lifts it. */
+    pressAt(point) {
+      const target = hitTest(getViews(), point);
+      dispatchTouch(target, 'topTouchStart', point);
+      loop.advance(TAP_MS);
+      return () => dispatchTouch(target, 'topTouchEnd', point);
+    },
     tap,
 
     longPress(label, criteria?) {

@@ -3,24 +3,24 @@ import { join } from 'node:path';
 import vm from 'node:vm';
 
 /** Written by `npm run build:native`. */
-const BUNDLE_DIRECTORY = 'dist/native/source';
+export const BUNDLE_DIRECTORY = 'dist/native/source';
 
 const scriptsByPlatform = new Map();
 
-function compileBundle(platform, editSource) {
-  const metadata = JSON.parse(readFileSync(join(BUNDLE_DIRECTORY, 'metadata.json'), 'utf8'));
-  const filename = join(BUNDLE_DIRECTORY, metadata.fileMetadata[platform].bundle);
+export function compileBundle(
+  platform,
+  { projectDirectory = '.', editSource = (source) => source },
+) {
+  const directory = join(projectDirectory, BUNDLE_DIRECTORY);
+  const metadata = JSON.parse(readFileSync(join(directory, 'metadata.json'), 'utf8'));
+  const filename = join(directory, metadata.fileMetadata[platform].bundle);
   return new vm.Script(editSource(readFileSync(filename, 'utf8')), { filename });
 }
 
 /** Compiles the production bundle of `platform`. `editSource` lets a test plant a fault in it. */
 export function loadBundle(platform, editSource?) {
-  if (editSource) return compileBundle(platform, editSource);
-  if (!scriptsByPlatform.has(platform)) {
-    scriptsByPlatform.set(
-      platform,
-      compileBundle(platform, (source) => source),
-    );
-  }
+  if (editSource) return compileBundle(platform, { editSource });
+  if (!scriptsByPlatform.has(platform))
+    scriptsByPlatform.set(platform, compileBundle(platform, {}));
   return scriptsByPlatform.get(platform);
 }

@@ -2,7 +2,7 @@
 const MAX_TASKS_PER_INSTANT = 200_000;
 
 /** A task queue on a virtual clock. Nothing runs until a test advances it. */
-export function createEventLoop(startTime) {
+export function createEventLoop(startTime, meter) {
   const tasks = new Set();
   let now = startTime;
 
@@ -27,11 +27,11 @@ export function createEventLoop(startTime) {
       now = Math.max(now, task.dueAt);
       task.run();
     }
-    now = endTime;
+    now = Math.max(now, endTime);
   }
 
   return {
-    now: () => now,
+    now: () => now + Math.floor(meter.getTaskTime()),
     /** Runs every task that is due within `durationMs`, each at its own time. */
     advance,
     /** Sets the clock to `time` at once. Overdue tasks run at the next `advance`. */

@@ -8,7 +8,7 @@ const MAX_ERROR_LINES = 8;
 
 /** One process of the app: its JavaScript realm, task queue, module registries and view tree. */
 export function createRuntime(device) {
-  const { loop, lifecycle, platform } = device;
+  const { loop, lifecycle, meter, platform } = device;
   const realm = createHermesRealm(loop);
   const exitListeners = [];
   let hasExited = false;
@@ -38,13 +38,19 @@ export function createRuntime(device) {
         reportError(error);
       }
       realm.drainMicrotasks();
+      // Adds the time that the task took, when a benchmark measures it.
+      loop.jumpTo(loop.now());
+    }
+    function runAndMount() {
+      meter.measureTask(runTask);
       runtime.views.mount();
     }
-    return postNative(runTask, delayMs, isBlocked);
+    return postNative(runAndMount, delayMs, isBlocked);
   }
 
   const runtime = {
     platform,
+    meter,
     realm,
     post,
     postNative,

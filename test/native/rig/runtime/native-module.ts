@@ -77,7 +77,9 @@ export function createModuleBuilder(runtime, SharedObject) {
   const wrapFunction = (implementation) =>
     function (...args) {
       try {
-        return runtime.realm.copy(implementation(...getNativeArguments(this, args)));
+        return runtime.meter.exclude(() =>
+          runtime.realm.copy(implementation(...getNativeArguments(this, args))),
+        );
       } catch (error) {
         throw toJavaScriptError(error);
       }
@@ -87,7 +89,10 @@ export function createModuleBuilder(runtime, SharedObject) {
     function (...args) {
       const nativeArguments = getNativeArguments(this, args);
       return new global.Promise((resolvePromise, rejectPromise) => {
-        const resolve = (value) => runtime.post(() => resolvePromise(runtime.realm.copy(value)));
+        const resolve = (value) => {
+          const result = runtime.realm.copy(value);
+          runtime.post(() => resolvePromise(result));
+        };
         const reject = (error) => runtime.post(() => rejectPromise(toJavaScriptError(error)));
         runtime.postNative(() => {
           try {

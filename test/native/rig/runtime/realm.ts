@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { types } from 'node:util';
 import vm from 'node:vm';
 
-const HERMES_GLOBALS_PATH = require.resolve('./hermes-globals.js');
+const HERMES_GLOBALS_PATH = 'test/native/rig/runtime/hermes-globals.js';
 const hermesGlobals = new vm.Script(readFileSync(HERMES_GLOBALS_PATH, 'utf8'));
 const emptyScript = new vm.Script('');
 

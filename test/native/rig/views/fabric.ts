@@ -61,7 +61,7 @@ function findTextDefect({ props }, parent) {
 
 /** Installs `nativeFabricUIManager` (`UIManagerBinding.cpp`), and returns the view tree. */
 export function installFabric(runtime, display) {
-  const views = createViewTree(display);
+  const views = createViewTree(display, runtime.meter);
   let eventPriority = EVENT_PRIORITY.default;
   let handleEvent;
 

@@ -9,7 +9,7 @@ export const FIRST_ROOT_TAG = 1;
  * The committed shadow tree, and the state that mounted views keep outside it. Doubles subscribe
  * to `mount`, `update`, `unmount`, `layout`, `event` and `command`.
  */
-export function createViewTree(display) {
+export function createViewTree(display, meter) {
   const emitter = mitt();
   const layout = createLayout();
   const viewStates = new Map();
@@ -69,7 +69,7 @@ export function createViewTree(display) {
   const readAfterLayout =
     (read) =>
     (...args) => {
-      updateLayout();
+      if (isLayoutStale) meter.exclude(updateLayout);
       return read(...args);
     };
 
