@@ -103,13 +103,13 @@ export function createBlobSyncStore(driver: BlobDriver, generateId: () => string
   async function readPage(cursor: Cursor): Promise<PullPage> {
     const page = takePage(cursor.pendingBatches);
     const pendingBatches = cursor.pendingBatches.slice(page.length);
+    const downloads = await downloadBatches(page);
     // A missing batch was compacted, and its replacement is also in the change feed.
-    const batches = (await downloadBatches(page)).map(({ bytes }) =>
-      bytes ? decodeBatch(bytes) : [],
-    );
+    const batches = downloads.map(({ bytes }) => (bytes ? decodeBatch(bytes) : []));
     return {
       changes: batches.flatMap((changes) => changes ?? []),
       hasUnreadableBatch: batches.includes(null),
+      hasMissingBatch: downloads.some(({ bytes }) => bytes === null),
       isListingStart: false,
       addedBlobs: [],
       removedRefs: [],

@@ -51,6 +51,8 @@ export interface PullPage {
   /** Not yet validated. */
   readonly changes: readonly unknown[];
   readonly hasUnreadableBatch: boolean;
+  /** A listed batch no longer exists, normally because it was compacted. */
+  readonly hasMissingBatch: boolean;
   /** True on the first page of a full listing, which replaces all previously listed blobs. */
   readonly isListingStart: boolean;
   readonly addedBlobs: readonly CloudBlob[];

@@ -2,6 +2,7 @@ import type { Core } from '@/services/core';
 import { countItems } from '@/services/items/summaries';
 import type { Transaction } from '@/services/library/transaction';
 import { BELONGS_TO_ARCHIVE } from '@/services/library/tables';
+import { SyncError } from '@/services/ports/sync-store';
 
 import { insertBlobs, listMarkerRefs } from './cloud-blobs';
 import { META_KEYS } from './meta-keys';
@@ -37,6 +38,17 @@ export async function adoptMarker(tx: Transaction): Promise<void> {
 export async function isCloudWiped({ library, ports }: Core): Promise<boolean> {
   const markerRef = await library.meta(META_KEYS.markerRef);
   return markerRef !== null && !(await ports.syncStore.hasMarker(markerRef));
+}
+
+/** Ends a run during which the account was wiped or switched. The retry reports which. */
+export async function throwIfLinkLost({ library, ports }: Core): Promise<void> {
+  const markerRef = await library.meta(META_KEYS.markerRef);
+  // The library has no marker until its first pull completes.
+  const isLinked =
+    markerRef === null
+      ? (await ports.syncStore.status()).accountId === (await library.meta(META_KEYS.accountId))
+      : await ports.syncStore.hasMarker(markerRef);
+  if (!isLinked) throw new SyncError('unavailable');
 }
 
 export async function ensureMarker({ library, ports }: Core): Promise<void> {

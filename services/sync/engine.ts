@@ -1,8 +1,8 @@
 import type { Core } from '@/services/core';
 import { touches } from '@/services/library/changes';
-import { SyncError, type PullPage } from '@/services/ports/sync-store';
+import type { PullPage } from '@/services/ports/sync-store';
 
-import { adoptMarker, cancelFirstPull, ensureMarker, isCloudWiped } from './account-link';
+import { adoptMarker, cancelFirstPull, ensureMarker, throwIfLinkLost } from './account-link';
 import { clearConflictNotices, countConflictNotices } from './conflicts';
 import { isSyncEnabled, throwIfSyncDisabled } from './enabled';
 import { createLinkMonitor } from './link-monitor';
@@ -47,18 +47,16 @@ export function createEngine(core: Core, reportProgress: ReportProgress) {
     return pendingIds;
   }
 
-  /** Detects a wipe that happened after `checkLink`. The retry then reports it. */
-  async function throwIfWipedDuringPull({ isListingStart, removedRefs }: PullPage) {
-    const markerRef = await library.meta(META_KEYS.markerRef);
-    const isWipePossible = isListingStart || removedRefs.some((ref) => ref === markerRef);
-    if (isWipePossible && (await isCloudWiped(core))) throw new SyncError('unavailable');
+  /** A page that lacks expected data may come from an account that was just wiped or switched. */
+  async function verifyPageSource({ isListingStart, hasMissingBatch, removedRefs }: PullPage) {
+    if (isListingStart || hasMissingBatch || removedRefs.length > 0) await throwIfLinkLost(core);
   }
 
   /** Call only after `checkLink` returned `linked`. `beforePage` rejects to end the pull. */
   async function pullRecords(beforePage: () => Promise<void>) {
     const { hasNewPhotos } = await pullChanges(core, async (page) => {
       await beforePage();
-      await throwIfWipedDuringPull(page);
+      await verifyPageSource(page);
     }).catch((error: unknown) => {
       isDownloadScanRequired = true;
       throw error;

@@ -1,9 +1,8 @@
 import type { Core } from '@/services/core';
 import { photoFileName, photoPath } from '@/services/photos/paths';
-import { SyncError } from '@/services/ports/sync-store';
 import type { Task } from '@/services/task';
 
-import { isCloudWiped } from './account-link';
+import { throwIfLinkLost } from './account-link';
 import { deleteBlobs, findPhotoBlob, insertBlobs } from './cloud-blobs';
 import { isSyncEnabled } from './enabled';
 import { runEach } from './run-each';
@@ -99,14 +98,12 @@ export function createPhotoTransfer(core: Core) {
     }
   }
 
-  /**
-   * Unlists each blob of the photo that no longer exists. Call only after the account was checked,
-   * because no blob exists in a different account.
-   */
+  /** Unlists each blob of the photo that no longer exists in the linked account. */
   async function downloadListedPhoto(id: string) {
     while (!(await downloadPhoto(id))) {
       const blob = await findPhotoBlob(library, id);
       if (!blob) return;
+      await throwIfLinkLost(core);
       await library.write((tx) => deleteBlobs(tx, [blob.ref]), 'sync');
     }
   }
@@ -135,9 +132,7 @@ export function createPhotoTransfer(core: Core) {
     async uploadAll(ids: readonly string[], control: TransferControl) {
       let startedCount = 0;
       async function transferPhoto(id: string) {
-        const isCheckDue = ++startedCount % UPLOADS_PER_WIPE_CHECK === 0;
-        // The retry reports the wipe.
-        if (isCheckDue && (await isCloudWiped(core))) throw new SyncError('unavailable');
+        if (++startedCount % UPLOADS_PER_WIPE_CHECK === 0) await throwIfLinkLost(core);
         await uploadPhoto(id);
       }
       await transferBacklog(network, { ids, getSize: getFileSize, transferPhoto }, control);

@@ -119,3 +119,22 @@ describe('after another device refilled a wiped cloud', () => {
     expect(readCloudText(cloud).match(/Picnic/g)).toHaveLength(1);
   });
 });
+
+test.each(['batch', 'photo'])(
+  'an account switch during a %s download skips nothing',
+  async (type) => {
+    const { cloud } = await createSyncedPair();
+    const device = await createSignedInDevice(cloud);
+    const { driver, signIn } = device.ports.syncStore;
+    const { getBlob } = driver;
+    driver.getBlob = (ref) => {
+      if (ref.startsWith(type)) signIn(createMemoryCloud({ accountId: 'second' }));
+      return getBlob(ref);
+    };
+    await syncInOrder(device);
+    driver.getBlob = getBlob;
+    signIn(cloud);
+    await syncInOrder(device);
+    expect(await readPhoto(device, 'lake')).toEqual(PHOTO_BYTES);
+  },
+);
