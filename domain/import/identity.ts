@@ -2,7 +2,6 @@ import { v5 as createNameBasedUuid } from 'uuid';
 
 import type { DaySchedule } from '@/domain/days/occurrences';
 import type { ItemKind, KindedItem } from '@/domain/records/kinds';
-import { foldForSearch } from '@/domain/text';
 
 import type { Candidate } from './types';
 
@@ -13,6 +12,17 @@ const MAX_PART_SUFFIX = 0xffff;
 export function deriveId(name: string): string {
   // JSON escapes unpaired surrogates, which the hash function rejects.
   return createNameBasedUuid(JSON.stringify(name), ID_NAMESPACE);
+}
+
+/** Stored ids depend on this normalization, so it must not follow changes to `foldForSearch`. */
+export function foldForIdentity(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replaceAll('ς', 'σ');
 }
 
 /** Entries of one date are listed by descending id, so the suffix decreases with `partIndex`. */
@@ -33,7 +43,7 @@ function getScheduleKey(schedule: DaySchedule): string {
 // Equal content keys mean that a candidate and a stored item describe the same thing.
 
 function buildContentKey(kind: ItemKind, text: string, dateKey = ''): string {
-  return `${kind}|${dateKey}|${foldForSearch(text)}`;
+  return `${kind}|${dateKey}|${foldForIdentity(text)}`;
 }
 
 /** Returns null for an entry without text, which has no content to compare. */

@@ -40,7 +40,7 @@ export type RootRoutes = {
   Archive: undefined;
   Trash: undefined;
   Backup: undefined;
-  Import: undefined;
+  Import: { source?: 'contacts' } | undefined;
   Reminders: undefined;
   Cloud: undefined;
   /** `name` and `icon` describe the timeline to create after the purchase. */

@@ -2,7 +2,7 @@ import { ACCENTS } from '@/constants/tokens';
 import type { IsoDate } from '@/domain/calendar/iso-date';
 import { isoInstant } from '@/domain/calendar/local-time';
 import { splitEntry } from '@/domain/import/apply-limits';
-import { deriveId, getPartId } from '@/domain/import/identity';
+import { deriveId, foldForIdentity, getPartId } from '@/domain/import/identity';
 import type { Candidate, DayCandidate, EntryCandidate, GoalCandidate } from '@/domain/import/types';
 import { SORT_GAP } from '@/domain/ordering';
 import {
@@ -14,7 +14,6 @@ import {
 } from '@/domain/records/defaults';
 import { checkInId, DEFAULT_TIMELINE_ID } from '@/domain/records/ids';
 import type { Unstamped } from '@/domain/records/kinds';
-import { foldForSearch } from '@/domain/text';
 import type { Reader } from '@/services/library/reader';
 import { readNextSortIndex, type SortedKind } from '@/services/library/sort-index';
 import type { NewPhoto } from '@/services/photos';
@@ -58,10 +57,10 @@ async function createParentResolver(
   addParent: (fields: ParentFields) => void,
 ) {
   const storedParents = await reader.select(kind);
-  const idByName = new Map(storedParents.map(({ id, name }) => [foldForSearch(name), id]));
+  const idByName = new Map(storedParents.map(({ id, name }) => [foldForIdentity(name), id]));
   const getNextSortIndex = await createSortIndexSequence(reader, kind);
   return (name: string): string => {
-    const foldedName = foldForSearch(name);
+    const foldedName = foldForIdentity(name);
     const knownId = idByName.get(foldedName);
     if (knownId) return knownId;
     const id = deriveId(`${kind}|${foldedName}`);
