@@ -1,12 +1,7 @@
 import type { IsoDate } from '@/domain/calendar/iso-date';
-import { ITEM_KINDS } from '@/domain/records/kinds';
-import { readMonthItems, readYearsWithItems } from '@/services/month-items';
+import { MONTH_QUERY, YEARS_QUERY } from '@/stores/calendar-queries';
 
 import { useQuery } from './use-query';
-
-const QUERY_TRIGGERS = { kinds: [...ITEM_KINDS, 'checkIn'], events: ['time'] } as const;
-const MONTH_QUERY = { ...QUERY_TRIGGERS, read: readMonthItems };
-const YEARS_QUERY = { ...QUERY_TRIGGERS, read: readYearsWithItems };
 
 export function useMonthItems(firstDate: IsoDate) {
   return useQuery(MONTH_QUERY, firstDate);

@@ -1,13 +1,12 @@
 import { useState } from 'react';
 
-import { ITEM_KINDS, type ItemKind } from '@/domain/records/kinds';
+import type { ItemKind } from '@/domain/records/kinds';
 import { searchTerms } from '@/domain/search/terms';
-import { searchItems } from '@/services/search';
+import { SEARCH_QUERY } from '@/stores/search-queries';
 
 import { useQuery } from './use-query';
 import { useLastLoaded } from './use-last-loaded';
 
-const SEARCH_QUERY = { kinds: ITEM_KINDS, read: searchItems };
 const INITIAL_LIMITS: Record<ItemKind, number> = { day: 5, moment: 3, entry: 8, goal: 3 };
 const PAGE_SIZE = 30;
 

@@ -5,14 +5,7 @@ import { useOpenDraft } from '@/hooks/timeline/use-open-draft';
 import { useLanguage } from '@/hooks/use-language';
 import { useQuery } from '@/hooks/use-query';
 import { useTheme } from '@/hooks/use-theme';
-import { readDrafts, type EntryDraft } from '@/services/timeline/drafts';
-import type { Query } from '@/stores/query';
-
-const DRAFTS_QUERY: Query<Map<string, EntryDraft>> = {
-  kinds: ['entry'],
-  events: ['lock'],
-  read: readDrafts,
-};
+import { DRAFTS_QUERY } from '@/stores/timeline-queries';
 
 /** Links to the editors of unsaved drafts. Draft writes emit no event, so remount it to refresh. */
 export default function DraftList() {

@@ -1,13 +1,10 @@
 import ItemGate from '@/components/ui/screen/item-gate';
 import type { Entry } from '@/domain/records/kinds';
 import { useQuery } from '@/hooks/use-query';
-import { readDrafts, type EntryDraft } from '@/services/timeline/drafts';
-import type { Query } from '@/stores/query';
+import { INITIAL_DRAFTS_QUERY } from '@/stores/timeline-queries';
 
 import EditorPlaceholder from './editor-placeholder';
 import EntryEditor from './entry-editor';
-
-const INITIAL_DRAFTS_QUERY: Query<Map<string, EntryDraft>> = { kinds: [], read: readDrafts };
 
 function StoredEntryEditor({ entry }: { readonly entry: Entry }) {
   const drafts = useQuery(INITIAL_DRAFTS_QUERY);

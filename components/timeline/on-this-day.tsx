@@ -10,23 +10,17 @@ import Loaded from '@/components/ui/screen/loaded';
 import Text from '@/components/ui/text';
 import Touch from '@/components/ui/touch';
 import { FONTS, SIZE, SPACE } from '@/constants/tokens';
-import { dateParts, type IsoDate } from '@/domain/calendar/iso-date';
+import { dateParts } from '@/domain/calendar/iso-date';
 import { useOpenItem } from '@/hooks/navigation/use-open-item';
 import { useLanguage } from '@/hooks/use-language';
 import { useQuery } from '@/hooks/use-query';
 import { useToday } from '@/hooks/use-today';
 import type { EntryPreview } from '@/services/timeline/entry-previews';
-import { listEntriesOnThisDay } from '@/services/timeline/on-this-day';
-import type { Query } from '@/stores/query';
+import { ON_THIS_DAY_QUERY } from '@/stores/timeline-queries';
 
 import { getEntryLabel } from './entry-label';
 
 const COLLAPSED_ROW_COUNT = 3;
-
-const ON_THIS_DAY_QUERY: Query<EntryPreview[], [IsoDate]> = {
-  kinds: ['entry'],
-  read: listEntriesOnThisDay,
-};
 
 function OnThisDayRow({ entry }: { readonly entry: EntryPreview }) {
   const language = useLanguage();

@@ -4,10 +4,7 @@ import Dialog from '@/components/ui/dialog/dialog';
 import Loaded from '@/components/ui/screen/loaded';
 import { useLanguage } from '@/hooks/use-language';
 import { useQuery } from '@/hooks/use-query';
-import { listEntryYears } from '@/services/timeline/entry-window';
-import type { Query } from '@/stores/query';
-
-const YEARS_QUERY: Query<number[], [string]> = { kinds: ['entry'], read: listEntryYears };
+import { YEARS_QUERY } from '@/stores/timeline-queries';
 
 interface Props {
   readonly timelineId: string;

@@ -1,12 +1,7 @@
 import { useQuery } from '@/hooks/use-query';
 import type { LocalNotification } from '@/services/ports/notifier';
-import type { Loadable, Query } from '@/stores/query';
-
-const UPCOMING_QUERY: Query<LocalNotification[]> = {
-  kinds: [],
-  events: ['reminders'],
-  read: ({ reminders }) => reminders.listUpcoming(),
-};
+import { UPCOMING_QUERY } from '@/stores/reminder-queries';
+import type { Loadable } from '@/stores/query';
 
 export function useUpcomingReminders(): Loadable<LocalNotification[]> {
   return useQuery(UPCOMING_QUERY);

@@ -7,26 +7,11 @@ import {
   getOlderRange,
   getRangeAround,
   NEWEST_CURSOR,
-  readEntryWindow,
   type EntryCursor,
   type EntryWindow,
   type WindowRange,
 } from '@/services/timeline/entry-window';
-import type { Query } from '@/stores/query';
-
-interface WindowRequest {
-  readonly range: WindowRange;
-  /** Windows with the same count overlap, so a list can keep its scroll position between them. */
-  readonly jumpCount: number;
-}
-
-const WINDOW_QUERY: Query<EntryWindow & { readonly jumpCount: number }, [string, WindowRequest]> = {
-  kinds: ['entry', 'timeline'],
-  read: async (services, timelineId, { range, jumpCount }) => ({
-    ...(await readEntryWindow(services, timelineId, range)),
-    jumpCount,
-  }),
-};
+import { WINDOW_QUERY } from '@/stores/timeline-queries';
 
 /** Follows a sliding window of a timeline's entries, starting at the newest. */
 export function useEntryWindow(timelineId: string) {

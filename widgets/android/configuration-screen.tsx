@@ -8,32 +8,15 @@ import Screen from '@/components/ui/screen/screen';
 import Text from '@/components/ui/text';
 import ThemeProvider from '@/components/ui/theme-provider';
 import { SPACE } from '@/constants/tokens';
-import type { WidgetName, WidgetSnapshot } from '@/domain/widgets/feed';
+import type { WidgetName } from '@/domain/widgets/feed';
 import { useOpening } from '@/hooks/start-up/use-opening';
 import { useAction } from '@/hooks/use-action';
 import { useLanguage } from '@/hooks/use-language';
 import { useQuery } from '@/hooks/use-query';
-import { buildFullSnapshot } from '@/services/widgets/feed';
-import { readSelection, saveSelection } from '@/services/widgets/selection';
-import type { Query } from '@/stores/query';
+import { saveSelection } from '@/services/widgets/selection';
+import { CHOICES_QUERY } from '@/stores/widget-queries';
 
 import ItemPicker from './item-picker';
-
-interface Choices {
-  readonly items: WidgetSnapshot;
-  readonly selectedId: string | null;
-}
-
-const CHOICES_QUERY: Query<Choices, [WidgetName, number]> = {
-  kinds: ['day', 'moment', 'goal'],
-  async read(services, name, widgetId) {
-    await services.open();
-    return {
-      items: await buildFullSnapshot(services, name),
-      selectedId: await readSelection(services, widgetId),
-    };
-  },
-};
 
 interface Props {
   readonly name: WidgetName;

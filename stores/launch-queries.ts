@@ -1,0 +1,36 @@
+import { Figtree_400Regular } from '@expo-google-fonts/figtree/400Regular';
+import { Figtree_400Regular_Italic } from '@expo-google-fonts/figtree/400Regular_Italic';
+import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
+import { Figtree_700Bold } from '@expo-google-fonts/figtree/700Bold';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { loadAsync } from 'expo-font';
+
+import type { Services } from '@/services';
+import { once } from '@/services/queue';
+
+import { categoriesStore } from './categories-store';
+import { daysStore } from './days-store';
+import type { Query } from './query';
+
+const loadFonts = once(() =>
+  loadAsync({
+    Figtree_400Regular,
+    Figtree_400Regular_Italic,
+    Figtree_600SemiBold,
+    Figtree_700Bold,
+    ...MaterialCommunityIcons.font,
+    // The system font replaces one that fails to load.
+  }).catch(() => undefined),
+);
+
+async function openLibrary(services: Services) {
+  await services.open();
+  // Creating a store starts its read, which then overlaps with mounting the navigators.
+  daysStore(services);
+  categoriesStore(services);
+}
+
+export const LAUNCH_RESOURCES_QUERY: Query<unknown> = {
+  kinds: [],
+  read: (services) => Promise.all([openLibrary(services).finally(loadFonts), loadFonts()]),
+};

@@ -1,0 +1,9 @@
+import type { Query } from './query';
+
+export const PASSCODE_MISSING_QUERY: Query<boolean> = {
+  kinds: [],
+  // `time` is also emitted on each return to the foreground, such as from the device's settings.
+  events: ['lock', 'time'],
+  read: async ({ ports, settings }) =>
+    settings.current().archiveLock && !(await ports.deviceLock.hasPasscode()),
+};
