@@ -13,6 +13,10 @@ const DATE_FIELD_NAMES = [
   'lunarDay',
   'lunarLeap',
   'repeat',
+  'repeatInterval',
+  'repeatOn',
+  'repeatUntil',
+  'weekendShift',
 ] as const;
 
 const FIELD_NAMES = [
@@ -36,11 +40,10 @@ export function pickFormValues(day: Unstamped<'day'>): DayFormValues {
 
 /** The date, lunar and repeat fields as one value, because they change together. */
 export function useDateValues(form: DayForm) {
-  const [date, yearKnown, isLunar, lunarMonth, lunarDay, lunarLeap, repeat] = useWatch({
+  const values: DatedDay = useWatch({
     control: form.control,
-    name: DATE_FIELD_NAMES,
+    compute: (day: DayFormValues) => day,
   });
-  const values: DatedDay = { date, yearKnown, isLunar, lunarMonth, lunarDay, lunarLeap, repeat };
 
   function updateValues(changes: Partial<DatedDay>) {
     for (const name of DATE_FIELD_NAMES) {

@@ -5,7 +5,8 @@ import type { DayCount } from '@/domain/days/count';
 import { lunarAnchor } from '@/domain/days/occurrences';
 import { useLanguage } from '@/hooks/use-language';
 import { useToday } from '@/hooks/use-today';
-import { formatAnniversary, formatLunarDate } from '@/services/days/wording';
+import { formatOrdinal } from '@/services/days/occasion-wording';
+import { formatLunarDate } from '@/services/days/wording';
 
 interface Props {
   readonly day: DatedDay;
@@ -31,10 +32,7 @@ export default function OccurrenceRows({ day, count }: Props) {
         <Row label={t('days.fields.repeat')} value={t(`days.repeat.${day.repeat}`)} />
       )}
       {anniversary !== null && (
-        <Row
-          label={t('days.detail.anniversary')}
-          value={formatAnniversary(language, anniversary)}
-        />
+        <Row label={t('days.detail.anniversary')} value={formatOrdinal(language, anniversary)} />
       )}
       {isRepeating && day.yearKnown && day.date < today && (
         <Row

@@ -1,6 +1,6 @@
 import { CalendarDate, endOfMonth } from '@internationalized/date';
 
-import { DAY_MS } from '@/constants/time';
+import { DAY_MS, DAYS_PER_WEEK } from '@/constants/time';
 
 /** A calendar day, `YYYY-MM-DD`. It has no time and no zone, and sorts as text. */
 export type IsoDate = string;
@@ -48,6 +48,11 @@ export function daysBetween(from: IsoDate, to: IsoDate): number {
 
 export function addDays(date: IsoDate, days: number): IsoDate {
   return dateOfOrdinal(dayOrdinal(date) + days);
+}
+
+/** 1 for Monday to 7 for Sunday. */
+export function getIsoWeekday(date: IsoDate): number {
+  return new Date(date).getUTCDay() || DAYS_PER_WEEK;
 }
 
 /** 31 January plus one month is the last day of February. */

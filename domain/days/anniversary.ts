@@ -1,16 +1,21 @@
-import { dateParts, type IsoDate } from '@/domain/calendar/iso-date';
-import { toLunar } from '@/domain/lunar/lunar-date';
+import { daysBetween, type IsoDate } from '@/domain/calendar/iso-date';
 import type { Day } from '@/domain/records/kinds';
 
-import type { DaySchedule } from './occurrences';
+import { DEFAULT_REPEAT_OPTIONS, type DaySchedule } from './schedule';
+
+const MEAN_DAYS_PER_YEAR = 365.2425;
 
 export type DatedDay = DaySchedule & Pick<Day, 'yearKnown'>;
 
 /** Which anniversary a yearly Day's occurrence is. Null for the original date or an unknown year. */
 export function anniversaryAt(day: DatedDay, occurrence: IsoDate): number | null {
   if (day.repeat !== 'yearly' || !day.yearKnown) return null;
-  // Lunar month 11 falls now in December and now in January, so Gregorian years would miscount.
-  const yearOf = (date: IsoDate) => ((day.isLunar && toLunar(date)) || dateParts(date)).year;
-  const years = yearOf(occurrence) - yearOf(day.date);
+  // A lunar date or a weekend shift can cross 1 January, so subtracting years would miscount.
+  const years = Math.round(daysBetween(day.date, occurrence) / MEAN_DAYS_PER_YEAR);
   return years > 0 ? years : null;
+}
+
+/** A schedule whose occurrences are the whole years since `day.date`, in the Day's own calendar. */
+export function toYearlySchedule(day: DatedDay): DatedDay {
+  return { ...day, ...DEFAULT_REPEAT_OPTIONS, repeat: 'yearly' };
 }

@@ -3,11 +3,11 @@ import { bySortIndex } from '@/domain/ordering';
 import type { Category, Day } from '@/domain/records/kinds';
 import type { Settings } from '@/domain/settings';
 
-import type { DatedDay } from './anniversary';
 import { countDay } from './count';
+import type { OccasionDay } from './occasion-age';
 
 /** The fields of a Day that the list renders and sorts by. */
-export type DaySummary = DatedDay &
+export type DaySummary = OccasionDay &
   Pick<Day, 'id' | 'title' | 'categoryId' | 'coverImageId' | 'pinned' | 'sortIndex'>;
 
 export interface DayOrder {

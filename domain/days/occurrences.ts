@@ -1,21 +1,13 @@
-import { addMonths, LAST_DATE, monthsApart, type IsoDate } from '@/domain/calendar/iso-date';
-import {
-  dateInLunarMonth,
-  findLunarMonth,
-  LAST_LUNAR_YEAR,
-  lunarMonthsOf,
-  toLunar,
-  type LunarDate,
-  type LunarMonth,
-} from '@/domain/lunar/lunar-date';
-import type { Day } from '@/domain/records/kinds';
+import { addDays, getIsoWeekday, LAST_DATE, type IsoDate } from '@/domain/calendar/iso-date';
 
-export type DaySchedule = Pick<
-  Day,
-  'date' | 'repeat' | 'isLunar' | 'lunarMonth' | 'lunarDay' | 'lunarLeap'
->;
+import { createGregorianSeries } from './gregorian-series';
+import { createLunarSeries, type LunarAnchor } from './lunar-series';
+import type { DateSeries, DaySchedule, Frequency } from './schedule';
 
-type LunarAnchor = Omit<LunarDate, 'year'>;
+export type { DaySchedule };
+
+const FRIDAY = 5;
+const NEXT_MONDAY = 8;
 
 /** The lunar month and day that a Day keeps, or null for a Gregorian Day. */
 export function lunarAnchor(day: DaySchedule): LunarAnchor | null {
@@ -23,47 +15,61 @@ export function lunarAnchor(day: DaySchedule): LunarAnchor | null {
   return { month: day.lunarMonth, day: day.lunarDay, leap: day.lunarLeap };
 }
 
-function repeatMonths(day: DaySchedule, anchor: LunarAnchor, year: number): readonly LunarMonth[] {
-  if (day.repeat === 'monthly') return lunarMonthsOf(year);
-  const month = findLunarMonth(year, anchor.month, anchor.leap);
-  return month ? [month] : [];
+/** Lunar months and years ignore `repeatInterval` and `repeatOn`. */
+function createSeries(day: DaySchedule, frequency: Frequency): DateSeries {
+  const anchor = lunarAnchor(day);
+  return anchor && (frequency === 'monthly' || frequency === 'yearly')
+    ? createLunarSeries(anchor, frequency)
+    : createGregorianSeries(day, frequency);
 }
 
-function nextLunar(day: DaySchedule, anchor: LunarAnchor, from: IsoDate): IsoDate | null {
-  const start = toLunar(from);
-  if (!start) return null;
-  for (const year of [start.year, start.year + 1]) {
-    for (const month of repeatMonths(day, anchor, year)) {
-      if (year === start.year && month.month < start.month) continue;
-      const date = dateInLunarMonth(month, anchor.day);
-      if (date >= from) return date;
-    }
-  }
-  return null;
+function shiftOffWeekend(date: IsoDate, shift: DaySchedule['weekendShift']): IsoDate {
+  if (!shift) return date;
+  const weekday = getIsoWeekday(date);
+  if (weekday <= FRIDAY) return date;
+  return addDays(date, (shift === 'before' ? FRIDAY : NEXT_MONDAY) - weekday);
 }
 
-function nextGregorian({ date, repeat }: DaySchedule, from: IsoDate): IsoDate | null {
-  const step = repeat === 'yearly' ? 12 : 1;
-  // Always counted from the original date, so 31 January returns to the 31st after February.
-  const after = (months: number) =>
-    months <= monthsApart(date, LAST_DATE) ? addMonths(date, months) : null;
-  const months = Math.ceil(monthsApart(date, from) / step) * step;
-  const candidate = after(months);
-  return candidate && candidate < from ? after(months + step) : candidate;
+/** The earliest date that is on or after `from` once it has been shifted. */
+function getSearchStart(from: IsoDate, shift: DaySchedule['weekendShift']): IsoDate {
+  if (shift === 'before') return shiftOffWeekend(from, 'after');
+  if (shift === 'after') return addDays(shiftOffWeekend(addDays(from, -1), 'before'), 1);
+  return from;
 }
 
 /** The first occurrence on or after `from`, or null when there are no more. */
 export function nextOccurrence(day: DaySchedule, from: IsoDate): IsoDate | null {
-  if (from <= day.date) return day.date;
-  if (day.repeat === 'none') return null;
-  const anchor = lunarAnchor(day);
-  return anchor ? nextLunar(day, anchor, from) : nextGregorian(day, from);
+  if (day.repeat === 'none') return from <= day.date ? day.date : null;
+  const start = getSearchStart(from, day.weekendShift);
+  const date = start <= day.date ? day.date : createSeries(day, day.repeat).findOnOrAfter(start);
+  if (date === null || date > (day.repeatUntil ?? LAST_DATE)) return null;
+  return shiftOffWeekend(date, day.weekendShift);
 }
 
 /** What a Day counts since once it has no next occurrence. */
 export function lastOccurrence(day: DaySchedule): IsoDate {
-  const anchor = lunarAnchor(day);
-  if (!anchor || day.repeat === 'none') return day.date;
-  const month = repeatMonths(day, anchor, LAST_LUNAR_YEAR).at(-1);
-  return month ? dateInLunarMonth(month, anchor.day) : day.date;
+  if (day.repeat === 'none') return day.date;
+  const date = createSeries(day, day.repeat).findOnOrBefore(day.repeatUntil ?? LAST_DATE);
+  return shiftOffWeekend(date && date > day.date ? date : day.date, day.weekendShift);
+}
+
+/** The occurrences from `first` to `last`, both included, up to `maxCount` of them. */
+export function listOccurrences(
+  day: DaySchedule,
+  first: IsoDate,
+  last: IsoDate,
+  maxCount = Infinity,
+): IsoDate[] {
+  const dates: IsoDate[] = [];
+  let date = nextOccurrence(day, first);
+  while (date !== null && date <= last) {
+    dates.push(date);
+    if (day.repeat === 'none' || date === last || dates.length === maxCount) break;
+    date = nextOccurrence(day, addDays(date, 1));
+  }
+  return dates;
+}
+
+export function listNextOccurrences(day: DaySchedule, from: IsoDate, count: number): IsoDate[] {
+  return listOccurrences(day, from, LAST_DATE, count);
 }

@@ -1,4 +1,5 @@
 import type { IsoDate } from '@/domain/calendar/iso-date';
+import { DEFAULT_REPEAT_OPTIONS } from '@/domain/days/schedule';
 import { fromLunar, toLunar, type LunarDate } from '@/domain/lunar/lunar-date';
 import type { Day } from '@/domain/records/kinds';
 
@@ -16,6 +17,7 @@ export function buildSchedule(date: IsoDate, repeat: Day['repeat']): ImportedSch
     return buildYearlessSchedule(date);
   }
   return {
+    ...DEFAULT_REPEAT_OPTIONS,
     date,
     repeat,
     yearKnown: true,

@@ -1,5 +1,6 @@
 import { MOMENT_SOUNDS } from '@/constants/sounds';
 import type { IsoDate } from '@/domain/calendar/iso-date';
+import { DEFAULT_REPEAT_OPTIONS } from '@/domain/days/schedule';
 
 import { DEFAULT_TIMELINE_ID } from './ids';
 import { ACTIVE } from './items';
@@ -16,10 +17,7 @@ export const DEFAULT_DAY: Omit<Unstamped<'day'>, 'id' | 'title' | 'date'> = {
   lunarDay: null,
   lunarLeap: false,
   repeat: 'none',
-  repeatInterval: 1,
-  repeatOn: 'date',
-  repeatUntil: null,
-  weekendShift: null,
+  ...DEFAULT_REPEAT_OPTIONS,
   previousStarts: [],
   categoryId: null,
   coverImageId: null,

@@ -6,7 +6,9 @@ const NO_LIMIT = -1;
 // One JSON value crosses from SQLite several times faster than thousands of row objects.
 const SUMMARIES_QUERY = `
   SELECT json_group_array(json_object(
-    'id', id, 'title', title, 'date', date, 'repeat', repeat,
+    'id', id, 'title', title, 'date', date, 'repeat', repeat, 'occasion', occasion,
+    'repeatInterval', repeatInterval, 'repeatOn', repeatOn,
+    'repeatUntil', repeatUntil, 'weekendShift', weekendShift,
     'lunarMonth', lunarMonth, 'lunarDay', lunarDay,
     'categoryId', categoryId, 'coverImageId', coverImageId, 'sortIndex', sortIndex,
     'yearKnown', json(iif(yearKnown, 'true', 'false')),

@@ -1,4 +1,4 @@
-import { anniversaryAt, type DatedDay } from '@/domain/days/anniversary';
+import type { DatedDay } from '@/domain/days/anniversary';
 import type { DayCount } from '@/domain/days/count';
 import type { DaySummary } from '@/domain/days/list';
 import { lunarAnchor } from '@/domain/days/occurrences';
@@ -7,6 +7,8 @@ import { lunarDayName, lunarMonthName, lunarName } from '@/domain/lunar/names';
 import type { Language } from '@/services/language';
 import type { DateStyle } from '@/services/language/format';
 import { countText } from '@/services/language/wording';
+
+import { describeOccasion } from './occasion-wording';
 
 const DAYS_PER_YEAR = 365;
 
@@ -42,13 +44,6 @@ export function formatDayDate(language: Language, day: DatedDay): string {
   return day.yearKnown ? `${lunarText} · ${language.format.date(day.date, 'medium')}` : lunarText;
 }
 
-/** "11th". */
-export function formatAnniversary({ t, code }: Language, years: number): string {
-  const rule = new Intl.PluralRules(code, { type: 'ordinal' }).select(years);
-  const form = rule === 'one' || rule === 'two' || rule === 'few' ? rule : 'other';
-  return t(`days.anniversary.${form}`, { years });
-}
-
 /** "7 days, 1 day before, on the day". */
 export function formatReminderOffsets({ t }: Language, offsets: readonly number[]): string {
   const earlyOffsets = offsets.filter((offset) => offset > 0).sort((a, b) => b - a);
@@ -79,8 +74,7 @@ export function describeDay(
 ) {
   const { t, format } = language;
   const anchor = lunarAnchor(day);
-  const years = anniversaryAt(day, count.target);
-  const anniversary = years && t('days.card.turns', { years });
+  const anniversary = describeOccasion(language, day, count.target, count.target).label;
   const dateText = format.date(count.target, chooseDateStyle(day, count));
   // Word joiners keep the lunar date on one line.
   const lunarText = anchor && [...lunarName(anchor)].join('\u2060');

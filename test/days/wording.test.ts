@@ -1,5 +1,6 @@
 import { toLunar } from '@/domain/lunar/lunar-date';
-import { formatAnniversary, formatLunarDate, formatReminderOffsets } from '@/services/days/wording';
+import { formatOrdinal } from '@/services/days/occasion-wording';
+import { formatLunarDate, formatReminderOffsets } from '@/services/days/wording';
 import { createTranslate } from '@/services/language/translate';
 
 const ENGLISH = { code: 'en', t: createTranslate('en') };
@@ -15,7 +16,7 @@ test.each([
 });
 
 test('English anniversaries take their ordinal suffix', () => {
-  const texts = [1, 2, 3, 11, 22, 113].map((years) => formatAnniversary(ENGLISH, years));
+  const texts = [1, 2, 3, 11, 22, 113].map((years) => formatOrdinal(ENGLISH, years));
   expect(texts).toEqual(['1st', '2nd', '3rd', '11th', '22nd', '113th']);
 });
 

@@ -1,8 +1,6 @@
 import type { days as english } from '@/constants/strings/en/days';
 import type { Translation } from '@/constants/strings/translation';
 
-const ANNIVERSARY = '{{years}} 周年';
-
 export const days: Translation<typeof english> = {
   add: '添加日子',
   new: '新建日子',
@@ -15,7 +13,7 @@ export const days: Translation<typeof english> = {
     filteredTitle: '这里还没有日子',
     filteredMessage: '点按 + 添加一个，或选择“全部”查看所有日子。',
   },
-  card: { turns: ANNIVERSARY, lunar: '农历{{date}}', pinned: '已置顶' },
+  card: { lunar: '农历{{date}}', pinned: '已置顶' },
   actions: { pin: '置顶', unpin: '取消置顶', moveUp: '上移', moveDown: '下移' },
   fields: {
     titlePlaceholder: '这是什么日子？',
@@ -61,7 +59,24 @@ export const days: Translation<typeof english> = {
     years_other: '{{count, number}} 周年',
     total: '总计',
   },
-  anniversary: { one: ANNIVERSARY, two: ANNIVERSARY, few: ANNIVERSARY, other: ANNIVERSARY },
+  ordinal: { one: '{{value}}', two: '{{value}}', few: '{{value}}', other: '{{value}}' },
+  occasions: {
+    event: '事件',
+    birthday: '生日',
+    anniversary: '纪念日',
+    memorial: '忌日',
+    deadline: '截止日',
+    holiday: '节日',
+  },
+  age: {
+    turns: '{{count}}岁',
+    turned: '{{count}}岁',
+    years: '{{count}}岁',
+    months_other: '{{count, number}} 个月',
+    weeks_other: '{{count, number}} 周',
+    anniversary: '{{nth}}周年',
+    memorial_other: '逝世{{count}}周年',
+  },
   units: { years_other: '年', months_other: '个月', days_other: '天' },
   categories: {
     manage: '管理分类',
