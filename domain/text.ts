@@ -1,4 +1,4 @@
-import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 
 // No emoji or script needs more; without a bound, one "character" could fill the disk.
 const MOST_UNITS_PER_CHARACTER = 20;
@@ -38,4 +38,14 @@ export function foldForSearch(text: string): string {
 /** Returns the first line that is not blank, or an empty string. */
 export function getFirstLine(text: string): string {
   return text.trim().split('\n', 1)[0] ?? '';
+}
+
+/** Cuts `text` to `limit` graphemes, and marks a cut with an ellipsis. */
+export function truncateText(text: string, limit: number): string {
+  const graphemes: string[] = [];
+  for (const grapheme of splitGraphemes(text)) {
+    if (graphemes.length === limit) return `${graphemes.join('').trimEnd()}…`;
+    graphemes.push(grapheme);
+  }
+  return text;
 }

@@ -6,14 +6,14 @@ import { limitPixelCount, type Pictures } from '@/services/ports/pictures';
 
 import { moveFile } from './files';
 import { encodeJpegFile } from './jpeg-encoder';
-import { pickPictures } from './picture-picker';
+import { pickPictures, toPickedPicture } from './picture-picker';
 
 export function createPictures(): Pictures {
   return {
     pick: pickPictures,
     async recoverPicked() {
       const pending = await getPendingResultAsync();
-      return (pending && 'assets' in pending && pending.assets?.map(({ uri }) => uri)) || [];
+      return (pending && 'assets' in pending && pending.assets?.map(toPickedPicture)) || [];
     },
     async deletePicked(uri) {
       // Android returns the provider's own content URI for a file of unknown type.

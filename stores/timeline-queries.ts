@@ -1,7 +1,7 @@
 import type { IsoDate } from '@/domain/calendar/iso-date';
-import { NEW_ENTRY_DRAFT_KEY, readDrafts, type EntryDraft } from '@/services/timeline/drafts';
+import { readDrafts, type EntryDraft } from '@/services/timeline/drafts';
 import type { EditTarget } from '@/services/timeline/edit-session';
-import { createBlankEntry, type NewEntryParams } from '@/services/timeline/entries';
+import { createNewEntryTarget, type NewEntryParams } from '@/services/timeline/entries';
 import type { EntryPreview } from '@/services/timeline/entry-previews';
 import {
   listEntryYears,
@@ -23,11 +23,7 @@ export const INITIAL_DRAFTS_QUERY: Query<Map<string, EntryDraft>> = { kinds: [],
 
 export const TARGET_QUERY: Query<EditTarget, [NewEntryParams]> = {
   kinds: [],
-  read: async (services, params) => ({
-    entry: await createBlankEntry(services, params),
-    draftKey: NEW_ENTRY_DRAFT_KEY,
-    draft: (await readDrafts(services)).get(NEW_ENTRY_DRAFT_KEY),
-  }),
+  read: createNewEntryTarget,
 };
 
 export const ON_THIS_DAY_QUERY: Query<EntryPreview[], [IsoDate]> = {

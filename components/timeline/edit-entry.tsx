@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import ItemGate from '@/components/ui/screen/item-gate';
 import type { Entry } from '@/domain/records/kinds';
 import { useQuery } from '@/hooks/use-query';
@@ -7,9 +9,17 @@ import EditorPlaceholder from './editor-placeholder';
 import EntryEditor from './entry-editor';
 
 function StoredEntryEditor({ entry }: { readonly entry: Entry }) {
+  const [isDraftDeleted, setDraftDeleted] = useState(false);
   const drafts = useQuery(INITIAL_DRAFTS_QUERY);
   if (drafts.status !== 'ready') return <EditorPlaceholder result={drafts} />;
-  return <EntryEditor target={{ entry, draftKey: entry.id, draft: drafts.data.get(entry.id) }} />;
+  const draft = isDraftDeleted ? undefined : drafts.data.get(entry.id);
+  return (
+    <EntryEditor
+      key={String(isDraftDeleted)}
+      target={{ entry, draftKey: entry.id, draft }}
+      onDraftDeleted={() => setDraftDeleted(true)}
+    />
+  );
 }
 
 export default function EditEntry({ id }: { readonly id: string }) {

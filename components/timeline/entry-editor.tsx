@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { Controller } from 'react-hook-form';
+import { Controller, useWatch } from 'react-hook-form';
 
 import DateField from '@/components/ui/calendar/date-field';
 import ProgressDialog from '@/components/ui/dialog/progress-dialog';
@@ -10,22 +10,26 @@ import Section from '@/components/ui/list/section';
 import Ruled from '@/components/ui/page/ruled';
 import EditorScreen from '@/components/ui/screen/editor-screen';
 import { LIMITS } from '@/constants/limits';
+import type { IsoDate } from '@/domain/calendar/iso-date';
 import * as fieldRules from '@/domain/records/fields';
 import { SCHEMAS } from '@/domain/records/schemas';
 import { usePhotoPicker } from '@/hooks/photos/use-photo-picker';
+import { useConfirmEntryDate } from '@/hooks/timeline/use-confirm-entry-date';
 import { useTimelines } from '@/hooks/timeline/use-timelines';
 import { useAction } from '@/hooks/use-action';
 import { useEditorForm } from '@/hooks/use-editor-form';
 import { useLanguage } from '@/hooks/use-language';
-import { useRetainedValue } from '@/hooks/use-retained-state';
+import { useRetainedState, useRetainedValue } from '@/hooks/use-retained-state';
 import { useServices } from '@/hooks/use-services';
-import { useTheme } from '@/hooks/use-theme';
 import { stopAll } from '@/services/events';
-import { NEW_ENTRY_DRAFT_KEY } from '@/services/timeline/drafts';
+import { isNewDraftKey, type EntryFields } from '@/services/timeline/drafts';
 import { createEditSession, type EditTarget } from '@/services/timeline/edit-session';
 
+import DraftList from './draft-list';
+import PhotoDateRow from './photo-date-row';
 import PhotoField from './photo-field';
 import ReadOnlyNotice from './read-only-notice';
+import RestoredDraftNotice from './restored-draft-notice';
 import TimelineRow from './timeline-row';
 
 const FORM_SCHEMA = SCHEMAS.entry.pick(['timelineId', 'date', 'photoIds']).shape({
@@ -36,21 +40,35 @@ const FORM_SCHEMA = SCHEMAS.entry.pick(['timelineId', 'date', 'photoIds']).shape
     ),
 });
 
-/** `target` is read once, on mount. */
-export default function EntryEditor({ target }: { readonly target: EditTarget }) {
+interface Props {
+  /** Read once, on mount. */
+  readonly target: EditTarget;
+  /** When given, the editor offers the drafts of other new entries. */
+  readonly onSelectDraft?: (draftKey: string) => void;
+  readonly onDraftDeleted: () => void;
+}
+
+export default function EntryEditor({ target, onSelectDraft, onDraftDeleted }: Props) {
   const { t } = useLanguage();
-  const { colors } = useTheme();
   const services = useServices();
   const runAction = useAction();
+  const confirmDate = useConfirmEntryDate();
   const timelines = useTimelines().data ?? [];
   const session = useRetainedValue('session', () => createEditSession(services, target));
   const { form, submit, unsaved } = useEditorForm(FORM_SCHEMA, session.initialFields);
-  const isNewEntry = target.draftKey === NEW_ENTRY_DRAFT_KEY;
-  const hasRestoredDraft = target.draft !== undefined;
+  const isNewEntry = isNewDraftKey(session.draftKey);
   const initialTimeline = timelines.find(({ id }) => id === session.initialFields.timelineId);
 
-  const photoPicker = usePhotoPicker((photo) => {
+  const [photoDates, setPhotoDates] = useRetainedState<Record<string, IsoDate | null>>(
+    'photoDates',
+    {},
+  );
+  const [date, [firstPhotoId]] = useWatch({ control: form.control, name: ['date', 'photoIds'] });
+  const firstPhotoDate = firstPhotoId ? photoDates[firstPhotoId] : null;
+
+  const photoPicker = usePhotoPicker((photo, { takenOn }) => {
     session.addPhoto(photo);
+    setPhotoDates((dates) => ({ ...dates, [photo.id]: takenOn }));
     form.setValue('photoIds', [...form.getValues('photoIds'), photo.id], { shouldDirty: true });
     // A photo satisfies the text field's `emptyEntry` rule.
     void form.trigger('text');
@@ -75,18 +93,41 @@ export default function EntryEditor({ target }: { readonly target: EditTarget })
     await session.setPickerOpen(false);
   }
 
+  async function saveEntry(): Promise<boolean> {
+    if (!(await photoPicker.waitForPhotos())) return false;
+    let isDateAccepted = false;
+    const isValid = await submit(async (fields: EntryFields) => {
+      const isDateUnchanged = !isNewEntry && fields.date === target.entry.date;
+      isDateAccepted = isDateUnchanged || (await confirmDate(fields.date));
+      if (isDateAccepted) await session.saveEntry(fields);
+    });
+    return isValid && isDateAccepted;
+  }
+
+  async function switchToDraft(draftKey: string) {
+    await session.flushDraft();
+    onSelectDraft?.(draftKey);
+  }
+
+  async function deleteDraft() {
+    if (await runAction(session.discardDraft, 'remove')) onDraftDeleted();
+  }
+
   return (
     <EditorScreen
       title={t(isNewEntry ? 'timeline.newEntry' : 'timeline.editEntry')}
-      unsaved={unsaved || hasRestoredDraft || photoPicker.isLoading}
-      onSave={async () => (await photoPicker.waitForPhotos()) && submit(session.saveEntry)}
-      onDiscard={() => runAction(session.discardDraft)}
+      unsaved={unsaved || photoPicker.isLoading}
+      onSave={saveEntry}
+      onDiscard={() => runAction(session.discardChanges)}
     >
       {initialTimeline?.isReadOnly && <ReadOnlyNotice />}
-      {hasRestoredDraft && (
-        <Section spine={colors.add}>
-          <Row icon="history" label={t('timeline.draftRestored')} />
-        </Section>
+      {session.hasRestoredDraft && <RestoredDraftNotice onDelete={deleteDraft} />}
+      {onSelectDraft && !session.hasRestoredDraft && (
+        <DraftList
+          label={t('timeline.continueOtherDraft')}
+          filter={(draftKey) => isNewDraftKey(draftKey) && draftKey !== session.draftKey}
+          onSelect={switchToDraft}
+        />
       )}
       <Section>
         <Controller
@@ -122,7 +163,7 @@ export default function EntryEditor({ target }: { readonly target: EditTarget })
                 placeholder={t('timeline.textPlaceholder')}
                 limit={LIMITS.entryText}
                 minLines={6}
-                autoFocus={isNewEntry && !hasRestoredDraft}
+                autoFocus={isNewEntry && !session.hasRestoredDraft}
                 error={fieldState.error?.message}
               />
             )}
@@ -141,6 +182,14 @@ export default function EntryEditor({ target }: { readonly target: EditTarget })
               onChange={field.onChange}
             />
             <FieldError rule={fieldState.error?.message} />
+            {isNewEntry && firstPhotoDate && firstPhotoDate !== date && (
+              <PhotoDateRow
+                takenOn={firstPhotoDate}
+                onPress={() =>
+                  form.setValue('date', firstPhotoDate, { shouldDirty: true, shouldValidate: true })
+                }
+              />
+            )}
           </Section>
         )}
       />

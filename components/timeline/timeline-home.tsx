@@ -11,6 +11,7 @@ import { SPACE } from '@/constants/tokens';
 import { DEFAULT_TIMELINE_ID } from '@/domain/records/ids';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
 import { useDefaultDetail, useIsScreenVisible } from '@/hooks/navigation/use-split-pane';
+import { useOpenDraft } from '@/hooks/timeline/use-open-draft';
 import { useTimelines } from '@/hooks/timeline/use-timelines';
 import { useLanguage } from '@/hooks/use-language';
 import { useAppStore } from '@/hooks/use-services';
@@ -24,6 +25,7 @@ import TimelineGrid from './timeline-grid';
 export default function TimelineHome() {
   const { t } = useLanguage();
   const navigator = useNavigator();
+  const openDraft = useOpenDraft();
   const isVisible = useIsScreenVisible();
   const timelines = useTimelines();
   const summaries = useAppStore(timelineSummariesStore, ({ data }) => data);
@@ -40,7 +42,7 @@ export default function TimelineHome() {
         {(loadedTimelines) => (
           <ScrollView contentContainerStyle={styles.content}>
             <TimelineGrid timelines={loadedTimelines} summaries={summaries} />
-            {isVisible && <DraftList />}
+            {isVisible && <DraftList label={t('timeline.draft')} onSelect={openDraft} />}
             {showsOnThisDay && <OnThisDay />}
             {hasNoEntries && (
               <EmptyState

@@ -1,6 +1,7 @@
 import { PALETTES } from '@/constants/tokens';
+import { parseCaptureDate } from '@/domain/timeline/exif-date';
 import { pickPictures } from '@/lib/picture-picker';
-import { limitPixelCount, type Pictures } from '@/services/ports/pictures';
+import { limitPixelCount, type PickedPicture, type Pictures } from '@/services/ports/pictures';
 
 import type { Basics } from './basics';
 import { createKnob } from './knob';
@@ -15,9 +16,22 @@ export async function encodeJpeg(canvas: OffscreenCanvas, quality: number): Prom
   return new Uint8Array(await jpeg.arrayBuffer());
 }
 
+const EXIF_SEGMENT_BYTES = 65_536;
+
+/** The browser's picker returns no EXIF, so this takes the first timestamp in the file's header. */
+async function addCaptureDate(picture: PickedPicture): Promise<PickedPicture> {
+  const file = await (await fetch(picture.uri)).blob();
+  const header = await file.slice(0, EXIF_SEGMENT_BYTES).text();
+  const [timestamp] = header.match(/\d{4}:\d\d:\d\d \d\d:/) ?? [];
+  return { ...picture, takenOn: parseCaptureDate({ DateTimeOriginal: timestamp }) };
+}
+
 export function createDevPictures({ files }: Basics): Pictures {
   return {
-    pick: async (limit) => (photoAccess.get() === 'denied' ? 'denied' : pickPictures(limit)),
+    async pick(limit) {
+      const pictures = photoAccess.get() === 'denied' ? 'denied' : await pickPictures(limit);
+      return pictures === 'denied' ? pictures : Promise.all(pictures.map(addCaptureDate));
+    },
     // A browser is never killed behind its picker.
     recoverPicked: async () => [],
     deletePicked: async (uri) => URL.revokeObjectURL(uri),

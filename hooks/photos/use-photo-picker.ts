@@ -7,6 +7,7 @@ import { useServices } from '@/hooks/use-services';
 import { useTask } from '@/hooks/use-task';
 import type { NewPhoto } from '@/services/photos';
 import { copyPictures, pickPhotos } from '@/services/photos/pick';
+import type { PickedPicture } from '@/services/ports/pictures';
 
 import { usePhotoAccessPrompt } from './use-photo-access-prompt';
 
@@ -21,7 +22,7 @@ interface PendingPick {
  * fetches the originals afterwards, so the editor is usable while `isLoading`. A pick outlives a
  * recreated activity, so `onPhoto` must write to retained state.
  */
-export function usePhotoPicker(onPhoto: (photo: NewPhoto) => void) {
+export function usePhotoPicker(onPhoto: (photo: NewPhoto, source: PickedPicture) => void) {
   const { t } = useLanguage();
   const services = useServices();
   const showNotice = useNotice();
@@ -43,29 +44,34 @@ export function usePhotoPicker(onPhoto: (photo: NewPhoto) => void) {
 
   /** Resolves to whether every picked photo was added. */
   async function addPhotos(maxCount: number, signal: AbortSignal): Promise<boolean> {
-    const uris = await pickPhotos(services, maxCount);
-    if (uris === 'denied') {
+    const pictures = await pickPhotos(services, maxCount);
+    if (pictures === 'denied') {
       await promptForAccess();
       return false;
     }
     const addedIds: string[] = [];
     const lateIds: string[] = [];
-    const { leftOut, failures } = await copyPictures(services, uris, maxCount, (photo) => {
-      if (signal.aborted) {
-        lateIds.push(photo.id);
-        return;
-      }
-      onPhoto(photo);
-      addedIds.push(photo.id);
-      setPercent(Math.round((100 * addedIds.length) / uris.length));
-    });
+    const { leftOut, failures } = await copyPictures(
+      services,
+      pictures,
+      maxCount,
+      (photo, source) => {
+        if (signal.aborted) {
+          lateIds.push(photo.id);
+          return;
+        }
+        onPhoto(photo, source);
+        addedIds.push(photo.id);
+        setPercent(Math.round((100 * addedIds.length) / pictures.length));
+      },
+    );
     if (leftOut > 0) showNotice({ message: t('photo.leftOut', { count: leftOut }) });
     failures.forEach(reportFailure);
     if (lateIds.length > 0) {
       services.photos.release(lateIds);
       showNotice({ message: t('photo.editorClosed', { count: lateIds.length }) });
     }
-    return addedIds.length === uris.length;
+    return addedIds.length === pictures.length;
   }
 
   async function pick(maxCount: number): Promise<void> {

@@ -3,9 +3,9 @@ import { use, useEffect, useEffectEvent } from 'react';
 
 import { useOpenDraft } from '@/hooks/timeline/use-open-draft';
 import { useLanguage } from '@/hooks/use-language';
-import { useNotice } from '@/hooks/use-notice';
 import { useServices } from '@/hooks/use-services';
 import { readDrafts, recoverDrafts } from '@/services/timeline/drafts';
+import { noticeStore } from '@/stores/notice-store';
 
 // Lets the first screen's reads reach the database queue first.
 const LAUNCH_DELAY_MS = 300;
@@ -15,15 +15,26 @@ export function useDraftRecovery(): void {
   const { t } = useLanguage();
   const services = useServices();
   const navigationContainer = use(NavigationContainerRefContext);
-  const showNotice = useNotice();
   const openDraft = useOpenDraft();
 
-  const offerDraft = useEffectEvent((draftKey: string) => {
+  function isEditorOpen() {
     const routeName = navigationContainer?.getCurrentRoute()?.name;
-    if (routeName === 'NewEntry' || routeName === 'EditEntry') return;
-    showNotice({
+    return routeName === 'NewEntry' || routeName === 'EditEntry';
+  }
+
+  const offerDraft = useEffectEvent((draftKey: string) => {
+    if (isEditorOpen()) return;
+    const { show, dismiss } = noticeStore(services).getState();
+    const notice = {
       message: t('timeline.draftFound'),
       action: { label: t('timeline.continueDraft'), onPress: () => openDraft(draftKey) },
+    };
+    show(notice);
+    // The editor can save or delete the draft, after which the notice would be stale.
+    const unsubscribe = navigationContainer?.addListener('state', () => {
+      if (!isEditorOpen()) return;
+      dismiss(notice);
+      unsubscribe?.();
     });
   });
 

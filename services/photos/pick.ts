@@ -1,4 +1,5 @@
 import type { Core } from '@/services/core';
+import type { PickedPicture } from '@/services/ports/pictures';
 
 import type { NewPhoto } from './index';
 
@@ -9,20 +10,27 @@ interface PickOutcome {
   readonly failures: readonly unknown[];
 }
 
+/** A copy that cannot be deleted stays in the cache directory, which the system purges. */
+export async function deletePickedPictures({ ports }: Core, pictures: readonly PickedPicture[]) {
+  await Promise.allSettled(pictures.map(({ uri }) => ports.pictures.deletePicked(uri)));
+}
+
 /** Hands over each photo as soon as it is copied, so one bad picture loses no other. */
 export async function copyPictures(
-  { photos, ports }: Core,
-  uris: readonly string[],
+  core: Core,
+  pictures: readonly PickedPicture[],
   maxCount: number,
-  onPhoto: (photo: NewPhoto) => void,
+  onPhoto: (photo: NewPhoto, source: PickedPicture) => void,
 ): Promise<PickOutcome> {
   const failures: unknown[] = [];
-  for (const uri of uris.slice(0, maxCount)) {
-    await photos.copyIn(uri).then(onPhoto, (error: unknown) => failures.push(error));
+  for (const picture of pictures.slice(0, maxCount)) {
+    await core.photos.copyIn(picture.uri).then(
+      (photo) => onPhoto(photo, picture),
+      (error: unknown) => failures.push(error),
+    );
   }
-  // A copy that cannot be deleted stays in the cache directory, which the system purges.
-  await Promise.allSettled(uris.map((uri) => ports.pictures.deletePicked(uri)));
-  return { leftOut: Math.max(0, uris.length - maxCount), failures };
+  await deletePickedPictures(core, pictures);
+  return { leftOut: Math.max(0, pictures.length - maxCount), failures };
 }
 
 export function pickPhotos({ ports, lock }: Core, maxCount: number) {

@@ -1,3 +1,5 @@
+import type { IsoDate } from '@/domain/calendar/iso-date';
+
 import type { FilePath } from './files';
 
 export interface PixelSize {
@@ -11,11 +13,19 @@ export interface JpegOptions {
   readonly quality: number;
 }
 
+export interface PickedPicture {
+  /** The address of the picker's temporary copy. */
+  readonly uri: string;
+  readonly fileName: string | null;
+  /** The local day on which it was taken, or null when its metadata has none. */
+  readonly takenOn: IsoDate | null;
+}
+
 export interface Pictures {
-  /** Temporary addresses of the chosen pictures; none when the owner cancels. */
-  pick(limit: number): Promise<string[] | 'denied'>;
+  /** Empty when the user cancels. The system may enforce a lower `limit`, or none. */
+  pick(limit: number): Promise<PickedPicture[] | 'denied'>;
   /** What the owner had picked when Android killed the app behind the picker. */
-  recoverPicked(): Promise<string[]>;
+  recoverPicked(): Promise<PickedPicture[]>;
   /** Deletes the picker's copy at `uri`, which still has the original's location data. */
   deletePicked(uri: string): Promise<void>;
   /** Writes an upright JPEG with no metadata, so no location. */

@@ -16,8 +16,8 @@ import type { Transaction } from '@/services/library/transaction';
 import type { NewPhoto } from '@/services/photos';
 import { copyPictures } from '@/services/photos/pick';
 
-/** The key of the draft of an entry that is not stored yet. Other drafts use their entry's id. */
-export const NEW_ENTRY_DRAFT_KEY = ':new';
+// Version 1 had a single new-entry draft, whose whole key is this prefix.
+const NEW_DRAFT_KEY_PREFIX = ':new';
 
 export type EntryFields = Pick<Entry, 'timelineId' | 'date' | 'text' | 'photoIds'>;
 
@@ -54,6 +54,15 @@ const isDraft = objectOf({
   isPickerOpen: flag(),
 });
 
+/** Returns the draft key of an entry that is not stored yet. A stored entry's draft key is its id. */
+export function getNewDraftKey(entryId: string): string {
+  return `${NEW_DRAFT_KEY_PREFIX}:${entryId}`;
+}
+
+export function isNewDraftKey(key: string): boolean {
+  return key.startsWith(NEW_DRAFT_KEY_PREFIX);
+}
+
 export function writeDraft({ library }: Core, key: string, draft: EntryDraft): Promise<void> {
   // The photo sweep keeps every file listed in the photoIds column.
   return library.write((tx) =>
@@ -85,7 +94,7 @@ async function selectDrafts({ library }: Core) {
 /** Returns drafts by key, newest first, without those of trashed or locked entries. */
 export async function readDrafts(core: Core): Promise<Map<string, EntryDraft>> {
   const accessible = (await selectDrafts(core)).filter(({ key, entry }) =>
-    entry ? entry.state !== 'trashed' && !core.lock.hides(entry) : key === NEW_ENTRY_DRAFT_KEY,
+    entry ? entry.state !== 'trashed' && !core.lock.hides(entry) : isNewDraftKey(key),
   );
   return new Map(accessible.flatMap(({ key, draft }) => (draft ? [[key, draft]] : [])));
 }
@@ -93,10 +102,10 @@ export async function readDrafts(core: Core): Promise<Map<string, EntryDraft>> {
 async function addRecoveredPhotos(core: Core, draft: EntryDraft, entry: Entry | undefined) {
   const photoIds = [...(draft.fields.photoIds ?? entry?.photoIds ?? [])];
   const photos = [...draft.photos];
-  const uris = await core.ports.pictures.recoverPicked();
-  if (uris.length === 0) return draft;
+  const pictures = await core.ports.pictures.recoverPicked();
+  if (pictures.length === 0) return draft;
   const remainingCount = LIMITS.entryPhotos - photoIds.length;
-  const { failures } = await copyPictures(core, uris, remainingCount, (photo) => {
+  const { failures } = await copyPictures(core, pictures, remainingCount, (photo) => {
     photos.push(photo);
     photoIds.push(photo.id);
   });
@@ -110,11 +119,14 @@ async function addRecoveredPhotos(core: Core, draft: EntryDraft, entry: Entry | 
  */
 export async function recoverDrafts(core: Core): Promise<void> {
   for (const { key, draft, entry } of await selectDrafts(core)) {
-    if (!draft || (!entry && key !== NEW_ENTRY_DRAFT_KEY)) {
+    if (!draft || (!entry && !isNewDraftKey(key))) {
       await core.library.write((tx) => deleteDraft(tx, key));
     } else if (draft.isPickerOpen) {
       const recovered = await addRecoveredPhotos(core, draft, entry);
-      await writeDraft(core, key, { ...recovered, isPickerOpen: false });
+      const { text, photoIds } = recovered.fields;
+      const isBlank = isNewDraftKey(key) && !text && !photoIds?.length;
+      if (isBlank) await core.library.write((tx) => deleteDraft(tx, key));
+      else await writeDraft(core, key, { ...recovered, isPickerOpen: false });
     }
   }
 }

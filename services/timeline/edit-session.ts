@@ -6,7 +6,7 @@ import type { Stop } from '@/services/ports/clock';
 
 import {
   deleteDraft,
-  NEW_ENTRY_DRAFT_KEY,
+  isNewDraftKey,
   writeDraft,
   type EntryDraft,
   type EntryFields,
@@ -23,12 +23,16 @@ export interface EditTarget {
 
 /** One open entry editor. It mirrors the form into a draft until the entry is saved or discarded. */
 interface EditSession {
+  readonly draftKey: string;
+  readonly hasRestoredDraft: boolean;
   readonly initialFields: EntryFields;
   updateFields(fields: EntryFields): void;
   addPhoto(photo: NewPhoto): void;
   setPickerOpen(isOpen: boolean): Promise<void>;
   /** Writes a scheduled autosave now. Never rejects: a failure is emitted as a `problem`. */
   flushDraft(): Promise<void>;
+  /** Reverts this session's edits. A restored draft is kept as it was opened. */
+  discardChanges(): Promise<void>;
   discardDraft(): Promise<void>;
   /** Stores the entry and deletes its draft in one transaction. */
   saveEntry(fields: EntryFields): Promise<void>;
@@ -55,6 +59,9 @@ export function createEditSession(core: Core, { entry, draftKey, draft }: EditTa
   let isClosed = false;
   let cancelAutosave: Stop | undefined;
 
+  // `discardChanges` can bring back a photo that an autosave has dropped from the draft.
+  core.photos.hold(photos.map(({ id }) => id));
+
   const removeDraft = () => core.library.write((tx) => deleteDraft(tx, draftKey));
 
   async function persistDraft() {
@@ -63,7 +70,7 @@ export function createEditSession(core: Core, { entry, draftKey, draft }: EditTa
     if (isClosed) return;
     const changedFields = getChangedFields(baseEntry, currentFields);
     // A new entry keeps every field, since the next editor has other defaults.
-    const isNewEntry = draftKey === NEW_ENTRY_DRAFT_KEY;
+    const isNewEntry = isNewDraftKey(draftKey);
     const fields = isNewEntry ? currentFields : changedFields;
     const baseFields = isNewEntry
       ? {}
@@ -80,7 +87,16 @@ export function createEditSession(core: Core, { entry, draftKey, draft }: EditTa
     cancelAutosave ??= core.ports.clock.after(AUTOSAVE_INTERVAL_MS, persistDraft);
   }
 
+  async function closeSession(keptDraft: EntryDraft | undefined) {
+    isClosed = true;
+    if (keptDraft) await writeDraft(core, draftKey, keptDraft);
+    else await removeDraft();
+    core.photos.release(photos.map(({ id }) => id));
+  }
+
   return {
+    draftKey,
+    hasRestoredDraft: draft !== undefined,
     initialFields,
     updateFields(fields) {
       currentFields = pickEntryFields(fields);
@@ -94,11 +110,8 @@ export function createEditSession(core: Core, { entry, draftKey, draft }: EditTa
     async flushDraft() {
       if (cancelAutosave) await persistDraft();
     },
-    async discardDraft() {
-      isClosed = true;
-      await removeDraft();
-      core.photos.release(photos.map(({ id }) => id));
-    },
+    discardChanges: () => closeSession(draft),
+    discardDraft: () => closeSession(undefined),
     async saveEntry(fields) {
       // Closed first, so that an autosave queued behind this write cannot recreate the draft.
       isClosed = true;

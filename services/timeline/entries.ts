@@ -5,14 +5,19 @@ import type { Services } from '@/services';
 import type { Core } from '@/services/core';
 import { requireItem } from '@/services/items/move';
 
+import { getNewDraftKey, isNewDraftKey, readDrafts } from './drafts';
+import type { EditTarget } from './edit-session';
+
 /** Unvalidated values, usually from a link's query string. */
 export interface NewEntryParams {
   readonly timelineId?: unknown;
   readonly date?: unknown;
+  /** The draft to continue. */
+  readonly draftKey?: string;
 }
 
 /** Returns a version 7 UUID, whose timestamp prefix sorts entries of one date by creation time. */
-function createEntryId({ time, ports }: Core): string {
+export function createEntryId({ time, ports }: Core): string {
   const timestamp = Math.floor(time.now()).toString(16).padStart(12, '0');
   const randomSuffix = ports.device.randomId().slice(-21);
   return `${timestamp.slice(0, 8)}-${timestamp.slice(8)}-7${randomSuffix}`;
@@ -34,6 +39,19 @@ export async function createBlankEntry(
     date: typeof date === 'string' && isIsoDate(date) ? date : time.today(),
     timelineId: isWritableTimeline ? timelineId : DEFAULT_ENTRY.timelineId,
   };
+}
+
+/** Continues the draft that `params` names. Otherwise it starts a new one and keeps the others. */
+export async function createNewEntryTarget(
+  services: Services,
+  params: NewEntryParams,
+): Promise<EditTarget> {
+  const entry = await createBlankEntry(services, params);
+  const { draftKey } = params;
+  if (draftKey && isNewDraftKey(draftKey)) {
+    return { entry, draftKey, draft: (await readDrafts(services)).get(draftKey) };
+  }
+  return { entry, draftKey: getNewDraftKey(entry.id) };
 }
 
 export function moveEntryToTimeline({ library }: Core, id: string, timelineId: string) {

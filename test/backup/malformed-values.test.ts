@@ -1,4 +1,4 @@
-import { NEW_ENTRY_DRAFT_KEY, readDrafts, writeDraft } from '@/services/timeline/drafts';
+import { getNewDraftKey, readDrafts, writeDraft } from '@/services/timeline/drafts';
 import { createPhone } from '@/test/support/phone';
 import { updateItem } from '@/test/support/records';
 
@@ -55,8 +55,8 @@ describe('an unpaired surrogate', () => {
 
   test('in a draft is preserved', async () => {
     const draft = { fields: { text: HALF_EMOJI }, photos: [], isPickerOpen: false };
-    await writeDraft(phone, NEW_ENTRY_DRAFT_KEY, draft);
-    expect((await readDrafts(phone)).get(NEW_ENTRY_DRAFT_KEY)).toEqual(draft);
+    await writeDraft(phone, getNewDraftKey('entry'), draft);
+    expect((await readDrafts(phone)).get(getNewDraftKey('entry'))).toEqual(draft);
   });
 });
 

@@ -28,6 +28,17 @@ describeEachPlatform((platform) => {
     expect(app).toShow('2 of 2');
   });
 
+  test('a new memory offers the date of its first photo', async () => {
+    const app = await launchApp(platform, 'entries/new');
+    app.device.photoLibrary.selection = [{ exif: { DateTimeOriginal: '2026:08:08 23:30:00' } }];
+    app.tap(/^Add photos/);
+    expect(app).toShow(/^Date, .*7 Jan 2027/);
+
+    app.tap(/^Use the photo's date, /);
+    expect(app).toShow(/^Date, .*8 Aug 2026/);
+    expect(app).not.toShow(/^Use the photo's date/);
+  });
+
   test('a draft with a photo survives process death', async () => {
     const app = await launchApp(platform, 'entries/new');
     pickPhotos(app, 1);
@@ -51,3 +62,17 @@ test('the picker offers only as many photos as the memory has room for', async (
   expect(app).toShow('9 of 9');
   expect(app).not.toShow(/^Add photos|no room/);
 });
+
+test.each(['2207-01-07', '0202-01-07'])(
+  'a memory dated %s saves only after a question',
+  async (date) => {
+    const app = await launchApp('android', `entries/new?date=${date}`);
+    const readDates = () => app.device.sqlite.query('SELECT date FROM entries');
+    app.type('Memory', 'First snow');
+    for (const label of ['Save', 'Keep editing']) app.tap(label);
+    expect(readDates()).toEqual([]);
+
+    for (const label of ['Save', 'Save anyway']) app.tap(label);
+    expect(readDates()).toEqual([{ date }]);
+  },
+);

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { sweepPhotoFiles } from '@/services/cleanup/photo-sweep';
 import { copyPictures } from '@/services/photos/pick';
-import { NEW_ENTRY_DRAFT_KEY, readDrafts, recoverDrafts } from '@/services/timeline/drafts';
+import { getNewDraftKey, readDrafts, recoverDrafts } from '@/services/timeline/drafts';
 import { createEditSession } from '@/services/timeline/edit-session';
 import { createBlankEntry } from '@/services/timeline/entries';
 import { createPhone } from '@/test/support/phone';
@@ -16,7 +16,7 @@ beforeEach(async () => {
 
 const createPictureFile = () => writeTempFile('pixels', 'picture.jpg');
 
-async function openSession(draftKey = NEW_ENTRY_DRAFT_KEY) {
+async function openSession(draftKey = getNewDraftKey('entry')) {
   const entry =
     (await device.library.get('entry', draftKey)) ?? (await createBlankEntry(device, {}));
   const draft = (await readDrafts(device)).get(draftKey);
@@ -115,14 +115,14 @@ describe('a new entry', () => {
   test('photos picked while Android killed the process join the draft', async () => {
     await (await openSession()).setPickerOpen(true);
     device = await device.relaunch();
-    device.ports.pictures.recoverPicked = async () => [createPictureFile()];
+    device.ports.pictures.recoverPicked = async () => [{ uri: createPictureFile() }];
     await recoverDrafts(device);
     expect((await openSession()).initialFields.photoIds).toHaveLength(1);
   });
 
   test("another screen's recovered photos do not join the draft", async () => {
     await editAndAutosave(await openSession(), { text: 'First snow' });
-    device.ports.pictures.recoverPicked = async () => [createPictureFile()];
+    device.ports.pictures.recoverPicked = async () => [{ uri: createPictureFile() }];
     await recoverDrafts(device);
     expect((await openSession()).initialFields.photoIds).toEqual([]);
   });
@@ -159,16 +159,20 @@ describe('a stored entry', () => {
 });
 
 describe('copying pictures', () => {
+  const toPictures = (paths) => paths.map((uri) => ({ uri }));
+
   test('an unreadable picture does not stop the others', async () => {
     const photos = [];
     const paths = [join(makeScratchFolder(), 'missing.jpg'), createPictureFile()];
-    const { failures } = await copyPictures(device, paths, 9, (photo) => photos.push(photo));
+    const { failures } = await copyPictures(device, toPictures(paths), 9, (photo) =>
+      photos.push(photo),
+    );
     expect({ copied: photos.length, failed: failures.length }).toEqual({ copied: 1, failed: 1 });
   });
 
   test('deletes every copy that the picker made, also one that did not fit', async () => {
     const paths = [createPictureFile(), createPictureFile()];
-    await copyPictures(device, paths, 1, jest.fn());
+    await copyPictures(device, toPictures(paths), 1, jest.fn());
     expect(device.ports.pictures.deletedPaths).toEqual(paths);
   });
 

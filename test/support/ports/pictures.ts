@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 /** Copies bytes as they are. Decoding and turning pictures is tested in the browser. */
 export function createTestPictures({ files }) {
   const pictures = {
-    /** Paths of the files that the owner will pick. */
+    /** The pictures that the user will pick. Each `uri` is a file path. */
     nextPick: [],
     pick: async () => pictures.nextPick,
     recoverPicked: async () => [],

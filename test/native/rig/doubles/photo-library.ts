@@ -1,11 +1,20 @@
 import { createCodedError } from '../runtime/native-module';
 import { decodeImage, encodeImage } from './image-file';
 
+const ANDROID_MAX_LIMIT = 100;
+
 /** expo-image-picker and expo-media-library. */
 export function createPhotoLibraryDouble({ disk, lifecycle, platform }) {
-  function copySelection({ allowsMultipleSelection, selectionLimit }) {
+  function copySelection({ allowsMultipleSelection, selectionLimit, exif }) {
     if (!photoLibrary.canFetch) throw createCodedError('ERR_FAILED_TO_READ_IMAGE', 'No data.');
-    const limit = allowsMultipleSelection ? selectionLimit || Infinity : 1;
+    if (platform === 'android' && selectionLimit > ANDROID_MAX_LIMIT) {
+      throw createCodedError(
+        'ERR_UNEXPECTED',
+        'Max items must be less or equals MediaStore.getPickImagesMaxLimit()',
+      );
+    }
+    const systemLimit = platform === 'android' ? ANDROID_MAX_LIMIT : Infinity;
+    const limit = allowsMultipleSelection ? selectionLimit || systemLimit : 1;
     const assets = photoLibrary.selection.slice(0, limit).map((description) => {
       const bytes = encodeImage(description);
       const { width, height } = decodeImage(bytes);
@@ -13,7 +22,8 @@ export function createPhotoLibraryDouble({ disk, lifecycle, platform }) {
       const uri = providerUri
         ? disk.write(providerUri, bytes)
         : disk.writeCacheFile('ImagePicker', 'heic', bytes);
-      return { uri, width, height };
+      const { fileName = null } = description;
+      return { uri, width, height, fileName, exif: exif ? { ...description.exif } : null };
     });
     return assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
   }
@@ -21,7 +31,7 @@ export function createPhotoLibraryDouble({ disk, lifecycle, platform }) {
   function takePendingResult() {
     if (!photoLibrary.hasPendingResult) return null;
     photoLibrary.hasPendingResult = false;
-    return copySelection({ allowsMultipleSelection: true, selectionLimit: 0 });
+    return copySelection({ allowsMultipleSelection: true, selectionLimit: 0, exif: true });
   }
 
   function requestPermission(writeOnly) {
