@@ -5,8 +5,6 @@ import EmptyState from '@/components/ui/list/empty-state';
 import ImportLink from '@/components/ui/list/import-link';
 import Loaded from '@/components/ui/screen/loaded';
 import Screen from '@/components/ui/screen/screen';
-import SearchButton from '@/components/ui/screen/search-button';
-import TabHeader from '@/components/ui/screen/tab-header';
 import { SPACE } from '@/constants/tokens';
 import { DEFAULT_TIMELINE_ID } from '@/domain/records/ids';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
@@ -21,6 +19,7 @@ import { timelineSummariesStore } from '@/stores/timelines-store';
 import DraftList from './draft-list';
 import OnThisDay from './on-this-day';
 import TimelineGrid from './timeline-grid';
+import TimelineHeader from './timeline-header';
 
 export default function TimelineHome() {
   const { t } = useLanguage();
@@ -35,9 +34,7 @@ export default function TimelineHome() {
   useDefaultDetail(summaries?.get(DEFAULT_TIMELINE_ID)?.latestId);
   return (
     <Screen>
-      <TabHeader title={t('screens.timeline')}>
-        <SearchButton />
-      </TabHeader>
+      <TimelineHeader />
       <Loaded from={timelines}>
         {(loadedTimelines) => (
           <ScrollView contentContainerStyle={styles.content}>

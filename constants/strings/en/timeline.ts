@@ -1,6 +1,7 @@
 export const timeline = {
   newTimeline: 'New timeline',
   editTimeline: 'Edit timeline',
+  menu: 'Timeline menu',
   options: 'Timeline options',
   name: 'Name',
   namePlaceholder: 'Such as Travel',

@@ -4,6 +4,7 @@ import type { Translation } from '@/constants/strings/translation';
 export const timeline: Translation<typeof english> = {
   newTimeline: '新建时间线',
   editTimeline: '编辑时间线',
+  menu: '时间线菜单',
   options: '时间线选项',
   name: '名称',
   namePlaceholder: '例如：旅行',
