@@ -8,12 +8,16 @@ import { useVisibleDays } from '@/hooks/days/use-visible-days';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
 import { useDefaultDetail } from '@/hooks/navigation/use-split-pane';
 import { useLanguage } from '@/hooks/use-language';
+import { useAppStore } from '@/hooks/use-services';
+import { daySelectionStore } from '@/stores/day-selection-store';
 
 import CategoryFilter from './category-filter';
 import DayRow from './day-row';
 import DaysHeader from './days-header';
 import EmptyDays from './empty-days';
 import ManualOrderList from './manual-order-list';
+import SelectionHeader from './selection-header';
+import SelectionToolbar from './selection-toolbar';
 
 const getDayId = ({ id }: DaySummary) => id;
 const renderDay = ({ item }: { item: DaySummary }) => <DayRow day={item} />;
@@ -23,10 +27,11 @@ export default function DayList() {
   const navigator = useNavigator();
   const { filter } = useDayFilter();
   const visibleDays = useVisibleDays(filter);
+  const isSelecting = useAppStore(daySelectionStore, (state) => state.selectedIds !== null);
   useDefaultDetail(visibleDays.data?.days[0]?.id);
   return (
     <Screen>
-      <DaysHeader />
+      {isSelecting ? <SelectionHeader /> : <DaysHeader />}
       <CategoryFilter />
       <Loaded from={visibleDays}>
         {({ days, sort }) => {
@@ -36,7 +41,11 @@ export default function DayList() {
           return <PageList key={filter} items={days} getKey={getDayId} renderItem={renderDay} />;
         }}
       </Loaded>
-      <AddButton label={t('days.add')} onPress={() => navigator.navigate('NewDay')} />
+      {isSelecting ? (
+        <SelectionToolbar />
+      ) : (
+        <AddButton label={t('days.add')} onPress={() => navigator.navigate('NewDay')} />
+      )}
     </Screen>
   );
 }

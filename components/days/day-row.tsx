@@ -7,11 +7,14 @@ import { useMoveActions, type Neighbours } from '@/hooks/days/use-move-actions';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
 import { useAction } from '@/hooks/use-action';
 import { useLanguage } from '@/hooks/use-language';
+import { useAppStore } from '@/hooks/use-services';
 import { useToday } from '@/hooks/use-today';
 import { setDayPinned } from '@/services/days/save';
 import { describeDay } from '@/services/days/wording';
+import { daySelectionStore } from '@/stores/day-selection-store';
 
 import DayCard from './day-card';
+import SelectableRow from './selectable-row';
 
 interface Props extends Neighbours {
   readonly day: DaySummary;
@@ -27,10 +30,28 @@ export default function DayRow({ day, previousId, nextId, onMove }: Props) {
   const runAction = useAction();
   const today = useToday();
   const category = useCategory(day.categoryId);
+  const isSelecting = useAppStore(daySelectionStore, (state) => state.selectedIds !== null);
+  const setSelection = useAppStore(daySelectionStore, (state) => state.setSelection);
   const moveActions = useMoveActions({ previousId, nextId }, (targetId) => onMove?.(id, targetId));
   const count = countDay(day, today);
   const { subtitle, sentence } = describeDay(language, day, count, category.name);
+  const card = (
+    <DayCard
+      day={day}
+      count={count}
+      subtitle={subtitle}
+      color={category.color}
+      hasDragHandle={Boolean(onMove)}
+    />
+  );
 
+  if (isSelecting) {
+    return (
+      <SelectableRow id={id} label={sentence}>
+        {card}
+      </SelectableRow>
+    );
+  }
   return (
     <ItemSwipeRow
       kind="day"
@@ -51,17 +72,16 @@ export default function DayRow({ day, previousId, nextId, onMove }: Props) {
           icon: 'pencil-outline',
           onPress: () => navigator.navigate('EditDay', { id }),
         },
+        {
+          label: t('selection.select'),
+          icon: 'checkbox-multiple-marked-outline',
+          onPress: () => setSelection([id]),
+        },
         ...moveActions,
       ]}
       controls={onMove && <DragHandle />}
     >
-      <DayCard
-        day={day}
-        count={count}
-        subtitle={subtitle}
-        color={category.color}
-        hasDragHandle={Boolean(onMove)}
-      />
+      {card}
     </ItemSwipeRow>
   );
 }

@@ -5,13 +5,16 @@ import TabHeader from '@/components/ui/screen/tab-header';
 import { useOpenArchive } from '@/hooks/lock/use-open-archive';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
 import { useLanguage } from '@/hooks/use-language';
+import { useAppStore } from '@/hooks/use-services';
 import { useChangeSettings, useSetting } from '@/hooks/use-setting';
+import { daySelectionStore } from '@/stores/day-selection-store';
 
 export default function DaysHeader() {
   const { t } = useLanguage();
   const navigator = useNavigator();
   const openArchive = useOpenArchive();
   const changeSettings = useChangeSettings();
+  const setSelection = useAppStore(daySelectionStore, (state) => state.setSelection);
   const otherSort = useSetting('daySort') === 'own' ? 'soonest' : 'own';
   const calendarAction = {
     icon: 'calendar-month-outline',
@@ -30,6 +33,11 @@ export default function DaysHeader() {
             icon: otherSort === 'soonest' ? 'sort-clock-ascending-outline' : 'sort-variant',
             label: t(`days.sort.${otherSort}`),
             onPress: () => changeSettings({ daySort: otherSort }),
+          },
+          {
+            icon: 'checkbox-multiple-marked-outline',
+            label: t('selection.start'),
+            onPress: () => setSelection([]),
           },
           calendarAction,
           {

@@ -1,12 +1,10 @@
-import { isoInstant } from '@/domain/calendar/local-time';
-import { placementAfter, placementOf, type Move } from '@/domain/records/items';
+import { placementAfter, type Move } from '@/domain/records/items';
 import type { ItemKind, ItemRef, RecordOf } from '@/domain/records/kinds';
 import type { Core } from '@/services/core';
 import { AppError } from '@/services/errors';
 import type { Reader } from '@/services/library/reader';
 
-/** False when the user cancels the Archive Lock prompt. */
-type Undo = () => Promise<boolean>;
+import { updateItems, type Undo } from './update';
 
 export async function requireItem<K extends ItemKind>(
   reader: Reader,
@@ -17,19 +15,22 @@ export async function requireItem<K extends ItemKind>(
   return item;
 }
 
-/** Archives, unarchives, trashes or restores an item of any kind. */
-export async function moveItem({ library, lock }: Core, ref: ItemRef, move: Move): Promise<Undo> {
-  // The user has just seen the item that they archive. Every other Undo is an ordinary edit.
-  const grant = move === 'archive' ? lock.createGrant() : undefined;
-  const before = await library.write(async (tx) => {
-    const item = await requireItem(tx, ref);
-    await tx.save(ref.kind, { ...item, ...placementAfter(item, move, isoInstant(tx.author.now)) });
-    return placementOf(item);
+/** Archives, unarchives, trashes or restores items of one kind in one write. */
+export function moveItems(
+  core: Core,
+  kind: ItemKind,
+  ids: readonly string[],
+  move: Move,
+): Promise<Undo> {
+  return updateItems(core, {
+    kind,
+    ids,
+    getChanges: (item, now) => placementAfter(item, move, now),
+    // The user has just seen the items that they archive. Every other Undo is an ordinary edit.
+    undoGrant: move === 'archive' ? core.lock.createGrant() : undefined,
   });
-  const restorePlacement = () =>
-    library.write(
-      async (tx) => tx.save(ref.kind, { ...(await requireItem(tx, ref)), ...before }),
-      'undo',
-    );
-  return async () => (await lock.authenticateOnRefusal(restorePlacement, grant)) !== 'cancelled';
+}
+
+export function moveItem(core: Core, { kind, id }: ItemRef, move: Move): Promise<Undo> {
+  return moveItems(core, kind, [id], move);
 }

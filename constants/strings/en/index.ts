@@ -13,6 +13,7 @@ import { privacy } from './privacy';
 import { recovery } from './recovery';
 import { reminders } from './reminders';
 import { search } from './search';
+import { selection } from './selection';
 import { settings } from './settings';
 import { shared } from './shared';
 import { studio } from './studio';
@@ -39,6 +40,7 @@ export const en = {
   recovery,
   reminders,
   search,
+  selection,
   settings,
   studio,
   sync,

@@ -13,6 +13,7 @@ import { privacy } from './privacy';
 import { recovery } from './recovery';
 import { reminders } from './reminders';
 import { search } from './search';
+import { selection } from './selection';
 import { settings } from './settings';
 import { shared } from './shared';
 import { studio } from './studio';
@@ -40,6 +41,7 @@ export const zh = {
   recovery,
   reminders,
   search,
+  selection,
   settings,
   studio,
   sync,

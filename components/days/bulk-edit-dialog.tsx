@@ -1,0 +1,91 @@
+import { useState } from 'react';
+
+import Button from '@/components/ui/button';
+import CategoryDialog from '@/components/ui/dialog/category-dialog';
+import Dialog from '@/components/ui/dialog/dialog';
+import DialogActions from '@/components/ui/dialog/dialog-actions';
+import Chip from '@/components/ui/form/chip';
+import Text from '@/components/ui/text';
+import Wrap from '@/components/ui/wrap';
+import { DEFAULT_DAY } from '@/domain/records/defaults';
+import { OCCASIONS, type Day } from '@/domain/records/kinds';
+import { useLanguage } from '@/hooks/use-language';
+
+import CategoryChips from './category-chips';
+import ReminderOffsetPicker from './reminder-offset-picker';
+
+interface Props {
+  readonly onApply: (changes: Partial<Day>) => void;
+  readonly onDismiss: () => void;
+}
+
+function CategoryChoiceDialog({ onApply, onDismiss }: Props) {
+  const { t } = useLanguage();
+  const [isCreating, setCreating] = useState(false);
+  const applyCategory = (categoryId: string | null) => onApply({ categoryId });
+  if (isCreating) return <CategoryDialog onSaved={applyCategory} onDismiss={onDismiss} />;
+  return (
+    <Dialog title={t('days.fields.category')} onDismiss={onDismiss}>
+      <Wrap role="radiogroup" aria-label={t('days.fields.category')}>
+        <Chip role="radio" label={t('days.categories.none')} onPress={() => applyCategory(null)} />
+        <CategoryChips selectedId={null} onSelect={applyCategory} />
+        <Chip label={t('days.categories.newChip')} onPress={() => setCreating(true)} />
+      </Wrap>
+      <Button look="secondary" label={t('common.cancel')} onPress={onDismiss} />
+    </Dialog>
+  );
+}
+
+function OccasionChoiceDialog({ onApply, onDismiss }: Props) {
+  const { t } = useLanguage();
+  return (
+    <Dialog title={t('selection.occasion')} onDismiss={onDismiss}>
+      <Wrap role="radiogroup" aria-label={t('selection.occasion')}>
+        {OCCASIONS.map((occasion) => (
+          <Chip
+            key={occasion}
+            role="radio"
+            label={t(`days.occasions.${occasion}`)}
+            onPress={() => onApply({ occasion })}
+          />
+        ))}
+      </Wrap>
+      <Button look="secondary" label={t('common.cancel')} onPress={onDismiss} />
+    </Dialog>
+  );
+}
+
+function ReminderChoiceDialog({ onApply, onDismiss }: Props) {
+  const { t } = useLanguage();
+  const [reminderOffsets, setReminderOffsets] = useState(DEFAULT_DAY.reminderOffsets);
+  return (
+    <Dialog title={t('days.fields.reminders')} onDismiss={onDismiss}>
+      <Text tone="muted">{t('selection.remindersHint')}</Text>
+      <ReminderOffsetPicker offsets={reminderOffsets} onChange={setReminderOffsets} />
+      <DialogActions>
+        <Button look="quiet" label={t('common.cancel')} onPress={onDismiss} />
+        <Button
+          label={t('common.save')}
+          onPress={() => onApply({ reminderOffsets, reminderMonths: [] })}
+        />
+      </DialogActions>
+    </Dialog>
+  );
+}
+
+const DIALOGS = {
+  category: CategoryChoiceDialog,
+  occasion: OccasionChoiceDialog,
+  reminders: ReminderChoiceDialog,
+};
+
+export type BulkEditField = keyof typeof DIALOGS;
+
+/** Asks for the value of `field` that every selected Day will get. */
+export default function BulkEditDialog({
+  field,
+  ...props
+}: Props & { readonly field: BulkEditField }) {
+  const FieldDialog = DIALOGS[field];
+  return <FieldDialog {...props} />;
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import CheckboxIcon from '@/components/ui/form/checkbox-icon';
+import Touch from '@/components/ui/touch';
+import { SPACE } from '@/constants/tokens';
+import { useAppStore } from '@/hooks/use-services';
+import { daySelectionStore } from '@/stores/day-selection-store';
+
+interface Props {
+  readonly id: string;
+  readonly label: string;
+  readonly children: ReactNode;
+}
+
+/** A Day's row in selection mode. */
+export default function SelectableRow({ id, label, children }: Props) {
+  const isSelected = useAppStore(daySelectionStore, (state) => state.selectedIds?.has(id) ?? false);
+  const toggleDay = useAppStore(daySelectionStore, (state) => state.toggleDay);
+  return (
+    <Touch
+      role="checkbox"
+      aria-checked={isSelected}
+      aria-label={label}
+      onPress={() => toggleDay(id)}
+      style={styles.row}
+    >
+      <CheckboxIcon isChecked={isSelected} />
+      <View style={styles.card}>{children}</View>
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  card: { flex: 1 },
+});
