@@ -51,6 +51,11 @@ export function accentOf(stored: string): (typeof ACCENTS)[number] {
   );
 }
 
+/** `color`, a `#RRGGBB` value, at a quarter of its opacity. */
+export function getTint(color: string): string {
+  return `${color}40`;
+}
+
 export function themeFor(scheme: Scheme, accent: string, textScale: number): Theme {
   return { scheme, textScale, colors: { ...PALETTES[scheme], accent: accentOf(accent)[scheme] } };
 }

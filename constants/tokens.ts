@@ -59,6 +59,7 @@ export const RADIUS = { photo: 6, page: 8, dialog: 16, round: 999 } as const;
 export const SIZE = {
   line: 1,
   headingRule: 2,
+  ringStroke: 3,
   spine: 4,
   checkInDot: 14,
   smallIcon: 18,

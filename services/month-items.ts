@@ -1,11 +1,19 @@
-import { addDays, dateParts, monthEnd, type IsoDate } from '@/domain/calendar/iso-date';
+import {
+  addDays,
+  dateOfOrdinal,
+  dateParts,
+  monthEnd,
+  type IsoDate,
+} from '@/domain/calendar/iso-date';
 import { instantAt, isoInstant, localTime } from '@/domain/calendar/local-time';
 import { DAY_MS } from '@/constants/time';
 import { countDay } from '@/domain/days/count';
 import { nextOccurrence } from '@/domain/days/occurrences';
+import { isCompletedOn } from '@/domain/goals/requirement';
 import type { Day, KindedItem, Moment } from '@/domain/records/kinds';
 
 import type { Core } from './core';
+import { readHistories } from './goals/history';
 import { readActiveGoals } from './goals/summaries';
 
 const ACTIVE = "WHERE state = 'active'";
@@ -54,13 +62,11 @@ export function readMonthItems(core: Core, first: IsoDate): Promise<ItemsByDate>
     ])) {
       place(item.date, { kind: 'entry', item });
     }
-    const checkIns = await reader.all<{ goalId: string; day: IsoDate }>(
-      `SELECT goalId, day ${OF_ACTIVE_GOALS} AND day BETWEEN ? AND ?`,
-      [first, last],
-    );
-    for (const item of await readActiveGoals(reader)) {
-      for (const { goalId, day } of checkIns)
-        if (goalId === item.id) place(day, { kind: 'goal', item });
+    for (const history of await readHistories(reader, await readActiveGoals(reader), first, last)) {
+      for (const ordinal of history.values.keys()) {
+        if (!isCompletedOn(history, ordinal)) continue;
+        place(dateOfOrdinal(ordinal), { kind: 'goal', item: history.goal });
+      }
     }
     return byDate;
   });

@@ -1,19 +1,15 @@
-import { monthStart, type IsoDate } from '@/domain/calendar/iso-date';
+import { getCheckInValue } from '@/domain/goals/check-in-value';
 import {
   applyCheckInChanges,
-  updateRecentCheckIns,
+  canApplyChange,
   type CheckInChange,
-} from '@/domain/goals/check-in-changes';
-import type { RecentCheckIns } from '@/domain/goals/streak';
+  type GoalHistory,
+} from '@/domain/goals/history';
 import { groupBy } from '@/domain/group-by';
 import { splitCheckInId } from '@/domain/records/ids';
-import { readGoalTotals, readMonthCheckIns, type GoalTotals } from '@/services/goals/history';
-import {
-  readActiveGoals,
-  readRecentCheckIns,
-  readGoalSummaries,
-  type GoalSummary,
-} from '@/services/goals/summaries';
+import { readGoalHistory } from '@/services/goals/history';
+import { readActiveHistories } from '@/services/goals/summaries';
+import { requireItem } from '@/services/items/move';
 import type { ChangeSet } from '@/services/library/changes';
 
 import { defineQueryStore, type Query } from './query';
@@ -21,79 +17,37 @@ import { defineQueryStore, type Query } from './query';
 function groupChangesByGoal({ records }: ChangeSet): Map<string, CheckInChange[]> {
   const changes = Array.from(records.checkIn ?? [], ([id, checkIn]) => ({
     ...splitCheckInId(id),
-    isChecked: checkIn !== null,
+    value: checkIn ? getCheckInValue(checkIn) : undefined,
   }));
   return groupBy(changes, ({ goalId }) => goalId);
 }
 
-/** Returns undefined when a change precedes `recent.from`, which requires a new read. */
-function patchRecentCheckIns(recent: RecentCheckIns, changes: readonly CheckInChange[] = []) {
-  if (changes.some(({ day }) => day < recent.from)) return undefined;
-  return updateRecentCheckIns(recent, changes);
-}
-
-/** Unchanged summaries keep their identity, so a check-in renders only its own row. */
-function patchGoalSummaries(goalSummaries: readonly GoalSummary[], changeSet: ChangeSet) {
+/** Unchanged histories keep their identity, so a check-in renders only its own row. */
+function patchHistories(histories: readonly GoalHistory[], changeSet: ChangeSet) {
   if (changeSet.records.goal) return undefined;
   const changesByGoal = groupChangesByGoal(changeSet);
-  const patched: GoalSummary[] = [];
-  for (const goalSummary of goalSummaries) {
-    const recent = patchRecentCheckIns(goalSummary.recent, changesByGoal.get(goalSummary.goal.id));
-    if (!recent) return undefined;
-    patched.push(recent === goalSummary.recent ? goalSummary : { ...goalSummary, recent });
+  const patched: GoalHistory[] = [];
+  for (const history of histories) {
+    const changes = changesByGoal.get(history.goal.id) ?? [];
+    if (!changes.every((change) => canApplyChange(history, change))) return undefined;
+    patched.push(applyCheckInChanges(history, changes));
   }
   return patched;
 }
 
-export const goalListStore = defineQueryStore<readonly GoalSummary[]>({
+export const goalListStore = defineQueryStore<readonly GoalHistory[]>({
   kinds: ['goal', 'checkIn'],
   events: ['time'],
-  read: ({ library, time }) =>
-    library.read(async (reader) =>
-      readGoalSummaries(reader, await readActiveGoals(reader), time.today()),
-    ),
-  patch: patchGoalSummaries,
+  read: ({ library, time }) => library.read((reader) => readActiveHistories(reader, time.today())),
+  patch: patchHistories,
 });
 
-interface GoalRecentCheckIns {
-  readonly goalId: string;
-  readonly recent: RecentCheckIns;
-}
-
-export const RECENT_CHECK_INS_QUERY: Query<GoalRecentCheckIns, [goalId: string]> = {
-  kinds: ['checkIn'],
-  events: ['time'],
-  async read({ library, time }, goalId) {
-    const [recent] = await readRecentCheckIns(library, [goalId], time.today());
-    return { goalId, recent: recent! };
-  },
-  patch({ goalId, recent }, changeSet) {
-    const patched = patchRecentCheckIns(recent, groupChangesByGoal(changeSet).get(goalId));
-    return patched && { goalId, recent: patched };
-  },
-};
-
-export const GOAL_TOTALS_QUERY: Query<GoalTotals, [goalId: string]> = {
-  kinds: ['checkIn'],
-  events: ['time'],
-  read: ({ library, time }, goalId) => readGoalTotals(library, goalId, time.today()),
-};
-
-interface MonthCheckIns {
-  readonly goalId: string;
-  /** The first day of the month. */
-  readonly month: IsoDate;
-  readonly days: readonly IsoDate[];
-}
-
-export const MONTH_CHECK_INS_QUERY: Query<MonthCheckIns, [goalId: string, month: IsoDate]> = {
-  kinds: ['checkIn'],
-  async read({ library }, goalId, month) {
-    return { goalId, month, days: await readMonthCheckIns(library, goalId, month) };
-  },
-  patch({ goalId, month, days }, changeSet) {
-    const changes = groupChangesByGoal(changeSet).get(goalId) ?? [];
-    const changesInMonth = changes.filter(({ day }) => monthStart(day) === month);
-    return { goalId, month, days: applyCheckInChanges(days, changesInMonth) };
-  },
+/** Every check-in of one Goal. */
+export const GOAL_HISTORY_QUERY: Query<GoalHistory, [goalId: string]> = {
+  kinds: ['goal', 'checkIn'],
+  read: ({ library }, id) =>
+    library.read(async (reader) =>
+      readGoalHistory(reader, await requireItem(reader, { kind: 'goal', id })),
+    ),
+  patch: (history, changeSet) => patchHistories([history], changeSet)?.[0],
 };

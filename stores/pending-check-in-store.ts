@@ -1,5 +1,5 @@
-import type { CheckInChange } from '@/domain/goals/check-in-changes';
-import { setCheckIn } from '@/services/goals/check-ins';
+import type { CheckInChange } from '@/domain/goals/history';
+import { saveCheckIn } from '@/services/goals/check-ins';
 
 import { defineStore } from './define-store';
 
@@ -19,7 +19,7 @@ export const pendingCheckInStore = defineStore<PendingCheckIns>((services, set, 
   async submitChange(change) {
     set({ changes: [...get().changes, change] });
     try {
-      await setCheckIn(services, change.goalId, change.day, change.isChecked);
+      await saveCheckIn(services, change.goalId, change.day, { value: change.value });
     } finally {
       set({ changes: get().changes.filter((pending) => pending !== change) });
     }

@@ -2,11 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { CARD_SIZE } from '@/constants/cards';
 import { SIZE, SPACE } from '@/constants/tokens';
+import type { DayStatus } from '@/domain/goals/summary';
 
 import { useCardTheme } from './card-theme';
 
 interface Props {
-  readonly checkIns: readonly boolean[];
+  readonly checkIns: readonly DayStatus[];
 }
 
 export default function CheckInDots({ checkIns }: Props) {
@@ -21,11 +22,25 @@ export default function CheckInDots({ checkIns }: Props) {
   };
   return (
     <View style={[styles.row, { gap: SPACE.sm * scale, marginTop: SPACE.sm * scale }]}>
-      {checkIns.map((isChecked, index) => (
-        <View key={index} style={[dotStyle, isChecked && { backgroundColor: textColor }]} />
-      ))}
+      {checkIns.map((status, index) => {
+        const isLacking = status === 'open' || status === 'partial';
+        const isExcused = !isLacking && status !== 'completed';
+        return (
+          <View
+            key={index}
+            style={[
+              dotStyle,
+              !isLacking && { backgroundColor: textColor },
+              isExcused && styles.excused,
+            ]}
+          />
+        );
+      })}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row' } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  excused: { transform: [{ scale: 0.3 }] },
+});

@@ -7,12 +7,12 @@ import Loaded from '@/components/ui/screen/loaded';
 import Screen from '@/components/ui/screen/screen';
 import SearchButton from '@/components/ui/screen/search-button';
 import TabHeader from '@/components/ui/screen/tab-header';
+import type { GoalHistory } from '@/domain/goals/history';
 import { useRecentDays } from '@/hooks/goals/use-recent-days';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
 import { useDefaultDetail } from '@/hooks/navigation/use-split-pane';
 import { useLanguage } from '@/hooks/use-language';
 import { useAppStore } from '@/hooks/use-services';
-import type { GoalSummary } from '@/services/goals/summaries';
 import { goalListStore } from '@/stores/goal-queries';
 
 import GoalRow from './goal-row';
@@ -27,19 +27,17 @@ export default function GoalList() {
       <TabHeader title={t('screens.goals')}>
         <SearchButton />
       </TabHeader>
-      <Loaded from={goalList}>
-        {(goalSummaries) => <GoalRows goalSummaries={goalSummaries} />}
-      </Loaded>
+      <Loaded from={goalList}>{(histories) => <GoalRows histories={histories} />}</Loaded>
       <AddButton label={t('goals.add')} onPress={() => navigator.navigate('NewGoal')} />
     </Screen>
   );
 }
 
-function GoalRows({ goalSummaries }: { readonly goalSummaries: readonly GoalSummary[] }) {
+function GoalRows({ histories }: { readonly histories: readonly GoalHistory[] }) {
   const { t } = useLanguage();
   const recentDays = useRecentDays();
-  useDefaultDetail(goalSummaries[0]?.goal.id);
-  if (goalSummaries.length === 0) {
+  useDefaultDetail(histories[0]?.goal.id);
+  if (histories.length === 0) {
     return (
       <EmptyState
         icon={KIND_ICONS.goal}
@@ -52,11 +50,11 @@ function GoalRows({ goalSummaries }: { readonly goalSummaries: readonly GoalSumm
   }
   return (
     <>
-      <TodayProgress goalSummaries={goalSummaries} />
+      <TodayProgress histories={histories} />
       <PageList
-        items={goalSummaries}
+        items={histories}
         getKey={({ goal }) => goal.id}
-        renderItem={({ item }) => <GoalRow goalSummary={item} recentDays={recentDays} />}
+        renderItem={({ item }) => <GoalRow history={item} recentDays={recentDays} />}
       />
     </>
   );

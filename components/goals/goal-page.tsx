@@ -1,22 +1,23 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import GoalRingButton from '@/components/ui/goal/goal-ring-button';
 import BigNumber from '@/components/ui/page/big-number';
 import Figures from '@/components/ui/page/figures';
 import Page from '@/components/ui/page/page';
 import PageHeading from '@/components/ui/page/page-heading';
 import Ruled from '@/components/ui/page/ruled';
-import Loaded from '@/components/ui/screen/loaded';
 import Text from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
-import { monthStart, type IsoDate } from '@/domain/calendar/iso-date';
-import type { Goal } from '@/domain/records/kinds';
-import { useGoalHistory } from '@/hooks/goals/use-goal-history';
+import { dayOrdinal, monthStart, type IsoDate } from '@/domain/calendar/iso-date';
+import type { GoalHistory } from '@/domain/goals/history';
+import { computeStreak } from '@/domain/goals/streak';
+import { summarizeGoal } from '@/domain/goals/summary';
+import { useOptimisticHistory } from '@/hooks/goals/use-check-ins';
 import { useIsCompactLayout } from '@/hooks/goals/use-is-compact-layout';
 import { useLanguage } from '@/hooks/use-language';
 import { useToday } from '@/hooks/use-today';
 
-import CheckButton from './check-button';
 import Heatmap from './heatmap';
 
 function StreakHeading({ title, streak }: { readonly title: string; readonly streak: number }) {
@@ -39,52 +40,46 @@ function StreakHeading({ title, streak }: { readonly title: string; readonly str
 }
 
 /** The body of a Goal's detail: streak, totals, today's check button and the heatmap. */
-export default function GoalPage({ goal }: { readonly goal: Goal }) {
+export default function GoalPage({ storedHistory }: { readonly storedHistory: GoalHistory }) {
   const { t, format } = useLanguage();
   const today = useToday();
   const [selectedMonth, setSelectedMonth] = useState<IsoDate>();
   const month = selectedMonth ?? monthStart(today);
-  const history = useGoalHistory(goal.id, month);
+  const history = useOptimisticHistory(storedHistory);
+  const summary = summarizeGoal(history, today);
+  const { goal, streak, isCompleted: isCheckedToday } = summary;
+  const { bestStreak, completedCount: checkInCount } = computeStreak(history, dayOrdinal(today));
   const reminderText = goal.reminderTime ? format.time(goal.reminderTime) : t('goals.reminderOff');
 
   return (
-    <Loaded from={history}>
-      {({ streak, bestStreak, checkInCount, isCheckedToday, checkedDaysInMonth }) => (
-        <Page>
-          <StreakHeading title={goal.title} streak={streak} />
-          <Figures
-            figures={[
-              { value: format.number(bestStreak), caption: t('goals.bestStreak') },
-              {
-                value: format.number(checkInCount),
-                caption: t('goals.checkInCaption', { count: checkInCount }),
-              },
-              { value: reminderText, caption: t('goals.reminder') },
-            ]}
-          />
-          <Ruled>
-            <CheckButton goal={goal} isChecked={isCheckedToday} style={styles.checkButton}>
-              <View style={styles.checkLabel}>
-                <Text variant="label">
-                  {t(isCheckedToday ? 'goals.checkedToday' : 'goals.checkInToday')}
-                </Text>
-                <Text variant="small" tone="muted">
-                  {t(isCheckedToday ? 'goals.undoHint' : 'goals.pastDayHint')}
-                </Text>
-              </View>
-            </CheckButton>
-          </Ruled>
-          <Ruled>
-            <Heatmap
-              goal={goal}
-              month={month}
-              checkedDays={checkedDaysInMonth}
-              onMonthChange={setSelectedMonth}
-            />
-          </Ruled>
-        </Page>
-      )}
-    </Loaded>
+    <Page>
+      <StreakHeading title={goal.title} streak={streak} />
+      <Figures
+        figures={[
+          { value: format.number(bestStreak), caption: t('goals.bestStreak') },
+          {
+            value: format.number(checkInCount),
+            caption: t('goals.checkInCaption', { count: checkInCount }),
+          },
+          { value: reminderText, caption: t('goals.reminder') },
+        ]}
+      />
+      <Ruled>
+        <GoalRingButton summary={summary} style={styles.checkButton}>
+          <View style={styles.checkLabel}>
+            <Text variant="label">
+              {t(isCheckedToday ? 'goals.checkedToday' : 'goals.checkInToday')}
+            </Text>
+            <Text variant="small" tone="muted">
+              {t(isCheckedToday ? 'goals.undoHint' : 'goals.pastDayHint')}
+            </Text>
+          </View>
+        </GoalRingButton>
+      </Ruled>
+      <Ruled>
+        <Heatmap history={history} month={month} onMonthChange={setSelectedMonth} />
+      </Ruled>
+    </Page>
   );
 }
 

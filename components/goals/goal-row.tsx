@@ -1,53 +1,53 @@
 import { StyleSheet, View } from 'react-native';
 
+import { GOAL_RING_SIZE } from '@/components/ui/goal/goal-ring';
+import GoalRingButton from '@/components/ui/goal/goal-ring-button';
 import ItemSwipeRow from '@/components/ui/list/item-swipe-row';
 import BigNumber from '@/components/ui/page/big-number';
 import Page from '@/components/ui/page/page';
 import Text from '@/components/ui/text';
 import { SIZE, SPACE } from '@/constants/tokens';
-import { updateRecentCheckIns } from '@/domain/goals/check-in-changes';
-import { streakOn } from '@/domain/goals/streak';
-import { usePendingCheckIns } from '@/hooks/goals/use-check-ins';
+import type { GoalHistory } from '@/domain/goals/history';
+import { listRecentStatuses, summarizeGoal } from '@/domain/goals/summary';
+import { useOptimisticHistory } from '@/hooks/goals/use-check-ins';
 import { useIsCompactLayout } from '@/hooks/goals/use-is-compact-layout';
 import type { RecentDay } from '@/hooks/goals/use-recent-days';
 import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import { useLanguage } from '@/hooks/use-language';
 import { useToday } from '@/hooks/use-today';
-import type { GoalSummary } from '@/services/goals/summaries';
-import { streakText } from '@/services/language/wording';
+import { formatGoalStatus, formatStreak, getStreakCaption } from '@/services/goals/wording';
 
-import CheckButton, { CHECK_BUTTON_SIZE } from './check-button';
 import RecentDots from './recent-dots';
 
-const CHECK_COLUMN_WIDTH = CHECK_BUTTON_SIZE + SPACE.md;
+const CHECK_COLUMN_WIDTH = GOAL_RING_SIZE + SPACE.md;
 
 interface Props {
-  readonly goalSummary: GoalSummary;
+  readonly history: GoalHistory;
   readonly recentDays: readonly RecentDay[];
 }
 
-export default function GoalRow({ goalSummary, recentDays }: Props) {
-  const { goal } = goalSummary;
+export default function GoalRow({ history: storedHistory, recentDays }: Props) {
+  const history = useOptimisticHistory(storedHistory);
+  const { goal } = history;
   const language = useLanguage();
   const { t, format } = language;
   const today = useToday();
   const isCompact = useIsCompactLayout(goal.title);
   const isTitleAbove = useIsNarrowLayout();
-  const recent = updateRecentCheckIns(goalSummary.recent, usePendingCheckIns(goal.id));
 
-  const streak = streakOn(recent, today);
-  const isChecked = recent.days.includes(today);
-  const checkedCount = recentDays.filter(({ date }) => recent.days.includes(date)).length;
-  const futureStartText =
-    goal.startDate > today
-      ? t('goals.startsOn', { date: format.date(goal.startDate, 'medium') })
-      : null;
+  const summary = summarizeGoal(history, today);
+  const statuses = listRecentStatuses(history, today);
+  const statusText = formatGoalStatus(language, summary);
+  const checkedCount = statuses.filter((status) => status === 'completed').length;
   const label = [
     goal.title,
-    streakText(language, streak),
-    t(isChecked ? 'goals.checkedToday' : 'goals.notCheckedToday'),
-    futureStartText ?? t('goals.recentSummary', { checkedCount }),
-  ].join(', ');
+    formatStreak(language, summary),
+    t(summary.isCompleted ? 'goals.checkedToday' : 'goals.notCheckedToday'),
+    statusText,
+    summary.isStarted && t('goals.recentSummary', { checkedCount }),
+  ]
+    .filter(Boolean)
+    .join(', ');
 
   return (
     <ItemSwipeRow
@@ -56,9 +56,8 @@ export default function GoalRow({ goalSummary, recentDays }: Props) {
       title={goal.title}
       label={label}
       controls={
-        <CheckButton
-          goal={goal}
-          isChecked={isChecked}
+        <GoalRingButton
+          summary={summary}
           style={[styles.checkButton, isTitleAbove ? styles.belowTitle : styles.fullHeight]}
         />
       }
@@ -70,19 +69,21 @@ export default function GoalRow({ goalSummary, recentDays }: Props) {
           </Text>
           {isCompact && (
             <Text variant="label" tone="accent">
-              {streakText(language, streak)}
+              {formatStreak(language, summary)}
             </Text>
           )}
-          {futureStartText ? (
+          {statusText !== '' && (
             <Text variant="small" tone="muted">
-              {futureStartText}
+              {statusText}
             </Text>
-          ) : (
-            <RecentDots recentDays={recentDays} checkedDays={recent.days} />
           )}
+          {summary.isStarted && <RecentDots recentDays={recentDays} statuses={statuses} />}
         </View>
         {!isCompact && (
-          <BigNumber value={format.number(streak)} caption={t('count.streakCaption')} />
+          <BigNumber
+            value={format.number(summary.streak)}
+            caption={getStreakCaption(language, goal)}
+          />
         )}
       </Page>
     </ItemSwipeRow>

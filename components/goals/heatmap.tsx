@@ -1,7 +1,8 @@
 import DayCell from '@/components/ui/calendar/day-cell';
 import MonthView from '@/components/ui/calendar/month-view';
-import { dateParts, type IsoDate } from '@/domain/calendar/iso-date';
-import type { Goal } from '@/domain/records/kinds';
+import { dateParts, dayOrdinal, type IsoDate } from '@/domain/calendar/iso-date';
+import type { GoalHistory } from '@/domain/goals/history';
+import { isCompletedOn } from '@/domain/goals/requirement';
 import { useSubmitCheckIn } from '@/hooks/goals/use-check-ins';
 import { useToday } from '@/hooks/use-today';
 
@@ -20,7 +21,7 @@ function HeatmapCell({ goalId, day, isChecked, isFuture }: CellProps) {
       date={day}
       filled={isChecked}
       disabled={isFuture}
-      onPress={() => submitCheckIn({ goalId, day, isChecked: !isChecked })}
+      onPress={() => submitCheckIn({ goalId, day, value: isChecked ? undefined : 'done' })}
     />
   );
 }
@@ -33,14 +34,14 @@ function listSelectableYears(startDate: IsoDate, today: IsoDate): number[] {
 }
 
 interface Props {
-  readonly goal: Goal;
+  readonly history: GoalHistory;
   readonly month: IsoDate;
-  readonly checkedDays: readonly IsoDate[];
   readonly onMonthChange: (month: IsoDate) => void;
 }
 
 /** One month of check-ins. Any day up to today can be toggled. */
-export default function Heatmap({ goal, month, checkedDays, onMonthChange }: Props) {
+export default function Heatmap({ history, month, onMonthChange }: Props) {
+  const { goal } = history;
   const today = useToday();
   return (
     <MonthView
@@ -51,7 +52,7 @@ export default function Heatmap({ goal, month, checkedDays, onMonthChange }: Pro
         <HeatmapCell
           goalId={goal.id}
           day={day}
-          isChecked={checkedDays.includes(day)}
+          isChecked={isCompletedOn(history, dayOrdinal(day))}
           isFuture={day > today}
         />
       )}

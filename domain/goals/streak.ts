@@ -1,21 +1,47 @@
-import { addDays, type IsoDate } from '@/domain/calendar/iso-date';
+import type { GoalHistory } from './history';
+import { countMissedCheckIns, isCompletedOn } from './requirement';
 
-/** The number of days, ending today, that a Goal's row shows. */
-export const RECENT_DAY_COUNT = 7;
+export const COMPLETION_RATE_DAY_COUNT = 30;
 
-/** As much of a Goal's check-ins as its streak needs, on any day after `from`. */
-export interface RecentCheckIns {
-  readonly from: IsoDate;
-  /** Every checked day from `from` on, those dated after today included. */
-  readonly days: readonly IsoDate[];
-  /** The length of the unbroken run that ends on the day before `from`. */
-  readonly runBefore: number;
+/** For a history with a checkpoint, every field but `streak` covers only the days after it. */
+export interface StreakResult {
+  /** The completed days since the last miss. */
+  readonly streak: number;
+  readonly bestStreak: number;
+  readonly completedCount: number;
+  readonly missedCount: number;
 }
 
-/** Consecutive checked days that end on `today` or the day before. */
-export function streakOn({ from, days, runBefore }: RecentCheckIns, today: IsoDate): number {
-  let day = days.includes(today) ? today : addDays(today, -1);
-  let streak = 0;
-  for (; days.includes(day); day = addDays(day, -1)) streak++;
-  return day < from ? streak + runBefore : streak;
+/** Today is never a miss, and check-ins after today do not count yet. */
+export function computeStreak(history: GoalHistory, todayOrdinal: number): StreakResult {
+  const start = history.checkpoint ?? { ordinal: history.firstOrdinal - 1, streak: 0 };
+  let { streak } = start;
+  let bestStreak = streak;
+  let completedCount = 0;
+  let missedCount = 0;
+  for (let ordinal = start.ordinal + 1; ordinal <= todayOrdinal; ordinal++) {
+    const missedOnPreviousDay = countMissedCheckIns(history, ordinal - 1);
+    if (missedOnPreviousDay > 0) {
+      missedCount += missedOnPreviousDay;
+      streak = 0;
+    }
+    if (isCompletedOn(history, ordinal)) {
+      completedCount++;
+      streak++;
+      if (streak > bestStreak) bestStreak = streak;
+    }
+  }
+  return { streak, bestStreak, completedCount, missedCount };
+}
+
+/** Completed over completed plus missed check-ins in the last 30 days. Null if there are neither. */
+export function computeCompletionRate(history: GoalHistory, todayOrdinal: number): number | null {
+  let completedCount = 0;
+  let missedCount = 0;
+  for (let daysAgo = 0; daysAgo < COMPLETION_RATE_DAY_COUNT; daysAgo++) {
+    if (isCompletedOn(history, todayOrdinal - daysAgo)) completedCount++;
+    if (daysAgo > 0) missedCount += countMissedCheckIns(history, todayOrdinal - daysAgo);
+  }
+  const expectedCount = completedCount + missedCount;
+  return expectedCount === 0 ? null : completedCount / expectedCount;
 }

@@ -1,7 +1,7 @@
 import { dateOfOrdinal, dayOrdinal, LAST_DATE } from '@/domain/calendar/iso-date';
 import { instantAt } from '@/domain/calendar/local-time';
-import { checkInId } from '@/domain/records/ids';
-import type { Goal } from '@/domain/records/kinds';
+import type { GoalHistory } from '@/domain/goals/history';
+import { findNextOpenDay } from '@/domain/goals/requirement';
 
 import {
   compareTimings,
@@ -20,31 +20,33 @@ interface GoalReminders {
   readonly later: readonly GoalReminder[];
 }
 
+/** A Goal reminds on each day that is due and not completed. */
 export function planGoalReminders(
-  goals: readonly Goal[],
-  checkInIds: ReadonlySet<string>,
+  histories: readonly GoalHistory[],
   context: PlanContext,
   limit: number,
 ): GoalReminders {
-  function findReminder(item: Goal, fromOrdinal: number): GoalReminder | null {
+  const historyById = new Map(histories.map((history) => [history.goal.id, history]));
+
+  function findReminder(history: GoalHistory, fromOrdinal: number): GoalReminder | null {
+    const item = history.goal;
     if (item.reminderTime === null) return null;
-    for (let ordinal = fromOrdinal; ordinal <= LAST_ORDINAL; ordinal++) {
-      const checkInDay = dateOfOrdinal(ordinal);
-      if (checkInIds.has(checkInId(item.id, checkInDay))) continue;
-      const dueAt = instantAt(checkInDay, item.reminderTime, context.zone);
-      const timing = resolveTiming(`goal_${item.id}_${checkInDay}`, dueAt, context);
-      if (timing) return { ...timing, kind: 'goal', item, checkInDay, isLast: false };
-    }
-    return null;
+    const ordinal = findNextOpenDay(history, fromOrdinal);
+    if (ordinal === null || ordinal > LAST_ORDINAL) return null;
+    const checkInDay = dateOfOrdinal(ordinal);
+    const dueAt = instantAt(checkInDay, item.reminderTime, context.zone);
+    const timing = resolveTiming(`goal_${item.id}_${checkInDay}`, dueAt, context);
+    if (!timing) return findReminder(history, ordinal + 1);
+    return { ...timing, kind: 'goal', item, checkInDay, isLast: false };
   }
 
   function findSuccessor({ item, checkInDay }: GoalReminder): GoalReminder | null {
-    return findReminder(item, dayOrdinal(checkInDay) + 1);
+    return findReminder(historyById.get(item.id)!, dayOrdinal(checkInDay) + 1);
   }
 
   const firstOrdinal = getFirstPlannedOrdinal(context);
-  const next = goals
-    .map((goal) => findReminder(goal, Math.max(firstOrdinal, dayOrdinal(goal.startDate))))
+  const next = histories
+    .map((history) => findReminder(history, firstOrdinal))
     .filter((reminder) => reminder !== null);
 
   // A k-way merge: `queue` holds each Goal's earliest reminder that is not yet in the result.

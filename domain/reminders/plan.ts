@@ -1,5 +1,6 @@
 import { LIMITS } from '@/constants/limits';
-import type { Day, Goal, Item, Moment } from '@/domain/records/kinds';
+import type { GoalHistory } from '@/domain/goals/history';
+import type { Day, Item, Moment } from '@/domain/records/kinds';
 
 import { planDayReminders } from './day-reminders';
 import { planGoalReminders } from './goal-reminders';
@@ -17,9 +18,8 @@ const GOAL_QUOTA = 30;
 export interface PlanRecords {
   readonly days: readonly Day[];
   readonly moments: readonly Moment[];
-  readonly goals: readonly Goal[];
-  /** Must include every check-in from yesterday onward. */
-  readonly checkInIds: ReadonlySet<string>;
+  /** Each must cover the week or month of yesterday, and every later day. */
+  readonly goalHistories: readonly GoalHistory[];
 }
 
 const isActive = ({ state }: Item) => state === 'active';
@@ -42,13 +42,14 @@ function markLastGoalReminders(plan: readonly Reminder[]): Reminder[] {
 
 /** Returns the reminders that should be pending at `context.now`, in delivery order. */
 export function buildPlan(
-  { days, moments, goals, checkInIds }: PlanRecords,
+  { days, moments, goalHistories }: PlanRecords,
   context: PlanContext,
   limit: number = LIMITS.pendingReminders,
 ): Reminder[] {
   if (!context.settings.notificationsOn) return [];
 
-  const goalReminders = planGoalReminders(goals.filter(isActive), checkInIds, context, limit);
+  const activeHistories = goalHistories.filter(({ goal }) => isActive(goal));
+  const goalReminders = planGoalReminders(activeHistories, context, limit);
   const laterQuota = Math.max(0, GOAL_QUOTA - goalReminders.next.length);
   const nearest = [
     ...planMomentReminders(moments.filter(isActive), context),

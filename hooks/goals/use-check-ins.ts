@@ -1,21 +1,66 @@
 import { useShallow } from 'zustand/react/shallow';
 
+import { localTime } from '@/domain/calendar/local-time';
+import { getValueAfterTap } from '@/domain/goals/check-in-value';
+import { applyCheckInChanges, type GoalHistory } from '@/domain/goals/history';
+import { isLateCheckIn, summarizeGoal, type GoalSummary } from '@/domain/goals/summary';
 import { useAction } from '@/hooks/use-action';
-import { useAppStore } from '@/hooks/use-services';
+import { useAppStore, useServices } from '@/hooks/use-services';
+import { useToday } from '@/hooks/use-today';
+import { moveCheckInToPreviousDay } from '@/services/goals/check-ins';
+import { noticeStore } from '@/stores/notice-store';
 import { pendingCheckInStore, type PendingCheckIn } from '@/stores/pending-check-in-store';
 
-/** The uncommitted changes of one Goal. Changes to other Goals cause no render. */
-export function usePendingCheckIns(goalId: string): readonly PendingCheckIn[] {
-  return useAppStore(
+/** Applies the Goal's uncommitted changes. Changes to other Goals cause no render. */
+export function useOptimisticHistory(history: GoalHistory): GoalHistory {
+  const pendingChanges = useAppStore(
     pendingCheckInStore,
-    useShallow(({ changes }) => changes.filter((change) => change.goalId === goalId)),
+    useShallow(({ changes }) => changes.filter(({ goalId }) => goalId === history.goal.id)),
   );
+  return applyCheckInChanges(history, pendingChanges);
 }
 
-/** Checks or unchecks a day optimistically, and reports a failed write. */
+/** Today's state of a Goal from `goalListStore`, with its uncommitted changes. */
+export function useGoalSummary(history: GoalHistory): GoalSummary {
+  return summarizeGoal(useOptimisticHistory(history), useToday());
+}
+
+/** Sets a day's value optimistically, and reports a failed write. */
 export function useSubmitCheckIn() {
   const runAction = useAction();
-  const submitChange = useAppStore(pendingCheckInStore, (state) => state.submitChange);
   return (change: PendingCheckIn) =>
-    runAction(() => submitChange(change), change.isChecked ? 'check' : 'undo');
+    runAction(
+      (services) => pendingCheckInStore(services).getState().submitChange(change),
+      change.value === undefined ? 'undo' : 'check',
+    );
+}
+
+/** Applies a tap on a Goal's ring. Shortly after midnight, it offers to move it to yesterday. */
+export function useGoalTap() {
+  const services = useServices();
+  const runAction = useAction();
+  const submitCheckIn = useSubmitCheckIn();
+
+  function offerPreviousDay({ goal, day }: GoalSummary) {
+    const { t } = services.language();
+    const moveCheckIn = () => moveCheckInToPreviousDay(services, goal.id, day);
+    noticeStore(services)
+      .getState()
+      .show({
+        message: t('goals.missedYesterday'),
+        action: {
+          label: t('goals.countForYesterday'),
+          onPress: () => runAction(moveCheckIn, 'check'),
+        },
+      });
+  }
+
+  return async function tapGoal(summary: GoalSummary): Promise<void> {
+    const { goal, day, schedule } = summary;
+    const { time } = services;
+    const value = getValueAfterTap(summary.value, schedule);
+    const isSaved = await submitCheckIn({ goalId: goal.id, day, value });
+    if (!isSaved || value === undefined) return;
+    if (isLateCheckIn(summary, localTime(time.now(), time.zone).time)) offerPreviousDay(summary);
+  };
 }

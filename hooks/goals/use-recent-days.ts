@@ -1,5 +1,5 @@
 import { addDays, type IsoDate } from '@/domain/calendar/iso-date';
-import { RECENT_DAY_COUNT } from '@/domain/goals/streak';
+import { RECENT_DAY_COUNT } from '@/domain/goals/history';
 import { useLanguage } from '@/hooks/use-language';
 import { useToday } from '@/hooks/use-today';
 

@@ -1,13 +1,14 @@
-import { addDays, dateParts, type IsoDate } from '@/domain/calendar/iso-date';
+import { dateParts, dayOrdinal, type IsoDate } from '@/domain/calendar/iso-date';
 import { localTime, type Zone } from '@/domain/calendar/local-time';
 import { countDay } from '@/domain/days/count';
-import { RECENT_DAY_COUNT, streakOn } from '@/domain/goals/streak';
+import { computeStreak } from '@/domain/goals/streak';
+import { listRecentStatuses, type DayStatus } from '@/domain/goals/summary';
 import { countMoment } from '@/domain/moments/countdown';
 import type { Day, Entry, Goal, ItemKind, KindedItem, Moment } from '@/domain/records/kinds';
 import type { Core } from '@/services/core';
 import { describeDay } from '@/services/days/wording';
-import { readGoalTotals } from '@/services/goals/history';
-import { readRecentCheckIns } from '@/services/goals/summaries';
+import { readGoalHistory } from '@/services/goals/history';
+import { getStreakCaption } from '@/services/goals/wording';
 import type { Language } from '@/services/language';
 import { countdownText, countParts } from '@/services/language/wording';
 import { formatAbsoluteTarget } from '@/services/moments/format';
@@ -24,8 +25,8 @@ export interface CardContent {
   readonly text?: string;
   /** A Goal's symbol key. */
   readonly icon?: string;
-  /** Whether a Goal was checked on each of the last seven days, oldest first. */
-  readonly recentCheckIns?: readonly boolean[];
+  /** A Goal's status on each of the last seven days, oldest first. */
+  readonly recentCheckIns?: readonly DayStatus[];
 }
 
 function buildDayContent(language: Language, day: Day, today: IsoDate): CardContent {
@@ -65,20 +66,18 @@ function buildEntryContent({ format }: Language, entry: Entry): CardContent {
 }
 
 async function readGoalContent(core: Core, goal: Goal): Promise<CardContent> {
-  const { t, format } = core.language();
+  const language = core.language();
   const today = core.time.today();
-  const recent = (await readRecentCheckIns(core.library, [goal.id], today))[0]!;
-  const { bestStreak, checkInCount } = await readGoalTotals(core.library, goal.id, today);
+  const history = await readGoalHistory(core.library, goal);
+  const { streak, bestStreak, completedCount } = computeStreak(history, dayOrdinal(today));
   return {
     kind: 'goal',
     title: goal.title,
-    value: format.number(streakOn(recent, today)),
-    caption: t('count.streakCaption'),
-    subtitle: t('studio.goalTotals', { bestStreak, count: checkInCount }),
+    value: language.format.number(streak),
+    caption: getStreakCaption(language, goal),
+    subtitle: language.t('studio.goalTotals', { bestStreak, count: completedCount }),
     icon: goal.icon,
-    recentCheckIns: Array.from({ length: RECENT_DAY_COUNT }, (_, dayOffset) =>
-      recent.days.includes(addDays(recent.from, dayOffset)),
-    ),
+    recentCheckIns: listRecentStatuses(history, today),
   };
 }
 

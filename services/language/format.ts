@@ -24,6 +24,7 @@ const DATE_STYLES = {
   month: { month: 'long' },
   shortMonth: { month: 'short' },
   weekday: { weekday: 'long' },
+  shortWeekday: { weekday: 'short' },
   weekdayInitial: { weekday: 'narrow' },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;
 

@@ -21,10 +21,6 @@ export function countdownText({ t }: Language, { days, clock }: Countdown): stri
   return days > 0 ? t('count.daysAndClock', { days, clock }) : clock;
 }
 
-export function streakText({ t }: Language, streak: number): string {
-  return t('count.streak', { count: streak });
-}
-
 /** An entry has no title, so it goes by its first line, or by its date. */
 export function itemTitle({ format }: Language, { kind, item }: KindedItem): string {
   if (kind !== 'entry') return item.title;

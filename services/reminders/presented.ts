@@ -1,8 +1,9 @@
-import type { IsoDate } from '@/domain/calendar/iso-date';
-import { checkInId } from '@/domain/records/ids';
+import { dayOrdinal, type IsoDate } from '@/domain/calendar/iso-date';
+import { isOpenOn } from '@/domain/goals/requirement';
 import type { ItemRef } from '@/domain/records/kinds';
 import type { Core } from '@/services/core';
 import { setCheckIn } from '@/services/goals/check-ins';
+import { readDueHistories } from '@/services/goals/history';
 import type { NotificationPayload, NotificationResponse } from '@/services/ports/notifier';
 
 import { CHECK_IN_ACTION_ID } from './content';
@@ -11,13 +12,21 @@ async function isItemActive({ library }: Core, { kind, id }: ItemRef): Promise<b
   return (await library.get(kind, id))?.state === 'active';
 }
 
+function isGoalOpen({ library }: Core, goalId: string, day: IsoDate): Promise<boolean> {
+  return library.read(async (reader) => {
+    const goal = await reader.get('goal', goalId);
+    const histories = await readDueHistories(reader, goal ? [goal] : [], day);
+    return histories.some((history) => isOpenOn(history, dayOrdinal(day)));
+  });
+}
+
 async function isObsolete(core: Core, { item, checkInDay }: NotificationPayload): Promise<boolean> {
   if (!(await isItemActive(core, item))) return true;
   if (!checkInDay) return false;
-  return (await core.library.get('checkIn', checkInId(item.id, checkInDay))) !== undefined;
+  return !(await isGoalOpen(core, item.id, checkInDay));
 }
 
-/** Clears completed Goals and archived or deleted items from the notification centre. */
+/** Clears archived or deleted items, and Goals that need no check-in, from the notification centre. */
 export async function dismissObsoleteNotifications(core: Core): Promise<void> {
   const { notifier } = core.ports;
   for (const { id, options } of await notifier.getPresented()) {

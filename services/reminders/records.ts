@@ -1,18 +1,8 @@
-import { addDays, type IsoDate } from '@/domain/calendar/iso-date';
+import { addDays } from '@/domain/calendar/iso-date';
 import { instantAt, isoInstant } from '@/domain/calendar/local-time';
 import type { PlanRecords } from '@/domain/reminders/plan';
 import type { Core } from '@/services/core';
-import { readActiveGoals } from '@/services/goals/summaries';
-import type { Reader } from '@/services/library/reader';
-
-async function readCheckInIds(reader: Reader, fromDate: IsoDate): Promise<Set<string>> {
-  // The goalId condition lets SQLite use the (goalId, day) index instead of a table scan.
-  const rows = await reader.all<{ id: string }>(
-    'SELECT id FROM check_ins WHERE goalId IN (SELECT id FROM goals) AND day >= ?',
-    [fromDate],
-  );
-  return new Set(rows.map(({ id }) => id));
-}
+import { readDueHistories } from '@/services/goals/history';
 
 /** Reads only the records that can affect the plan. */
 export function readPlanRecords({ library, time }: Core): Promise<PlanRecords> {
@@ -29,7 +19,13 @@ export function readPlanRecords({ library, time }: Core): Promise<PlanRecords> {
       "WHERE state = 'active' AND targetAt >= ? ORDER BY targetAt, id",
       [earliestTarget],
     ),
-    goals: await readActiveGoals(reader),
-    checkInIds: await readCheckInIds(reader, yesterday),
+    goalHistories: await readDueHistories(
+      reader,
+      await reader.select(
+        'goal',
+        "WHERE state = 'active' AND reminderTime IS NOT NULL ORDER BY sortIndex, id",
+      ),
+      yesterday,
+    ),
   }));
 }

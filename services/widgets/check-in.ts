@@ -1,8 +1,9 @@
 import { SECOND_MS } from '@/constants/time';
 import type { IsoDate } from '@/domain/calendar/iso-date';
+import { getScheduleOn } from '@/domain/goals/schedule';
 import { WIDGET_NAMES, type WidgetName } from '@/domain/widgets/feed';
 import type { Services } from '@/services';
-import { setCheckIn } from '@/services/goals/check-ins';
+import { applyGoalTap, setCheckIn } from '@/services/goals/check-ins';
 
 export const CHECK_IN_ACTION = 'CHECK_IN';
 
@@ -54,7 +55,9 @@ export async function applyWidgetCheckIn(
     await services.open();
     const goal = await library.get('goal', goalId);
     if (goal?.state === 'active' && day === time.today()) {
-      await setCheckIn(services, goalId, day, isChecked);
+      const hasTarget = getScheduleOn(goal, day).target !== undefined;
+      if (hasTarget) await applyGoalTap(services, goalId, day);
+      else await setCheckIn(services, goalId, day, isChecked);
     }
   } catch (error) {
     events.emit('problem', { title: 'errors.actionFailed', error });

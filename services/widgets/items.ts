@@ -1,14 +1,14 @@
 import { daysBetween, type IsoDate } from '@/domain/calendar/iso-date';
 import { localTime, omitSeconds, type Zone } from '@/domain/calendar/local-time';
 import { countDay } from '@/domain/days/count';
-import { streakOn } from '@/domain/goals/streak';
+import type { GoalSummary } from '@/domain/goals/summary';
 import { countMoment } from '@/domain/moments/countdown';
 import type { MomentSummary } from '@/domain/moments/list-order';
 import type { DayTarget } from '@/domain/widgets/day-ranking';
 import type { WidgetItem } from '@/domain/widgets/feed';
-import type { GoalSummary } from '@/services/goals/summaries';
+import { formatAmount, formatStreak, getStreakCaption } from '@/services/goals/wording';
 import type { Language } from '@/services/language';
-import { countParts, countText, streakText } from '@/services/language/wording';
+import { countParts, countText } from '@/services/language/wording';
 import { formatRelativeDate } from '@/services/moments/format';
 
 export interface EntryContext {
@@ -69,17 +69,16 @@ export function buildMomentItem(moment: MomentSummary, context: EntryContext): W
   };
 }
 
-export function buildGoalItem({ goal, recent }: GoalSummary, context: EntryContext): WidgetItem {
-  const { language, today } = context;
-  const streak = streakOn(recent, today);
+export function buildGoalItem(summary: GoalSummary, { language }: EntryContext): WidgetItem {
+  const { goal } = summary;
   return {
     id: goal.id,
     kind: 'goal',
     title: goal.title,
-    targetISO: today,
-    valueText: streakText(language, streak),
-    figure: language.format.number(streak),
-    caption: language.t('count.streakCaption'),
-    isChecked: recent.days.includes(today),
+    targetISO: summary.day,
+    valueText: formatAmount(language, summary) ?? formatStreak(language, summary),
+    figure: language.format.number(summary.streak),
+    caption: getStreakCaption(language, goal),
+    isChecked: summary.isCompleted,
   };
 }

@@ -1,7 +1,8 @@
 import { instantAt, isoInstant } from '@/domain/calendar/local-time';
+import { countDueGoals, summarizeGoal, type GoalSummary } from '@/domain/goals/summary';
 import { orderMoments, type MomentSummary } from '@/domain/moments/list-order';
 import type { WidgetList, WidgetName } from '@/domain/widgets/feed';
-import type { GoalSummary } from '@/services/goals/summaries';
+import { formatAmount } from '@/services/goals/wording';
 
 import { buildDayItem, buildGoalItem, buildMomentItem, type EntryContext } from './items';
 import type { FeedRecords } from './records';
@@ -9,7 +10,7 @@ import type { FeedRecords } from './records';
 /** The overview has no item selection, so it needs only the rows of the tallest widget. */
 const OVERVIEW_ITEM_LIMIT = 12;
 
-/** Goals are due every day, so any beyond this count go last instead of displacing every Day. */
+/** Goals can be due every day, so any beyond this count go last instead of displacing every Day. */
 const OVERVIEW_LEADING_GOAL_COUNT = 2;
 
 export interface ListContext extends EntryContext {
@@ -26,8 +27,12 @@ function filterUpcomingMoments(moments: readonly MomentSummary[], { now }: Entry
   return moments.filter(({ targetAt }) => targetAt > cutoff);
 }
 
-function isGoalDue({ goal, recent }: GoalSummary, { today }: EntryContext): boolean {
-  return goal.startDate <= today && !recent.days.includes(today);
+function summarizeGoals({ goalHistories }: FeedRecords, { today }: EntryContext): GoalSummary[] {
+  return goalHistories.map((history) => summarizeGoal(history, today));
+}
+
+function isGoalOpen({ isDue, isCompleted }: GoalSummary): boolean {
+  return isDue && !isCompleted;
 }
 
 function buildDayList({ rankDays }: FeedRecords, context: ListContext): WidgetList {
@@ -52,18 +57,18 @@ function buildMomentList({ moments }: FeedRecords, context: ListContext): Widget
   };
 }
 
-/** Goals that are due come first, so that a short list can reach each of them. */
-function buildGoalList({ goalSummaries }: FeedRecords, context: ListContext): WidgetList {
-  const dueGoals = goalSummaries.filter((goalSummary) => isGoalDue(goalSummary, context));
-  const otherGoals = goalSummaries.filter((goalSummary) => !isGoalDue(goalSummary, context));
-  const goalCount = goalSummaries.filter(({ goal }) => goal.startDate <= context.today).length;
-  const checkedCount = goalCount - dueGoals.length;
+/** Open Goals come first, so that a short list can reach each of them, and those not due last. */
+function buildGoalList(records: FeedRecords, context: ListContext): WidgetList {
+  const summaries = summarizeGoals(records, context);
+  const completedGoals = summaries.filter(({ isDue, isCompleted }) => isDue && isCompleted);
+  const restingGoals = summaries.filter(({ isDue }) => !isDue);
+  const { checkedCount, goalCount } = countDueGoals(summaries);
   const { t } = context.language;
   return {
     subtitle: goalCount > 0 ? t('goals.todayProgress', { checkedCount, goalCount }) : '',
     progress: goalCount > 0 ? checkedCount / goalCount : 0,
-    totalCount: goalSummaries.length,
-    items: [...dueGoals, ...otherGoals]
+    totalCount: summaries.length,
+    items: [...summaries.filter(isGoalOpen), ...completedGoals, ...restingGoals]
       .filter(({ goal }, index) => context.isIncluded(goal.id, index))
       .map((goalSummary) => buildGoalItem(goalSummary, context)),
   };
@@ -74,7 +79,7 @@ function buildOverviewList(records: FeedRecords, context: ListContext): WidgetLi
   const { language, today, zone } = context;
   const days = records.rankDays(today).filter(({ isPast }) => !isPast);
   const moments = filterUpcomingMoments(records.moments, context);
-  const goals = records.goalSummaries.filter((goalSummary) => isGoalDue(goalSummary, context));
+  const goals = summarizeGoals(records, context).filter(isGoalOpen);
   // Pinned Days rank first whatever their date, so the nearest Days may follow all of them.
   const pinnedCount = days.filter(({ day }) => day.pinned).length;
   const endOfToday = instantAt(today, '23:59:59', zone);
@@ -90,7 +95,10 @@ function buildOverviewList(records: FeedRecords, context: ListContext): WidgetLi
     })),
     ...goals.slice(0, OVERVIEW_ITEM_LIMIT).map((goalSummary, index) => ({
       dueAt: index < OVERVIEW_LEADING_GOAL_COUNT ? endOfToday : Number.MAX_SAFE_INTEGER,
-      buildItem: () => ({ ...buildGoalItem(goalSummary, context), valueText: toDoText }),
+      buildItem: () => ({
+        ...buildGoalItem(goalSummary, context),
+        valueText: formatAmount(language, goalSummary) ?? toDoText,
+      }),
     })),
   ];
   return {

@@ -1,10 +1,11 @@
+import type { GoalHistory } from '@/domain/goals/history';
 import type { MomentSummary } from '@/domain/moments/list-order';
 import type { Kind } from '@/domain/records/kinds';
 import { createDayRanker, type DayRanker } from '@/domain/widgets/day-ranking';
 import type { WidgetName } from '@/domain/widgets/feed';
 import type { Core } from '@/services/core';
 import { readSortedDays } from '@/services/days/list';
-import { readActiveGoals, readGoalSummaries, type GoalSummary } from '@/services/goals/summaries';
+import { readActiveHistories } from '@/services/goals/summaries';
 import { readMomentSummaries } from '@/services/moments/list';
 
 /** The record kinds that each widget reads. A change to any other kind does not rebuild it. */
@@ -19,7 +20,7 @@ export interface FeedRecords {
   readonly rankDays: DayRanker;
   /** Sorted by `targetAt`. */
   readonly moments: readonly MomentSummary[];
-  readonly goalSummaries: readonly GoalSummary[];
+  readonly goalHistories: readonly GoalHistory[];
 }
 
 /** Reads the active items of the kinds that `name` shows. */
@@ -33,9 +34,7 @@ export function readFeedRecords({ library, time }: Core, name: WidgetName): Prom
     return {
       rankDays: createDayRanker(dayEntries.map(({ day }) => day)),
       moments: kinds.includes('moment') ? await readMomentSummaries(reader) : [],
-      goalSummaries: kinds.includes('goal')
-        ? await readGoalSummaries(reader, await readActiveGoals(reader), today)
-        : [],
+      goalHistories: kinds.includes('goal') ? await readActiveHistories(reader, today) : [],
     };
   });
 }

@@ -55,6 +55,14 @@ test('a Goal shows its streak, totals and last seven days', async () => {
   expect(content).toMatchObject({
     value: '2',
     subtitle: 'Best streak 3 · 5 check-ins',
-    recentCheckIns: [true, true, true, false, true, true, false],
+    recentCheckIns: [
+      'completed',
+      'completed',
+      'completed',
+      'open',
+      'completed',
+      'completed',
+      'open',
+    ],
   });
 });

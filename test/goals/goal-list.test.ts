@@ -1,4 +1,4 @@
-import { streakOn } from '@/domain/goals/streak';
+import { summarizeGoal } from '@/domain/goals/summary';
 import { getGoalDefaults } from '@/domain/records/defaults';
 import { setCheckIn } from '@/services/goals/check-ins';
 import { saveGoal } from '@/services/goals/save';
@@ -31,7 +31,7 @@ test('the list excludes archived and trashed Goals', async () => {
   expect(await readTitles(phone)).toEqual(['Read']);
 });
 
-test("a check-in replaces only its own Goal's summary", async () => {
+test("a check-in replaces only its own Goal's history", async () => {
   const phone = await createPhoneWithGoal();
   await phone.seed({ goals: [{ title: 'Run' }] });
   const before = await readGoalList(phone);
@@ -39,7 +39,7 @@ test("a check-in replaces only its own Goal's summary", async () => {
   await setCheckIn(phone, GOAL_ID, TODAY, true);
 
   const after = await readGoalList(phone);
-  expect(after[0].recent.days).toEqual([TODAY]);
+  expect(summarizeGoal(after[0], TODAY).isCompleted).toBe(true);
   expect(after[1]).toBe(before[1]);
 });
 
@@ -49,14 +49,14 @@ test('unchecking a day before the last seven shortens the listed streak', async 
 
   await setCheckIn(phone, GOAL_ID, '2026-12-28', false);
 
-  const [{ recent }] = await readGoalList(phone);
-  expect(streakOn(recent, TODAY)).toBe(10);
+  const [history] = await readGoalList(phone);
+  expect(summarizeGoal(history, TODAY).streak).toBe(10);
 });
 
 test('a change is pending from its submission until its write commits', async () => {
   const store = pendingCheckInStore(await createPhoneWithGoal());
-  const check = { goalId: GOAL_ID, day: TODAY, isChecked: true };
-  const uncheck = { ...check, isChecked: false };
+  const check = { goalId: GOAL_ID, day: TODAY, value: 'done' };
+  const uncheck = { ...check, value: undefined };
   const states = [];
   store.subscribe(({ changes }) => states.push(changes));
 

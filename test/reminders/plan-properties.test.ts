@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
 import { DAY_MS } from '@/constants/time';
-import { addDays } from '@/domain/calendar/iso-date';
+import { addDays, dayOrdinal } from '@/domain/calendar/iso-date';
 import { isoInstant, localTime } from '@/domain/calendar/local-time';
-import { DEFAULT_DAY } from '@/domain/records/defaults';
-import { checkInId } from '@/domain/records/ids';
+import { createHistory } from '@/domain/goals/history';
+import { DEFAULT_DAY, getGoalDefaults } from '@/domain/records/defaults';
 import { buildPlan } from '@/domain/reminders/plan';
 import { anyInstant, anyZoneName, zoneNamed } from '@/test/support/arbitraries';
 
@@ -63,10 +63,10 @@ const anyScenario = fc
         id: `moment${index}`,
         targetAt: isoInstant(now + moment.msAhead),
       })),
-      goals: goals.map((goal, index) => ({ ...goal, id: `goal${index}`, startDate: '1990-01-01' })),
-      checkInIds: new Set(
-        goals.flatMap(({ checkedOffsets }, index) =>
-          checkedOffsets.map((offset) => checkInId(`goal${index}`, addDays(today, offset))),
+      goalHistories: goals.map((goal, index) =>
+        createHistory(
+          { ...getGoalDefaults('1990-01-01'), ...goal, id: `goal${index}` },
+          new Map(goal.checkedOffsets.map((offset) => [dayOrdinal(today) + offset, 'done'])),
         ),
       ),
     };
@@ -106,9 +106,10 @@ test('no reminder fires inside Do Not Disturb', () => {
 
 test('no reminder is for a completed Goal day', () => {
   assertProperty(({ plan, records }) => {
-    expect(
-      plan.filter(({ item, checkInDay }) => records.checkInIds.has(checkInId(item.id, checkInDay))),
-    ).toEqual([]);
+    for (const { goal, values } of records.goalHistories) {
+      const days = plan.filter(({ item }) => item === goal).map(({ checkInDay }) => checkInDay);
+      expect(days.filter((day) => values.has(dayOrdinal(day)))).toEqual([]);
+    }
   });
 });
 
@@ -120,7 +121,7 @@ test('no reminder is for an archived or trashed item', () => {
 
 test('an active Goal with a reminder time fills all spare slots', () => {
   assertProperty(({ plan, records }) => {
-    fc.pre(records.goals.some(({ state, reminderTime }) => state === 'active' && reminderTime));
+    fc.pre(records.goalHistories.some(({ goal }) => goal.state === 'active' && goal.reminderTime));
     expect(plan).toHaveLength(60);
   });
 });

@@ -5,12 +5,13 @@ import { ACCENTS } from '@/constants/tokens';
 import { addDays } from '@/domain/calendar/iso-date';
 import { instantAt, isoInstant } from '@/domain/calendar/local-time';
 import { countDay } from '@/domain/days/count';
-import { streakOn } from '@/domain/goals/streak';
+import { summarizeGoal } from '@/domain/goals/summary';
 import { readSortedDays } from '@/services/days/list';
 import { setCheckIn } from '@/services/goals/check-ins';
-import { readRecentCheckIns } from '@/services/goals/summaries';
+import { readActiveHistories } from '@/services/goals/summaries';
+import { formatStreak } from '@/services/goals/wording';
 import { moveItem } from '@/services/items/move';
-import { countText, streakText } from '@/services/language/wording';
+import { countText } from '@/services/language/wording';
 import { anyInstant, anyZoneName } from '@/test/support/arbitraries';
 import { createSeededPhone } from '@/test/support/phone';
 import { addLunarFields } from '@/test/support/records';
@@ -97,12 +98,12 @@ describe('with the app closed', () => {
 
     async function readListTexts({ library, language }, today) {
       const { entries } = await readSortedDays(library, { sort: 'soonest', today });
-      const [recent] = await readRecentCheckIns(library, ['read'], today);
+      const [history] = await readActiveHistories(library, today);
       return [
         ...entries
           .slice(0, 20)
           .map(({ day }) => [day.id, countText(language(), countDay(day, today))]),
-        ['read', streakText(language(), streakOn(recent, today))],
+        ['read', formatStreak(language(), summarizeGoal(history, today))],
       ];
     }
 
