@@ -1,4 +1,5 @@
 import type { IsoDate } from '@/domain/calendar/iso-date';
+import { countArchivedEntries } from '@/services/timeline/delete-timeline';
 import { readDrafts, type EntryDraft } from '@/services/timeline/drafts';
 import type { EditTarget } from '@/services/timeline/edit-session';
 import { createNewEntryTarget, type NewEntryParams } from '@/services/timeline/entries';
@@ -29,6 +30,11 @@ export const TARGET_QUERY: Query<EditTarget, [NewEntryParams]> = {
 export const ON_THIS_DAY_QUERY: Query<EntryPreview[], [IsoDate]> = {
   kinds: ['entry'],
   read: listEntriesOnThisDay,
+};
+
+export const ARCHIVED_COUNT_QUERY: Query<number, [string]> = {
+  kinds: ['entry'],
+  read: countArchivedEntries,
 };
 
 export const YEARS_QUERY: Query<number[], [string]> = { kinds: ['entry'], read: listEntryYears };

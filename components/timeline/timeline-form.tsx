@@ -7,14 +7,21 @@ import FieldError from '@/components/ui/form/field-error';
 import FormTitle from '@/components/ui/form/form-title';
 import IconChoices from '@/components/ui/form/icon-choices';
 import Text from '@/components/ui/text';
+import { LIMITS } from '@/constants/limits';
+import * as fieldRules from '@/domain/records/fields';
 import { SCHEMAS } from '@/domain/records/schemas';
 import { useOwnership } from '@/hooks/pack/use-ownership';
 import { useEditorForm } from '@/hooks/use-editor-form';
 import { useLanguage } from '@/hooks/use-language';
 import { describeError } from '@/services/errors';
-import type { TimelineFields } from '@/services/timeline/timelines';
+import { isSameTimelineName, type TimelineFields } from '@/services/timeline/timelines';
 
-const FORM_SCHEMA = SCHEMAS.timeline.pick(['name', 'icon']);
+function buildFormSchema(takenNames: readonly string[]) {
+  const isNameFree = (name: string) => !takenNames.some((taken) => isSameTimelineName(taken, name));
+  return SCHEMAS.timeline.pick(['icon']).shape({
+    name: fieldRules.title(LIMITS.timelineName).test('nameTaken', 'nameTaken', isNameFree),
+  });
+}
 
 const ICONS = [
   'airplane',
@@ -36,17 +43,19 @@ const ICONS = [
 
 interface Props {
   readonly initialFields?: TimelineFields;
+  readonly takenNames: readonly string[];
   /** A rejection is shown in the form. */
   readonly onSubmit: (fields: TimelineFields) => Promise<void>;
   readonly onCancel: () => void;
   readonly onDirtyChange: (isDirty: boolean) => void;
 }
 
-export default function TimelineForm({ initialFields, onSubmit, onCancel, onDirtyChange }: Props) {
+export default function TimelineForm(props: Props) {
+  const { initialFields, takenNames, onSubmit, onCancel, onDirtyChange } = props;
   const { t } = useLanguage();
   const ownership = useOwnership().data;
   const [failureMessage, setFailureMessage] = useState<string>();
-  const { form, submit, unsaved } = useEditorForm(FORM_SCHEMA, {
+  const { form, submit, unsaved } = useEditorForm(buildFormSchema(takenNames), {
     name: initialFields?.name ?? '',
     icon: initialFields?.icon ?? ICONS[0],
   });

@@ -4,16 +4,14 @@ import Button from '@/components/ui/button';
 import Dialog from '@/components/ui/dialog/dialog';
 import Row from '@/components/ui/list/row';
 import Lines from '@/components/ui/page/lines';
-import { useAction } from '@/hooks/use-action';
+import Text from '@/components/ui/text';
+import { useDeleteTimeline } from '@/hooks/timeline/use-delete-timeline';
 import { useLanguage } from '@/hooks/use-language';
-import { useNotice } from '@/hooks/use-notice';
+import { useQuery } from '@/hooks/use-query';
 import { useRetainedState } from '@/hooks/use-retained-state';
-import { playCue } from '@/services/feedback';
-import {
-  deleteTimeline,
-  getTimelineName,
-  type EntryDisposition,
-} from '@/services/timeline/timelines';
+import type { EntryDisposition } from '@/services/timeline/delete-timeline';
+import { getTimelineName } from '@/services/timeline/timelines';
+import { ARCHIVED_COUNT_QUERY } from '@/stores/timeline-queries';
 import type { TimelineInfo } from '@/stores/timelines-store';
 
 import TimelineDialog from './timeline-dialog';
@@ -28,20 +26,15 @@ interface Props {
 export default function TimelineMenu({ timeline, onClose, onDeleted }: Props) {
   const language = useLanguage();
   const { t } = language;
-  const runAction = useAction();
-  const showNotice = useNotice();
+  const deleteTimeline = useDeleteTimeline(timeline, onDeleted);
+  const archivedCount = useQuery(ARCHIVED_COUNT_QUERY, timeline.id).data ?? 0;
   const [step, setStep] = useRetainedState<'menu' | 'edit' | 'delete'>('menuStep', 'menu');
   const [isDeleting, setDeleting] = useState(false);
   const name = getTimelineName(language, timeline);
 
   async function confirmDelete(disposition: EntryDisposition) {
     setDeleting(true);
-    await runAction(async (services) => {
-      if (!(await deleteTimeline(services, timeline.id, disposition))) return;
-      playCue(services, 'remove');
-      showNotice({ message: t(`timeline.deleted.${disposition}`) });
-      onDeleted?.();
-    });
+    await deleteTimeline(disposition);
     onClose();
   }
 
@@ -52,6 +45,9 @@ export default function TimelineMenu({ timeline, onClose, onDeleted }: Props) {
       title={step === 'menu' ? name : t('timeline.deleteTitle', { name })}
       onDismiss={onClose}
     >
+      {step === 'delete' && archivedCount > 0 && (
+        <Text tone="muted">{t('timeline.deleteArchived', { count: archivedCount })}</Text>
+      )}
       {step === 'menu' ? (
         <Lines key="menu">
           <Row

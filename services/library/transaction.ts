@@ -1,7 +1,15 @@
+import { isoInstant } from '@/domain/calendar/local-time';
 import { chunks } from '@/domain/chunks';
 import { groupBy } from '@/domain/group-by';
 import type { VersionVector } from '@/domain/records/history';
-import { isItemKind, type Kind, type RecordOf, type Unstamped } from '@/domain/records/kinds';
+import { placementAfter, type Move } from '@/domain/records/items';
+import {
+  isItemKind,
+  type ItemKind,
+  type Kind,
+  type RecordOf,
+  type Unstamped,
+} from '@/domain/records/kinds';
 import { SCHEMAS } from '@/domain/records/schemas';
 import {
   createTombstone,
@@ -34,6 +42,8 @@ export interface Transaction extends Reader, RowWriter {
   /** Stamps, checks, stores and queues for sync. */
   save<K extends Kind>(kind: K, record: Unstamped<K>): Promise<void>;
   saveAll<K extends Kind>(kind: K, records: readonly Unstamped<K>[]): Promise<void>;
+  /** Like `saveAll`, but changes only the placement, so it skips validation. Ignores absent ids. */
+  moveItems(kind: ItemKind, ids: readonly string[], move: Move): Promise<void>;
   /** Deletes for good, leaving tombstones. Ids that are not here are passed over. */
   erase(kind: Kind, ids: readonly string[]): Promise<void>;
   setMeta(key: string, value: string | null): Promise<void>;
@@ -109,6 +119,21 @@ export function createTransaction(
     saveAll,
     run: sql.run,
     save: (kind, record) => saveAll(kind, [record]),
+    async moveItems(kind, ids, move) {
+      await assertWritable(kind, ids);
+      const now = isoInstant(author.now);
+      const movedItems: RecordOf<ItemKind>[] = [];
+      for (const item of (await reader.getMany(kind, ids)).values()) {
+        const moved = stampEditedRecord<ItemKind>(
+          { ...item, ...placementAfter(item, move, now) },
+          item,
+          author,
+        );
+        await permit(kind, item, moved);
+        movedItems.push(moved);
+      }
+      await rows.writeRecords(kind, movedItems, { enqueueUpload: true });
+    },
     async drop(kind, ids) {
       // Other kinds are dropped only once nothing refers to them.
       if (isItemKind(kind)) {

@@ -1,6 +1,11 @@
 import { objectOf, parseStoredValue, text } from '@/domain/stored-value';
 import type { Core } from '@/services/core';
-import { insertTimeline, type TimelineFields } from '@/services/timeline/timelines';
+import {
+  insertTimeline,
+  isSameTimelineName,
+  listTimelines,
+  type TimelineFields,
+} from '@/services/timeline/timelines';
 
 // Persisted, since a pending purchase can complete after the app has been closed.
 const META_KEY = 'requestedTimeline';
@@ -15,7 +20,11 @@ export function createRequestedTimeline({ library, ports }: Core): Promise<void>
     const request = await tx.meta(META_KEY);
     if (request === null) return;
     const fields = parseStoredValue(request, objectOf({ name: text(), icon: text() }));
-    if (fields) await insertTimeline(tx, ports.device.randomId(), fields);
+    const timelines = await listTimelines(tx);
+    // A timeline of this name can sync in while the purchase is pending.
+    if (fields && !timelines.some(({ name }) => isSameTimelineName(name, fields.name))) {
+      await insertTimeline(tx, ports.device.randomId(), fields);
+    }
     await tx.setMeta(META_KEY, null);
   });
 }

@@ -3,7 +3,10 @@ import { PACK_PRODUCT_ID } from './support';
 
 const seed = {
   timelines: [{ id: 'travel', name: 'Travel' }],
-  entries: [{ timelineId: 'travel', date: '2026-04-01', text: 'Kyoto' }],
+  entries: [
+    { timelineId: 'travel', date: '2026-04-01', text: 'Kyoto' },
+    { timelineId: 'travel', date: '2026-04-02', text: 'Secret', state: 'archived' },
+  ],
 };
 
 async function launchWithPack() {
@@ -27,6 +30,31 @@ test('a timeline is renamed from its long-press menu', async () => {
   app.tap('Save');
 
   expect(app).toShow(/^Japan, /);
+});
+
+test.each(['TRAVEL ', 'Default Timeline'])('the repeated name "%s" is refused', async (name) => {
+  const app = await launchWithPack();
+  submitNewTimeline(app, name);
+
+  expect(app).toShow(/That name is in use already/);
+});
+
+test('deleting a timeline mentions its archived memories', async () => {
+  const app = await launchWithPack();
+  app.longPress(/^Travel, /);
+  app.tap('Delete');
+
+  expect(app).toShow(/^It also has 1 memory in the Archive/);
+});
+
+test.each([/^Delete all entries/, /^Move entries/])('%s can be undone', async (choice) => {
+  const app = await launchWithPack();
+  app.longPress(/^Travel, /);
+  for (const label of ['Delete', choice]) app.tap(label);
+  expect(app).not.toShow(/^Travel, /);
+
+  app.tap('Undo');
+  expect(app).toShow(/^Travel, 1 memory/);
 });
 
 test('a pending purchase creates the timeline when it is approved', async () => {

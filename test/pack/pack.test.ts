@@ -1,8 +1,9 @@
 import { DEFAULT_TIMELINE_ID } from '@/domain/records/ids';
 import { moveItem } from '@/services/items/move';
 import { saveItem } from '@/services/items/save';
+import { deleteTimeline } from '@/services/timeline/delete-timeline';
 import { moveEntryToTimeline } from '@/services/timeline/entries';
-import { deleteTimeline, listTimelines, saveTimeline } from '@/services/timeline/timelines';
+import { listTimelines, saveTimeline } from '@/services/timeline/timelines';
 import { createPhone } from '@/test/support/phone';
 
 const TRAVEL = { name: 'Travel', icon: 'airplane' };

@@ -1,7 +1,7 @@
 import { removeExpiredData } from '@/services/cleanup';
 import { moveItem } from '@/services/items/move';
 import { recoverLibrary } from '@/services/recovery/restore';
-import { deleteTimeline } from '@/services/timeline/timelines';
+import { deleteTimeline } from '@/services/timeline/delete-timeline';
 import { deleteFile, relaunchDamaged } from '@/test/recovery/support';
 import { DAYS_UNTIL_PURGE, launchWeekly } from '@/test/support/retention';
 

@@ -26,13 +26,17 @@ export const timeline = {
   defaultIsFixed: "The Default Timeline can't be renamed or deleted.",
   longPressHint: 'Touch and hold a timeline to edit or delete it.',
   deleteTitle: 'Delete “{{name}}”?',
+  deleteArchived_one:
+    'It also has {{count, number}} memory in the Archive. Your choice applies to that too.',
+  deleteArchived_other:
+    'It also has {{count, number}} memories in the Archive. Your choice applies to those too.',
   deleteEntries: 'Delete all entries',
   deleteEntriesHint: 'They stay in the Trash for 30 days.',
   moveEntries: 'Move entries to Default',
   moveEntriesHint: 'They keep their dates and photos.',
   deleted: {
-    trash: 'Timeline deleted. Its entries are in the Trash.',
-    moveToDefault: 'Timeline deleted. Its entries are in the Default Timeline.',
+    trash: '“{{name}}” deleted. Its entries are in the Trash.',
+    moveToDefault: '“{{name}}” deleted. Its entries are in the Default Timeline.',
   },
   missingTitle: "This timeline isn't here",
   emptyTitle: 'Record your first memory',
