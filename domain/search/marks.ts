@@ -14,7 +14,10 @@ const ELLIPSIS: TextRun = { text: '…', marked: false };
 /** Folding changes a text's length, so each folded unit remembers the character it came from. */
 function markCharacters(text: string, terms: readonly string[]): TextRun[] {
   const characters = [...splitGraphemes(text)];
-  const pieces = characters.map(foldForSearch);
+  const foldedByCharacter = new Map(
+    [...new Set(characters)].map((character) => [character, foldForSearch(character)]),
+  );
+  const pieces = characters.map((character) => foldedByCharacter.get(character)!);
   const origins = pieces.flatMap((piece, index) => Array<number>(piece.length).fill(index));
   const folded = pieces.join('');
   const marked = new Set<number>();

@@ -2,5 +2,5 @@ import { foldForSearch } from '@/domain/text';
 
 /** The folded words that an item must all contain. */
 export function searchTerms(query: string): string[] {
-  return [...new Set(foldForSearch(query).split(/\s+/))].filter(Boolean);
+  return foldForSearch(query).split(/\s+/).filter(Boolean);
 }

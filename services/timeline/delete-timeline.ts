@@ -11,7 +11,7 @@ export type EntryDisposition = 'trash' | 'moveToDefault';
 /** Resolves to false when the user cancels the Archive Lock prompt. */
 type Undo = () => Promise<boolean>;
 
-const MOVE_BATCH_SIZE = 200;
+const MOVE_BATCH_SIZE = 100;
 
 export function countArchivedEntries({ library }: Core, timelineId: string): Promise<number> {
   return library.count('entry', `WHERE state = 'archived' AND timelineId = ?`, [timelineId]);
