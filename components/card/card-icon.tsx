@@ -9,7 +9,7 @@ interface Props {
   readonly content: CardContent;
 }
 
-/** A Goal's own icon, or the icon of the item's kind. */
+/** The item's own icon, or the icon of its kind. */
 export default function CardIcon({ content }: Props) {
   const { scale, textColor } = useCardTheme();
   const name = content.icon ? iconNamed(content.icon) : KIND_ICONS[content.kind];

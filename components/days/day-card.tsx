@@ -6,7 +6,8 @@ import BigNumber from '@/components/ui/page/big-number';
 import Page from '@/components/ui/page/page';
 import Photo from '@/components/ui/photo';
 import Text from '@/components/ui/text';
-import { SIZE, SPACE } from '@/constants/tokens';
+import { OCCASION_ICONS } from '@/constants/occasions';
+import { SIZE, SPACE, TYPE } from '@/constants/tokens';
 import type { DayCount } from '@/domain/days/count';
 import type { DaySummary } from '@/domain/days/list';
 import { useLanguage } from '@/hooks/use-language';
@@ -45,6 +46,12 @@ export default function DayCard({ day, count, subtitle, color, hasDragHandle }: 
           )}
         </Text>
         <Text variant="small" tone="muted">
+          {day.occasion !== 'event' && (
+            <>
+              <Icon name={OCCASION_ICONS[day.occasion]} size={TYPE.small.fontSize} color={color} />
+              {'\u00a0'}
+            </>
+          )}
           {subtitle}
         </Text>
       </View>

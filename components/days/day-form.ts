@@ -22,6 +22,7 @@ const DATE_FIELD_NAMES = [
 const FIELD_NAMES = [
   ...DATE_FIELD_NAMES,
   'title',
+  'occasion',
   'categoryId',
   'coverImageId',
   'reminderOffsets',
@@ -40,7 +41,7 @@ export function pickFormValues(day: Unstamped<'day'>): DayFormValues {
 
 /** The date, lunar and repeat fields as one value, because they change together. */
 export function useDateValues(form: DayForm) {
-  const values: DatedDay = useWatch({
+  const values = useWatch({
     control: form.control,
     compute: (day: DayFormValues) => day,
   });

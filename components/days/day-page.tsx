@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import Icon from '@/components/ui/icon';
 import Row from '@/components/ui/list/row';
 import BreakdownFigures from '@/components/ui/page/breakdown-figures';
 import Lines from '@/components/ui/page/lines';
@@ -8,17 +9,20 @@ import Page from '@/components/ui/page/page';
 import PageHeading from '@/components/ui/page/page-heading';
 import Ruled from '@/components/ui/page/ruled';
 import Photo from '@/components/ui/photo';
+import { OCCASION_ICONS } from '@/constants/occasions';
 import { SPACE } from '@/constants/tokens';
 import { countDay } from '@/domain/days/count';
 import type { Day } from '@/domain/records/kinds';
 import { useCategory } from '@/hooks/days/use-categories';
 import { useLanguage } from '@/hooks/use-language';
 import { useToday } from '@/hooks/use-today';
+import { describeCount } from '@/services/days/occasion-wording';
 import { formatReminderOffsets } from '@/services/days/wording';
 
 import HeroCount from './hero-count';
 import MilestoneRows from './milestone-rows';
 import OccurrenceRows from './occurrence-rows';
+import RestartRows from './restart-rows';
 
 const COVER_ASPECT_RATIO = 2.3;
 
@@ -28,6 +32,10 @@ export default function DayPage({ day }: { readonly day: Day }) {
   const today = useToday();
   const { name: categoryName, color } = useCategory(day.categoryId);
   const count = countDay(day, today);
+  const isEvent = day.occasion === 'event';
+  const occasionName = isEvent ? null : t(`days.occasions.${day.occasion}`);
+  const occasionText = describeCount(language, day, count, today).label ?? occasionName;
+  const caption = [categoryName, occasionText].filter(Boolean).join(' · ');
   return (
     <Page spine={color} style={styles.page}>
       {day.coverImageId && (
@@ -38,14 +46,17 @@ export default function DayPage({ day }: { readonly day: Day }) {
           style={styles.cover}
         />
       )}
-      <PageHeading title={day.title} caption={categoryName} color={color} />
+      <PageHeading title={day.title} caption={caption} color={color}>
+        {!isEvent && <Icon name={OCCASION_ICONS[day.occasion]} color={color} />}
+      </PageHeading>
       <HeroCount count={count} color={color} />
       {count.direction !== 'today' && <BreakdownFigures from={today} to={count.target} />}
       <OccurrenceRows day={day} count={count} />
       <Row
         label={t('days.fields.reminders')}
-        value={formatReminderOffsets(language, day.reminderOffsets)}
+        value={formatReminderOffsets(language, day.reminderOffsets, day.reminderMonths)}
       />
+      <RestartRows day={day} />
       {count.direction !== 'left' && <MilestoneRows day={day} />}
       <Ruled>
         {day.note ? <NoteText>{day.note}</NoteText> : null}

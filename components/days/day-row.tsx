@@ -9,8 +9,8 @@ import { useAction } from '@/hooks/use-action';
 import { useLanguage } from '@/hooks/use-language';
 import { useAppStore } from '@/hooks/use-services';
 import { useToday } from '@/hooks/use-today';
+import { describeDay } from '@/services/days/card-text';
 import { setDayPinned } from '@/services/days/save';
-import { describeDay } from '@/services/days/wording';
 import { daySelectionStore } from '@/stores/day-selection-store';
 
 import DayCard from './day-card';
@@ -34,7 +34,7 @@ export default function DayRow({ day, previousId, nextId, onMove }: Props) {
   const setSelection = useAppStore(daySelectionStore, (state) => state.setSelection);
   const moveActions = useMoveActions({ previousId, nextId }, (targetId) => onMove?.(id, targetId));
   const count = countDay(day, today);
-  const { subtitle, sentence } = describeDay(language, day, count, category.name);
+  const { subtitle, sentence } = describeDay(language, day, count, today, category.name);
   const card = (
     <DayCard
       day={day}

@@ -9,11 +9,13 @@ import { nextMilestones } from '@/domain/days/milestones';
 import type { Day } from '@/domain/records/kinds';
 import { useLanguage } from '@/hooks/use-language';
 import { useToday } from '@/hooks/use-today';
+import { formatMilestone } from '@/services/days/occasion-wording';
 
 const MILESTONE_COUNT = 3;
 
 export default function MilestoneRows({ day }: { readonly day: Day }) {
-  const { t, format } = useLanguage();
+  const language = useLanguage();
+  const { t, format } = language;
   const today = useToday();
   const milestones = nextMilestones(day, today, MILESTONE_COUNT);
   if (milestones.length === 0) return null;
@@ -27,7 +29,7 @@ export default function MilestoneRows({ day }: { readonly day: Day }) {
           <Row
             key={`${amount} ${unit}`}
             icon={day.remindMilestones ? 'bell-outline' : 'flag-variant-outline'}
-            label={t(unit === 'days' ? 'count.days' : 'days.detail.years', { count: amount })}
+            label={formatMilestone(language, day, { date, unit, amount })}
             value={date === today ? t('count.today') : format.date(date, 'full')}
           />
         ))}

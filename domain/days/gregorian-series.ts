@@ -29,6 +29,9 @@ interface IndexedRule {
   getIndex(date: IsoDate): number;
 }
 
+/** Most months have no fifth Thursday, so a fifth counts as the last. */
+export const MAX_WEEKDAY_ORDINAL = 4;
+
 /** 2 for the second Thursday of a month. */
 export function getWeekdayOrdinal(date: IsoDate): number {
   return Math.ceil(dateParts(date).day / DAYS_PER_WEEK);
@@ -49,20 +52,23 @@ function alignWeekday(start: IsoDate, anchor: IsoDate): IsoDate {
   return addDays(start, (weekdayGap + DAYS_PER_WEEK) % DAYS_PER_WEEK);
 }
 
+/** The last date in the month of `month` that has the weekday of `anchor`. */
+export function findLastWeekday(month: IsoDate, anchor: IsoDate): IsoDate {
+  return alignWeekday(addDays(monthEnd(month), 1 - DAYS_PER_WEEK), anchor);
+}
+
 /** The occurrence in the month of `sameDate`, which is the anchor's day number in that month. */
 function applyAnchor({ date, repeatOn }: DaySchedule, sameDate: IsoDate): IsoDate | null {
-  const findLastWeekday = () => alignWeekday(addDays(monthEnd(sameDate), 1 - DAYS_PER_WEEK), date);
   switch (repeatOn) {
     case 'date':
       return sameDate;
     case 'weekday': {
       const earlierWeeks = getWeekdayOrdinal(date) - 1;
-      // Most months have no fifth.
-      if (earlierWeeks === 4) return findLastWeekday();
+      if (earlierWeeks === MAX_WEEKDAY_ORDINAL) return findLastWeekday(sameDate, date);
       return alignWeekday(addDays(monthStart(sameDate), earlierWeeks * DAYS_PER_WEEK), date);
     }
     case 'lastWeekday':
-      return findLastWeekday();
+      return findLastWeekday(sameDate, date);
     case 'lastDay':
       return monthEnd(sameDate);
     case 'solarTerm': {

@@ -1,9 +1,10 @@
-import { daysBetween, FIRST_DATE, LAST_DATE, type IsoDate } from '@/domain/calendar/iso-date';
+import { dayOrdinal, daysBetween, LAST_DATE, type IsoDate } from '@/domain/calendar/iso-date';
 import { bySortIndex } from '@/domain/ordering';
 import type { Category, Day } from '@/domain/records/kinds';
 import type { Settings } from '@/domain/settings';
 
-import { countDay } from './count';
+import { countDay, type DayCount } from './count';
+import { nextMilestones } from './milestones';
 import type { OccasionDay } from './occasion-age';
 
 /** The fields of a Day that the list renders and sorts by. */
@@ -32,13 +33,19 @@ export interface SortedDays {
 export const ALL_CATEGORIES = ':all';
 export const UNCATEGORISED = ':uncategorised';
 
-const PAST_RANK_OFFSET = daysBetween(FIRST_DATE, LAST_DATE);
+/**
+ * The ordinal of the Day's next occurrence, or of a count-up's next milestone. Days with neither
+ * rank after those, the most recent first.
+ */
+export function computeSoonestRank(day: OccasionDay, count: DayCount, today: IsoDate): number {
+  if (count.direction !== 'since') return dayOrdinal(count.target);
+  const [milestone] = nextMilestones(day, today, 1);
+  if (milestone) return dayOrdinal(milestone.date);
+  return dayOrdinal(LAST_DATE) + daysBetween(count.target, LAST_DATE);
+}
 
-/** Under `soonest`, upcoming Days rank by days left, then past Days by days since. */
 function rankDay(day: DaySummary, { sort, today }: DayOrder): RankedDay {
-  if (sort === 'own') return { day, rank: 0 };
-  const { days, direction } = countDay(day, today);
-  return { day, rank: direction === 'since' ? PAST_RANK_OFFSET + days : days };
+  return { day, rank: sort === 'own' ? 0 : computeSoonestRank(day, countDay(day, today), today) };
 }
 
 function compareDays(first: RankedDay, second: RankedDay): number {

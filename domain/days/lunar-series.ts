@@ -8,14 +8,11 @@ import {
   type LunarMonth,
 } from '@/domain/lunar/lunar-date';
 
-import type { DateSeries } from './schedule';
+import type { DateSeries, Frequency } from './schedule';
 
 export type LunarAnchor = Omit<LunarDate, 'year'>;
 
-export function createLunarSeries(
-  anchor: LunarAnchor,
-  frequency: 'monthly' | 'yearly',
-): DateSeries {
+export function createLunarSeries(anchor: LunarAnchor, frequency: Frequency): DateSeries {
   function listMonths(year: number): readonly LunarMonth[] {
     if (frequency === 'monthly') return lunarMonthsOf(year);
     const month = findLunarMonth(year, anchor.month, anchor.leap);

@@ -1,6 +1,7 @@
 import { addDays, daysBetween, LAST_DATE, type IsoDate } from '@/domain/calendar/iso-date';
 
-import { anniversaryAt, type DatedDay } from './anniversary';
+import { anniversaryAt, toYearlySchedule, type DatedDay } from './anniversary';
+import { countsFromStart, type OccasionDay } from './occasion-age';
 import { nextOccurrence } from './occurrences';
 
 const EARLY_COUNTS = [100, 500];
@@ -22,7 +23,7 @@ function nextRoundCount(day: DatedDay, from: IsoDate): Milestone | null {
 }
 
 function nextWholeYear(day: DatedDay, from: IsoDate): Milestone | null {
-  const yearly: DatedDay = { ...day, repeat: 'yearly' };
+  const yearly = toYearlySchedule(day);
   const date = nextOccurrence(yearly, from);
   const amount = date && anniversaryAt(yearly, date);
   return date && amount ? { date, unit: 'years', amount } : null;
@@ -30,16 +31,20 @@ function nextWholeYear(day: DatedDay, from: IsoDate): Milestone | null {
 
 const dayAfter = (date: IsoDate) => (date < LAST_DATE ? addDays(date, 1) : null);
 
-/** Only a Day that counts up from a known date has them: a repeat's number starts again. */
-export function hasMilestones(day: Pick<DatedDay, 'repeat' | 'yearKnown'>): boolean {
-  return day.repeat === 'none' && day.yearKnown;
+/** Count-ups have them, and so does an anniversary that repeats. */
+export function hasMilestones(
+  day: Pick<OccasionDay, 'occasion' | 'repeat' | 'yearKnown'>,
+): boolean {
+  return countsFromStart(day) && (day.repeat === 'none' || day.occasion === 'anniversary');
 }
 
 /** Days 100, 500 and each 1,000, and each whole year, on or after `from` and soonest first. */
-export function nextMilestones(day: DatedDay, from: IsoDate, howMany: number): Milestone[] {
+export function nextMilestones(day: OccasionDay, from: IsoDate, howMany: number): Milestone[] {
   if (!hasMilestones(day)) return [];
   const milestones: Milestone[] = [];
-  for (const next of [nextRoundCount, nextWholeYear]) {
+  // The whole years of a repeat are its occurrences.
+  const finders = day.repeat === 'none' ? [nextRoundCount, nextWholeYear] : [nextRoundCount];
+  for (const next of finders) {
     let start = from > day.date ? from : dayAfter(day.date);
     for (let taken = 0; start && taken < howMany; taken++) {
       const milestone = next(day, start);

@@ -40,6 +40,23 @@ function computePersonAge(day: DatedDay, date: IsoDate): OccasionAge {
   return { type: 'weeks', amount: Math.floor(days / DAYS_PER_WEEK), days: days % DAYS_PER_WEEK };
 }
 
+/** Whether the time since the Day's first date means anything. */
+export function countsFromStart({
+  occasion,
+  yearKnown,
+}: Pick<Day, 'occasion' | 'yearKnown'>): boolean {
+  switch (occasion) {
+    case 'event':
+    case 'birthday':
+    case 'anniversary':
+    case 'memorial':
+      return yearKnown;
+    case 'deadline':
+    case 'holiday':
+      return false;
+  }
+}
+
 /** What the Day's occasion counts on `date`. Null when it counts nothing then. */
 export function computeOccasionAge(day: OccasionDay, date: IsoDate): OccasionAge | null {
   if (!day.yearKnown || date <= day.date) return null;

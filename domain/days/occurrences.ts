@@ -1,8 +1,9 @@
 import { addDays, getIsoWeekday, LAST_DATE, type IsoDate } from '@/domain/calendar/iso-date';
+import { toLunar } from '@/domain/lunar/lunar-date';
 
 import { createGregorianSeries } from './gregorian-series';
 import { createLunarSeries, type LunarAnchor } from './lunar-series';
-import type { DateSeries, DaySchedule, Frequency } from './schedule';
+import { isLunarRepeat, type DateSeries, type DaySchedule, type Frequency } from './schedule';
 
 export type { DaySchedule };
 
@@ -15,10 +16,15 @@ export function lunarAnchor(day: DaySchedule): LunarAnchor | null {
   return { month: day.lunarMonth, day: day.lunarDay, leap: day.lunarLeap };
 }
 
-/** Lunar months and years ignore `repeatInterval` and `repeatOn`. */
+/** The lunar date to show beside `occurrence`. A yearly Day keeps its day 30 and its leap month. */
+export function getLunarDateAt(day: DaySchedule, occurrence: IsoDate): LunarAnchor | null {
+  if (!day.isLunar) return null;
+  return day.repeat === 'yearly' ? lunarAnchor(day) : toLunar(occurrence);
+}
+
 function createSeries(day: DaySchedule, frequency: Frequency): DateSeries {
   const anchor = lunarAnchor(day);
-  return anchor && (frequency === 'monthly' || frequency === 'yearly')
+  return anchor && isLunarRepeat(day)
     ? createLunarSeries(anchor, frequency)
     : createGregorianSeries(day, frequency);
 }

@@ -19,6 +19,11 @@ export const DEFAULT_REPEAT_OPTIONS: RepeatOptions = {
   weekendShift: null,
 };
 
+/** Such a repeat counts lunar months or years, and ignores `repeatInterval` and `repeatOn`. */
+export function isLunarRepeat({ isLunar, repeat }: DaySchedule): boolean {
+  return isLunar && (repeat === 'monthly' || repeat === 'yearly');
+}
+
 /** The dates of a rule before `repeatUntil` and `weekendShift` apply. */
 export interface DateSeries {
   findOnOrAfter(date: IsoDate): IsoDate | null;

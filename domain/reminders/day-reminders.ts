@@ -1,13 +1,13 @@
 import {
   addDays,
+  addMonths,
   dateOfOrdinal,
   dayOrdinal,
-  LAST_DATE,
   type IsoDate,
 } from '@/domain/calendar/iso-date';
 import { instantAt } from '@/domain/calendar/local-time';
 import { nextMilestones } from '@/domain/days/milestones';
-import { nextOccurrence } from '@/domain/days/occurrences';
+import { listNextOccurrences } from '@/domain/days/occurrences';
 import type { Day } from '@/domain/records/kinds';
 
 import {
@@ -25,31 +25,27 @@ interface Candidate extends Pick<DayReminder, 'item' | 'targetDate' | 'milestone
   readonly dueOrdinal: number;
 }
 
-/** Returns the next `OCCURRENCE_COUNT` occurrences, preceded by `yesterday` if it is one. */
-function listOccurrences(day: Day, yesterday: IsoDate): IsoDate[] {
-  const occurrences: IsoDate[] = [];
-  let occurrence = nextOccurrence(day, yesterday);
-  const count = occurrence === yesterday ? OCCURRENCE_COUNT + 1 : OCCURRENCE_COUNT;
-  while (occurrence) {
-    occurrences.push(occurrence);
-    if (day.repeat === 'none' || occurrences.length === count || occurrence === LAST_DATE) break;
-    occurrence = nextOccurrence(day, addDays(occurrence, 1));
-  }
-  return occurrences;
+/** The next `OCCURRENCE_COUNT` occurrences after `from`, preceded by `from` if it is one. */
+function listTargetDates(day: Day, from: IsoDate): IsoDate[] {
+  const dates = listNextOccurrences(day, from, OCCURRENCE_COUNT);
+  return dates[0] === from ? listNextOccurrences(day, from, OCCURRENCE_COUNT + 1) : dates;
 }
 
+/** Each offset has its own occurrences, since an offset can be longer than the repeat's period. */
 function listOffsetCandidates(item: Day, yesterday: IsoDate): Candidate[] {
-  if (item.reminderOffsets.length === 0) return [];
-  const offsets = [...new Set(item.reminderOffsets)];
-  return listOccurrences(item, yesterday).flatMap((targetDate) => {
-    const targetOrdinal = dayOrdinal(targetDate);
-    return offsets.map((offset) => ({
-      item,
-      targetDate,
-      milestone: null,
-      dueOrdinal: targetOrdinal - offset,
-    }));
-  });
+  const listForOffsets = (offsets: readonly number[], addOffset: typeof addDays) =>
+    [...new Set(offsets)].flatMap((offset) =>
+      listTargetDates(item, addOffset(yesterday, offset)).map((targetDate) => ({
+        item,
+        targetDate,
+        milestone: null,
+        dueOrdinal: dayOrdinal(addOffset(targetDate, -offset)),
+      })),
+    );
+  return [
+    ...listForOffsets(item.reminderOffsets, addDays),
+    ...listForOffsets(item.reminderMonths, addMonths),
+  ];
 }
 
 function listMilestoneCandidates(item: Day, yesterday: IsoDate): Candidate[] {

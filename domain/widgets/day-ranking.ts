@@ -1,6 +1,6 @@
-import type { IsoDate } from '@/domain/calendar/iso-date';
+import { dayOrdinal, type IsoDate } from '@/domain/calendar/iso-date';
 import { countDay } from '@/domain/days/count';
-import type { DaySummary } from '@/domain/days/list';
+import { computeSoonestRank, type DaySummary } from '@/domain/days/list';
 import { bySortIndex } from '@/domain/ordering';
 
 export interface DayTarget {
@@ -8,22 +8,21 @@ export interface DayTarget {
   readonly target: IsoDate;
   /** True once the Day has no further occurrence. */
   readonly isPast: boolean;
+  readonly rank: number;
 }
 
 /** Returns the Days in widget order. `today` must not decrease between calls. */
 export type DayRanker = (today: IsoDate) => readonly DayTarget[];
 
 function findTarget(day: DaySummary, today: IsoDate): DayTarget {
-  const { target, direction } = countDay(day, today);
-  return { day, target, isPast: direction === 'since' };
+  const count = countDay(day, today);
+  const rank = computeSoonestRank(day, count, today);
+  return { day, target: count.target, isPast: count.direction === 'since', rank };
 }
 
 function compareTargets(first: DayTarget, second: DayTarget): number {
   if (first.day.pinned !== second.day.pinned) return first.day.pinned ? -1 : 1;
-  if (first.isPast !== second.isPast) return first.isPast ? 1 : -1;
-  if (first.target === second.target) return bySortIndex(first.day, second.day);
-  const chronologicalOrder = first.target < second.target ? -1 : 1;
-  return first.isPast ? -chronologicalOrder : chronologicalOrder;
+  return first.rank - second.rank || bySortIndex(first.day, second.day);
 }
 
 /**
@@ -33,7 +32,8 @@ function compareTargets(first: DayTarget, second: DayTarget): number {
 export function createDayRanker(days: readonly DaySummary[]): DayRanker {
   let ranking: readonly DayTarget[] | undefined;
   return (today) => {
-    const isExpired = ({ target, isPast }: DayTarget) => !isPast && target < today;
+    const todayOrdinal = dayOrdinal(today);
+    const isExpired = ({ rank }: DayTarget) => rank < todayOrdinal;
     ranking ??= days.map((day) => findTarget(day, today)).sort(compareTargets);
     if (ranking.some(isExpired)) {
       ranking = ranking

@@ -1,3 +1,4 @@
+import { OCCASION_ICONS } from '@/constants/occasions';
 import { dateParts, dayOrdinal, type IsoDate } from '@/domain/calendar/iso-date';
 import { localTime, type Zone } from '@/domain/calendar/local-time';
 import { countDay } from '@/domain/days/count';
@@ -6,7 +7,7 @@ import { listRecentStatuses, type DayStatus } from '@/domain/goals/summary';
 import { countMoment } from '@/domain/moments/countdown';
 import type { Day, Entry, Goal, ItemKind, KindedItem, Moment } from '@/domain/records/kinds';
 import type { Core } from '@/services/core';
-import { describeDay } from '@/services/days/wording';
+import { describeDay } from '@/services/days/card-text';
 import { readGoalHistory } from '@/services/goals/history';
 import { getStreakCaption } from '@/services/goals/wording';
 import type { Language } from '@/services/language';
@@ -23,7 +24,7 @@ export interface CardContent {
   readonly subtitle?: string;
   /** An entry's full text, which each layout truncates. */
   readonly text?: string;
-  /** A Goal's symbol key. */
+  /** The symbol key of a Goal, or of a Day's occasion. */
   readonly icon?: string;
   /** A Goal's status on each of the last seven days, oldest first. */
   readonly recentCheckIns?: readonly DayStatus[];
@@ -31,8 +32,9 @@ export interface CardContent {
 
 function buildDayContent(language: Language, day: Day, today: IsoDate): CardContent {
   const count = countDay(day, today);
-  const { subtitle } = describeDay(language, day, count);
-  return { kind: 'day', title: day.title, subtitle, ...countParts(language, count) };
+  const subtitle = describeDay(language, day, count, today).summary;
+  const icon = OCCASION_ICONS[day.occasion];
+  return { kind: 'day', title: day.title, subtitle, icon, ...countParts(language, count) };
 }
 
 export function buildMomentContent(

@@ -1,4 +1,6 @@
 import type { IsoDate } from '@/domain/calendar/iso-date';
+import type { DayCount } from '@/domain/days/count';
+import type { Milestone } from '@/domain/days/milestones';
 import { computeOccasionAge, type OccasionAge, type OccasionDay } from '@/domain/days/occasion-age';
 import type { Day } from '@/domain/records/kinds';
 import type { Language } from '@/services/language';
@@ -9,6 +11,8 @@ export interface OccasionText {
   /** "Mum turns 65" or "Wedding · 8th anniversary". The title alone when `label` is null. */
   readonly headline: string;
 }
+
+type TitledDay = OccasionDay & Pick<Day, 'title'>;
 
 const ORDINAL_FORMS = ['other', 'one', 'two', 'few'] as const;
 
@@ -58,7 +62,10 @@ function formatAge(
     case 'weeks':
     case 'months':
       return [
-        age.amount > 0 && t(`days.age.${age.type}`, { count: age.amount }),
+        age.amount > 0 &&
+          t(age.type === 'weeks' ? 'days.period.weekly' : 'days.period.monthly', {
+            count: age.amount,
+          }),
         age.days > 0 && t('count.days', { count: age.days }),
       ]
         .filter(Boolean)
@@ -69,7 +76,7 @@ function formatAge(
 /** What the Day's occasion says on `date`. `today` decides the tense. */
 export function describeOccasion(
   language: Language,
-  day: OccasionDay & Pick<Day, 'title'>,
+  day: TitledDay,
   date: IsoDate,
   today: IsoDate,
 ): OccasionText {
@@ -80,4 +87,35 @@ export function describeOccasion(
   const isSentence =
     occasion === 'birthday' && age.type === 'anniversary' && !BIRTH_WORDS.test(title);
   return { label, headline: isSentence ? `${title} ${label}` : `${title} · ${label}` };
+}
+
+/** The text that goes with `count`: for its target, or for today when it counts up. */
+export function describeCount(
+  language: Language,
+  day: TitledDay,
+  count: DayCount,
+  today: IsoDate,
+): OccasionText {
+  return describeOccasion(language, day, count.direction === 'since' ? today : count.target, today);
+}
+
+/** "11 weeks 4 days" or "7 months". Null unless `day` is the birthday of a child under two. */
+export function formatInfantAge(
+  language: Language,
+  day: OccasionDay,
+  today: IsoDate,
+): string | null {
+  const age = day.occasion === 'birthday' ? computeOccasionAge(day, today) : null;
+  if (age?.type !== 'weeks' && age?.type !== 'months') return null;
+  return formatAge(language, day.occasion, age, false);
+}
+
+/** "100 days", or a whole year in the occasion's words. */
+export function formatMilestone(
+  language: Language,
+  { occasion }: OccasionDay,
+  { unit, amount }: Milestone,
+): string {
+  if (unit === 'days') return language.t('count.days', { count: amount });
+  return formatAnniversary(language, occasion, amount, false);
 }

@@ -1,16 +1,8 @@
 import type { DatedDay } from '@/domain/days/anniversary';
-import type { DayCount } from '@/domain/days/count';
-import type { DaySummary } from '@/domain/days/list';
 import { lunarAnchor } from '@/domain/days/occurrences';
 import type { LunarDate } from '@/domain/lunar/lunar-date';
-import { lunarDayName, lunarMonthName, lunarName } from '@/domain/lunar/names';
+import { lunarDayName, lunarMonthName } from '@/domain/lunar/names';
 import type { Language } from '@/services/language';
-import type { DateStyle } from '@/services/language/format';
-import { countText } from '@/services/language/wording';
-
-import { describeOccasion } from './occasion-wording';
-
-const DAYS_PER_YEAR = 365;
 
 // Chinese uses the traditional names of lunar months and days; English numbers them.
 
@@ -44,57 +36,22 @@ export function formatDayDate(language: Language, day: DatedDay): string {
   return day.yearKnown ? `${lunarText} · ${language.format.date(day.date, 'medium')}` : lunarText;
 }
 
-/** "7 days, 1 day before, on the day". */
-export function formatReminderOffsets({ t }: Language, offsets: readonly number[]): string {
-  const earlyOffsets = offsets.filter((offset) => offset > 0).sort((a, b) => b - a);
-  if (earlyOffsets.length === 0) {
+/** "6 months, 7 days before, on the day". */
+export function formatReminderOffsets(
+  { t }: Language,
+  offsets: readonly number[],
+  months: readonly number[] = [],
+): string {
+  const sortDescending = (values: readonly number[]) => [...values].sort((a, b) => b - a);
+  const periods = [
+    ...sortDescending(months).map((count) => t('days.period.monthly', { count })),
+    ...sortDescending(offsets.filter((offset) => offset > 0)).map((count) =>
+      t('count.days', { count }),
+    ),
+  ];
+  if (periods.length === 0) {
     return t(offsets.length > 0 ? 'days.reminders.onTheDay' : 'days.reminders.none');
   }
-  const before = t('days.reminders.before', {
-    days: earlyOffsets
-      .map((count) => t('count.days', { count }))
-      .join(t('days.reminders.separator')),
-  });
+  const before = t('days.reminders.before', { days: periods.join(t('days.reminders.separator')) });
   return offsets.includes(0) ? t('days.reminders.beforeAndOnTheDay', { before }) : before;
-}
-
-/** A near repeat omits its year, and a date over a year ago omits its weekday. */
-function chooseDateStyle({ repeat }: DatedDay, { days, direction }: DayCount): DateStyle {
-  const isWithinYear = days < DAYS_PER_YEAR;
-  if (direction === 'since') return isWithinYear ? 'full' : 'medium';
-  return isWithinYear && repeat !== 'none' ? 'noYear' : 'full';
-}
-
-/** The text under a card's title, and the sentence that a screen reader announces for the card. */
-export function describeDay(
-  language: Language,
-  day: DaySummary,
-  count: DayCount,
-  categoryName?: string,
-) {
-  const { t, format } = language;
-  const anchor = lunarAnchor(day);
-  const anniversary = describeOccasion(language, day, count.target, count.target).label;
-  const dateText = format.date(count.target, chooseDateStyle(day, count));
-  // Word joiners keep the lunar date on one line.
-  const lunarText = anchor && [...lunarName(anchor)].join('\u2060');
-  const details = [lunarText, anniversary].filter(Boolean);
-  return {
-    // The date and both details do not fit on one line.
-    subtitle:
-      details.length > 1
-        ? `${dateText}\n${details.join(' · ')}`
-        : [dateText, ...details].join(' · '),
-    sentence: [
-      day.title,
-      countText(language, count),
-      format.date(count.target, 'spoken'),
-      anchor && t('days.card.lunar', { date: formatLunarDate(language, anchor) }),
-      anniversary,
-      categoryName,
-      day.pinned && t('days.card.pinned'),
-    ]
-      .filter(Boolean)
-      .join(', '),
-  };
 }

@@ -1,3 +1,4 @@
+import { addMonths } from '@/domain/calendar/iso-date';
 import { localTime, type Zone } from '@/domain/calendar/local-time';
 import { countDay } from '@/domain/days/count';
 import { soundOf } from '@/domain/moments/countdown';
@@ -7,20 +8,39 @@ import type {
   MomentReminder,
   Reminder,
 } from '@/domain/reminders/reminder';
+import { describeOccasion } from '@/services/days/occasion-wording';
 import type { Language } from '@/services/language';
 import { countText } from '@/services/language/wording';
 import type { LocalNotification, NotificationOptions } from '@/services/ports/notifier';
 
 export const CHECK_IN_ACTION_ID = 'checkIn';
 
+/** Any other occasion words its whole years in the title. */
+function isPlainMilestone({ item, milestone }: DayReminder): boolean {
+  return milestone !== null && (milestone.unit === 'days' || item.occasion === 'event');
+}
+
+function formatTitle(reminder: Reminder, language: Language, zone: Zone): string {
+  if (reminder.kind !== 'day' || isPlainMilestone(reminder)) return reminder.item.title;
+  const deliveryDate = localTime(reminder.fireAt, zone).date;
+  return describeOccasion(language, reminder.item, reminder.targetDate, deliveryDate).headline;
+}
+
 function formatDayBody(reminder: DayReminder, language: Language, zone: Zone): string {
   const { item, targetDate, milestone, fireAt } = reminder;
   const deliveryDate = localTime(fireAt, zone).date;
-  if (milestone) {
+  if (milestone && isPlainMilestone(reminder)) {
     const tense = deliveryDate === targetDate ? 'today' : 'yesterday';
     return language.t(`reminders.body.milestone.${tense}.${milestone.unit}`, {
       count: milestone.amount,
     });
+  }
+  const months = item.reminderMonths.find(
+    (count) => addMonths(targetDate, -count) === deliveryDate,
+  );
+  if (months) {
+    const monthsLeft = language.t('days.reminders.monthsLeft', { count: months });
+    return `${monthsLeft} · ${language.format.date(targetDate, 'spoken')}`;
   }
   const count = countDay({ ...item, date: targetDate, repeat: 'none' }, deliveryDate);
   return `${countText(language, count)} · ${language.format.date(targetDate, 'heading')}`;
@@ -92,7 +112,7 @@ export function buildNotification(
   return {
     id: reminder.id,
     fireAt: reminder.fireAt,
-    title: reminder.item.title,
+    title: formatTitle(reminder, language, zone),
     body: formatBody(reminder, language, zone),
     options: buildOptions(reminder, language),
   };

@@ -11,7 +11,8 @@ export function readPlanRecords({ library, time }: Core): Promise<PlanRecords> {
   return library.read(async (reader) => ({
     days: await reader.select(
       'day',
-      `WHERE state = 'active' AND (reminderOffsets != '[]' OR remindMilestones)
+      `WHERE state = 'active'
+       AND (reminderOffsets != '[]' OR reminderMonths != '[]' OR remindMilestones)
        ORDER BY pinned DESC, sortIndex, id`,
     ),
     moments: await reader.select(

@@ -6,6 +6,7 @@ import { countMoment } from '@/domain/moments/countdown';
 import type { MomentSummary } from '@/domain/moments/list-order';
 import type { DayTarget } from '@/domain/widgets/day-ranking';
 import type { WidgetItem } from '@/domain/widgets/feed';
+import { describeCount } from '@/services/days/occasion-wording';
 import { formatAmount, formatStreak, getStreakCaption } from '@/services/goals/wording';
 import type { Language } from '@/services/language';
 import { countParts, countText } from '@/services/language/wording';
@@ -38,6 +39,7 @@ export function buildDayItem({ day, target }: DayTarget, context: EntryContext):
   const { value, caption } = countParts(language, count);
   return {
     ...identity,
+    title: describeCount(language, day, count, today).headline,
     valueText: countText(language, count),
     figure: value,
     caption: caption || language.format.date(target, 'noYear'),

@@ -35,8 +35,9 @@ test('soonest lists pinned, then upcoming, then the most recent past Days', asyn
   const lunarNewYear = { repeat: 'yearly', isLunar: true, lunarMonth: 1, lunarDay: 1 };
   await device.seed({
     days: [
-      { title: 'last year', date: '2026-01-01' },
-      { title: 'yesterday', date: '2027-01-06' },
+      { title: 'last year', date: '2026-01-01', occasion: 'deadline' },
+      { title: 'yesterday', date: '2027-01-06', occasion: 'deadline' },
+      { title: '100 days in 2 days', date: '2026-10-01' },
       { title: 'in 31 days', date: '2027-02-07' },
       { title: 'in 30 days', date: '1950-02-17', ...lunarNewYear },
       { title: 'today', date: '1990-01-07', repeat: 'yearly' },
@@ -46,6 +47,7 @@ test('soonest lists pinned, then upcoming, then the most recent past Days', asyn
   expect(await readTitles(device, 'soonest')).toEqual([
     'pinned',
     'today',
+    '100 days in 2 days',
     'in 30 days',
     'in 31 days',
     'yesterday',

@@ -32,6 +32,11 @@ describe('Day reminders', () => {
       ['2027-01-31T09:00', '2027-02-28T09:00'],
     ],
     [
+      'a warning in months falls on the last day of a shorter month',
+      { date: '2027-08-31', reminderOffsets: [], reminderMonths: [6, 12] },
+      ['2027-02-28T09:00'],
+    ],
+    [
       'a lunar Day follows the lunar calendar',
       { date: '2026-02-17', repeat: 'yearly', isLunar: true, lunarMonth: 1, lunarDay: 1 },
       ['2027-02-06T09:00', '2028-01-26T09:00'],
@@ -39,6 +44,22 @@ describe('Day reminders', () => {
   ])('%s', async (_title, fields, expected) => {
     const device = await startDevice({ seed: { days: [{ ...TRIP, ...fields }] } });
     expect(await listFireTimes(device)).toEqual(expected);
+  });
+
+  test('an offset longer than the period of the repeat fires', async () => {
+    const days = [{ ...TRIP, date: '2027-01-01', repeat: 'weekly', reminderOffsets: [30] }];
+    const device = await startDevice({ seed: { days } });
+    expect((await listBodies(device))[0]).toBe('30 days left · Friday 12 February');
+  });
+
+  test.each([
+    ['birthday', 'Mum turns 65'],
+    ['memorial', 'Mum · 65 years on'],
+    ['holiday', 'Mum'],
+  ])('a %s is titled "%s"', async (occasion, title) => {
+    const days = [{ title: 'Mum', date: '1962-05-09', repeat: 'yearly', occasion }];
+    const device = await startDevice({ seed: { days } });
+    expect((await device.reminders.listUpcoming())[0]).toMatchObject({ title });
   });
 
   test('changing the reminder time moves pending reminders', async () => {
