@@ -74,3 +74,11 @@ export function joinVectors(vectors: readonly VersionVector[]): VersionVector {
   // Sorted ascending, so the highest sequence of each writer overwrites its lower ones.
   return Object.fromEntries(entries.sort(([, a], [, b]) => a - b));
 }
+
+/** Whether the owner, on any device, made the last edit to a field group of `version`. */
+export function hasManualEdit(version: Stamped): boolean {
+  const { base, stamps } = getHistory(version);
+  return [base, ...Object.values(stamps)].some(
+    ({ source }) => source === 'owner' || source === 'version1',
+  );
+}

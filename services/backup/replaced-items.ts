@@ -1,19 +1,9 @@
 import { hasUnseenCheckInEdit, hasUnseenContent } from '@/domain/backup/replacement';
 import { groupBy } from '@/domain/group-by';
-import { getStamp } from '@/domain/records/history';
-import { checkInId } from '@/domain/records/ids';
-import {
-  ITEM_KINDS,
-  type CheckIn,
-  type Item,
-  type ItemKind,
-  type RecordOf,
-} from '@/domain/records/kinds';
-import { stampGroups } from '@/domain/records/stamps';
-import { buildTrashedCopy } from '@/domain/sync/conflict-copy';
+import { ITEM_KINDS, type Item, type ItemKind, type RecordOf } from '@/domain/records/kinds';
 import type { Reader } from '@/services/library/reader';
 import type { Transaction } from '@/services/library/transaction';
-import { writeConflictCopies } from '@/services/sync/conflicts';
+import { writeTrashCopy } from '@/services/sync/unseen-work';
 
 import type { MergePlan } from './merge-plan';
 
@@ -61,24 +51,10 @@ export async function listReplacedItems(reader: Reader, plan: MergePlan): Promis
   );
 }
 
-async function duplicateCheckIns(tx: Transaction, goalId: string, copyId: string): Promise<void> {
-  const checkIns = await tx.select('checkIn', 'WHERE goalId = ?', [goalId]);
-  const duplicates = checkIns.map((checkIn): CheckIn => ({
-    ...checkIn,
-    id: checkInId(copyId, checkIn.day),
-    goalId: copyId,
-  }));
-  await tx.writeRecords('checkIn', duplicates, { enqueueUpload: true });
-}
-
 /** Call before the import overwrites the check-ins of `items`. */
 export async function writeTrashCopies(tx: Transaction, items: readonly ReplacedItem[]) {
   for (const { kind, stored, copyScope } of items) {
     if (copyScope === 'none') continue;
-    // With the import's own stamp, the id differs from that of any earlier, possibly erased, copy.
-    const importStamp = getStamp(stampGroups(stored, ['state'], tx.author), 'state');
-    const copy = buildTrashedCopy(stored, [importStamp], tx.author.now);
-    await writeConflictCopies(tx, kind, [copy]);
-    if (copyScope === 'itemAndCheckIns') await duplicateCheckIns(tx, stored.id, copy.id);
+    await writeTrashCopy(tx, kind, stored, { includeCheckIns: copyScope === 'itemAndCheckIns' });
   }
 }

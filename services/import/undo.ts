@@ -1,10 +1,11 @@
-import { getHistory } from '@/domain/records/history';
-import { ITEM_KINDS, type Item, type Kind } from '@/domain/records/kinds';
+import { getHistory, hasManualEdit } from '@/domain/records/history';
+import { ITEM_KINDS, type Item, type ItemKind, type Kind } from '@/domain/records/kinds';
 import type { Services } from '@/services';
 import { eraseItems } from '@/services/items/erase';
 import { IN_LIST } from '@/services/library/reader';
 import type { Transaction } from '@/services/library/transaction';
 import { removeOrphanFiles } from '@/services/photos/orphans';
+import { writeTrashCopy } from '@/services/sync/unseen-work';
 
 import type { ImportResult } from './commit';
 
@@ -26,6 +27,17 @@ async function dropUnsyncedRecords(
   await tx.drop(kind, queuedIds);
 }
 
+/** Puts in the Trash a copy of each item that was edited or checked in since its import. */
+async function keepEditedItems(tx: Transaction, kind: ItemKind, items: readonly Item[]) {
+  for (const item of items) {
+    const checkIns =
+      kind === 'goal' ? await tx.select('checkIn', 'WHERE goalId = ?', [item.id]) : [];
+    if ([item, ...checkIns].some(hasManualEdit)) {
+      await writeTrashCopy(tx, kind, item, { includeCheckIns: checkIns.length > 0 });
+    }
+  }
+}
+
 async function removeImportedRecords(tx: Transaction, { records, unverifiedIds }: ImportResult) {
   const isMergedWithRemote = (item: Item) =>
     unverifiedIds.has(item.id) &&
@@ -36,6 +48,7 @@ async function removeImportedRecords(tx: Transaction, { records, unverifiedIds }
     const storedItems = await tx.getMany(kind, importedIds);
     const items = [...storedItems.values()].filter((item) => !isMergedWithRemote(item));
     const itemIds = items.map(({ id }) => id);
+    await keepEditedItems(tx, kind, items);
     await dropUnsyncedRecords(tx, kind, itemIds, unverifiedIds);
     await eraseItems(tx, kind, items);
   }

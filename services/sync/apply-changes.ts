@@ -20,7 +20,7 @@ import type { Transaction } from '@/services/library/transaction';
 
 import { addConflictNotices, removeConflictNotices } from './conflicts';
 import { resolveRecords, writeMergedVersions, type ResolvedRecord } from './resolve-records';
-import { keepUnseenWork, restartTrashPeriods } from './unseen-work';
+import { keepUnseenWork, restartCheckedGoalPeriods, restartTrashPeriods } from './unseen-work';
 
 /** The conflict copies in `resolved` that another device made and that are new here. */
 function listPulledCopies(resolved: ResolvedRecord[]): Item[] {
@@ -137,6 +137,7 @@ export async function applyChanges(
       : await applyPlainChanges(tx, kind, kindChanges);
     if (isFirstPull) await dequeueUploadedVersions(tx, resolved);
     if (isItemKind(kind)) await restartTrashPeriods(tx, kind, resolved);
+    if (kind === 'checkIn') await restartCheckedGoalPeriods(tx, resolved);
     if (kind === 'category') await redirectMergedCategories(tx, resolved);
   }
   if (isFirstPull && changes.length > 0) await clearTrashCheck(tx);

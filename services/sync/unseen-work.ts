@@ -1,10 +1,11 @@
-// Keeps what was added to an item on one device while another trashed or erased it.
+// Keeps what was added to an item without the knowledge of whoever trashes, erases or replaces it.
 import { isoInstant } from '@/domain/calendar/local-time';
+import { groupBy } from '@/domain/group-by';
 import { getStamp, hasSeenEdit, isSameStamp } from '@/domain/records/history';
 import { checkInId } from '@/domain/records/ids';
 import { listLostContent } from '@/domain/records/items';
 import type { CheckIn, Item, ItemKind } from '@/domain/records/kinds';
-import type { Tombstone } from '@/domain/records/stamps';
+import { stampGroups, type Tombstone } from '@/domain/records/stamps';
 import { buildConflictCopy, buildTrashedCopy } from '@/domain/sync/conflict-copy';
 import type { Transaction } from '@/services/library/transaction';
 
@@ -43,6 +44,20 @@ async function copyCheckIns(tx: Transaction, goalId: string, copyId: string): Pr
   );
 }
 
+/** Puts a copy of `item` in the Trash. Call before `tx` replaces or erases it and its check-ins. */
+export async function writeTrashCopy(
+  tx: Transaction,
+  kind: ItemKind,
+  item: Item,
+  { includeCheckIns }: { includeCheckIns: boolean },
+): Promise<void> {
+  // With the stamp of this write, the id differs from that of any earlier, possibly erased, copy.
+  const cause = getStamp(stampGroups(item, ['state'], tx.author), 'state');
+  const copy = buildTrashedCopy(item, [cause], tx.author.now);
+  await writeConflictCopies(tx, kind, [copy]);
+  if (includeCheckIns) await copyCheckIns(tx, item.id, copy.id);
+}
+
 /** A copy of an erased Goal, if this device has a check-in that the erasing device had not seen. */
 async function buildGoalCopy(tx: Transaction, goal: Item, tombstone: Tombstone): Promise<Item[]> {
   const { checkInsSeen, updatedAt } = tombstone;
@@ -60,19 +75,14 @@ export async function keepUnseenWork(
   resolved: readonly ResolvedRecord[],
 ): Promise<Item[]> {
   const newCopies: Item[] = [];
-  for (const {
-    id,
-    local,
-    merged: { tombstone },
-    conflicts,
-  } of resolved) {
+  for (const { id, local, merged, conflicts } of resolved) {
     const conflictCopies = conflicts.map((conflict) => buildConflictCopy(conflict, tx.author.now));
     let copies = await writeConflictCopies(tx, kind, conflictCopies);
     newCopies.push(...copies);
-    if (kind !== 'goal' || !tombstone || !local?.record) continue;
+    if (kind !== 'goal' || !merged.tombstone || !local?.record) continue;
 
     if (copies.length === 0) {
-      copies = await buildGoalCopy(tx, local.record as Item, tombstone);
+      copies = await buildGoalCopy(tx, local.record as Item, merged.tombstone);
       newCopies.push(...(await writeConflictCopies(tx, kind, copies)));
     }
     for (const copy of copies) {
@@ -107,5 +117,24 @@ export async function restartTrashPeriods(
     const item = record.merged.record as Item | undefined;
     if (!item?.trashedAt || item.trashedAt >= now) continue;
     if (await wasTrashedUnseen(tx, record, item)) await tx.save(kind, { ...item, trashedAt: now });
+  }
+}
+
+/** Restarts the Trash period of each Goal for which `resolved` holds a new, later check-in. */
+export async function restartCheckedGoalPeriods(
+  tx: Transaction,
+  resolved: readonly ResolvedRecord[],
+): Promise<void> {
+  const now = isoInstant(tx.author.now);
+  const newCheckIns = resolved.flatMap(({ local, merged: { record } }) =>
+    record && record.updatedAt !== local?.record?.updatedAt ? (record as CheckIn) : [],
+  );
+  for (const [goalId, checkIns] of groupBy(newCheckIns, (checkIn) => checkIn.goalId)) {
+    const goal = await tx.get('goal', goalId);
+    const trashedAt = goal?.trashedAt;
+    if (!trashedAt || trashedAt >= now) continue;
+    if (checkIns.some(({ updatedAt }) => updatedAt > trashedAt)) {
+      await tx.save('goal', { ...goal, trashedAt: now });
+    }
   }
 }

@@ -4,8 +4,11 @@ import { undoImport } from '@/services/import/undo';
 import { eraseItems } from '@/services/items/erase';
 import { moveItem } from '@/services/items/move';
 import { listTrash } from '@/services/items/trash';
+import { SyncError } from '@/services/ports/sync-store';
 import { buildZip, LOOP_FILES } from '@/test/import/fixtures';
 import { importContent } from '@/test/import/run-import';
+import { updateItem } from '@/test/support/records';
+import { runLaunch } from '@/test/support/retention';
 
 import {
   createSyncedPair,
@@ -50,6 +53,24 @@ describe('a Goal is trashed while an offline device checks in for 70 days', () =
   });
 });
 
+test('a Goal trashed offline is not purged when 70 days of check-ins arrive', async () => {
+  await moveItem(phone, GOAL, 'trash');
+  const pull = jest
+    .spyOn(phone.ports.syncStore, 'pull')
+    .mockRejectedValue(new SyncError('offline'));
+  for (let week = 0; week < 10; week++) {
+    await advanceClocks(7 * DAY_MS);
+    await setCheckIn(tablet, GOAL.id, tablet.time.today(), true);
+    await runLaunch(phone);
+  }
+  await syncInOrder(tablet);
+  pull.mockRestore();
+  await runLaunch(phone);
+  await syncInOrder(tablet);
+  expect((await listTrash(tablet)).items).toMatchObject([{ id: GOAL.id, remainingDays: 30 }]);
+  expect(await countTrashedCheckIns(tablet)).toBe(11);
+});
+
 test('a deletion for good keeps a check-in that was uploaded but not yet pulled', async () => {
   await setCheckIn(tablet, GOAL.id, '2027-01-07', true);
   await syncInOrder(tablet);
@@ -67,12 +88,25 @@ test('a deletion for good that saw every check-in leaves no copy', async () => {
   expect(await tablet.library.select('goal')).toEqual([]);
 });
 
-test("undoing an import keeps another device's check-in", async () => {
-  const result = await importContent(phone, await buildZip(LOOP_FILES));
+test.each([false, true])(
+  "undoing an import keeps another device's check-in (pulled: %s)",
+  async (isPulled) => {
+    const result = await importContent(phone, await buildZip(LOOP_FILES));
+    await syncInOrder(phone, tablet);
+    await setCheckIn(tablet, result.records.goal[0].id, '2027-01-07', true);
+    if (isPulled) await syncInOrder(tablet, phone);
+    await undoImport(phone, result);
+    await syncInOrder(phone, tablet, phone);
+    const [copy] = await listTrashed(phone, 'goal');
+    expect(await phone.library.get('checkIn', `${copy.id}_2027-01-07`)).toBeDefined();
+  },
+);
+
+test('undoing an import keeps a note that has synced in', async () => {
+  const result = await importContent(phone, 'title,date\nVisa,2027-05-01\nRent,2027-06-01');
   await syncInOrder(phone, tablet);
-  await setCheckIn(tablet, result.records.goal[0].id, '2027-01-07', true);
+  await updateItem(tablet, { kind: 'day', id: result.records.day[0].id }, { note: 'Two photos' });
+  await syncInOrder(tablet, phone);
   await undoImport(phone, result);
-  await syncInOrder(phone, tablet, phone);
-  const [copy] = await listTrashed(phone, 'goal');
-  expect(await phone.library.get('checkIn', `${copy.id}_2027-01-07`)).toBeDefined();
+  expect(await listTrashed(phone, 'day')).toMatchObject([{ note: 'Two photos' }]);
 });
