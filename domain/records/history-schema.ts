@@ -3,7 +3,13 @@ import { mixed } from 'yup';
 import { isJsonObject } from '@/domain/json';
 
 import { isInstant } from './fields';
-import { EDIT_SOURCES, type EditSource, type History, type VersionVector } from './history';
+import {
+  EDIT_SOURCES,
+  type EditSource,
+  type History,
+  type SequenceSums,
+  type VersionVector,
+} from './history';
 
 // Plain predicates: nested yup schemas would double the time to validate a large backup.
 
@@ -15,6 +21,10 @@ function isSequence(value: unknown): boolean {
 
 function isVersionVector(value: unknown): value is VersionVector {
   return isJsonObject(value) && Object.values(value).every(isSequence);
+}
+
+function isSequenceSums(value: unknown): value is SequenceSums {
+  return isJsonObject(value) && Object.values(value).every(Number.isInteger);
 }
 
 function isStamp(value: unknown): boolean {
@@ -38,5 +48,5 @@ function isHistory(value: unknown): value is History {
   );
 }
 
-export const versionVectorSchema = mixed(isVersionVector).defined('required').nullable();
+export const sequenceSumsSchema = mixed(isSequenceSums).defined('required').nullable();
 export const historySchema = mixed(isHistory).defined('required').nullable();

@@ -82,3 +82,20 @@ export function hasManualEdit(version: Stamped): boolean {
     ({ source }) => source === 'owner' || source === 'version1',
   );
 }
+
+/**
+ * For each writer, the sum of its sequences over a set of records and tombstones. Every edit to the
+ * set raises it, even when the writer's clock goes back.
+ */
+export type SequenceSums = Readonly<Record<string, number>>;
+
+export function sumSequences(versions: readonly Stamped[]): SequenceSums {
+  // A sum can exceed 2^53, where adding numbers would depend on the order of `versions`.
+  const sums = new Map<string, bigint>();
+  for (const version of versions) {
+    for (const [writer, sequence] of Object.entries(getHistory(version).seen)) {
+      sums.set(writer, (sums.get(writer) ?? 0n) + BigInt(sequence));
+    }
+  }
+  return Object.fromEntries([...sums].map(([writer, sum]) => [writer, Number(sum)]));
+}

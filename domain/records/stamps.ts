@@ -5,9 +5,9 @@ import {
   createHistory,
   getHistory,
   type EditSource,
+  type SequenceSums,
   type Stamp,
   type Stamped,
-  type VersionVector,
 } from './history';
 import { belongsToArchive, isItem } from './items';
 import type { Item, Kind, RecordOf, Unstamped } from './kinds';
@@ -16,8 +16,8 @@ import type { Item, Kind, RecordOf, Unstamped } from './kinds';
 export interface Tombstone extends Stamped {
   readonly id: string;
   readonly wasArchived: boolean;
-  /** For a Goal: the `updatedAt`, in milliseconds, of each device's latest erased check-in. */
-  readonly checkInsSeen: VersionVector | null;
+  /** For a Goal: the edits to its check-ins that the erasing device had seen. */
+  readonly checkInsSeen: SequenceSums | null;
 }
 
 export interface Author {
@@ -96,7 +96,7 @@ export function stampEditedRecord<K extends Kind>(
 export function createTombstone(
   record: RecordOf<Kind>,
   author: Author,
-  checkInsSeen: VersionVector | null,
+  checkInsSeen: SequenceSums | null,
 ): Tombstone {
   const wasArchived = isItem(record) && belongsToArchive(record);
   return { id: record.id, ...stampAllGroups(record, author), wasArchived, checkInsSeen };

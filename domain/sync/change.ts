@@ -2,7 +2,7 @@ import { object, string, type Schema } from 'yup';
 
 import { isJsonObject, isNestedTooDeeply, type JsonObject } from '@/domain/json';
 import * as field from '@/domain/records/fields';
-import { historySchema, versionVectorSchema } from '@/domain/records/history-schema';
+import { historySchema, sequenceSumsSchema } from '@/domain/records/history-schema';
 import { DEFAULT_TIMELINE_ID, splitCheckInId } from '@/domain/records/ids';
 import { KINDS, type Kind, type Photo, type RecordOf } from '@/domain/records/kinds';
 import { SCHEMAS } from '@/domain/records/schemas';
@@ -34,7 +34,7 @@ const tombstoneSchema = object({
   updatedBy: field.id(),
   history: historySchema,
   wasArchived: field.flag(),
-  checkInsSeen: versionVectorSchema,
+  checkInsSeen: sequenceSumsSchema,
 });
 
 const toObject = (value: unknown): JsonObject => (isJsonObject(value) ? value : {});

@@ -1,7 +1,5 @@
 import { isoInstant } from '@/domain/calendar/local-time';
 import { chunks } from '@/domain/chunks';
-import { groupBy } from '@/domain/group-by';
-import type { VersionVector } from '@/domain/records/history';
 import { placementAfter, type Move } from '@/domain/records/items';
 import {
   isItemKind,
@@ -16,14 +14,16 @@ import {
   stampEditedRecord,
   stampNewRecord,
   type Author,
+  type Tombstone,
 } from '@/domain/records/stamps';
 import { repairStrings } from '@/domain/records/upgrade';
 import { AppError } from '@/services/errors';
 import type { Connection } from '@/services/ports/database';
 
 import type { ChangeSet, Origin } from './changes';
+import { readCheckInsSeen } from './check-ins-seen';
 import { hasReadOnlyRecord } from './read-only';
-import { createReader, IN_LIST, type Reader } from './reader';
+import { createReader, type Reader } from './reader';
 import { createRowWriter, type RowWriter } from './rows';
 
 // Small enough that the screen draws between two batches.
@@ -49,24 +49,6 @@ export interface Transaction extends Reader, RowWriter {
   setMeta(key: string, value: string | null): Promise<void>;
   /** For the tables that hold no records. */
   run: Connection['run'];
-}
-
-/** The `checkInsSeen` of each Goal in `goalIds`. */
-async function readCheckInVectors(
-  reader: Reader,
-  goalIds: readonly string[],
-): Promise<VersionVector[]> {
-  const rows = await reader.all<{ goalId: string; updatedBy: string; updatedAt: string }>(
-    `SELECT goalId, updatedBy, max(updatedAt) AS updatedAt FROM check_ins
-     WHERE goalId ${IN_LIST} GROUP BY goalId, updatedBy`,
-    [JSON.stringify(goalIds)],
-  );
-  const rowsByGoal = groupBy(rows, ({ goalId }) => goalId);
-  return goalIds.map((id) =>
-    Object.fromEntries(
-      (rowsByGoal.get(id) ?? []).map((row) => [row.updatedBy, Date.parse(row.updatedAt)]),
-    ),
-  );
 }
 
 export function createTransaction(
@@ -146,10 +128,11 @@ export function createTransaction(
       for (const record of records) await permit(kind, record);
       const storedIds = records.map(({ id }) => id);
       await assertWritable(kind, storedIds);
-      const vectors = kind === 'goal' ? await readCheckInVectors(reader, storedIds) : [];
-      const tombstones = records.map((record, index) =>
-        createTombstone(record, author, vectors[index] ?? null),
-      );
+      const tombstones: Tombstone[] = [];
+      for (const record of records) {
+        const checkInsSeen = kind === 'goal' ? await readCheckInsSeen(reader, record.id) : null;
+        tombstones.push(createTombstone(record, author, checkInsSeen));
+      }
       await rows.writeTombstones(kind, tombstones, { enqueueUpload: true });
     },
     setMeta: (key, value) =>

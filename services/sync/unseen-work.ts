@@ -7,27 +7,25 @@ import { listLostContent } from '@/domain/records/items';
 import type { CheckIn, Item, ItemKind } from '@/domain/records/kinds';
 import { stampGroups, type Tombstone } from '@/domain/records/stamps';
 import { buildConflictCopy, buildTrashedCopy } from '@/domain/sync/conflict-copy';
+import { readCheckInsSeen } from '@/services/library/check-ins-seen';
 import type { Transaction } from '@/services/library/transaction';
 
 import { writeConflictCopies } from './conflicts';
 import { resolveRecords, writeMergedVersions, type ResolvedRecord } from './resolve-records';
 
-/** The latest check-in of the Goal that was never uploaded, or that is later than `getSeenTime`. */
-async function findUnseenCheckIn(
-  tx: Transaction,
-  goalId: string,
-  getSeenTime: (deviceId: string) => number,
-): Promise<CheckIn | undefined> {
-  const rows = await tx.all<Pick<CheckIn, 'id' | 'updatedAt' | 'updatedBy'> & { isQueued: number }>(
-    `SELECT id, updatedAt, updatedBy,
-       EXISTS (SELECT 1 FROM outbox WHERE kind = 'checkIn' AND id = check_ins.id) AS isQueued
-     FROM check_ins WHERE goalId = ? ORDER BY isQueued DESC, updatedAt DESC, id`,
-    [goalId],
-  );
-  const unseen = rows.find(
-    (row) => row.isQueued || Date.parse(row.updatedAt) > getSeenTime(row.updatedBy),
-  );
-  return unseen && tx.get('checkIn', unseen.id);
+/** Whether the Goal has a check-in that was never uploaded, or that was changed after `instant`. */
+async function hasCheckInAfter(tx: Transaction, goalId: string, instant: string): Promise<boolean> {
+  const clause = `WHERE goalId = ? AND (updatedAt > ?
+    OR EXISTS (SELECT 1 FROM outbox WHERE kind = 'checkIn' AND id = check_ins.id))`;
+  return (await tx.count('checkIn', clause, [goalId, instant])) > 0;
+}
+
+async function hasUnseenCheckIn(tx: Transaction, tombstone: Tombstone): Promise<boolean> {
+  const { id, checkInsSeen, updatedAt } = tombstone;
+  // A tombstone of version 1 does not record the check-ins that it erased.
+  if (!checkInsSeen) return hasCheckInAfter(tx, id, updatedAt);
+  const localSums = Object.entries(await readCheckInsSeen(tx, id));
+  return localSums.some(([writer, sum]) => sum > (checkInsSeen[writer] ?? -Infinity));
 }
 
 /** The check-ins keep their stamps, so they merge with those of the same copy from another device. */
@@ -60,12 +58,10 @@ export async function writeTrashCopy(
 
 /** A copy of an erased Goal, if this device has a check-in that the erasing device had not seen. */
 async function buildGoalCopy(tx: Transaction, goal: Item, tombstone: Tombstone): Promise<Item[]> {
-  const { checkInsSeen, updatedAt } = tombstone;
-  // A tombstone of version 1 does not list the check-ins that it erased.
-  const getSeenTime = (deviceId: string) =>
-    checkInsSeen ? (checkInsSeen[deviceId] ?? -Infinity) : Date.parse(updatedAt);
-  const unseen = await findUnseenCheckIn(tx, goal.id, getSeenTime);
-  return unseen ? [buildTrashedCopy(goal, [getStamp(unseen, 'state')], tx.author.now)] : [];
+  if (!(await hasUnseenCheckIn(tx, tombstone))) return [];
+  const latestClause = 'WHERE goalId = ? ORDER BY updatedAt DESC, id LIMIT 1';
+  const [latest] = await tx.select('checkIn', latestClause, [goal.id]);
+  return latest ? [buildTrashedCopy(goal, [getStamp(latest, 'state')], tx.author.now)] : [];
 }
 
 /** Puts in the Trash a copy of the text, photos and check-ins that `resolved` leave out. */
@@ -103,7 +99,7 @@ async function wasTrashedUnseen(tx: Transaction, resolved: ResolvedRecord, item:
 
   const wasInUse = local?.record && (local.record as Item).state !== 'trashed';
   if (kind !== 'goal' || !wasInUse) return false;
-  return Boolean(await findUnseenCheckIn(tx, item.id, () => Date.parse(item.stateAt)));
+  return hasCheckInAfter(tx, item.id, item.stateAt);
 }
 
 /** Restarts the Trash period of each item that has more than the device that trashed it saw. */

@@ -8,7 +8,7 @@ import { SyncError } from '@/services/ports/sync-store';
 import { buildZip, LOOP_FILES } from '@/test/import/fixtures';
 import { importContent } from '@/test/import/run-import';
 import { updateItem } from '@/test/support/records';
-import { runLaunch } from '@/test/support/retention';
+import { runLaunch, shiftClock } from '@/test/support/retention';
 
 import {
   createSyncedPair,
@@ -78,6 +78,35 @@ test('a deletion for good keeps a check-in that was uploaded but not yet pulled'
   await eraseItem(phone, GOAL);
   await syncInOrder(phone, tablet, phone);
   expect(await countTrashedCheckIns(phone)).toBe(2);
+});
+
+test("a deletion for good keeps an unseen note that merged with the eraser's later edit", async () => {
+  const checkIn = { kind: 'checkIn', id: 'run_2027-01-01' };
+  await updateItem(tablet, checkIn, { note: 'Windy' });
+  await advanceClocks();
+  await updateItem(phone, checkIn, { amount: 5 });
+  await syncInOrder(phone, tablet);
+  await eraseItem(phone, GOAL);
+  await syncInOrder(phone, tablet, phone);
+  expect(await phone.library.select('checkIn')).toMatchObject([{ note: 'Windy' }]);
+});
+
+test('undoing a check-in before a deletion for good leaves no copy', async () => {
+  await setCheckIn(phone, GOAL.id, '2027-01-01', false);
+  await eraseItem(phone, GOAL);
+  await syncInOrder(phone, tablet);
+  expect(await tablet.library.select('goal')).toEqual([]);
+});
+
+test('a deletion for good keeps an unseen check-in from a clock that is behind', async () => {
+  await setCheckIn(tablet, GOAL.id, '2027-01-07', true);
+  await syncInOrder(tablet, phone);
+  shiftClock(tablet, -60);
+  await setCheckIn(tablet, GOAL.id, tablet.time.today(), true);
+  await syncInOrder(tablet);
+  await eraseItem(phone, GOAL);
+  await syncInOrder(phone, tablet, phone);
+  expect(await countTrashedCheckIns(phone)).toBe(3);
 });
 
 test('a deletion for good that saw every check-in leaves no copy', async () => {
