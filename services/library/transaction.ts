@@ -74,8 +74,8 @@ export function createTransaction(
   async function saveAll<K extends Kind>(kind: K, records: readonly Unstamped<K>[]) {
     for (const batch of chunks(records, CHECKED_AT_ONCE)) {
       const ids = batch.map(({ id }) => id);
+      await assertWritable(kind, ids);
       const current = await reader.getMany(kind, ids);
-      await assertWritable(kind, [...current.keys()]);
       const tombstones = await reader.tombstones(
         kind,
         ids.filter((id) => !current.has(id)),

@@ -1,7 +1,16 @@
 import { RECORD_VERSION } from '@/domain/records/upgrade';
+import { setCheckIn } from '@/services/goals/check-ins';
 import { updateItem } from '@/test/support/records';
 
-import { createSyncedPair, DAY, ENTRY, putBatch, readItem, syncInOrder } from './support/devices';
+import {
+  createSyncedPair,
+  DAY,
+  ENTRY,
+  GOAL,
+  putBatch,
+  readItem,
+  syncInOrder,
+} from './support/devices';
 
 const LATER = '2027-01-08T00:00:00.000Z';
 
@@ -22,6 +31,15 @@ test.each([
 ])('an item whose later version has %s cannot be edited', async (_name, fields, format) => {
   const phone = await pullDayVersion(fields, format);
   await expect(updateItem(phone, DAY, { title: 'Kyoto' })).rejects.toThrow('errors.updateToEdit');
+});
+
+test('a check-in that exists only in a newer format is not overwritten', async () => {
+  const { phone, cloud } = await createSyncedPair();
+  putBatch(cloud, [{ kind: 'checkIn', record: { id: 'run_2027-01-07' } }], RECORD_VERSION + 1);
+  await syncInOrder(phone);
+  await expect(setCheckIn(phone, GOAL.id, '2027-01-07', true)).rejects.toThrow(
+    'errors.updateToEdit',
+  );
 });
 
 test('other items stay editable', async () => {
