@@ -1,6 +1,9 @@
 // Validates what the app reads back from the key-value store, `meta` and `drafts`. Plain
 // predicates, because launch reads the settings and must not evaluate yup.
 import { isIsoDate } from '@/domain/calendar/iso-date';
+import { isJsonObject } from '@/domain/json';
+
+const MAX_TIME_MS = Date.UTC(9999, 0);
 
 export type Validator<Value> = (value: unknown) => value is Value;
 
@@ -22,8 +25,10 @@ export function parseStoredValue<Value>(
   }
 }
 
-export function isObject(value: unknown): value is Record<string, unknown> {
-  return typeof value === 'object' && value !== null && !Array.isArray(value);
+/** A time in milliseconds since 1970, or undefined when `json` is not one. */
+export function parseStoredTime(json: string | null): number | undefined {
+  const time = parseStoredValue(json, finiteNumber());
+  return time !== undefined && time >= 0 && time <= MAX_TIME_MS ? time : undefined;
 }
 
 export function text(rule: (text: string) => boolean = () => true): Validator<string> {
@@ -65,5 +70,5 @@ export function objectOf<Shape extends Record<string, Validator<unknown>>>(
   shape: Shape,
 ): Validator<Validated<Shape>> {
   return (value): value is Validated<Shape> =>
-    isObject(value) && Object.entries(shape).every(([name, isValid]) => isValid(value[name]));
+    isJsonObject(value) && Object.entries(shape).every(([name, isValid]) => isValid(value[name]));
 }

@@ -1,6 +1,7 @@
+import { isJsonObject } from '@/domain/json';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import { isValidSetting, pickValidSettings } from '@/domain/settings-schema';
-import { isObject, parseStoredValue } from '@/domain/stored-value';
+import { parseStoredValue } from '@/domain/stored-value';
 
 import { AppError } from './errors';
 import type { Events } from './events';
@@ -14,15 +15,18 @@ const FAIL_SAFE_SETTINGS: Partial<Settings> = { onboarded: true, archiveLock: tr
 export interface SettingsKeeper {
   load(): Promise<void>;
   current(): Settings;
+  /** False when the setting has its default because no value is stored. */
+  isStored(name: keyof Settings): boolean;
   update(changes: Partial<Settings>): Promise<void>;
 }
 
 export function createSettings(keyValue: KeyValue, events: Events): SettingsKeeper {
   const enqueue = createQueue();
+  let storedSettings: Partial<Settings> = {};
   let current = DEFAULT_SETTINGS;
 
   function parseSettings(json: string): Partial<Settings> {
-    const stored = parseStoredValue(json, isObject);
+    const stored = parseStoredValue(json, isJsonObject);
     if (!stored) {
       const error = new AppError('errors.settingsReset');
       events.emit('problem', { title: 'errors.settingsDamaged', error });
@@ -34,8 +38,10 @@ export function createSettings(keyValue: KeyValue, events: Events): SettingsKeep
 
   return {
     current: () => current,
+    isStored: (name) => name in storedSettings,
     async load() {
-      current = { ...DEFAULT_SETTINGS, ...parseSettings((await keyValue.get(KEY)) ?? '{}') };
+      storedSettings = parseSettings((await keyValue.get(KEY)) ?? '{}');
+      current = { ...DEFAULT_SETTINGS, ...storedSettings };
       events.emit('settings', current);
     },
     update: (changes) =>
@@ -43,6 +49,7 @@ export function createSettings(keyValue: KeyValue, events: Events): SettingsKeep
         if (!Object.entries(changes).every(isValidSetting)) throw new AppError('invalid.format');
         const next = { ...current, ...changes };
         await keyValue.set(KEY, JSON.stringify(next));
+        storedSettings = next;
         current = next;
         events.emit('settings', changes);
       }),

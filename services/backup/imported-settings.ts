@@ -1,9 +1,10 @@
 // Settings are stored outside SQLite. To make an import atomic, they are journalled in its
 // transaction and applied after the commit, or at the next launch if the app is killed first.
 import { LOCK_REQUEST_ID } from '@/domain/records/ids';
+import { isJsonObject } from '@/domain/json';
 import type { Settings } from '@/domain/settings';
 import { pickValidSettings } from '@/domain/settings-schema';
-import { isObject, parseStoredValue } from '@/domain/stored-value';
+import { parseStoredValue } from '@/domain/stored-value';
 import type { Core } from '@/services/core';
 import type { Transaction } from '@/services/library/transaction';
 
@@ -27,7 +28,7 @@ export async function applyPendingSettings({ library, settings, events }: Core):
   try {
     const pendingSettings = await library.meta(META_KEY);
     if (pendingSettings === null) return;
-    const stored = parseStoredValue(pendingSettings, isObject);
+    const stored = parseStoredValue(pendingSettings, isJsonObject);
     await settings.update(pickValidSettings({ ...stored, ...EXCLUDED_SETTINGS }));
     await library.write((tx) => tx.setMeta(META_KEY, null), 'upkeep');
   } catch (error) {

@@ -1,5 +1,6 @@
 // How long each item has been in the Trash. None of it syncs, so a wrong clock affects one device.
 import { ITEM_KINDS, type ItemKind, type ItemRef } from '@/domain/records/kinds';
+import { parseStoredTime } from '@/domain/stored-value';
 import { countRemainingDays, isBackdated, type TrashPeriod } from '@/domain/trash-retention';
 import type { Reader } from '@/services/library/reader';
 import { advanceRetentionClock } from '@/services/library/retention-clock';
@@ -24,6 +25,10 @@ interface PeriodRow extends Pick<ItemTrashPeriod, 'id' | 'trashedAt' | 'countedM
   readonly isExpired: number | null;
 }
 
+async function readCheckedAt(reader: Reader): Promise<number> {
+  return parseStoredTime(await reader.meta(CHECKED_AT_KEY)) ?? 0;
+}
+
 /** The period of every trashed item of `kind`, expired ones included. */
 export async function readTrashPeriods(reader: Reader, kind: ItemKind): Promise<ItemTrashPeriod[]> {
   const rows = await reader.all<PeriodRow>(
@@ -36,7 +41,7 @@ export async function readTrashPeriods(reader: Reader, kind: ItemKind): Promise<
     [kind],
   );
   if (rows.length === 0) return [];
-  const checkedAt = Number(await reader.meta(CHECKED_AT_KEY));
+  const checkedAt = await readCheckedAt(reader);
   return rows.map((row) => ({
     ...row,
     kind,
@@ -46,7 +51,7 @@ export async function readTrashPeriods(reader: Reader, kind: ItemKind): Promise<
 }
 
 export async function recordTrashCheck(tx: Transaction): Promise<void> {
-  const checkedAt = Number(await tx.meta(CHECKED_AT_KEY)) || 0;
+  const checkedAt = await readCheckedAt(tx);
   await tx.setMeta(CHECKED_AT_KEY, String(Math.max(checkedAt, tx.author.now)));
 }
 

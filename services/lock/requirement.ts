@@ -3,7 +3,6 @@ import type { Core } from '@/services/core';
 import type { Reader } from '@/services/library/reader';
 
 const FIRST_PULL_KEY = 'sync.firstPullPending';
-// In the key-value store with the settings, so that losing them applies the request again.
 const APPLIED_REQUEST_KEY = 'lock.appliedRequest';
 
 interface StoredState {
@@ -41,12 +40,16 @@ export function createLockRequirement(core: Omit<Core, 'lock'>): LockRequirement
     events.emit('lock');
   }
 
+  /** Losing the settings applies the request again, or the loss would open the Archive. */
+  async function isRequestApplied(stamp: string): Promise<boolean> {
+    return settings.isStored('archiveLock') && stamp === (await keyValue.get(APPLIED_REQUEST_KEY));
+  }
+
   // Runs inside the library's queue, so every later read sees the new value of `isForced`.
   async function loadState(reader: Reader) {
     const state = await readStoredState(reader);
     const stamp = state?.requestStamp;
-    const unappliedStamp =
-      stamp && stamp !== (await keyValue.get(APPLIED_REQUEST_KEY)) ? stamp : null;
+    const unappliedStamp = stamp && !(await isRequestApplied(stamp)) ? stamp : null;
     setForced(Boolean(state?.isFirstPullPending || unappliedStamp));
     return { unappliedStamp };
   }

@@ -1,4 +1,4 @@
-import { finiteNumber, parseStoredValue } from '@/domain/stored-value';
+import { parseStoredTime } from '@/domain/stored-value';
 import type { Core } from '@/services/core';
 import { AppError } from '@/services/errors';
 import { countItems } from '@/services/items/summaries';
@@ -30,7 +30,7 @@ function ignoreCorruption(error: unknown): undefined {
 }
 
 async function readTakenAt(sql: Connection): Promise<number | undefined> {
-  return parseStoredValue(await createReader(sql.all).meta(TAKEN_AT_KEY), finiteNumber());
+  return parseStoredTime(await createReader(sql.all).meta(TAKEN_AT_KEY));
 }
 
 async function querySnapshot(database: Database, query: typeof readTakenAt) {

@@ -1,3 +1,4 @@
+import { parseStoredTime } from '@/domain/stored-value';
 import type { Core } from '@/services/core';
 import { touches } from '@/services/library/changes';
 import type { PullPage } from '@/services/ports/sync-store';
@@ -36,7 +37,7 @@ export function createEngine(core: Core, reportProgress: ReportProgress) {
         pendingChangeCount: await countPendingChanges(reader),
         conflictCount: await countConflictNotices(reader),
         hasSkippedRecords: Boolean(await reader.meta(META_KEYS.hasSkippedRecords)),
-        lastSyncedAt: Number(await reader.meta(META_KEYS.lastSyncedAt)) || null,
+        lastSyncedAt: parseStoredTime(await reader.meta(META_KEYS.lastSyncedAt)) ?? null,
       })),
     );
   }

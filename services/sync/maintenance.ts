@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@/constants/time';
 import { isItemKind } from '@/domain/records/kinds';
 import { MAX_CLOCK_STEP_MS } from '@/domain/retention-clock';
+import { parseStoredTime } from '@/domain/stored-value';
 import type { Core } from '@/services/core';
 import { dropChildRecords } from '@/services/items/erase';
 import { advanceRetentionClock } from '@/services/library/retention-clock';
@@ -23,7 +24,7 @@ const MAX_SMALL_BATCH_COUNT = 64;
 
 /** Treats a time in the future as never, so that a wrong clock cannot postpone maintenance. */
 async function readPastTime({ library, time }: Core, key: string): Promise<number> {
-  const instant = Number(await library.meta(key));
+  const instant = parseStoredTime(await library.meta(key)) ?? 0;
   return instant <= time.now() ? instant : 0;
 }
 

@@ -85,3 +85,19 @@ describeEachPlatform((platform) => {
     expect(app).toShow(/^Trip, 10 days left/);
   });
 });
+
+test('settings that are truncated to 0 bytes leave the Archive locked', async () => {
+  const days = [{ ...seed.days[0], state: 'archived' }];
+  const app = await launchApp('ios', 'settings', { seed: { days } });
+  app.tap(/^Archive Lock/);
+  app.device.storage.items.set('settings', '');
+  app.relaunch();
+  expect(JSON.parse(app.device.storage.items.get('settings'))).toMatchObject({ archiveLock: true });
+});
+
+test('an out-of-range sync time does not blank the app', async () => {
+  const app = await launchApp('ios', 'days', { cloudAccount: createCloudAccount('ios') });
+  app.device.sqlite.query("UPDATE meta SET value = '1e99' WHERE key = 'sync.lastSyncedAt'");
+  app.relaunch('cloud');
+  expect(app).toShow('Up to date');
+});
