@@ -50,6 +50,10 @@ function matchesSchema(schema: Schema, value: unknown): boolean {
   }
 }
 
+export function isValidVersion(kind: Kind, { record, tombstone }: Version): boolean {
+  return record ? matchesSchema(SCHEMAS[kind], record) : matchesSchema(tombstoneSchema, tombstone);
+}
+
 export function readChangeHeader(value: unknown): ChangeHeader {
   const { kind, record, tombstone, format } = toObject(value);
   const { id, updatedAt } = toObject(record ?? tombstone);

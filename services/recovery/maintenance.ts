@@ -1,7 +1,7 @@
 import { DAY_MS, SECOND_MS } from '@/constants/time';
-import { finiteNumber, parseStoredValue } from '@/domain/stored-value';
 import type { Core } from '@/services/core';
 import { createDuty } from '@/services/duty';
+import { advanceRetentionClock, resetRetentionClock } from '@/services/library/retention-clock';
 import type { Ports } from '@/services/ports';
 import type { Stop } from '@/services/ports/clock';
 
@@ -12,24 +12,26 @@ export const RETENTION_DAYS = 30;
 /** Keeps the snapshot clear of launch and of the first sync. */
 export const SNAPSHOT_DELAY_MS = 10 * SECOND_MS;
 
-const SET_ASIDE_AT_KEY = 'recovery.setAsideAt';
-
 /** A time in the future counts too, so that a wrong clock cannot extend a period indefinitely. */
 function hasElapsed({ clock }: Ports, days: number, since: number | undefined): boolean {
   return since === undefined || Math.abs(clock.now() - since) >= days * DAY_MS;
 }
 
-export async function setAsideLibrary({ clock, database, keyValue }: Ports): Promise<void> {
-  if (!(await database.exists('library'))) return;
-  await keyValue.set(SET_ASIDE_AT_KEY, String(clock.now()));
-  await database.move('library', 'damaged');
+/** The file can hold the only copy of a record, so one reading of the date must not delete it. */
+async function removeExpiredDamagedFile({ library, ports: { database } }: Core): Promise<void> {
+  if (!(await database.exists('damaged'))) return;
+  const keptMs = await library.write(async (tx) => {
+    const { elapsedMs } = await advanceRetentionClock(tx, 'damagedFile');
+    if (elapsedMs < 0) await resetRetentionClock(tx, 'damagedFile');
+    return elapsedMs;
+  }, 'upkeep');
+  if (keptMs >= RETENTION_DAYS * DAY_MS) await database.remove('damaged');
 }
 
 /** Takes the daily snapshot if it is due, and deletes the files that are past their retention. */
 export async function maintainRecoveryFiles(core: Core): Promise<void> {
   const { ports } = core;
-  const setAsideAt = parseStoredValue(await ports.keyValue.get(SET_ASIDE_AT_KEY), finiteNumber());
-  if (hasElapsed(ports, RETENTION_DAYS, setAsideAt)) await ports.database.remove('damaged');
+  await removeExpiredDamagedFile(core);
 
   const takenAt = await readSnapshotTime(core);
   if (!hasElapsed(ports, 1, takenAt)) return;

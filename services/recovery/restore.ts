@@ -6,12 +6,13 @@ import type { ChangeSet } from '@/services/library/changes';
 import { protectConflictCopies } from '@/services/library/copy-privacy';
 import { diagnoseError } from '@/services/library/damage';
 import { inTransaction, openDatabase } from '@/services/library/open';
+import { resetRetentionClock } from '@/services/library/retention-clock';
 import { createTransaction } from '@/services/library/transaction';
 import type { Ports } from '@/services/ports';
 
 import { replayArchiveJournal } from './archive-journal';
-import { setAsideLibrary } from './maintenance';
 import { retainPhotoFiles } from './retained-photos';
+import { salvageLibrary } from './salvage';
 import { verifySnapshot } from './snapshot';
 
 /** Completes the new database under another name, so that an interrupted recovery can restart. */
@@ -22,12 +23,14 @@ async function buildReplacement(ports: Ports, hasSnapshot: boolean): Promise<voi
   const sql = await openDatabase(database, 'replacement');
   try {
     await sql.exec('PRAGMA journal_mode = WAL');
-    // An automatic edit loses to whatever the owner did with the item on another device.
     const deviceId = await loadDeviceId(ports);
+    // Archiving an item again is automatic, so that it reverses no deletion on another device.
     const author = { deviceId, now: clock.now(), source: 'automatic' } as const;
     const changes: ChangeSet = { origin: 'upkeep', records: {} };
     const tx = createTransaction(sql, author, changes, []);
     await inTransaction(sql, async () => {
+      await salvageLibrary(database, tx);
+      await resetRetentionClock(tx, 'damagedFile');
       await replayArchiveJournal(keyValue, tx);
       await protectConflictCopies(tx, changes);
       await retainPhotoFiles(ports, tx);
@@ -52,13 +55,15 @@ async function replaceLibrary(services: Services, hasSnapshot: boolean): Promise
     // The sync cursor is valid for one device id, so this also makes sync pull everything again.
     await discardDeviceId(ports);
     await buildReplacement(ports, hasSnapshot);
-    if (library.getDamage() === 'corrupt') await setAsideLibrary(ports);
+    if (library.getDamage() !== 'missing' && (await ports.database.exists('library'))) {
+      await ports.database.move('library', 'damaged');
+    }
     await ports.database.move('replacement', 'library');
   });
 }
 
 /**
- * Replaces the damaged database with the snapshot, or with an empty one if there is none.
+ * Replaces the damaged database with the snapshot, if there is one, plus what can be salvaged.
  * Does nothing if the owner cancels authentication.
  */
 export async function recoverLibrary(services: Services): Promise<void> {

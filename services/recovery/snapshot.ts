@@ -2,32 +2,16 @@ import { parseStoredTime } from '@/domain/stored-value';
 import type { Core } from '@/services/core';
 import { AppError } from '@/services/errors';
 import { countItems } from '@/services/items/summaries';
-import { isCorruptionError, isIntact } from '@/services/library/damage';
+import { isIntact } from '@/services/library/damage';
 import { MIGRATIONS } from '@/services/library/migrations';
 import { readSchemaVersion } from '@/services/library/open';
 import { createReader } from '@/services/library/reader';
-import type { Connection, Database, DatabaseFile } from '@/services/ports/database';
+import type { Connection, Database } from '@/services/ports/database';
 
 import { pruneArchiveJournal } from './archive-journal';
+import { ignoreCorruption, withConnection } from './connection';
 
 const TAKEN_AT_KEY = 'snapshot.takenAt';
-
-async function withConnection<Result>(
-  database: Database,
-  file: DatabaseFile,
-  work: (sql: Connection) => Promise<Result>,
-): Promise<Result> {
-  const sql = await database.open(file);
-  try {
-    return await work(sql);
-  } finally {
-    await sql.close();
-  }
-}
-
-function ignoreCorruption(error: unknown): undefined {
-  if (!isCorruptionError(error)) throw error;
-}
 
 async function readTakenAt(sql: Connection): Promise<number | undefined> {
   return parseStoredTime(await createReader(sql.all).meta(TAKEN_AT_KEY));
@@ -67,6 +51,8 @@ export async function takeSnapshot(core: Core): Promise<void> {
   const { library } = core;
   const { database, keyValue } = core.ports;
   if ((await countItems(library, 'TRUE')) === 0) return database.remove('snapshot');
+  // SQLite ignores a damaged log, which must not leave a valid library older than its snapshot.
+  await library.all('PRAGMA wal_checkpoint(TRUNCATE)');
   try {
     if (!(await writeVerifiedCopy(core).catch(ignoreCorruption))) {
       await library.verify();

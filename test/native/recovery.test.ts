@@ -1,5 +1,10 @@
 import { SNAPSHOT_DELAY_MS } from '@/services/recovery/maintenance';
-import { deleteFile, overwritePage, truncateFile } from '@/test/recovery/support';
+import {
+  deleteFile,
+  overwritePage,
+  overwritePageWithText,
+  truncateFile,
+} from '@/test/recovery/support';
 
 import { createCloudAccount, describeEachPlatform, launchApp } from './rig';
 
@@ -33,6 +38,18 @@ describeEachPlatform((platform) => {
     expect(app).toShow(/^Trip, 10 days left/);
     app.relaunch();
     expect(app).toShow(/^Trip, 10 days left/);
+  });
+
+  test('a memory written after the snapshot survives damage to another table', async () => {
+    const app = await launchWithSnapshot(platform);
+    app.open('entries/new');
+    app.type('Memory', 'Sunrise');
+    app.tap('Save');
+    relaunchDamaged(app, (path) => overwritePageWithText(path, 'Trip'));
+    app.tap('Restore the safety copy');
+    expect(app).toShow(/^Trip, 10 days left/);
+    app.open('timeline');
+    expect(app).toShow(/^Default Timeline, 2 memories/);
   });
 
   test('a 0-byte database offers a backup and keeps the photos', async () => {

@@ -5,6 +5,7 @@ import { moveItem } from '@/services/items/move';
 import { maintainRecoveryFiles, RETENTION_DAYS } from '@/services/recovery/maintenance';
 import { recoverLibrary } from '@/services/recovery/restore';
 import { takeSnapshot, verifySnapshot } from '@/services/recovery/snapshot';
+import { shiftClock } from '@/test/support/retention';
 import { DAY, ENTRY, eraseItem, readItem } from '@/test/sync/support/devices';
 
 import { createPhoneWithPhoto, createPhoneWithSnapshot, relaunchDamaged } from './support';
@@ -44,6 +45,13 @@ test('a write completes while the snapshot is being copied', async () => {
   expect(await readItem(phone, DAY)).toMatchObject({ state: 'trashed' });
 });
 
+test('losing the write-ahead log loses nothing that the snapshot holds', async () => {
+  const original = await createPhoneWithSnapshot();
+  const mainFile = fs.readFileSync(original.ports.database.path);
+  const phone = await relaunchDamaged(original, (path) => fs.writeFileSync(path, mainFile));
+  expect(await readItem(phone, DAY)).toMatchObject({ title: 'Trip' });
+});
+
 test('a failed snapshot keeps the previous one', async () => {
   const phone = await createPhoneWithSnapshot();
   const takenAt = phone.time.now();
@@ -62,8 +70,21 @@ test('a snapshot that cannot be replaced is deleted after the retention period',
 test('the damaged file is deleted after the retention period', async () => {
   const phone = await relaunchDamaged(await createPhoneWithSnapshot());
   await recoverLibrary(phone);
-  await maintainAfterDays(phone, RETENTION_DAYS - 1);
+  for (const dayCount of [7, 7, 7, 7, 1]) await maintainAfterDays(phone, dayCount);
   expect(await phone.ports.database.exists('damaged')).toBe(true);
   await maintainAfterDays(phone, 1);
   expect(await phone.ports.database.exists('damaged')).toBe(false);
 });
+
+test.each([60, -60])(
+  'the damaged file survives a clock that is wrong by %i days',
+  async (dayCount) => {
+    const phone = await relaunchDamaged(await createPhoneWithSnapshot());
+    await recoverLibrary(phone);
+    for (const shift of [dayCount, -dayCount]) {
+      shiftClock(phone, shift);
+      await maintainRecoveryFiles(phone);
+    }
+    expect(await phone.ports.database.exists('damaged')).toBe(true);
+  },
+);

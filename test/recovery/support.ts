@@ -15,6 +15,10 @@ export function overwritePage(path, pageIndex = 0, byte = 0xff) {
   fs.writeFileSync(path, fs.readFileSync(path).fill(byte, start, start + PAGE_SIZE));
 }
 
+export function overwritePageWithText(path, text) {
+  overwritePage(path, Math.floor(fs.readFileSync(path).indexOf(text) / PAGE_SIZE));
+}
+
 export async function createPhoneWithPhoto(records = LIBRARY) {
   const phone = await createPhone();
   await phone.seed(records, [PHOTO_BYTES]);

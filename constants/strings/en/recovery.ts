@@ -11,12 +11,12 @@ export const recovery = {
     snapshot: 'Restore the safety copy',
     backup: 'Restore with a backup',
     cloud: 'Restore with the cloud',
-    empty: 'Start without my items',
+    empty: 'Continue without restoring',
     retry: 'Try opening again',
   },
   footnote: {
     corrupt:
-      'Your photos stay on this device. The damaged file is set aside, and deleted after {{days}} days.',
+      'Your photos and whatever can still be read are kept. The damaged file is set aside, and deleted after {{days}} days.',
     missing: 'Your photos stay on this device.',
   },
   stillDamaged: "Your data file can't be read.",

@@ -12,11 +12,11 @@ export const recovery: Translation<typeof english> = {
     snapshot: '恢复安全副本',
     backup: '用备份恢复',
     cloud: '用云端恢复',
-    empty: '不恢复，重新开始',
+    empty: '不恢复，直接继续',
     retry: '再次尝试打开',
   },
   footnote: {
-    corrupt: '照片会保留在本机。损坏的文件将另行存放，{{days}} 天后删除。',
+    corrupt: '照片和仍可读取的内容都会保留。损坏的文件将另行存放，{{days}} 天后删除。',
     missing: '照片会保留在本机。',
   },
   stillDamaged: '无法读取数据文件。',
