@@ -2,6 +2,7 @@ import { localTime, type Zone } from '@/domain/calendar/local-time';
 import type { Candidate, DayCandidate } from '@/domain/import/types';
 import { getFirstLine } from '@/domain/text';
 import { formatDayDate } from '@/services/days/wording';
+import { formatRule } from '@/services/goals/wording';
 import type { Language } from '@/services/language';
 
 function listDayDetails(language: Language, { schedule, categoryName }: DayCandidate) {
@@ -22,7 +23,8 @@ export function describeCandidate(language: Language, candidate: Candidate, zone
       return { title: candidate.title, details: [format.date(date, 'medium'), format.time(time)] };
     }
     case 'goal': {
-      const details = [t('importing.added.checkIn', { count: candidate.checkInDates.length })];
+      const details = [t('importing.added.checkIn', { count: candidate.checkIns.length })];
+      if (candidate.rule.kind !== 'daily') details.push(formatRule(language, candidate.rule));
       if (candidate.isArchived) details.push(t('importing.archived'));
       return { title: candidate.title, details };
     }

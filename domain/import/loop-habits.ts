@@ -1,10 +1,19 @@
+import { LIMITS } from '@/constants/limits';
+import { accentOf } from '@/constants/theme';
 import { readWrittenDate } from '@/domain/calendar/written-date';
+import { toAsciiDigits } from '@/domain/digits';
+import { getValueFields, type CheckInValue } from '@/domain/goals/check-in-value';
+import { getWeekStart } from '@/domain/goals/schedule';
+import { isHexColor } from '@/domain/stored-value';
+import { fitsLimit, truncateText, withoutNul } from '@/domain/text';
 
 import { findAmbiguousDate, inferDateOrder } from './csv/date-order';
 import { normalizeHeader, splitAtHeader } from './csv/header';
 import { isBlankRow } from './csv/rows';
 import { ImportError, parseOrSkip } from './errors';
-import type { GoalCandidate, ImportMessage, ParserOutput } from './types';
+import { mapLoopFrequency, type LoopFrequency } from './loop-frequency';
+import { getCheckmarkValue, hasAmount, parseCheckmarkCode, type Checkmark } from './loop-values';
+import type { GoalCandidate, ImportMessage, ParseContext, ParserOutput } from './types';
 
 /** The cells of one CSV row, by normalized header name. */
 type NamedCells = Readonly<Partial<Record<string, string>>>;
@@ -12,22 +21,9 @@ type NamedCells = Readonly<Partial<Record<string, string>>>;
 const HABIT_COLUMNS = ['position', 'name'];
 const CHECKMARK_COLUMNS = ['date', 'value'];
 
-const YES_MANUAL = 2;
-const SKIP = 3;
-const AMOUNT_SCALE = 1000;
-
-// From version 2.3.1, Loop writes these values by name, also for numeric habits.
-const VALUE_BY_NAME = new Map([
-  ['UNKNOWN', -1],
-  ['NO', 0],
-  ['YES_AUTO', 1],
-  ['YES_MANUAL', YES_MANUAL],
-  ['SKIP', SKIP],
-]);
-
 /** Returns null when no header row has all of `requiredColumns`. */
 function parseNamedRows(text: string, requiredColumns: readonly string[]): NamedCells[] | null {
-  const table = splitAtHeader(text, (row) =>
+  const table = splitAtHeader(withoutNul(text), (row) =>
     requiredColumns.every((name) => row.map(normalizeHeader).includes(name)),
   );
   if (!table) return null;
@@ -37,7 +33,7 @@ function parseNamedRows(text: string, requiredColumns: readonly string[]): Named
     .map((row) => Object.fromEntries(columnNames.map((name, index) => [name, row[index]?.trim()])));
 }
 
-/** An unparsable date is undefined, and an unparsable value is NaN. */
+/** Returns one checkmark per day in ascending order, and the number of unreadable rows. */
 function parseCheckmarks(text: string) {
   // Before version 2.3.1, the file has no header.
   const impliedHeader = CHECKMARK_COLUMNS.join(/[,;\t]/.exec(text)?.[0]);
@@ -50,55 +46,141 @@ function parseCheckmarks(text: string) {
   const question = dateOrder ? undefined : findAmbiguousDate(dateTexts);
   if (question) throw new ImportError('ambiguousDate', question.dateText);
 
-  return rows.map(({ date = '', value = '', notes }) => ({
-    date: readWrittenDate(date)?.[dateOrder ?? 'dayFirst'],
-    value: VALUE_BY_NAME.get(value.toUpperCase()) ?? parseInt(value, 10),
-    notes,
+  const validRows = rows.flatMap(({ date = '', value = '', notes = '' }) => {
+    const day = readWrittenDate(date)?.[dateOrder ?? 'dayFirst'];
+    const code = parseCheckmarkCode(value);
+    return day === undefined || code === undefined ? [] : [{ day, code, note: notes }];
+  });
+  const checkmarks = [...new Map(validRows.map((row) => [row.day, row])).values()];
+  checkmarks.sort((first, second) => (first.day < second.day ? -1 : 1));
+  return { checkmarks, invalidCount: rows.length - validRows.length };
+}
+
+function parseNumber(text = ''): number {
+  return parseFloat(toAsciiDigits(text).replace(',', '.'));
+}
+
+function parseFrequency(habit: NamedCells): LoopFrequency {
+  const times = parseNumber(habit.frequencynumerator || habit.numrepetitions || '1');
+  const dayCount = parseNumber(habit.frequencydenominator || habit.interval || '1');
+  const isValid = [times, dayCount].every((count) => Number.isInteger(count) && count > 0);
+  if (!isValid) throw new ImportError('malformedRecord');
+  return { times, dayCount };
+}
+
+interface HabitDay extends Omit<Checkmark, 'code'> {
+  readonly value: CheckInValue | undefined;
+}
+
+interface HabitHistory {
+  readonly days: readonly HabitDay[];
+  readonly target?: number;
+  readonly warning?: ImportMessage;
+}
+
+/** A Goal's target is a minimum, so a daily maximum becomes a yes or no, with the amount as a note. */
+function applyDailyLimit(habitDay: HabitDay, limit: number, unit: string): HabitDay {
+  const { day, value, note } = habitDay;
+  if (typeof value !== 'number') return habitDay;
+  const amountText = `${value} ${unit}`.trim();
+  return { day, value: value <= limit ? 'done' : 0, note: `${amountText}\n${note}`.trim() };
+}
+
+function convertHistory(
+  habit: NamedCells,
+  checkmarks: readonly Checkmark[],
+  { dayCount }: LoopFrequency,
+): HabitHistory {
+  // Older exports have no type or target.
+  const isNumeric = habit.type
+    ? habit.type.toUpperCase() === 'NUMERICAL'
+    : checkmarks.some(hasAmount);
+  const days = checkmarks.map((checkmark) => ({
+    ...checkmark,
+    value: getCheckmarkValue(checkmark, isNumeric),
   }));
+  if (!isNumeric) return { days };
+
+  const { unit = '' } = habit;
+  const target = habit.type ? parseNumber(habit.targetvalue) : 0;
+  if (!(target >= 0 && target <= LIMITS.goalAmount)) throw new ImportError('malformedRecord');
+  const isLimit = habit.targettype?.toUpperCase() === 'AT_MOST';
+  const targetText = `${target} ${unit}`.trim();
+  if (dayCount === 1 && isLimit) {
+    return {
+      days: days.map((day) => applyDailyLimit(day, target, unit)),
+      warning: { code: 'habitDailyLimit', value: targetText },
+    };
+  }
+  if (dayCount === 1 && target > 0) return { days, target };
+
+  // With the smallest amount as the target, every day that has an amount is completed.
+  const smallestAmount = days.reduce(
+    (smallest, { value }) =>
+      typeof value === 'number' && value > 0 ? Math.min(smallest, value) : smallest,
+    1,
+  );
+  if (target === 0 && !isLimit) return { days, target: smallestAmount };
+  const code = isLimit ? 'habitPeriodLimit' : 'habitPeriodTarget';
+  return { days, target: smallestAmount, warning: { code, value: targetText } };
 }
 
-function isCompleted(habit: NamedCells, value: number): boolean {
-  // Older exports have no type or target, so any recorded amount counts.
-  if (habit.type === undefined) return value === YES_MANUAL || value > SKIP;
-  if (habit.type.toUpperCase() !== 'NUMERICAL') return value === YES_MANUAL;
-  if (value < 0 || value === SKIP) return false;
-  const amount = value / AMOUNT_SCALE;
-  const target = parseFloat(habit.targetvalue?.replace(',', '.') ?? '');
-  if (Number.isNaN(target)) throw new ImportError('malformedRecord');
-  return habit.targettype?.toUpperCase() === 'AT_MOST' ? amount <= target : amount >= target;
+function limitText(text: string, limit: number): string | null {
+  return (fitsLimit(text, limit) ? text : truncateText(text, limit - 1)) || null;
 }
 
-function parseHabit(habit: NamedCells, sourceKey: string, checkmarksText?: string): GoalCandidate {
+function parseHabit(
+  habit: NamedCells,
+  checkmarksText: string | undefined,
+  weekStart: number,
+): Omit<GoalCandidate, 'sourceKey'> {
   if (!habit.name) throw new ImportError('missingTitle');
   if (checkmarksText === undefined) throw new ImportError('missingCheckmarks');
 
-  const checkmarks = parseCheckmarks(checkmarksText);
-  const completedDates = new Set<string>();
-  let invalidCount = 0;
-  for (const { date, value } of checkmarks) {
-    if (date === undefined || Number.isNaN(value)) invalidCount++;
-    else if (isCompleted(habit, value)) completedDates.add(date);
-  }
+  const { checkmarks, invalidCount } = parseCheckmarks(checkmarksText);
+  const frequency = parseFrequency(habit);
+  const { rule, isExact } = mapLoopFrequency(frequency, weekStart);
+  const { days, target, warning } = convertHistory(habit, checkmarks, frequency);
 
-  const warnings: ImportMessage[] = [];
-  if (invalidCount > 0) warnings.push({ code: 'invalidCheckmarks', value: String(invalidCount) });
-  if (habit.question || habit.description || checkmarks.some(({ notes }) => notes)) {
-    warnings.push({ code: 'habitNotesOmitted' });
+  const warnings: ImportMessage[] = warning ? [warning] : [];
+  if (!isExact) {
+    warnings.push({
+      code: 'habitFrequencyChanged',
+      value: `${frequency.times}/${frequency.dayCount}`,
+    });
   }
+  if (invalidCount > 0) warnings.push({ code: 'invalidCheckmarks', value: String(invalidCount) });
+  if (habit.question || habit.description) warnings.push({ code: 'habitDescriptionOmitted' });
+  if (days.some(({ note }) => !fitsLimit(note, LIMITS.note)))
+    warnings.push({ code: 'noteTruncated' });
   return {
     kind: 'goal',
-    sourceKey,
     warnings,
     title: habit.name,
     isArchived: habit.archived?.toLowerCase() === 'true',
-    checkInDates: [...completedDates].sort(),
+    color: habit.color && isHexColor(habit.color) ? accentOf(habit.color).light : null,
+    unit: target === undefined ? null : limitText(habit.unit ?? '', LIMITS.goalUnit),
+    rule: target === undefined ? rule : { ...rule, target },
+    checkIns: days
+      .filter(({ value = 0, note }) => value !== 0 || note !== '')
+      .map(({ day, value = 0, note }) => ({
+        day,
+        ...getValueFields(value),
+        note: limitText(note, LIMITS.note),
+      })),
   };
+}
+
+/** Whether a file that is not in a zip is one of an export's Checkmarks.csv files. */
+export function isLoopCheckmarks(name: string, leadingText: string): boolean {
+  return /(^|\/)Checkmarks[^/]*\.csv$/i.test(name) || /\bYES_(MANUAL|AUTO)\b/.test(leadingText);
 }
 
 /** `checkmarksByPosition` maps the number of each habit's directory to its Checkmarks.csv text. */
 export function* parseLoopHabits(
   habitsText: string,
   checkmarksByPosition: ReadonlyMap<number, string>,
+  { firstWeekday }: ParseContext,
 ): Generator<ParserOutput> {
   const habits = parseNamedRows(habitsText, HABIT_COLUMNS);
   if (!habits) throw new ImportError('unknownZip');
@@ -109,8 +191,11 @@ export function* parseLoopHabits(
     const label = habit.name || `#${rowIndex + 1}`;
     const nameCount = (countByName.get(label) ?? 0) + 1;
     countByName.set(label, nameCount);
-    const checkmarksText = checkmarksByPosition.get(Number(habit.position));
-    yield parseOrSkip(label, () => parseHabit(habit, `${label}|${nameCount}`, checkmarksText));
+    const checkmarksText = checkmarksByPosition.get(parseNumber(habit.position));
+    yield parseOrSkip(label, () => ({
+      ...parseHabit(habit, checkmarksText, getWeekStart(firstWeekday)),
+      sourceKey: `${label}|${nameCount}`,
+    }));
   }
   yield { kind: 'notice', message: { code: 'streaksMayDiffer' } };
 }

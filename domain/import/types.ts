@@ -3,6 +3,8 @@ import type { IsoDate } from '@/domain/calendar/iso-date';
 import type { Zone } from '@/domain/calendar/local-time';
 import type { DateOrder, WrittenDate } from '@/domain/calendar/written-date';
 import type { DaySchedule } from '@/domain/days/occurrences';
+import type { ScheduleRule } from '@/domain/goals/schedule';
+import type { CheckIn } from '@/domain/records/kinds';
 
 export type OccasionType = keyof typeof importing.occasions;
 export type AttachmentType = keyof typeof importing.attachments;
@@ -40,8 +42,11 @@ export interface GoalCandidate extends CandidateBase {
   readonly kind: 'goal';
   readonly title: string;
   readonly isArchived: boolean;
-  /** Sorted ascending, without duplicates. */
-  readonly checkInDates: readonly IsoDate[];
+  readonly color: string | null;
+  readonly unit: string | null;
+  readonly rule: ScheduleRule;
+  /** One per day, in ascending order. */
+  readonly checkIns: readonly Pick<CheckIn, 'day' | 'amount' | 'isSkipped' | 'note'>[];
 }
 
 export interface EntryCandidate extends CandidateBase {
@@ -88,6 +93,8 @@ export interface ParseOptions {
 export interface ParseContext {
   readonly now: number;
   readonly deviceZone: Zone;
+  /** 0 is Sunday. */
+  readonly firstWeekday: number;
   readonly options: ParseOptions;
   formatOccasionTitle(type: OccasionType, personName: string): string;
   formatAttachmentLabel(type: AttachmentType): string;

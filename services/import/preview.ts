@@ -40,6 +40,7 @@ function createParseContext({ time, language }: Core, options: ParseOptions): Pa
     options,
     now: time.now(),
     deviceZone: time.zone,
+    firstWeekday: language().format.firstWeekday,
     formatOccasionTitle: (type, name) => t(`importing.occasions.${type}`, { name }),
     formatAttachmentLabel: (type) => t(`importing.attachments.${type}`),
   };

@@ -1,8 +1,9 @@
+import { toAsciiDigits } from '@/domain/digits';
 import { parseCsv } from '@/domain/import/csv';
 import { parseDayOne } from '@/domain/import/day-one';
 import { ImportError } from '@/domain/import/errors';
 import { parseICalendar } from '@/domain/import/icalendar';
-import { parseLoopHabits } from '@/domain/import/loop-habits';
+import { isLoopCheckmarks, parseLoopHabits } from '@/domain/import/loop-habits';
 import type { ParseContext, ParserOutput } from '@/domain/import/types';
 import { parseVCards } from '@/domain/import/vcard';
 import { decodeUtf8 } from '@/services/documents';
@@ -50,7 +51,10 @@ function selectParser(
   if (leadingText === '') throw new ImportError('emptyFile');
   if (/^BEGIN:VCARD/im.test(leadingText)) return (context) => parseVCards(text, context);
   if (/^BEGIN:VCALENDAR/im.test(leadingText)) return (context) => parseICalendar(text, context);
-  if (!leadingText.startsWith('{')) return (context) => parseCsv(text, context);
+  if (!leadingText.startsWith('{')) {
+    if (isLoopCheckmarks(path, leadingText)) throw new ImportError('loneCheckmarks');
+    return (context) => parseCsv(text, context);
+  }
   const name = path.replace(/^.*\//, '').replace(/\.json$/i, '');
   return (context) => parseDayOne({ name, json: text, photoPathByMd5 }, context);
 }
@@ -74,14 +78,18 @@ async function readLoopZip(
 ): Promise<Parser> {
   const rootLength = habitsEntry.name.lastIndexOf('/') + 1;
   const checkmarksEntries = entries.filter(({ name }) =>
-    LOOP_CHECKMARKS_PATH.test(name.slice(rootLength)),
+    LOOP_CHECKMARKS_PATH.test(toAsciiDigits(name.slice(rootLength))),
   );
   const textByPath = await readZipTexts(source, [habitsEntry, ...checkmarksEntries], task);
   const checkmarksByPosition = new Map<number, string>();
   for (const { name } of checkmarksEntries) {
-    checkmarksByPosition.set(parseInt(name.slice(rootLength), 10), textByPath.get(name) ?? '');
+    checkmarksByPosition.set(
+      parseInt(toAsciiDigits(name.slice(rootLength)), 10),
+      textByPath.get(name) ?? '',
+    );
   }
-  return () => parseLoopHabits(textByPath.get(habitsEntry.name) ?? '', checkmarksByPosition);
+  return (context) =>
+    parseLoopHabits(textByPath.get(habitsEntry.name) ?? '', checkmarksByPosition, context);
 }
 
 /** Reports a file that `parse` rejects as one skipped record, so that the zip's other files import. */

@@ -6,7 +6,6 @@ import { deriveId, foldForIdentity, getPartId } from '@/domain/import/identity';
 import type { Candidate, DayCandidate, EntryCandidate, GoalCandidate } from '@/domain/import/types';
 import { SORT_GAP } from '@/domain/ordering';
 import {
-  DEFAULT_CHECK_IN,
   DEFAULT_DAY,
   DEFAULT_ENTRY,
   DEFAULT_MOMENT,
@@ -110,23 +109,21 @@ export async function buildRecords(
     });
   }
 
-  function addGoal(id: string, { title, isArchived, checkInDates }: GoalCandidate) {
-    const [firstDate = today] = checkInDates;
+  function addGoal(id: string, { title, isArchived, color, unit, rule, checkIns }: GoalCandidate) {
+    const firstDate = checkIns[0]?.day ?? today;
+    const startDate = firstDate < today ? firstDate : today;
     records.goal.push({
-      ...getGoalDefaults(firstDate < today ? firstDate : today),
+      ...getGoalDefaults(startDate),
       id,
       title,
+      color,
+      unit,
+      schedules: [{ ...rule, from: startDate }],
       state: isArchived ? 'archived' : 'active',
       sortIndex: getNextGoalIndex(),
     });
-    for (const day of checkInDates) {
-      records.checkIn.push({
-        ...DEFAULT_CHECK_IN,
-        id: checkInId(id, day),
-        goalId: id,
-        day,
-        createdAt,
-      });
+    for (const checkIn of checkIns) {
+      records.checkIn.push({ ...checkIn, id: checkInId(id, checkIn.day), goalId: id, createdAt });
     }
   }
 

@@ -20,8 +20,8 @@ const EXPECTED_SUMMARIES = {
   'ics/rfc_7529.ics': ['2013-02-10 yearly lunar', '2012-02-29 yearly'],
   'ics/tentative-apple-calendar.ics': ['2022-07-04 none', '2022-07-05 none', '2022-07-07 none'],
   'invented/birday-export.csv': ['2000-02-29 yearly', '--12-24 yearly', '1999-03-31 yearly'],
-  'loop-csv/loop_habits_csv_v2.3.1.zip': ['someone 0 archived', 'value habit 2', 'bool habit 2'],
-  'loop-csv/new': ['Meditate 0', 'Wake up early 6'],
+  'loop-csv/loop_habits_csv_v2.3.1.zip': ['someone 0 archived', 'value habit 3', 'bool habit 3'],
+  'loop-csv/new': ['Meditate 0', 'Wake up early 9'],
   'loop-csv/old': ['Meditate 0', 'Wake up early 6'],
   'vcard/John_Doe_ANDROID.vcf': [],
   'vcard/fullcontact.vcf': ['2016-08-01 yearly'],
@@ -43,8 +43,8 @@ function readSample(samplePath) {
 
 function summarizeCandidate(candidate) {
   if (candidate.kind === 'goal') {
-    const { title, checkInDates, isArchived } = candidate;
-    return `${title} ${checkInDates.length}${isArchived ? ' archived' : ''}`;
+    const { title, checkIns, isArchived } = candidate;
+    return `${title} ${checkIns.length}${isArchived ? ' archived' : ''}`;
   }
   if (candidate.kind !== 'day') return candidate.date ?? candidate.targetAt;
   const { date, yearKnown, repeat, isLunar } = candidate.schedule;

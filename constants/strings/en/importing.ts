@@ -112,7 +112,17 @@ export const importing = {
     entrySplit: 'It is too long for one memory, so it becomes {{value}}.',
     photosMissing: 'Photos missing from this file: {{value}}.',
     attachmentsOmitted: 'Its video, audio and PDF files are left out.',
-    habitNotesOmitted: 'A Goal has no notes, so its question and notes are left out.',
+    loneCheckmarks:
+      'This is one part of a Loop Habit Tracker export. Choose the whole zip that it came in.',
+    habitDescriptionOmitted: 'Its question and description are left out.',
+    habitFrequencyChanged:
+      'No schedule matches its {{value}} days, so it gets the nearest easier one, or once a month.',
+    habitDailyLimit:
+      'A Goal has no upper limit. Days within {{value}} are checked, and each amount becomes a note.',
+    habitPeriodLimit:
+      'A Goal has no upper limit, so “at most {{value}}” is left out. Its amounts are kept, and any amount counts.',
+    habitPeriodTarget:
+      'A target is for one day, so its total of {{value}} is left out. Its amounts are kept, and any amount counts.',
     invalidCheckmarks: "Rows of its history that can't be read: {{value}}.",
     noContactDates: 'No birthdays or anniversaries were found in these contacts.',
     undatedContacts: 'Contacts with no birthday or anniversary: {{value}}.',
@@ -121,7 +131,7 @@ export const importing = {
     columnsOmitted: 'These columns are left out: {{value}}.',
     repeatsMerged: 'Repeated records that are listed only once: {{value}}.',
     streaksMayDiffer:
-      'Streaks may be shorter than in Loop, which also counts skipped days and days off.',
+      'Skipped days and days off keep a streak, but only check-ins add to it, so its number may be lower than in Loop.',
     journalMetadataOmitted: 'Places, weather and text styling are left out. Tags end the text.',
   },
   export: {

@@ -101,7 +101,13 @@ export const importing: Translation<typeof english> = {
     entrySplit: '内容超出一条回忆的上限，将分为 {{value}} 条。',
     photosMissing: '此文件中缺少 {{value}} 张照片。',
     attachmentsOmitted: '视频、音频和 PDF 不会导入。',
-    habitNotesOmitted: '目标没有备注，因此问题和备注不会导入。',
+    loneCheckmarks: '这只是 Loop 导出文件的一部分。请选择它所在的整个压缩包。',
+    habitDescriptionOmitted: '问题和描述不会导入。',
+    habitFrequencyChanged:
+      '没有与“{{value}} 天”相同的频率，已改为最接近且更宽松的一种，最少每月一次。',
+    habitDailyLimit: '目标不能设上限。不超过 {{value}} 的日子记为已打卡，数量写入备注。',
+    habitPeriodLimit: '目标不能设上限，“最多 {{value}}”不会导入。数量会保留，有数量即算打卡。',
+    habitPeriodTarget: '目标量按天计算，总量 {{value}} 不会导入。数量会保留，有数量即算打卡。',
     invalidCheckmarks: '有 {{value}} 行历史记录无法读取。',
     noContactDates: '这些联系人中没有生日或纪念日。',
     undatedContacts: '有 {{value}} 位联系人没有生日或纪念日。',
@@ -109,7 +115,8 @@ export const importing: Translation<typeof english> = {
     lunarRowsFound: '有些行标为农历，请确认其日期按哪种历法填写。',
     columnsOmitted: '以下列不会导入：{{value}}。',
     repeatsMerged: '有 {{value}} 条重复记录，只列出一次。',
-    streaksMayDiffer: '连续天数可能比 Loop 中短，因为 Loop 还计入跳过的日子和休息日。',
+    streaksMayDiffer:
+      '跳过的日子和休息日不会中断连续记录，但只有打卡才计数，因此数字可能比 Loop 中小。',
     journalMetadataOmitted: '地点、天气和文字样式不会导入。标签附在文字末尾。',
   },
   export: {
