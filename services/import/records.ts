@@ -1,6 +1,7 @@
 import { ACCENTS } from '@/constants/tokens';
 import type { IsoDate } from '@/domain/calendar/iso-date';
 import { isoInstant } from '@/domain/calendar/local-time';
+import { isReservedCategoryName } from '@/domain/days/category-form';
 import { splitEntry } from '@/domain/import/apply-limits';
 import { deriveId, foldForIdentity, getPartId } from '@/domain/import/identity';
 import type { Candidate, DayCandidate, EntryCandidate, GoalCandidate } from '@/domain/import/types';
@@ -104,7 +105,10 @@ export async function buildRecords(
       id,
       title,
       note: note || null,
-      categoryId: categoryName ? resolveCategoryId(categoryName) : null,
+      categoryId:
+        categoryName && !isReservedCategoryName(categoryName)
+          ? resolveCategoryId(categoryName)
+          : null,
       sortIndex: getNextDayIndex(),
     });
   }

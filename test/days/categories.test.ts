@@ -1,6 +1,7 @@
 import { buildCategoryFormSchema } from '@/domain/days/category-form';
 import { deleteCategory, readCategories, saveCategory } from '@/services/days/categories';
 import { reorderCategory } from '@/services/days/reorder';
+import { importContent } from '@/test/import/run-import';
 import { createSeededPhone } from '@/test/support/phone';
 
 import { TODAY } from './support';
@@ -59,4 +60,21 @@ test.each([
 ])('the name "%s" fails the %s rule', (name, rule) => {
   const schema = buildCategoryFormSchema([{ name: 'Family' }]);
   expect(() => schema.validateSync({ name, color: ROSE })).toThrow(rule);
+});
+
+test.each(['All', ' ALL ', 'uncategorised', 'Uncategorized', '全部', '未分类'])(
+  'the filter name "%s" is reserved',
+  (name) => {
+    const schema = buildCategoryFormSchema([]);
+    expect(() => schema.validateSync({ name, color: ROSE })).toThrow('nameReserved');
+  },
+);
+
+test('an import creates no category with a reserved name', async () => {
+  const device = await createSeededPhone({});
+  await importContent(
+    device,
+    'Title,Date,Category\nTrip,2027-05-16,Uncategorised\nGig,2027-05-17,Music',
+  );
+  expect(await readNames(device)).toEqual(['Music']);
 });

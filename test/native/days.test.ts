@@ -115,3 +115,12 @@ test('deleting the selected category returns the list to All', async () => {
   app.goBack();
   expect(readCardTitles(app)).toEqual(['Wedding', 'Visa', 'Trip', 'Reunion']);
 });
+
+test('a category cannot take the name of a filter', async () => {
+  const app = await launchApp('ios', 'categories');
+  app.tap('Add a category');
+  app.type('Name', 'all');
+  app.tap('Save');
+
+  expect(app).toShow('The app uses that name for a filter. Choose another');
+});

@@ -126,6 +126,7 @@ export const shared = {
     ahead: 'Pick a time that is still ahead',
     emptyEntry: 'Write something or add a photo',
     nameTaken: 'That name is in use already',
+    nameReserved: 'The app uses that name for a filter. Choose another',
     lunarRange: 'Lunar dates supported 1900–2100',
     interval: 'Use a whole number from 1 to {{limit}}',
     endBeforeStart: "The end can't be before the first date",

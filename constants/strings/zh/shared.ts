@@ -114,6 +114,7 @@ export const shared: Translation<typeof english> = {
     ahead: '请选择未来的时间',
     emptyEntry: '请写点什么或添加照片',
     nameTaken: '此名称已被使用',
+    nameReserved: '此名称已用于筛选，请换一个',
     lunarRange: '农历日期支持 1900–2100 年',
     interval: '请输入 1 到 {{limit}} 的整数',
     endBeforeStart: '结束日期不能早于首次日期',
