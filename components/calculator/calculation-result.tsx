@@ -6,6 +6,7 @@ import BigNumber from '@/components/ui/page/big-number';
 import BreakdownFigures from '@/components/ui/page/breakdown-figures';
 import Page from '@/components/ui/page/page';
 import PageHeading from '@/components/ui/page/page-heading';
+import WeekRows from '@/components/ui/page/week-rows';
 import { daysBetween, type IsoDate } from '@/domain/calendar/iso-date';
 import { toLunar } from '@/domain/lunar/lunar-date';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
@@ -41,10 +42,7 @@ export default function CalculationResult({ start, end, caption }: Props) {
         </View>
         <BreakdownFigures from={start} to={end} />
         <Row label={t('calculator.weekday')} value={format.date(end, 'weekday')} />
-        <Row
-          label={t('calculator.inWeeks')}
-          value={`${t('calculator.weeks', { count: Math.floor(dayCount / 7) })} ${t('count.days', { count: dayCount % 7 })}`}
-        />
+        <WeekRows from={start} to={end} />
         <Row
           label={t('calculator.lunar')}
           value={lunar ? formatLunarDate(language, lunar) : t('invalid.lunarRange')}

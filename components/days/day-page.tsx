@@ -8,6 +8,7 @@ import NoteText from '@/components/ui/page/note-text';
 import Page from '@/components/ui/page/page';
 import PageHeading from '@/components/ui/page/page-heading';
 import Ruled from '@/components/ui/page/ruled';
+import WeekRows from '@/components/ui/page/week-rows';
 import Photo from '@/components/ui/photo';
 import { OCCASION_ICONS } from '@/constants/occasions';
 import { SPACE } from '@/constants/tokens';
@@ -52,6 +53,7 @@ export default function DayPage({ day }: { readonly day: Day }) {
       <HeroCount count={count} color={color} />
       {count.direction !== 'today' && <BreakdownFigures from={today} to={count.target} />}
       <OccurrenceRows day={day} count={count} />
+      {count.direction === 'left' && <WeekRows from={today} to={count.target} />}
       <Row
         label={t('days.fields.reminders')}
         value={formatReminderOffsets(language, day.reminderOffsets, day.reminderMonths)}

@@ -38,3 +38,20 @@ test('a result can be saved as a Day', async () => {
   app.goBack();
   expect(app).toShow(/^New Year, 30 days left/);
 });
+
+test('a result is also given in weeks and working days', async () => {
+  const app = await launchWithStartDate();
+  app.tap('Date ± N days');
+  app.type('Number of days', '30');
+
+  expect(app).toShow('In weeks, 4 weeks 2 days');
+  expect(app).toShow('Working days, 21, Public holidays are not taken out');
+});
+
+test("a future Day's detail gives its weeks and working days", async () => {
+  const days = [{ id: 'trip', title: 'Trip', date: '2027-01-17' }];
+  const app = await launchApp('android', 'days/trip', { seed: { days } });
+
+  expect(app).toShow('In weeks, 1 week 3 days');
+  expect(app).toShow(/^Working days, 6,/);
+});

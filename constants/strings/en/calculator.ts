@@ -22,6 +22,8 @@ export const calculator = {
   inWeeks: 'In weeks',
   weeks_one: '{{count, number}} week',
   weeks_other: '{{count, number}} weeks',
+  workingDays: 'Working days',
+  workingDaysHint: 'Public holidays are not taken out',
   lunar: 'Lunar date',
   saveAsDay: 'Save as a day',
 };

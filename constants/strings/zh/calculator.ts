@@ -22,6 +22,8 @@ export const calculator: Translation<typeof english> = {
   weekday: '星期',
   inWeeks: '按周计',
   weeks_other: '{{count, number}} 周',
+  workingDays: '工作日',
+  workingDaysHint: '周一至周五，未扣除节假日',
   lunar: '农历',
   saveAsDay: '保存为日子',
 };
