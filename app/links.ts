@@ -39,6 +39,7 @@ export const LINKS: LinkingOptions<RootRoutes> = {
       Categories: 'categories',
       Calculator: 'calculator',
       Calendar: 'calendar',
+      Holidays: 'holidays',
       Search: 'search',
       Archive: 'archive',
       Trash: 'trash',

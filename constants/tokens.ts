@@ -116,6 +116,12 @@ export const TYPE = {
   },
 } as const;
 
+/** The dates in the year view. They do not scale, because seven of them share a small month. */
+export const SMALL_MONTH_TYPE = {
+  compact: { fontSize: 9.5, lineHeight: 17, letterSpacing: -0.3 },
+  regular: { fontSize: 12, lineHeight: 21 },
+} as const;
+
 /** Bars that do not scroll grow less than the content, which needs the height. */
 export const MAX_BAR_TEXT_SCALE = 1.3;
 

@@ -20,6 +20,8 @@ export const settingsSchema = {
   archiveLock: field.flag(),
   minimalDisplay: field.flag(),
   daySort: field.choice(['own', 'soonest'] as const),
+  /** Null follows the language, the region and the Days. */
+  calendarLunar: field.nullable(field.flag()),
   onThisDay: field.flag(),
   onboarded: field.flag(),
 };

@@ -27,6 +27,7 @@ export const DEFAULT_SETTINGS: Settings = {
   archiveLock: false,
   minimalDisplay: false,
   daySort: 'own',
+  calendarLunar: null,
   onThisDay: true,
   onboarded: false,
 };

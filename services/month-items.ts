@@ -1,16 +1,10 @@
-import {
-  addDays,
-  dateOfOrdinal,
-  dateParts,
-  monthEnd,
-  type IsoDate,
-} from '@/domain/calendar/iso-date';
+import { dateOfOrdinal, dateParts, monthEnd, type IsoDate } from '@/domain/calendar/iso-date';
 import { instantAt, isoInstant, localTime } from '@/domain/calendar/local-time';
 import { DAY_MS } from '@/constants/time';
 import { countDay } from '@/domain/days/count';
-import { nextOccurrence } from '@/domain/days/occurrences';
+import { listOccurrences } from '@/domain/days/occurrences';
 import { isCompletedOn } from '@/domain/goals/requirement';
-import type { Day, KindedItem, Moment } from '@/domain/records/kinds';
+import type { KindedItem, Moment } from '@/domain/records/kinds';
 
 import type { Core } from './core';
 import { readHistories } from './goals/history';
@@ -20,12 +14,6 @@ const ACTIVE = "WHERE state = 'active'";
 const OF_ACTIVE_GOALS = `FROM check_ins WHERE goalId IN (SELECT id FROM goals ${ACTIVE})`;
 
 type ItemsByDate = Readonly<Partial<Record<IsoDate, readonly KindedItem[]>>>;
-
-function occurrencesWithin(day: Day, first: IsoDate, last: IsoDate): IsoDate[] {
-  const next = nextOccurrence(day, first);
-  if (next === null || next > last) return [];
-  return next === last ? [next] : [next, ...occurrencesWithin(day, addDays(next, 1), last)];
-}
 
 function dateOfMoment({ time }: Core, { targetAt }: Moment): IsoDate {
   return localTime(Date.parse(targetAt), time.zone).date;
@@ -43,7 +31,7 @@ export function readMonthItems(core: Core, first: IsoDate): Promise<ItemsByDate>
       'day',
       `${ACTIVE} ORDER BY pinned DESC, sortIndex, id`,
     )) {
-      for (const date of occurrencesWithin(item, first, last)) {
+      for (const date of listOccurrences(item, first, last)) {
         // Without its repeat, the Day counts to this occurrence instead of the next one.
         place(date, { kind: 'day', item: { ...item, date, repeat: 'none' } });
       }
@@ -72,7 +60,7 @@ export function readMonthItems(core: Core, first: IsoDate): Promise<ItemsByDate>
   });
 }
 
-/** This year, and every year in which an active item starts, falls or next repeats. */
+/** This year, the next, and every year in which an active item starts, falls or next repeats. */
 export function readYearsWithItems(core: Core): Promise<number[]> {
   const today = core.time.today();
   return core.library.read(async (reader) => {
@@ -89,6 +77,7 @@ export function readYearsWithItems(core: Core): Promise<number[]> {
       ...moments.map((moment) => dateOfMoment(core, moment)),
     ];
     const years = [
+      dateParts(today).year + 1,
       ...dates.map((date) => dateParts(date).year),
       ...written.map(({ year }) => +year),
     ];

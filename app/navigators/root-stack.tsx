@@ -10,6 +10,7 @@ import EditDayScreen from '@/app/screens/edit-day-screen';
 import EditEntryScreen from '@/app/screens/edit-entry-screen';
 import EditGoalScreen from '@/app/screens/edit-goal-screen';
 import EditMomentScreen from '@/app/screens/edit-moment-screen';
+import HolidaysScreen from '@/app/screens/holidays-screen';
 import ImportScreen from '@/app/screens/import-screen';
 import ItemScreen from '@/app/screens/item-screen';
 import LicencesScreen from '@/app/screens/licences-screen';
@@ -60,6 +61,7 @@ export default function RootStack() {
           <Stack.Screen name="Studio" getComponent={() => StudioScreen} />
           <Stack.Screen name="Calculator" getComponent={() => CalculatorScreen} />
           <Stack.Screen name="Calendar" getComponent={() => CalendarScreen} />
+          <Stack.Screen name="Holidays" getComponent={() => HolidaysScreen} />
           <Stack.Screen name="Search" getComponent={() => SearchScreen} />
           <Stack.Screen name="Archive" getComponent={() => ArchiveScreen} />
           <Stack.Screen name="Trash" getComponent={() => TrashScreen} />

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ItemDetail from '@/app/screens/item-detail';
 import Backdrop from '@/components/backdrop';
 import EmptyDetail from '@/components/split/empty-detail';
-import RingBinding, { RING_BINDING_WIDTH } from '@/components/split/ring-binding';
+import RingBinding, { RING_BINDING_WIDTH } from '@/components/ui/screen/ring-binding';
 import { SIZE } from '@/constants/tokens';
 import type { ItemKind } from '@/domain/records/kinds';
 import { ITEM_ROUTES } from '@/hooks/navigation/use-open-item';

@@ -1,5 +1,5 @@
-import MonthCalendar from '@/components/calendar/month-calendar';
+import CalendarPage from '@/components/calendar/calendar-page';
 
 export default function CalendarScreen() {
-  return <MonthCalendar />;
+  return <CalendarPage />;
 }

@@ -11,16 +11,23 @@ import KindMarker, { MARKER_SIZE } from './kind-marker';
 interface Props {
   readonly date: IsoDate;
   readonly isSelected: boolean;
+  readonly showLunar: boolean;
   readonly items?: readonly KindedItem[];
   readonly onPress: (date: IsoDate) => void;
 }
 
-export default function CalendarDayCell({ date, isSelected, items, onPress }: Props) {
+export default function CalendarDayCell({ date, isSelected, showLunar, items, onPress }: Props) {
   const { t } = useLanguage();
   const kinds = [...new Set(items?.map(({ kind }) => kind))];
   const description = kinds.map((kind) => t(`kindsPlural.${kind}`)).join(', ');
   return (
-    <DayCell date={date} filled={isSelected} showLunar description={description} onPress={onPress}>
+    <DayCell
+      date={date}
+      filled={isSelected}
+      showLunar={showLunar}
+      description={description}
+      onPress={onPress}
+    >
       <View style={styles.markers}>
         {kinds.map((kind) => (
           <KindMarker key={kind} kind={kind} onAccent={isSelected} />

@@ -8,33 +8,28 @@ import Page from '@/components/ui/page/page';
 import Wrap from '@/components/ui/wrap';
 import { SPACE } from '@/constants/tokens';
 import type { IsoDate } from '@/domain/calendar/iso-date';
-import { toLunar } from '@/domain/lunar/lunar-date';
 import type { KindedItem } from '@/domain/records/kinds';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
 import { useLanguage } from '@/hooks/use-language';
-import { formatLunarDate } from '@/services/days/wording';
+import { describeLunarDate } from '@/services/holidays/wording';
 
 import CalendarItemRow from './calendar-item-row';
 
 interface Props {
   readonly date: IsoDate;
+  readonly showLunar: boolean;
   readonly items?: readonly KindedItem[];
 }
 
-export default function SelectedDatePage({ date, items }: Props) {
+export default function SelectedDatePage({ date, showLunar, items }: Props) {
   const language = useLanguage();
   const { t } = language;
   const navigator = useNavigator();
-  const lunar = toLunar(date);
+  const lunar = showLunar ? describeLunarDate(language, date) : null;
   return (
     <>
       <Page style={styles.page}>
-        <DateHeading
-          date={date}
-          caption={
-            lunar ? t('days.card.lunar', { date: formatLunarDate(language, lunar) }) : undefined
-          }
-        />
+        <DateHeading date={date} caption={lunar?.descriptions.join(' · ')} />
         <Lines>
           {items?.map((kindedItem) => (
             <CalendarItemRow key={kindedItem.kind + kindedItem.item.id} {...kindedItem} />

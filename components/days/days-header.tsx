@@ -39,6 +39,11 @@ export default function DaysHeader() {
             label: t('selection.start'),
             onPress: () => setSelection([]),
           },
+          {
+            icon: 'calendar-star',
+            label: t('holidays.title'),
+            onPress: () => navigator.navigate('Holidays'),
+          },
           calendarAction,
           {
             icon: 'calculator-variant-outline',

@@ -1,7 +1,8 @@
 import { KIND_ICONS } from '@/components/ui/kind-icons';
 import EmptyState from '@/components/ui/list/empty-state';
-import ImportLink from '@/components/ui/list/import-link';
 import { useLanguage } from '@/hooks/use-language';
+
+import Starters from './starters';
 
 export default function EmptyDays({ isFiltered }: { readonly isFiltered: boolean }) {
   const { t } = useLanguage();
@@ -19,8 +20,7 @@ export default function EmptyDays({ isFiltered }: { readonly isFiltered: boolean
       icon={KIND_ICONS.day}
       title={t('days.empty.title')}
       message={t('days.empty.message')}
-    >
-      <ImportLink />
-    </EmptyState>
+      footer={<Starters />}
+    />
   );
 }

@@ -23,7 +23,7 @@ export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   /** An item's detail over a screen outside the tabs, such as Search or the Archive. */
   Item: ItemRef;
-  NewDay: { date?: IsoDate } | undefined;
+  NewDay: { date?: IsoDate; starter?: 'birthday' } | undefined;
   EditDay: ById;
   NewMoment: undefined;
   EditMoment: ById;
@@ -36,6 +36,7 @@ export type RootRoutes = {
   Categories: undefined;
   Calculator: undefined;
   Calendar: undefined;
+  Holidays: undefined;
   Search: undefined;
   Archive: undefined;
   Trash: undefined;

@@ -5,7 +5,7 @@ import { requireItem } from '@/services/items/move';
 import { saveItem, type ItemEdit } from '@/services/items/save';
 import type { Reader } from '@/services/library/reader';
 
-async function readFirstSortIndex(reader: Reader): Promise<number> {
+export async function readFirstSortIndex(reader: Reader): Promise<number> {
   const [row] = await reader.all<{ sortIndex: number | null }>(
     "SELECT min(sortIndex) AS sortIndex FROM days WHERE state = 'active' AND pinned = 0",
   );

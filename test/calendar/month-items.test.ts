@@ -61,5 +61,5 @@ test('archived and trashed items leave no dot and no year', async () => {
   const phone = await createPhone();
   await phone.seed(shelvedItems('Secret', '2020-01-05'));
   expect(await wordsByDate(phone, '2020-01-01')).toEqual({});
-  expect(await readYearsWithItems(phone)).toEqual([2027]);
+  expect(await readYearsWithItems(phone)).toEqual([2027, 2028]);
 });

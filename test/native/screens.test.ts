@@ -38,6 +38,7 @@ const SCREENS = {
   Categories: ['categories', 'Family'],
   Calculator: ['calculator', 'Between two dates'],
   Calendar: ['calendar', 'January 2027'],
+  Holidays: ['holidays', 'Solar terms'],
   Search: ['search', 'Find anything'],
   Archive: ['archive', 'Nothing archived'],
   Trash: ['trash', 'The Trash is empty'],

@@ -108,6 +108,8 @@ export const SCREENS: readonly Screen[] = [
   { name: 'studio', path: '/studio/day/trip' },
   { name: 'calendar', path: '/calendar' },
   { name: 'calendar-month-jump', path: '/calendar', steps: [press(/choose a year and month/)] },
+  { name: 'calendar-year', path: '/calendar', steps: [press('Year', 'radio')] },
+  { name: 'holidays', path: '/holidays' },
   { name: 'calculator', path: '/calculator' },
   {
     name: 'calculator-result',

@@ -4,12 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import Touch from '@/components/ui/touch';
 import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
 import { dateParts, type IsoDate } from '@/domain/calendar/iso-date';
-import { toLunar } from '@/domain/lunar/lunar-date';
-import { lunarCellName } from '@/domain/lunar/names';
 import { useLanguage } from '@/hooks/use-language';
 import { useTheme } from '@/hooks/use-theme';
 import { useToday } from '@/hooks/use-today';
-import { formatLunarDate } from '@/services/days/wording';
+import { describeLunarDate } from '@/services/holidays/wording';
 
 import CellText from './cell-text';
 
@@ -40,12 +38,13 @@ export default function DayCell({
   const language = useLanguage();
   const { colors } = useTheme();
   const isToday = useToday() === date;
-  const lunar = showLunar ? toLunar(date) : null;
+  const lunar = showLunar ? describeLunarDate(language, date) : null;
+  const lunarTone = lunar?.isFestival ? 'accent' : 'muted';
   const idleBorderColor = role === 'checkbox' ? colors.rule : colors.clear;
   const labelParts = [
     language.format.date(date, 'spoken'),
     description,
-    lunar && language.t('days.card.lunar', { date: formatLunarDate(language, lunar) }),
+    ...(lunar?.descriptions ?? []),
   ];
   return (
     <Touch
@@ -69,8 +68,8 @@ export default function DayCell({
           {dateParts(date).day}
         </CellText>
         {lunar && (
-          <CellText variant="tiny" tone={filled ? 'onAccent' : 'muted'}>
-            {lunarCellName(lunar)}
+          <CellText variant="tiny" tone={filled ? 'onAccent' : lunarTone}>
+            {lunar.cellLabel}
           </CellText>
         )}
         {children}

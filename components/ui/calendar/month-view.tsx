@@ -2,16 +2,13 @@ import { createContext, use, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 
-import Icon from '@/components/ui/icon';
-import IconButton from '@/components/ui/icon-button';
-import Text from '@/components/ui/text';
-import Touch from '@/components/ui/touch';
 import { PALETTES, SIZE, SPACE } from '@/constants/tokens';
 import { addDays, addMonths, monthStart, type IsoDate } from '@/domain/calendar/iso-date';
 import { useLanguage } from '@/hooks/use-language';
 
 import CellText from './cell-text';
 import MonthJump from './month-jump';
+import PeriodBar from './period-bar';
 
 const A_SUNDAY: IsoDate = '2023-01-01';
 // The calendar library writes a year with as many digits as it has.
@@ -66,31 +63,22 @@ export default function MonthView({ month, onMonthChange, years, drawDay }: Prop
 
   return (
     <View>
-      <View style={styles.bar}>
-        <Touch
-          aria-label={t('picker.jump', { month: title })}
-          aria-expanded={jumping}
-          onPress={() => setJumping(!jumping)}
-          style={[styles.bar, styles.grow]}
-        >
-          <Text variant="label" maxFontSizeMultiplier={1.5} style={styles.title}>
-            {title}
-          </Text>
-          <Icon name={jumping ? 'menu-up' : 'menu-down'} />
-        </Touch>
-        <IconButton
-          icon="chevron-left"
-          label={t('picker.previousMonth')}
-          disabled={shown === FIRST_MONTH}
-          onPress={() => jumpTo(addMonths(shown, -1))}
-        />
-        <IconButton
-          icon="chevron-right"
-          label={t('picker.nextMonth')}
-          disabled={shown === LAST_MONTH}
-          onPress={() => jumpTo(addMonths(shown, 1))}
-        />
-      </View>
+      <PeriodBar
+        title={title}
+        titleLabel={t('picker.jump', { month: title })}
+        isExpanded={jumping}
+        onTitlePress={() => setJumping(!jumping)}
+        previous={{
+          label: t('picker.previousMonth'),
+          disabled: shown === FIRST_MONTH,
+          onPress: () => jumpTo(addMonths(shown, -1)),
+        }}
+        next={{
+          label: t('picker.nextMonth'),
+          disabled: shown === LAST_MONTH,
+          onPress: () => jumpTo(addMonths(shown, 1)),
+        }}
+      />
       {jumping ? (
         <MonthJump month={shown} years={years} onPick={jumpTo} />
       ) : (
@@ -112,8 +100,6 @@ export default function MonthView({ month, onMonthChange, years, drawDay }: Prop
 }
 
 const styles = StyleSheet.create({
-  bar: { minHeight: SIZE.touch, flexDirection: 'row', alignItems: 'center' },
-  title: { flexShrink: 1 },
   grow: { flex: 1 },
   weekdays: { flexDirection: 'row', paddingBottom: SPACE.xs },
   // On a narrow phone the grid extends into the page's padding.

@@ -14,13 +14,15 @@ interface Props {
   readonly message?: string;
   /** Buttons for what to do next. */
   readonly children?: ReactNode;
+  /** Full-width pages, in place of `children`. */
+  readonly footer?: ReactNode;
 }
 
 /** Fills a screen that has nothing else to show: no items, an error, a lock. */
-export default function EmptyState({ icon, title, message, children }: Props) {
+export default function EmptyState({ icon, title, message, children, footer }: Props) {
   return (
-    <ScrollView contentContainerStyle={styles.state}>
-      <Page style={styles.emblem}>
+    <ScrollView contentContainerStyle={[styles.state, footer ? styles.withFooter : null]}>
+      <Page style={[styles.emblem, footer ? styles.smallEmblem : null]}>
         <Icon name={icon} size={SIZE.touch} tone="accent" />
       </Page>
       <Text variant="headline" role="heading" centered>
@@ -31,7 +33,7 @@ export default function EmptyState({ icon, title, message, children }: Props) {
           {message}
         </Text>
       ) : null}
-      <View style={styles.actions}>{children}</View>
+      <View style={footer ? styles.footer : styles.actions}>{footer ?? children}</View>
     </ScrollView>
   );
 }
@@ -46,6 +48,9 @@ const styles = StyleSheet.create({
     paddingBottom: ADD_BUTTON_ROOM,
   },
   emblem: { padding: SPACE.xl, marginBottom: SPACE.lg, transform: [{ rotate: '-4deg' }] },
+  withFooter: { paddingTop: SPACE.sm, paddingHorizontal: SPACE.lg, gap: SPACE.xs },
+  smallEmblem: { padding: SPACE.lg, marginBottom: SPACE.sm },
+  footer: { alignSelf: 'stretch', gap: SPACE.md, marginTop: SPACE.md },
   message: { maxWidth: SIZE.dialog },
   actions: { gap: SPACE.sm, marginTop: SPACE.sm, maxWidth: '100%' },
 });

@@ -14,6 +14,7 @@ export interface RowProps extends Pick<
 > {
   readonly label: string;
   readonly icon?: IconName;
+  readonly iconColor?: string;
   /** A second, smaller line under the label. */
   readonly hint?: string;
   readonly value?: string;
@@ -29,6 +30,7 @@ export interface RowProps extends Pick<
 export default function Row({
   label,
   icon,
+  iconColor,
   hint,
   value,
   tone,
@@ -40,7 +42,7 @@ export default function Row({
   const hasSpaceForIcon = useTextScale() <= MAX_TEXT_SCALE_WITH_ICON;
   const content = (
     <>
-      {icon && hasSpaceForIcon && <Icon name={icon} tone={tone ?? 'muted'} />}
+      {icon && hasSpaceForIcon && <Icon name={icon} tone={tone ?? 'muted'} color={iconColor} />}
       <View style={styles.middle}>
         <View style={styles.words}>
           <Text tone={tone}>{label}</Text>

@@ -7,8 +7,13 @@ import EntranceView from '@/components/ui/list/entrance-view';
 import { SIZE, SPACE } from '@/constants/tokens';
 import { useSplitPane } from '@/hooks/navigation/use-split-pane';
 
+interface Props extends PropsWithChildren {
+  /** The width limit, in columns. */
+  readonly columnCount?: 1 | 2;
+}
+
 /** The desk: the backdrop, and one column clear of the status bar and the notch. */
-export default function Screen({ children }: PropsWithChildren) {
+export default function Screen({ columnCount = 1, children }: Props) {
   const { top, left, right } = useSafeAreaInsets();
   // The split layout draws one backdrop and applies the side insets for both panes.
   const fillsWindow = useSplitPane() === null;
@@ -21,12 +26,14 @@ export default function Screen({ children }: PropsWithChildren) {
       ]}
     >
       {fillsWindow && <Backdrop />}
-      <EntranceView style={styles.column}>{children}</EntranceView>
+      <EntranceView style={[styles.column, { maxWidth: columnCount * SIZE.column }]}>
+        {children}
+      </EntranceView>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   desk: { flex: 1, alignItems: 'center', overflow: 'hidden' },
-  column: { flex: 1, width: '100%', maxWidth: SIZE.column },
+  column: { flex: 1, width: '100%' },
 });

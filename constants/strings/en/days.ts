@@ -6,7 +6,7 @@ export const days = {
   sort: { soonest: 'Sort by soonest', own: 'Sort in my own order' },
   empty: {
     title: 'Add your first day',
-    message: 'Tap + to count down to a trip or a birthday, or up from a day that mattered.',
+    message: 'Tap +, or start with one of these.',
     filteredTitle: 'No days here yet',
     filteredMessage: 'Tap + to add one, or choose All to see every day.',
   },

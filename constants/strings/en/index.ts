@@ -5,6 +5,7 @@ import { calculator } from './calculator';
 import { calendar } from './calendar';
 import { days } from './days';
 import { goals } from './goals';
+import { holidays } from './holidays';
 import { importing } from './importing';
 import { lock } from './lock';
 import { moments } from './moments';
@@ -32,6 +33,7 @@ export const en = {
   calendar,
   days,
   goals,
+  holidays,
   importing,
   lock,
   moments,

@@ -9,7 +9,7 @@ export const days: Translation<typeof english> = {
   sort: { soonest: '按最近到来排序', own: '按我的顺序排列' },
   empty: {
     title: '添加第一个日子',
-    message: '点按 +，倒数一次旅行或生日，或记下重要的一天已过去多久。',
+    message: '点按 +，或从下面选一个开始。',
     filteredTitle: '这里还没有日子',
     filteredMessage: '点按 + 添加一个，或选择“全部”查看所有日子。',
   },

@@ -1,0 +1,95 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import RingBinding from '@/components/ui/screen/ring-binding';
+import Screen from '@/components/ui/screen/screen';
+import TopBar from '@/components/ui/screen/top-bar';
+import { SPACE } from '@/constants/tokens';
+import { clampedDate, dateParts, monthStart } from '@/domain/calendar/iso-date';
+import { buildDateMarks } from '@/domain/days/year-overview';
+import { useIsWideWindow } from '@/hooks/navigation/use-split-pane';
+import { useBottomInset } from '@/hooks/use-bottom-inset';
+import { useLanguage } from '@/hooks/use-language';
+import { usePageMargin } from '@/hooks/use-page-margin';
+import { useQuery } from '@/hooks/use-query';
+import { useRetainedState } from '@/hooks/use-retained-state';
+import { useToday } from '@/hooks/use-today';
+import { YEAR_OCCURRENCES_QUERY } from '@/stores/calendar-queries';
+
+import type { CalendarProps } from './calendar-props';
+import ModeChips from './mode-chips';
+import TodayButton from './today-button';
+import YearDayList from './year-day-list';
+import YearPage from './year-page';
+
+export default function YearCalendar({ selectedDate, onDateChange, onModeChange }: CalendarProps) {
+  const { t } = useLanguage();
+  const today = useToday();
+  const isWideWindow = useIsWideWindow();
+  const panePadding = {
+    paddingTop: SPACE.xs,
+    paddingHorizontal: usePageMargin(),
+    paddingBottom: useBottomInset() + SPACE.xl,
+  };
+  const { year, month } = dateParts(selectedDate);
+  const [isMonthSelected, setMonthSelected] = useRetainedState('isMonthSelected', false);
+  const selectedMonth = isMonthSelected ? month : null;
+  const occurrences = useQuery(YEAR_OCCURRENCES_QUERY, year);
+
+  function moveToMonth(nextYear: number, nextMonth: number) {
+    const firstDate = clampedDate(nextYear, nextMonth, 1);
+    onDateChange(firstDate === monthStart(today) ? today : firstDate);
+  }
+
+  function toggleMonth(nextMonth: number) {
+    setMonthSelected(nextMonth !== selectedMonth);
+    moveToMonth(year, nextMonth);
+  }
+
+  const overview = (
+    <View style={styles.overview}>
+      <ModeChips mode="year" onChange={onModeChange} />
+      <YearPage
+        year={year}
+        marks={buildDateMarks(occurrences.data ?? [])}
+        selectedMonth={selectedMonth}
+        onYearChange={(nextYear) => moveToMonth(nextYear, month)}
+        onMonthPress={toggleMonth}
+      />
+    </View>
+  );
+
+  return (
+    <Screen columnCount={isWideWindow ? 2 : 1}>
+      <TopBar
+        title={t('screens.calendar')}
+        actions={<TodayButton onPress={() => onDateChange(today)} />}
+      />
+      <View style={styles.panes}>
+        {isWideWindow && (
+          <>
+            <ScrollView style={styles.pane} contentContainerStyle={panePadding}>
+              {overview}
+            </ScrollView>
+            <RingBinding />
+          </>
+        )}
+        <View style={styles.pane}>
+          <YearDayList
+            year={year}
+            month={selectedMonth}
+            occurrences={occurrences}
+            header={!isWideWindow && overview}
+            contentStyle={panePadding}
+            onShowWholeYear={() => setMonthSelected(false)}
+          />
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  pane: { flex: 1 },
+  overview: { gap: SPACE.md, marginBottom: SPACE.sm },
+});
