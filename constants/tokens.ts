@@ -78,6 +78,8 @@ export const SIZE = {
   dialog: 400,
   column: 640,
   spreadFrom: 800,
+  /** Taller than any phone in landscape. */
+  spreadMinHeight: 480,
 } as const;
 
 export const SHADOW = {

@@ -33,6 +33,7 @@ export const daysStore = defineStore<DaysState>((services, set) => {
     read: ({ library, settings, time }) =>
       readSortedDays(library, { sort: settings.current().daySort, today: time.today() }, limit),
     patch: patchList,
+    isEmpty: ({ entries }) => entries.length === 0,
   };
 
   function publishList(list: Loadable<SortedDays>) {

@@ -40,6 +40,7 @@ export const goalListStore = defineQueryStore<readonly GoalHistory[]>({
   events: ['time'],
   read: ({ library, time }) => library.read((reader) => readActiveHistories(reader, time.today())),
   patch: patchHistories,
+  isEmpty: (goalSummaries) => goalSummaries.length === 0,
 });
 
 /** Every check-in of one Goal. */

@@ -24,6 +24,7 @@ export const ARCHIVE_QUERY: Query<ItemSummary[] | 'locked'> = {
   kinds: ITEM_KINDS,
   events: ['lock', 'time'],
   read: listArchive,
+  isEmpty: (items) => items !== 'locked' && items.length === 0,
   patch: (items, changes) =>
     items === 'locked' ? items : removeMovedItems(items, changes, 'archived'),
 };
@@ -32,6 +33,7 @@ export const TRASH_QUERY: Query<TrashContents, [isLocked: boolean]> = {
   kinds: ITEM_KINDS,
   events: ['time'],
   read: listTrash,
+  isEmpty: ({ items, lockedCount }) => items.length + lockedCount === 0,
   patch(contents, changes) {
     const items = removeMovedItems(contents.items, changes, 'trashed');
     return items && { ...contents, items };

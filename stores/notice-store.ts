@@ -3,7 +3,9 @@ import { DatabaseDamageError } from '@/services/library/damage';
 
 import { defineStore } from './define-store';
 
-interface Notice {
+export interface Notice {
+  /** The name of the item that `message` is about. */
+  readonly subject?: string;
   readonly message: string;
   readonly action?: { readonly label: string; readonly onPress: () => void };
 }

@@ -22,6 +22,8 @@ export interface Query<Data, Args extends unknown[] = []> {
   read(services: Services, ...args: Args): Promise<Data>;
   /** Applies a change without reading again, or returns undefined when it cannot. */
   patch?(data: Data, changes: ChangeSet): Data | undefined;
+  /** An empty result is withdrawn while a change is read, so that no outdated empty state shows. */
+  isEmpty?(data: Data): boolean;
 }
 
 export function followQuery<Data, Args extends unknown[]>(
@@ -31,11 +33,13 @@ export function followQuery<Data, Args extends unknown[]>(
   publish: (result: Loadable<Data>) => void,
 ): Stop {
   let latestRead = 0;
+  let isShowingEmpty = false;
   // Absent while a read is under way, when a patch could be overtaken by older rows.
   let settled: { data: Data } | undefined;
 
   function show(data: Data) {
     settled = { data };
+    isShowingEmpty = query.isEmpty?.(data) ?? false;
     publish({ status: 'ready', data });
   }
 
@@ -52,8 +56,9 @@ export function followQuery<Data, Args extends unknown[]>(
   function follow(changes: ChangeSet) {
     if (!touches(changes, query.kinds)) return;
     const patched = settled && query.patch?.(settled.data, changes);
-    if (patched === undefined) read();
-    else show(patched);
+    if (patched !== undefined) return show(patched);
+    if (isShowingEmpty) publish(LOADING);
+    read();
   }
 
   read();

@@ -54,4 +54,5 @@ export const WINDOW_QUERY: Query<
     ...(await readEntryWindow(services, timelineId, range)),
     jumpCount,
   }),
+  isEmpty: ({ entries }) => entries.length === 0,
 };

@@ -24,4 +24,5 @@ export const timelinesStore = defineQueryStore<readonly TimelineInfo[]>({
 export const timelineSummariesStore = defineQueryStore({
   kinds: ['timeline', 'entry'],
   read: readTimelineSummaries,
+  isEmpty: (summaries) => [...summaries.values()].every(({ entryCount }) => entryCount === 0),
 });

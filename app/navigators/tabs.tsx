@@ -10,6 +10,7 @@ import { KIND_ICONS } from '@/components/ui/kind-icons';
 import { SIZE, TYPE } from '@/constants/tokens';
 import type { TabRoutes } from '@/hooks/navigation/routes';
 import { useLanguage } from '@/hooks/use-language';
+import { usePressGuard } from '@/hooks/use-press-guard';
 import { useServices } from '@/hooks/use-services';
 import { useTheme } from '@/hooks/use-theme';
 import { playCue } from '@/services/feedback';
@@ -31,9 +32,12 @@ export default function Tabs() {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const services = useServices();
+  const acceptPress = usePressGuard();
   return (
     <Tab.Navigator
-      screenListeners={{ tabPress: () => playCue(services, 'tap') }}
+      screenListeners={{
+        tabPress: (event) => (acceptPress() ? playCue(services, 'tap') : event.preventDefault()),
+      }}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.muted,

@@ -1,23 +1,53 @@
+import { useRef } from 'react';
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 
 import { OPACITY } from '@/constants/tokens';
+import { usePressGuard } from '@/hooks/use-press-guard';
+import { useServices } from '@/hooks/use-services';
+import { touchStore } from '@/stores/touch-store';
 
 export interface TouchProps extends Omit<PressableProps, 'style'> {
   readonly style?: StyleProp<ViewStyle>;
 }
 
-/** Anything that can be tapped: a button unless told otherwise, which dims while pressed. */
-export default function Touch({ style, ...rest }: TouchProps) {
+/**
+ * Anything that can be tapped: a button unless told otherwise, which dims while pressed. It ignores
+ * the second half of a double tap on another instance, so give it a `key` if its item can change.
+ */
+export default function Touch({ style, onPress, onLongPress, onPressOut, ...rest }: TouchProps) {
+  const services = useServices();
+  const acceptPress = usePressGuard();
+  const isLongPressRef = useRef(false);
+
+  function handlePress(event: GestureResponderEvent) {
+    if (acceptPress()) onPress?.(event);
+  }
+
+  function handleLongPress(event: GestureResponderEvent) {
+    isLongPressRef.current = true;
+    onLongPress?.(event);
+  }
+
+  function handlePressOut(event: GestureResponderEvent) {
+    if (isLongPressRef.current) touchStore(services).getState().reportLongPressEnd();
+    isLongPressRef.current = false;
+    onPressOut?.(event);
+  }
+
   return (
     <Pressable
       role="button"
       {...rest}
+      onPress={handlePress}
+      onLongPress={onLongPress && handleLongPress}
+      onPressOut={handlePressOut}
       style={({ pressed }) => [rest.disabled && styles.disabled, style, pressed && styles.pressed]}
     />
   );

@@ -9,11 +9,11 @@ export function useUndoNotice() {
   const { t } = useLanguage();
   const runAction = useAction();
   const showNotice = useNotice();
-  return (message: string, undo: Undo) => {
+  return (message: string, undo: Undo, subject?: string) => {
     const onPress = () =>
       runAction(async (services) => {
         if (await undo()) playCue(services, 'undo');
       });
-    showNotice({ message, action: { label: t('common.undo'), onPress } });
+    showNotice({ subject, message, action: { label: t('common.undo'), onPress } });
   };
 }

@@ -11,14 +11,21 @@ interface SplitPane {
   readonly isVisible: boolean;
   /** The id of the item in the detail pane. */
   readonly selectedId?: string;
-  readonly setDefaultId: (id: string | undefined) => void;
 }
 
 export const SplitPaneContext = createContext<SplitPane | null>(null);
 
-/** True when the window is wide enough for the two-pane layout. */
+/** Sets the id of the item that the detail pane shows while no detail route is open. */
+export const DefaultDetailContext = createContext<((id: string | undefined) => void) | null>(null);
+
+export function fitsTwoPanes(width: number, height: number): boolean {
+  return width >= SIZE.spreadFrom && height >= SIZE.spreadMinHeight;
+}
+
+/** True when the window is large enough for the two-pane layout. */
 export function useIsWideWindow(): boolean {
-  return useWindowDimensions().width >= SIZE.spreadFrom;
+  const { width, height } = useWindowDimensions();
+  return fitsTwoPanes(width, height);
 }
 
 /** Returns null outside the two-pane layout of a wide window. */
@@ -39,7 +46,7 @@ export function useColumnWidth(): number {
 
 /** Called by a list with its first item's `id`, which the detail pane shows until one is opened. */
 export function useDefaultDetail(id: string | undefined): void {
-  const setDefaultId = useSplitPane()?.setDefaultId;
+  const setDefaultId = use(DefaultDetailContext);
   useLayoutEffect(() => {
     setDefaultId?.(id);
     return () => setDefaultId?.(undefined);

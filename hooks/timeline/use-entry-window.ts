@@ -17,7 +17,8 @@ import { WINDOW_QUERY } from '@/stores/timeline-queries';
 export function useEntryWindow(timelineId: string) {
   const [request, setRequest] = useState({ range: getRangeAround(NEWEST_CURSOR), jumpCount: 0 });
   const result = useQuery(WINDOW_QUERY, timelineId, request);
-  const entryWindow = useLastLoaded(result);
+  const lastLoaded = useLastLoaded(result);
+  const entryWindow = lastLoaded.data?.entries.length === 0 ? result : lastLoaded;
 
   function loadAdjacentPage(getRange: (window: EntryWindow) => WindowRange | null) {
     // `result.data` is undefined while a request is loading, which prevents overlapping requests.

@@ -44,6 +44,20 @@ describe('when Android recreates the activity', () => {
     expect(app.readTexts()).toContain('Lighthouse');
   });
 
+  test.each([
+    ['days/new', 'Title'],
+    ['goals/read/edit', 'Title'],
+    ['entries/new', 'Memory'],
+  ])('%s closes when a save that was in progress ends', async (link, label) => {
+    const app = await launchApp('android', link, { seed });
+    app.type(label, 'Lighthouse');
+    app.device.sqlite.latencyMs = 2000;
+    app.tap('Save');
+    app.device.sqlite.latencyMs = 0;
+    app.recreateActivity();
+    expect(app).not.toShow('Save');
+  });
+
   test('closing a restored editor asks before discarding', async () => {
     const app = await launchApp('android', 'goals/read/edit', { seed });
     app.type('Title', 'Write');

@@ -1,13 +1,15 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import FormContent from '@/components/ui/form/form-content';
 import Text from '@/components/ui/text';
 import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
 import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import { useLanguage } from '@/hooks/use-language';
+import { usePressGuard } from '@/hooks/use-press-guard';
 import { useTheme } from '@/hooks/use-theme';
 
 import { useDialogRegistration } from './dialog-host';
@@ -29,6 +31,8 @@ export default function Dialog({ title, onDismiss, children }: Props) {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(({ height }) => height);
   const padding = useIsNarrowLayout() ? SPACE.lg : SPACE.xl;
+  const scrollRef = useRef<ScrollView>(null);
+  const acceptPress = usePressGuard();
   useDialogRegistration();
 
   // In points, because on iOS Paper splits relative sizes between two nested views.
@@ -40,7 +44,7 @@ export default function Dialog({ title, onDismiss, children }: Props) {
     <Portal>
       <Modal
         visible
-        onDismiss={onDismiss}
+        onDismiss={() => acceptPress() && onDismiss()}
         overlayAccessibilityLabel={t('common.dismiss')}
         style={{ marginBottom }}
         contentContainerStyle={[
@@ -49,16 +53,18 @@ export default function Dialog({ title, onDismiss, children }: Props) {
         ]}
       >
         <ScrollView
+          ref={scrollRef}
           role="dialog"
           aria-label={title}
           keyboardShouldPersistTaps="handled"
           style={[styles.scroll, { maxHeight }]}
-          contentContainerStyle={[styles.content, { padding }]}
         >
-          <Text variant="heading" role="heading">
-            {title}
-          </Text>
-          {children}
+          <FormContent scrollRef={scrollRef} style={[styles.content, { padding }]}>
+            <Text variant="heading" role="heading">
+              {title}
+            </Text>
+            {children}
+          </FormContent>
         </ScrollView>
       </Modal>
     </Portal>

@@ -1,54 +1,102 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Portal, Snackbar } from 'react-native-paper';
+import { Portal, Snackbar, useTheme as usePaperTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Text from '@/components/ui/text';
-import { getScaledType } from '@/constants/theme';
+import Touch from '@/components/ui/touch';
 import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { usePressGuard } from '@/hooks/use-press-guard';
 import { useAppStore } from '@/hooks/use-services';
 import { useTextScale } from '@/hooks/use-text-scale';
-import { noticeStore } from '@/stores/notice-store';
+import { noticeStore, type Notice } from '@/stores/notice-store';
+import { touchStore } from '@/stores/touch-store';
 
 const SHOWN_FOR_MS = 7000;
 const MIN_BOTTOM_OFFSET = SIZE.tabBar + SIZE.addButton + SPACE.lg;
+const TOP_BAR_HEIGHT = SIZE.touch + 2 * SPACE.sm;
+/** The height of a notice and of a control beside it, at the default text size. */
+const TOUCH_CLEARANCE = 3 * SIZE.row;
 
-function NoticeText({ message }: { readonly message: string }) {
-  useAnnouncement(message);
-  return (
-    <Text variant="small" tone="page">
-      {message}
-    </Text>
-  );
+/** Above the keyboard, tab bar and add button, or under the top bar if the last touch was there. */
+function useNoticePosition() {
+  const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
+  const keyboardHeight = useKeyboardState(({ height }) => height);
+  const clearance = TOUCH_CLEARANCE * useTextScale();
+  const [lastTouch] = useState(useAppStore(touchStore, (state) => state.getLastTouch));
+
+  const bottom = Math.max(MIN_BOTTOM_OFFSET, keyboardHeight);
+  const top = Math.max(insets.top, SPACE.lg) + TOP_BAR_HEIGHT;
+  const bottomEdge = windowHeight - insets.bottom - bottom;
+  const coveredFrom = Math.max(bottomEdge - clearance, (top + bottomEdge) / 2);
+  return lastTouch && lastTouch.pageY > coveredFrom
+    ? ({ top, bottom: 'auto' } as const)
+    : { bottom };
 }
 
-/** Shows what `useNotice` says, above the keyboard, the tab bar and the add button. Mount it once. */
-export default function NoticeBar() {
-  const { notice, shown, dismiss } = useAppStore(noticeStore, (notices) => notices);
-  const labelStyle = getScaledType('smallLabel', useTextScale());
-  const keyboardHeight = useKeyboardState(({ height }) => height);
-  if (!notice) return null;
-  const actionProps = { labelStyle, contentStyle: styles.action, maxFontSizeMultiplier: 1 };
+function NoticeSnackbar({ notice }: { readonly notice: Notice }) {
+  const { subject, message, action } = notice;
+  const dismiss = useAppStore(noticeStore, (state) => state.dismiss);
+  const { inversePrimary } = usePaperTheme().colors;
+  const position = useNoticePosition();
+  const acceptPress = usePressGuard();
+  useAnnouncement(subject ? `${subject}\n${message}` : message);
+
+  function runAction() {
+    dismiss(notice);
+    action?.onPress();
+  }
+
   return (
-    <Portal key={shown}>
-      <Snackbar
-        visible
-        duration={SHOWN_FOR_MS}
-        action={notice.action && { ...notice.action, ...actionProps }}
-        onDismiss={() => dismiss(notice)}
-        wrapperStyle={[styles.place, { bottom: Math.max(MIN_BOTTOM_OFFSET, keyboardHeight) }]}
-        style={styles.bar}
-      >
+    <Snackbar
+      visible
+      testID="notice"
+      duration={SHOWN_FOR_MS}
+      onDismiss={() => dismiss(notice)}
+      wrapperStyle={[styles.place, position]}
+      style={styles.bar}
+    >
+      <View style={styles.content}>
         {/* The bar can cover a button, so a tap removes it. */}
         <Pressable
           accessible={false}
           tabIndex={-1}
           hitSlop={SPACE.lg}
-          onPress={() => dismiss(notice)}
+          onPress={() => acceptPress() && dismiss(notice)}
+          style={styles.texts}
         >
-          <NoticeText message={notice.message} />
+          {subject ? (
+            <Text variant="smallLabel" tone="page" numberOfLines={1}>
+              {subject}
+            </Text>
+          ) : null}
+          <Text variant="small" tone="page">
+            {message}
+          </Text>
         </Pressable>
-      </Snackbar>
+        {/* Snackbar's own `action` would dismiss the notice on a rejected second tap. */}
+        {action && (
+          <Touch aria-label={action.label} onPress={runAction} style={styles.action}>
+            <Text variant="smallLabel" centered style={{ color: inversePrimary }}>
+              {action.label}
+            </Text>
+          </Touch>
+        )}
+      </View>
+    </Snackbar>
+  );
+}
+
+/** Shows what `useNotice` says. Mount it once. */
+export default function NoticeBar() {
+  const { notice, shown } = useAppStore(noticeStore, (notices) => notices);
+  if (!notice) return null;
+  return (
+    <Portal key={shown}>
+      <NoticeSnackbar notice={notice} />
     </Portal>
   );
 }
@@ -56,5 +104,14 @@ export default function NoticeBar() {
 const styles = StyleSheet.create({
   place: { maxWidth: SIZE.column, alignSelf: 'center' },
   bar: { borderRadius: RADIUS.page, marginHorizontal: SPACE.lg },
-  action: { minHeight: SIZE.touch },
+  content: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  texts: { flex: 1 },
+  action: {
+    minWidth: SIZE.touch,
+    minHeight: SIZE.touch,
+    maxWidth: '50%',
+    marginVertical: -SPACE.md,
+    paddingHorizontal: SPACE.xs,
+    justifyContent: 'center',
+  },
 });

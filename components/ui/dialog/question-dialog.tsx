@@ -16,7 +16,8 @@ export default function QuestionDialog() {
   return (
     <Dialog title={title} onDismiss={() => answer(false)}>
       {message ? <Text tone="muted">{message}</Text> : null}
-      <DialogActions>
+      {/* The key stops a double tap from answering two consecutive questions. */}
+      <DialogActions key={title}>
         <Button
           look="quiet"
           label={cancelLabel ?? t('common.cancel')}

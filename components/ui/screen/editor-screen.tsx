@@ -1,4 +1,4 @@
-import { useContext, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useContext, useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import Button from '@/components/ui/button';
@@ -7,6 +7,7 @@ import Page from '@/components/ui/page/page';
 import { SPACE } from '@/constants/tokens';
 import { useLeaveGuard } from '@/hooks/navigation/use-leave-guard';
 import { useLanguage } from '@/hooks/use-language';
+import { useRetainedState, useRetainedValue } from '@/hooks/use-retained-state';
 import { useServices } from '@/hooks/use-services';
 import { useTheme } from '@/hooks/use-theme';
 import { describeError } from '@/services/errors';
@@ -30,23 +31,29 @@ export default function EditorScreen({ title, unsaved, onSave, onDiscard, childr
   const { colors } = useTheme();
   const services = useServices();
   const leave = useLeaveGuard(unsaved, onDiscard);
-  const [failure, setFailure] = useState<string>();
   const isUpdateRequired = useContext(UpdateRequiredContext);
-  const saving = useRef(false);
+  // Retained, because a save can outlast the Android activity that started it.
+  const [failure, setFailure] = useRetainedState<string | undefined>('saveFailure', undefined);
+  const [isSaved, setSaved] = useRetainedState('isSaved', false);
+  const isSavingRef = useRetainedValue('isSaving', () => ({ current: false }));
+
+  useEffect(() => {
+    if (isSaved) leave();
+  }, [isSaved, leave]);
 
   // Buying the pack resolves a read-only timeline's failure.
-  useEffect(() => services.events.on('pack', () => setFailure(undefined)), [services]);
+  useEffect(() => services.events.on('pack', () => setFailure(undefined)), [services, setFailure]);
 
   async function save() {
-    if (saving.current) return;
-    saving.current = true;
+    if (isSavingRef.current) return;
+    isSavingRef.current = true;
     setFailure(undefined);
     const saved = await onSave().catch((error: unknown) =>
       setFailure(t('editor.saveFailed', { reason: describeError(t, error) })),
     );
     playCue(services, saved ? 'save' : 'error');
-    if (saved) leave();
-    else saving.current = false;
+    if (saved) setSaved(true);
+    else isSavingRef.current = false;
   }
 
   return (

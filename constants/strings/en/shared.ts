@@ -61,6 +61,7 @@ export const shared = {
     studio: 'Studio',
     archive: 'Archive',
     unarchive: 'Unarchive',
+    quotedTitle: '“{{title}}”',
     moved: {
       archive: 'Moved to the Archive',
       unarchive: 'Taken out of the Archive',

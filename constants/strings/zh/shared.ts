@@ -59,6 +59,7 @@ export const shared: Translation<typeof english> = {
     studio: '卡片',
     archive: '归档',
     unarchive: '取消归档',
+    quotedTitle: '“{{title}}”',
     moved: { archive: '已归档', unarchive: '已取消归档', trash: '已移到回收站', restore: '已恢复' },
     emptyDetail: {
       day: '所选的日子会在这里打开。',

@@ -7,8 +7,12 @@ export function scrollTo(views, scrollView, offset) {
   const state = views.getViewState(scrollView);
   const viewport = views.getFrame(scrollView);
   const content = views.getFrame(views.getNode(scrollView.tag).children.at(-1));
-  // react-native-keyboard-controller extends the content through a decorator view.
-  const bottomInset = views.getProps(views.getParent(scrollView)).contentInsetBottom ?? 0;
+  // react-native-keyboard-controller extends the content by `contentInset` on iOS, and through
+  // a decorator view on Android.
+  const bottomInset =
+    views.getProps(views.getParent(scrollView)).contentInsetBottom ??
+    views.getProps(scrollView).contentInset?.bottom ??
+    0;
   const { x, y } = { ...state.scrollOffset, ...offset };
   const contentOffset = {
     x: clamp(x, content.width - viewport.width),
