@@ -15,3 +15,8 @@ export const SNAPSHOT_TIME_QUERY: Query<number | undefined> = {
   kinds: [],
   read: (services) => verifySnapshot(services),
 };
+
+export const HAS_DAMAGED_FILE_QUERY: Query<boolean> = {
+  kinds: [],
+  read: ({ ports }) => ports.database.exists('damaged'),
+};

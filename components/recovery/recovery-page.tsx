@@ -14,7 +14,6 @@ import { useLanguage } from '@/hooks/use-language';
 import { useQuery } from '@/hooks/use-query';
 import { useServices } from '@/hooks/use-services';
 import type { Damage } from '@/services/library/damage';
-import { RETENTION_DAYS } from '@/services/recovery/maintenance';
 import { recoverLibrary, retryLibrary } from '@/services/recovery/restore';
 import { SNAPSHOT_TIME_QUERY } from '@/stores/recovery-store';
 
@@ -88,7 +87,7 @@ export default function RecoveryPage({ damage, onDestinationChange }: Props) {
               />
             ))}
             <Text variant="small" tone="muted" centered style={styles.footnote}>
-              {t(`recovery.footnote.${damage}`, { days: RETENTION_DAYS })}
+              {t(`recovery.footnote.${damage}`)}
             </Text>
           </EmptyState>
         )}

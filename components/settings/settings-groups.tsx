@@ -14,6 +14,7 @@ import BackupControl from './backup-control';
 import BatterySaverControl from './battery-saver-control';
 import CalendarExportControl from './calendar-export-control';
 import CloudControl from './cloud-control';
+import DamagedFileControl from './damaged-file-control';
 import DayReminderTimeControl from './day-reminder-time-control';
 import DoNotDisturbControl from './do-not-disturb-control';
 import ImportControl from './import-control';
@@ -79,7 +80,7 @@ interface Props {
 export default function SettingsGroups({ tiers }: Props) {
   const { t } = useLanguage();
   const groups = useDeferredValue(GROUPS, INITIAL_GROUPS);
-  return groups.map((group) => {
+  const sections = groups.map((group) => {
     const controls = tiers.flatMap((tier) => group[tier]);
     if (controls.length === 0) return null;
     return (
@@ -90,4 +91,10 @@ export default function SettingsGroups({ tiers }: Props) {
       </Section>
     );
   });
+  return (
+    <>
+      {sections}
+      {groups === GROUPS && tiers.includes('secondary') && <DamagedFileControl />}
+    </>
+  );
 }

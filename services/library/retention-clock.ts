@@ -2,7 +2,7 @@ import { applyClockReading, type RetentionClock } from '@/domain/retention-clock
 
 import type { Transaction } from './transaction';
 
-type ClockName = 'trash' | 'cloud' | 'damagedFile';
+type ClockName = 'trash' | 'cloud';
 
 /** Applies the current time to the retention clock `name`. Returns its values before and after. */
 export async function advanceRetentionClock(
@@ -21,10 +21,4 @@ export async function advanceRetentionClock(
     [name, elapsedMs, lastReading, highestReading],
   );
   return { previousMs: previous.elapsedMs, elapsedMs };
-}
-
-/** Sets the retention clock `name` to 0 at the current time. */
-export async function resetRetentionClock(tx: Transaction, name: ClockName): Promise<void> {
-  await tx.run('DELETE FROM retention_clocks WHERE name = ?', [name]);
-  await advanceRetentionClock(tx, name);
 }

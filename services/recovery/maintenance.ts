@@ -1,13 +1,12 @@
 import { DAY_MS, SECOND_MS } from '@/constants/time';
 import type { Core } from '@/services/core';
 import { createDuty } from '@/services/duty';
-import { advanceRetentionClock, resetRetentionClock } from '@/services/library/retention-clock';
 import type { Ports } from '@/services/ports';
 import type { Stop } from '@/services/ports/clock';
 
 import { readSnapshotTime, takeSnapshot } from './snapshot';
 
-/** How long a damaged file, or a snapshot that cannot be replaced, is kept. */
+/** How long a snapshot that cannot be replaced is kept. */
 export const RETENTION_DAYS = 30;
 /** Keeps the snapshot clear of launch and of the first sync. */
 export const SNAPSHOT_DELAY_MS = 10 * SECOND_MS;
@@ -17,22 +16,9 @@ function hasElapsed({ clock }: Ports, days: number, since: number | undefined): 
   return since === undefined || Math.abs(clock.now() - since) >= days * DAY_MS;
 }
 
-/** The file can hold the only copy of a record, so one reading of the date must not delete it. */
-async function removeExpiredDamagedFile({ library, ports: { database } }: Core): Promise<void> {
-  if (!(await database.exists('damaged'))) return;
-  const keptMs = await library.write(async (tx) => {
-    const { elapsedMs } = await advanceRetentionClock(tx, 'damagedFile');
-    if (elapsedMs < 0) await resetRetentionClock(tx, 'damagedFile');
-    return elapsedMs;
-  }, 'upkeep');
-  if (keptMs >= RETENTION_DAYS * DAY_MS) await database.remove('damaged');
-}
-
-/** Takes the daily snapshot if it is due, and deletes the files that are past their retention. */
+/** Takes the daily snapshot if it is due, and deletes one that is past its retention. */
 export async function maintainRecoveryFiles(core: Core): Promise<void> {
   const { ports } = core;
-  await removeExpiredDamagedFile(core);
-
   const takenAt = await readSnapshotTime(core);
   if (!hasElapsed(ports, 1, takenAt)) return;
   // Left behind by a recovery that was interrupted.

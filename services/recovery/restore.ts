@@ -6,7 +6,6 @@ import type { ChangeSet } from '@/services/library/changes';
 import { protectConflictCopies } from '@/services/library/copy-privacy';
 import { diagnoseError } from '@/services/library/damage';
 import { inTransaction, openDatabase } from '@/services/library/open';
-import { resetRetentionClock } from '@/services/library/retention-clock';
 import { createTransaction } from '@/services/library/transaction';
 import type { Ports } from '@/services/ports';
 
@@ -30,7 +29,6 @@ async function buildReplacement(ports: Ports, hasSnapshot: boolean): Promise<voi
     const tx = createTransaction(sql, author, changes, []);
     await inTransaction(sql, async () => {
       await salvageLibrary(database, tx);
-      await resetRetentionClock(tx, 'damagedFile');
       await replayArchiveJournal(keyValue, tx);
       await protectConflictCopies(tx, changes);
       await retainPhotoFiles(ports, tx);

@@ -40,6 +40,18 @@ describeEachPlatform((platform) => {
     expect(app).toShow(/^Trip, 10 days left/);
   });
 
+  test('the owner can delete the damaged file in Settings', async () => {
+    const app = await launchWithSnapshot(platform);
+    relaunchDamaged(app);
+    app.tap('Restore the safety copy');
+    app.open('settings');
+    app.tap('Delete the damaged file');
+    app.tap('Delete');
+
+    app.relaunch('settings');
+    expect(app).not.toShow('Delete the damaged file');
+  });
+
   test('a memory written after the snapshot survives damage to another table', async () => {
     const app = await launchWithSnapshot(platform);
     app.open('entries/new');

@@ -16,8 +16,15 @@ export const recovery = {
   },
   footnote: {
     corrupt:
-      'Your photos and whatever can still be read are kept. The damaged file is set aside, and deleted after {{days}} days.',
+      'Your photos and whatever can still be read are kept. The damaged file is set aside until you delete it in Settings.',
     missing: 'Your photos stay on this device.',
+  },
+  damagedFile: {
+    title: 'Recovery',
+    delete: 'Delete the damaged file',
+    question: 'Delete the damaged file?',
+    warning:
+      "It may hold items that couldn't be recovered, and text that you have deleted since. The app no longer uses it.",
   },
   stillDamaged: "Your data file can't be read.",
   snapshotFailed: "Today's safety copy couldn't be saved",

@@ -16,8 +16,14 @@ export const recovery: Translation<typeof english> = {
     retry: '再次尝试打开',
   },
   footnote: {
-    corrupt: '照片和仍可读取的内容都会保留。损坏的文件将另行存放，{{days}} 天后删除。',
+    corrupt: '照片和仍可读取的内容都会保留。损坏的文件将另行存放，直到你在设置中删除。',
     missing: '照片会保留在本机。',
+  },
+  damagedFile: {
+    title: '恢复',
+    delete: '删除损坏的文件',
+    question: '删除损坏的文件？',
+    warning: '其中可能有未能恢复的项目，以及你此后删除的文字。应用已不再使用它。',
   },
   stillDamaged: '无法读取数据文件。',
   snapshotFailed: '今天的安全副本未能保存',
