@@ -1,4 +1,5 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
 
 import Chip from '@/components/ui/form/chip';
 import { SPACE } from '@/constants/tokens';

@@ -2,7 +2,6 @@ import { memo, useRef, useState } from 'react';
 import type { FlatList } from 'react-native';
 
 import DraggableList from '@/components/ui/list/draggable-list';
-import { closeOpenSwipeRow } from '@/components/ui/list/swipeable';
 import type { DaySummary } from '@/domain/days/list';
 import { useScrollTarget } from '@/hooks/days/use-scroll-target';
 import { useAction } from '@/hooks/use-action';
@@ -32,7 +31,6 @@ export default function ManualOrderList({ days }: { readonly days: DaySummary[] 
     runAction((services) => reorderDay(services, id, targetId), 'tap');
 
   function handleScrollStart() {
-    closeOpenSwipeRow();
     setHasScrolled(true);
     loadAll();
   }

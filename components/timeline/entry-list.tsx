@@ -1,9 +1,9 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ADD_BUTTON_ROOM } from '@/components/ui/list/add-button';
-import { closeOpenSwipeRow } from '@/components/ui/list/swipeable';
+import SwipeList from '@/components/ui/list/swipe-list';
 import { SPACE } from '@/constants/tokens';
 import { dateParts } from '@/domain/calendar/iso-date';
 import { useDefaultDetail } from '@/hooks/navigation/use-split-pane';
@@ -100,7 +100,7 @@ export default function EntryList(props: Props) {
       <View style={styles.row}>
         <YearButton year={getYear(topEntry)} onPress={() => setYearDialogOpen(true)} />
       </View>
-      <FlashList
+      <SwipeList
         ref={listRef}
         data={entries}
         keyExtractor={({ id }) => id}
@@ -109,7 +109,6 @@ export default function EntryList(props: Props) {
         onCommitLayoutEffect={resetUnscrollableList}
         onEndReached={onEndReached}
         onEndReachedThreshold={PREFETCH_VIEWPORT_COUNT}
-        onScroll={closeOpenSwipeRow}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={({ viewableItems: [topItem] }) => {
           if (topItem) setTopCursor(topItem.item);

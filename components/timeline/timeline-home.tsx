@@ -11,6 +11,7 @@ import { useNavigator } from '@/hooks/navigation/use-navigator';
 import { useDefaultDetail, useIsScreenVisible } from '@/hooks/navigation/use-split-pane';
 import { useOpenDraft } from '@/hooks/timeline/use-open-draft';
 import { useTimelines } from '@/hooks/timeline/use-timelines';
+import { useAddButtonScrollHandler } from '@/hooks/use-add-button';
 import { useLanguage } from '@/hooks/use-language';
 import { useAppStore } from '@/hooks/use-services';
 import { useSetting } from '@/hooks/use-setting';
@@ -26,6 +27,7 @@ export default function TimelineHome() {
   const navigator = useNavigator();
   const openDraft = useOpenDraft();
   const isVisible = useIsScreenVisible();
+  const updateAddButton = useAddButtonScrollHandler();
   const timelines = useTimelines();
   const summaries = useAppStore(timelineSummariesStore, ({ data }) => data);
   const hasNoEntries =
@@ -37,7 +39,11 @@ export default function TimelineHome() {
       <TimelineHeader />
       <Loaded from={timelines}>
         {(loadedTimelines) => (
-          <ScrollView contentContainerStyle={styles.content}>
+          <ScrollView
+            onScroll={updateAddButton}
+            scrollEventThrottle={1}
+            contentContainerStyle={styles.content}
+          >
             <TimelineGrid timelines={loadedTimelines} summaries={summaries} />
             {isVisible && <DraftList label={t('timeline.draft')} onSelect={openDraft} />}
             {showsOnThisDay && <OnThisDay />}

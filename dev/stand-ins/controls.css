@@ -12,11 +12,6 @@
   user-select: none;
 }
 
-/* Gesture Handler disables touch scrolling on its views, which a swipeable row must keep. */
-#root [style*='touch-action: none']:has(> [style*='translateX'] > [role='button']) {
-  touch-action: pan-y !important;
-}
-
 /* A phone's switch is not focusable inside its row. The browser's has an input that would be. */
 [role='switch'] input {
   display: none;

@@ -26,7 +26,7 @@ export default function FormContent({ scrollRef, ...viewProps }: Props) {
   const [errorViews] = useState(() => new Set<View>());
   const [invalidSubmitCount, setInvalidSubmitCount] = useState(0);
 
-  // React state is committed together with the form's errors. `useAppStore` would render earlier.
+  // Subscribed, because a submit from before this content mounted must not scroll it.
   useEffect(
     () => formStore(services).subscribe((state) => setInvalidSubmitCount(state.invalidSubmitCount)),
     [services],

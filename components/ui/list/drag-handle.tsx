@@ -1,11 +1,10 @@
+import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
-import { useReorderableDrag } from 'react-native-reorderable-list';
-import { scheduleOnRN } from 'react-native-worklets';
 
 import Icon from '@/components/ui/icon';
 import { SIZE, SPACE } from '@/constants/tokens';
+
+import { CellItemIdContext, useDragController } from './draggable-cell';
 
 /** The right padding that keeps a row's content clear of the handle's icon. */
 export const DRAG_HANDLE_INSET = SIZE.smallIcon + 2 * SPACE.xs;
@@ -15,33 +14,19 @@ export const DRAG_HANDLE_INSET = SIZE.smallIcon + 2 * SPACE.xs;
  * readers, so the row must offer move actions.
  */
 export default function DragHandle() {
-  const startDrag = useReorderableDrag();
-  const isPressed = useSharedValue(false);
-
-  // A busy JavaScript thread can run this after the touch has ended. The list would then stay in
-  // its dragging state, and the next scroll would move the row.
-  const startDragIfPressed = () => {
-    if (isPressed.get()) startDrag();
-  };
-
-  // A tap activates only on release, so the list's pan gesture keeps receiving the touch.
-  const touchGesture = Gesture.Tap()
-    .onBegin(() => {
-      'worklet';
-      isPressed.set(true);
-      scheduleOnRN(startDragIfPressed);
-    })
-    .onFinalize(() => {
-      'worklet';
-      isPressed.set(false);
-    });
-
+  const { startDrag, dropRow } = useDragController();
+  const id = use(CellItemIdContext);
   return (
-    <GestureDetector gesture={touchGesture}>
-      <View aria-hidden collapsable={false} testID="drag-handle" style={styles.handle}>
-        <Icon name="drag-vertical" size={SIZE.smallIcon} tone="muted" />
-      </View>
-    </GestureDetector>
+    <View
+      aria-hidden
+      testID="drag-handle"
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={() => startDrag(id)}
+      onResponderRelease={dropRow}
+      style={styles.handle}
+    >
+      <Icon name="drag-vertical" size={SIZE.smallIcon} tone="muted" />
+    </View>
   );
 }
 
@@ -56,5 +41,6 @@ const styles = StyleSheet.create({
     paddingRight: SPACE.xs,
     alignItems: 'flex-end',
     justifyContent: 'center',
+    touchAction: 'none',
   },
 });

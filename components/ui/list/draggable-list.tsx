@@ -1,67 +1,109 @@
-import { useState, type Ref } from 'react';
-import { StyleSheet, View, type FlatList } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
-import ReorderableList, {
-  reorderItems,
-  type ReorderableListProps,
-  type ReorderableListReorderEvent,
-} from 'react-native-reorderable-list';
+import { useImperativeHandle, useLayoutEffect, useState, type ReactElement, type Ref } from 'react';
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useAnimatedRef } from 'react-native-reanimated';
+import { useStore } from 'zustand';
 
 import { SPACE } from '@/constants/tokens';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 
 import { ADD_BUTTON_ROOM } from './add-button';
+import DragAutoScroll from './drag-auto-scroll';
+import { createDragController } from './drag-controller';
+import DraggableCell, { DragControllerContext } from './draggable-cell';
+import SwipeArea, { useListScrollHandler } from './swipe-area';
 
-const DRAG_THRESHOLD = 10;
-const CELL_ANIMATIONS = { opacity: 1 };
+/** In viewport heights. */
+const DEFAULT_WINDOW_SIZE = 7;
 // Otherwise FlatList renders every mounted cell whenever a scroll mounts another. It is spread
 // because React Native's TypeScript types omit this prop.
 const MEMOIZED_CELL_PROPS = { strictMode: true };
 
 const getItemId = ({ id }: { readonly id: string }) => id;
 
-interface Props<Item> extends Omit<ReorderableListProps<Item>, 'onReorder' | 'keyExtractor'> {
+type ManagedProp = 'data' | 'keyExtractor' | 'onScroll' | 'onLayout' | 'onContentSizeChange';
+
+interface Props<Item> extends Omit<FlatListProps<Item>, ManagedProp> {
+  readonly data: readonly Item[];
+  /** Scrolls with the items. */
+  readonly header?: ReactElement;
   /** Persists a drop. The dropped order is rendered until this settles, and `data` after that. */
   readonly onMove: (id: string, targetId: string) => Promise<unknown>;
   readonly ref?: Ref<FlatList<Item>>;
 }
 
-/** A virtualised list of pages, reordered by their `DragHandle`, with space for the add button. */
-export default function DraggableList<Item extends { readonly id: string }>({
+function List<Item extends { readonly id: string }>({
   data,
+  header,
   onMove,
   renderItem,
+  windowSize = DEFAULT_WINDOW_SIZE,
+  ref,
   ...listProps
 }: Props<Item>) {
   const paddingBottom = useBottomInset() + ADD_BUTTON_ROOM;
+  const handleScroll = useListScrollHandler();
+  const listRef = useAnimatedRef<FlatList<Item>>();
+  const [controller] = useState(createDragController);
+  const { metrics, store } = controller;
+  const isDragging = useStore(store, ({ drag }) => drag !== null);
+  const draggedViewportCount = useStore(store, ({ drag }) => drag?.viewportCount ?? 0);
   const [optimisticData, setOptimisticData] = useState<Item[]>();
-  // Vertical only, so that a horizontal swipe reaches the row.
-  const [panGesture] = useState(() =>
-    Gesture.Pan().activeOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD]),
-  );
   const items = optimisticData ?? data;
 
-  function handleReorder({ from, to }: ReorderableListReorderEvent) {
-    const moved = items[from];
-    const target = items[to];
-    if (!moved || !target) return;
-    setOptimisticData(reorderItems(items, from, to));
-    void onMove(moved.id, target.id).finally(() => setOptimisticData(undefined));
-  }
+  useImperativeHandle(ref, () => listRef.current!, [listRef]);
+
+  useLayoutEffect(() => {
+    controller.setItems(items, (fromIndex, toIndex) => {
+      const moved = items[fromIndex];
+      const target = items[toIndex];
+      if (!moved || !target) return;
+      const reorderedItems = items.filter((item) => item !== moved);
+      reorderedItems.splice(toIndex, 0, moved);
+      setOptimisticData(reorderedItems);
+      void onMove(moved.id, target.id).finally(() => setOptimisticData(undefined));
+    });
+  }, [controller, items, onMove]);
 
   return (
-    <ReorderableList
-      {...listProps}
-      {...MEMOIZED_CELL_PROPS}
-      data={items}
-      extraData={items}
-      keyExtractor={getItemId}
-      panGesture={panGesture}
-      cellAnimations={CELL_ANIMATIONS}
-      onReorder={handleReorder}
-      renderItem={(info) => <View style={styles.row}>{renderItem?.(info)}</View>}
-      contentContainerStyle={[styles.content, { paddingBottom }]}
-    />
+    <DragControllerContext value={controller}>
+      <GestureDetector gesture={controller.gesture} touchAction="pan-y">
+        <FlatList
+          ListHeaderComponent={header}
+          {...listProps}
+          {...MEMOIZED_CELL_PROPS}
+          ref={listRef}
+          data={items}
+          extraData={items}
+          keyExtractor={getItemId}
+          CellRendererComponent={DraggableCell}
+          renderItem={(info) => <View style={styles.row}>{renderItem?.(info)}</View>}
+          scrollEnabled={!isDragging}
+          // These two keep the dragged cell rendered while its original position is off screen.
+          windowSize={windowSize + 2 * draggedViewportCount}
+          removeClippedSubviews={false}
+          onScroll={(event) => {
+            metrics.setState({ scrollOffset: event.nativeEvent.contentOffset.y });
+            handleScroll(event);
+          }}
+          onLayout={(event) =>
+            metrics.setState({ viewportHeight: event.nativeEvent.layout.height })
+          }
+          onContentSizeChange={(_width, contentHeight) => metrics.setState({ contentHeight })}
+          contentContainerStyle={[styles.content, { paddingBottom }]}
+        />
+      </GestureDetector>
+      {isDragging && <DragAutoScroll controller={controller} listRef={listRef} />}
+    </DragControllerContext>
+  );
+}
+
+/** A virtualised list of pages, reordered by their `DragHandle`, with space for the add button. */
+export default function DraggableList<Item extends { readonly id: string }>(props: Props<Item>) {
+  return (
+    <SwipeArea>
+      <List {...props} />
+    </SwipeArea>
   );
 }
 

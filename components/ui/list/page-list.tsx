@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,7 +6,7 @@ import { SPACE } from '@/constants/tokens';
 import { useIsScreenVisible } from '@/hooks/navigation/use-split-pane';
 
 import { ADD_BUTTON_ROOM } from './add-button';
-import { closeOpenSwipeRow } from './swipeable';
+import SwipeList from './swipe-list';
 
 // FlashList's default anchoring would hide an item inserted above the first row.
 const NO_SCROLL_ANCHOR = { disabled: true };
@@ -45,12 +45,11 @@ export default function PageList<Item>({ items, getKey, renderItem, header }: Pr
   }, [items, getKey, isVisible]);
 
   return (
-    <FlashList
+    <SwipeList
       ref={listRef}
       data={items}
       keyExtractor={getKey}
       renderItem={renderItem}
-      onScroll={closeOpenSwipeRow}
       ListHeaderComponent={header}
       ItemSeparatorComponent={Separator}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import ActionSheet, { type MenuAction } from '@/components/ui/dialog/action-sheet';
@@ -8,7 +8,8 @@ import Touch from '@/components/ui/touch';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useTheme } from '@/hooks/use-theme';
 
-import Swipeable, { closeOpenSwipeRow } from './swipeable';
+import { SwipeControllerContext } from './swipe-area';
+import Swipeable from './swipeable';
 
 const ACTION_WIDTH = 72;
 
@@ -59,12 +60,13 @@ function buildMenuActions(actions: readonly MenuAction[]): MenuAction[] {
 /** A tappable row whose actions a swipe to the left reveals. */
 export default function SwipeRow(props: Props) {
   const { label, title, actions, moreActions = [], onPress, controls, style, children } = props;
+  const swipeController = use(SwipeControllerContext);
   const [isSwiped, setSwiped] = useState(false);
   const [isMenuOpen, setMenuOpen] = useState(false);
   const allActions = buildMenuActions([...actions, ...moreActions]);
 
   const runSwipeAction = (action: SwipeAction) => {
-    closeOpenSwipeRow();
+    swipeController?.closeOpenRow();
     action.onPress();
   };
 

@@ -1,31 +1,8 @@
-import type { ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  clamp,
-  useAnimatedStyle,
-  useSharedValue,
-  withSpring,
-} from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import Animated, { makeMutable, type SharedValue } from 'react-native-reanimated';
 
-const DRAG_THRESHOLD = 10;
-/** A release is projected this far ahead at its velocity, so a short flick opens the row. */
-const PROJECTION_SECONDS = 0.05;
-const SPRING = { mass: 1, stiffness: 500, damping: 40, overshootClamping: true };
-
-let openRow: { readonly key: unknown; close(): void } | undefined;
-
-/** A recycling list calls this on scroll, or the open row would be reused for another item. */
-export function closeOpenSwipeRow(): void {
-  openRow?.close();
-  openRow = undefined;
-}
-
-function setOpenRow(row: NonNullable<typeof openRow>) {
-  if (openRow?.key !== row.key) closeOpenSwipeRow();
-  openRow = row;
-}
+import { SwipeControllerContext } from './swipe-area';
 
 interface Props {
   /** 0 disables the swipe. */
@@ -38,74 +15,44 @@ interface Props {
   readonly children: ReactNode;
 }
 
-/**
- * Slides left to reveal its actions. At rest it mounts one gesture and one animated view, where
- * ReanimatedSwipeable mounts two and six for every row of a list.
- */
+/** Slides left to reveal its actions, inside a `SwipeArea`. Its first swipe creates its `offset`. */
 export default function Swipeable(props: Props) {
   const { actionsWidth, isSwiped, onSwipedChange, renderActions, style, children } = props;
-  const offset = useSharedValue(0);
-  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const controller = use(SwipeControllerContext);
+  const [offset, setOffset] = useState<SharedValue<number>>();
 
-  const markClosed = () => onSwipedChange(false);
-
-  const slideTo = (targetOffset: number, velocity: number) => {
-    'worklet';
-    offset.set(
-      withSpring(targetOffset, { ...SPRING, velocity }, (isFinished) => {
-        'worklet';
-        if (isFinished && targetOffset === 0) scheduleOnRN(markClosed);
-      }),
-    );
-  };
-
-  const markSwiped = () => {
-    setOpenRow({ key: offset, close: () => slideTo(0, 0) });
+  function onSwipeStart() {
+    const swipeOffset = offset ?? makeMutable(0);
+    setOffset(swipeOffset);
     onSwipedChange(true);
-  };
+    return swipeOffset;
+  }
 
-  const panGesture = Gesture.Pan()
-    .enabled(actionsWidth > 0)
-    // A closed row ignores a rightward swipe, which is the back gesture from iOS 26.
-    .activeOffsetX(isSwiped ? [-DRAG_THRESHOLD, DRAG_THRESHOLD] : -DRAG_THRESHOLD)
-    .onStart(() => {
-      'worklet';
-      scheduleOnRN(markSwiped);
-    })
-    .onChange(({ changeX }) => {
-      'worklet';
-      offset.set(clamp(offset.get() + changeX, -actionsWidth, 0));
-    })
-    .onEnd(({ velocityX }) => {
-      'worklet';
-      const isOpening = offset.get() + velocityX * PROJECTION_SECONDS < -actionsWidth / 2;
-      // Again, because a scroll during the swipe clears `openRow`.
-      if (isOpening) scheduleOnRN(markSwiped);
-      slideTo(isOpening ? -actionsWidth : 0, velocityX);
-    });
+  function reportTouch() {
+    const onClosed = () => onSwipedChange(false);
+    if (actionsWidth > 0) controller?.setTouchedRow({ actionsWidth, onSwipeStart, onClosed });
+    return false;
+  }
 
   return (
-    <GestureDetector gesture={panGesture}>
-      <View collapsable={false} style={style}>
+    <View onStartShouldSetResponderCapture={reportTouch} style={[styles.row, style]}>
+      {isSwiped && <View style={[styles.actions, { width: actionsWidth }]}>{renderActions()}</View>}
+      <Animated.View style={offset && { transform: [{ translateX: offset }] }}>
+        {children}
         {isSwiped && (
-          <View style={[styles.actions, { width: actionsWidth }]}>{renderActions()}</View>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={controller?.closeOpenRow}
+            style={StyleSheet.absoluteFill}
+          />
         )}
-        <Animated.View style={slideStyle}>
-          {children}
-          {isSwiped && (
-            <Pressable
-              aria-hidden
-              tabIndex={-1}
-              onPress={() => slideTo(0, 0)}
-              style={StyleSheet.absoluteFill}
-            />
-          )}
-        </Animated.View>
-      </View>
-    </GestureDetector>
+      </Animated.View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { touchAction: 'pan-y' },
   actions: { position: 'absolute', top: 0, bottom: 0, right: 0, flexDirection: 'row' },
 });

@@ -1,6 +1,6 @@
 import { ignoreCalls } from '../runtime/native-module';
 import { FRAME_MS } from '../runtime/timers';
-import { listAncestry } from '../views/geometry';
+import { getWindowBounds, listAncestry } from '../views/geometry';
 
 const STATE = { undetermined: 0, failed: 1, began: 2, active: 4, end: 5 };
 const REANIMATED_WORKLET_ACTION = 1;
@@ -56,19 +56,24 @@ export function createGesturesDouble(device) {
   }
 
   return {
+    countHandlers: () => handlers.size,
     beginTouch: (target) => changeTapState(target, STATE.undetermined, STATE.began),
 
-    /** Moves a finger that is down on `target` from the point `origin` by `movement`. */
-    pan(target, origin, movement) {
+    /** Moves a finger on `target` from `origin` by `movement`, and lifts it after `restMs`. */
+    pan(target, origin, movement, restMs = 0) {
       changeTapState(target, STATE.began, STATE.failed);
       const activeHandlers = findActiveHandlers(target, movement);
       function sendProgress(eventName, progress, states) {
         const translationX = movement.x * progress;
         const translationY = movement.y * progress;
         const [x, y] = [origin.x + translationX, origin.y + translationY];
-        const position = { x, y, absoluteX: x, absoluteY: y, translationX, translationY };
+        const position = { absoluteX: x, absoluteY: y, translationX, translationY };
         const fields = { ...position, velocityX: 0, velocityY: 0, ...states };
-        for (const handler of activeHandlers) sendEvent(handler, eventName, fields);
+        for (const handler of activeHandlers) {
+          const { views } = device.runtime;
+          const bounds = getWindowBounds(views, views.getNode(handler.viewTag));
+          sendEvent(handler, eventName, { ...fields, x: x - bounds.x, y: y - bounds.y });
+        }
         device.loop.advance(FRAME_MS);
       }
       const sendTransition = (oldState, state, progress) =>
@@ -79,6 +84,7 @@ export function createGesturesDouble(device) {
       for (let frame = 1; frame <= PAN_FRAME_COUNT; frame++) {
         sendProgress('onGestureHandlerEvent', frame / PAN_FRAME_COUNT, { state: STATE.active });
       }
+      device.loop.advance(restMs);
       sendTransition(STATE.active, STATE.end, 1);
     },
 

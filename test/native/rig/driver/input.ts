@@ -107,8 +107,8 @@ export function createInput(device, queries, settle) {
       settle();
     },
 
-    /** Presses an element for `holdMs`, then moves the finger by `x` and `y`. */
-    drag(label, { x = 0, y = 0, holdMs = FRAME_MS, ...criteria }) {
+    /** Presses an element for `holdMs`, moves the finger by `x` and `y`, and lifts it after `restMs`. */
+    drag(label, { x = 0, y = 0, holdMs = FRAME_MS, restMs = 0, ...criteria }) {
       const point = reveal(label, criteria);
       const target = hitTest(getViews(), point);
       dispatchTouch(target, 'topTouchStart', point);
@@ -116,17 +116,20 @@ export function createInput(device, queries, settle) {
       loop.advance(holdMs);
       // An activating gesture handler cancels React Native's touch.
       dispatchTouch(target, 'topTouchCancel', point);
-      device.gestures.pan(target, point, { x, y });
+      device.gestures.pan(target, point, { x, y }, restMs);
       settle();
     },
 
-    /** Scrolls the tallest visible scroll view down by `distance`. */
-    scrollBy(distance) {
+    /** Scrolls the tallest visible scroll view down by `distance`, over `frameCount` frames. */
+    scrollBy(distance, frameCount = 1) {
       const getHeight = (node) => getViews().getFrame(node).height;
       const scrollViews = queries.listVisibleNodes().filter(isScrollView);
       const [scrollView] = scrollViews.sort((a, b) => getHeight(b) - getHeight(a));
       const { y } = getViews().getViewState(scrollView).scrollOffset;
-      scrollTo(getViews(), scrollView, { y: y + distance });
+      for (let frame = 1; frame <= frameCount; frame++) {
+        scrollTo(getViews(), scrollView, { y: y + (distance * frame) / frameCount });
+        loop.advance(FRAME_MS);
+      }
       settle();
     },
 
