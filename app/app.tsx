@@ -2,6 +2,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import AppLockGate from '@/components/lock/app-lock-gate';
 import DialogHost from '@/components/ui/dialog/dialog-host';
 import NoticeBar from '@/components/ui/dialog/notice-bar';
 import QuestionDialog from '@/components/ui/dialog/question-dialog';
@@ -23,10 +24,12 @@ export function createApp(handover: Handover) {
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
               <ThemeProvider>
-                <DialogHost>
-                  <Opening />
-                  <QuestionDialog />
-                </DialogHost>
+                <AppLockGate>
+                  <DialogHost>
+                    <Opening />
+                    <QuestionDialog />
+                  </DialogHost>
+                </AppLockGate>
                 <NoticeBar />
               </ThemeProvider>
             </KeyboardProvider>

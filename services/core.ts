@@ -2,6 +2,8 @@ import { createEvents, type Events } from './events';
 import { followLanguage, type Language } from './language';
 import { createLibrary, type Library } from './library';
 import { createArchiveLock, type ArchiveLock } from './lock';
+import { createAppLock, type AppLock } from './lock/app-lock';
+import { createDeviceSecurity } from './lock/device-security';
 import { createPhotos, type Photos } from './photos';
 import type { Ports } from './ports';
 import { once } from './queue';
@@ -17,6 +19,7 @@ export interface Core {
   readonly time: Time;
   readonly photos: Photos;
   readonly lock: ArchiveLock;
+  readonly appLock: AppLock;
   language(): Language;
   /** Opens the database and reads the settings. After a failure, calling it again retries. */
   open(): Promise<unknown>;
@@ -26,7 +29,12 @@ export function createCore(ports: Ports): Core {
   const events = createEvents();
   const library = createLibrary(ports, events);
   const settings = createSettings(ports.keyValue, events);
+  const language = followLanguage(ports.device, settings, events);
+  const security = createDeviceSecurity(ports.deviceLock, language);
+  const appLock = createAppLock(ports, events, security);
   const loadSettings = once(settings.load);
+  const loadAppLock = once(appLock.load);
+  const loadPreferences = () => Promise.all([loadAppLock(), loadSettings()]);
   const unguarded = {
     ports,
     events,
@@ -34,14 +42,15 @@ export function createCore(ports: Ports): Core {
     settings,
     time: createTime(ports, events),
     photos: createPhotos(ports, events),
-    language: followLanguage(ports.device, settings, events),
+    language,
+    appLock,
     open: once(async () => {
-      // The recovery screen needs the language and Archive Lock, so a failure waits for the settings.
-      await Promise.all([library.open().finally(loadSettings), loadSettings()]);
+      // The recovery screen needs the language and both locks, so a failure waits for them.
+      await Promise.all([library.open().finally(loadPreferences), loadPreferences()]);
       await lock.refresh();
     }),
   };
-  const lock: ArchiveLock = createArchiveLock(unguarded);
+  const lock: ArchiveLock = createArchiveLock(unguarded, security);
   events.on('damaged', () => lock.relock());
   return { ...unguarded, lock };
 }

@@ -22,6 +22,8 @@ type EventMap = {
   foreground: undefined;
   /** The Archive locked or unlocked. */
   lock: undefined;
+  /** App Lock locked, unlocked or was reconfigured. */
+  appLock: undefined;
   /** The ownership of the expansion pack changed. */
   pack: undefined;
   /** A screen wants a photo whose file is not here. */
@@ -47,6 +49,7 @@ export interface Events {
     name:
       | 'language'
       | 'lock'
+      | 'appLock'
       | 'pack'
       | 'time'
       | 'foreground'

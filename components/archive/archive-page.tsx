@@ -16,6 +16,7 @@ import { useIsPasscodeMissing } from '@/hooks/lock/use-is-passcode-missing';
 import { useLockSession, useRelockOnUnmount } from '@/hooks/lock/use-lock-session';
 import { useUnlock } from '@/hooks/lock/use-unlock';
 import { useLanguage } from '@/hooks/use-language';
+import { useSetting } from '@/hooks/use-setting';
 import { useTheme } from '@/hooks/use-theme';
 
 import ArchiveList from './archive-list';
@@ -24,7 +25,7 @@ export default function ArchivePage() {
   const { t } = useLanguage();
   const { colors } = useTheme();
   const isLocked = useIsLocked();
-  const isPasscodeMissing = useIsPasscodeMissing();
+  const isPasscodeMissing = useIsPasscodeMissing(useSetting('archiveLock'));
   const archive = useArchive();
   useLockSession();
   useRelockOnUnmount();

@@ -8,7 +8,7 @@ import { useSetting } from '@/hooks/use-setting';
 export default function ArchiveLockControl() {
   const { t } = useLanguage();
   const isEnabled = useSetting('archiveLock');
-  const isPasscodeMissing = useIsPasscodeMissing();
+  const isPasscodeMissing = useIsPasscodeMissing(isEnabled);
   const runAction = useAction();
   const showNotice = useNotice();
 

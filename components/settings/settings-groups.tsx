@@ -6,6 +6,7 @@ import type { TextKey } from '@/services/language/translate';
 
 import AboutControl from './about-control';
 import AccentControl from './accent-control';
+import AppLockControl from './app-lock-control';
 import AppearanceControl from './appearance-control';
 import ArchiveControl from './archive-control';
 import ArchiveLockControl from './archive-lock-control';
@@ -52,6 +53,7 @@ const GROUPS: readonly SettingsGroup[] = [
     titleKey: 'settings.groups.data',
     primary: [],
     secondary: [
+      AppLockControl,
       ArchiveControl,
       ArchiveLockControl,
       TrashControl,

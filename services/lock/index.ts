@@ -1,8 +1,8 @@
 import { belongsToArchive, type Placement } from '@/domain/records/items';
 import type { Core } from '@/services/core';
-import { AppError } from '@/services/errors';
 import type { Stop } from '@/services/ports/clock';
 
+import type { DeviceSecurity } from './device-security';
 import { ArchiveLockedError, isArchiveEdit } from './guard';
 import { createLockRequirement } from './requirement';
 import { createLockSession, type AccessGrant } from './session';
@@ -40,24 +40,18 @@ export interface ArchiveLock {
   start(): Stop;
 }
 
-export function createArchiveLock(core: Omit<Core, 'lock'>): ArchiveLock {
+export function createArchiveLock(core: Omit<Core, 'lock'>, security: DeviceSecurity): ArchiveLock {
   const { deviceLock } = core.ports;
   const requirement = createLockRequirement(core);
-  const session = createLockSession(core);
+  const session = createLockSession(core, security);
   let authenticatedJobCount = 0;
   let pendingPrompt: Promise<boolean> | undefined;
 
   const isLocked = () => requirement.isRequired() && !session.isOpen();
 
   async function promptUser(): Promise<boolean> {
-    // Authentication is impossible without a passcode, so the Archive would stay inaccessible.
-    if (!(await deviceLock.hasPasscode())) return true;
-    const { t } = core.language();
-    const result = await session.duringSystemPrompt(() =>
-      deviceLock.authenticate({ message: t('lock.prompt'), cancelLabel: t('common.cancel') }),
-    );
-    if (result === 'failed') throw new AppError('lock.authenticationFailed');
-    return result === 'authenticated';
+    await core.appLock.waitUntilUnlocked();
+    return security.authenticate('lock.prompt');
   }
 
   async function authenticateIfLocked(): Promise<boolean> {
@@ -94,9 +88,13 @@ export function createArchiveLock(core: Omit<Core, 'lock'>): ArchiveLock {
     createGrant: session.createGrant,
     relock: session.close,
     retainSession: session.retain,
-    duringSystemPrompt: session.duringSystemPrompt,
     start: session.watchLifecycle,
     refresh: requirement.refresh,
+    async duringSystemPrompt(prompt) {
+      // A share sheet would appear above the lock screen, and expose its file.
+      if (core.appLock.isLocked()) await core.appLock.waitUntilUnlocked();
+      return security.duringSystemPrompt(prompt);
+    },
     async unlock() {
       if (!(await authenticateIfLocked())) return false;
       if (isLocked()) await session.open();

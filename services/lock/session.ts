@@ -1,10 +1,8 @@
-import { MINUTE_MS } from '@/constants/time';
 import type { Core } from '@/services/core';
 import type { Stop } from '@/services/ports/clock';
 import type { Presence } from '@/services/ports/lifecycle';
 
-/** The user can leave the app from a picker or share sheet, so their exemption expires. */
-export const SYSTEM_PROMPT_TIMEOUT_MS = 2 * MINUTE_MS;
+import { SYSTEM_PROMPT_TIMEOUT_MS, type DeviceSecurity } from './device-security';
 
 /** Lets a pending action, such as an Undo, finish without a prompt until the next relock. */
 export interface AccessGrant {
@@ -19,16 +17,17 @@ interface LockSession {
   retain(): Stop;
   createGrant(): AccessGrant;
   revokeGrants(): void;
-  duringSystemPrompt<Result>(prompt: () => Promise<Result>): Promise<Result>;
   watchLifecycle(): Stop;
 }
 
-export function createLockSession({ ports, events, library }: Omit<Core, 'lock'>): LockSession {
-  const { clock, deviceLock, lifecycle } = ports;
+export function createLockSession(
+  { ports, events, library }: Omit<Core, 'lock'>,
+  security: DeviceSecurity,
+): LockSession {
+  const { clock, lifecycle } = ports;
   let isOpen = false;
   let isScreenProtected = false;
   let retainCount = 0;
-  let promptCount = 0;
   let grantGeneration = 0;
   let exemptionDeadline: number | undefined;
 
@@ -36,8 +35,8 @@ export function createLockSession({ ports, events, library }: Omit<Core, 'lock'>
   function removeUnusedProtection() {
     if (!isScreenProtected || isOpen || lifecycle.presence() !== 'active') return;
     isScreenProtected = false;
-    deviceLock
-      .setScreenProtection(false)
+    security
+      .requireScreenProtection('archive', false)
       .catch((error: unknown) => events.emit('problem', { title: 'lock.refreshFailed', error }));
   }
 
@@ -62,7 +61,7 @@ export function createLockSession({ ports, events, library }: Omit<Core, 'lock'>
       if (exemptionDeadline !== undefined && clock.now() > exemptionDeadline) revokeAccess();
       exemptionDeadline = undefined;
       removeUnusedProtection();
-    } else if (promptCount > 0) {
+    } else if (security.isSystemPromptOpen()) {
       exemptionDeadline ??= clock.now() + SYSTEM_PROMPT_TIMEOUT_MS;
     } else {
       revokeAccess();
@@ -79,7 +78,7 @@ export function createLockSession({ ports, events, library }: Omit<Core, 'lock'>
       return { isValid: () => generation === grantGeneration };
     },
     async open() {
-      await deviceLock.setScreenProtection(true);
+      await security.requireScreenProtection('archive', true);
       isScreenProtected = true;
       // The prompt can resolve before the app is active again; its duration does not count.
       exemptionDeadline =
@@ -98,14 +97,6 @@ export function createLockSession({ ports, events, library }: Omit<Core, 'lock'>
           })
           .catch(closeSession);
       };
-    },
-    async duringSystemPrompt(prompt) {
-      promptCount++;
-      try {
-        return await prompt();
-      } finally {
-        promptCount--;
-      }
     },
   };
 }

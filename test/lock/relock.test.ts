@@ -1,5 +1,5 @@
 import { moveItem } from '@/services/items/move';
-import { SYSTEM_PROMPT_TIMEOUT_MS } from '@/services/lock/session';
+import { SYSTEM_PROMPT_TIMEOUT_MS } from '@/services/lock/device-security';
 
 import { createLockedPhone } from './support';
 

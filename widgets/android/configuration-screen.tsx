@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import AppLockGate from '@/components/lock/app-lock-gate';
 import NoticeBar from '@/components/ui/dialog/notice-bar';
 import IconButton from '@/components/ui/icon-button';
 import Loaded from '@/components/ui/screen/loaded';
@@ -43,19 +44,28 @@ export default function ConfigurationScreen({ name, widgetId, onFinish }: Props)
   return (
     <SafeAreaProvider>
       <ThemeProvider>
-        <Screen>
-          <View style={styles.header}>
-            <IconButton
-              icon="close"
-              label={t('common.cancel')}
-              onPress={() => onFinish('cancel')}
-            />
-            <Text variant="heading" role="heading" maxFontSizeMultiplier={1.5} style={styles.title}>
-              {t('widgets.picker.title')}
-            </Text>
-          </View>
-          <Loaded from={choices}>{(data) => <ItemPicker {...data} onSelect={selectItem} />}</Loaded>
-        </Screen>
+        <AppLockGate>
+          <Screen>
+            <View style={styles.header}>
+              <IconButton
+                icon="close"
+                label={t('common.cancel')}
+                onPress={() => onFinish('cancel')}
+              />
+              <Text
+                variant="heading"
+                role="heading"
+                maxFontSizeMultiplier={1.5}
+                style={styles.title}
+              >
+                {t('widgets.picker.title')}
+              </Text>
+            </View>
+            <Loaded from={choices}>
+              {(data) => <ItemPicker {...data} onSelect={selectItem} />}
+            </Loaded>
+          </Screen>
+        </AppLockGate>
         <NoticeBar />
       </ThemeProvider>
     </SafeAreaProvider>

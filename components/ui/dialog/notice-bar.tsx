@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Text from '@/components/ui/text';
 import Touch from '@/components/ui/touch';
 import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
+import { useIsAppLocked } from '@/hooks/lock/use-app-lock';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { usePressGuard } from '@/hooks/use-press-guard';
 import { useAppStore } from '@/hooks/use-services';
@@ -93,7 +94,8 @@ function NoticeSnackbar({ notice }: { readonly notice: Notice }) {
 /** Shows what `useNotice` says. Mount it once. */
 export default function NoticeBar() {
   const { notice, shown } = useAppStore(noticeStore, (notices) => notices);
-  if (!notice) return null;
+  const isAppLocked = useIsAppLocked();
+  if (!notice || isAppLocked) return null;
   return (
     <Portal key={shown}>
       <NoticeSnackbar notice={notice} />

@@ -81,14 +81,14 @@ export function createDevice({ name, platform, bundle, now, meter = DISABLED_MET
     },
 
     /** Mounts the root component. Android replaces the surface when it recreates the activity. */
-    startSurface() {
+    startSurface(componentName = 'main', initialProps = {}) {
       const { post, realm } = device.runtime;
       const previousTag = device.rootTag;
       const rootTag = previousTag ? previousTag + ROOT_TAG_INCREMENT : FIRST_ROOT_TAG;
-      const parameters = realm.copy({ rootTag, initialProps: {}, fabric: true });
+      const parameters = realm.copy({ rootTag, initialProps, fabric: true });
       device.rootTag = rootTag;
       if (previousTag) post(() => realm.global.RN$stopSurface(previousTag));
-      post(() => realm.global.RN$AppRegistry.runApplication('main', parameters), 1);
+      post(() => realm.global.RN$AppRegistry.runApplication(componentName, parameters), 1);
     },
   };
   for (const doubleName in DOUBLES) device[doubleName] = DOUBLES[doubleName](device);
