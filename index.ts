@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 
 import { createApp } from '@/app/app';
 import { createBilling } from '@/lib/billing';
+import { createCipher } from '@/lib/cipher';
 import { createClock } from '@/lib/clock';
 import { createDatabase } from '@/lib/database';
 import { createDevice } from '@/lib/device';
@@ -37,6 +38,7 @@ const basics = {
 const services = createServices({
   ...basics,
   billing: createBilling(basics),
+  cipher: createCipher(),
   database: createDatabase(),
   deviceLock: createDeviceLock(),
   documents: createDocuments(),

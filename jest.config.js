@@ -16,6 +16,8 @@ module.exports = {
       },
     ],
   },
+  // @noble/hashes is published only as ES modules.
+  transformIgnorePatterns: ['/node_modules/(?!@noble/hashes/)'],
   // Looking a global up through Jest's sandbox is slow.
   sandboxInjectedGlobals: ['Array', 'JSON', 'Map', 'Math', 'Number', 'Object', 'Set', 'String'],
   setupFilesAfterEnv: ['<rootDir>/test/support/jest-setup.ts'],

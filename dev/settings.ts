@@ -1,3 +1,4 @@
+import { createCipher } from '@/lib/cipher';
 import { createLifecycle } from '@/lib/lifecycle';
 import { createKeyValue } from '@/lib/key-value';
 import type { Ports } from '@/services/ports';
@@ -32,6 +33,7 @@ export function chooseDevPorts() {
     ...basics,
     database: createDevDatabase(),
     billing: createDevBilling(),
+    cipher: createCipher(),
     deviceLock: createDevDeviceLock(basics),
     documents: createDevDocuments(basics),
     network: createDevNetwork(),

@@ -9,6 +9,7 @@ import ExportCard from './export-card';
 import ImportCard from './import-card';
 import ImportPreviewDialog from './import-preview-dialog';
 import MessageDialog from './message-dialog';
+import PasswordDialog from './password-dialog';
 
 export default function BackupPage() {
   const { t } = useLanguage();
@@ -18,10 +19,16 @@ export default function BackupPage() {
   useRelockOnUnmount();
   return (
     <ScrollScreen title={t('backup.title')}>
-      <ExportCard onExport={flow.startExport} onShare={flow.startShare} />
+      <ExportCard
+        usesPassword={flow.usesPassword}
+        onUsesPasswordChange={flow.setUsesPassword}
+        onExport={flow.startExport}
+        onShare={flow.startShare}
+      />
       <ImportCard onImport={flow.startImport} />
       <ImportLink />
       <ProgressDialog progress={flow.progress} />
+      {flow.passwordRequest && <PasswordDialog {...flow.passwordRequest} />}
       {flow.importSummary && (
         <ImportPreviewDialog
           summary={flow.importSummary}

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import Button from '@/components/ui/button';
+import SwitchRow from '@/components/ui/form/switch-row';
 import Row from '@/components/ui/list/row';
 import BigNumber from '@/components/ui/page/big-number';
 import Lines from '@/components/ui/page/lines';
@@ -12,6 +13,8 @@ import { useLastBackup } from '@/hooks/backup/use-last-backup';
 import { useLanguage } from '@/hooks/use-language';
 
 interface Props {
+  readonly usesPassword: boolean;
+  readonly onUsesPasswordChange: (usesPassword: boolean) => void;
   readonly onExport: () => void;
   readonly onShare: () => void;
 }
@@ -39,7 +42,12 @@ function LastBackupHeading() {
   );
 }
 
-export default function ExportCard({ onExport, onShare }: Props) {
+export default function ExportCard({
+  usesPassword,
+  onUsesPasswordChange,
+  onExport,
+  onShare,
+}: Props) {
   const { t } = useLanguage();
   return (
     <Page style={styles.page}>
@@ -50,10 +58,12 @@ export default function ExportCard({ onExport, onShare }: Props) {
           label={t('backup.export.contents')}
           hint={t('backup.export.contentsHint')}
         />
-        <Row
-          icon="lock-open-variant-outline"
-          label={t('backup.export.privacy')}
-          hint={t('backup.export.privacyHint')}
+        <SwitchRow
+          icon={usesPassword ? 'lock-outline' : 'lock-open-variant-outline'}
+          label={t('backup.password.switch')}
+          hint={t(usesPassword ? 'backup.password.switchHint' : 'backup.export.privacyHint')}
+          value={usesPassword}
+          onChange={onUsesPasswordChange}
         />
       </Lines>
       <Button icon="folder-download-outline" label={t('backup.export.button')} onPress={onExport} />

@@ -7,6 +7,10 @@ export const DATA_ENTRY_NAME = 'data.json';
 
 export const MAX_DATA_MEGABYTES = 128;
 export const MAX_DATA_SIZE = MAX_DATA_MEGABYTES * 1024 * 1024;
+/** More than fit in `MAX_DATA_SIZE` as version 1 wrote them, so its backups are never refused. */
+export const MAX_RECORD_COUNT = 600_000;
+export const MAX_FIELD_MEGABYTES = 4;
+export const MAX_FIELD_SIZE = MAX_FIELD_MEGABYTES * 1024 * 1024;
 export const MAX_PHOTO_SIZE = 64 * 1024 * 1024;
 
 export type BackupKind = Exclude<Kind, 'lockRequest'>;

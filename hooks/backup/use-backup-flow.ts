@@ -13,6 +13,7 @@ import type { DocumentReference } from '@/services/ports/documents';
 
 import { useBackupExport, type BackupMessage } from './use-backup-export';
 import { useIncomingDocument } from './use-incoming-document';
+import { usePasswordRequest } from './use-password-request';
 
 /** The state and commands of the Backup screen. */
 export function useBackupFlow() {
@@ -21,6 +22,7 @@ export function useBackupFlow() {
   const runAction = useAction();
   const showNotice = useNotice();
   const { progress, runTask } = useTask('backup');
+  const passwordFlow = usePasswordRequest();
   const [message, setMessage] = useRetainedState<BackupMessage | null>('backupMessage', null);
   const [importSummary, setImportSummary] = useRetainedState<ImportSummary | null>(
     'importSummary',
@@ -39,8 +41,9 @@ export function useBackupFlow() {
     });
   }
 
-  const { startExport, startShare } = useBackupExport({
+  const exportFlow = useBackupExport({
     runTask,
+    requestNewPassword: passwordFlow.requestNewPassword,
     showMessage: setMessage,
     showFailure,
   });
@@ -54,7 +57,7 @@ export function useBackupFlow() {
 
   async function inspectDocument(document: DocumentReference) {
     const result = await runTask(t('backup.import.checking'), (task) =>
-      prepareImport(services, document, task),
+      prepareImport(services, document, task, passwordFlow.promptForPassword),
     );
     if (result.status === 'failed') showFailure(t('backup.import.failed'), result.error);
     if (result.status !== 'completed') return;
@@ -91,11 +94,12 @@ export function useBackupFlow() {
   });
 
   return {
-    progress,
+    ...exportFlow,
+    // The import's task stays pending while its password is asked for and checked.
+    progress: passwordFlow.request ? null : (passwordFlow.progress ?? progress),
+    passwordRequest: passwordFlow.request,
     message,
     importSummary,
-    startExport,
-    startShare,
     startImport,
     confirmImport,
     cancelImport,

@@ -1,16 +1,17 @@
-import { MAX_PHOTO_SIZE, type BackupData } from '@/domain/backup/format';
+import type { EncryptionHeader } from '@/domain/backup/encryption';
+import type { BackupData } from '@/domain/backup/format';
 import type { Services } from '@/services';
 import { readDocument } from '@/services/documents';
 import type { DocumentReference } from '@/services/ports/documents';
 import type { ByteSource } from '@/services/ports/files';
 import type { Task } from '@/services/task';
-import { readZipEntry } from '@/services/zip';
 
 import { runAfterAuthentication } from './authentication';
+import { recoverBackupKey, type BackupKey } from './encryption';
 import { applyPendingSettings, journalSettings } from './imported-settings';
 import { createChangeCounts, mergeRecords, previewMerge, type MergePreview } from './merge-records';
 import { createPhotoStaging, type PhotoStaging } from './photo-staging';
-import { readBackupArchive } from './read-archive';
+import { readBackupArchive, type BackupArchive } from './read-archive';
 
 export interface ImportSummary extends MergePreview {
   readonly exportedAt: string | null;
@@ -26,16 +27,18 @@ export interface PreparedImport {
   discard(): Promise<void>;
 }
 
-async function stageArchive(source: ByteSource, staging: PhotoStaging, task: Task) {
-  const archive = await readBackupArchive(source, task.createSubtask(0, 0.25));
-  const photoTask = task.createSubtask(0.25, 1);
+/** Asks for passwords until `tryPassword` returns a key, or rejects with a CancellationError. */
+export type PasswordPrompt = (
+  tryPassword: (password: string, task: Task) => Promise<BackupKey | null>,
+) => Promise<BackupKey>;
+
+async function stagePhotos(archive: BackupArchive, staging: PhotoStaging, task: Task) {
   const photoCounts = createChangeCounts();
-  for (const [index, [id, entry]] of [...archive.photoEntries].entries()) {
-    const step = photoTask.createStep(index, archive.photoEntries.size);
-    const bytes = await readZipEntry(source, entry, MAX_PHOTO_SIZE, step);
+  for (const [index, id] of archive.photoIds.entries()) {
+    const bytes = await archive.readPhoto(id, task.createStep(index, archive.photoIds.length));
     photoCounts[await staging.stagePhoto(id, bytes)]++;
   }
-  return { data: archive.data, missingPhotoCount: archive.missingPhotoIds.length, photoCounts };
+  return photoCounts;
 }
 
 async function commitImport(
@@ -66,17 +69,22 @@ export function prepareImport(
   services: Services,
   document: DocumentReference,
   task: Task,
+  promptForPassword: PasswordPrompt,
 ): Promise<PreparedImport> {
   const { library, lock, settings, sync } = services;
   const staging = createPhotoStaging(services);
 
+  function getKey(header: EncryptionHeader): Promise<BackupKey> {
+    const tryPassword = (password: string, keyTask: Task) =>
+      recoverBackupKey(services.ports.cipher, password, header, keyTask);
+    return task.waitFor(promptForPassword(tryPassword));
+  }
+
   async function inspectSource(source: ByteSource): Promise<PreparedImport> {
     const grant = lock.createGrant();
-    const { data, missingPhotoCount, photoCounts } = await stageArchive(
-      source,
-      staging,
-      task.createSubtask(0, 0.95),
-    );
+    const archive = await readBackupArchive(source, getKey, task.createSubtask(0, 0.25));
+    const { data } = archive;
+    const photoCounts = await stagePhotos(archive, staging, task.createSubtask(0.25, 0.95));
     // Replacements must be stamped later than whatever the cloud holds.
     await task.waitFor(sync.pullNow());
     const preview = await previewMerge(library, data, task.createSubtask(0.95, 1));
@@ -85,7 +93,7 @@ export function prepareImport(
         ...preview,
         counts: { ...preview.counts, photo: photoCounts },
         exportedAt: data.exportedAt,
-        missingPhotoCount,
+        missingPhotoCount: archive.missingPhotoIds.length,
         enablesArchiveLock: data.settings.archiveLock === true && !settings.current().archiveLock,
       },
       commit: (commitTask) =>

@@ -22,30 +22,21 @@ import { SCHEMAS } from '@/domain/records/schemas';
 import { RECORD_VERSION } from '@/domain/records/upgrade';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import { pickValidSettings } from '@/domain/settings-schema';
-import { decodeUtf8 } from '@/services/documents';
 import type { Task } from '@/services/task';
 
 import { InvalidBackupError } from './errors';
+import { parseJson } from './parse-json';
 
 const RECORDS_PER_PROGRESS_REPORT = 50;
 
-async function parseJson(bytes: Uint8Array, task: Task): Promise<unknown> {
-  try {
-    return JSON.parse(await decodeUtf8(bytes, task));
-  } catch (error) {
-    const { name } = error as Error;
-    if (name === 'TypeError') throw new InvalidBackupError('encoding');
-    // The JSON parser of Hermes is recursive, and reports a stack overflow as a RangeError.
-    if (name === 'RangeError') throw new InvalidBackupError('nesting');
-    throw name === 'SyntaxError' ? new InvalidBackupError('syntax') : error;
-  }
-}
+/** A data.json of a supported version, whose other fields have not been validated. */
+export type BackupJson = JsonObject & { version: number };
 
 function createFieldError(name: string): InvalidBackupError {
   return new InvalidBackupError('field', { field: name });
 }
 
-function assertSupportedFormat(json: unknown): asserts json is JsonObject & { version: number } {
+function assertSupportedFormat(json: unknown): asserts json is BackupJson {
   if (!isJsonObject(json) || json.format !== FORMAT_NAME) throw new InvalidBackupError('notBackup');
   if (typeof json.version === 'number' && json.version > RECORD_VERSION) {
     throw new InvalidBackupError('newerVersion');
@@ -133,10 +124,14 @@ async function parseRecords(json: JsonObject, context: FileContext, task: Task) 
   return mergeDefaultTimeline(collections as BackupRecords);
 }
 
-/** Parses and validates data.json. Throws InvalidBackupError at the first fault. */
-export async function parseBackupData(bytes: Uint8Array, task: Task): Promise<BackupData> {
-  const json = await parseJson(bytes, task.createSubtask(0, 0.2));
+export async function parseBackupJson(bytes: Uint8Array, task: Task): Promise<BackupJson> {
+  const json = await parseJson(bytes, task);
   assertSupportedFormat(json);
+  return json;
+}
+
+/** Validates and consumes `json`. Throws InvalidBackupError at the first fault. */
+export async function validateBackupData(json: BackupJson, task: Task): Promise<BackupData> {
   const exportedAt = parseExportedAt(json);
   const context = { version: json.version, defaultUpdatedAt: exportedAt ?? isoInstant(0) };
   return {
@@ -144,6 +139,6 @@ export async function parseBackupData(bytes: Uint8Array, task: Task): Promise<Ba
     exportedAt,
     settings: parseSettings(json),
     missingPhotoIds: parseMissingPhotoIds(json),
-    records: await parseRecords(json, context, task.createSubtask(0.2, 1)),
+    records: await parseRecords(json, context, task),
   };
 }

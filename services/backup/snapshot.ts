@@ -4,6 +4,7 @@ import {
   FORMAT_NAME,
   MAX_DATA_MEGABYTES,
   MAX_DATA_SIZE,
+  MAX_RECORD_COUNT,
   type BackupKind,
 } from '@/domain/backup/format';
 import { compactRecord } from '@/domain/backup/record-mapping';
@@ -65,8 +66,17 @@ async function serializeCollection(
   return { chunks: [...chunks, encodeUtf8(']')], invalidCount };
 }
 
+async function assertRecordCount(reader: Reader): Promise<void> {
+  let recordCount = 0;
+  for (const kind of BACKUP_KINDS) recordCount += await reader.count(kind);
+  if (recordCount > MAX_RECORD_COUNT) {
+    throw new AppError('backup.export.tooManyRecords', { limit: MAX_RECORD_COUNT });
+  }
+}
+
 export function createSnapshot({ library }: Core, task: Task): Promise<Snapshot> {
   return library.read(async (reader) => {
+    await assertRecordCount(reader);
     const references = await reader.all<{ photoId: string }>(
       'SELECT photoId FROM photo_references ORDER BY photoId',
     );

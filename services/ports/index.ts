@@ -1,4 +1,5 @@
 import type { Billing } from './billing';
+import type { Cipher } from './cipher';
 import type { Clock } from './clock';
 import type { Database } from './database';
 import type { Device } from './device';
@@ -19,6 +20,7 @@ import type { WidgetHost } from './widget-host';
 /** Everything outside the JavaScript heap. An entry builds these; there are no defaults. */
 export interface Ports {
   readonly billing: Billing;
+  readonly cipher: Cipher;
   readonly clock: Clock;
   readonly database: Database;
   readonly device: Device;

@@ -5,10 +5,13 @@ import JSZip from 'jszip';
 import { BACKUP_KINDS } from '@/domain/backup/format';
 import { shareBackup } from '@/services/backup/export';
 import { prepareImport } from '@/services/backup/import';
+import { parseBackupJson, validateBackupData } from '@/services/backup/parse-data';
 import { createTask } from '@/services/task';
 import { hashBytes } from '@/test/support/bytes';
 import { createDocumentReference } from '@/test/support/ports/documents';
 import { writeTempFile } from '@/test/support/scratch';
+
+const rejectPasswordPrompt = () => Promise.reject(new Error('Unexpected password prompt.'));
 
 /** Returns the path of the shared file. */
 export async function exportToFile(phone, task = createTask()) {
@@ -17,13 +20,17 @@ export async function exportToFile(phone, task = createTask()) {
 }
 
 export function prepareFile(phone, path, task = createTask()) {
-  return prepareImport(phone, createDocumentReference(path), task);
+  return prepareImport(phone, createDocumentReference(path), task, rejectPasswordPrompt);
 }
 
 export async function importFile(phone, path) {
   const preparedImport = await prepareFile(phone, path);
   await preparedImport.commit(createTask());
   return preparedImport.summary;
+}
+
+export async function parseBackupData(bytes) {
+  return validateBackupData(await parseBackupJson(bytes, createTask()), createTask());
 }
 
 export async function loadBackup(path) {

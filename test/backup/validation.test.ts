@@ -5,14 +5,12 @@ import JSZip from 'jszip';
 import { MAX_DATA_SIZE, MAX_PHOTO_SIZE } from '@/domain/backup/format';
 import { normalizeInstant } from '@/domain/backup/record-mapping';
 import { DEFAULT_TIMELINE_ID } from '@/domain/records/ids';
-import { parseBackupData } from '@/services/backup/parse-data';
 import { describeError } from '@/services/errors';
-import { createTask } from '@/services/task';
 import { createPhone } from '@/test/support/phone';
 import { writeTempFile } from '@/test/support/scratch';
 
 import { createSamplePhone } from './sample-library';
-import { exportToFile, modifyBackup, prepareFile } from './support';
+import { exportToFile, modifyBackup, parseBackupData, prepareFile } from './support';
 
 describe('the error names its cause', () => {
   let phone;
@@ -87,12 +85,12 @@ describe('a data.json without optional fields', () => {
   const minimalData = readFileSync('test/fixtures/version-1/minimal-data.json');
   let records;
   beforeAll(async () => {
-    ({ records } = await parseBackupData(minimalData, createTask()));
+    ({ records } = await parseBackupData(minimalData));
   });
 
   test('may start with a byte order mark', async () => {
     const bytes = Buffer.concat([Buffer.from('\ufeff'), minimalData]);
-    expect((await parseBackupData(bytes, createTask())).records).toEqual(records);
+    expect((await parseBackupData(bytes)).records).toEqual(records);
   });
 
   test('derives the lunar month and day from the date', () => {

@@ -14,8 +14,8 @@ export const backup = {
     button: 'Export Backup',
     contents: 'Everything in one file',
     contentsHint: 'Your days, moments, memories, photos, goals and settings.',
-    privacy: 'Keep it somewhere private',
-    privacyHint: 'The file holds your Archive too, and is not encrypted.',
+    privacyHint:
+      'The file holds your Archive too, and is not encrypted. Keep it somewhere private.',
     running: 'Making your backup',
     saved: 'Backup saved to the folder you chose',
     failed: "The backup couldn't be made",
@@ -29,7 +29,22 @@ export const backup = {
     invalidRecordsAdvice: 'Keep your earlier backups too. They may hold what was damaged.',
     tooMuchText:
       'A backup holds at most {{limit, number}} MB of text. Empty the Trash and try again.',
+    tooManyRecords:
+      'A backup holds at most {{limit, number}} items and check-ins. Empty the Trash and try again.',
     tooManyPhotos: 'A backup holds at most {{limit, number}} files. Empty the Trash and try again.',
+  },
+  password: {
+    switch: 'Protect with a password',
+    switchHint: "The file is encrypted. A forgotten password can't be recovered.",
+    chooseTitle: 'Choose a password',
+    warning:
+      "You'll need it to import this backup. If you forget it, nobody can recover it or open the file.",
+    label: 'Password',
+    confirmation: 'Repeat password',
+    continue: 'Continue',
+    enterTitle: 'This backup has a password',
+    enterHint: 'Enter the password that was chosen when it was made.',
+    checking: 'Checking the password',
   },
   share: {
     button: 'Share Backup',
@@ -95,6 +110,13 @@ export const backup = {
     field: '“{{field}}” in its data.json is missing or invalid.',
     record: 'Item {{position, number}} of “{{collection}}” has a missing or invalid “{{field}}”.',
     duplicate: 'Item {{position, number}} of “{{collection}}” appears twice.',
+    tooManyRecords:
+      'It holds more than a backup can: the limit is {{limit, number}} items and check-ins.',
+    fieldTooLong: 'A text in its data.json is longer than {{limit, number}} MB.',
+    encryption: "It is encrypted in a way that this version doesn't support.",
+    modified:
+      'The password is right, but the file was changed or damaged after it was made. Try another copy of it.',
+    missingEntry: '“{{name}}” is missing from it. Try another copy of it.',
     missingPhotos: 'It lacks {{total, number}} of its photos.',
   },
   cleanupFailed: "A temporary file couldn't be removed. It will be the next time the app starts.",

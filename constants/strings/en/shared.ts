@@ -119,6 +119,9 @@ export const shared = {
   invalid: {
     required: "This can't be empty",
     tooLong: 'Use at most {{limit, number}} characters',
+    tooShort: 'Use at least {{limit, number}} characters',
+    passwordMismatch: "The passwords don't match",
+    incorrectPassword: "That isn't this backup's password",
     tooManyPhotos: 'Use at most {{limit}} photos',
     date: 'Pick a date, or type one with its day, month and four-digit year',
     typedDate: "That isn't a date",

@@ -107,6 +107,9 @@ export const shared: Translation<typeof english> = {
   invalid: {
     required: '此项不能为空',
     tooLong: '最多 {{limit, number}} 个字',
+    tooShort: '至少需要 {{limit, number}} 个字符',
+    passwordMismatch: '两次输入的密码不一致',
+    incorrectPassword: '密码不正确',
     tooManyPhotos: '最多 {{limit}} 张照片',
     date: '请选择日期，或输入四位年份、月和日',
     typedDate: '这不是有效的日期',

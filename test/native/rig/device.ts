@@ -1,5 +1,6 @@
 import { createAccessibilityDouble } from './doubles/accessibility';
 import { createAnimationsDouble } from './doubles/animations';
+import { createCipherDouble } from './doubles/cipher';
 import { createDeviceLockDouble } from './doubles/device-lock';
 import { createDisk } from './doubles/disk';
 import { createDisplayDouble } from './doubles/display';
@@ -32,6 +33,7 @@ const DOUBLES = {
   lifecycle: createLifecycleDouble,
   accessibility: createAccessibilityDouble,
   animations: createAnimationsDouble,
+  cipher: createCipherDouble,
   deviceLock: createDeviceLockDouble,
   display: createDisplayDouble,
   documents: createDocumentsDouble,

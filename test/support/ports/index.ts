@@ -1,6 +1,7 @@
 import { createDevNetwork } from '@/dev/stand-ins/network';
 
 import { createTestBilling } from './billing';
+import { createTestCipher } from './cipher';
 import { createTestClock } from './clock';
 import { createTestDatabase } from './database';
 import { createTestDevice } from './device';
@@ -30,6 +31,7 @@ export function createTestPorts({ folder, now, zone, name }, given = {}) {
   };
   return {
     billing: createTestBilling(),
+    cipher: createTestCipher(),
     deviceLock: createTestDeviceLock(basics),
     documents: createTestDocuments(),
     network: createDevNetwork(),

@@ -79,7 +79,6 @@ export function createSystemDouble(device) {
       installReactNativeModules(runtime, system);
       runtime.realm.global.expo.uuidv4 = createUuid;
       runtime.defineExpoModule('ExpoCrypto', { functions: { randomUUID: createUuid } });
-      runtime.defineExpoModule('ExpoCryptoAES', { classes: { EncryptionKey: {}, SealedData: {} } });
       runtime.defineExpoModule('ExponentConstants', {
         constants: { manifest: JSON.stringify(appConfig), executionEnvironment: 'bare' },
         absent: ['name', 'appOwnership'],
