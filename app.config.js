@@ -10,6 +10,7 @@ module.exports = merge.all([
   require('./config/unused-permissions'),
   require('./config/lock'),
   require('./config/backup'),
+  require('./config/contacts'),
   require('./config/studio'),
   require('./config/billing'),
   require('./config/cloud'),

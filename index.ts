@@ -8,6 +8,7 @@ import { createApp } from '@/app/app';
 import { createBilling } from '@/lib/billing';
 import { createCipher } from '@/lib/cipher';
 import { createClock } from '@/lib/clock';
+import { createContacts } from '@/lib/contacts';
 import { createDatabase } from '@/lib/database';
 import { createDevice } from '@/lib/device';
 import { createDeviceLock } from '@/lib/device-lock';
@@ -39,6 +40,7 @@ const services = createServices({
   ...basics,
   billing: createBilling(basics),
   cipher: createCipher(),
+  contacts: createContacts(),
   database: createDatabase(),
   deviceLock: createDeviceLock(),
   documents: createDocuments(),

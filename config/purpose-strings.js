@@ -1,6 +1,10 @@
 // The text of iOS permission prompts. The app never asks to read the photo library or to use the
 // camera, but App Store Connect rejects a binary that links those APIs without a purpose string.
 const PURPOSE_STRINGS = {
+  NSContactsUsageDescription: {
+    en: 'Countdown Memory reads names, birthdays and anniversaries, so that you can choose which to add.',
+    zh: 'Countdown Memory 会读取姓名、生日和纪念日，供你选择要添加哪些。',
+  },
   NSFaceIDUsageDescription: {
     en: 'Countdown Memory uses Face ID to unlock your Archive.',
     zh: 'Countdown Memory 使用面容 ID 解锁你的归档。',

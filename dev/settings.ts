@@ -5,6 +5,7 @@ import type { Ports } from '@/services/ports';
 
 import { createDevBilling } from './stand-ins/billing';
 import { createDevClock } from './stand-ins/clock';
+import { createDevContacts } from './stand-ins/contacts';
 import { createDevDatabase } from './stand-ins/database';
 import { createDevDevice } from './stand-ins/device';
 import { createDevDeviceLock } from './stand-ins/device-lock';
@@ -34,6 +35,7 @@ export function chooseDevPorts() {
     database: createDevDatabase(),
     billing: createDevBilling(),
     cipher: createCipher(),
+    contacts: createDevContacts(),
     deviceLock: createDevDeviceLock(basics),
     documents: createDevDocuments(basics),
     network: createDevNetwork(),

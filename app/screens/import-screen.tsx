@@ -1,5 +1,7 @@
 import ImportPage from '@/components/import/import-page';
 
-export default function ImportScreen() {
-  return <ImportPage />;
+import type { ScreenProps } from './screen-props';
+
+export default function ImportScreen({ route }: ScreenProps<'Import'>) {
+  return <ImportPage startsWithContacts={route.params?.source === 'contacts'} />;
 }

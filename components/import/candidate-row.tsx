@@ -6,9 +6,9 @@ import Touch from '@/components/ui/touch';
 import { SPACE } from '@/constants/tokens';
 import { useLanguage } from '@/hooks/use-language';
 import { useZone } from '@/hooks/use-today';
-import type { PreviewItem } from '@/services/import/preview';
+import type { PreviewItem } from '@/services/import/duplicates';
 
-import { describeCandidate } from './describe-candidate';
+import { describeCandidate, describeStatus } from './describe-candidate';
 import { formatMessage } from './format-message';
 
 interface Props {
@@ -23,7 +23,7 @@ export default function CandidateRow({ item, isSelected, onToggle }: Props) {
   const { t } = language;
   const { id, candidate, status } = item;
   const { title, details } = describeCandidate(language, candidate, zone);
-  const statusText = status === 'new' ? '' : t(`importing.statuses.${status}`);
+  const statusText = describeStatus(t, item);
   const warningText = candidate.warnings.map((warning) => formatMessage(t, warning)).join(' ');
   const isImported = status === 'imported';
   const checkboxIcon = isSelected ? 'checkbox-marked' : 'checkbox-blank-outline';

@@ -28,7 +28,10 @@ export default function DateOrderStep({ question, onAnswer }: Props) {
             key={dateOrder}
             look="secondary"
             label={t(`importing.dateOrders.${dateOrder}`, {
-              date: format.date(question.interpretations[dateOrder], 'medium'),
+              date: format.date(
+                question.interpretations[dateOrder],
+                question.yearKnown ? 'medium' : 'longMonthAndDay',
+              ),
             })}
             onPress={() => onAnswer(dateOrder)}
           />

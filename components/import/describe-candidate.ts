@@ -3,7 +3,9 @@ import type { Candidate, DayCandidate } from '@/domain/import/types';
 import { getFirstLine } from '@/domain/text';
 import { formatDayDate } from '@/services/days/wording';
 import { formatRule } from '@/services/goals/wording';
+import type { PreviewItem } from '@/services/import/duplicates';
 import type { Language } from '@/services/language';
+import type { Translate } from '@/services/language/translate';
 
 function listDayDetails(language: Language, { schedule, categoryName }: DayCandidate) {
   const { t } = language;
@@ -35,4 +37,13 @@ export function describeCandidate(language: Language, candidate: Candidate, zone
       return { title: getFirstLine(candidate.text) || t('kinds.entry'), details };
     }
   }
+}
+
+/** Returns an empty string for a new item. */
+export function describeStatus(t: Translate, { status, candidate, missingCount = 0 }: PreviewItem) {
+  if (status === 'new') return '';
+  if (status !== 'incomplete') return t(`importing.statuses.${status}`);
+  const missingKind = candidate.kind === 'goal' ? 'checkIn' : 'photo';
+  const records = t(`importing.added.${missingKind}`, { count: missingCount });
+  return t('importing.statuses.incomplete', { records });
 }

@@ -1,16 +1,31 @@
 import ProgressDialog from '@/components/ui/dialog/progress-dialog';
 import { useImport } from '@/hooks/import/use-import';
 
+import ContactsDeniedStep from './contacts-denied-step';
 import DateOrderStep from './date-order-step';
 import PreviewStep from './preview-step';
 import ResultStep from './result-step';
 import StartStep from './start-step';
 
-export default function ImportPage() {
-  const { state, progress, chooseFile, applyOptions, importItems, undoResult } = useImport();
+interface Props {
+  readonly startsWithContacts: boolean;
+}
+
+export default function ImportPage({ startsWithContacts }: Props) {
+  const { state, progress, chooseFile, chooseContacts, applyOptions, importItems, undoResult } =
+    useImport(startsWithContacts);
   return (
     <>
-      {state.step === 'start' && <StartStep error={state.error} onChooseFile={chooseFile} />}
+      {state.step === 'start' && (
+        <StartStep
+          error={state.error}
+          onChooseFile={chooseFile}
+          onChooseContacts={chooseContacts}
+        />
+      )}
+      {state.step === 'contactsDenied' && (
+        <ContactsDeniedStep onRetry={chooseContacts} onChooseFile={chooseFile} />
+      )}
       {state.step === 'parsed' && state.output.kind === 'question' && (
         <DateOrderStep
           question={state.output}

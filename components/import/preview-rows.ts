@@ -1,6 +1,7 @@
 import type { SkippedRecord } from '@/domain/import/types';
 import { ITEM_KINDS, type ItemKind } from '@/domain/records/kinds';
-import type { ImportPreview, PreviewItem } from '@/services/import/preview';
+import type { PreviewItem } from '@/services/import/duplicates';
+import type { ImportPreview } from '@/services/import/preview';
 
 export interface RowPosition {
   readonly isFirst: boolean;

@@ -13,7 +13,8 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useLanguage } from '@/hooks/use-language';
 import { useRetainedState } from '@/hooks/use-retained-state';
-import { getDefaultSelection, type PreviewItem } from '@/services/import/preview';
+import type { PreviewItem } from '@/services/import/duplicates';
+import { getDefaultSelection } from '@/services/import/preview';
 
 import CandidateRow from './candidate-row';
 import { formatMessage } from './format-message';
@@ -37,7 +38,7 @@ export default function PreviewStep({ onImport, ...summaryProps }: Props) {
   );
   const rows = buildPreviewRows(preview);
   const absentIds = preview.items
-    .filter(({ status }) => status === 'new' || status === 'deleted')
+    .filter(({ status }) => status === 'new' || status === 'incomplete' || status === 'deleted')
     .map(({ id }) => id);
   const hasSelection = selectedIds.size > 0;
   const selectionText = t('importing.selected', { total: selectedIds.size });

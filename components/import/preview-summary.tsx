@@ -64,7 +64,11 @@ export default function PreviewSummary(props: PreviewSummaryProps) {
             />
           </Row>
         )}
-        <Row tone="accent" label={t('importing.chooseAnother')} onPress={onChooseFile} />
+        <Row
+          tone="accent"
+          label={t(file.source ? 'importing.chooseAnother' : 'importing.chooseFile')}
+          onPress={onChooseFile}
+        />
       </Lines>
     </Page>
   );

@@ -44,7 +44,7 @@ export default function ResultStep({ result, onUndo, onChooseFile }: Props) {
         )}
         <Button label={t('common.done')} onPress={navigator.goBack} />
         <Button look="secondary" icon="undo" label={t('common.undo')} onPress={onUndo} />
-        <Button look="quiet" label={t('importing.chooseAnother')} onPress={onChooseFile} />
+        <Button look="quiet" label={t('importing.chooseFile')} onPress={onChooseFile} />
       </EmptyState>
     </Screen>
   );

@@ -26,9 +26,10 @@ const FORMATS = [
 interface Props {
   readonly error?: unknown;
   readonly onChooseFile: () => void;
+  readonly onChooseContacts: () => void;
 }
 
-export default function StartStep({ error, onChooseFile }: Props) {
+export default function StartStep({ error, onChooseFile, onChooseContacts }: Props) {
   const { t } = useLanguage();
   const { colors } = useTheme();
   useAnnouncement(error === undefined ? undefined : t('importing.readFailed'));
@@ -61,6 +62,12 @@ export default function StartStep({ error, onChooseFile }: Props) {
         ))}
       </Page>
       <Button icon="file-outline" label={t('importing.chooseFile')} onPress={onChooseFile} />
+      <Button
+        look="secondary"
+        icon="card-account-details-outline"
+        label={t('importing.contacts.start')}
+        onPress={onChooseContacts}
+      />
     </ScrollScreen>
   );
 }

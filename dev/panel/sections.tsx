@@ -2,6 +2,7 @@ import type { Workbench } from '@/dev/workbench';
 
 import ClockSection from './clock-section';
 import CloudSection from './cloud-section';
+import ContactsSection from './contacts-section';
 import DisplaySection from './display-section';
 import LockSection from './lock-section';
 import NotificationsSection from './notifications-section';
@@ -17,6 +18,7 @@ export default function Sections(workbench: Workbench) {
       <ClockSection {...workbench} />
       <DisplaySection />
       <PhotosSection />
+      <ContactsSection />
       <NotificationsSection {...workbench} />
       <LockSection {...workbench} />
       <StoreSection {...workbench} />

@@ -1,34 +1,56 @@
-import { lunarAnchor, type DaySchedule } from '@/domain/days/occurrences';
+import { getEffectiveAnchor, getWeekdayOrdinal } from '@/domain/days/gregorian-series';
+import type { DaySchedule } from '@/domain/days/schedule';
 
-import { dateParts } from './iso-date';
+import { dateParts, getIsoWeekday, type IsoDate } from './iso-date';
 
-/** iCalendar extension properties that let an exported Day be imported unchanged. */
-export const EXTENSION_PROPERTIES = {
-  originalStart: 'x-countdown-memory-dtstart',
-  originalRule: 'x-countdown-memory-rrule',
-  yearUnknown: 'x-countdown-memory-year-unknown',
-} as const;
-
+const WEEKDAY_CODES = ['MO', 'TU', 'WE', 'TH', 'FR', 'SA', 'SU'];
 const SHORTEST_MONTH_LENGTH = 28;
+const FIFTH_ORDINAL = 5;
 
-/** iCalendar skips a month that lacks `day`, whereas a Day falls on that month's last day. */
-function buildMonthlyRule(day: number): string {
-  if (day <= SHORTEST_MONTH_LENGTH) return 'FREQ=MONTHLY';
-  if (day === 31) return 'FREQ=MONTHLY;BYMONTHDAY=-1';
-  return `FREQ=MONTHLY;BYMONTHDAY=${day === 29 ? '28,29' : '28,29,30'};BYSETPOS=-1`;
+export function getWeekdayCode(date: IsoDate): string {
+  return WEEKDAY_CODES[getIsoWeekday(date) - 1]!;
 }
 
-/** Returns the RRULE value (RFC 5545 and RFC 7529) for a repeating `schedule`. */
-export function buildRecurrenceRule(schedule: DaySchedule): string {
-  const anchor = lunarAnchor(schedule);
-  if (anchor) {
-    const frequency =
-      schedule.repeat === 'yearly'
-        ? `YEARLY;BYMONTH=${anchor.month}${anchor.leap ? 'L' : ''}`
-        : 'MONTHLY';
-    return `RSCALE=CHINESE;FREQ=${frequency};BYMONTHDAY=${anchor.day};SKIP=BACKWARD`;
+/** iCalendar skips a month that lacks the day, whereas a Day falls on that month's last day. */
+function listSameDateParts({ date, repeat }: DaySchedule): string[] | null {
+  const { month, day } = dateParts(date);
+  if (repeat === 'yearly') return month === 2 && day === 29 ? ['BYMONTHDAY=-1'] : [];
+  if (repeat !== 'monthly' || day <= SHORTEST_MONTH_LENGTH) return [];
+  return day === 31 ? ['BYMONTHDAY=-1'] : null;
+}
+
+function listAnchorParts(schedule: DaySchedule): string[] | null {
+  const { date } = schedule;
+  switch (getEffectiveAnchor(schedule)) {
+    case 'date':
+      return listSameDateParts(schedule);
+    case 'weekday': {
+      const ordinal = getWeekdayOrdinal(date);
+      return [`BYDAY=${ordinal === FIFTH_ORDINAL ? -1 : ordinal}${getWeekdayCode(date)}`];
+    }
+    case 'lastWeekday':
+      return [`BYDAY=-1${getWeekdayCode(date)}`];
+    case 'lastDay':
+      return ['BYMONTHDAY=-1'];
+    case 'solarTerm':
+    case 'easter':
+      return null;
   }
-  const { month, day } = dateParts(schedule.date);
-  if (schedule.repeat === 'monthly') return buildMonthlyRule(day);
-  return month === 2 && day === 29 ? 'FREQ=YEARLY;BYMONTH=2;BYMONTHDAY=-1' : 'FREQ=YEARLY';
+}
+
+/**
+ * Returns the RRULE value (RFC 5545) for `schedule`. Returns null when it does not repeat, when no
+ * rule expresses it, or when the rule needs RSCALE or BYSETPOS, which not all calendars support.
+ */
+export function buildRecurrenceRule(schedule: DaySchedule): string | null {
+  const { date, repeat, repeatInterval, repeatUntil } = schedule;
+  if (repeat === 'none' || schedule.isLunar || schedule.weekendShift) return null;
+  const anchorParts = listAnchorParts(schedule);
+  if (!anchorParts) return null;
+
+  const parts = [`FREQ=${repeat.toUpperCase()}`];
+  if (repeatInterval > 1) parts.push(`INTERVAL=${repeatInterval}`);
+  if (repeatUntil) parts.push(`UNTIL=${repeatUntil.replaceAll('-', '')}`);
+  if (repeat === 'yearly' && anchorParts.length > 0) parts.push(`BYMONTH=${dateParts(date).month}`);
+  return [...parts, ...anchorParts].join(';');
 }

@@ -3,13 +3,14 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { LIMITS } from '@/constants/limits';
 import { isIsoDate } from '@/domain/calendar/iso-date';
 import { chunks } from '@/domain/chunks';
-import { fitsLimit, withoutNul } from '@/domain/text';
+import { characterCount, fitsLimit, truncateText, withoutNul } from '@/domain/text';
 
 import { ImportError } from './errors';
 import type { Candidate, DayCandidate, EntryCandidate, MomentCandidate } from './types';
 
 /** How far before the limit a split may move to fall on whitespace, in graphemes. */
 const WORD_BREAK_RANGE = 200;
+const MIN_SHORTENED_NAME_LENGTH = 12;
 
 function assertWithinLimit(text: string, limit: number): string {
   // Only a grapheme with an abnormal number of combining marks can fail this check.
@@ -24,8 +25,16 @@ function assertValidDate(date: string): void {
 
 function truncateToLimit(text: string, limit: number): string {
   if (fitsLimit(text, limit)) return text;
-  const keptText = [...splitGraphemes(text)].slice(0, limit - 1).join('');
-  return assertWithinLimit(`${keptText.trimEnd()}…`, limit);
+  return assertWithinLimit(truncateText(text, limit - 1), limit);
+}
+
+/** Shortens `name` inside `title`, so that the words that tell a person's Days apart remain. */
+function shortenPersonName(title: string, name: string, limit: number): string {
+  if (name === '' || fitsLimit(title, limit)) return title;
+  const nameLimit = limit - (characterCount(title) - characterCount(name));
+  return title.replace(name, () =>
+    truncateToLimit(name, Math.max(nameLimit, MIN_SHORTENED_NAME_LENGTH)),
+  );
 }
 
 function normalizeLine(text: string): string {
@@ -61,15 +70,17 @@ export function splitEntry(entry: EntryCandidate): EntryPart[] {
   }));
 }
 
-function limitTitle(sourceTitle: string, limit: number) {
+function limitTitle(sourceTitle: string, limit: number, personName = '') {
   const fullTitle = normalizeLine(sourceTitle);
   if (!fullTitle) throw new ImportError('missingTitle');
-  const title = truncateToLimit(fullTitle, limit);
+  const shortenedTitle = shortenPersonName(fullTitle, normalizeLine(personName), limit);
+  const title = truncateToLimit(shortenedTitle, limit);
   return { title, fullTitle, isTruncated: title !== fullTitle };
 }
 
 function limitTitleAndNote(candidate: DayCandidate | MomentCandidate, titleLimit: number) {
-  const { title, fullTitle, isTruncated } = limitTitle(candidate.title, titleLimit);
+  const personName = candidate.kind === 'day' ? candidate.personName : undefined;
+  const { title, fullTitle, isTruncated } = limitTitle(candidate.title, titleLimit, personName);
   const fullNote = `${isTruncated ? fullTitle : ''}\n${withoutNul(candidate.note)}`.trim();
   const note = truncateToLimit(fullNote, LIMITS.note);
   const warnings = [...candidate.warnings];

@@ -21,10 +21,6 @@ export interface Component {
 // With no value types declared, ical.js returns each value as written instead of converting it.
 const RAW_VALUE_DESIGN = { value: {}, param: {}, property: {}, propertyGroups: true };
 
-export function splitUnfoldedLines(text: string): string[] {
-  return text.replace(/\n[ \t]/g, '').split('\n');
-}
-
 export function* splitComponents(lines: readonly string[], name: string): Generator<Component> {
   const boundaryPattern = new RegExp(`^\\s*(?:(BEGIN)|END):${name}\\s*$`, 'i');
   let componentLines: string[] | null = null;

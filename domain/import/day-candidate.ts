@@ -49,22 +49,45 @@ export function buildLunarSchedule(lunarDate: LunarDate, repeat: Day['repeat']):
   };
 }
 
+export function buildYearlessLunarSchedule(anchor: Omit<LunarDate, 'year'>): ImportedSchedule {
+  return {
+    ...buildLunarSchedule({ ...anchor, year: PLACEHOLDER_YEAR }, 'yearly'),
+    yearKnown: false,
+  };
+}
+
 export function requireLunarDate(date: IsoDate): LunarDate {
   const lunarDate = toLunar(date);
   if (!lunarDate) throw new ImportError('lunarRange');
   return lunarDate;
 }
 
-interface DayFields extends Partial<Pick<DayCandidate, 'note' | 'categoryName' | 'warnings'>> {
+interface DayFields extends Partial<Omit<DayCandidate, 'kind' | 'sourceKey'>> {
   readonly title: string;
   readonly schedule: ImportedSchedule;
   /** Replaces `title` in the source key when the title depends on the app's language. */
   readonly sourceName?: string;
 }
 
-export function buildDayCandidate(fields: DayFields): DayCandidate {
-  const { title, schedule, sourceName = title, note = '', categoryName = '' } = fields;
-  const sourceKey = [sourceName, schedule.date, schedule.repeat, schedule.isLunar].join('|');
-  const warnings = fields.warnings ?? [];
-  return { kind: 'day', sourceKey, title, schedule, note, categoryName, warnings };
+/** A schedule that version 1 could import has the key that version 1 gave it. */
+export function buildDayIdentity(sourceName: string, schedule: ImportedSchedule) {
+  const { date, repeat, isLunar, repeatInterval, repeatOn, weekendShift } = schedule;
+  const parts: unknown[] = [sourceName, date, repeat, isLunar];
+  if (repeatInterval !== 1 || repeatOn !== 'date' || weekendShift) {
+    parts.push(repeatInterval, repeatOn, weekendShift);
+  }
+  return { kind: 'day', sourceKey: parts.join('|') } as const;
+}
+
+export function buildDayCandidate({ sourceName, ...fields }: DayFields): DayCandidate {
+  const {
+    title,
+    schedule,
+    note = '',
+    categoryName = '',
+    occasion = 'event',
+    warnings = [],
+  } = fields;
+  const identity = buildDayIdentity(sourceName ?? title, schedule);
+  return { ...fields, ...identity, note, categoryName, occasion, warnings };
 }

@@ -1,15 +1,17 @@
 import { array, number, object, string, type InferType } from 'yup';
 
-import { isIsoDate, type IsoDate } from '@/domain/calendar/iso-date';
+import { isIsoDate } from '@/domain/calendar/iso-date';
 import { localTime } from '@/domain/calendar/local-time';
 import { findNamedZone } from '@/domain/calendar/named-zone';
 
 import { ImportError, parseOrSkip } from './errors';
+import { convertMarkdownToText } from './markup/markdown';
+import { assertFieldLength, assertRecordCount, assertValueCount } from './size-limits';
 import type { EntryCandidate, ImportMessage, ParseContext, ParserOutput } from './types';
 
 interface DayOneJournal {
   readonly name: string;
-  readonly json: string;
+  readonly entries: readonly unknown[];
   /** Zip paths by lower-case MD5. A photo's `type`, and so its file extension, can be absent. */
   readonly photoPathByMd5: ReadonlyMap<string, string>;
 }
@@ -21,7 +23,13 @@ const ENTRY_SCHEMA = object({
   text: string().nullable(),
   richText: string().nullable(),
   tags: array(string().defined()).nullable(),
-  photos: array(object({ md5: string().nullable(), orderInEntry: number().nullable() })).nullable(),
+  photos: array(
+    object({
+      identifier: string().nullable(),
+      md5: string().nullable(),
+      orderInEntry: number().nullable(),
+    }),
+  ).nullable(),
   videos: array().nullable(),
   audios: array().nullable(),
   pdfAttachments: array().nullable(),
@@ -31,22 +39,27 @@ const RICH_TEXT_SCHEMA = object({ contents: array(object({ text: string() })).de
 
 type DayOneEntry = InferType<typeof ENTRY_SCHEMA>;
 
-const ATTACHMENT_REFERENCE = /!\[[^\]\n]{0,200}\]\(dayone-moment:\/(\w*)\/[\w-]*\)/g;
-const HEADING_MARKER = /^#{1,6} +/gm;
-const EMPHASIS = /(?<![\w\\*])(\*{1,3}|_{1,3})(?!\s)([^*_\n]+)(?<![\s\\])\1(?![\w*])/g;
-const ESCAPED_PUNCTUATION = /\\([!-/:-@[-`{-~])/g;
+/** Captures the attachment's type, which is empty for a photo, and its identifier. */
+const ATTACHMENT_REFERENCE = /!\[[^\]\n]{0,200}\]\(dayone-moment:\/(\w*)\/([\w-]*)\)/g;
 
 function convertMarkdown(markdown: string, context: ParseContext): string {
-  return markdown
-    .replace(ATTACHMENT_REFERENCE, (_reference, type: string) => {
+  assertFieldLength(markdown.length);
+  return convertMarkdownToText(
+    markdown.replace(ATTACHMENT_REFERENCE, (_reference, type: string) => {
       if (type === '') return '';
       return context.formatAttachmentLabel(type === 'video' || type === 'audio' ? type : 'file');
-    })
-    .replace(HEADING_MARKER, '')
-    .replace(EMPHASIS, '$2')
-    .replace(ESCAPED_PUNCTUATION, '$1')
-    .replace(/\n{3,}/g, '\n\n')
-    .trim();
+    }),
+  );
+}
+
+/** Counts the photos that the text shows but the entry's `photos` omits. */
+function countUnlistedPhotos({ text, photos }: DayOneEntry): number {
+  const listedIds = photos?.map(({ identifier }) => identifier) ?? [];
+  const unlistedIds = [...(text ?? '').matchAll(ATTACHMENT_REFERENCE)]
+    .filter(([, type, id]) => type === '' && !listedIds.includes(id))
+    .map(([, , id]) => id);
+  const anonymousCount = listedIds.filter((id) => !id).length;
+  return Math.max(0, new Set(unlistedIds).size - anonymousCount);
 }
 
 function getEntryText({ text, richText }: DayOneEntry, context: ParseContext): string {
@@ -59,7 +72,7 @@ function getEntryText({ text, richText }: DayOneEntry, context: ParseContext): s
     .trim();
 }
 
-function getEntryDate({ creationDate, timeZone }: DayOneEntry, context: ParseContext): IsoDate {
+function parseCreationTime({ creationDate, timeZone }: DayOneEntry, context: ParseContext) {
   if (!creationDate) throw new ImportError('missingDate');
   const instant = Date.parse(creationDate);
   const writtenDate = creationDate.slice(0, 10);
@@ -67,9 +80,9 @@ function getEntryDate({ creationDate, timeZone }: DayOneEntry, context: ParseCon
     throw new ImportError('invalidDate', creationDate);
   }
   // A timestamp that is not in UTC already shows the local date.
-  if (!creationDate.endsWith('Z')) return writtenDate;
+  if (!creationDate.endsWith('Z')) return { date: writtenDate, createdAt: instant };
   const entryZone = timeZone ? findNamedZone(timeZone) : null;
-  return localTime(instant, entryZone ?? context.deviceZone).date;
+  return { date: localTime(instant, entryZone ?? context.deviceZone).date, createdAt: instant };
 }
 
 function parseEntry(
@@ -78,7 +91,7 @@ function parseEntry(
   context: ParseContext,
 ): EntryCandidate {
   const entry = ENTRY_SCHEMA.validateSync(source, { strict: true });
-  const date = getEntryDate(entry, context);
+  const creationTime = parseCreationTime(entry, context);
   const tagLine = entry.tags?.map((tag) => `#${tag}`).join(' ');
   const text = [getEntryText(entry, context), tagLine].filter(Boolean).join('\n\n');
   const photos = [...(entry.photos ?? [])].sort(
@@ -89,7 +102,7 @@ function parseEntry(
   );
 
   const warnings: ImportMessage[] = [];
-  const missingCount = photos.length - photoPaths.length;
+  const missingCount = photos.length - photoPaths.length + countUnlistedPhotos(entry);
   if (missingCount > 0) warnings.push({ code: 'photosMissing', value: String(missingCount) });
   if (entry.videos?.length || entry.audios?.length || entry.pdfAttachments?.length) {
     warnings.push({ code: 'attachmentsOmitted' });
@@ -98,10 +111,19 @@ function parseEntry(
     throw new ImportError(warnings[0]?.code ?? 'emptyEntry', warnings[0]?.value);
   }
   const sourceKey = entry.uuid || `${entry.creationDate}|${entry.text}`;
-  return { kind: 'entry', sourceKey, journalName: journal.name, date, text, photoPaths, warnings };
+  return {
+    kind: 'entry',
+    sourceKey,
+    journalName: journal.name,
+    ...creationTime,
+    text,
+    photoPaths,
+    warnings,
+  };
 }
 
-function parseEntryList(json: string): unknown[] {
+export function parseEntryList(json: string): unknown[] {
+  assertValueCount(json, [',', '{', '[']);
   let document: { entries?: unknown } | null;
   try {
     document = JSON.parse(json);
@@ -109,6 +131,7 @@ function parseEntryList(json: string): unknown[] {
     throw new ImportError('invalidJson');
   }
   if (!Array.isArray(document?.entries)) throw new ImportError('unknownFormat');
+  assertRecordCount(document.entries.length);
   return document.entries;
 }
 
@@ -116,7 +139,7 @@ export function* parseDayOne(
   journal: DayOneJournal,
   context: ParseContext,
 ): Generator<ParserOutput> {
-  for (const [index, source] of parseEntryList(journal.json).entries()) {
+  for (const [index, source] of journal.entries.entries()) {
     yield parseOrSkip(`${journal.name} #${index + 1}`, () => parseEntry(source, journal, context));
   }
   yield { kind: 'notice', message: { code: 'journalMetadataOmitted' } };

@@ -3,10 +3,13 @@ import { v5 as createNameBasedUuid } from 'uuid';
 import type { DaySchedule } from '@/domain/days/occurrences';
 import type { ItemKind, KindedItem } from '@/domain/records/kinds';
 
-import type { Candidate } from './types';
+import type { Candidate, SourceIdentity } from './types';
 
 const ID_NAMESPACE = '6f1d7c0e-52a4-4c0b-9a57-3b1e8d64c2f9';
 const MAX_PART_SUFFIX = 0xffff;
+/** The length of a version 7 UUID's timestamp and version, as in `01234567-89ab-7`. */
+const TIMESTAMP_PREFIX_LENGTH = 15;
+const TIMESTAMP_RANGE = 2 ** 48;
 
 /** The same `name` gives the same id on every device, so a repeated import cannot duplicate it. */
 export function deriveId(name: string): string {
@@ -30,8 +33,23 @@ export function getPartId(itemId: string, partIndex: number): string {
   return itemId.slice(0, -4) + (MAX_PART_SUFFIX - partIndex).toString(16).padStart(4, '0');
 }
 
-export function deriveItemId({ kind, sourceKey }: Candidate): string {
+export function deriveItemId({ kind, sourceKey }: SourceIdentity): string {
   return getPartId(deriveId(`${kind}|${sourceKey.normalize('NFC').toLowerCase()}`), 0);
+}
+
+/** The part of an id by which imports recognize an item. It excludes an entry's timestamp. */
+export function getIdFingerprint(id: string): string {
+  return id.slice(TIMESTAMP_PREFIX_LENGTH);
+}
+
+/** The id for a `candidate` that was never imported. `contentId` is derived from its source key. */
+export function deriveNewItemId(candidate: Candidate, contentId: string): string {
+  const { kind, stableKey } = candidate;
+  if (kind !== 'entry') return stableKey ? deriveItemId({ kind, sourceKey: stableKey }) : contentId;
+  // Entries of one date are listed by id, so the id starts with the time, as in a version 7 UUID.
+  const timestamp = (candidate.createdAt + TIMESTAMP_RANGE) % TIMESTAMP_RANGE;
+  const digits = timestamp.toString(16).padStart(12, '0');
+  return `${digits.slice(0, 8)}-${digits.slice(8)}-7${getIdFingerprint(contentId)}`;
 }
 
 function getScheduleKey(schedule: DaySchedule): string {

@@ -4,7 +4,7 @@ import type { Zone } from '@/domain/calendar/local-time';
 import type { DateOrder, WrittenDate } from '@/domain/calendar/written-date';
 import type { DaySchedule } from '@/domain/days/occurrences';
 import type { ScheduleRule } from '@/domain/goals/schedule';
-import type { CheckIn } from '@/domain/records/kinds';
+import type { CheckIn, Day, ItemKind } from '@/domain/records/kinds';
 
 export type OccasionType = keyof typeof importing.occasions;
 export type AttachmentType = keyof typeof importing.attachments;
@@ -15,9 +15,20 @@ export interface ImportMessage {
   readonly value?: string;
 }
 
-interface CandidateBase {
-  /** Identifies the source record across imports. The item id is derived from it. */
+export interface SourceIdentity {
+  readonly kind: ItemKind;
   readonly sourceKey: string;
+}
+
+interface CandidateBase {
+  /** Identifies the source record by its content. Stored ids depend on its exact form. */
+  readonly sourceKey: string;
+  /** The source's own identifier, which outlives edits. It replaces `sourceKey` in a new item's id. */
+  readonly stableKey?: string;
+  /** Other identities under which an earlier import may have stored the same record. */
+  readonly listAliases?: () => readonly SourceIdentity[];
+  /** The id of the item from which this app exported the record. */
+  readonly exportedId?: string;
   readonly warnings: readonly ImportMessage[];
 }
 
@@ -27,6 +38,9 @@ export interface DayCandidate extends CandidateBase {
   readonly kind: 'day';
   readonly title: string;
   readonly note: string;
+  /** The part of `title` to shorten when `title` is too long. */
+  readonly personName?: string;
+  readonly occasion: Day['occasion'];
   readonly categoryName: string;
   readonly schedule: ImportedSchedule;
 }
@@ -36,6 +50,8 @@ export interface MomentCandidate extends CandidateBase {
   readonly title: string;
   readonly note: string;
   readonly targetAt: string;
+  readonly timeZone: string | null;
+  readonly alertMinutes: number[];
 }
 
 export interface GoalCandidate extends CandidateBase {
@@ -53,6 +69,8 @@ export interface EntryCandidate extends CandidateBase {
   readonly kind: 'entry';
   readonly journalName: string;
   readonly date: IsoDate;
+  /** In milliseconds. It orders the entries of one date. */
+  readonly createdAt: number;
   readonly text: string;
   /** Paths inside the zip file. */
   readonly photoPaths: readonly string[];
@@ -78,9 +96,16 @@ export interface DateOrderQuestion {
   readonly kind: 'question';
   readonly dateText: string;
   readonly interpretations: WrittenDate;
+  readonly yearKnown: boolean;
 }
 
-export type ParserOutput = Candidate | SkippedRecord | FileNotice | DateOrderQuestion;
+/** Stands for a record whose result comes later, so that the caller can report progress. */
+interface DeferredRecord {
+  readonly kind: 'deferred';
+}
+
+export type ParserOutput =
+  Candidate | SkippedRecord | DeferredRecord | FileNotice | DateOrderQuestion;
 
 export const DATE_CALENDARS = ['gregorian', 'lunar'] as const;
 

@@ -1,3 +1,5 @@
+import { useEffect, useEffectEvent } from 'react';
+
 import type { DateOrderQuestion, ParseOptions } from '@/domain/import/types';
 import { useAction } from '@/hooks/use-action';
 import { useLanguage } from '@/hooks/use-language';
@@ -8,7 +10,9 @@ import { useTask } from '@/hooks/use-task';
 import { closeDocument, openDocument, pickDocument } from '@/services/documents';
 import { playCue } from '@/services/feedback';
 import { commitImport, type ImportResult } from '@/services/import/commit';
-import { buildPreview, type ImportPreview, type PreviewItem } from '@/services/import/preview';
+import type { PreviewItem } from '@/services/import/duplicates';
+import { buildPreview, type ImportPreview } from '@/services/import/preview';
+import { readContacts, requestContactsAccess } from '@/services/import/read-contacts';
 import { readImportFile, type ImportFile } from '@/services/import/read-file';
 import { undoImport } from '@/services/import/undo';
 import type { ByteSource } from '@/services/ports/files';
@@ -16,6 +20,7 @@ import type { Task } from '@/services/task';
 
 type ImportState =
   | { readonly step: 'start'; readonly error?: unknown }
+  | { readonly step: 'contactsDenied' }
   | {
       readonly step: 'parsed';
       readonly file: ImportFile;
@@ -24,13 +29,14 @@ type ImportState =
     }
   | { readonly step: 'committed'; readonly result: ImportResult };
 
-export function useImport() {
+export function useImport(startsWithContacts: boolean) {
   const services = useServices();
   const { t } = useLanguage();
   const runAction = useAction();
   const showNotice = useNotice();
   const { progress, runTask } = useTask('import');
   const [state, setState] = useRetainedState<ImportState>('importState', { step: 'start' });
+  const [wasLinkHandled, setWasLinkHandled] = useRetainedState('importLinkHandled', false);
   const sourceRef = useRetainedRef<ByteSource>('importSource', (source) =>
     closeDocument(services, source),
   );
@@ -64,6 +70,23 @@ export function useImport() {
     }, {});
   }
 
+  async function previewContacts() {
+    const access = await requestContactsAccess(services);
+    setState({ step: access === 'denied' ? 'contactsDenied' : 'start' });
+    if (access === 'denied') return;
+    replaceSource(null);
+    await loadPreview((task) => readContacts(services, access, task), {});
+  }
+
+  const handleContactsLink = useEffectEvent(() => {
+    if (wasLinkHandled) return;
+    setWasLinkHandled(true);
+    void runAction(previewContacts);
+  });
+  useEffect(() => {
+    if (startsWithContacts) handleContactsLink();
+  }, [startsWithContacts]);
+
   async function importItems(file: ImportFile, items: readonly PreviewItem[]) {
     const outcome = await runTask(t('importing.importing'), (task) =>
       commitImport(services, file, items, task),
@@ -91,6 +114,7 @@ export function useImport() {
     importItems,
     undoResult: (result: ImportResult) => runAction(() => undoResult(result)),
     chooseFile: () => runAction(pickAndPreview),
+    chooseContacts: () => runAction(previewContacts),
     applyOptions: (file: ImportFile, options: ParseOptions) =>
       loadPreview(async () => file, options),
   };

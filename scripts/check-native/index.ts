@@ -4,6 +4,7 @@ import { expectBase } from './expectations/base';
 import { expectBilling } from './expectations/billing';
 import { expectBrand } from './expectations/brand';
 import { expectCloud } from './expectations/cloud';
+import { expectContacts } from './expectations/contacts';
 import { expectLock } from './expectations/lock';
 import { expectPurposeStrings } from './expectations/purpose-strings';
 import { expectReminders } from './expectations/reminders';
@@ -19,6 +20,7 @@ const EXPECTATIONS = [
   expectReminders,
   expectLock,
   expectBackup,
+  expectContacts,
   expectStudio,
   expectBilling,
   expectCloud,

@@ -1,34 +1,142 @@
-import { getCandidateContentKey, getItemContentKey } from '@/domain/import/identity';
+import {
+  deriveItemId,
+  deriveNewItemId,
+  getCandidateContentKey,
+  getItemContentKey,
+} from '@/domain/import/identity';
 import type { Candidate } from '@/domain/import/types';
-import type { ItemKind, KindedItem } from '@/domain/records/kinds';
+import {
+  ITEM_KINDS,
+  type Item,
+  type ItemKind,
+  type ItemRef,
+  type KindedItem,
+} from '@/domain/records/kinds';
 import type { Core } from '@/services/core';
+import type { Task } from '@/services/task';
+
+import { countMissingRecords } from './additions';
+import { getIndexKey, readItemIndex, type IndexedItem } from './item-index';
 
 /**
- * - `imported`: an item with the candidate's id is stored, possibly edited, archived or trashed.
+ * - `imported`: an earlier import stored it. It may have been edited, archived or trashed since.
+ * - `incomplete`: it was imported without photos or check-ins that the source now has.
+ * - `rescheduled`: it was imported, and now has another date here than in the source.
  * - `matching`: an item with another id has the same content.
- * - `deleted`: the candidate was imported earlier and then deleted permanently.
+ * - `deleted`: it was imported, and then deleted permanently.
  */
-export type DuplicateStatus = 'new' | 'imported' | 'matching' | 'deleted';
+export type DuplicateStatus =
+  'new' | 'imported' | 'incomplete' | 'rescheduled' | 'matching' | 'deleted';
 
-type DuplicateChecker = (id: string, candidate: Candidate) => DuplicateStatus;
+export interface PreviewItem {
+  /** The id of the item to create, or of the stored item when the status is `incomplete`. */
+  readonly id: string;
+  /** The id derived from the source key, under which version 1 stores the item. */
+  readonly contentId: string;
+  readonly candidate: Candidate;
+  readonly status: DuplicateStatus;
+  /** The number of photos or check-ins that an `incomplete` item lacks. */
+  readonly missingCount?: number;
+}
 
-export async function createDuplicateChecker(
+interface ComparableItems {
+  readonly itemById: ReadonlyMap<string, Item>;
+  readonly contentKeys: ReadonlySet<string | null>;
+}
+
+/** Returns a function that finds the stored or erased item that a candidate was imported as. */
+function createEarlierImportFinder(
+  index: ReadonlyMap<string, IndexedItem>,
+  candidateByContentId: ReadonlyMap<string, Candidate>,
+) {
+  // An item answers for one candidate only, so an alias cannot hide a second record.
+  const claimedIds = new Set(candidateByContentId.keys());
+  const findItems = (refs: ItemRef[]) => refs.flatMap((ref) => index.get(getIndexKey(ref)) ?? []);
+
+  return (candidate: Candidate, ownIds: readonly string[]): IndexedItem | undefined => {
+    if (index.size === 0) return undefined;
+    const matches = findItems(ownIds.map((id) => ({ kind: candidate.kind, id })));
+    if (matches.every(({ isErased }) => isErased)) {
+      const aliases = candidate.listAliases?.() ?? [];
+      const aliasRefs = aliases.map((alias) => ({ kind: alias.kind, id: deriveItemId(alias) }));
+      matches.push(...findItems(aliasRefs.filter(({ id }) => !claimedIds.has(id))));
+    }
+    const match = matches.find(({ isErased }) => !isErased) ?? matches[0];
+    if (match) claimedIds.add(match.id);
+    return match;
+  };
+}
+
+function hasOtherDate(item: Item, candidate: Candidate): boolean {
+  if (candidate.kind === 'moment')
+    return 'targetAt' in item && item.targetAt !== candidate.targetAt;
+  return candidate.kind === 'day' && 'date' in item && item.date !== candidate.schedule.date;
+}
+
+/** Comparing with the content of a locked Archive would let a crafted file probe it. */
+async function readComparableItems(
   { library, lock }: Core,
   kind: ItemKind,
-  candidateIds: readonly string[],
-): Promise<DuplicateChecker> {
+): Promise<ComparableItems> {
   const storedItems = await library.select(kind);
-  const tombstones = await library.tombstones(kind, candidateIds);
-  const storedIds = new Set(storedItems.map(({ id }) => id));
-  // Matching by content would let a crafted file probe a locked Archive.
-  const contentKeys = new Set<string | null>(
-    storedItems
-      .filter((item) => item.state !== 'trashed' && !lock.hides(item))
-      .map((item) => getItemContentKey({ kind, item } as KindedItem)),
-  );
-  return (id, candidate) => {
-    if (storedIds.has(id)) return 'imported';
-    if (contentKeys.has(getCandidateContentKey(candidate))) return 'matching';
-    return tombstones.has(id) ? 'deleted' : 'new';
+  const items = storedItems.filter((item) => item.state !== 'trashed' && !lock.hides(item));
+  return {
+    itemById: new Map(items.map((item) => [item.id, item])),
+    contentKeys: new Set<string | null>(
+      items.map((item) => getItemContentKey({ kind, item } as KindedItem)),
+    ),
   };
+}
+
+async function resolveStatus(
+  { library }: Core,
+  { id, contentId, candidate }: PreviewItem,
+  earlier: IndexedItem | undefined,
+  { itemById, contentKeys }: ComparableItems,
+): Promise<Partial<PreviewItem>> {
+  if (!earlier || earlier.isErased) {
+    if (contentKeys.has(getCandidateContentKey(candidate))) return { status: 'matching' };
+    if (!earlier) return { status: 'new' };
+    return { status: 'deleted', id: earlier.kind === candidate.kind ? earlier.id : id };
+  }
+
+  const storedItem = itemById.get(earlier.id);
+  if (!storedItem) return { status: 'imported' };
+  const wasFoundByStableKey = storedItem.id === id && id !== contentId;
+  if (wasFoundByStableKey && hasOtherDate(storedItem, candidate)) {
+    return { status: 'rescheduled', id: contentId };
+  }
+  const missingCount = await countMissingRecords(library, storedItem, candidate);
+  return { status: missingCount > 0 ? 'incomplete' : 'imported', id: storedItem.id, missingCount };
+}
+
+/** Compares the candidates with the library. The result is grouped by kind. */
+export async function classifyCandidates(
+  core: Core,
+  candidateByContentId: ReadonlyMap<string, Candidate>,
+  task: Task,
+): Promise<PreviewItem[]> {
+  const findEarlierImport = createEarlierImportFinder(
+    await readItemIndex(core.library),
+    candidateByContentId,
+  );
+  const items: PreviewItem[] = [];
+
+  for (const kind of ITEM_KINDS) {
+    const entries = [...candidateByContentId].filter(([, candidate]) => candidate.kind === kind);
+    if (entries.length === 0) continue;
+    const comparable = await readComparableItems(core, kind);
+    for (const [contentId, candidate] of entries) {
+      const newId = deriveNewItemId(candidate, contentId);
+      const earlier = findEarlierImport(candidate, [
+        contentId,
+        newId,
+        candidate.exportedId ?? newId,
+      ]);
+      const item: PreviewItem = { id: newId, contentId, candidate, status: 'new' };
+      items.push({ ...item, ...(await resolveStatus(core, item, earlier, comparable)) });
+      await task.reportProgress(items.length / candidateByContentId.size);
+    }
+  }
+  return items;
 }

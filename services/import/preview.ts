@@ -1,6 +1,7 @@
 import { applyLimits } from '@/domain/import/apply-limits';
-import { parseOrSkip } from '@/domain/import/errors';
+import { ImportError, parseOrSkip } from '@/domain/import/errors';
 import { deriveItemId } from '@/domain/import/identity';
+import { assertRecordCount, IMPORT_LIMITS } from '@/domain/import/size-limits';
 import type {
   Candidate,
   DateOrderQuestion,
@@ -9,22 +10,18 @@ import type {
   ParseOptions,
   SkippedRecord,
 } from '@/domain/import/types';
-import { ITEM_KINDS } from '@/domain/records/kinds';
 import type { Core } from '@/services/core';
 import type { Task } from '@/services/task';
 
-import { createDuplicateChecker, type DuplicateStatus } from './duplicates';
+import { classifyCandidates, type PreviewItem } from './duplicates';
 import type { ImportFile } from './read-file';
 
 const PROGRESS_INTERVAL = 100;
 /** The record count is unknown while parsing. Progress reaches one half at this count. */
 const HALF_PROGRESS_RECORD_COUNT = 5000;
-
-export interface PreviewItem {
-  readonly id: string;
-  readonly candidate: Candidate;
-  readonly status: DuplicateStatus;
-}
+const PARSING_PROGRESS_SHARE = 0.8;
+/** An item with one of these loses text, or is no longer current, so it starts unselected. */
+const OPT_IN_WARNINGS: readonly ImportMessage['code'][] = ['noteTruncated', 'repeatEnded'];
 
 export interface ImportPreview {
   readonly kind: 'preview';
@@ -52,6 +49,7 @@ function getCandidateLabel(candidate: Candidate): string {
 
 /** Returns the fields that can differ between two records with the same source key. */
 function getDistinctFields(candidate: Candidate): string {
+  if (candidate.exportedId) return candidate.exportedId;
   if (candidate.kind === 'day') return `${candidate.categoryName}|${candidate.note}`;
   if (candidate.kind === 'moment') return candidate.note;
   return candidate.kind === 'entry' ? `${candidate.photoPaths.join()}|${candidate.text}` : '';
@@ -70,20 +68,6 @@ function addCandidate(candidateById: Map<string, Candidate>, candidate: Candidat
   return true;
 }
 
-async function classifyCandidates(core: Core, candidateById: ReadonlyMap<string, Candidate>) {
-  const items: PreviewItem[] = [];
-  for (const kind of ITEM_KINDS) {
-    const entries = [...candidateById].filter(([, candidate]) => candidate.kind === kind);
-    if (entries.length === 0) continue;
-    const ids = entries.map(([id]) => id);
-    const getStatus = await createDuplicateChecker(core, kind, ids);
-    for (const [id, candidate] of entries) {
-      items.push({ id, candidate, status: getStatus(id, candidate) });
-    }
-  }
-  return items;
-}
-
 /** Parses `file` and compares it with the stored items. Writes nothing. */
 export async function buildPreview(
   core: Core,
@@ -96,28 +80,39 @@ export async function buildPreview(
   const noticeByKey = new Map<string, ImportMessage>();
   let recordCount = 0;
   let repeatedCount = 0;
+  let outputCount = 0;
+  let checkInCount = 0;
 
   for (const output of file.parse(createParseContext(core, options))) {
+    if (++outputCount % PROGRESS_INTERVAL === 0) {
+      const fraction = outputCount / (outputCount + HALF_PROGRESS_RECORD_COUNT);
+      await task.reportProgress(fraction * PARSING_PROGRESS_SHARE);
+    }
+    if (output.kind === 'deferred') continue;
     if (output.kind === 'question') return output;
     if (output.kind === 'notice') {
       noticeByKey.set(JSON.stringify(output.message), output.message);
       continue;
     }
+    assertRecordCount(++recordCount);
+    if (output.kind === 'goal') checkInCount += output.checkIns.length;
+    if (checkInCount > IMPORT_LIMITS.checkInCount) throw new ImportError('tooManyRecords');
+
     const record =
       output.kind === 'skipped'
         ? output
         : parseOrSkip(getCandidateLabel(output), () => applyLimits(output));
     if (record.kind === 'skipped') skippedRecords.push(record);
     else if (!addCandidate(candidateById, record)) repeatedCount++;
-
-    if (++recordCount % PROGRESS_INTERVAL === 0) {
-      await task.reportProgress(recordCount / (recordCount + HALF_PROGRESS_RECORD_COUNT));
-    }
   }
 
   const notices = [...noticeByKey.values()];
   if (repeatedCount > 0) notices.push({ code: 'repeatsMerged', value: String(repeatedCount) });
-  const items = await classifyCandidates(core, candidateById);
+  const items = await classifyCandidates(
+    core,
+    candidateById,
+    task.createSubtask(PARSING_PROGRESS_SHARE, 1),
+  );
   return { kind: 'preview', items, skippedRecords, notices };
 }
 
@@ -126,9 +121,16 @@ export async function buildPreview(
  * import remains, as after Undo.
  */
 export function getDefaultSelection({ items }: ImportPreview): Set<string> {
-  const includesDeleted = items.every(({ status }) => status !== 'imported');
-  const selectedItems = items.filter(
-    ({ status }) => status === 'new' || (status === 'deleted' && includesDeleted),
+  const includesDeleted = items.every(({ status }) =>
+    ['new', 'matching', 'deleted'].includes(status),
   );
+  const selectedItems = items
+    .filter(
+      ({ status }) =>
+        status === 'new' || status === 'incomplete' || (status === 'deleted' && includesDeleted),
+    )
+    .filter(
+      ({ candidate }) => !candidate.warnings.some(({ code }) => OPT_IN_WARNINGS.includes(code)),
+    );
   return new Set(selectedItems.map(({ id }) => id));
 }

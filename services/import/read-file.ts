@@ -1,17 +1,17 @@
 import { toAsciiDigits } from '@/domain/digits';
 import { parseCsv } from '@/domain/import/csv';
-import { parseDayOne } from '@/domain/import/day-one';
+import { parseDayOne, parseEntryList } from '@/domain/import/day-one';
 import { ImportError } from '@/domain/import/errors';
 import { parseICalendar } from '@/domain/import/icalendar';
 import { isLoopCheckmarks, parseLoopHabits } from '@/domain/import/loop-habits';
-import type { ParseContext, ParserOutput } from '@/domain/import/types';
+import { IMPORT_LIMITS } from '@/domain/import/size-limits';
+import type { ParseContext, ParserOutput, SkippedRecord } from '@/domain/import/types';
 import { parseVCards } from '@/domain/import/vcard';
-import { decodeUtf8 } from '@/services/documents';
 import type { ByteSource } from '@/services/ports/files';
-import { CancellationError, type Task } from '@/services/task';
+import type { Task } from '@/services/task';
 import { hasZipSignature, listZipEntries, readZipEntry, type ZipEntry } from '@/services/zip';
 
-export const MAX_TEXT_BYTES = 128 * 1024 * 1024;
+import { readTextFile, type TextFile } from './read-text';
 
 const LOOP_HABITS_PATH = /(^|\/)Habits\.csv$/i;
 const LOOP_CHECKMARKS_PATH = /^(\d+)[^/]*\/Checkmarks\.csv$/i;
@@ -21,53 +21,61 @@ const TEXT_FILE_PATH = /\.(json|ics|vcf)$/i;
 
 type Parser = (context: ParseContext) => Iterable<ParserOutput>;
 
-/** A decoded file in a recognized format. `source` stays open, since photos are read on commit. */
+/** A decoded file in a recognized format, or the device's contacts. */
 export interface ImportFile {
   readonly name: string;
-  readonly source: ByteSource;
+  /** It stays open, since photos are read on commit. Null for the device's contacts. */
+  readonly source: ByteSource | null;
   readonly zipEntries: readonly ZipEntry[];
   readonly parse: Parser;
 }
 
-function assertTextSize(byteCount: number): void {
-  if (byteCount > MAX_TEXT_BYTES) throw new ImportError('fileTooLarge');
+function assertFileSize(byteCount: number): void {
+  if (byteCount > IMPORT_LIMITS.fileBytes) throw new ImportError('fileTooLarge');
 }
 
-/** Decodes UTF-8 and converts all line breaks to `\n`. */
-async function decodeText(bytes: Uint8Array, task: Task): Promise<string> {
-  try {
-    return (await decodeUtf8(bytes, task)).replace(/\r{1,2}\n|\r/g, '\n');
-  } catch (error) {
-    throw error instanceof CancellationError ? error : new ImportError('notUtf8');
-  }
+/** A function of its own, so that the returned closure does not retain the JSON text. */
+function createJournalParser(
+  path: string,
+  entries: unknown[],
+  photoPathByMd5: ReadonlyMap<string, string>,
+): Parser {
+  const name = path.replace(/^.*\//, '').replace(/\.json$/i, '');
+  return (context) => parseDayOne({ name, entries, photoPathByMd5 }, context);
 }
 
 function selectParser(
   path: string,
-  text: string,
+  { format, text }: TextFile,
   photoPathByMd5: ReadonlyMap<string, string>,
 ): Parser {
-  const leadingText = text.trimStart().slice(0, 200);
-  if (leadingText === '') throw new ImportError('emptyFile');
-  if (/^BEGIN:VCARD/im.test(leadingText)) return (context) => parseVCards(text, context);
-  if (/^BEGIN:VCALENDAR/im.test(leadingText)) return (context) => parseICalendar(text, context);
-  if (!leadingText.startsWith('{')) {
-    if (isLoopCheckmarks(path, leadingText)) throw new ImportError('loneCheckmarks');
-    return (context) => parseCsv(text, context);
+  if (!/\S/.test(text)) throw new ImportError('emptyFile');
+  switch (format) {
+    case 'vcard':
+      return (context) => parseVCards(text, context);
+    case 'icalendar':
+      return (context) => parseICalendar(text, context);
+    case 'csv':
+      if (isLoopCheckmarks(path, text.slice(0, 200))) throw new ImportError('loneCheckmarks');
+      return (context) => parseCsv(text, context);
+    case 'json':
+      return createJournalParser(path, parseEntryList(text), photoPathByMd5);
   }
-  const name = path.replace(/^.*\//, '').replace(/\.json$/i, '');
-  return (context) => parseDayOne({ name, json: text, photoPathByMd5 }, context);
 }
 
 async function readZipTexts(source: ByteSource, entries: readonly ZipEntry[], task: Task) {
-  assertTextSize(entries.reduce((total, { size }) => total + size, 0));
-  const textByPath = new Map<string, string>();
+  assertFileSize(entries.reduce((total, { size }) => total + size, 0));
+  const fileByPath = new Map<string, TextFile>();
+  let textByteCount = 0;
   for (const [index, entry] of entries.entries()) {
     const entryTask = task.createStep(index, entries.length);
-    const bytes = await readZipEntry(source, entry, MAX_TEXT_BYTES, entryTask);
-    textByPath.set(entry.name, await decodeText(bytes, entryTask));
+    const bytes = await readZipEntry(source, entry, IMPORT_LIMITS.fileBytes, entryTask);
+    const read = async (offset: number, length: number) => bytes.subarray(offset, offset + length);
+    const file = await readTextFile({ size: bytes.length, read }, entryTask, textByteCount);
+    textByteCount += file.byteCount;
+    fileByPath.set(entry.name, file);
   }
-  return textByPath;
+  return fileByPath;
 }
 
 async function readLoopZip(
@@ -80,35 +88,44 @@ async function readLoopZip(
   const checkmarksEntries = entries.filter(({ name }) =>
     LOOP_CHECKMARKS_PATH.test(toAsciiDigits(name.slice(rootLength))),
   );
-  const textByPath = await readZipTexts(source, [habitsEntry, ...checkmarksEntries], task);
+  const fileByPath = await readZipTexts(source, [habitsEntry, ...checkmarksEntries], task);
   const checkmarksByPosition = new Map<number, string>();
   for (const { name } of checkmarksEntries) {
     checkmarksByPosition.set(
       parseInt(toAsciiDigits(name.slice(rootLength)), 10),
-      textByPath.get(name) ?? '',
+      fileByPath.get(name)?.text ?? '',
     );
   }
   return (context) =>
-    parseLoopHabits(textByPath.get(habitsEntry.name) ?? '', checkmarksByPosition, context);
+    parseLoopHabits(fileByPath.get(habitsEntry.name)?.text ?? '', checkmarksByPosition, context);
 }
 
-/** Reports a file that `parse` rejects as one skipped record, so that the zip's other files import. */
-function* skipUnreadableFile(
-  path: string,
-  parse: Parser,
-  context: ParseContext,
-): Generator<ParserOutput> {
+/** Converts the rejection of one file to a skipped record, so that the zip's other files import. */
+function describeUnreadableFile(path: string, error: unknown): SkippedRecord {
+  if (!(error instanceof ImportError)) throw error;
+  const isUnknown = error.reason.code === 'unknownFormat';
+  return {
+    kind: 'skipped',
+    label: path,
+    reason: isUnknown ? { code: 'unknownFile' } : error.reason,
+  };
+}
+
+function createLenientParser(path: string, createParser: () => Parser): Parser {
+  let parse: Parser;
   try {
-    yield* parse(context);
+    parse = createParser();
   } catch (error) {
-    if (!(error instanceof ImportError)) throw error;
-    const isUnknown = error.reason.code === 'unknownFormat';
-    yield {
-      kind: 'skipped',
-      label: path,
-      reason: isUnknown ? { code: 'unknownFile' } : error.reason,
-    };
+    const skippedFile = describeUnreadableFile(path, error);
+    return () => [skippedFile];
   }
+  return function* parseOrSkipFile(context) {
+    try {
+      yield* parse(context);
+    } catch (error) {
+      yield describeUnreadableFile(path, error);
+    }
+  };
 }
 
 async function readZip(source: ByteSource, entries: readonly ZipEntry[], task: Task) {
@@ -124,13 +141,13 @@ async function readZip(source: ByteSource, entries: readonly ZipEntry[], task: T
   }
 
   const parsers: Parser[] = [];
-  for (const [path, text] of await readZipTexts(source, textEntries, task)) {
-    if (BACKUP_DATA_PATH.test(path) && /"format"\s*:\s*"daymark"/.test(text)) {
+  for (const [path, file] of await readZipTexts(source, textEntries, task)) {
+    if (BACKUP_DATA_PATH.test(path) && /"format"\s*:\s*"daymark"/.test(file.text)) {
       throw new ImportError('isBackup');
     }
-    const parse: Parser = (context) => selectParser(path, text, photoPathByMd5)(context);
-    if (textEntries.length === 1) return parse;
-    parsers.push((context) => skipUnreadableFile(path, parse, context));
+    const createParser = () => selectParser(path, file, photoPathByMd5);
+    if (textEntries.length === 1) return createParser();
+    parsers.push(createLenientParser(path, createParser));
   }
   return function* parseAll(context: ParseContext) {
     for (const parse of parsers) yield* parse(context);
@@ -148,7 +165,7 @@ export async function readImportFile(
     const parse = await readZip(source, zipEntries, task.createSubtask(0.1, 1));
     return { name, source, zipEntries, parse };
   }
-  assertTextSize(source.size);
-  const text = await decodeText(await source.read(0, source.size), task);
-  return { name, source, zipEntries: [], parse: selectParser(name, text, new Map()) };
+  assertFileSize(source.size);
+  const file = await readTextFile(source, task);
+  return { name, source, zipEntries: [], parse: selectParser(name, file, new Map()) };
 }

@@ -4,7 +4,13 @@ import { isoInstant } from '@/domain/calendar/local-time';
 import { isReservedCategoryName } from '@/domain/days/category-form';
 import { splitEntry } from '@/domain/import/apply-limits';
 import { deriveId, foldForIdentity, getPartId } from '@/domain/import/identity';
-import type { Candidate, DayCandidate, EntryCandidate, GoalCandidate } from '@/domain/import/types';
+import type {
+  Candidate,
+  DayCandidate,
+  EntryCandidate,
+  GoalCandidate,
+  MomentCandidate,
+} from '@/domain/import/types';
 import { SORT_GAP } from '@/domain/ordering';
 import {
   DEFAULT_DAY,
@@ -33,7 +39,7 @@ export const IMPORTED_KINDS = [
 
 export type ImportRecords = { readonly [K in (typeof IMPORTED_KINDS)[number]]: Unstamped<K>[] };
 
-interface RecordContext {
+export interface RecordContext {
   readonly now: number;
   readonly today: IsoDate;
   readonly isPackOwned: boolean;
@@ -71,13 +77,47 @@ async function createParentResolver(
   };
 }
 
+export function buildCheckIns(
+  goalId: string,
+  checkIns: GoalCandidate['checkIns'],
+  { now }: RecordContext,
+): Unstamped<'checkIn'>[] {
+  const createdAt = isoInstant(now);
+  return checkIns.map((checkIn) => ({
+    ...checkIn,
+    id: checkInId(goalId, checkIn.day),
+    goalId,
+    createdAt,
+  }));
+}
+
+/** The entries that hold `entry`, in the Default Timeline. */
+export function buildEntryParts(
+  itemId: string,
+  entry: EntryCandidate,
+  { photoByPath }: RecordContext,
+): Unstamped<'entry'>[] {
+  return splitEntry(entry)
+    .map(({ text, photoPaths }) => {
+      const photoIds = photoPaths.flatMap((path) => photoByPath.get(path)?.id ?? []);
+      return { text, photoIds: [...new Set(photoIds)] };
+    })
+    .filter(({ text, photoIds }) => text !== '' || photoIds.length > 0)
+    .map((part, index) => ({
+      ...DEFAULT_ENTRY,
+      ...part,
+      id: getPartId(itemId, index),
+      date: entry.date,
+    }));
+}
+
 /** Converts candidates to records, adding the categories and timelines that they name. */
 export async function buildRecords(
   reader: Reader,
   items: readonly { id: string; candidate: Candidate }[],
-  { now, today, isPackOwned, photoByPath }: RecordContext,
+  context: RecordContext,
 ): Promise<ImportRecords> {
-  const createdAt = isoInstant(now);
+  const { now, today, isPackOwned, photoByPath } = context;
   const records: ImportRecords = {
     category: [],
     timeline: [],
@@ -98,18 +138,35 @@ export async function buildRecords(
     records.timeline.push({ ...fields, icon: JOURNAL_ICON, isDefault: false });
   });
 
-  function addDay(id: string, { title, note, categoryName, schedule }: DayCandidate) {
+  function addDay(id: string, { title, note, categoryName, occasion, schedule }: DayCandidate) {
     records.day.push({
       ...DEFAULT_DAY,
       ...schedule,
       id,
       title,
+      occasion,
       note: note || null,
       categoryId:
         categoryName && !isReservedCategoryName(categoryName)
           ? resolveCategoryId(categoryName)
           : null,
       sortIndex: getNextDayIndex(),
+    });
+  }
+
+  function addMoment(
+    id: string,
+    { title, note, targetAt, timeZone, alertMinutes }: MomentCandidate,
+  ) {
+    records.moment.push({
+      ...DEFAULT_MOMENT,
+      id,
+      title,
+      targetAt,
+      timeZone,
+      alertMinutes,
+      note: note || null,
+      startedAt: isoInstant(now),
     });
   }
 
@@ -126,35 +183,21 @@ export async function buildRecords(
       state: isArchived ? 'archived' : 'active',
       sortIndex: getNextGoalIndex(),
     });
-    for (const checkIn of checkIns) {
-      records.checkIn.push({ ...checkIn, id: checkInId(id, checkIn.day), goalId: id, createdAt });
-    }
+    for (const checkIn of buildCheckIns(id, checkIns, context)) records.checkIn.push(checkIn);
   }
 
   function addEntry(id: string, entry: EntryCandidate) {
     const hasOwnTimeline = isPackOwned && entry.journalName !== '';
     const timelineId = hasOwnTimeline ? resolveTimelineId(entry.journalName) : DEFAULT_TIMELINE_ID;
-    const parts = splitEntry(entry)
-      .map(({ text, photoPaths }) => {
-        const photoIds = photoPaths.flatMap((path) => photoByPath.get(path)?.id ?? []);
-        return { text, photoIds: [...new Set(photoIds)] };
-      })
-      .filter(({ text, photoIds }) => text !== '' || photoIds.length > 0);
-    for (const [partIndex, part] of parts.entries()) {
-      const partId = getPartId(id, partIndex);
-      records.entry.push({ ...DEFAULT_ENTRY, ...part, id: partId, timelineId, date: entry.date });
-    }
+    for (const part of buildEntryParts(id, entry, context))
+      records.entry.push({ ...part, timelineId });
   }
 
   for (const { id, candidate } of items) {
     if (candidate.kind === 'day') addDay(id, candidate);
     else if (candidate.kind === 'goal') addGoal(id, candidate);
     else if (candidate.kind === 'entry') addEntry(id, candidate);
-    else {
-      const { title, targetAt } = candidate;
-      const note = candidate.note || null;
-      records.moment.push({ ...DEFAULT_MOMENT, id, title, targetAt, note, startedAt: createdAt });
-    }
+    else addMoment(id, candidate);
   }
   return records;
 }

@@ -1,5 +1,11 @@
 import { getHistory, hasManualEdit } from '@/domain/records/history';
-import { ITEM_KINDS, type Item, type ItemKind, type Kind } from '@/domain/records/kinds';
+import {
+  ITEM_KINDS,
+  type Item,
+  type ItemKind,
+  type Kind,
+  type RecordOf,
+} from '@/domain/records/kinds';
 import type { Services } from '@/services';
 import { eraseItems } from '@/services/items/erase';
 import { IN_LIST } from '@/services/library/reader';
@@ -7,6 +13,7 @@ import type { Transaction } from '@/services/library/transaction';
 import { removeOrphanFiles } from '@/services/photos/orphans';
 import { writeTrashCopy } from '@/services/sync/unseen-work';
 
+import { removeAddedPhotos } from './additions';
 import type { ImportResult } from './commit';
 
 /**
@@ -38,10 +45,24 @@ async function keepEditedItems(tx: Transaction, kind: ItemKind, items: readonly 
   }
 }
 
-async function removeImportedRecords(tx: Transaction, { records, unverifiedIds }: ImportResult) {
-  const isMergedWithRemote = (item: Item) =>
+async function removeImportedRecords(
+  tx: Transaction,
+  { records, additions, unverifiedIds }: ImportResult,
+) {
+  const isMergedWithRemote = (item: RecordOf<Kind>) =>
     unverifiedIds.has(item.id) &&
     Object.keys(getHistory(item).seen).some((deviceId) => deviceId !== tx.author.deviceId);
+
+  const storedCheckIns = await tx.getMany(
+    'checkIn',
+    additions.checkIns.map(({ id }) => id),
+  );
+  const checkInIds = [...storedCheckIns.values()]
+    .filter((checkIn) => !isMergedWithRemote(checkIn) && !hasManualEdit(checkIn))
+    .map(({ id }) => id);
+  await dropUnsyncedRecords(tx, 'checkIn', checkInIds, unverifiedIds);
+  await tx.erase('checkIn', checkInIds);
+  await removeAddedPhotos(tx, additions.extendedEntries);
 
   for (const kind of ITEM_KINDS) {
     const importedIds = records[kind].map(({ id }) => id);

@@ -1,6 +1,7 @@
 import type { Billing } from './billing';
 import type { Cipher } from './cipher';
 import type { Clock } from './clock';
+import type { Contacts } from './contacts';
 import type { Database } from './database';
 import type { Device } from './device';
 import type { DeviceLock } from './device-lock';
@@ -22,6 +23,7 @@ export interface Ports {
   readonly billing: Billing;
   readonly cipher: Cipher;
   readonly clock: Clock;
+  readonly contacts: Contacts;
   readonly database: Database;
   readonly device: Device;
   readonly deviceLock: DeviceLock;

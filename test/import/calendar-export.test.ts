@@ -1,15 +1,18 @@
 import { readFileSync } from 'node:fs';
 
+import fc from 'fast-check';
 import ICAL from 'ical.js';
 
-import { addDays } from '@/domain/calendar/iso-date';
-import { nextOccurrence } from '@/domain/days/occurrences';
+import { listNextOccurrences } from '@/domain/days/occurrences';
+import { serializeCalendar, serializeDay } from '@/domain/export/icalendar';
+import { DEFAULT_DAY } from '@/domain/records/defaults';
 import { exportCalendar } from '@/services/calendar-export';
 import { createTask } from '@/services/task';
 import { createPhone } from '@/test/support/phone';
 import { shelvedItems } from '@/test/support/shelved-items';
 
-import { importContent } from './run-import';
+import { dayArbitrary, momentArbitrary } from './item-arbitraries';
+import { importContent, previewContent } from './run-import';
 
 const LUNAR_NEW_YEAR = {
   title: 'New Year',
@@ -43,22 +46,42 @@ function expandEvents(events, dateCount) {
   return dates;
 }
 
-test.each([
-  ['2024-02-29', 'yearly'],
-  ['2027-01-15', 'monthly'],
-  ['2027-01-29', 'monthly'],
-  ['2027-01-30', 'monthly'],
-  ['2027-01-31', 'monthly'],
-])('%s repeating %s expands to the dates that the app shows', async (date, repeat) => {
-  const day: any = { title: 'Rent', date, repeat };
-  const expectedDates = [date];
-  while (expectedDates.length < 15) {
-    expectedDates.push(nextOccurrence(day, addDays(expectedDates.at(-1), 1)));
-  }
+function serializeOneDay(fields, includesNotes = true) {
+  const day = { ...DEFAULT_DAY, id: 'day', ...fields };
+  return serializeCalendar([serializeDay(day, { now: 0, today: '1990-01-01', includesNotes })]);
+}
 
-  const events = parseEvents(await exportRecords({ days: [day] }));
+test('ical.js expands an exported Day to the dates that the app shows', () => {
+  fc.assert(
+    fc.property(dayArbitrary, (day: any) => {
+      const expectedDates = listNextOccurrences(day, '1990-01-01', 6);
 
-  expect(expandEvents(events, expectedDates.length)).toEqual(expectedDates);
+      expect(expandEvents(parseEvents(serializeOneDay(day)), 6)).toEqual(expectedDates);
+    }),
+    { numRuns: 200, seed: 1 },
+  );
+});
+
+test('an all-day event ends on the next day', () => {
+  expect(serializeOneDay({ title: 'Trip', date: '2027-01-31' })).toContain(
+    'DTEND;VALUE=DATE:20270201',
+  );
+});
+
+test('no line exceeds 75 octets', () => {
+  const text = serializeOneDay({
+    title: 'Trip',
+    date: '2027-01-31',
+    note: 'a'.repeat(200) + '长'.repeat(200),
+  });
+
+  expect(Math.max(...text.split('\r\n').map((line) => Buffer.byteLength(line)))).toBe(75);
+});
+
+test('a note can be left out', () => {
+  expect(
+    serializeOneDay({ title: 'Trip', date: '2027-01-31', note: 'Secret' }, false),
+  ).not.toContain('Secret');
 });
 
 test('a yearly lunar repeat is written out for 30 years', async () => {
@@ -87,25 +110,35 @@ test('archived and trashed items are not exported', async () => {
   expect(text).not.toContain('Secret');
 });
 
-test.each([
-  { title: 'Trip; "far", away', date: '2027-01-17', note: `${'很长的备注'.repeat(30)}\n👨‍👩‍👧` },
-  { title: 'Leap', date: '2000-02-29', repeat: 'yearly', yearKnown: false },
-  { title: 'Rent', date: '2026-01-30', repeat: 'monthly' },
-  { ...LUNAR_NEW_YEAR, repeat: 'monthly' },
-  { ...LUNAR_NEW_YEAR, date: '2020-06-20', lunarMonth: 4, lunarDay: 30, lunarLeap: true },
-])('the Day $title ($date) is imported from its export unchanged', async (day) => {
+test('exported Days and Moments are imported unchanged', async () => {
+  const days = fc.sample(dayArbitrary, { numRuns: 150, seed: 2 });
+  const moments = fc.sample(momentArbitrary, { numRuns: 50, seed: 2 });
   const services = await createPhone();
 
-  await importContent(services, await exportRecords({ days: [day] }));
+  await importContent(
+    services,
+    await exportRecords({ days: days.map((day, sortIndex) => ({ ...day, sortIndex })), moments }),
+  );
 
-  expect(await services.library.select('day')).toMatchObject([day]);
+  expect(await services.library.select('day', 'ORDER BY sortIndex')).toMatchObject(days);
+  expect(await services.library.select('moment')).toEqual(
+    expect.arrayContaining(moments.map((moment) => expect.objectContaining(moment))),
+  );
 });
 
-test('a Moment is imported from its export unchanged', async () => {
-  const moment = { title: 'Launch', targetAt: '2027-03-01T10:20:30.000Z', note: 'Pad 2' };
-  const services = await createPhone();
+test('exported single Days in consecutive years stay single', async () => {
+  const days = [2027, 2028, 2029].map((year) => ({ title: 'Tax due', date: `${year}-01-31` }));
 
-  await importContent(services, await exportRecords({ moments: [moment] }));
+  const { candidates } = await previewContent(await createPhone(), await exportRecords({ days }));
 
-  expect(await services.library.select('moment')).toMatchObject([moment]);
+  expect(candidates.map(({ schedule }) => schedule.repeat)).toEqual(['none', 'none', 'none']);
+});
+
+test('the events of one exported Day are not reported as repeated records', async () => {
+  const text = await exportRecords({ days: [LUNAR_NEW_YEAR] });
+
+  expect(await previewContent(await createPhone(), text)).toMatchObject({
+    candidates: [{ title: 'New Year' }],
+    noticeCodes: [],
+  });
 });

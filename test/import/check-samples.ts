@@ -16,7 +16,7 @@ const EXPECTED_SUMMARIES = {
   'dayone/Dev Journal.json': ['17', '18', '19', '19', '21'].map((day) => `2024-04-${day}`),
   'dayone/jsonDayOne.json': ['2019-01-01', '2019-01-02'],
   'ics/google_birthday.ics': ['--12-10 yearly'],
-  'ics/issue_62_moved_event_2.ics': [],
+  'ics/issue_62_moved_event_2.ics': ['2023-08-08 weekly', '2023-08-10 weekly'],
   'ics/rfc_7529.ics': ['2013-02-10 yearly lunar', '2012-02-29 yearly'],
   'ics/tentative-apple-calendar.ics': ['2022-07-04 none', '2022-07-05 none', '2022-07-07 none'],
   'invented/birday-export.csv': ['2000-02-29 yearly', '--12-24 yearly', '1999-03-31 yearly'],

@@ -206,3 +206,14 @@ test('a full disk fails the import instead of omitting photos', async () => {
 
   expect(await listEntries()).toEqual([]);
 });
+
+test('a long name is shortened so that the titles of its Days still differ', async () => {
+  const name = 'Maria del Carmen Fernández de la Cruz y Borbón';
+
+  await importContent(services, buildVCard(`FN:${name}`, 'BDAY:--0509', 'ANNIVERSARY:--0610'));
+
+  expect(await listDays()).toMatchObject([
+    { title: "Maria del Carmen Fernández d…'s birthday" },
+    { title: "Maria del Carmen Fernánde…'s anniversary" },
+  ]);
+});

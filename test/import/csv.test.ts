@@ -50,6 +50,10 @@ test('lunar rows can be read as lunar dates', async () => {
 test.each([
   ['农历1990年8月15日', { date: '1990-10-03', lunarMonth: 8, lunarDay: 15 }],
   ['2020年闰4月5日', { date: '2020-05-27', lunarMonth: 4, lunarLeap: true }],
+  ['一九五〇年正月廿三', { date: '1950-03-11', lunarMonth: 1, lunarDay: 23 }],
+  ['闰四月初十', { lunarMonth: 4, lunarDay: 10, lunarLeap: true }],
+  ['二月三十', { lunarMonth: 2, lunarDay: 30 }],
+  ['十一月二十', { lunarMonth: 11, lunarDay: 20 }],
   ['农历8月15日', { lunarMonth: 8, lunarDay: 15, yearKnown: false, repeat: 'yearly' }],
 ])('%s is read as a lunar date', async (dateText, schedule) => {
   const { candidates } = await previewCsv(`title,date\nMum,${dateText}`);
@@ -92,7 +96,10 @@ test.each([
   ['Bad,46404,', 'serialDate'],
   ['Bad,,', 'missingDate'],
   [',2027-01-17,', 'missingTitle'],
-  ['Bad,2027-01-17,weekly', 'invalidRepeat'],
+  ['Bad,2027-01-17,hourly', 'invalidRepeat'],
+  ['Bad,2027-01-17,every 0 days', 'invalidInterval'],
+  ['Bad,12/27,', 'missingYear'],
+  ['Bad,۱۴۰۶/۰۱/۰۱,', 'invalidDate'],
   ['Bad,Jan 17, 2027,none', 'extraCells'],
 ])('the row %s is reported as %s', async (row, expectedCode) => {
   expect(await previewCsv(`title,date,repeat\n${row}\nTrip,2027-01-17,`)).toMatchObject({
@@ -117,6 +124,43 @@ test('columns that are not imported are named', async () => {
   const { notices } = await previewCsv('title,date,Budget,Empty\nTrip,2027-01-17,300,');
 
   expect(notices).toEqual([{ code: 'columnsOmitted', value: 'Budget' }]);
+});
+
+test.each([
+  ['weekly', { repeat: 'weekly', repeatInterval: 1 }],
+  ['Every 10 days', { repeat: 'daily', repeatInterval: 10 }],
+  ['每3个月', { repeat: 'monthly', repeatInterval: 3 }],
+])('the repeat %s is read', async (cell, schedule) => {
+  const { candidates } = await previewCsv(`title,date,repeat\nBins,2027-01-17,${cell}`);
+
+  expect(candidates).toMatchObject([{ schedule }]);
+});
+
+test.each([
+  ['Name,Last Name,Birthday\nAnn Lee,Lee,1990-04-12', { title: 'Ann Lee' }],
+  [
+    'First Name,Last Name,Event,Date\nAnn,Lee,Graduation,2027-07-01',
+    { title: 'Ann Lee: Graduation' },
+  ],
+  [
+    'Name,Birth Year,Birth Month,Birth Day\nAnn,,4,3',
+    { schedule: { date: '2000-04-03', yearKnown: false } },
+  ],
+  ['Name,Month,Day,Year\nTrip,April,3,2027', { schedule: { date: '2027-04-03' } }],
+  ['Title,Due Date\nTax,2027-01-31', { occasion: 'deadline' }],
+  [
+    'Title,Date,Occasion\nGrandpa,2015-01-31,Memorial',
+    { occasion: 'memorial', schedule: { repeat: 'yearly' } },
+  ],
+])('the columns of %j are read', async (text, candidate) => {
+  expect((await previewCsv(text)).candidates).toMatchObject([candidate]);
+});
+
+test('a birthday without a year whose day and month could be swapped produces a question', async () => {
+  expect(await previewCsv('Name,Birthday\nAnn,3/4')).toMatchObject({
+    kind: 'question',
+    yearKnown: false,
+  });
 });
 
 test('a birthday column repeats yearly', async () => {

@@ -1,7 +1,7 @@
 import { createPhone } from '@/test/support/phone';
 
 import { buildJournal, buildZip } from './fixtures';
-import { previewContent } from './run-import';
+import { importContent, previewContent } from './run-import';
 
 let services;
 beforeAll(async () => (services = await createPhone()));
@@ -20,6 +20,8 @@ test.each([
   ['Rain\\, then sun\\. 2\\*3\\*4', 'Rain, then sun. 2*3*4'],
   ['# Lake\n\n**Cold** and *clear*, file_name_here', 'Lake\n\nCold and clear, file_name_here'],
   ['Look\n\n![](dayone-moment://AB12)\n\nthere', 'Look\n\nthere'],
+  ['One\nTwo <3 & <b>\n\n- [x] Hat\n- Boots', 'One\nTwo <3 & <b>\n\n• [x] Hat\n• Boots'],
+  ['[https://a\\.org/é](https://a.org/é)', 'https://a.org/é'],
   ['![](dayone-moment:/video/AB12)', '[Video]'],
 ])('the Markdown %j becomes %j', async (markdown, text) => {
   expect((await previewEntries({ text: markdown })).candidates).toMatchObject([{ text }]);
@@ -60,4 +62,17 @@ test('an entry with a wrongly typed field does not stop the others', async () =>
     candidates: [{ text: 'B' }],
     skipCodes: ['malformedRecord'],
   });
+});
+
+test('entries of one date are listed by their time', async () => {
+  const entries = [3, 1, 5, 2, 4].map((hour) => ({
+    text: `At ${hour}`,
+    creationDate: `2021-06-10T1${hour}:00:00Z`,
+  }));
+  const phone = await createPhone();
+
+  await importContent(phone, buildJournal(...entries));
+
+  const storedEntries = await phone.library.select('entry', 'ORDER BY date DESC, id DESC');
+  expect(storedEntries.map(({ text }) => text)).toEqual(['At 5', 'At 4', 'At 3', 'At 2', 'At 1']);
 });

@@ -1,3 +1,4 @@
+import { getDefaultSelection } from '@/services/import/preview';
 import { createPhone } from '@/test/support/phone';
 
 import { buildCalendar, buildEvent, buildZip, WINDOWS_TIME_ZONE } from './fixtures';
@@ -48,6 +49,12 @@ test.each([
   ['FREQ=YEARLY', { repeat: 'yearly', isLunar: false }],
   ['FREQ=YEARLY;INTERVAL=1;BYMONTH=2', { repeat: 'yearly' }],
   ['FREQ=MONTHLY;BYMONTHDAY=12', { repeat: 'monthly' }],
+  ['FREQ=DAILY;INTERVAL=10;COUNT=3', { repeat: 'daily', repeatUntil: '2021-03-04' }],
+  ['FREQ=WEEKLY;INTERVAL=2;BYDAY=FR;WKST=SU', { repeat: 'weekly', repeatInterval: 2 }],
+  ['FREQ=YEARLY;BYMONTH=2;BYDAY=2FR', { repeat: 'yearly', repeatOn: 'weekday' }],
+  ['FREQ=MONTHLY;BYDAY=FR;BYSETPOS=2;COUNT=3', { repeatOn: 'weekday', repeatUntil: '2021-04-09' }],
+  ['FREQ=YEARLY;COUNT=99999', { repeatUntil: null }],
+  ['RSCALE=CHINESE;FREQ=YEARLY;COUNT=2', { repeatUntil: '2022-02-01' }],
   ['RSCALE=CHINESE;FREQ=YEARLY', { repeat: 'yearly', isLunar: true, lunarMonth: 1, lunarDay: 1 }],
 ])('the rule %s is supported', async (rule, schedule) => {
   const { candidates } = await previewEvent('DTSTART;VALUE=DATE:20210212', `RRULE:${rule}`);
@@ -56,13 +63,12 @@ test.each([
 });
 
 test.each([
-  ['RRULE:FREQ=WEEKLY', 'weeklyRule'],
-  ['RRULE:FREQ=YEARLY;BYMONTH=2;BYDAY=2FR', 'unsupportedRule'],
+  ['RRULE:FREQ=WEEKLY;BYDAY=MO,FR', 'unsupportedRule'],
+  ['RRULE:FREQ=YEARLY;BYDAY=2FR', 'unsupportedRule'],
   ['RRULE:FREQ=YEARLY;BYMONTH=2,8', 'unsupportedRule'],
-  ['RRULE:FREQ=YEARLY;INTERVAL=4', 'unsupportedRule'],
   ['RRULE:FREQ=MONTHLY;BYMONTHDAY=-1', 'unsupportedRule'],
-  ['RRULE:FREQ=YEARLY;UNTIL=20240101', 'finiteRule'],
-  ['RRULE:FREQ=MONTHLY;COUNT=3', 'finiteRule'],
+  ['RRULE:FREQ=DAILY;INTERVAL=0', 'invalidInterval'],
+  ['RRULE:FREQ=YEARLY;UNTIL=20200101', 'endBeforeStart'],
   ['RRULE:RSCALE=HEBREW;FREQ=YEARLY;BYMONTH=5L', 'unsupportedCalendar'],
   ['STATUS:CANCELLED', 'cancelledEvent'],
 ])('%s is reported as %s', async (line, expectedCode) => {
@@ -120,4 +126,69 @@ test('a zip of calendars is read', async () => {
   const preview = await previewContent(services, await buildZip({ 'home.ics': calendar }));
 
   expect(preview.candidates).toMatchObject([{ title: 'Party' }]);
+});
+
+test('the last working day of the month becomes its last day, moved off weekends', async () => {
+  const { candidates } = await previewEvent(
+    'DTSTART:20270129',
+    'RRULE:FREQ=MONTHLY;BYDAY=MO,TU,WE,TH,FR;BYSETPOS=-1;UNTIL=20270226',
+  );
+
+  expect(candidates[0].schedule).toMatchObject({
+    date: '2027-01-31',
+    repeatOn: 'lastDay',
+    weekendShift: 'before',
+    repeatUntil: '2027-02-28',
+  });
+});
+
+test("an UNTIL in UTC is compared with the event's own time", async () => {
+  const { candidates } = await previewEvent(
+    'DTSTART;TZID=America/New_York:20270201T100000',
+    'RRULE:FREQ=WEEKLY;UNTIL=20270301T045959Z',
+  );
+
+  expect(candidates[0].schedule.repeatUntil).toBe('2027-02-28');
+});
+
+test.each([
+  ['a repeat that has ended', 'RRULE:FREQ=WEEKLY;COUNT=5'],
+  ['a note that would be cut', `DESCRIPTION:${'a'.repeat(5001)}`],
+])('an event with %s starts unselected', async (_description, line) => {
+  const preview = await previewEvent('DTSTART:20210212', line);
+
+  expect(preview.items).toMatchObject([{ status: 'new' }]);
+  expect(getDefaultSelection(preview).size).toBe(0);
+});
+
+test('a Moment keeps its zone and the alerts before its start', async () => {
+  const alarms = [
+    'TRIGGER:-P1D',
+    'TRIGGER:-P0DT0H30M0S',
+    'TRIGGER;RELATED=END:-PT5M',
+    'TRIGGER:PT0S',
+  ].map((trigger) => `BEGIN:VALARM\n${trigger}\nEND:VALARM`);
+
+  const { candidates } = await previewEvent('DTSTART;TZID=Europe/Paris:20270710T090000', ...alarms);
+
+  expect(candidates).toMatchObject([{ timeZone: 'Europe/Paris', alertMinutes: [30, 1440] }]);
+});
+
+test('a category that names an occasion sets it', async () => {
+  const { candidates } = await previewEvent('DTSTART:20270310', 'CATEGORIES:Public Holidays');
+
+  expect(candidates).toMatchObject([{ occasion: 'holiday' }]);
+});
+
+test.each([
+  [
+    '<b>Bring</b> tea &amp; cake<br><a href="https://example.org">Map</a>',
+    'Bring tea & cake\nMap (https://example.org)',
+  ],
+  ['<ul><li>Hat</li><li>Boots</li></ul>', '• Hat\n• Boots'],
+  ['Ann <ann@example.org> if a < b', 'Ann <ann@example.org> if a < b'],
+])('the description %j becomes %j', async (description, note) => {
+  const { candidates } = await previewEvent('DTSTART:20270310', `DESCRIPTION:${description}`);
+
+  expect(candidates).toMatchObject([{ note }]);
 });

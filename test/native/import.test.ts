@@ -62,6 +62,24 @@ test('a Loop export becomes a Goal with its streak', async () => {
   expect(app).toShow(/^Stretch, 2 day streak/);
 });
 
+test("Day One's zip adds the photos that its JSON alone lacked", async () => {
+  const journal = buildJournal({ text: 'At the lake', photos: [{ md5: 'aa' }] });
+  const app = await importFile(journal);
+  app.open('import');
+  pickImportFile(app, await buildZip({ 'Travel.json': journal, 'photos/aa.jpeg': encodeImage() }));
+  expect(app).toShow(/^At the lake, .*Already here; adds 1 photo/);
+
+  app.tap('Import');
+  expect(app).toShow('1 photo');
+});
+
+test('a fortnightly calendar event counts down to its next date', async () => {
+  const event = buildEvent('SUMMARY:Bins', 'DTSTART:20261229', 'RRULE:FREQ=WEEKLY;INTERVAL=2');
+  const app = await importFile(buildCalendar(event));
+
+  expect(app).toShow(/^Bins, 5 days left/);
+});
+
 test('text that is not UTF-8 gets a message that says so', async () => {
   const app = await launchApp('android', 'import');
   pickImportFile(app, Buffer.from('title,date\nCafé,2027-01-17', 'latin1'));

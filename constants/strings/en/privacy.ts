@@ -10,7 +10,7 @@ export const privacy = {
     },
     device: {
       title: 'On your device',
-      body: 'Your Days, Moments, memories, Goals, drafts and settings are stored on your device. The app copies only the photos that you pick, without their location. Reminders are scheduled on the device, and they and any widgets can be seen by whoever sees your screen.\nArchive Lock uses your face, fingerprint or passcode through the system, which tells the app only whether it matched. It hides the Archive inside the app, but does not encrypt it.',
+      body: 'Your Days, Moments, memories, Goals, drafts and settings are stored on your device. The app copies only the photos that you pick, without their location. It reads the names and dates in your contacts only when you ask it to import them, and keeps only those that you choose. Reminders are scheduled on the device, and they and any widgets can be seen by whoever sees your screen.\nArchive Lock uses your face, fingerprint or passcode through the system, which tells the app only whether it matched. It hides the Archive inside the app, but does not encrypt it.',
     },
     cloud: {
       title: 'In your own cloud',
@@ -34,7 +34,7 @@ export const privacy = {
     },
     consent: {
       title: 'Withdrawing consent',
-      body: "You can turn sync off at any time in Cloud sync, and the app keeps working. What is already in the cloud stays there until you delete it.\nTo withdraw the app's access as well, choose Disconnect Google Drive there, or turn iCloud off for the app in your device's settings. Permission for notifications, saving to your photos and Face ID can be withdrawn in your device's settings too.",
+      body: "You can turn sync off at any time in Cloud sync, and the app keeps working. What is already in the cloud stays there until you delete it.\nTo withdraw the app's access as well, choose Disconnect Google Drive there, or turn iCloud off for the app in your device's settings. Permission for notifications, contacts, saving to your photos and Face ID can be withdrawn in your device's settings too.",
     },
     contact: {
       title: 'Changes and questions',

@@ -2,14 +2,16 @@ import { isIsoDate } from '@/domain/calendar/iso-date';
 import { readWrittenDate, type DateOrder } from '@/domain/calendar/written-date';
 import type { DateOrderQuestion } from '@/domain/import/types';
 
-const YEAR_LAST_DATE = /^(\d{1,2})[^\da-z]+(\d{1,2})[^\da-z]+\d{4}$/i;
+import { readNumericMonthAndDay } from './date-cell';
+
+const YEAR_LAST_DATE = /^(\d{1,2})[^\da-z]+(\d{1,2})(?:[^\da-z]+\d{4}|\.)?$/i;
 
 /** Returns the order that every unambiguous date in `dateTexts` uses, if there is exactly one. */
 export function inferDateOrder(dateTexts: readonly string[]): DateOrder | undefined {
   const orders = new Set<DateOrder>();
   for (const dateText of dateTexts) {
     const match = YEAR_LAST_DATE.exec(dateText);
-    if (!match || !readWrittenDate(dateText)) continue;
+    if (!match || !(readWrittenDate(dateText) ?? readNumericMonthAndDay(dateText))) continue;
     if (Number(match[1]) > 12) orders.add('dayFirst');
     if (Number(match[2]) > 12) orders.add('monthFirst');
   }
@@ -19,9 +21,10 @@ export function inferDateOrder(dateTexts: readonly string[]): DateOrder | undefi
 export function findAmbiguousDate(dateTexts: readonly string[]): DateOrderQuestion | undefined {
   for (const dateText of dateTexts) {
     if (isIsoDate(dateText)) continue;
-    const interpretations = readWrittenDate(dateText);
+    const fullDate = readWrittenDate(dateText);
+    const interpretations = fullDate ?? readNumericMonthAndDay(dateText);
     if (interpretations && interpretations.dayFirst !== interpretations.monthFirst) {
-      return { kind: 'question', dateText, interpretations };
+      return { kind: 'question', dateText, interpretations, yearKnown: fullDate !== null };
     }
   }
   return undefined;

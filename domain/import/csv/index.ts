@@ -1,30 +1,48 @@
-import { buildDayCandidate } from '@/domain/import/day-candidate';
-import { ImportError, parseOrSkip } from '@/domain/import/errors';
-import type { DayCandidate, OccasionType, ParseContext, ParserOutput } from '@/domain/import/types';
+import { buildDayCandidate, buildDayIdentity } from '@/domain/import/day-candidate';
+import { parseOrSkip } from '@/domain/import/errors';
+import type {
+  DayCandidate,
+  ImportMessage,
+  ParseContext,
+  ParserOutput,
+} from '@/domain/import/types';
 
 import { findAmbiguousDate, inferDateOrder } from './date-order';
-import { listCsvRecords, type CsvRecord } from './records';
+import { listCsvRecords, type CsvDate, type CsvRecord } from './records';
 import { isLunarRecord, parseCsvSchedule } from './schedule';
 import { getCell, listUnusedColumns, parseCsvTable, type CsvTable } from './table';
+import { buildCsvTitle, getCsvOccasion, getVersion1SourceName } from './title';
 
-const OCCASION_BY_BIRDAY_TYPE = new Map<string, OccasionType>([
-  ['BIRTHDAY', 'birthday'],
-  ['ANNIVERSARY', 'anniversary'],
-  ['NAME_DAY', 'nameDay'],
-  ['DEATH', 'memorial'],
-]);
+function findRecordError(record: CsvRecord): ImportMessage['code'] | undefined {
+  if (record.hasExtraCells) return 'extraCells';
+  if (!record.title && !record.personName) return 'missingTitle';
+  return record.dates.length === 0 ? 'missingDate' : undefined;
+}
 
-function parseRecord(table: CsvTable, record: CsvRecord, context: ParseContext): DayCandidate {
-  const { row, title, note } = record;
-  if (record.hasExtraCells) throw new ImportError('extraCells');
-  if (!title) throw new ImportError('missingTitle');
-  const occasion = OCCASION_BY_BIRDAY_TYPE.get(getCell(table, row, 'birdayType').toUpperCase());
+function parseRecordDate(
+  table: CsvTable,
+  record: CsvRecord,
+  date: CsvDate,
+  context: ParseContext,
+): DayCandidate {
+  const { row, note, personName } = record;
+  const occasion = getCsvOccasion(table, record, date.column);
+  const schedule = parseCsvSchedule(table, row, { ...date, occasion }, context.options);
+  // Version 1 read only the first date column, and a row's occasion did not make it repeat.
+  const version1Name = date.column === table.dateColumns[0] && getVersion1SourceName(table, record);
+  const version1Repeats =
+    occasion === date.column.occasion ? [schedule.repeat] : [schedule.repeat, 'none' as const];
   return buildDayCandidate({
-    title: occasion ? context.formatOccasionTitle(occasion, title) : title,
-    sourceName: occasion ? `${title}|${occasion}` : title,
+    ...buildCsvTitle(table, record, date.column, context),
+    personName,
     note,
+    occasion,
+    schedule,
     categoryName: getCell(table, row, 'category'),
-    schedule: parseCsvSchedule(table, record, context.options),
+    listAliases: () =>
+      version1Name
+        ? version1Repeats.map((repeat) => buildDayIdentity(version1Name, { ...schedule, repeat }))
+        : [],
   });
 }
 
@@ -32,7 +50,7 @@ function parseRecord(table: CsvTable, record: CsvRecord, context: ParseContext):
 export function* parseCsv(text: string, context: ParseContext): Generator<ParserOutput> {
   const table = parseCsvTable(text);
   const records = listCsvRecords(table);
-  const dateTexts = records.map(({ dateText }) => dateText);
+  const dateTexts = records.flatMap(({ dates }) => dates.map((date) => date.text));
   const dateOrder = context.options.dateOrder ?? inferDateOrder(dateTexts);
   const question = dateOrder ? undefined : findAmbiguousDate(dateTexts);
   if (question) {
@@ -42,8 +60,15 @@ export function* parseCsv(text: string, context: ParseContext): Generator<Parser
 
   const recordContext = { ...context, options: { ...context.options, dateOrder } };
   for (const record of records) {
-    const label = `#${record.rowNumber} ${record.title}`.trim();
-    yield parseOrSkip(label, () => parseRecord(table, record, recordContext));
+    const label = `#${record.rowNumber} ${record.personName || record.title}`.trim();
+    const code = findRecordError(record);
+    if (code) {
+      yield { kind: 'skipped', label, reason: { code } };
+      continue;
+    }
+    for (const date of record.dates) {
+      yield parseOrSkip(label, () => parseRecordDate(table, record, date, recordContext));
+    }
   }
 
   if (records.some((record) => isLunarRecord(table, record))) {

@@ -1,17 +1,32 @@
-import { removeTimeSuffix } from '@/domain/import/date-text';
-
+import { readDateText, type DateColumn } from './date-columns';
 import { isBlankRow, type CsvRow } from './rows';
 import { getCell, isBirdayTable, isHeaderRow, type CsvTable } from './table';
+
+export interface CsvDate {
+  readonly column: DateColumn;
+  readonly text: string;
+}
 
 /** One data row, with the fields that can span several cells or lines already joined. */
 export interface CsvRecord {
   readonly row: CsvRow;
   readonly rowNumber: number;
   readonly title: string;
-  readonly dateText: string;
+  readonly personName: string;
+  /** Omits the date columns that are empty in this row. */
+  readonly dates: readonly CsvDate[];
   readonly note: string;
   /** True when the row has cells beyond the header that are not part of the note. */
   readonly hasExtraCells: boolean;
+}
+
+function getPersonName(table: CsvTable, row: CsvRow): string {
+  const name = getCell(table, row, 'name');
+  const surname = getCell(table, row, 'surname');
+  const includesSurname = name !== surname && ` ${name.replace(',', '')} `.includes(` ${surname} `);
+  if (name && (includesSurname || table.columnIndexes.has('givenName'))) return name;
+  const givenName = name || getCell(table, row, 'givenName');
+  return `${givenName} ${surname}`.trim() || getCell(table, row, 'displayName');
 }
 
 function buildRecord(table: CsvTable, row: CsvRow, rowNumber: number): CsvRecord {
@@ -19,12 +34,14 @@ function buildRecord(table: CsvTable, row: CsvRow, rowNumber: number): CsvRecord
   const overflowsHeader = !isBlankRow(row.slice(lastIndex + 1));
   // An unquoted delimiter in a trailing note splits it into several cells.
   const isNoteSplit = overflowsHeader && table.columnIndexes.get('note') === lastIndex;
-  const personName = `${getCell(table, row, 'name')} ${getCell(table, row, 'surname')}`.trim();
   return {
     row,
     rowNumber,
-    title: getCell(table, row, 'title') || personName,
-    dateText: removeTimeSuffix(getCell(table, row, 'date')),
+    title: getCell(table, row, 'title') || getCell(table, row, 'event'),
+    personName: getPersonName(table, row),
+    dates: table.dateColumns
+      .map((column) => ({ column, text: readDateText(row, column) }))
+      .filter(({ text }) => text !== ''),
     note: isNoteSplit ? row.slice(lastIndex).join(table.delimiter) : getCell(table, row, 'note'),
     hasExtraCells: overflowsHeader && !isNoteSplit,
   };
@@ -36,7 +53,9 @@ export function listCsvRecords(table: CsvTable): CsvRecord[] {
   for (const [index, row] of table.rows.entries()) {
     if (isBlankRow(row)) continue;
     const record = buildRecord(table, row, table.firstRowNumber + index);
-    if (!/\d/.test(record.dateText) && isHeaderRow(row)) continue;
+    const hasOnlyWordsAsDates =
+      record.dates.length > 0 && record.dates.every(({ text }) => !/\d/.test(text));
+    if (hasOnlyWordsAsDates && isHeaderRow(row)) continue;
 
     // Birday does not quote notes, so each further line of a note is a row with one cell.
     const isNoteContinuation = isBirdayTable(table) && isBlankRow(row.slice(1));

@@ -4,6 +4,7 @@ import { createDateError, parseYearlessDate } from '@/domain/import/date-text';
 import {
   buildLunarSchedule,
   buildSchedule,
+  buildYearlessLunarSchedule,
   buildYearlessSchedule,
   requireLunarDate,
 } from '@/domain/import/day-candidate';
@@ -11,15 +12,16 @@ import { ImportError } from '@/domain/import/errors';
 import type { ImportedSchedule, ParseOptions } from '@/domain/import/types';
 import type { Day } from '@/domain/records/kinds';
 
-import type { CsvRecord } from './records';
-import { getCell, isBirdayTable, isYearlyByDefault, type CsvTable } from './table';
+import { readNumericMonthAndDay } from './date-cell';
+import { isPersonalOccasion } from './date-columns';
+import type { CsvDate, CsvRecord } from './records';
+import { parseRepeatCell, type CsvRepeat } from './repeat';
+import type { CsvRow } from './rows';
+import { getCell, isBirdayTable, type CsvTable } from './table';
 
 const TRUE_VALUE = /^(true|t|yes|y|1|x|✓|✔|lunar|wahr|vrai|verdadero|是|农历|阴历)$/i;
 const FALSE_VALUE = /^(false|f|no|n|0|-|n\/a|solar|gregorian|falsch|faux|falso|否|公历|阳历|)$/i;
-const YEARLY_VALUE = /^(yearly|year|annual|annually|every year|每年)$/i;
-const MONTHLY_VALUE = /^(monthly|month|every month|每月)$/i;
-const NO_REPEAT_VALUE = /^(none|never|once|无|不重复)$/i;
-const LUNAR_DATE_MARKER = /农历|阴历|農曆|陰曆|闰|閏/;
+const LUNAR_DATE_MARKER = /\(?(?:农历|阴历|農曆|陰曆|lunar)\)?|闰|閏/i;
 const LEAP_MONTH_MARKER = /闰|閏/;
 
 function parseBoolean(cell: string): boolean {
@@ -32,13 +34,15 @@ export function isLunarRecord(table: CsvTable, { row }: CsvRecord): boolean {
   return TRUE_VALUE.test(getCell(table, row, 'lunar'));
 }
 
-function parseRepeat(table: CsvTable, { row }: CsvRecord): Day['repeat'] {
+function parseRepeat(table: CsvTable, row: CsvRow, occasion: Day['occasion']): CsvRepeat {
   const cell = getCell(table, row, 'repeat');
-  if (cell === '') return isYearlyByDefault(table) ? 'yearly' : 'none';
-  if (YEARLY_VALUE.test(cell)) return 'yearly';
-  if (MONTHLY_VALUE.test(cell)) return 'monthly';
-  if (NO_REPEAT_VALUE.test(cell) || FALSE_VALUE.test(cell)) return 'none';
-  throw new ImportError('invalidRepeat', cell);
+  if (!FALSE_VALUE.test(cell)) return parseRepeatCell(cell);
+  const isYearly = cell === '' && (isBirdayTable(table) || isPersonalOccasion(occasion));
+  return { repeat: isYearly ? 'yearly' : 'none', repeatInterval: 1 };
+}
+
+function parseMonthAndDay(dateText: string, dateOrder: DateOrder) {
+  return readNumericMonthAndDay(dateText)?.[dateOrder] ?? parseYearlessDate(dateText);
 }
 
 /** Parses a `dateText` whose numbers are a lunar year, month and day. */
@@ -48,40 +52,66 @@ function parseLunarSchedule(
   repeat: Day['repeat'],
 ): ImportedSchedule {
   const numericText = dateText.split(LUNAR_DATE_MARKER).join('').trim();
-  const fullDate = readWrittenDate(numericText)?.[dateOrder];
-  const date = fullDate ?? parseYearlessDate(numericText);
-  // Days 29 and 30 of lunar month 2 are valid, although February usually lacks them.
-  const [, year, day] = /^(\d{4})\D0?2\D(29|30)\D?$/.exec(numericText) ?? [];
-  if (!date && !year) throw createDateError(dateText);
-
-  const parts = date ? dateParts(date) : { year: Number(year), month: 2, day: Number(day) };
   const leap = LEAP_MONTH_MARKER.test(dateText);
-  const yearKnown = Boolean(fullDate ?? year);
-  return { ...buildLunarSchedule({ ...parts, leap }, yearKnown ? repeat : 'yearly'), yearKnown };
+  const fullDate = readWrittenDate(numericText)?.[dateOrder];
+  if (fullDate) return buildLunarSchedule({ ...dateParts(fullDate), leap }, repeat);
+  const yearlessDate = parseMonthAndDay(numericText, dateOrder);
+  if (yearlessDate) return buildYearlessLunarSchedule({ ...dateParts(yearlessDate), leap });
+
+  // Days 29 and 30 of lunar month 2 are valid, although February usually lacks them.
+  const numbers = numericText.match(/\d+/g)?.map(Number) ?? [];
+  const [month, day, year, extraNumber] = numbers.sort((left, right) => left - right);
+  if (month !== 2 || (day !== 29 && day !== 30) || extraNumber) throw createDateError(dateText);
+  return year
+    ? buildLunarSchedule({ year, month, day, leap }, repeat)
+    : buildYearlessLunarSchedule({ month, day, leap });
 }
 
-export function parseCsvSchedule(
+function parseDate(
   table: CsvTable,
-  record: CsvRecord,
+  row: CsvRow,
+  { text, column }: CsvDate,
+  repeat: Day['repeat'],
   { dateOrder = 'dayFirst', lunarRowCalendar }: ParseOptions,
 ): ImportedSchedule {
-  const { row, dateText } = record;
-  const repeat = parseRepeat(table, record);
-  const isLunar = parseBoolean(getCell(table, row, 'lunar'));
-  if (LUNAR_DATE_MARKER.test(dateText) || (isLunar && lunarRowCalendar === 'lunar')) {
-    return parseLunarSchedule(dateText, dateOrder, repeat);
+  const isLunarRow = parseBoolean(getCell(table, row, 'lunar'));
+  if (
+    column.isLunar ||
+    LUNAR_DATE_MARKER.test(text) ||
+    (isLunarRow && lunarRowCalendar === 'lunar')
+  ) {
+    return parseLunarSchedule(text, dateOrder, repeat);
   }
 
-  const fullDate = readWrittenDate(dateText)?.[dateOrder];
-  const date = fullDate ?? parseYearlessDate(dateText);
-  if (!date) throw createDateError(dateText);
+  const fullDate = readWrittenDate(text)?.[dateOrder];
+  const date = fullDate ?? parseMonthAndDay(text, dateOrder);
+  if (!date) throw createDateError(text);
   if (!fullDate) {
-    const hasOtherRepeat = getCell(table, row, 'repeat') !== '' && repeat !== 'yearly';
-    if (isLunar || hasOtherRepeat) throw new ImportError('missingYear', dateText);
+    // Unless the row is known to be yearly, 12/27 may be a month and a year.
+    const needsYearlyRepeat =
+      getCell(table, row, 'repeat') !== '' || readNumericMonthAndDay(text) !== null;
+    if (isLunarRow || (needsYearlyRepeat && repeat !== 'yearly'))
+      throw new ImportError('missingYear', text);
     return buildYearlessSchedule(date);
   }
   if (isBirdayTable(table) && !parseBoolean(getCell(table, row, 'birdayYearKnown'))) {
     return buildYearlessSchedule(date);
   }
-  return isLunar ? buildLunarSchedule(requireLunarDate(date), repeat) : buildSchedule(date, repeat);
+  return isLunarRow
+    ? buildLunarSchedule(requireLunarDate(date), repeat)
+    : buildSchedule(date, repeat);
+}
+
+export function parseCsvSchedule(
+  table: CsvTable,
+  row: CsvRow,
+  date: CsvDate & Pick<Day, 'occasion'>,
+  options: ParseOptions,
+): ImportedSchedule {
+  const { repeat, repeatInterval } = parseRepeat(table, row, date.occasion);
+  const schedule = parseDate(table, row, date, repeat, options);
+  const isCustomRepeat = repeatInterval > 1 || repeat === 'daily' || repeat === 'weekly';
+  if (isCustomRepeat && schedule.isLunar) throw new ImportError('unsupportedLunarRule');
+  if (isCustomRepeat && !schedule.yearKnown) throw new ImportError('missingYear', date.text);
+  return { ...schedule, repeatInterval };
 }

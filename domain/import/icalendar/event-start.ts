@@ -1,47 +1,59 @@
 import { DAY_MS } from '@/constants/time';
-import { isIsoDate, type IsoDate } from '@/domain/calendar/iso-date';
-import { instantAt, localTime } from '@/domain/calendar/local-time';
+import {
+  addDays,
+  daysBetween,
+  isIsoDate,
+  LAST_DATE,
+  type IsoDate,
+} from '@/domain/calendar/iso-date';
+import { instantAt, localTime, type Zone } from '@/domain/calendar/local-time';
 import type { Property } from '@/domain/import/content-lines';
 import { ImportError } from '@/domain/import/errors';
-import type { ImportMessage, ParseContext } from '@/domain/import/types';
 
 import type { InstantResolver } from './time-zones';
 
-interface EventStart {
+export interface EventStart {
   /** The date in the event's own zone. For a UTC time, the date in the device's zone. */
   readonly date: IsoDate;
-  /** Set only for a future time of day in a known zone. */
-  readonly futureInstant?: number;
-  /** Applies when the event becomes a Day, which has no time of day. */
-  readonly dayWarning?: ImportMessage;
+  /** Set when there is a time of day. Returns that time on `date`, or null in an unknown zone. */
+  readonly findInstantOn?: (date: IsoDate) => number | null;
+  readonly zoneId?: string;
 }
 
-const START_VALUE = /^(\d{4})(\d\d)(\d\d)(?:T([01]\d|2[0-3])([0-5]\d)([0-5]\d)?)?(Z)?$/i;
+const DATE_TIME_VALUE = /^(\d{4})(\d\d)(\d\d)(?:T([01]\d|2[0-3])([0-5]\d)([0-5]\d)?)?(Z)?$/i;
 
-export function parseEventStart(
-  { value, parameters }: Property,
-  resolveInstant: InstantResolver,
-  { now, deviceZone }: ParseContext,
-): EventStart {
-  const match = START_VALUE.exec(value.replace(/[-:\s]/g, ''));
+/** `time` is set for a value with a time of day, and `utcInstant` when that time is in UTC. */
+function parseDateTime(value: string) {
+  const match = DATE_TIME_VALUE.exec(value.replace(/[-:\s]/g, ''));
   const [, year, month, day, hour, minute, second = '00', utcMarker] = match ?? [];
   const date = `${year}-${month}-${day}`;
   if (!isIsoDate(date)) throw new ImportError('invalidDate', value);
-  if (hour === undefined) return { date };
+  const time = hour && `${hour}:${minute}:${second}`;
+  return { date, time, utcInstant: time && utcMarker ? Date.parse(`${date}T${time}Z`) : undefined };
+}
 
-  const time = `${hour}:${minute}:${second}`;
-  const buildTimedStart = (startDate: IsoDate, instant: number): EventStart => ({
-    date: startDate,
-    futureInstant: instant > now ? instant : undefined,
-    dayWarning: { code: 'timeOmitted' },
-  });
-  const instantIfUtc = Date.parse(`${date}T${time}Z`);
-  if (utcMarker) return buildTimedStart(localTime(instantIfUtc, deviceZone).date, instantIfUtc);
-  if (!parameters.tzid) return buildTimedStart(date, instantAt(date, time, deviceZone));
-  // No UTC offset exceeds a day, so this start is past in every zone.
-  if (instantIfUtc < now - DAY_MS) return buildTimedStart(date, instantIfUtc);
+export function parseEventStart(
+  { value, parameters: { tzid: zoneId } }: Property,
+  resolveInstant: InstantResolver,
+  deviceZone: Zone,
+): EventStart {
+  const { date, time, utcInstant } = parseDateTime(value);
+  if (!time) return { date };
+  if (utcInstant !== undefined) {
+    const localDate = localTime(utcInstant, deviceZone).date;
+    return {
+      date: localDate,
+      findInstantOn: (day) => utcInstant + daysBetween(localDate, day) * DAY_MS,
+    };
+  }
+  if (!zoneId) return { date, findInstantOn: (day) => instantAt(day, time, deviceZone) };
+  return { date, zoneId, findInstantOn: (day) => resolveInstant({ date: day, time }, zoneId) };
+}
 
-  const instant = resolveInstant({ date, time }, parameters.tzid);
-  if (instant !== null) return buildTimedStart(date, instant);
-  return { date, dayWarning: { code: 'unknownZone', value: parameters.tzid } };
+/** Returns the last date on which an occurrence starts no later than the UNTIL `value`. */
+export function parseUntilDate(value: string, { findInstantOn }: EventStart): IsoDate {
+  const { date, utcInstant } = parseDateTime(value);
+  if (utcInstant === undefined || !findInstantOn || date === LAST_DATE) return date;
+  const nearbyDates = [addDays(date, 1), date, addDays(date, -1)];
+  return nearbyDates.find((day) => (findInstantOn(day) ?? Infinity) <= utcInstant) ?? date;
 }

@@ -9,14 +9,19 @@ import { splitComponents, unescapeText, type Component } from '@/domain/import/c
 export type InstantResolver = (wallClock: LocalTime, zoneId: string) => number | null;
 
 // ical.js expands every transition up to the requested year, so the rules and the year are bounded.
-const YEARLY_TRANSITION_RULE =
-  /^RRULE:FREQ=YEARLY(;(INTERVAL=1|WKST=\w\w|UNTIL=\w+|BYMONTH=\d\d?|BYDAY=-?[1-5]\w\w))*\s*$/i;
+const TRANSITION_RULE_PART =
+  /^(FREQ=YEARLY|INTERVAL=1|WKST=\w\w|UNTIL=\w+|COUNT=\d+|BY(MONTH|HOUR|MINUTE|SECOND)=\d\d?|BYDAY=([+-]?[1-5])?[A-Z]{2}|BYMONTHDAY=\d\d?(,\d\d?){0,6}|)$/;
 const MAX_DEFINITION_LINE_COUNT = 200;
 const MAX_RESOLVED_DATE = '2200-01-01';
 
+function isYearlyTransitionRule(line: string): boolean {
+  const parts = line.trim().toUpperCase().slice('RRULE:'.length).split(';');
+  return parts.includes('FREQ=YEARLY') && parts.every((part) => TRANSITION_RULE_PART.test(part));
+}
+
 function parseDefinition({ lines }: Component): ICAL.Timezone | null {
   const hasOnlyYearlyRules = lines.every(
-    (line) => !/^RRULE/i.test(line) || YEARLY_TRANSITION_RULE.test(line),
+    (line) => !/^RRULE/i.test(line) || isYearlyTransitionRule(line),
   );
   const hasOffset = lines.some((line) => /^TZOFFSETTO:/i.test(line));
   if (!hasOnlyYearlyRules || !hasOffset || lines.length > MAX_DEFINITION_LINE_COUNT) return null;

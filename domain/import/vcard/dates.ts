@@ -4,8 +4,8 @@ import { createDateError, parseYearlessDate, removeTimeSuffix } from '@/domain/i
 import {
   buildLunarSchedule,
   buildSchedule,
+  buildYearlessLunarSchedule,
   buildYearlessSchedule,
-  PLACEHOLDER_YEAR,
 } from '@/domain/import/day-candidate';
 import { ImportError } from '@/domain/import/errors';
 import type { ImportedSchedule } from '@/domain/import/types';
@@ -21,13 +21,9 @@ function parseChineseDate(dateText: string): ImportedSchedule {
   if (!match) throw createDateError(dateText);
   const [, cycle, year, month, leapMarker, day] = match;
   const yearOffset = cycle ? CYCLE_EPOCH_YEAR + (Number(cycle) - 1) * CYCLE_YEAR_COUNT : 0;
-  const lunarDate = {
-    year: year ? yearOffset + Number(year) : PLACEHOLDER_YEAR,
-    month: Number(month),
-    day: Number(day),
-    leap: leapMarker === 'L',
-  };
-  return { ...buildLunarSchedule(lunarDate, 'yearly'), yearKnown: year !== undefined };
+  const anchor = { month: Number(month), day: Number(day), leap: leapMarker === 'L' };
+  if (year === undefined) return buildYearlessLunarSchedule(anchor);
+  return buildLunarSchedule({ ...anchor, year: yearOffset + Number(year) }, 'yearly');
 }
 
 export function parseContactDate({ parameters, value }: Property): ImportedSchedule {

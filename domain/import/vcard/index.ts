@@ -1,12 +1,16 @@
 import {
+  buildContactDay,
+  formatFullName,
+  listUndatedContactNotices,
+} from '@/domain/import/contact-day';
+import {
   splitComponents,
   unescapeText,
   type Component,
   type Property,
 } from '@/domain/import/content-lines';
-import { buildDayCandidate } from '@/domain/import/day-candidate';
 import { ImportError, parseOrSkip } from '@/domain/import/errors';
-import type { DayCandidate, OccasionType, ParseContext, ParserOutput } from '@/domain/import/types';
+import type { DayCandidate, ParseContext, ParserOutput } from '@/domain/import/types';
 
 import { parseContactDate } from './dates';
 import { parseVCardProperty, splitVCardLines } from './properties';
@@ -14,7 +18,6 @@ import { parseVCardProperty, splitVCardLines } from './properties';
 const DATE_LINE = /^([\w-]+\.)?(BDAY|X-ALTBDAY|X-ABDATE|(X-[\w-]*)?ANNIVERSARY)[;:]/i;
 const ANDROID_EVENT_LINE = /^X-ANDROID-CUSTOM[^:]*:vnd\.android\.cursor\.item\/contact_event;/i;
 const NAME_LINE = /^([\w-]+\.)?(FN|N|NICKNAME|ORG)[;:]/i;
-const CJK_TEXT = /^[\u3040-\u9fff\uac00-\ud7af]+$/;
 const LABEL_LINE = /^[\w-]+\.X-ABLABEL[;:]/i;
 
 /** Android's `ContactsContract.CommonDataKinds.Event` type codes. */
@@ -23,25 +26,12 @@ const ANDROID_EVENT_LABELS = new Map([
   ['3', 'birthday'],
 ]);
 
-const OCCASION_BY_LABEL = new Map<string, OccasionType>([
-  ['birthday', 'birthday'],
-  ['anniversary', 'anniversary'],
-  ['other', 'other'],
-  ['', 'other'],
-]);
-
 function findProperties(card: Component, linePattern: RegExp): Property[] {
   return card.lines.filter((line) => linePattern.test(line)).map(parseVCardProperty);
 }
 
 function splitStructuredValue(value: string): string[] {
   return value.split(/(?<!\\);/).map(unescapeText);
-}
-
-/** Chinese, Japanese and Korean names put the family name first, without a space. */
-function formatFullName(familyName: string, givenName: string): string {
-  const joinedName = familyName + givenName;
-  return CJK_TEXT.test(joinedName) ? joinedName : `${givenName} ${familyName}`.trim();
 }
 
 function getContactName(card: Component): string {
@@ -82,20 +72,13 @@ function parseOccasion(
 ): DayCandidate {
   if (!card.isComplete) throw new ImportError('truncatedRecord');
   const { property, label } = parseDateLine(line, card);
-  const occasion = OCCASION_BY_LABEL.get(label.toLowerCase());
-  return buildDayCandidate({
-    title: occasion
-      ? context.formatOccasionTitle(occasion, contactName)
-      : `${contactName}: ${label}`,
-    sourceName: `${contactName}|${occasion ?? label}`,
-    schedule: parseContactDate(property),
-  });
+  return buildContactDay(contactName, label, parseContactDate(property), context);
 }
 
-export function* parseVCards(text: string, context: ParseContext): Generator<ParserOutput> {
+export function* parseVCards(unfoldedText: string, context: ParseContext): Generator<ParserOutput> {
   let cardCount = 0;
   let undatedCardCount = 0;
-  for (const card of splitComponents(splitVCardLines(text), 'VCARD')) {
+  for (const card of splitComponents(splitVCardLines(unfoldedText), 'VCARD')) {
     cardCount++;
     const dateLines = card.lines.filter(
       (line) => DATE_LINE.test(line) || ANDROID_EVENT_LINE.test(line),
@@ -113,8 +96,5 @@ export function* parseVCards(text: string, context: ParseContext): Generator<Par
       yield parseOrSkip(nameOrSkipped, () => parseOccasion(line, card, nameOrSkipped, context));
     }
   }
-  if (undatedCardCount > 0) {
-    const code = undatedCardCount === cardCount ? 'noContactDates' : 'undatedContacts';
-    yield { kind: 'notice', message: { code, value: String(undatedCardCount) } };
-  }
+  yield* listUndatedContactNotices(undatedCardCount, cardCount);
 }

@@ -1,14 +1,14 @@
 // ical.js does not support two vCard 2.1 features: unnamed parameters and quoted-printable values.
-import { parseProperty, splitUnfoldedLines, type Property } from '@/domain/import/content-lines';
+import { parseProperty, type Property } from '@/domain/import/content-lines';
 import { ImportError } from '@/domain/import/errors';
 
 const QUOTED_PRINTABLE_LINE = /^[^:]*QUOTED-PRINTABLE/i;
 
 /** Also joins quoted-printable soft line breaks, which are marked by a trailing `=`. */
-export function splitVCardLines(text: string): string[] {
+export function splitVCardLines(unfoldedText: string): string[] {
   const lines: string[] = [];
   let isContinuation = false;
-  for (const line of splitUnfoldedLines(text)) {
+  for (const line of unfoldedText.split('\n')) {
     if (/^END:VCARD/i.test(line)) isContinuation = false;
     const hasSoftBreak: boolean =
       line.trimEnd().endsWith('=') && (isContinuation || QUOTED_PRINTABLE_LINE.test(line));
@@ -23,7 +23,7 @@ function decodeQuotedPrintable(value: string): string {
   try {
     return decodeURIComponent(value.replaceAll('%', '%25').replace(/=([\da-f]{2})/gi, '%$1'));
   } catch {
-    throw new ImportError('notUtf8');
+    throw new ImportError('contactsNotUtf8');
   }
 }
 

@@ -9,7 +9,7 @@ export function expectBase({ infoPlist, permissions, application }: NativeProjec
     .filter((permission) => permission['tools:node'] !== 'remove')
     .map((permission) => String(permission['android:name']))
     .filter((name) =>
-      /CAMERA|RECORD_AUDIO|READ_|LOCATION|FOREGROUND_SERVICE|ALERT_WINDOW/.test(name),
+      /CAMERA|RECORD_AUDIO|READ_(?!CONTACTS)|LOCATION|FOREGROUND_SERVICE|ALERT_WINDOW/.test(name),
     );
   assert.deepEqual(unneeded, []);
   // expo-image-picker declares it in its own manifest, which Gradle merges into the app's.

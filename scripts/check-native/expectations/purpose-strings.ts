@@ -4,6 +4,7 @@ import type { NativeProjects } from '@/scripts/check-native/projects';
 
 const EXPECTED_KEYS = [
   'NSCameraUsageDescription',
+  'NSContactsUsageDescription',
   'NSFaceIDUsageDescription',
   'NSPhotoLibraryAddUsageDescription',
   'NSPhotoLibraryUsageDescription',

@@ -1,6 +1,7 @@
 import { createAccessibilityDouble } from './doubles/accessibility';
 import { createAnimationsDouble } from './doubles/animations';
 import { createCipherDouble } from './doubles/cipher';
+import { createContactsDouble } from './doubles/contacts';
 import { createDeviceLockDouble } from './doubles/device-lock';
 import { createDisk } from './doubles/disk';
 import { createDisplayDouble } from './doubles/display';
@@ -34,6 +35,7 @@ const DOUBLES = {
   accessibility: createAccessibilityDouble,
   animations: createAnimationsDouble,
   cipher: createCipherDouble,
+  contacts: createContactsDouble,
   deviceLock: createDeviceLockDouble,
   display: createDisplayDouble,
   documents: createDocumentsDouble,

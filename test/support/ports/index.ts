@@ -3,6 +3,7 @@ import { createDevNetwork } from '@/dev/stand-ins/network';
 import { createTestBilling } from './billing';
 import { createTestCipher } from './cipher';
 import { createTestClock } from './clock';
+import { createTestContacts } from './contacts';
 import { createTestDatabase } from './database';
 import { createTestDevice } from './device';
 import { createTestDeviceLock } from './device-lock';
@@ -32,6 +33,7 @@ export function createTestPorts({ folder, now, zone, name }, given = {}) {
   return {
     billing: createTestBilling(),
     cipher: createTestCipher(),
+    contacts: createTestContacts(),
     deviceLock: createTestDeviceLock(basics),
     documents: createTestDocuments(),
     network: createDevNetwork(),

@@ -1,0 +1,79 @@
+import { ImportError } from '@/domain/import/errors';
+import { createLineUnfolder } from '@/domain/import/line-unfolder';
+import { assertTextSize, IMPORT_LIMITS } from '@/domain/import/size-limits';
+import type { ImportMessage } from '@/domain/import/types';
+import { decodeUtf8 } from '@/services/documents';
+import type { ByteSource } from '@/services/ports/files';
+import { CancellationError, type Task } from '@/services/task';
+
+const HEAD_SIZE = 1024;
+const CHUNK_SIZE = 256 * 1024;
+/** Matches the start of a PDF, or a control character, as images and workbooks contain. */
+const BINARY_HEAD = /^%PDF|[\x01-\x08\x0e-\x19]/;
+
+type TextFormat = 'vcard' | 'icalendar' | 'json' | 'csv';
+type ReadableBytes = Pick<ByteSource, 'size' | 'read'>;
+
+export interface TextFile {
+  readonly format: TextFormat;
+  /** Its line breaks are `\n`. The lines of a vCard or iCalendar file are unfolded. */
+  readonly text: string;
+  readonly byteCount: number;
+}
+
+const ENCODING_ERROR_BY_FORMAT: Record<TextFormat, ImportMessage['code']> = {
+  vcard: 'contactsNotUtf8',
+  icalendar: 'calendarNotUtf8',
+  json: 'invalidJson',
+  csv: 'notUtf8',
+};
+
+/** The ASCII characters at the start of `source`, which are enough to tell the formats apart. */
+async function readAsciiHead(source: ReadableBytes): Promise<string> {
+  const bytes = await source.read(0, HEAD_SIZE);
+  return String.fromCharCode(...bytes.filter((byte) => byte > 0 && byte < 0x80)).trimStart();
+}
+
+function detectFormat(head: string): TextFormat {
+  if (/^BEGIN:VCARD/im.test(head)) return 'vcard';
+  if (/^BEGIN:VCALENDAR/im.test(head)) return 'icalendar';
+  return head.startsWith('{') ? 'json' : 'csv';
+}
+
+async function readUnfoldedBytes(source: ReadableBytes, task: Task): Promise<Uint8Array> {
+  const unfolder = createLineUnfolder(
+    Math.min(source.size, IMPORT_LIMITS.textBytes + CHUNK_SIZE) + 1,
+  );
+  for (let offset = 0; offset < source.size; offset += CHUNK_SIZE) {
+    unfolder.pushChunk(await source.read(offset, CHUNK_SIZE));
+    await task.reportProgress(offset / source.size);
+  }
+  return unfolder.finish();
+}
+
+function readTextBytes(source: ReadableBytes, format: TextFormat, task: Task): Promise<Uint8Array> {
+  if (format === 'vcard' || format === 'icalendar') return readUnfoldedBytes(source, task);
+  assertTextSize(source.size);
+  return source.read(0, source.size);
+}
+
+/** `earlierByteCount` is the text already read from the same zip, which counts towards the limit. */
+export async function readTextFile(
+  source: ReadableBytes,
+  task: Task,
+  earlierByteCount = 0,
+): Promise<TextFile> {
+  const head = await readAsciiHead(source);
+  const format = detectFormat(head);
+  const bytes = await readTextBytes(source, format, task.createSubtask(0, 0.5));
+  assertTextSize(earlierByteCount + bytes.length);
+  try {
+    const text = await decodeUtf8(bytes, task.createSubtask(0.5, 1));
+    // JSON accepts any line break, and a copy of a large journal is costly.
+    const normalizedText = format === 'json' ? text : text.replace(/\r{1,2}\n|\r/g, '\n');
+    return { format, text: normalizedText, byteCount: bytes.length };
+  } catch (error) {
+    if (error instanceof CancellationError) throw error;
+    throw new ImportError(BINARY_HEAD.test(head) ? 'notText' : ENCODING_ERROR_BY_FORMAT[format]);
+  }
+}
