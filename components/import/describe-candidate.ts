@@ -1,6 +1,7 @@
 import { localTime, type Zone } from '@/domain/calendar/local-time';
 import type { Candidate, DayCandidate } from '@/domain/import/types';
 import { getFirstLine } from '@/domain/text';
+import { formatRepeat } from '@/services/days/repeat-wording';
 import { formatDayDate } from '@/services/days/wording';
 import { formatRule } from '@/services/goals/wording';
 import type { PreviewItem } from '@/services/import/duplicates';
@@ -8,9 +9,12 @@ import type { Language } from '@/services/language';
 import type { Translate } from '@/services/language/translate';
 
 function listDayDetails(language: Language, { schedule, categoryName }: DayCandidate) {
-  const { t } = language;
+  const { t, format } = language;
   const details = [formatDayDate(language, schedule)];
-  if (schedule.repeat !== 'none') details.push(t(`importing.repeats.${schedule.repeat}`));
+  if (schedule.repeat !== 'none') details.push(formatRepeat(language, schedule));
+  if (schedule.repeatUntil) {
+    details.push(t('importing.until', { date: format.date(schedule.repeatUntil, 'medium') }));
+  }
   return categoryName ? [...details, categoryName] : details;
 }
 

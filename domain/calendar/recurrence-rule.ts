@@ -1,11 +1,14 @@
-import { getEffectiveAnchor, getWeekdayOrdinal } from '@/domain/days/gregorian-series';
+import {
+  getEffectiveAnchor,
+  getWeekdayOrdinal,
+  MAX_WEEKDAY_ORDINAL,
+} from '@/domain/days/gregorian-series';
 import type { DaySchedule } from '@/domain/days/schedule';
 
 import { dateParts, getIsoWeekday, type IsoDate } from './iso-date';
 
 const WEEKDAY_CODES = ['MO', 'TU', 'WE', 'TH', 'FR', 'SA', 'SU'];
 const SHORTEST_MONTH_LENGTH = 28;
-const FIFTH_ORDINAL = 5;
 
 export function getWeekdayCode(date: IsoDate): string {
   return WEEKDAY_CODES[getIsoWeekday(date) - 1]!;
@@ -26,7 +29,7 @@ function listAnchorParts(schedule: DaySchedule): string[] | null {
       return listSameDateParts(schedule);
     case 'weekday': {
       const ordinal = getWeekdayOrdinal(date);
-      return [`BYDAY=${ordinal === FIFTH_ORDINAL ? -1 : ordinal}${getWeekdayCode(date)}`];
+      return [`BYDAY=${ordinal > MAX_WEEKDAY_ORDINAL ? -1 : ordinal}${getWeekdayCode(date)}`];
     }
     case 'lastWeekday':
       return [`BYDAY=-1${getWeekdayCode(date)}`];

@@ -49,7 +49,7 @@ export const importing = {
     matching: 'Already here',
     deleted: 'Deleted earlier',
   },
-  repeats: { yearly: 'Yearly', monthly: 'Monthly', weekly: 'weekly', daily: 'daily' },
+  until: 'Until {{date}}',
   archived: 'Goes to the Archive',
   doneTitle: 'Import finished',
   undone: 'The import was undone',

@@ -50,7 +50,7 @@ export const importing: Translation<typeof english> = {
     matching: '已存在',
     deleted: '之前已删除',
   },
-  repeats: { yearly: '每年', monthly: '每月', weekly: '每周', daily: '每天' },
+  until: '至 {{date}}',
   archived: '将放入归档',
   doneTitle: '导入完成',
   undone: '已撤销导入',

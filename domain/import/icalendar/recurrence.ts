@@ -9,7 +9,7 @@ import {
   type IsoDate,
 } from '@/domain/calendar/iso-date';
 import { getWeekdayCode } from '@/domain/calendar/recurrence-rule';
-import { getWeekdayOrdinal } from '@/domain/days/gregorian-series';
+import { getWeekdayOrdinal, MAX_WEEKDAY_ORDINAL } from '@/domain/days/gregorian-series';
 import { listNextOccurrences, nextOccurrence } from '@/domain/days/occurrences';
 import type { Frequency } from '@/domain/days/schedule';
 import { buildLunarSchedule, buildSchedule, requireLunarDate } from '@/domain/import/day-candidate';
@@ -22,7 +22,6 @@ type RuleParts = Readonly<Partial<Record<string, string>>>;
 
 const FREQUENCIES: readonly Frequency[] = ['daily', 'weekly', 'monthly', 'yearly'];
 const WORKING_DAYS = 'MO,TU,WE,TH,FR';
-const MAX_WEEKDAY_ORDINAL = 4;
 
 // ical.js rejects RFC 7529 values such as `BYMONTH=5L`, so the rule is split here.
 function splitRule(rule: string): RuleParts {
