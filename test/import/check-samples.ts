@@ -4,6 +4,7 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { getDefaultSelection } from '@/services/import/preview';
 import { createPhone } from '@/test/support/phone';
 import { removeScratchFolders } from '@/test/support/scratch';
 
@@ -61,8 +62,7 @@ async function checkSample(samplePath) {
   }
 
   await importContent(services, content);
-  const { items } = await previewContent(services, content);
-  assert.ok(items.every(({ status }) => status === 'imported'));
+  assert.equal(getDefaultSelection(await previewContent(services, content)).size, 0);
 }
 
 async function checkAllSamples() {
