@@ -9,6 +9,7 @@ import { dateParts } from '@/domain/calendar/iso-date';
 import type { OverviewRow } from '@/domain/days/year-overview';
 import { useCategory } from '@/hooks/days/use-categories';
 import { useOpenItem } from '@/hooks/navigation/use-open-item';
+import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import { useLanguage } from '@/hooks/use-language';
 import { useToday } from '@/hooks/use-today';
 import { describeOccasion } from '@/services/days/occasion-wording';
@@ -18,6 +19,7 @@ export default function YearDayRow({ day, date, occurrenceCount }: OverviewRow) 
   const { t, format } = language;
   const today = useToday();
   const openItem = useOpenItem();
+  const isNarrowLayout = useIsNarrowLayout();
   const { color } = useCategory(day.categoryId);
   const note =
     occurrenceCount > 1
@@ -33,15 +35,15 @@ export default function YearDayRow({ day, date, occurrenceCount }: OverviewRow) 
         <View style={styles.labels}>
           <Text variant="label">{day.title}</Text>
           <Text variant="small" tone="muted">
-            {[format.date(date, 'weekday'), note].filter(Boolean).join(' · ')}
+            {[format.date(date, isNarrowLayout ? 'noYear' : 'weekday'), note].filter(Boolean).join(' · ')}
           </Text>
         </View>
-        <BigNumber
+{!isNarrowLayout && <BigNumber
           variant="headline"
           value={String(dateParts(date).day)}
           caption={format.date(date, 'shortMonth')}
           color={color}
-        />
+        />}
       </Page>
     </Touch>
   );

@@ -3,8 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import CheckboxIcon from '@/components/ui/form/checkbox-icon';
 import Touch from '@/components/ui/touch';
-import { SPACE } from '@/constants/tokens';
+import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
+import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import { useAppStore } from '@/hooks/use-services';
+import { useTheme } from '@/hooks/use-theme';
 import { daySelectionStore } from '@/stores/day-selection-store';
 
 interface Props {
@@ -15,6 +17,8 @@ interface Props {
 
 /** A Day's row in selection mode. */
 export default function SelectableRow({ id, label, children }: Props) {
+  const { colors } = useTheme();
+  const isNarrowLayout = useIsNarrowLayout();
   const isSelected = useAppStore(daySelectionStore, (state) => state.selectedIds?.has(id) ?? false);
   const toggleDay = useAppStore(daySelectionStore, (state) => state.toggleDay);
   return (
@@ -25,7 +29,7 @@ export default function SelectableRow({ id, label, children }: Props) {
       onPress={() => toggleDay(id)}
       style={styles.row}
     >
-      <CheckboxIcon isChecked={isSelected} />
+      <View style={isNarrowLayout && [styles.overSpine, { backgroundColor: colors.page }]}><CheckboxIcon isChecked={isSelected} /></View>
       <View style={styles.card}>{children}</View>
     </Touch>
   );
@@ -34,4 +38,6 @@ export default function SelectableRow({ id, label, children }: Props) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   card: { flex: 1 },
+  // Large text needs the card's full width.
+  overSpine: { position: 'absolute', left: -SIZE.icon / 2, zIndex: 1, borderRadius: RADIUS.photo },
 });

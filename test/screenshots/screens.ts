@@ -163,6 +163,8 @@ export const SCREENS: readonly Screen[] = [
   { name: 'about', path: '/about' },
   { name: 'licences', path: '/about/licences' },
   { name: 'not-found', path: '/unknown' },
+  // After the other screens with a Days list, because selection mode stays on.
+  { name: 'days-selection', path: '/days', steps: [press('More'), press('Select days'), press('Select all')] },
   buildWelcomeScreen('welcome'),
   buildWelcomeScreen('welcome-accent', press('Get started')),
   buildWelcomeScreen('welcome-appearance', press('Continue')),
