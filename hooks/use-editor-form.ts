@@ -18,15 +18,14 @@ import { useAppStore } from './use-services';
 
 /** A form over part of a record's schema. `submit(save)` suits `EditorScreen`'s `onSave`. */
 export function useEditorForm<Schema extends AnyObjectSchema>(
-  schema: Schema,
+  /** A function defers loading yup and the schemas until the first validation. */
+  schema: Schema | (() => Schema),
   initial: InferType<Schema>,
 ) {
   type Values = InferType<Schema> & FieldValues;
-  const options = {
-    resolver: yupResolver(schema) as Resolver<Values>,
-    mode: 'onChange',
-    shouldFocusError: false,
-  } as const;
+  const resolver: Resolver<Values> = (...args) =>
+    (yupResolver(typeof schema === 'function' ? schema() : schema) as Resolver<Values>)(...args);
+  const options = { resolver, mode: 'onChange', shouldFocusError: false } as const;
   const { formControl } = useRetainedValue(`form:${Object.keys(initial).join()}`, () =>
     createFormControl<Values>({ ...options, defaultValues: initial as DefaultValues<Values> }),
   );

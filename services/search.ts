@@ -76,7 +76,7 @@ export function searchItems(
   terms: readonly string[],
   limits: Readonly<Record<ItemKind, number>>,
 ): Promise<Found> {
-  const dateFilter = findDateFilter(terms, language().format.dateOrder);
+  const dateFilter = findDateFilter(terms, () => language().format.getDateInputFormat().order);
   return library.read(async (reader) => {
     const groups: FoundGroup[] = [];
     if (terms.length === 0) return { terms, groups };

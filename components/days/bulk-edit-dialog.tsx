@@ -12,7 +12,7 @@ import { OCCASIONS, type Day } from '@/domain/records/kinds';
 import { useLanguage } from '@/hooks/use-language';
 
 import CategoryChips from './category-chips';
-import ReminderOffsetPicker from './reminder-offset-picker';
+import ReminderOffsetPicker, { type ReminderOffsets } from './reminder-offset-picker';
 
 interface Props {
   readonly onApply: (changes: Partial<Day>) => void;
@@ -57,17 +57,17 @@ function OccasionChoiceDialog({ onApply, onDismiss }: Props) {
 
 function ReminderChoiceDialog({ onApply, onDismiss }: Props) {
   const { t } = useLanguage();
-  const [reminderOffsets, setReminderOffsets] = useState(DEFAULT_DAY.reminderOffsets);
+  const [offsets, setOffsets] = useState<ReminderOffsets>({
+    reminderOffsets: DEFAULT_DAY.reminderOffsets,
+    reminderMonths: [],
+  });
   return (
     <Dialog title={t('days.fields.reminders')} onDismiss={onDismiss}>
       <Text tone="muted">{t('selection.remindersHint')}</Text>
-      <ReminderOffsetPicker offsets={reminderOffsets} onChange={setReminderOffsets} />
+      <ReminderOffsetPicker value={offsets} onChange={setOffsets} />
       <DialogActions>
         <Button look="quiet" label={t('common.cancel')} onPress={onDismiss} />
-        <Button
-          label={t('common.save')}
-          onPress={() => onApply({ reminderOffsets, reminderMonths: [] })}
-        />
+        <Button label={t('common.save')} onPress={() => onApply(offsets)} />
       </DialogActions>
     </Dialog>
   );

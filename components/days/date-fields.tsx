@@ -3,45 +3,60 @@ import { useController } from 'react-hook-form';
 import DateField from '@/components/ui/calendar/date-field';
 import SwitchRow from '@/components/ui/form/switch-row';
 import type { IsoDate } from '@/domain/calendar/iso-date';
-import { buildDateFields } from '@/domain/days/edit-date';
+import type { DatedDay } from '@/domain/days/anniversary';
+import { buildCalendarFields, buildDateFields } from '@/domain/days/edit-date';
 import { useLanguage } from '@/hooks/use-language';
+import { useToday } from '@/hooks/use-today';
 import { formatDayDate } from '@/services/days/wording';
 
-import { useDateValues, type DayForm } from './day-form';
+import { useScheduleField, type DayForm } from './day-form';
 import LunarPicker from './lunar-picker';
 
 interface Props {
   readonly form: DayForm;
   readonly startsOpen: boolean;
+  readonly onDateChanged: () => void;
 }
 
-export default function DateFields({ form, startsOpen }: Props) {
+export default function DateFields({ form, startsOpen, onDateChanged }: Props) {
   const language = useLanguage();
   const { t } = language;
-  const { values, updateValues } = useDateValues(form);
+  const today = useToday();
+  const { schedule, updateSchedule } = useScheduleField(form);
   const { error } = useController({ control: form.control, name: 'date' }).fieldState;
+  const { isLunar } = schedule;
 
-  function changeDate(date: IsoDate) {
-    // Picking the same date again must not replace a stored lunar day 30 with day 29.
-    if (date !== values.date) updateValues(buildDateFields(date, values.isLunar));
+  function updateDate(changes: Partial<DatedDay>) {
+    updateSchedule(changes);
+    onDateChanged();
   }
+
+  function changeGregorianDate(date: IsoDate) {
+    // Picking the same date again must not replace a stored lunar day 30 with day 29.
+    if (date !== schedule.date) updateDate(buildDateFields(date, isLunar));
+  }
+
+  const setYearless = (isYearless: boolean) => updateSchedule({ yearKnown: !isYearless });
 
   return (
     <>
       <SwitchRow
         label={t('days.fields.lunar')}
-        value={values.isLunar}
-        onChange={(isLunar) => updateValues(buildDateFields(values.date, isLunar))}
+        value={isLunar}
+        onChange={(isOn) => updateSchedule(buildCalendarFields(schedule, isOn, today))}
       />
-      {values.isLunar && <LunarPicker date={values.date} onChange={changeDate} />}
+      {isLunar && <LunarPicker day={schedule} onChange={updateDate} />}
       <DateField
         label={t('editor.date')}
-        value={values.date}
-        valueText={values.date && formatDayDate(language, values)}
-        showLunar={values.isLunar}
+        value={schedule.date}
+        valueText={schedule.date && formatDayDate(language, schedule)}
+        showLunar={isLunar}
         startsOpen={startsOpen}
         error={error?.message}
-        onChange={changeDate}
+        isYearless={!schedule.yearKnown}
+        onChange={changeGregorianDate}
+        // A Gregorian date has no lunar equivalent without its year.
+        onYearlessChange={isLunar ? undefined : setYearless}
       />
     </>
   );

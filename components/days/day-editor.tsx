@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useController } from 'react-hook-form';
 
 import ProgressDialog from '@/components/ui/dialog/progress-dialog';
@@ -13,13 +14,21 @@ import { useEditorForm } from '@/hooks/use-editor-form';
 import { useLanguage } from '@/hooks/use-language';
 import { useRetainedValue } from '@/hooks/use-retained-state';
 import { useServices } from '@/hooks/use-services';
+import { useToday } from '@/hooks/use-today';
 import { saveDay } from '@/services/days/save';
 import type { NewPhoto } from '@/services/photos';
 
 import CategoryField from './category-field';
 import CoverField from './cover-field';
 import DateFields from './date-fields';
-import { DAY_FORM_SCHEMA, pickFormValues, type DayFormValues } from './day-form';
+import {
+  applyOccasionDefaults,
+  buildDayFormSchema,
+  pickFormValues,
+  resolveYearKnown,
+  type DayFormValues,
+} from './day-form';
+import OccasionField from './occasion-field';
 import ReminderFields from './reminder-fields';
 import RepeatFields from './repeat-fields';
 
@@ -34,10 +43,13 @@ interface Props {
 export default function DayEditor({ initialDay, isNew = false, onBeforeSave, onSaved }: Props) {
   const { t } = useLanguage();
   const services = useServices();
+  const today = useToday();
+  // The first frame renders only the first section.
+  const isFirstFrame = useDeferredValue(false, true);
   const opened = useRetainedValue('snapshot', () => initialDay);
   // Mutable, because a cover can arrive after Save was pressed.
   const newPhotos = useRetainedValue<NewPhoto[]>('newPhotos', () => []);
-  const { form, submit, unsaved } = useEditorForm(DAY_FORM_SCHEMA, pickFormValues(opened));
+  const { form, submit, unsaved } = useEditorForm(buildDayFormSchema, pickFormValues(opened));
   const { control } = form;
   const { value: categoryId, onChange: setCategoryId } = useController({
     control,
@@ -53,7 +65,12 @@ export default function DayEditor({ initialDay, isNew = false, onBeforeSave, onS
     setCoverId(photo.id);
   });
 
-  async function saveValues(edited: DayFormValues) {
+  function updateDefaults() {
+    if (isNew) applyOccasionDefaults(form, today);
+  }
+
+  async function saveValues(values: DayFormValues) {
+    const edited = resolveYearKnown(values);
     onBeforeSave?.(edited);
     await saveDay(services, { opened, edited, photos: newPhotos });
     onSaved?.();
@@ -75,23 +92,30 @@ export default function DayEditor({ initialDay, isNew = false, onBeforeSave, onS
           placeholder={t('days.fields.titlePlaceholder')}
           color={color}
         />
+        <OccasionField form={form} onChanged={updateDefaults} />
         <Lines>
-          <DateFields form={form} startsOpen={isNew} />
+          <DateFields form={form} startsOpen={isNew} onDateChanged={updateDefaults} />
         </Lines>
       </Section>
-      <Section spine={color}>
-        <RepeatFields form={form} />
-        <CategoryField value={categoryId} onChange={setCategoryId} />
-        <CoverField
-          photoId={coverId}
-          isLoading={photoPicker.isLoading}
-          onPick={() => photoPicker.pick(1)}
-          onRemove={() => setCoverId(null)}
-        />
-        <ReminderFields form={form} />
-        <FormNote control={control} name="note" />
-      </Section>
-      <ProgressDialog progress={photoPicker.waitProgress} />
+      {!isFirstFrame && (
+        <>
+          <Section spine={color}>
+            <RepeatFields form={form} />
+          </Section>
+          <Section spine={color}>
+            <CategoryField value={categoryId} onChange={setCategoryId} />
+            <CoverField
+              photoId={coverId}
+              isLoading={photoPicker.isLoading}
+              onPick={() => photoPicker.pick(1)}
+              onRemove={() => setCoverId(null)}
+            />
+            <ReminderFields form={form} />
+            <FormNote control={control} name="note" />
+          </Section>
+          <ProgressDialog progress={photoPicker.waitProgress} />
+        </>
+      )}
     </EditorScreen>
   );
 }

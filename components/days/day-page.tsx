@@ -59,7 +59,7 @@ export default function DayPage({ day }: { readonly day: Day }) {
         value={formatReminderOffsets(language, day.reminderOffsets, day.reminderMonths)}
       />
       <RestartRows day={day} />
-      {count.direction !== 'left' && <MilestoneRows day={day} />}
+      {day.date <= today && <MilestoneRows day={day} />}
       <Ruled>
         {day.note ? <NoteText>{day.note}</NoteText> : null}
         <Lines>

@@ -5,14 +5,10 @@ import OptionGrid from '@/components/ui/calendar/option-grid';
 import YearGrid from '@/components/ui/calendar/year-grid';
 import Ruled from '@/components/ui/page/ruled';
 import Wrap from '@/components/ui/wrap';
-import type { IsoDate } from '@/domain/calendar/iso-date';
-import {
-  findLunarMonth,
-  fromLunar,
-  lunarMonthsOf,
-  toLunar,
-  type LunarDate,
-} from '@/domain/lunar/lunar-date';
+import type { DatedDay } from '@/domain/days/anniversary';
+import { buildLunarDateFields } from '@/domain/days/edit-date';
+import { lunarAnchor } from '@/domain/days/occurrences';
+import { findLunarMonth, lunarMonthsOf, toLunar, type LunarDate } from '@/domain/lunar/lunar-date';
 import { lunarDayName } from '@/domain/lunar/names';
 import { useLanguage } from '@/hooks/use-language';
 import { useToday } from '@/hooks/use-today';
@@ -24,24 +20,26 @@ const PARTS = ['year', 'month', 'day'] as const;
 type Part = (typeof PARTS)[number];
 
 interface Props {
-  /** The Gregorian date. When it is empty or outside the lunar table, the picker starts at today. */
-  readonly date: IsoDate;
-  readonly onChange: (date: IsoDate) => void;
+  /** When its date is empty or outside the lunar table, the picker starts at today. */
+  readonly day: DatedDay;
+  readonly onChange: (changes: Partial<DatedDay>) => void;
 }
 
 /** Picks a date by its lunar year, month and day. Each pick opens the next part. */
-export default function LunarPicker({ date, onChange }: Props) {
+export default function LunarPicker({ day, onChange }: Props) {
   const language = useLanguage();
   const { t } = language;
   const today = useToday();
   const [openPart, setOpenPart] = useState<Part>();
-  const lunarDate = toLunar(date);
+  const converted = toLunar(day.date);
+  // The anchor keeps a day 30 or a leap month that the year of `day.date` lacks.
+  const lunarDate = converted && { ...converted, ...lunarAnchor(day) };
   const selected = lunarDate ?? toLunar(today);
   if (!selected) return null;
 
   const selectedMonth = findLunarMonth(selected.year, selected.month, selected.leap);
   const partTexts = lunarDate && {
-    year: String(lunarDate.year),
+    year: day.yearKnown ? String(lunarDate.year) : undefined,
     month: formatLunarMonth(language, lunarDate),
     day: formatLunarDay(language, lunarDate.day),
   };
@@ -52,7 +50,8 @@ export default function LunarPicker({ date, onChange }: Props) {
   };
 
   const pickPart = (changes: Partial<LunarDate>, nextPart?: Part) => {
-    onChange(fromLunar({ ...selected, ...changes }) ?? date);
+    const fields = buildLunarDateFields({ ...selected, ...changes });
+    onChange(changes.year ? { ...fields, yearKnown: true } : fields);
     setOpenPart(nextPart);
   };
 
@@ -70,7 +69,11 @@ export default function LunarPicker({ date, onChange }: Props) {
         ))}
       </Wrap>
       {openPart === 'year' && (
-        <YearGrid year={selected.year} onPick={(year) => pickPart({ year }, 'month')} />
+        <YearGrid
+          year={selected.year}
+          isSelected={day.yearKnown}
+          onPick={(year) => pickPart({ year }, 'month')}
+        />
       )}
       {openPart === 'month' && (
         <OptionGrid
@@ -90,7 +93,7 @@ export default function LunarPicker({ date, onChange }: Props) {
           selected={selected.day}
           labelOf={String}
           noteOf={lunarDayName}
-          onPick={(day) => pickPart({ day })}
+          onPick={(lunarDay) => pickPart({ day: lunarDay })}
         />
       )}
     </Ruled>

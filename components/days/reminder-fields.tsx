@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
 import DisclosureRow from '@/components/ui/form/disclosure-row';
 import ReminderNotice from '@/components/ui/form/reminder-notice';
@@ -9,46 +9,59 @@ import { useLanguage } from '@/hooks/use-language';
 import { useSetting } from '@/hooks/use-setting';
 import { formatReminderOffsets } from '@/services/days/wording';
 
-import { useDateValues, type DayForm } from './day-form';
-import ReminderOffsetPicker from './reminder-offset-picker';
+import { useScheduleField, type DayForm } from './day-form';
+import ReminderOffsetPicker, { type ReminderOffsets } from './reminder-offset-picker';
+
+/** An occasion's defaults never replace a touched field. */
+const SET_BY_OWNER = { shouldDirty: true, shouldTouch: true };
 
 export default function ReminderFields({ form }: { readonly form: DayForm }) {
   const language = useLanguage();
   const { t, format } = language;
-  const { control } = form;
   const reminderTime = useSetting('dayReminderTime');
-  const { values } = useDateValues(form);
-  const { value: offsets, onChange: setOffsets } = useController({
-    control,
-    name: 'reminderOffsets',
-  }).field;
-  const { value: remindMilestones, onChange: setRemindMilestones } = useController({
-    control,
-    name: 'remindMilestones',
-  }).field;
+  const { schedule } = useScheduleField(form);
+  const [reminderOffsets, reminderMonths, remindMilestones] = useWatch({
+    control: form.control,
+    name: ['reminderOffsets', 'reminderMonths', 'remindMilestones'],
+  });
   const [isExpanded, setExpanded] = useState(false);
-  const hasReminders = offsets.length > 0 || (remindMilestones && hasMilestones(values));
-  const summary = formatReminderOffsets(language, offsets);
+  const hasOffsets = reminderOffsets.length + reminderMonths.length > 0;
+  const hasReminders = hasOffsets || (remindMilestones && hasMilestones(schedule));
+  const summary = formatReminderOffsets(language, reminderOffsets, reminderMonths);
+
+  function changeOffsets(offsets: ReminderOffsets) {
+    form.setValue('reminderOffsets', offsets.reminderOffsets, SET_BY_OWNER);
+    form.setValue('reminderMonths', offsets.reminderMonths, SET_BY_OWNER);
+  }
 
   return (
     <>
       <DisclosureRow
         label={t('days.fields.reminders')}
         value={
-          offsets.length > 0
+          hasOffsets
             ? t('days.reminders.withTime', { summary, time: format.time(reminderTime) })
             : summary
         }
         isExpanded={isExpanded}
         onChange={setExpanded}
       />
-      {isExpanded && <ReminderOffsetPicker offsets={offsets} onChange={setOffsets} />}
-      {hasMilestones(values) && (
+      {isExpanded && (
+        <ReminderOffsetPicker
+          value={{ reminderOffsets, reminderMonths }}
+          onChange={changeOffsets}
+        />
+      )}
+      {hasMilestones(schedule) && (
         <SwitchRow
           label={t('days.fields.remindMilestones')}
-          hint={t('days.fields.remindMilestonesHint')}
+          hint={t(
+            schedule.repeat === 'none'
+              ? 'days.fields.remindMilestonesHint'
+              : 'days.fields.remindRoundCountsHint',
+          )}
           value={remindMilestones}
-          onChange={setRemindMilestones}
+          onChange={(isOn) => form.setValue('remindMilestones', isOn, SET_BY_OWNER)}
         />
       )}
       <ReminderNotice time={hasReminders ? reminderTime : undefined} />

@@ -1,51 +1,77 @@
 import ChoiceChips from '@/components/ui/form/choice-chips';
 import SwitchRow from '@/components/ui/form/switch-row';
 import Row from '@/components/ui/list/row';
+import { monthEnd } from '@/domain/calendar/iso-date';
 import {
   isEndOfShortLunarMonth,
   LONG_LUNAR_MONTH,
   SHORT_LUNAR_MONTH,
 } from '@/domain/days/edit-date';
+import { buildAnchorFields, isCustomRepeat } from '@/domain/days/edit-repeat';
+import { DEFAULT_REPEAT_OPTIONS, isLunarRepeat } from '@/domain/days/schedule';
 import { useLanguage } from '@/hooks/use-language';
+import { useRetainedState } from '@/hooks/use-retained-state';
+import { useToday } from '@/hooks/use-today';
 
-import { useDateValues, type DayForm } from './day-form';
+import CustomRepeatFields from './custom-repeat-fields';
+import { useScheduleField, type DayForm } from './day-form';
+import RepeatPreview from './repeat-preview';
+import YearField from './year-field';
+
+const PRESETS = ['none', 'yearly', 'monthly'] as const;
+const CHOICES = [...PRESETS, 'custom'] as const;
 
 export default function RepeatFields({ form }: { readonly form: DayForm }) {
   const { t } = useLanguage();
-  const { values, updateValues } = useDateValues(form);
-  const isLunarRepeat = values.isLunar && values.repeat !== 'none';
+  const today = useToday();
+  const field = useScheduleField(form);
+  const { schedule, updateSchedule } = field;
+  const { date, repeat, isLunar } = schedule;
+  const [isCustomChosen, setCustomChosen] = useRetainedState('isCustomRepeatChosen', false);
+  const isCustom = isCustomRepeat(schedule) || (isCustomChosen && !isLunar);
+  const choice = isCustom ? 'custom' : repeat;
+
+  function chooseRepeat(nextChoice: typeof choice) {
+    setCustomChosen(nextChoice === 'custom');
+    if (nextChoice === choice) updateSchedule({ repeat });
+    else if (nextChoice === 'custom')
+      updateSchedule({ repeat: repeat === 'none' ? 'weekly' : repeat });
+    else updateSchedule({ ...DEFAULT_REPEAT_OPTIONS, repeat: nextChoice });
+  }
+
   return (
     <>
       <Row label={t('days.fields.repeat')}>
         <ChoiceChips
           label={t('days.fields.repeat')}
-          choices={['none', 'yearly', 'monthly'] as const}
-          value={values.repeat}
-          labelOf={(repeat) => t(`days.repeat.${repeat}`)}
-          // Only a yearly Day can omit its year.
-          onChange={(repeat) =>
-            updateValues({ repeat, yearKnown: values.yearKnown || repeat !== 'yearly' })
-          }
+          choices={isLunar && !isCustom ? PRESETS : CHOICES}
+          value={choice}
+          labelOf={(option) => t(`days.repeat.${option}`)}
+          onChange={chooseRepeat}
         />
       </Row>
-      {values.repeat === 'yearly' && (
+      {isCustom && <CustomRepeatFields {...field} form={form} />}
+      {choice === 'monthly' && !isLunar && date !== '' && date === monthEnd(date) && (
         <SwitchRow
-          label={t('days.fields.yearKnown')}
-          hint={t('days.fields.yearKnownHint')}
-          value={values.yearKnown}
-          onChange={(yearKnown) => updateValues({ yearKnown })}
+          label={t('days.custom.lastDay')}
+          value={schedule.repeatOn === 'lastDay'}
+          onChange={(isOn) =>
+            updateSchedule(buildAnchorFields(schedule, isOn ? 'lastDay' : 'date', today))
+          }
         />
       )}
-      {isLunarRepeat && isEndOfShortLunarMonth(values.date) && (
+      {repeat === 'yearly' && schedule.occasion !== 'holiday' && <YearField {...field} />}
+      {isLunarRepeat(schedule) && isEndOfShortLunarMonth(date) && (
         <SwitchRow
           label={t('days.lunar.useDay30')}
           hint={t('days.lunar.useDay30Hint')}
-          value={values.lunarDay === LONG_LUNAR_MONTH}
+          value={schedule.lunarDay === LONG_LUNAR_MONTH}
           onChange={(isOn) =>
-            updateValues({ lunarDay: isOn ? LONG_LUNAR_MONTH : SHORT_LUNAR_MONTH })
+            updateSchedule({ lunarDay: isOn ? LONG_LUNAR_MONTH : SHORT_LUNAR_MONTH })
           }
         />
       )}
+      {(isCustom || repeat === 'monthly') && <RepeatPreview schedule={schedule} />}
     </>
   );
 }

@@ -1,3 +1,5 @@
+import { toAsciiDigits } from '@/domain/digits';
+
 import { isIsoDate, type IsoDate } from './iso-date';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
@@ -27,7 +29,7 @@ function monthNamed(word: string): number {
 
 /** Reads 2027-01-17, 20270117, 17/1/2027, Jan 17th 2027 or 2027年1月17日. Years have four digits. */
 export function readWrittenDate(text: string): WrittenDate | null {
-  const words = text
+  const words = toAsciiDigits(text)
     .normalize('NFKC')
     .toLowerCase()
     .trim()

@@ -1,8 +1,10 @@
-import { dateParts, isIsoDate, type IsoDate } from '@/domain/calendar/iso-date';
-import { findLunarMonth, fromLunar, toLunar } from '@/domain/lunar/lunar-date';
+import { clampedDate, dateParts, isIsoDate, type IsoDate } from '@/domain/calendar/iso-date';
+import { findLunarMonth, fromLunar, toLunar, type LunarDate } from '@/domain/lunar/lunar-date';
 
 import type { DatedDay } from './anniversary';
-import { lunarAnchor } from './occurrences';
+import { fitAnchorToDate, isCustomRepeat } from './edit-repeat';
+import { lunarAnchor, nextOccurrence } from './occurrences';
+import { DEFAULT_REPEAT_OPTIONS, isLunarRepeat } from './schedule';
 
 export const SHORT_LUNAR_MONTH = 29;
 export const LONG_LUNAR_MONTH = 30;
@@ -19,6 +21,58 @@ export function buildDateFields(date: IsoDate, isLunar: boolean) {
   };
 }
 
+/** Day 30 stays stored in a 29-day month. A leap month that the year lacks becomes regular. */
+export function buildLunarDateFields(lunarDate: LunarDate): Partial<DatedDay> {
+  const date = fromLunar(lunarDate);
+  return date ? { ...buildDateFields(date, true), lunarDay: lunarDate.day } : {};
+}
+
+/** Replaces the placeholder year of a yearless Day. */
+export function buildYearFields(day: DatedDay, year: number): Partial<DatedDay> {
+  const anchor = lunarAnchor(day);
+  if (anchor) return { ...buildLunarDateFields({ ...anchor, year }), yearKnown: true };
+  const parts = dateParts(day.date);
+  return { date: clampedDate(year, parts.month, parts.day), yearKnown: true };
+}
+
+/** Only a yearly Day can omit its year. */
+export function isYearless({ repeat, yearKnown }: DatedDay): boolean {
+  return repeat === 'yearly' && !yearKnown;
+}
+
+/** The date that the owner means: for a yearless Day, its next occurrence. */
+function getIntendedDate(day: DatedDay, today: IsoDate): IsoDate {
+  if (!day.date || !isYearless(day)) return day.date;
+  const yearly = { ...day, ...DEFAULT_REPEAT_OPTIONS, repeatOn: day.repeatOn };
+  return nextOccurrence(yearly, today) ?? day.date;
+}
+
+/** Switches between the two calendars and keeps the day. A lunar Day has no custom repeat. */
+export function buildCalendarFields(
+  day: DatedDay,
+  isLunar: boolean,
+  today: IsoDate,
+): Partial<DatedDay> {
+  const fields = buildDateFields(getIntendedDate(day, today), isLunar);
+  if (!isLunar || !isCustomRepeat(day)) return { ...fields, repeatOn: 'date' };
+  const repeat = isLunarRepeat({ ...day, isLunar }) ? day.repeat : 'none';
+  return { ...fields, ...DEFAULT_REPEAT_OPTIONS, repeat };
+}
+
+/** Applies an edit, and corrects the fields that depend on the edited ones. */
+export function applyScheduleChanges(
+  current: DatedDay,
+  changes: Partial<DatedDay>,
+  today: IsoDate,
+): DatedDay {
+  let day = { ...current, ...changes };
+  if (!day.date) return day;
+  if (isYearless(current) && day.repeat !== 'yearly') day.date = getIntendedDate(current, today);
+  // Only a repeat can keep a lunar day 30 that its own month lacks.
+  if (day.repeat === 'none') day = { ...day, ...buildDateFields(day.date, day.isLunar) };
+  return { ...day, repeatOn: fitAnchorToDate(day) };
+}
+
 /** On such a date, a lunar repeat can mean either day 29 or day 30. */
 export function isEndOfShortLunarMonth(date: IsoDate): boolean {
   const lunarDate = toLunar(date);
@@ -32,7 +86,8 @@ export function isEndOfShortLunarMonth(date: IsoDate): boolean {
  * placeholder moves to a past year.
  */
 export function resolveStartDate(day: DatedDay, today: IsoDate): IsoDate {
-  if (day.yearKnown || day.date <= today) return day.date;
+  // A custom rule takes its weekday and its first period from the date as it is.
+  if (day.yearKnown || day.date <= today || isCustomRepeat(day)) return day.date;
   const anchor = lunarAnchor(day);
   if (anchor) {
     const lunarToday = toLunar(today);

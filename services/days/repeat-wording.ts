@@ -1,14 +1,17 @@
-import { dateParts } from '@/domain/calendar/iso-date';
+import { dateParts, type IsoDate } from '@/domain/calendar/iso-date';
 import {
   countDaysFromEaster,
   getEffectiveAnchor,
   getWeekdayOrdinal,
   MAX_WEEKDAY_ORDINAL,
 } from '@/domain/days/gregorian-series';
+import { lastOccurrence, listNextOccurrences } from '@/domain/days/occurrences';
 import { isLunarRepeat, type DaySchedule } from '@/domain/days/schedule';
 import type { Language } from '@/services/language';
 
 import { formatOrdinal } from './occasion-wording';
+
+const PREVIEW_DATE_COUNT = 3;
 
 function formatEasterOffset({ t }: Language, offset: number): string {
   if (offset === 0) return t('days.repeatOn.easter');
@@ -59,4 +62,22 @@ export function formatRepeat(language: Language, day: DaySchedule): string {
       : t('days.custom.everyPeriod', { period: t(`days.period.${repeat}`, { count }) });
   if (getEffectiveAnchor(day) === 'date') return frequency;
   return t('days.custom.withAnchor', { frequency, anchor: formatRepeatAnchor(language, day) });
+}
+
+/** "Next: 14 Jan, 11 Feb, 11 Mar", with the years when a date is not in this one. */
+export function formatRepeatPreview(
+  { t, format }: Language,
+  day: DaySchedule,
+  today: IsoDate,
+): string {
+  const dates = listNextOccurrences(day, today, PREVIEW_DATE_COUNT);
+  if (dates.length === 0) {
+    return t('days.custom.ended', { date: format.date(lastOccurrence(day), 'medium') });
+  }
+  const isThisYear = dates.every((date) => dateParts(date).year === dateParts(today).year);
+  const texts = dates.map((date) => format.date(date, isThisYear ? 'shortMonthAndDay' : 'medium'));
+  // A date with its year can contain a comma.
+  return t('days.custom.preview', {
+    dates: texts.join(isThisYear ? t('days.reminders.separator') : ' · '),
+  });
 }

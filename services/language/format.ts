@@ -35,16 +35,33 @@ const EQUIVALENT_YEAR_OFFSET = 2000;
 
 export type DateStyle = keyof typeof DATE_STYLES;
 
+interface DateInputFormat {
+  readonly order: DateOrder;
+  readonly example: string;
+}
+
 export interface Format extends Pick<DeviceLocale, 'firstWeekday' | 'uses24Hours'> {
   date(date: IsoDate, style: DateStyle): string;
   /** Shows seconds when `time` has them. */
   time(time: TimeOfDay): string;
   number(value: number): string;
-  dateOrder(): DateOrder;
+  /** How the device's own locale writes a date in digits, whatever the app's language is. */
+  getDateInputFormat(): DateInputFormat;
 }
 
-export function createFormat(tag: string, { firstWeekday, uses24Hours }: DeviceLocale): Format {
+function readDateInputFormat({ languages, region }: DeviceLocale): DateInputFormat {
+  const [languageCode] = (languages[0] ?? 'en').split('-');
+  const tag = region ? `${languageCode}-${region}` : languageCode;
+  const options = { ...DATE_STYLES.numeric, timeZone: 'UTC' };
+  const formatter = new Intl.DateTimeFormat(`${tag}-u-ca-gregory-nu-latn`, options);
+  const example = formatter.format(Date.parse('1990-12-31T12:00Z'));
+  return { example, order: /31.*12/.test(example) ? 'dayFirst' : 'monthFirst' };
+}
+
+export function createFormat(tag: string, locale: DeviceLocale): Format {
+  const { firstWeekday, uses24Hours } = locale;
   const formatters = new Map<string, Intl.DateTimeFormat>();
+  let dateInputFormat: DateInputFormat | undefined;
   let numbers: Intl.NumberFormat | undefined;
 
   // Wall-clock values are printed as UTC, so the engine's idea of the zone never matters.
@@ -80,7 +97,6 @@ export function createFormat(tag: string, { firstWeekday, uses24Hours }: DeviceL
     date: formatDate,
     time: formatTime,
     number: (value) => (numbers ??= new Intl.NumberFormat(tag.slice(0, 2))).format(value),
-    dateOrder: () =>
-      /22.*11/.test(formatDate('2000-11-22', 'numeric')) ? 'dayFirst' : 'monthFirst',
+    getDateInputFormat: () => (dateInputFormat ??= readDateInputFormat(locale)),
   };
 }

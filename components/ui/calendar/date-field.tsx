@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import DisclosureRow from '@/components/ui/form/disclosure-row';
@@ -10,9 +10,9 @@ import { useToday } from '@/hooks/use-today';
 
 import DayCell from './day-cell';
 import MonthView from './month-view';
-import TypedDate from './typed-date';
+import TypedDate, { type YearlessProps } from './typed-date';
 
-interface Props {
+interface Props extends YearlessProps {
   readonly label: string;
   /** Empty while there is no date, or while the typed text does not parse. */
   readonly value: IsoDate;
@@ -39,10 +39,13 @@ export default function DateField({
   closesOnPick,
   error,
   onChange,
+  ...yearless
 }: Props) {
   const { t, format } = useLanguage();
   const today = useToday();
   const [isExpanded, setExpanded] = useState(startsOpen);
+  // The calendar is most of an editor's views, so it mounts after the first frame.
+  const isFirstFrame = useDeferredValue(false, startsOpen);
   const [visibleMonth, setVisibleMonth] = useState(value || today);
   const [previousValue, setPreviousValue] = useState(value);
   if (value !== previousValue) {
@@ -66,7 +69,7 @@ export default function DateField({
         isExpanded={isExpanded}
         onChange={setExpanded}
       />
-      {isExpanded ? (
+      {isExpanded && !isFirstFrame ? (
         <View style={styles.picker}>
           <MonthView
             month={visibleMonth}
@@ -81,6 +84,7 @@ export default function DateField({
             )}
           />
           <TypedDate
+            {...yearless}
             label={t(showLunar ? 'days.lunar.typeGregorian' : 'picker.typeDate')}
             value={value}
             error={error}

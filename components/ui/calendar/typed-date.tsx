@@ -2,12 +2,17 @@ import { useState } from 'react';
 
 import TextField from '@/components/ui/form/text-field';
 import type { IsoDate } from '@/domain/calendar/iso-date';
-import { readWrittenDate } from '@/domain/calendar/written-date';
+import { parseTypedDate } from '@/domain/calendar/typed-date';
 import { useLanguage } from '@/hooks/use-language';
+import { useToday } from '@/hooks/use-today';
 
-const EXAMPLE_DATE: IsoDate = '1990-12-31';
+export interface YearlessProps {
+  readonly isYearless?: boolean;
+  /** Called after `onChange`. Without it, a date that has no year does not parse. */
+  readonly onYearlessChange?: (isYearless: boolean) => void;
+}
 
-interface Props {
+interface Props extends YearlessProps {
   readonly label: string;
   readonly value: IsoDate;
   /** The failed schema rule, if any. */
@@ -18,22 +23,34 @@ interface Props {
   readonly onSubmit: (date: IsoDate) => void;
 }
 
-export default function TypedDate({ label, value, error, onChange, onSubmit }: Props) {
+export default function TypedDate({
+  label,
+  value,
+  error,
+  isYearless = false,
+  onChange,
+  onYearlessChange,
+  onSubmit,
+}: Props) {
   const { t, format } = useLanguage();
-  const [input, setInput] = useState({ text: '', parsedDate: value, initialDate: value });
+  const today = useToday();
+  const current = { date: value, isYearless };
+  const [input, setInput] = useState({ text: '', parsedDate: value, initial: current });
   const [isSubmitted, setSubmitted] = useState(false);
+  const { order, example } = format.getDateInputFormat();
   // A date from another control clears the typed text.
   const text = input.parsedDate === value ? input.text : '';
   const isInvalid = isSubmitted && text !== '' && !value;
 
   function parseInput(nextText: string) {
-    const initialDate = text ? input.initialDate : value;
-    const parsedDate = nextText.trim()
-      ? (readWrittenDate(nextText)?.[format.dateOrder()] ?? '')
-      : initialDate;
-    setInput({ text: nextText, parsedDate, initialDate });
+    const initial = text ? input.initial : current;
+    const typed = parseTypedDate(nextText, order, today);
+    const accepted = typed?.isYearless && !onYearlessChange ? null : typed;
+    const next = nextText.trim() ? (accepted ?? { ...initial, date: '' }) : initial;
+    setInput({ text: nextText, parsedDate: next.date, initial });
     setSubmitted(false);
-    onChange(parsedDate);
+    onChange(next.date);
+    onYearlessChange?.(next.isYearless);
   }
 
   function submitInput() {
@@ -44,7 +61,7 @@ export default function TypedDate({ label, value, error, onChange, onSubmit }: P
   return (
     <TextField
       label={label}
-      placeholder={t('picker.example', { date: format.date(EXAMPLE_DATE, 'numeric') })}
+      placeholder={t('picker.example', { date: example })}
       keyboardType="numbers-and-punctuation"
       autoCorrect={false}
       returnKeyType="done"

@@ -16,12 +16,14 @@ const decadeOf = (year: number) => year - (year % 10);
 
 interface Props {
   readonly year: number;
+  /** False when `year` only chooses the first decade to show. */
+  readonly isSelected?: boolean;
   readonly years?: readonly number[];
   readonly onPick: (year: number) => void;
 }
 
 /** Any year in two taps: its decade, then itself. */
-export default function YearGrid({ year, years = ALL_YEARS, onPick }: Props) {
+export default function YearGrid({ year, isSelected = true, years = ALL_YEARS, onPick }: Props) {
   const { t } = useLanguage();
   const [decade, setDecade] = useState(decadeOf(year));
   const byDecade = years.length > MOST_YEARS_AT_ONCE;
@@ -31,7 +33,7 @@ export default function YearGrid({ year, years = ALL_YEARS, onPick }: Props) {
         label={t('picker.year')}
         columns={5}
         options={byDecade ? years.filter((option) => decadeOf(option) === decade) : years}
-        selected={year}
+        selected={isSelected ? year : undefined}
         labelOf={String}
         onPick={onPick}
       />

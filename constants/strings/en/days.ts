@@ -25,6 +25,7 @@ export const days = {
     repeat: 'Repeat',
     yearKnown: 'I know the year',
     yearKnownHint: 'Shows the age or anniversary',
+    pickYearHint: 'Pick the year below',
     category: 'Category',
     cover: 'Cover image',
     reminders: 'Reminders',
@@ -53,7 +54,12 @@ export const days = {
   },
   custom: {
     every: 'Every',
-    interval: 'Repeat every',
+    interval: {
+      daily: 'Number of days',
+      weekly: 'Number of weeks',
+      monthly: 'Number of months',
+      yearly: 'Number of years',
+    },
     unit: 'Unit',
     units: { daily: 'Days', weekly: 'Weeks', monthly: 'Months', yearly: 'Years' },
     on: 'On',

@@ -28,6 +28,7 @@ export const days: Translation<typeof english> = {
     repeat: '重复',
     yearKnown: '我知道年份',
     yearKnownHint: '显示年龄或周年数',
+    pickYearHint: '请在下方选择年份',
     category: '分类',
     cover: '封面图片',
     reminders: '提醒',
@@ -52,7 +53,7 @@ export const days: Translation<typeof english> = {
   },
   custom: {
     every: '周期',
-    interval: '重复间隔',
+    interval: { daily: '间隔天数', weekly: '间隔周数', monthly: '间隔月数', yearly: '间隔年数' },
     unit: '单位',
     units: { daily: '天', weekly: '周', monthly: '月', yearly: '年' },
     on: '重复于',
