@@ -31,10 +31,7 @@ export function readMonthItems(core: Core, first: IsoDate): Promise<ItemsByDate>
       'day',
       `${ACTIVE} ORDER BY pinned DESC, sortIndex, id`,
     )) {
-      for (const date of listOccurrences(item, first, last)) {
-        // Without its repeat, the Day counts to this occurrence instead of the next one.
-        place(date, { kind: 'day', item: { ...item, date, repeat: 'none' } });
-      }
+      for (const date of listOccurrences(item, first, last)) place(date, { kind: 'day', item });
     }
     for (const item of await reader.select(
       'moment',

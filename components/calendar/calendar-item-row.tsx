@@ -4,6 +4,7 @@ import Ruled from '@/components/ui/page/ruled';
 import Text from '@/components/ui/text';
 import Touch from '@/components/ui/touch';
 import { SPACE } from '@/constants/tokens';
+import type { IsoDate } from '@/domain/calendar/iso-date';
 import type { KindedItem } from '@/domain/records/kinds';
 import { useOpenItem } from '@/hooks/navigation/use-open-item';
 import { useItemSummary } from '@/hooks/use-item-summary';
@@ -12,10 +13,13 @@ import { itemTitle } from '@/services/language/wording';
 
 import KindMarker from './kind-marker';
 
-export default function CalendarItemRow(kindedItem: KindedItem) {
+export default function CalendarItemRow({
+  date,
+  ...kindedItem
+}: KindedItem & { readonly date: IsoDate }) {
   const language = useLanguage();
   const openItem = useOpenItem();
-  const summary = useItemSummary(kindedItem);
+  const summary = useItemSummary(kindedItem, date);
   const { kind, item } = kindedItem;
   const details = {
     day: summary,

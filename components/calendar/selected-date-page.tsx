@@ -32,7 +32,11 @@ export default function SelectedDatePage({ date, showLunar, items }: Props) {
         <DateHeading date={date} caption={lunar?.descriptions.join(' · ')} />
         <Lines>
           {items?.map((kindedItem) => (
-            <CalendarItemRow key={kindedItem.kind + kindedItem.item.id} {...kindedItem} />
+            <CalendarItemRow
+              key={kindedItem.kind + kindedItem.item.id}
+              {...kindedItem}
+              date={date}
+            />
           )) ?? <Row tone="muted" label={t('calendar.nothing')} />}
         </Lines>
       </Page>

@@ -9,10 +9,13 @@ export interface DayCount {
   readonly direction: 'left' | 'today' | 'since';
 }
 
-/** The one count behind the list, the detail, cards, widgets and reminders. */
-export function countDay(day: DaySchedule, today: IsoDate): DayCount {
-  const target = nextOccurrence(day, today) ?? lastOccurrence(day);
+export function countToDate(target: IsoDate, today: IsoDate): DayCount {
   const ahead = daysBetween(today, target);
   if (ahead === 0) return { target, days: 0, direction: 'today' };
   return { target, days: Math.abs(ahead), direction: ahead > 0 ? 'left' : 'since' };
+}
+
+/** The one count behind the list, the detail, cards, widgets and reminders. */
+export function countDay(day: DaySchedule, today: IsoDate): DayCount {
+  return countToDate(nextOccurrence(day, today) ?? lastOccurrence(day), today);
 }

@@ -1,4 +1,3 @@
-import { countDay } from '@/domain/days/count';
 import { wordsOf } from '@/domain/records/items';
 import { readMonthItems, readYearsWithItems } from '@/services/month-items';
 import { createPhone } from '@/test/support/phone';
@@ -39,13 +38,6 @@ test('a month holds repeats, Moments on their local date, memories and check-ins
     '2027-09-12': ['Picnic', 'Read'],
     '2027-09-30': ['Rent', 'New moon'],
   });
-});
-
-test('a repeating Day counts to the occurrence under which it is listed', async () => {
-  const phone = await createPhone();
-  await phone.seed({ days: [{ title: 'Rent', date: '2026-01-17', repeat: 'monthly' }] });
-  const [{ item }] = (await readMonthItems(phone, '2027-02-01'))['2027-02-17'];
-  expect(countDay(item, '2027-01-07')).toMatchObject({ target: '2027-02-17', days: 41 });
 });
 
 test('only years that hold something are offered', async () => {
