@@ -1,5 +1,6 @@
 import { isIsoDate } from '@/domain/calendar/iso-date';
 import { ALL_CATEGORIES } from '@/domain/days/list';
+import { getOccasionDefaults } from '@/domain/days/occasion-defaults';
 import { DEFAULT_DAY } from '@/domain/records/defaults';
 import { useDayFilter } from '@/hooks/days/use-day-filter';
 import { useLanguage } from '@/hooks/use-language';
@@ -31,7 +32,7 @@ export default function NewDay({ date, starter }: Props) {
       title: t('holidays.starters.birthday'),
       date: '',
       occasion: starter,
-      repeat: 'yearly' as const,
+      ...getOccasionDefaults({ occasion: starter, date: '' }, time.today()),
     }),
   }));
 
