@@ -32,6 +32,7 @@ export const LINKS: LinkingOptions<RootRoutes> = {
       NewMoment: 'moments/new',
       EditMoment: 'moments/:id/edit',
       NewEntry: 'entries/new',
+      FromPhotos: 'entries/from-photos',
       EditEntry: 'entries/:id/edit',
       NewGoal: 'goals/new',
       EditGoal: 'goals/:id/edit',

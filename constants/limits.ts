@@ -12,6 +12,7 @@ export const LIMITS = {
   mergedCheckInNote: 25_000,
   entryText: 5000,
   entryPhotos: 9,
+  importedPhotos: 200,
   reminderOffsetDays: 30,
   minReminderMonths: 2,
   maxReminderMonths: 12,

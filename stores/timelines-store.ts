@@ -1,6 +1,6 @@
 import { DEFAULT_TIMELINE_ID } from '@/domain/records/ids';
 import type { Timeline } from '@/domain/records/kinds';
-import { readTimelineSummaries } from '@/services/timeline/summaries';
+import { listLatestEntries, readTimelineSummaries } from '@/services/timeline/summaries';
 import { listTimelines } from '@/services/timeline/timelines';
 
 import { defineQueryStore } from './query';
@@ -26,3 +26,5 @@ export const timelineSummariesStore = defineQueryStore({
   read: readTimelineSummaries,
   isEmpty: (summaries) => [...summaries.values()].every(({ entryCount }) => entryCount === 0),
 });
+
+export const latestEntriesStore = defineQueryStore({ kinds: ['entry'], read: listLatestEntries });

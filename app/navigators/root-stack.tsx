@@ -11,6 +11,7 @@ import EditEntryScreen from '@/app/screens/edit-entry-screen';
 import EditGoalScreen from '@/app/screens/edit-goal-screen';
 import EditMomentScreen from '@/app/screens/edit-moment-screen';
 import HolidaysScreen from '@/app/screens/holidays-screen';
+import FromPhotosScreen from '@/app/screens/from-photos-screen';
 import ImportScreen from '@/app/screens/import-screen';
 import ItemScreen from '@/app/screens/item-screen';
 import LicencesScreen from '@/app/screens/licences-screen';
@@ -49,6 +50,7 @@ export default function RootStack() {
           <Stack.Screen name="NewMoment" getComponent={() => NewMomentScreen} />
           <Stack.Screen name="EditMoment" getComponent={() => EditMomentScreen} />
           <Stack.Screen name="NewEntry" getComponent={() => NewEntryScreen} />
+          <Stack.Screen name="FromPhotos" getComponent={() => FromPhotosScreen} />
           <Stack.Screen name="EditEntry" getComponent={() => EditEntryScreen} />
           <Stack.Screen
             name="PhotoViewer"

@@ -11,20 +11,31 @@ import Grid from './grid';
 const MIN_COLUMN_COUNT = 2;
 const MAX_COLUMN_COUNT = 4;
 
+interface Props {
+  readonly photoIds: readonly string[];
+  /** By default, as many as fill the row. */
+  readonly columnCount?: number;
+}
+
+function fitColumnCount(photoCount: number): number {
+  return Math.min(MAX_COLUMN_COUNT, Math.max(MIN_COLUMN_COUNT, photoCount));
+}
+
 /** One row of thumbnails. The last one shows how many photos did not fit. */
-export default function PhotoStrip({ photoIds }: { readonly photoIds: readonly string[] }) {
+export default function PhotoStrip(props: Props) {
+  const { photoIds } = props;
+  const columnCount = props.columnCount ?? fitColumnCount(photoIds.length);
   const { colors } = useTheme();
-  const overflowCount = photoIds.length - MAX_COLUMN_COUNT;
-  const columnCount = Math.min(MAX_COLUMN_COUNT, Math.max(MIN_COLUMN_COUNT, photoIds.length));
+  const overflowCount = photoIds.length - columnCount;
   const photoStyle = columnCount === MIN_COLUMN_COUNT ? styles.widePhoto : styles.squarePhoto;
   return (
     <View style={styles.strip}>
       <Grid columnCount={columnCount} gap={SPACE.xs + SPACE.xxs}>
         {/* Keyed by index, so that a recycled list row reuses its image views. */}
-        {photoIds.slice(0, MAX_COLUMN_COUNT).map((id, index) => (
+        {photoIds.slice(0, columnCount).map((id, index) => (
           <View key={index}>
             <Photo id={id} size="thumbnail" style={photoStyle} />
-            {overflowCount > 0 && index === MAX_COLUMN_COUNT - 1 && (
+            {overflowCount > 0 && index === columnCount - 1 && (
               <View style={[styles.overflow, { backgroundColor: colors.scrim }]}>
                 <Text variant="heading" tone="onViewer" maxFontSizeMultiplier={1.3}>
                   {`+${overflowCount}`}

@@ -1,9 +1,9 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import Icon from '@/components/ui/icon';
+import Button from '@/components/ui/button';
 import Text from '@/components/ui/text';
-import Touch from '@/components/ui/touch';
-import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
+import Wrap from '@/components/ui/wrap';
+import { SIZE, SPACE } from '@/constants/tokens';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
 import { useColumnWidth } from '@/hooks/navigation/use-split-pane';
 import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
@@ -11,7 +11,6 @@ import { useLanguage } from '@/hooks/use-language';
 import { useLongestWordWidth } from '@/hooks/use-longest-word-width';
 import { useNotice } from '@/hooks/use-notice';
 import { useRetainedState } from '@/hooks/use-retained-state';
-import { useTheme } from '@/hooks/use-theme';
 import type { TimelineSummary } from '@/services/timeline/summaries';
 import type { TimelineInfo } from '@/stores/timelines-store';
 
@@ -31,7 +30,6 @@ interface Props {
 
 export default function TimelineGrid({ timelines, summaries }: Props) {
   const { t } = useLanguage();
-  const { colors } = useTheme();
   const navigator = useNavigator();
   const showNotice = useNotice();
   const [menuTimeline, setMenuTimeline] = useRetainedState<TimelineInfo | undefined>(
@@ -42,11 +40,31 @@ export default function TimelineGrid({ timelines, summaries }: Props) {
   const nameWidth = useLongestWordWidth(timelines.map(({ name }) => name).join(' '));
   const isNameTooWide = nameWidth + TILE_INSETS > useColumnWidth() / 2;
   const columnCount = useIsNarrowLayout() || isNameTooWide ? 1 : 2;
+  const hasFreeCell = timelines.length % columnCount !== 0;
 
   function openMenu(timeline: TimelineInfo) {
     if (timeline.isDefault) showNotice({ message: t('timeline.defaultIsFixed') });
     else setMenuTimeline(timeline);
   }
+
+  const actions = (
+    <>
+      <Button
+        look="secondary"
+        icon="image-multiple-outline"
+        label={t('fromPhotos.title')}
+        grow
+        onPress={() => navigator.navigate('FromPhotos')}
+      />
+      <Button
+        look="secondary"
+        icon="book-plus-outline"
+        label={t('timeline.newTimeline')}
+        grow
+        onPress={() => setCreating(true)}
+      />
+    </>
+  );
 
   return (
     <>
@@ -60,17 +78,9 @@ export default function TimelineGrid({ timelines, summaries }: Props) {
             onLongPress={() => openMenu(timeline)}
           />
         ))}
-        <Touch
-          aria-label={t('timeline.newTimeline')}
-          onPress={() => setCreating(true)}
-          style={[styles.createTile, { borderColor: colors.outline }]}
-        >
-          <Icon name="book-plus-outline" size={SIZE.swatch} tone="accent" />
-          <Text variant="label" tone="accent" centered>
-            {t('timeline.newTimeline')}
-          </Text>
-        </Touch>
+        {hasFreeCell && <View style={styles.actionCell}>{actions}</View>}
       </Grid>
+      {!hasFreeCell && <Wrap>{actions}</Wrap>}
       {timelines.length > 1 && (
         <Text variant="small" tone="muted" centered>
           {t('timeline.longPressHint')}
@@ -84,16 +94,4 @@ export default function TimelineGrid({ timelines, summaries }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
-  createTile: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACE.xs,
-    paddingHorizontal: SPACE.md,
-    paddingVertical: SPACE.xl,
-    borderRadius: RADIUS.page,
-    borderWidth: SIZE.headingRule,
-    borderStyle: 'dashed',
-  },
-});
+const styles = StyleSheet.create({ actionCell: { flexGrow: 1, gap: SPACE.sm } });

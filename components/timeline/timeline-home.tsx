@@ -6,7 +6,6 @@ import ImportLink from '@/components/ui/list/import-link';
 import Loaded from '@/components/ui/screen/loaded';
 import Screen from '@/components/ui/screen/screen';
 import { SPACE } from '@/constants/tokens';
-import { DEFAULT_TIMELINE_ID } from '@/domain/records/ids';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
 import { useDefaultDetail, useIsScreenVisible } from '@/hooks/navigation/use-split-pane';
 import { useOpenDraft } from '@/hooks/timeline/use-open-draft';
@@ -15,9 +14,10 @@ import { useAddButtonScrollHandler } from '@/hooks/use-add-button';
 import { useLanguage } from '@/hooks/use-language';
 import { useAppStore } from '@/hooks/use-services';
 import { useSetting } from '@/hooks/use-setting';
-import { timelineSummariesStore } from '@/stores/timelines-store';
+import { latestEntriesStore, timelineSummariesStore } from '@/stores/timelines-store';
 
 import DraftList from './draft-list';
+import LatestEntries from './latest-entries';
 import OnThisDay from './on-this-day';
 import TimelineGrid from './timeline-grid';
 import TimelineHeader from './timeline-header';
@@ -30,10 +30,9 @@ export default function TimelineHome() {
   const updateAddButton = useAddButtonScrollHandler();
   const timelines = useTimelines();
   const summaries = useAppStore(timelineSummariesStore, ({ data }) => data);
-  const hasNoEntries =
-    summaries && [...summaries.values()].every(({ entryCount }) => entryCount === 0);
+  const latestEntries = useAppStore(latestEntriesStore, ({ data }) => data);
   const showsOnThisDay = useSetting('onThisDay');
-  useDefaultDetail(summaries?.get(DEFAULT_TIMELINE_ID)?.latestId);
+  useDefaultDetail(latestEntries?.[0]?.id);
   return (
     <Screen>
       <TimelineHeader />
@@ -47,7 +46,8 @@ export default function TimelineHome() {
             <TimelineGrid timelines={loadedTimelines} summaries={summaries} />
             {isVisible && <DraftList label={t('timeline.draft')} onSelect={openDraft} />}
             {showsOnThisDay && <OnThisDay />}
-            {hasNoEntries && (
+            {latestEntries && <LatestEntries entries={latestEntries} />}
+            {latestEntries?.length === 0 && (
               <EmptyState
                 icon="image-multiple-outline"
                 title={t('timeline.emptyTitle')}

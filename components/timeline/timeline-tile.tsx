@@ -1,21 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 
 import Icon, { iconNamed } from '@/components/ui/icon';
-import BigNumber from '@/components/ui/page/big-number';
 import Page from '@/components/ui/page/page';
-import Photo from '@/components/ui/photo';
 import Text from '@/components/ui/text';
 import Touch from '@/components/ui/touch';
 import { SIZE, SPACE } from '@/constants/tokens';
+import { addDays } from '@/domain/calendar/iso-date';
 import { useLanguage } from '@/hooks/use-language';
 import { useTheme } from '@/hooks/use-theme';
+import { useToday } from '@/hooks/use-today';
 import type { TimelineSummary } from '@/services/timeline/summaries';
 import { getTimelineName } from '@/services/timeline/timelines';
 import type { TimelineInfo } from '@/stores/timelines-store';
 
-import Grid from './grid';
-
-const PHOTO_COUNT = 3;
 // Reserves a line's height while the summary loads.
 const BLANK_LINE = '\u00A0';
 
@@ -31,17 +28,19 @@ export default function TimelineTile({ timeline, summary, onPress, onLongPress }
   const language = useLanguage();
   const { t, format } = language;
   const { colors } = useTheme();
+  const today = useToday();
   const color = timeline.isReadOnly ? colors.muted : colors.accent;
   const name = getTimelineName(language, timeline);
   const countLabel = summary && t('timeline.entryCount', { count: summary.entryCount });
-  const photoIds = summary?.recentPhotoIds.slice(0, PHOTO_COUNT) ?? [];
 
   function getStatusText() {
     if (timeline.isReadOnly) return t('pack.readOnly');
     if (!summary) return undefined;
-    return summary.latestDate
-      ? t('timeline.latest', { date: format.date(summary.latestDate, 'medium') })
-      : t('timeline.noEntries');
+    const { latestDate } = summary;
+    if (!latestDate) return t('timeline.noEntries');
+    if (latestDate === today) return t('timeline.latestToday');
+    if (latestDate === addDays(today, -1)) return t('timeline.latestYesterday');
+    return t('timeline.latest', { date: format.date(latestDate, 'medium') });
   }
 
   return (
@@ -56,30 +55,18 @@ export default function TimelineTile({ timeline, summary, onPress, onLongPress }
       style={styles.tile}
     >
       <Page spine={color} style={styles.page}>
-        <View style={[styles.header, { borderBottomColor: color }]}>
+        <View style={styles.header}>
           <Icon name={iconNamed(timeline.icon)} size={SIZE.swatch} color={color} />
-          <BigNumber
-            variant="headline"
-            color={color}
-            value={summary ? format.number(summary.entryCount) : BLANK_LINE}
-            caption={
-              summary ? t('timeline.entryCountCaption', { count: summary.entryCount }) : BLANK_LINE
-            }
-          />
+          <Text variant="headline" color={color}>
+            {summary ? format.number(summary.entryCount) : BLANK_LINE}
+          </Text>
         </View>
-        <View style={styles.titles}>
+        <View>
           <Text variant="heading">{name}</Text>
           <Text variant="small" tone="muted">
             {getStatusText() ?? BLANK_LINE}
           </Text>
         </View>
-        {photoIds.length > 0 && (
-          <Grid columnCount={PHOTO_COUNT} gap={SPACE.xs}>
-            {photoIds.map((id, index) => (
-              <Photo key={index} id={id} size="thumbnail" style={styles.photo} />
-            ))}
-          </Grid>
-        )}
       </Page>
     </Touch>
   );
@@ -87,14 +74,10 @@ export default function TimelineTile({ timeline, summary, onPress, onLongPress }
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1 },
-  page: { flexGrow: 1, gap: SPACE.sm, padding: SPACE.md },
+  page: { flexGrow: 1, gap: SPACE.xs, padding: SPACE.md },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingBottom: SPACE.sm,
-    borderBottomWidth: SIZE.headingRule,
   },
-  titles: { flexGrow: 1 },
-  photo: { aspectRatio: 1 },
 });

@@ -28,6 +28,7 @@ export type RootRoutes = {
   NewMoment: undefined;
   EditMoment: ById;
   NewEntry: { timelineId?: string; date?: IsoDate; draftKey?: string } | undefined;
+  FromPhotos: { timelineId?: string } | undefined;
   EditEntry: ById;
   NewGoal: undefined;
   EditGoal: ById;

@@ -3,7 +3,11 @@ import { useEffect } from 'react';
 import { useServices } from '@/hooks/use-services';
 import { goalListStore } from '@/stores/goal-queries';
 import { momentListStore } from '@/stores/moment-list-store';
-import { timelinesStore, timelineSummariesStore } from '@/stores/timelines-store';
+import {
+  latestEntriesStore,
+  timelinesStore,
+  timelineSummariesStore,
+} from '@/stores/timelines-store';
 
 // Lets the first screen's reads and paint finish.
 const LAUNCH_DELAY_MS = 600;
@@ -17,6 +21,7 @@ export function useTabPrefetch(): void {
         momentListStore(services);
         timelinesStore(services);
         timelineSummariesStore(services);
+        latestEntriesStore(services);
         goalListStore(services);
       }),
     [services],

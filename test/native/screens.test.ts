@@ -31,6 +31,7 @@ const SCREENS = {
   NewMoment: ['moments/new', 'New moment'],
   EditMoment: ['moments/bread/edit', 'Edit moment'],
   NewEntry: ['entries/new', 'New memory'],
+  FromPhotos: ['entries/from-photos', 'Choose photos'],
   EditEntry: ['entries/picnic/edit', 'Edit memory'],
   NewGoal: ['goals/new', 'New goal'],
   EditGoal: ['goals/read/edit', 'Edit goal'],

@@ -4,6 +4,7 @@ import { backup } from './backup';
 import { calculator } from './calculator';
 import { calendar } from './calendar';
 import { days } from './days';
+import { fromPhotos } from './from-photos';
 import { goals } from './goals';
 import { holidays } from './holidays';
 import { importing } from './importing';
@@ -33,6 +34,7 @@ export const zh = {
   calculator,
   calendar,
   days,
+  fromPhotos,
   goals,
   holidays,
   importing,

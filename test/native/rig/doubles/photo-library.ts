@@ -16,8 +16,10 @@ export function createPhotoLibraryDouble({ disk, lifecycle, platform }) {
     const systemLimit = platform === 'android' ? ANDROID_MAX_LIMIT : Infinity;
     const limit = allowsMultipleSelection ? selectionLimit || systemLimit : 1;
     const assets = photoLibrary.selection.slice(0, limit).map((description) => {
-      const bytes = encodeImage(description);
-      const { width, height } = decodeImage(bytes);
+      const image = encodeImage(description);
+      const { width, height } = decodeImage(image);
+      // The picker copies a file without decoding it.
+      const bytes = description.isTruncated ? image.subarray(0, -1) : image;
       const { providerUri } = photoLibrary;
       const uri = providerUri
         ? disk.write(providerUri, bytes)

@@ -1,0 +1,7 @@
+import FromPhotosPage from '@/components/timeline/from-photos/from-photos-page';
+
+import type { ScreenProps } from './screen-props';
+
+export default function FromPhotosScreen({ route }: ScreenProps<'FromPhotos'>) {
+  return <FromPhotosPage {...route.params} />;
+}

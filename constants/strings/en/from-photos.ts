@@ -1,0 +1,23 @@
+export const fromPhotos = {
+  title: 'From photos',
+  startTitle: 'Turn photos into memories',
+  startMessage:
+    'Choose up to {{limit}} photos. Each day on which they were taken becomes a memory.',
+  choose: 'Choose photos',
+  chooseMore: 'Choose more photos',
+  reading: 'Reading your photos',
+  failed: "Your photos couldn't be loaded.",
+  summary_one: '{{count}} photo, under the day it was taken.',
+  summary_other: '{{count}} photos, grouped by the day they were taken.',
+  parts: '{{photoCount}} in {{partCount}} parts',
+  noDate: 'No date in the photo',
+  pickDate: 'Pick a date',
+  changeDate: 'Change date',
+  dateTitle: 'When was this?',
+  unreadable_one: "{{count}} photo couldn't be read",
+  unreadable_other: "{{count}} photos couldn't be read",
+  unnamed: 'A photo without a name',
+  add: 'Add {{total}}',
+  added_one: '{{count}} memory added',
+  added_other: '{{count}} memories added',
+};
