@@ -3,13 +3,13 @@ import { countArchivedEntries } from '@/services/timeline/delete-timeline';
 import { readDrafts, type EntryDraft } from '@/services/timeline/drafts';
 import type { EditTarget } from '@/services/timeline/edit-session';
 import { createNewEntryTarget, type NewEntryParams } from '@/services/timeline/entries';
-import type { EntryPreview } from '@/services/timeline/entry-previews';
 import {
-  listEntryYears,
-  readEntryWindow,
-  type EntryWindow,
-  type WindowRange,
-} from '@/services/timeline/entry-window';
+  listEntryMonths,
+  readAdjacentEntries,
+  type AdjacentEntries,
+  type EntryFilter,
+} from '@/services/timeline/entry-pages';
+import type { EntryPreview } from '@/services/timeline/entry-previews';
 import { listEntriesOnThisDay } from '@/services/timeline/on-this-day';
 
 import type { Query } from './query';
@@ -37,22 +37,12 @@ export const ARCHIVED_COUNT_QUERY: Query<number, [string]> = {
   read: countArchivedEntries,
 };
 
-export const YEARS_QUERY: Query<number[], [string]> = { kinds: ['entry'], read: listEntryYears };
-
-interface WindowRequest {
-  readonly range: WindowRange;
-  /** Windows with the same count overlap, so a list can keep its scroll position between them. */
-  readonly jumpCount: number;
-}
-
-export const WINDOW_QUERY: Query<
-  EntryWindow & { readonly jumpCount: number },
-  [string, WindowRequest]
-> = {
+export const ENTRY_MONTHS_QUERY: Query<IsoDate[], [EntryFilter]> = {
   kinds: ['entry', 'timeline'],
-  read: async (services, timelineId, { range, jumpCount }) => ({
-    ...(await readEntryWindow(services, timelineId, range)),
-    jumpCount,
-  }),
-  isEmpty: ({ entries }) => entries.length === 0,
+  read: listEntryMonths,
+};
+
+export const ADJACENT_ENTRIES_QUERY: Query<AdjacentEntries, [string]> = {
+  kinds: ['entry', 'timeline'],
+  read: readAdjacentEntries,
 };

@@ -27,4 +27,8 @@ export const timelineSummariesStore = defineQueryStore({
   isEmpty: (summaries) => [...summaries.values()].every(({ entryCount }) => entryCount === 0),
 });
 
-export const latestEntriesStore = defineQueryStore({ kinds: ['entry'], read: listLatestEntries });
+export const latestEntriesStore = defineQueryStore({
+  kinds: ['entry'],
+  read: listLatestEntries,
+  isEmpty: (entries) => entries.length === 0,
+});

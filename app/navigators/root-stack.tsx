@@ -10,8 +10,8 @@ import EditDayScreen from '@/app/screens/edit-day-screen';
 import EditEntryScreen from '@/app/screens/edit-entry-screen';
 import EditGoalScreen from '@/app/screens/edit-goal-screen';
 import EditMomentScreen from '@/app/screens/edit-moment-screen';
-import HolidaysScreen from '@/app/screens/holidays-screen';
 import FromPhotosScreen from '@/app/screens/from-photos-screen';
+import HolidaysScreen from '@/app/screens/holidays-screen';
 import ImportScreen from '@/app/screens/import-screen';
 import ItemScreen from '@/app/screens/item-screen';
 import LicencesScreen from '@/app/screens/licences-screen';
@@ -33,7 +33,7 @@ import TrashScreen from '@/app/screens/trash-screen';
 import WelcomeScreen from '@/app/screens/welcome-screen';
 import { useSetting } from '@/hooks/use-setting';
 
-import { Stack, useStackOptions } from './stack';
+import { PAGED_SCREEN_OPTIONS, Stack, useStackOptions } from './stack';
 import Tabs from './tabs';
 
 export default function RootStack() {
@@ -43,7 +43,11 @@ export default function RootStack() {
       {onboarded ? (
         <>
           <Stack.Screen name="Tabs" component={Tabs} />
-          <Stack.Screen name="Item" getComponent={() => ItemScreen} />
+          <Stack.Screen
+            name="Item"
+            getComponent={() => ItemScreen}
+            options={({ route }) => (route.params.kind === 'entry' ? PAGED_SCREEN_OPTIONS : {})}
+          />
           <Stack.Screen name="NewDay" getComponent={() => NewDayScreen} />
           <Stack.Screen name="EditDay" getComponent={() => EditDayScreen} />
           <Stack.Screen name="Categories" getComponent={() => CategoriesScreen} />
@@ -55,8 +59,7 @@ export default function RootStack() {
           <Stack.Screen
             name="PhotoViewer"
             getComponent={() => PhotoViewerScreen}
-            // From iOS 26 any rightward swipe goes back, which would take the gallery's paging gesture.
-            options={{ fullScreenGestureEnabled: false }}
+            options={PAGED_SCREEN_OPTIONS}
           />
           <Stack.Screen name="NewGoal" getComponent={() => NewGoalScreen} />
           <Stack.Screen name="EditGoal" getComponent={() => EditGoalScreen} />

@@ -12,3 +12,6 @@ export const Stack = createNativeStackNavigator<AllRoutes>();
 export function useStackOptions(): NativeStackNavigationOptions {
   return { headerShown: false, animation: useStillness() ? 'none' : 'default' };
 }
+
+/** From iOS 26 any rightward swipe goes back, which would take a screen's own paging gesture. */
+export const PAGED_SCREEN_OPTIONS = { fullScreenGestureEnabled: false };

@@ -9,7 +9,7 @@ import TimelineScreen from '@/app/screens/timeline-screen';
 import TimelinesScreen from '@/app/screens/timelines-screen';
 
 import ItemStack from './item-stack';
-import { Stack } from './stack';
+import { PAGED_SCREEN_OPTIONS, Stack } from './stack';
 
 export function DaysStack() {
   return (
@@ -34,7 +34,7 @@ export function TimelineStack() {
     <ItemStack kind="entry">
       <Stack.Screen name="Timelines" getComponent={() => TimelinesScreen} />
       <Stack.Screen name="Timeline" getComponent={() => TimelineScreen} />
-      <Stack.Screen name="Entry" getComponent={() => EntryScreen} />
+      <Stack.Screen name="Entry" getComponent={() => EntryScreen} options={PAGED_SCREEN_OPTIONS} />
     </ItemStack>
   );
 }

@@ -25,6 +25,8 @@ export default function SearchResultRow({ match, terms }: Props) {
   const openItem = useOpenItem();
   const summary = useItemSummary(match);
   const excerpt = markExcerpt(getBodyText(match), terms);
+  // An entry that is found by its date has no title to identify it.
+  const showsExcerpt = excerpt.some(({ marked }) => marked || match.kind === 'entry');
   return (
     <Ruled>
       <Touch onPress={() => openItem({ kind: match.kind, id: match.item.id })} style={styles.item}>
@@ -34,9 +36,7 @@ export default function SearchResultRow({ match, terms }: Props) {
         <Text variant="small" tone="muted">
           {summary}
         </Text>
-        {excerpt.some(({ marked }) => marked) && (
-          <HighlightedText variant="note" maxLines={2} runs={excerpt} />
-        )}
+        {showsExcerpt && <HighlightedText variant="note" maxLines={2} runs={excerpt} />}
       </Touch>
     </Ruled>
   );

@@ -5,27 +5,39 @@ import Page from '@/components/ui/page/page';
 import DetailScreen from '@/components/ui/screen/detail-screen';
 import ItemGate from '@/components/ui/screen/item-gate';
 import type { Entry } from '@/domain/records/kinds';
+import { useReplaceEntry } from '@/hooks/timeline/use-replace-entry';
 import { useTimelines } from '@/hooks/timeline/use-timelines';
 import { useAction } from '@/hooks/use-action';
+import { useQuery } from '@/hooks/use-query';
 import { moveEntryToTimeline } from '@/services/timeline/entries';
+import { ADJACENT_ENTRIES_QUERY } from '@/stores/timeline-queries';
 
+import AdjacentEntryLinks from './adjacent-entry-links';
 import EntryPhotos from './entry-photos';
+import PageSwipe from './page-swipe';
 import ReadOnlyNotice from './read-only-notice';
 import TimelineRow from './timeline-row';
 
 function EntryContent({ entry }: { readonly entry: Entry }) {
   const runAction = useAction();
+  const replaceEntry = useReplaceEntry();
+  const { newer, older } = useQuery(ADJACENT_ENTRIES_QUERY, entry.id).data ?? {};
   const isReadOnly = useTimelines().data?.find(({ id }) => id === entry.timelineId)?.isReadOnly;
   const moveEntry = (timelineId: string) =>
     runAction((services) => moveEntryToTimeline(services, entry.id, timelineId), 'save');
   return (
     <DetailScreen kind="entry" item={entry} readOnly={isReadOnly}>
       {isReadOnly && <ReadOnlyNotice />}
-      <Page>
-        <DateHeading date={entry.date} />
-        {entry.text.trim() ? <NoteText>{entry.text.trimEnd()}</NoteText> : null}
-        {entry.photoIds.length > 0 && <EntryPhotos entry={entry} />}
-      </Page>
+      <PageSwipe newerId={newer?.id} olderId={older?.id} onSelect={replaceEntry}>
+        <Page>
+          <DateHeading date={entry.date} />
+          {entry.text.trim() ? <NoteText>{entry.text.trimEnd()}</NoteText> : null}
+          {entry.photoIds.length > 0 && <EntryPhotos entry={entry} />}
+        </Page>
+      </PageSwipe>
+      {entry.state === 'active' && (
+        <AdjacentEntryLinks newer={newer} older={older} onSelect={replaceEntry} />
+      )}
       <Section>
         <TimelineRow timelineId={entry.timelineId} onChange={isReadOnly ? undefined : moveEntry} />
       </Section>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import Button from '@/components/ui/button';
 import { iconNamed } from '@/components/ui/icon';
 import IconButton from '@/components/ui/icon-button';
 import AddButton from '@/components/ui/list/add-button';
@@ -10,15 +11,15 @@ import Screen from '@/components/ui/screen/screen';
 import SearchButton from '@/components/ui/screen/search-button';
 import TopBar from '@/components/ui/screen/top-bar';
 import { SPACE } from '@/constants/tokens';
+import type { IsoDate } from '@/domain/calendar/iso-date';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
-import { useEntryWindow } from '@/hooks/timeline/use-entry-window';
 import { useTimelines } from '@/hooks/timeline/use-timelines';
 import { useLanguage } from '@/hooks/use-language';
 import { useRetainedState } from '@/hooks/use-retained-state';
 import { getTimelineName } from '@/services/timeline/timelines';
 
-import EntryList from './entry-list';
 import ReadOnlyNotice from './read-only-notice';
+import TimelineEntries from './timeline-entries';
 import TimelineMenu from './timeline-menu';
 
 export default function TimelineView({ id }: { readonly id: string }) {
@@ -26,7 +27,8 @@ export default function TimelineView({ id }: { readonly id: string }) {
   const { t } = language;
   const navigator = useNavigator();
   const timelines = useTimelines();
-  const { entryWindow, loadNewerPage, loadOlderPage, jumpToCursor } = useEntryWindow(id);
+  const [isPhotoGrid, setPhotoGrid] = useRetainedState('isPhotoGrid', false);
+  const [jump, setJump] = useRetainedState<{ date?: IsoDate; count: number }>('jump', { count: 0 });
   const [isMenuOpen, setMenuOpen] = useRetainedState('isMenuOpen', false);
   const timeline = timelines.data?.find((candidate) => candidate.id === id);
 
@@ -48,13 +50,22 @@ export default function TimelineView({ id }: { readonly id: string }) {
   }
 
   const emptyState = timeline.isReadOnly ? (
-    <EmptyState icon={iconNamed(timeline.icon)} title={t('timeline.noEntries')} />
+    <EmptyState
+      icon={iconNamed(timeline.icon)}
+      title={t(isPhotoGrid ? 'timeline.noPhotos' : 'timeline.noEntries')}
+    />
   ) : (
     <EmptyState
       icon={iconNamed(timeline.icon)}
-      title={t('timeline.emptyTitle')}
+      title={t(isPhotoGrid ? 'timeline.noPhotos' : 'timeline.emptyTitle')}
       message={t('timeline.emptyMessage')}
     >
+      <Button
+        look="secondary"
+        icon="image-multiple-outline"
+        label={t('fromPhotos.title')}
+        onPress={() => navigator.navigate('FromPhotos', { timelineId: id })}
+      />
       {timeline.isDefault && <ImportLink />}
     </EmptyState>
   );
@@ -66,6 +77,11 @@ export default function TimelineView({ id }: { readonly id: string }) {
         actions={
           <>
             <SearchButton />
+            <IconButton
+              icon={isPhotoGrid ? 'view-agenda-outline' : 'view-grid-outline'}
+              label={t(isPhotoGrid ? 'timeline.showList' : 'timeline.showPhotoGrid')}
+              onPress={() => setPhotoGrid(!isPhotoGrid)}
+            />
             {!timeline.isDefault && (
               <IconButton
                 icon="dots-vertical"
@@ -81,22 +97,14 @@ export default function TimelineView({ id }: { readonly id: string }) {
           <ReadOnlyNotice />
         </View>
       )}
-      <Loaded from={entryWindow}>
-        {(loadedWindow) =>
-          loadedWindow.entries.length === 0 ? (
-            emptyState
-          ) : (
-            <EntryList
-              key={loadedWindow.jumpCount}
-              timeline={timeline}
-              entryWindow={loadedWindow}
-              onStartReached={loadNewerPage}
-              onEndReached={loadOlderPage}
-              onJump={jumpToCursor}
-            />
-          )
-        }
-      </Loaded>
+      <TimelineEntries
+        key={`${isPhotoGrid}/${jump.count}`}
+        timeline={timeline}
+        isPhotoGrid={isPhotoGrid}
+        startDate={jump.date}
+        emptyState={emptyState}
+        onJump={(date) => setJump({ date, count: jump.count + 1 })}
+      />
       {!timeline.isReadOnly && (
         <AddButton
           label={t('timeline.addEntry')}

@@ -32,3 +32,10 @@ test('Back from a search result returns to the same query', async () => {
   app.goBack();
   expect(app.getInputText('Search')).toBe('月');
 });
+
+test('a month and year find the memories of that month', async () => {
+  const app = await launchApp('ios', 'search', { seed: { entries: [ENTRY] } });
+  app.type('Search', 'May 2019');
+
+  expect(app).toShow(/Coffee at the café/);
+});

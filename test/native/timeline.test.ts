@@ -3,7 +3,7 @@ import { addDays } from '@/domain/calendar/iso-date';
 import { launchApp } from './rig';
 import { DEFAULT_TIMELINE_LINK, openTab, readLabelsByRole } from './support';
 
-const YEAR_BUTTON = /jump to a year/;
+const YEAR_BUTTON = /jump to a month/;
 // Entries 0–1 are in 2027, 2–123 in 2026 and the rest in 2025.
 const ENTRIES = [
   ...Array.from({ length: 200 }, (_, index) => ({
@@ -27,20 +27,43 @@ test('scrolling pages through to the oldest entry', async () => {
   expect(readStickyYear(app)).toBe('2025');
 });
 
-test('the sticky year jumps to a year that has entries', async () => {
+test('the jump offers only years and months that have entries', async () => {
   const app = await launchTimeline(ENTRIES);
-  app.tap(YEAR_BUTTON);
-  expect(readLabelsByRole(app, 'radio')).toEqual(['2027', '2026', '2025', '2019']);
+  for (const label of [YEAR_BUTTON, '2019']) app.tap(label);
 
-  app.tap('2025');
-  expect(app.isInViewport(/, Entry 124$/)).toBe(true);
-  expect(readStickyYear(app)).toBe('2025');
+  expect(readLabelsByRole(app, 'radio')).toEqual(['2027', '2026', '2025', '2019', 'May']);
+});
+
+test.each([
+  ['2025', 'Dec', /, Entry 124$/],
+  ['2026', 'Nov', /, Entry 13$/],
+])('a jump to %s %s shows its newest entry', async (year, month, entryLabel) => {
+  const app = await launchTimeline(ENTRIES);
+  for (const label of [YEAR_BUTTON, year, month]) app.tap(label);
+
+  expect(app.isInViewport(entryLabel)).toBe(true);
+  expect(readStickyYear(app)).toBe(year);
+});
+
+test('a jump to the oldest month shows its entry', async () => {
+  const app = await launchTimeline(ENTRIES);
+  for (const label of [YEAR_BUTTON, '2019', 'May']) app.tap(label);
+
+  expect(app.isInViewport(/, Moved in/)).toBe(true);
+});
+
+test('after a jump, scrolling pages back to the newest entry', async () => {
+  const app = await launchTimeline(ENTRIES);
+  for (const label of [YEAR_BUTTON, '2026', 'Jun']) app.tap(label);
+  for (let step = 0; step < 8; step++) app.scrollBy(-Infinity);
+
+  expect(app.isInViewport(/, Entry 0$/)).toBe(true);
 });
 
 test('a timeline too short to scroll keeps the year of its top entry', async () => {
   const app = await launchTimeline(ENTRIES.slice(-2));
-  app.tap(YEAR_BUTTON);
-  app.tap('2019');
+  for (const label of [YEAR_BUTTON, '2019']) app.tap(label);
+  app.tap('May', { role: 'radio' });
 
   expect(readStickyYear(app)).toBe('2025');
 });
@@ -59,6 +82,16 @@ test.each(['2027-01-07', '2026-12-01', '2026-02-01'])(
     expect(readStickyYear(app)).toBe(date.slice(0, 4));
   },
 );
+
+test('a memory added to a timeline too short to scroll sets its year', async () => {
+  const app = await launchTimeline(ENTRIES.slice(-1));
+  app.tap('Add a memory');
+  app.type('Memory', 'Added');
+  app.tap('Save');
+
+  expect(app.isInViewport(/, Added$/)).toBe(true);
+  expect(readStickyYear(app)).toBe('2027');
+});
 
 test('On This Day shows earlier years until it is turned off', async () => {
   const entries = [{ date: '2024-01-07', text: 'Lighthouse' }];

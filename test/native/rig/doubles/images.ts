@@ -60,7 +60,8 @@ function installManipulator(runtime, { disk, platform }, bitmaps) {
     asyncFunctions: {
       renderAsync({ image, uri }) {
         if (!image) throw createCodedError('ERR_IMAGE_LOADING_FAILED', `Could not load ${uri}`);
-        const bitmap = { ...image };
+        // A `UIImage` or `Bitmap` holds pixels only.
+        const bitmap = { ...image, exif: undefined };
         bitmaps.push(bitmap);
         return runtime.createSharedObject('ImageRef', imageClass, bitmap);
       },

@@ -1,7 +1,7 @@
 import { FRAME_MS } from '../runtime/timers';
 import { getCenter, getWindowBounds, hitTest, listAncestry } from '../views/geometry';
 import { scrollTo } from '../views/scroll-view';
-import { isScrollView, isTextInput } from '../views/shadow-node';
+import { getTextContent, isScrollView, isTextInput } from '../views/shadow-node';
 
 const TAP_MS = 60;
 const LONG_PRESS_MS = 700;
@@ -92,6 +92,32 @@ export function createInput(device, queries, settle) {
       return () => dispatchTouch(target, 'topTouchEnd', point);
     },
     tap,
+
+    /** Taps a link inside a paragraph. Text has no layout here, so there is no hit test. */
+    tapLink(text) {
+      const isLink = (node) =>
+        node.name === 'RCTVirtualText' && node.props.isPressable && getTextContent(node) === text;
+      const link = getViews().listNodes().find(isLink);
+      if (!link) throw new Error(`No link has the text ${text}.`);
+      const touch = {
+        identifier: 0,
+        target: link.tag,
+        pageX: 0,
+        pageY: 0,
+        timestamp: device.runtime.getUptime(),
+      };
+      getViews().dispatchEvent(link, 'topTouchStart', {
+        ...touch,
+        touches: [touch],
+        changedTouches: [touch],
+      });
+      getViews().dispatchEvent(link, 'topTouchEnd', {
+        ...touch,
+        touches: [],
+        changedTouches: [touch],
+      });
+      settle();
+    },
 
     longPress(label, criteria?) {
       touchAt(reveal(label, criteria), LONG_PRESS_MS);
