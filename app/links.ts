@@ -36,6 +36,8 @@ export const LINKS: LinkingOptions<RootRoutes> = {
       EditEntry: 'entries/:id/edit',
       NewGoal: 'goals/new',
       EditGoal: 'goals/:id/edit',
+      EditCheckIn: 'goals/:id/days/:day',
+      GoalOrder: 'goals/order',
       PhotoViewer: { path: 'entries/:id/photos/:index', parse: { index: Number } },
       Categories: 'categories',
       Calculator: 'calculator',

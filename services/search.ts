@@ -3,10 +3,13 @@ import { ITEM_KINDS, type ItemKind, type KindedItem } from '@/domain/records/kin
 import { findDateFilter, type DateFilter } from '@/domain/search/date-filter';
 
 import type { Core } from './core';
+import { searchNotes, type FoundNote } from './goals/notes';
 
 export interface FoundGroup {
   readonly kind: ItemKind;
   readonly items: readonly KindedItem[];
+  /** The notes on Goals' days. Empty for the other kinds. */
+  readonly notes: readonly FoundNote[];
   readonly hasMore: boolean;
 }
 
@@ -86,7 +89,10 @@ export function searchItems(
       const clause = `WHERE state = 'active' AND (${sql}) ORDER BY ${ORDERS[kind]} LIMIT ?`;
       const records = await reader.select(kind, clause, [...params, limit + 1]);
       const items = records.slice(0, limit).map((item) => ({ kind, item }) as KindedItem);
-      if (items.length > 0) groups.push({ kind, items, hasMore: records.length > limit });
+      const notes = kind === 'goal' ? await searchNotes(reader, terms, limit + 1) : [];
+      const matchCount = Math.max(records.length, notes.length);
+      if (matchCount === 0) continue;
+      groups.push({ kind, items, notes: notes.slice(0, limit), hasMore: matchCount > limit });
     }
     return { terms, groups };
   });

@@ -1,4 +1,10 @@
-import { getCheckInValue } from '@/domain/goals/check-in-value';
+import type { IsoDate } from '@/domain/calendar/iso-date';
+import { isSameJson } from '@/domain/canonical-json';
+import {
+  getCheckInContent,
+  getCheckInValue,
+  type CheckInContent,
+} from '@/domain/goals/check-in-value';
 import {
   applyCheckInChanges,
   canApplyChange,
@@ -6,8 +12,11 @@ import {
   type GoalHistory,
 } from '@/domain/goals/history';
 import { groupBy } from '@/domain/group-by';
-import { splitCheckInId } from '@/domain/records/ids';
+import { bySortIndex } from '@/domain/ordering';
+import { checkInId, splitCheckInId } from '@/domain/records/ids';
+import type { Goal } from '@/domain/records/kinds';
 import { readGoalHistory } from '@/services/goals/history';
+import { readMonthNotes, type DayNote } from '@/services/goals/notes';
 import { readActiveHistories } from '@/services/goals/summaries';
 import { requireItem } from '@/services/items/move';
 import type { ChangeSet } from '@/services/library/changes';
@@ -22,17 +31,30 @@ function groupChangesByGoal({ records }: ChangeSet): Map<string, CheckInChange[]
   return groupBy(changes, ({ goalId }) => goalId);
 }
 
+function hasSameRules(before: Goal | undefined, after: Goal | null): boolean {
+  if (!before || !after) return false;
+  return (
+    before.state === after.state &&
+    before.startDate === after.startDate &&
+    isSameJson(before.schedules, after.schedules)
+  );
+}
+
 /** Unchanged histories keep their identity, so a check-in renders only its own row. */
 function patchHistories(histories: readonly GoalHistory[], changeSet: ChangeSet) {
-  if (changeSet.records.goal) return undefined;
+  for (const [id, goal] of changeSet.records.goal ?? []) {
+    const before = histories.find((history) => history.goal.id === id);
+    if (!hasSameRules(before?.goal, goal)) return undefined;
+  }
   const changesByGoal = groupChangesByGoal(changeSet);
   const patched: GoalHistory[] = [];
   for (const history of histories) {
     const changes = changesByGoal.get(history.goal.id) ?? [];
     if (!changes.every((change) => canApplyChange(history, change))) return undefined;
-    patched.push(applyCheckInChanges(history, changes));
+    const goal = changeSet.records.goal?.get(history.goal.id);
+    patched.push(applyCheckInChanges(goal ? { ...history, goal } : history, changes));
   }
-  return patched;
+  return patched.sort((first, second) => bySortIndex(first.goal, second.goal));
 }
 
 export const goalListStore = defineQueryStore<readonly GoalHistory[]>({
@@ -51,4 +73,15 @@ export const GOAL_HISTORY_QUERY: Query<GoalHistory, [goalId: string]> = {
       readGoalHistory(reader, await requireItem(reader, { kind: 'goal', id })),
     ),
   patch: (history, changeSet) => patchHistories([history], changeSet)?.[0],
+};
+
+export const MONTH_NOTES_QUERY: Query<DayNote[], [goalId: string, month: IsoDate]> = {
+  kinds: ['checkIn'],
+  read: ({ library }, goalId, month) => readMonthNotes(library, goalId, month),
+};
+
+export const CHECK_IN_QUERY: Query<CheckInContent, [goalId: string, day: IsoDate]> = {
+  kinds: ['checkIn'],
+  read: async ({ library }, goalId, day) =>
+    getCheckInContent(await library.get('checkIn', checkInId(goalId, day))),
 };

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import AccentScope from '@/components/ui/accent-scope';
 import { GOAL_RING_SIZE } from '@/components/ui/goal/goal-ring';
 import GoalRingButton from '@/components/ui/goal/goal-ring-button';
 import ItemSwipeRow from '@/components/ui/list/item-swipe-row';
@@ -18,15 +19,18 @@ import { useToday } from '@/hooks/use-today';
 import { formatGoalStatus, formatStreak, getStreakCaption } from '@/services/goals/wording';
 
 import RecentDots from './recent-dots';
+import { useGoalMenu } from './use-goal-menu';
 
 const CHECK_COLUMN_WIDTH = GOAL_RING_SIZE + SPACE.md;
 
 interface Props {
   readonly history: GoalHistory;
   readonly recentDays: readonly RecentDay[];
+  /** Called when the ring is tapped while today is skipped. */
+  readonly onSkippedTap: (goalId: string) => void;
 }
 
-export default function GoalRow({ history: storedHistory, recentDays }: Props) {
+export default function GoalRow({ history: storedHistory, recentDays, onSkippedTap }: Props) {
   const history = useOptimisticHistory(storedHistory);
   const { goal } = history;
   const language = useLanguage();
@@ -36,6 +40,7 @@ export default function GoalRow({ history: storedHistory, recentDays }: Props) {
   const isTitleAbove = useIsNarrowLayout();
 
   const summary = summarizeGoal(history, today);
+  const menuActions = useGoalMenu(history, summary);
   const statuses = listRecentStatuses(history, today);
   const statusText = formatGoalStatus(language, summary);
   const checkedCount = statuses.filter((status) => status === 'completed').length;
@@ -55,37 +60,41 @@ export default function GoalRow({ history: storedHistory, recentDays }: Props) {
       id={goal.id}
       title={goal.title}
       label={label}
+      moreActions={menuActions}
       controls={
         <GoalRingButton
           summary={summary}
+          onTap={summary.value === 'skipped' ? () => onSkippedTap(goal.id) : undefined}
           style={[styles.checkButton, isTitleAbove ? styles.belowTitle : styles.fullHeight]}
         />
       }
     >
-      <Page style={styles.page}>
-        <View style={styles.summary}>
-          <Text variant="heading" style={isTitleAbove && styles.titleAbove}>
-            {goal.title}
-          </Text>
-          {isCompact && (
-            <Text variant="label" tone="accent">
-              {formatStreak(language, summary)}
+      <AccentScope color={goal.color}>
+        <Page style={styles.page}>
+          <View style={styles.summary}>
+            <Text variant="heading" style={isTitleAbove && styles.titleAbove}>
+              {goal.title}
             </Text>
+            {isCompact && (
+              <Text variant="label" tone="accent">
+                {formatStreak(language, summary)}
+              </Text>
+            )}
+            {statusText !== '' && (
+              <Text variant="small" tone="muted">
+                {statusText}
+              </Text>
+            )}
+            {summary.isStarted && <RecentDots recentDays={recentDays} statuses={statuses} />}
+          </View>
+          {!isCompact && (
+            <BigNumber
+              value={format.number(summary.streak)}
+              caption={getStreakCaption(language, goal)}
+            />
           )}
-          {statusText !== '' && (
-            <Text variant="small" tone="muted">
-              {statusText}
-            </Text>
-          )}
-          {summary.isStarted && <RecentDots recentDays={recentDays} statuses={statuses} />}
-        </View>
-        {!isCompact && (
-          <BigNumber
-            value={format.number(summary.streak)}
-            caption={getStreakCaption(language, goal)}
-          />
-        )}
-      </Page>
+        </Page>
+      </AccentScope>
     </ItemSwipeRow>
   );
 }

@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
+import Confetti from '@/components/ui/goal/confetti';
 import ProgressLine from '@/components/ui/progress-line';
 import Text from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
 import { applyCheckInChanges, type GoalHistory } from '@/domain/goals/history';
 import { countDueGoals, summarizeGoal } from '@/domain/goals/summary';
+import { useIsCelebrating } from '@/hooks/goals/use-is-celebrating';
 import { useLanguage } from '@/hooks/use-language';
 import { useAppStore } from '@/hooks/use-services';
 import { useToday } from '@/hooks/use-today';
@@ -25,12 +27,15 @@ export default function TodayProgress({ histories }: Props) {
     return summarizeGoal(applyCheckInChanges(history, changes), today);
   });
   const { checkedCount, goalCount } = countDueGoals(summaries);
+  const hasPendingChange = pendingChanges.length > 0;
+  const isCelebrating = useIsCelebrating({ checkedCount, goalCount, hasPendingChange });
   if (goalCount === 0) return null;
 
   return (
     <View style={styles.progress}>
       <View style={styles.line}>
         <ProgressLine fraction={checkedCount / goalCount} />
+        {isCelebrating && <Confetti />}
       </View>
       <Text variant="smallLabel" maxFontSizeMultiplier={1.5}>
         {t('goals.todayProgress', { checkedCount, goalCount })}

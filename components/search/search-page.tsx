@@ -7,6 +7,7 @@ import { useLanguage } from '@/hooks/use-language';
 import { useSearch } from '@/hooks/use-search';
 import type { Found } from '@/services/search';
 
+import NoteResultRow from './note-result-row';
 import SearchField from './search-field';
 import SearchResultRow from './search-result-row';
 
@@ -31,10 +32,13 @@ export default function SearchPage() {
           message={t('search.noneMessage')}
         />
       );
-    return groups.map(({ kind, items, hasMore }) => (
+    return groups.map(({ kind, items, notes, hasMore }) => (
       <Section key={kind} title={t(`kindsPlural.${kind}`)}>
         {items.map((match) => (
           <SearchResultRow key={match.item.id} match={match} terms={terms} />
+        ))}
+        {notes.map((match) => (
+          <NoteResultRow key={`${match.goalId}/${match.day}`} match={match} terms={terms} />
         ))}
         {hasMore && (
           <Row

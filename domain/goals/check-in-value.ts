@@ -5,6 +5,11 @@ import type { Schedule } from '@/domain/records/schedule-schema';
 /** What a check-in records. A number is an amount; `done` completes the day whatever its target. */
 export type CheckInValue = 'done' | 'skipped' | number;
 
+export interface CheckInContent {
+  readonly value: CheckInValue | undefined;
+  readonly note: string | null;
+}
+
 type ValueFields = Pick<CheckIn, 'amount' | 'isSkipped'>;
 type Target = Pick<Schedule, 'target'>;
 
@@ -12,6 +17,10 @@ export const AMOUNT_DECIMALS = 3;
 
 export function getCheckInValue({ amount, isSkipped }: ValueFields): CheckInValue {
   return isSkipped ? 'skipped' : (amount ?? 'done');
+}
+
+export function getCheckInContent(checkIn: CheckIn | undefined): CheckInContent {
+  return { value: checkIn && getCheckInValue(checkIn), note: checkIn?.note ?? null };
 }
 
 export function getValueFields(value: CheckInValue): ValueFields {

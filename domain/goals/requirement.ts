@@ -4,7 +4,7 @@ import type { Schedule } from '@/domain/records/schedule-schema';
 
 import { meetsTarget } from './check-in-value';
 import { getSpan, type GoalHistory } from './history';
-import { getWeekday } from './schedule';
+import { getWeekday, getWeekFirstOrdinal } from './schedule';
 
 /** The state of one week or month of a `weekly` or `monthly` schedule. */
 export interface PeriodProgress {
@@ -17,7 +17,7 @@ function getPeriod({ kind, weekStart = 1 }: Schedule, ordinal: number) {
     const date = dateOfOrdinal(ordinal);
     return { first: dayOrdinal(monthStart(date)), last: dayOrdinal(monthEnd(date)) };
   }
-  const first = ordinal - ((getWeekday(ordinal) - weekStart + DAYS_PER_WEEK) % DAYS_PER_WEEK);
+  const first = getWeekFirstOrdinal(ordinal, weekStart);
   return { first, last: first + DAYS_PER_WEEK - 1 };
 }
 

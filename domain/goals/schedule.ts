@@ -17,6 +17,11 @@ export function getWeekday(ordinal: number): number {
   return ((((ordinal + 3) % DAYS_PER_WEEK) + DAYS_PER_WEEK) % DAYS_PER_WEEK) + 1;
 }
 
+/** The first day of the week that contains `ordinal` and begins on ISO weekday `weekStart`. */
+export function getWeekFirstOrdinal(ordinal: number, weekStart: number): number {
+  return ordinal - ((getWeekday(ordinal) - weekStart + DAYS_PER_WEEK) % DAYS_PER_WEEK);
+}
+
 /** Converts a locale's first weekday, where Sunday is 0, to a schedule's `weekStart`. */
 export function getWeekStart(firstWeekday: number): number {
   return firstWeekday || DAYS_PER_WEEK;

@@ -1,7 +1,7 @@
 import type { GoalHistory } from './history';
 import { countMissedCheckIns, isCompletedOn } from './requirement';
 
-export const COMPLETION_RATE_DAY_COUNT = 30;
+const COMPLETION_RATE_DAY_COUNT = 30;
 
 /** For a history with a checkpoint, every field but `streak` covers only the days after it. */
 export interface StreakResult {

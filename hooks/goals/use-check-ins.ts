@@ -1,8 +1,10 @@
 import { useShallow } from 'zustand/react/shallow';
 
+import { dayOrdinal, type IsoDate } from '@/domain/calendar/iso-date';
 import { localTime } from '@/domain/calendar/local-time';
-import { getValueAfterTap } from '@/domain/goals/check-in-value';
+import { getValueAfterTap, toggleValue, type CheckInValue } from '@/domain/goals/check-in-value';
 import { applyCheckInChanges, type GoalHistory } from '@/domain/goals/history';
+import { getScheduleOn } from '@/domain/goals/schedule';
 import { isLateCheckIn, summarizeGoal, type GoalSummary } from '@/domain/goals/summary';
 import { useAction } from '@/hooks/use-action';
 import { useAppStore, useServices } from '@/hooks/use-services';
@@ -33,6 +35,44 @@ export function useSubmitCheckIn() {
       (services) => pendingCheckInStore(services).getState().submitChange(change),
       change.value === undefined ? 'undo' : 'check',
     );
+}
+
+/** Sets a day's value, and offers Undo if that replaces an amount, which a toggle cannot restore. */
+export function useReplaceValue() {
+  const services = useServices();
+  const submitCheckIn = useSubmitCheckIn();
+  return async function replaceValue(
+    { goal, values }: GoalHistory,
+    day: IsoDate,
+    value: CheckInValue | undefined,
+  ): Promise<void> {
+    const previous = values.get(dayOrdinal(day));
+    const isSaved = await submitCheckIn({ goalId: goal.id, day, value });
+    if (!isSaved || typeof previous !== 'number' || previous === 0) return;
+    const { t, format } = services.language();
+    const restoreAmount = () => submitCheckIn({ goalId: goal.id, day, value: previous });
+    noticeStore(services)
+      .getState()
+      .show({
+        message: t('goals.amountReplaced', {
+          date: format.date(day, 'shortMonthAndDay'),
+          amount: format.number(previous),
+        }),
+        action: { label: t('common.undo'), onPress: restoreAmount },
+      });
+  };
+}
+
+/** Completes a day, or clears it if it is completed. */
+export function useToggleDay() {
+  const replaceValue = useReplaceValue();
+  return function toggleDay(history: GoalHistory, day: IsoDate): Promise<void> {
+    const value = toggleValue(
+      history.values.get(dayOrdinal(day)),
+      getScheduleOn(history.goal, day),
+    );
+    return replaceValue(history, day, value);
+  };
 }
 
 /** Applies a tap on a Goal's ring. Shortly after midnight, it offers to move it to yesterday. */

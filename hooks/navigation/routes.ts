@@ -32,6 +32,8 @@ export type RootRoutes = {
   EditEntry: ById;
   NewGoal: undefined;
   EditGoal: ById;
+  EditCheckIn: ById & { day: string };
+  GoalOrder: undefined;
   PhotoViewer: ById & { index: number };
   Studio: ItemRef;
   Categories: undefined;

@@ -3,12 +3,12 @@ import { isoInstant } from '@/domain/calendar/local-time';
 import {
   addToAmount,
   getAmount,
-  getCheckInValue,
+  getCheckInContent,
   getValueAfterTap,
   getValueFields,
   meetsTarget,
   toggleValue,
-  type CheckInValue,
+  type CheckInContent,
 } from '@/domain/goals/check-in-value';
 import { getScheduleOn } from '@/domain/goals/schedule';
 import { checkInId } from '@/domain/records/ids';
@@ -18,16 +18,8 @@ import { AppError } from '@/services/errors';
 import { requireItem } from '@/services/items/move';
 import type { Transaction } from '@/services/library/transaction';
 
-export interface CheckInContent {
-  readonly value: CheckInValue | undefined;
-  readonly note: string | null;
-}
-
-/** Receives the day's stored value and schedule, and returns the content to change. */
-type CheckInUpdate = (
-  value: CheckInValue | undefined,
-  schedule: Schedule,
-) => Partial<CheckInContent>;
+/** Receives the day's stored content and schedule, and returns the content to change. */
+type CheckInUpdate = (stored: CheckInContent, schedule: Schedule) => Partial<CheckInContent>;
 
 /** A day with neither a value nor a note has no record. A note alone is stored with amount 0. */
 async function updateCheckIn(
@@ -39,8 +31,8 @@ async function updateCheckIn(
   const id = checkInId(goalId, day);
   const goal = await requireItem(tx, { kind: 'goal', id: goalId });
   const stored = await tx.get('checkIn', id);
-  const before = { value: stored && getCheckInValue(stored), note: stored?.note ?? null };
-  const { value = 0, note } = { ...before, ...update(before.value, getScheduleOn(goal, day)) };
+  const before = getCheckInContent(stored);
+  const { value = 0, note } = { ...before, ...update(before, getScheduleOn(goal, day)) };
 
   if (value === 0 && note === null) return tx.erase('checkIn', [id]);
   if (value === before.value && note === before.note) return;
@@ -53,14 +45,22 @@ function writeCheckIn(core: Core, goalId: string, day: IsoDate, update: CheckInU
   return core.library.write((tx) => updateCheckIn(core, tx, { goalId, day }, update));
 }
 
-/** Writes the keys that `content` has, and keeps the other. */
+/**
+ * Writes the keys that `content` has. A stored note that differs from `openedNote` arrived during
+ * the edit, so it is kept above the edited one.
+ */
 export function saveCheckIn(
   core: Core,
   goalId: string,
   day: IsoDate,
   content: Partial<CheckInContent>,
+  openedNote = '',
 ): Promise<void> {
-  return writeCheckIn(core, goalId, day, () => content);
+  return writeCheckIn(core, goalId, day, ({ note }) => {
+    const isNoteUnseen = note !== null && note !== openedNote && note !== content.note;
+    if (content.note === undefined || !isNoteUnseen) return content;
+    return { ...content, note: [note, content.note].filter(Boolean).join('\n\n') };
+  });
 }
 
 /** Completes or clears one day, and keeps its note. Doing either twice changes nothing. */
@@ -70,14 +70,14 @@ export function setCheckIn(
   day: IsoDate,
   isCompleted: boolean,
 ): Promise<void> {
-  return writeCheckIn(core, goalId, day, (value, schedule) =>
+  return writeCheckIn(core, goalId, day, ({ value }, schedule) =>
     meetsTarget(value, schedule) === isCompleted ? {} : { value: toggleValue(value, schedule) },
   );
 }
 
 /** Applies one tap on a Goal's ring to the stored value: adds one to an amount, or toggles. */
 export function applyGoalTap(core: Core, goalId: string, day: IsoDate): Promise<void> {
-  return writeCheckIn(core, goalId, day, (value, schedule) => ({
+  return writeCheckIn(core, goalId, day, ({ value }, schedule) => ({
     value: getValueAfterTap(value, schedule),
   }));
 }
@@ -89,7 +89,7 @@ export function moveCheckInToPreviousDay(core: Core, goalId: string, day: IsoDat
     if (!stored || stored.isSkipped || stored.amount === 0) return;
     const { amount } = stored;
     await updateCheckIn(core, tx, { goalId, day }, () => ({ value: undefined }));
-    await updateCheckIn(core, tx, { goalId, day: addDays(day, -1) }, (value, schedule) => ({
+    await updateCheckIn(core, tx, { goalId, day: addDays(day, -1) }, ({ value }, schedule) => ({
       value: amount === null ? 'done' : addToAmount(getAmount(value, schedule), amount),
     }));
   });

@@ -1,6 +1,8 @@
 import { DAYS_PER_WEEK } from '@/constants/time';
-import { addDays, type IsoDate } from '@/domain/calendar/iso-date';
-import { getActiveRule, getWeekStart, type ScheduleRule } from '@/domain/goals/schedule';
+import { addDays, dateOfOrdinal, dayOrdinal, type IsoDate } from '@/domain/calendar/iso-date';
+import type { GoalHistory } from '@/domain/goals/history';
+import { findNextOpenDay } from '@/domain/goals/requirement';
+import { getActiveRule, isPaused, getWeekStart, type ScheduleRule } from '@/domain/goals/schedule';
 import type { GoalSummary } from '@/domain/goals/summary';
 import type { Goal } from '@/domain/records/kinds';
 import type { Language } from '@/services/language';
@@ -83,4 +85,45 @@ export function formatGoalStatus(language: Language, summary: GoalSummary): stri
       ? null
       : (formatPeriod(language, summary) ?? formatRule(language, schedule));
   return [amountText, ruleText].filter(Boolean).join(' · ');
+}
+
+/** The label of the control that opens one day of `goal`. */
+export function getEditLabelKey(goal: Goal) {
+  return getActiveRule(goal).target === undefined ? 'goals.day.edit' : 'goals.day.editAmount';
+}
+
+function formatNextDueDay({ t, format }: Language, history: GoalHistory, today: IsoDate) {
+  const ordinal = findNextOpenDay(history, dayOrdinal(today) + 1);
+  if (ordinal === null) return undefined;
+  const isWithinWeek = ordinal - dayOrdinal(today) < DAYS_PER_WEEK;
+  return t('goals.nextOn', {
+    date: format.date(dateOfOrdinal(ordinal), isWithinWeek ? 'weekday' : 'shortMonthAndDay'),
+  });
+}
+
+/** The two lines beside the ring in a Goal's detail. */
+export function describeToday(
+  language: Language,
+  history: GoalHistory,
+  summary: GoalSummary,
+): { title: string; hint?: string } {
+  const { t } = language;
+  if (!summary.isStarted) return { title: formatGoalStatus(language, summary) };
+  if (summary.value === 'skipped')
+    return { title: t('goals.skippedToday'), hint: t('goals.streakKept') };
+  if (!summary.isDue && summary.amount === 0) {
+    return summary.schedule.kind === 'paused'
+      ? { title: t('goals.paused'), hint: t('goals.streakKept') }
+      : { title: t('goals.restDay'), hint: formatNextDueDay(language, history, summary.day) };
+  }
+
+  const isPausePending = isPaused(summary.goal) && summary.schedule.kind !== 'paused';
+  const scheduleHint = isPausePending
+    ? t('goals.pausedFromTomorrow')
+    : formatPeriod(language, summary);
+  const amountText = formatAmount(language, summary);
+  if (amountText) return { title: amountText, hint: scheduleHint ?? t('goals.addOneHint') };
+  return summary.isCompleted
+    ? { title: t('goals.checkedToday'), hint: scheduleHint ?? t('goals.undoHint') }
+    : { title: t('goals.checkInToday'), hint: scheduleHint ?? t('goals.pastDayHint') };
 }

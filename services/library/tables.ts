@@ -75,7 +75,8 @@ export function readColumns(kind: Kind): string[] {
 
 /** The columns that `encodeRecords` fills, in its order. */
 export function writeColumns(kind: Kind): string[] {
-  return isItemKind(kind) ? [...readColumns(kind), 'searchText'] : readColumns(kind);
+  const isSearchable = isItemKind(kind) || kind === 'checkIn';
+  return isSearchable ? [...readColumns(kind), 'searchText'] : readColumns(kind);
 }
 
 /** The fields of `row` that have a column. */
@@ -110,6 +111,7 @@ export function encodeRecords<K extends Kind>(kind: K, records: readonly RecordO
         unknown.length ? Object.fromEntries(unknown.map((name) => [name, record[name]])) : null,
       );
       if (isItemKind(kind)) row.push(foldForSearch(wordsOf(record as Item)));
+      if (kind === 'checkIn') row.push(record.note && foldForSearch(String(record.note)));
       return row;
     }),
   );

@@ -57,7 +57,7 @@ test('the reminder switch reveals a time that is saved', async () => {
   app.tap('Reminder');
   app.pickTime('Reminder time', '07:30');
   app.tap('Save');
-  expect(app).toShow('07:30 Reminder');
+  expect(app).toShow('Every day · 07:30');
 });
 
 test('Undo restores a Goal deleted by swipe, with its streak', async () => {

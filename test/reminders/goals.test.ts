@@ -129,3 +129,44 @@ describe("responding to last night's reminder", () => {
     expect(await device.library.count('checkIn')).toBe(0);
   });
 });
+
+describe('Goal reminders by schedule', () => {
+  async function listReminderDays(schedules, checkIns = []) {
+    const device = await startDevice({
+      seed: {
+        goals: [{ ...READING_GOAL, startDate: '2027-01-04', schedules }],
+        checkIns: checkIns.map((checkIn) => ({ ...checkIn, goalId: READING_GOAL.id })),
+      },
+    });
+    return (await listFireTimes(device)).slice(0, 2).map((time) => time.slice(5, 10));
+  }
+
+  const from = '2027-01-04';
+
+  test.each([
+    ['rest days', { kind: 'weekdays', weekdays: [1, 3, 5] }, [], ['01-08', '01-11']],
+    [
+      'a week that is met',
+      { kind: 'weekly', times: 1, weekStart: 1 },
+      [{ day: from }],
+      ['01-11', '01-12'],
+    ],
+    [
+      'a skipped day',
+      { kind: 'daily' },
+      [{ day: '2027-01-07', isSkipped: true }],
+      ['01-08', '01-09'],
+    ],
+    ['a pause', { kind: 'paused' }, [], []],
+  ])('there are none for %s', async (_, rule, checkIns, expectedDays) => {
+    expect(await listReminderDays([{ ...rule, from }], checkIns)).toEqual(expectedDays);
+  });
+
+  test('a day below its target still reminds', async () => {
+    const days = await listReminderDays(
+      [{ kind: 'daily', target: 8, from }],
+      [{ day: '2027-01-07', amount: 3 }],
+    );
+    expect(days).toEqual(['01-07', '01-08']);
+  });
+});

@@ -91,7 +91,14 @@ export const LIBRARY = {
   ],
   goals: [
     { id: 'read', title: 'Read 20 pages', icon: 'book-open-variant', reminderTime: '21:00' },
-    { id: 'run', title: 'Morning run', icon: 'run' },
+    {
+      id: 'run',
+      title: 'Morning run',
+      icon: 'run',
+      color: '#35702E',
+      unit: 'km',
+      schedules: [{ from: '2026-12-01', kind: 'weekdays', weekdays: [1, 3, 5], target: 5 }],
+    },
     { id: 'piano', title: 'Practise piano', icon: 'piano' },
     { title: 'No sugar', icon: 'candy-off-outline' },
     { title: 'Cycle to work', icon: 'bike', ...ARCHIVED },

@@ -6,11 +6,10 @@ import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
 import { chunks } from '@/domain/chunks';
 import { useTheme } from '@/hooks/use-theme';
 
-const ROW_COUNT = 3;
-
 interface Props<Name extends IconName> {
   readonly label: string;
   readonly icons: readonly Name[];
+  readonly rowCount?: number;
   readonly value: string;
   readonly labelOf: (icon: Name) => string;
   readonly onChange: (icon: Name) => void;
@@ -19,6 +18,7 @@ interface Props<Name extends IconName> {
 export default function IconChoices<Name extends IconName>({
   label,
   icons,
+  rowCount = 3,
   value,
   labelOf,
   onChange,
@@ -26,7 +26,7 @@ export default function IconChoices<Name extends IconName>({
   const { colors } = useTheme();
   return (
     <View role="radiogroup" aria-label={label} style={styles.rows}>
-      {chunks(icons, Math.ceil(icons.length / ROW_COUNT)).map((row, rowIndex) => (
+      {chunks(icons, Math.ceil(icons.length / rowCount)).map((row, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
           {row.map((icon) => (
             <Touch

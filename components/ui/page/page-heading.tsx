@@ -8,6 +8,7 @@ import { useTheme } from '@/hooks/use-theme';
 interface Props {
   readonly title: string;
   readonly caption?: string;
+  readonly subtitle?: string;
   readonly variant?: 'headline' | 'heading';
   readonly color?: string;
   /** Stands at the top right, usually a `BigNumber`. */
@@ -18,6 +19,7 @@ interface Props {
 export default function PageHeading({
   title,
   caption,
+  subtitle,
   variant = 'headline',
   color,
   children,
@@ -30,6 +32,11 @@ export default function PageHeading({
         <Text variant={variant} role={variant === 'headline' ? 'heading' : undefined}>
           {title}
         </Text>
+        {subtitle ? (
+          <Text variant="small" tone="muted">
+            {subtitle}
+          </Text>
+        ) : null}
       </View>
       {children}
     </View>

@@ -135,6 +135,8 @@ export const shared = {
     interval: 'Use a whole number from 1 to {{limit}}',
     endBeforeStart: "The end can't be before the first date",
     noWeekdays: 'Pick at least one day',
+    number: 'Use a number, such as 3 or 2.5',
+    ambiguousNumber: 'Leave out the comma, or use a point for decimals',
     positiveNumber: 'Use a number above 0',
     tooLarge: 'Use at most {{limit, number}}',
     format: "This value can't be used",

@@ -123,6 +123,8 @@ export const shared: Translation<typeof english> = {
     interval: '请输入 1 到 {{limit}} 的整数',
     endBeforeStart: '结束日期不能早于首次日期',
     noWeekdays: '请至少选择一天',
+    number: '请输入数字，如 3 或 2.5',
+    ambiguousNumber: '请去掉逗号，小数请用小数点',
     positiveNumber: '请输入大于 0 的数字',
     tooLarge: '不能超过 {{limit, number}}',
     format: '无法使用此值',

@@ -45,6 +45,7 @@ ALTER TABLE check_ins ADD COLUMN history TEXT;
 ALTER TABLE check_ins ADD COLUMN amount REAL;
 ALTER TABLE check_ins ADD COLUMN isSkipped INTEGER NOT NULL DEFAULT 0;
 ALTER TABLE check_ins ADD COLUMN note TEXT;
+ALTER TABLE check_ins ADD COLUMN searchText TEXT;
 -- Covers the read of a Goal's history. The derived id keeps (goalId, day) unique.
 DROP INDEX check_ins_by_goal;
 CREATE INDEX check_ins_by_goal ON check_ins (goalId, day, amount, isSkipped);

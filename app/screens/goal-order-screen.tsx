@@ -1,0 +1,5 @@
+import GoalOrder from '@/components/goals/goal-order';
+
+export default function GoalOrderScreen() {
+  return <GoalOrder />;
+}
