@@ -5,7 +5,6 @@ import { moveItem } from '@/services/items/move';
 import { maintainRecoveryFiles, RETENTION_DAYS } from '@/services/recovery/maintenance';
 import { recoverLibrary } from '@/services/recovery/restore';
 import { takeSnapshot, verifySnapshot } from '@/services/recovery/snapshot';
-import { shiftClock } from '@/test/support/retention';
 import { DAY, ENTRY, eraseItem, readItem } from '@/test/sync/support/devices';
 
 import { createPhoneWithPhoto, createPhoneWithSnapshot, relaunchDamaged } from './support';
