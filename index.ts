@@ -5,6 +5,7 @@ import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 
 import { createApp } from '@/app/app';
+import { createBackgroundTask, defineBackgroundTask } from '@/lib/background-task';
 import { createBilling } from '@/lib/billing';
 import { createCipher } from '@/lib/cipher';
 import { createClock } from '@/lib/clock';
@@ -26,6 +27,7 @@ import { createSyncStore } from '@/lib/sync-store';
 import { createWidgetHost } from '@/lib/widget-host';
 import TimePicker from '@/lib/time-picker';
 import { createServices } from '@/services';
+import { runBackgroundRefresh } from '@/services/background-refresh';
 import { registerAndroidWidgets } from '@/widgets/android/register';
 
 const basics = {
@@ -35,9 +37,10 @@ const basics = {
   keyValue: createKeyValue(),
 };
 
-// Built once, so the app and Android's widget handler share one write queue.
+// Built once, so the app, the background task and Android's widget handler share one write queue.
 const services = createServices({
   ...basics,
+  backgroundTask: createBackgroundTask(),
   billing: createBilling(basics),
   cipher: createCipher(),
   contacts: createContacts(),
@@ -56,4 +59,5 @@ const services = createServices({
 });
 
 registerRootComponent(createApp({ services, TimePicker }));
+defineBackgroundTask(() => runBackgroundRefresh(services));
 if (Platform.OS === 'android') registerAndroidWidgets({ services, TimePicker });

@@ -1,4 +1,5 @@
 import { useArchiveWatch } from '@/hooks/start-up/use-archive-watch';
+import { useBackgroundTask } from '@/hooks/start-up/use-background-task';
 import { useCloudSync } from '@/hooks/start-up/use-cloud-sync';
 import { useDailySnapshots } from '@/hooks/start-up/use-daily-snapshots';
 import { useDraftRecovery } from '@/hooks/start-up/use-draft-recovery';
@@ -19,6 +20,7 @@ export default function BackgroundDuties() {
   useReminderSchedule();
   useCloudSync();
   useHomeScreenWidgets();
+  useBackgroundTask();
   useReminderTaps();
   useArchiveWatch();
   useIncomingFiles();

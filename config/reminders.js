@@ -3,18 +3,30 @@ const { withAndroidManifest, withEntitlementsPlist } = require('expo/config-plug
 const MOMENT_SOUNDS = ['chime', 'bell', 'marimba', 'pulse'];
 
 // Without these, expo-notifications uses inexact alarms on Android 12+, which can be an hour late.
-const EXACT_ALARM_PERMISSIONS = [
-  { 'android:name': 'android.permission.USE_EXACT_ALARM' },
-  { 'android:name': 'android.permission.SCHEDULE_EXACT_ALARM', 'android:maxSdkVersion': '32' },
-];
+const PERMISSIONS_BY_SETTING = {
+  USE_EXACT_ALARM: [
+    { 'android:name': 'android.permission.USE_EXACT_ALARM' },
+    { 'android:name': 'android.permission.SCHEDULE_EXACT_ALARM', 'android:maxSdkVersion': '32' },
+  ],
+  SCHEDULE_EXACT_ALARM: [{ 'android:name': 'android.permission.SCHEDULE_EXACT_ALARM' }],
+};
+
+function getExactAlarmPermissions() {
+  const setting = process.env.EXACT_ALARM_PERMISSION || 'USE_EXACT_ALARM';
+  if (Object.hasOwn(PERMISSIONS_BY_SETTING, setting)) return PERMISSIONS_BY_SETTING[setting];
+  const choices = Object.keys(PERMISSIONS_BY_SETTING).join(' or ');
+  throw new Error(`EXACT_ALARM_PERMISSION must be ${choices}, but is "${setting}".`);
+}
 
 function withExactAlarms(config) {
   return withAndroidManifest(config, (modConfig) => {
     const { manifest } = modConfig.modResults;
-    const names = EXACT_ALARM_PERMISSIONS.map((attributes) => attributes['android:name']);
+    const otherPermissions = (manifest['uses-permission'] ?? []).filter(
+      ({ $ }) => !$['android:name'].endsWith('_EXACT_ALARM'),
+    );
     manifest['uses-permission'] = [
-      ...(manifest['uses-permission'] ?? []).filter(({ $ }) => !names.includes($['android:name'])),
-      ...EXACT_ALARM_PERMISSIONS.map((attributes) => ({ $: attributes })),
+      ...otherPermissions,
+      ...getExactAlarmPermissions().map((attributes) => ({ $: attributes })),
     ];
     return modConfig;
   });
@@ -34,6 +46,7 @@ module.exports = {
   plugins: [
     withoutPushEntitlement,
     withExactAlarms,
+    'expo-background-task',
     [
       'expo-notifications',
       {

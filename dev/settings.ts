@@ -3,6 +3,7 @@ import { createLifecycle } from '@/lib/lifecycle';
 import { createKeyValue } from '@/lib/key-value';
 import type { Ports } from '@/services/ports';
 
+import { createDevBackgroundTask } from './stand-ins/background-task';
 import { createDevBilling } from './stand-ins/billing';
 import { createDevClock } from './stand-ins/clock';
 import { createDevContacts } from './stand-ins/contacts';
@@ -33,6 +34,7 @@ export function chooseDevPorts() {
   return {
     ...basics,
     database: createDevDatabase(),
+    backgroundTask: createDevBackgroundTask(),
     billing: createDevBilling(),
     cipher: createCipher(),
     contacts: createDevContacts(),

@@ -17,6 +17,9 @@ export const settingsSchema = {
   dayReminderTime: field.timeOfDay(),
   dndStart: field.nullable(field.timeOfDay()),
   dndEnd: field.nullable(field.timeOfDay()),
+  /** The window that switching Do Not Disturb on restores. */
+  previousDndStart: field.timeOfDay(),
+  previousDndEnd: field.timeOfDay(),
   archiveLock: field.flag(),
   minimalDisplay: field.flag(),
   daySort: field.choice(['own', 'soonest'] as const),

@@ -24,6 +24,8 @@ export const DEFAULT_SETTINGS: Settings = {
   dayReminderTime: '09:00',
   dndStart: null,
   dndEnd: null,
+  previousDndStart: '22:00',
+  previousDndEnd: '07:00',
   archiveLock: false,
   minimalDisplay: false,
   daySort: 'own',

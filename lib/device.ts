@@ -23,9 +23,16 @@ export function createDevice(): Device {
     },
     async openSettings(page) {
       if (Platform.OS !== 'android' || page === 'app') return openSettings();
-      await startActivityAsync(ActivityAction.APP_NOTIFICATION_SETTINGS, {
-        extra: { 'android.provider.extra.APP_PACKAGE': Constants.expoConfig?.android?.package },
-      });
+      const packageName = Constants.expoConfig?.android?.package;
+      if (page === 'exactAlarms') {
+        await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
+          data: `package:${packageName}`,
+        });
+      } else {
+        await startActivityAsync(ActivityAction.APP_NOTIFICATION_SETTINGS, {
+          extra: { 'android.provider.extra.APP_PACKAGE': packageName },
+        });
+      }
     },
   };
 }

@@ -26,6 +26,7 @@ import {
 import { Platform } from 'react-native';
 
 import { SECOND_MS } from '@/constants/time';
+import { loadExactAlarmModule } from '@/modules/exact-alarm';
 import type {
   LocalNotification,
   NotificationOptions,
@@ -124,6 +125,7 @@ export function createNotifier(): Notifier {
     },
     dismiss: (id) => dismissNotificationAsync(id),
     getPermission,
+    canScheduleExactly: () => Platform.OS !== 'android' || loadExactAlarmModule().isPermitted(),
     async requestPermission() {
       return parsePermission(
         await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }),

@@ -1,17 +1,25 @@
 import SwitchRow from '@/components/ui/form/switch-row';
 import TimeRow from '@/components/ui/form/time-row';
+import { NO_DND_WINDOW } from '@/domain/reminders/do-not-disturb';
 import { useLanguage } from '@/hooks/use-language';
 import { useChangeSettings, useSetting } from '@/hooks/use-setting';
-
-const DEFAULT_WINDOW = { dndStart: '22:00', dndEnd: '07:00' };
-const NO_WINDOW = { dndStart: null, dndEnd: null };
 
 export default function DoNotDisturbControl() {
   const { t, format } = useLanguage();
   const dndStart = useSetting('dndStart');
   const dndEnd = useSetting('dndEnd');
+  const previousDndStart = useSetting('previousDndStart');
+  const previousDndEnd = useSetting('previousDndEnd');
   const changeSettings = useChangeSettings();
   const isEnabled = dndStart !== null && dndEnd !== null;
+
+  function toggleWindow() {
+    return changeSettings(
+      isEnabled
+        ? { ...NO_DND_WINDOW, previousDndStart: dndStart, previousDndEnd: dndEnd }
+        : { dndStart: previousDndStart, dndEnd: previousDndEnd },
+    );
+  }
 
   function getHint() {
     if (!isEnabled) return undefined;
@@ -26,7 +34,7 @@ export default function DoNotDisturbControl() {
         label={t('reminders.doNotDisturb.title')}
         hint={getHint()}
         value={isEnabled}
-        onChange={(isOn) => changeSettings(isOn ? DEFAULT_WINDOW : NO_WINDOW)}
+        onChange={toggleWindow}
       />
       {isEnabled && (
         <>

@@ -94,6 +94,7 @@ export function createDevNotifier({ clock, speaker }: Basics) {
     getPresented: async () => presentedList.get(),
     dismiss: async (id) => dismissNotification(id),
     getPermission: async () => notificationPermission.get(),
+    canScheduleExactly: () => true,
     async requestPermission() {
       if (notificationPermission.get() === 'undetermined') notificationPermission.set('granted');
       return notificationPermission.get();

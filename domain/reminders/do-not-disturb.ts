@@ -5,6 +5,8 @@ import type { Settings } from '@/domain/settings';
 
 type DoNotDisturbSettings = Pick<Settings, 'dndStart' | 'dndEnd'>;
 
+export const NO_DND_WINDOW: DoNotDisturbSettings = { dndStart: null, dndEnd: null };
+
 // Past this instant, the end of a window could fall after `LAST_DATE`.
 const MAX_INSTANT = Date.parse(LAST_DATE) - DAY_MS;
 

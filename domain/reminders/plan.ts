@@ -2,15 +2,10 @@ import { LIMITS } from '@/constants/limits';
 import type { GoalHistory } from '@/domain/goals/history';
 import type { Day, Item, Moment } from '@/domain/records/kinds';
 
-import { planDayReminders } from './day-reminders';
+import { planDayReminders, planLaterDayReminders } from './day-reminders';
 import { planGoalReminders } from './goal-reminders';
-import {
-  compareTimings,
-  resolveTiming,
-  type MomentReminder,
-  type PlanContext,
-  type Reminder,
-} from './reminder';
+import { planMomentReminders } from './moment-reminders';
+import { compareTimings, type PlanContext, type Reminder } from './reminder';
 
 // Without a quota, eight Goals would fill the plan in a week and displace a Day a month ahead.
 const GOAL_QUOTA = 30;
@@ -23,13 +18,6 @@ export interface PlanRecords {
 }
 
 const isActive = ({ state }: Item) => state === 'active';
-
-function planMomentReminders(moments: readonly Moment[], context: PlanContext): MomentReminder[] {
-  return moments.flatMap((item) => {
-    const timing = resolveTiming(`moment_${item.id}`, Date.parse(item.targetAt), context);
-    return timing ? [{ ...timing, kind: 'moment', item }] : [];
-  });
-}
 
 function markLastGoalReminders(plan: readonly Reminder[]): Reminder[] {
   const lastByItemId = new Map(plan.map((reminder) => [reminder.item.id, reminder]));
@@ -48,16 +36,21 @@ export function buildPlan(
 ): Reminder[] {
   if (!context.settings.notificationsOn) return [];
 
+  const activeDays = days.filter(isActive);
   const activeHistories = goalHistories.filter(({ goal }) => isActive(goal));
   const goalReminders = planGoalReminders(activeHistories, context, limit);
   const laterQuota = Math.max(0, GOAL_QUOTA - goalReminders.next.length);
   const nearest = [
     ...planMomentReminders(moments.filter(isActive), context),
-    ...planDayReminders(days.filter(isActive), context, limit),
+    ...planDayReminders(activeDays, context, limit),
     ...goalReminders.next,
     ...goalReminders.later.slice(0, laterQuota),
   ].sort(compareTimings);
 
-  const overQuota = goalReminders.later.slice(laterQuota);
-  return markLastGoalReminders([...nearest, ...overQuota].slice(0, limit).sort(compareTimings));
+  const spareCount = Math.max(0, limit - nearest.length);
+  const spare = [
+    ...goalReminders.later.slice(laterQuota),
+    ...planLaterDayReminders(activeDays, context, spareCount),
+  ].sort(compareTimings);
+  return markLastGoalReminders([...nearest, ...spare].slice(0, limit).sort(compareTimings));
 }

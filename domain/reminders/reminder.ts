@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@/constants/time';
 import { dayOrdinal, type IsoDate } from '@/domain/calendar/iso-date';
 import { localTime, type Zone } from '@/domain/calendar/local-time';
 import type { Milestone } from '@/domain/days/milestones';
@@ -13,15 +14,21 @@ export const REMINDER_SETTINGS = [
   'dndEnd',
 ] as const;
 
+// Long enough to reach the system before it passes.
+const OVERDUE_DELAY_MS = 5 * SECOND_MS;
+
 export interface PlanContext {
   readonly now: number;
   readonly zone: Zone;
   readonly settings: Pick<Settings, (typeof REMINDER_SETTINGS)[number]>;
-  /** Reminders that have fired. A Do Not Disturb window set afterwards must not repeat them. */
+  /** Reminders that have fired. A later change of settings or zone must not repeat them. */
   readonly firedIds: ReadonlySet<string>;
+  /** The `fireAt` of each undelivered reminder, by id. Such a change must not lose them. */
+  readonly pendingTimes: ReadonlyMap<string, number>;
 }
 
-interface ReminderTiming {
+export interface ReminderTiming {
+  /** Independent of the settings and the zone, so it identifies a reminder that they move. */
   readonly id: string;
   /** The instant before Do Not Disturb is applied. */
   readonly dueAt: number;
@@ -57,15 +64,24 @@ export function getFirstPlannedOrdinal({ now, zone }: PlanContext): number {
   return dayOrdinal(localTime(now, zone).date) - 1;
 }
 
-/** Applies Do Not Disturb to `dueAt`. Returns null if the result is past or has already fired. */
+/**
+ * Applies Do Not Disturb to `dueAt`. If the result is past, a pending reminder fires as soon as it
+ * may. Returns null for any other past reminder, and for one that has fired.
+ */
 export function resolveTiming(
-  idPrefix: string,
+  id: string,
   dueAt: number,
-  { now, zone, settings, firedIds }: PlanContext,
+  { now, zone, settings, firedIds, pendingTimes }: PlanContext,
 ): ReminderTiming | null {
-  const id = `${idPrefix}_${dueAt}`;
+  if (firedIds.has(id)) return null;
   const fireAt = applyDoNotDisturb(dueAt, settings, zone);
-  return fireAt > now && !firedIds.has(id) ? { id, dueAt, fireAt } : null;
+  if (fireAt > now) return { id, dueAt, fireAt };
+
+  const pendingAt = pendingTimes.get(id);
+  if (pendingAt === undefined) return null;
+  const isImminent = pendingAt > now && pendingAt < now + OVERDUE_DELAY_MS;
+  const earliestAt = isImminent ? pendingAt : now + OVERDUE_DELAY_MS;
+  return { id, dueAt, fireAt: applyDoNotDisturb(earliestAt, settings, zone) };
 }
 
 export function compareTimings(left: ReminderTiming, right: ReminderTiming): number {

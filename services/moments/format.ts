@@ -1,5 +1,5 @@
 import { daysBetween, dateParts, type IsoDate } from '@/domain/calendar/iso-date';
-import type { LocalTime } from '@/domain/calendar/local-time';
+import { omitSeconds, type LocalTime, type TimeOfDay } from '@/domain/calendar/local-time';
 import type { Language } from '@/services/language';
 
 const MINUTES_PER_HOUR = 60;
@@ -13,13 +13,18 @@ export function formatRelativeDate({ t, format }: Language, date: IsoDate, today
   return format.date(date, dateParts(date).year === dateParts(today).year ? 'noYear' : 'full');
 }
 
-/** "Today 18:42:30" or "Sun 17 Jan 07:25:00". */
+/** "18:42:30", or "07:25" when the seconds are zero. */
+export function formatTargetTime({ format }: Language, time: TimeOfDay): string {
+  return format.time(time.endsWith(':00') ? omitSeconds(time) : time);
+}
+
+/** "Today 18:42:30" or "Sun 17 Jan 07:25". */
 export function formatRelativeTarget(
   language: Language,
   target: LocalTime,
   today: IsoDate,
 ): string {
-  return `${formatRelativeDate(language, target.date, today)} ${language.format.time(target.time)}`;
+  return `${formatRelativeDate(language, target.date, today)} ${formatTargetTime(language, target.time)}`;
 }
 
 /** "Sun, 17 Jan 2027 · 07:25:00". */

@@ -26,7 +26,7 @@ export interface Device {
   /** Opens a web page in the browser. */
   openUrl(url: string): Promise<void>;
   /** Opens this app's page in the system's Settings. */
-  openSettings(page: 'app' | 'notifications'): Promise<void>;
+  openSettings(page: 'app' | 'notifications' | 'exactAlarms'): Promise<void>;
 }
 
 export class PickerResultLostError extends Error {

@@ -1,3 +1,4 @@
+import type { BackgroundTask } from './background-task';
 import type { Billing } from './billing';
 import type { Cipher } from './cipher';
 import type { Clock } from './clock';
@@ -20,6 +21,7 @@ import type { WidgetHost } from './widget-host';
 
 /** Everything outside the JavaScript heap. An entry builds these; there are no defaults. */
 export interface Ports {
+  readonly backgroundTask: BackgroundTask;
   readonly billing: Billing;
   readonly cipher: Cipher;
   readonly clock: Clock;

@@ -15,6 +15,8 @@ export interface NotificationPayload {
   readonly item: ItemRef<'day' | 'moment' | 'goal'>;
   /** Earlier than `fireAt` if Do Not Disturb moved the notification. */
   readonly dueAt: number;
+  /** The Moment's `targetAt` or the Day's `date` when the notification was scheduled. */
+  readonly target?: string;
   readonly checkInDay?: IsoDate;
 }
 
@@ -61,6 +63,8 @@ export interface Notifier {
   /** Removes a delivered notification from the notification centre. */
   dismiss(id: string): Promise<void>;
   getPermission(): Promise<NotificationPermission>;
+  /** False if Android withholds exact alarms. Notifications can then be an hour late. */
+  canScheduleExactly(): boolean;
   /** Shows the system prompt if the platform still allows it. */
   requestPermission(): Promise<NotificationPermission>;
   /** Enables banners in the foreground and reports each delivery there. */

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@/constants/time';
 import { addMonths } from '@/domain/calendar/iso-date';
 import { localTime, type Zone } from '@/domain/calendar/local-time';
 import { countDay } from '@/domain/days/count';
@@ -11,6 +12,7 @@ import type {
 import { describeOccasion } from '@/services/days/occasion-wording';
 import type { Language } from '@/services/language';
 import { countText } from '@/services/language/wording';
+import { formatDuration, formatRelativeTarget } from '@/services/moments/format';
 import type { LocalNotification, NotificationOptions } from '@/services/ports/notifier';
 
 export const CHECK_IN_ACTION_ID = 'checkIn';
@@ -47,13 +49,21 @@ function formatDayBody(reminder: DayReminder, language: Language, zone: Zone): s
 }
 
 function formatMomentBody(
-  { dueAt, fireAt }: MomentReminder,
-  { t, format }: Language,
+  { item, fireAt }: MomentReminder,
+  language: Language,
   zone: Zone,
 ): string {
-  if (fireAt === dueAt) return t('reminders.body.moment.now');
-  const target = localTime(dueAt, zone);
-  const tense = localTime(fireAt, zone).date === target.date ? 'today' : 'yesterday';
+  const { t, format } = language;
+  const targetInstant = Date.parse(item.targetAt);
+  if (fireAt === targetInstant) return t('reminders.body.moment.now');
+  const target = localTime(targetInstant, zone);
+  const deliveryDate = localTime(fireAt, zone).date;
+  if (fireAt < targetInstant) {
+    const duration = formatDuration(language, Math.round((targetInstant - fireAt) / MINUTE_MS));
+    const targetText = formatRelativeTarget(language, target, deliveryDate);
+    return `${t('moments.durationLeft', { duration })} · ${targetText}`;
+  }
+  const tense = deliveryDate === target.date ? 'today' : 'yesterday';
   return t(`reminders.body.moment.${tense}`, { time: format.time(target.time) });
 }
 
@@ -87,12 +97,20 @@ function buildOptions(reminder: Reminder, language: Language): NotificationOptio
   const payload = { item: { kind: reminder.kind, id: reminder.item.id }, dueAt: reminder.dueAt };
   switch (reminder.kind) {
     case 'day':
-      return { channel: buildDayChannel(language), payload };
+      return {
+        channel: buildDayChannel(language),
+        payload: { ...payload, target: reminder.item.date },
+      };
     case 'moment': {
       const name = soundOf(reminder.item);
       const sound = `moment_${name}` as const;
       const channelName = t('reminders.momentChannel', { sound: t(`moments.sounds.${name}`) });
-      return { channel: { id: sound, name: channelName }, sound, isTimeSensitive: true, payload };
+      return {
+        channel: { id: sound, name: channelName },
+        sound,
+        isTimeSensitive: true,
+        payload: { ...payload, target: reminder.item.targetAt },
+      };
     }
     case 'goal':
       return {

@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@/constants/time';
-import { REMINDER_SETTINGS } from '@/domain/reminders/reminder';
+import { REMINDER_SETTINGS, type PlanContext } from '@/domain/reminders/reminder';
 import type { Core } from '@/services/core';
 import { createDuty } from '@/services/duty';
 import { stopAll } from '@/services/events';
@@ -8,6 +8,7 @@ import type { LocalNotification, NotificationPermission } from '@/services/ports
 
 import { dismissObsoleteNotifications } from './presented';
 import { reconcileSchedule } from './reconcile';
+import { readScheduleState } from './schedule-state';
 
 // Long enough for the screen to paint after the tap that caused a change.
 const REFRESH_DELAY_MS = 300;
@@ -18,6 +19,8 @@ export interface Reminders {
   start(): Stop;
   /** Reconciles immediately, also without `start`. A failure is emitted as a `problem`. */
   refresh(): Promise<void>;
+  /** The context of the last refresh. The `reminders` event is emitted when it changes. */
+  getPlanContext(): PlanContext;
   requestPermission(): Promise<NotificationPermission>;
   /** Returns the Notifier's future notifications in delivery order. */
   listUpcoming(): Promise<LocalNotification[]>;
@@ -31,13 +34,20 @@ export function createReminders(core: Core): Reminders {
   // Initially true, because Android's pending list can hold alarms that the system has dropped.
   let isScheduleStale = true;
   let testFireAt: number | null = null;
+  let planContext: PlanContext | undefined;
+  let wasExact = true;
 
   async function refreshNotifications() {
     await core.open();
-    const rescheduleAll = isScheduleStale;
+    // An alarm that was set without the exact alarm permission stays inexact.
+    const isExact = notifier.canScheduleExactly();
+    const rescheduleAll = isScheduleStale || isExact !== wasExact;
+    wasExact = isExact;
     isScheduleStale = false;
     try {
-      await reconcileSchedule(core, { rescheduleAll, testFireAt });
+      const state = await readScheduleState(core);
+      planContext = state.context;
+      await reconcileSchedule(core, state, { rescheduleAll, testFireAt });
     } catch (error) {
       isScheduleStale = true;
       throw error;
@@ -67,6 +77,14 @@ export function createReminders(core: Core): Reminders {
         refreshTask.start(),
       ),
     refresh: refreshTask.runNow,
+    getPlanContext: () =>
+      planContext ?? {
+        now: time.now(),
+        zone: time.zone,
+        settings: core.settings.current(),
+        firedIds: new Set(),
+        pendingTimes: new Map(),
+      },
     async requestPermission() {
       const permission = await core.lock.duringSystemPrompt(() => notifier.requestPermission());
       refreshTask.request();

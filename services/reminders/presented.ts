@@ -20,13 +20,17 @@ function isGoalOpen({ library }: Core, goalId: string, day: IsoDate): Promise<bo
   });
 }
 
-async function isObsolete(core: Core, { item, checkInDay }: NotificationPayload): Promise<boolean> {
-  if (!(await isItemActive(core, item))) return true;
-  if (!checkInDay) return false;
-  return !(await isGoalOpen(core, item.id, checkInDay));
+async function isObsolete(core: Core, payload: NotificationPayload): Promise<boolean> {
+  const { target, checkInDay } = payload;
+  const item = await core.library.get(payload.item.kind, payload.item.id);
+  if (item?.state !== 'active') return true;
+  if (checkInDay) return !(await isGoalOpen(core, item.id, checkInDay));
+  if (target && 'targetAt' in item) return item.targetAt !== target;
+  if (target && 'date' in item) return item.date !== target;
+  return false;
 }
 
-/** Clears archived or deleted items, and Goals that need no check-in, from the notification centre. */
+/** Dismisses notifications of moved, archived or deleted items, and of Goals that need no check-in. */
 export async function dismissObsoleteNotifications(core: Core): Promise<void> {
   const { notifier } = core.ports;
   for (const { id, options } of await notifier.getPresented()) {

@@ -1,15 +1,12 @@
 import { LIMITS } from '@/constants/limits';
-import { MINUTE_MS } from '@/constants/time';
 import { buildPlan } from '@/domain/reminders/plan';
 import type { Core } from '@/services/core';
 import type { LocalNotification, Notifier } from '@/services/ports/notifier';
 
 import { buildNotification, buildTestNotification } from './content';
 import { readPlanRecords } from './records';
-import { readFiredEntries, writeScheduleLog } from './schedule-log';
-
-// The system can deliver slightly late. Cancelling within this period would lose the reminder.
-const DELIVERY_GRACE_MS = MINUTE_MS;
+import { writeScheduleLog } from './schedule-log';
+import type { ScheduleState } from './schedule-state';
 
 interface ReconcileOptions {
   /** Also schedules the notifications that are already pending and unchanged. */
@@ -51,16 +48,13 @@ async function scheduleNotifications(
 /** Makes the Notifier's pending list match the plan. */
 export async function reconcileSchedule(
   core: Core,
+  { context, pending, inFlight, firedEntries }: ScheduleState,
   { rescheduleAll, testFireAt }: ReconcileOptions,
 ): Promise<void> {
   const { notifier, keyValue } = core.ports;
-  const { zone } = core.time;
-  const now = core.time.now();
-  const settings = core.settings.current();
-  const pending = await notifier.pending();
-  const firedEntries = await readFiredEntries(keyValue, pending, now);
+  const { now, zone } = context;
 
-  if (!settings.notificationsOn || (await notifier.getPermission()) !== 'granted') {
+  if (!context.settings.notificationsOn) {
     await notifier.cancelAll();
     await writeScheduleLog(keyValue, firedEntries);
     return;
@@ -68,22 +62,19 @@ export async function reconcileSchedule(
 
   const records = await readPlanRecords(core);
   const language = core.language();
-  const inFlight = pending.filter(
-    ({ fireAt }) => fireAt <= now && fireAt > now - DELIVERY_GRACE_MS,
-  );
   const testNotifications =
     testFireAt !== null && testFireAt > now ? [buildTestNotification(testFireAt, language)] : [];
   const limit = Math.max(0, LIMITS.pendingReminders - inFlight.length - testNotifications.length);
-  const firedIds = new Set(firedEntries.map(({ id }) => id));
-  const plan = buildPlan(records, { now, zone, settings, firedIds }, limit);
+  const plan = buildPlan(records, context, limit);
   const expected = [
     ...testNotifications,
     ...plan.map((reminder) => buildNotification(reminder, language, zone)),
   ];
 
   // Cancellation comes first, because iOS discards requests beyond 64.
-  for (const { id } of subtractNotifications(pending, [...expected, ...inFlight])) {
-    await notifier.cancel(id);
+  const keptIds = new Set([...expected, ...inFlight].map(({ id }) => id));
+  for (const { id } of pending) {
+    if (!keptIds.has(id)) await notifier.cancel(id);
   }
   await scheduleNotifications(
     notifier,

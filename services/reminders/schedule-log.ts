@@ -7,7 +7,7 @@ const STORAGE_KEY = 'reminders.scheduleLog';
 const RETENTION_MS = 2 * DAY_MS;
 
 /** The system does not report background deliveries, so they are inferred from these entries. */
-interface LogEntry {
+export interface LogEntry {
   readonly id: string;
   readonly fireAt: number;
 }
@@ -16,14 +16,13 @@ const isScheduleLog = arrayOf(objectOf({ id: text(), fireAt: finiteNumber() }));
 
 export async function readFiredEntries(
   keyValue: KeyValue,
-  pending: readonly LogEntry[],
+  pendingTimes: ReadonlyMap<string, number>,
   now: number,
 ): Promise<LogEntry[]> {
   const entries = parseStoredValue(await keyValue.get(STORAGE_KEY), isScheduleLog) ?? [];
-  // After a failed refresh, the log can hold the previous time of a reminder that was postponed.
-  const futureIds = new Set(pending.filter(({ fireAt }) => fireAt > now).map(({ id }) => id));
+  // A past entry is still pending if the system dropped its alarm, or if a later log write failed.
   return entries.filter(
-    ({ id, fireAt }) => fireAt <= now && fireAt > now - RETENTION_MS && !futureIds.has(id),
+    ({ id, fireAt }) => fireAt <= now && fireAt > now - RETENTION_MS && !pendingTimes.has(id),
   );
 }
 

@@ -18,6 +18,30 @@ test('the upcoming list explains a reminder that Do Not Disturb moved', async ()
   ]);
 });
 
+test('Do Not Disturb keeps its times while it is switched off', async () => {
+  const settings = { dndStart: '23:30', dndEnd: '06:15' };
+  const app = await launchApp('android', 'settings', { settings });
+  app.tap(/^Do Not Disturb/, { role: 'switch' });
+  app.relaunch('settings');
+  app.tap(/^Do Not Disturb/, { role: 'switch' });
+
+  expect(app).toShow('Reminders wait until 06:15');
+});
+
+test('allowing exact alarms from the notice reschedules the inexact ones', async () => {
+  const app = await installApp('android', { seed: { days } });
+  const { notifications, linking } = app.device;
+  notifications.allowsExactAlarms = false;
+  app.open('settings');
+  expect(notifications.listPending()).toMatchObject([{ isExact: false }]);
+
+  notifications.allowsExactAlarms = true;
+  app.tap(/^Exact alarms are off/, { role: 'button' });
+  expect(linking.openedTargets).toEqual(['android.settings.REQUEST_SCHEDULE_EXACT_ALARM']);
+  expect(notifications.listPending()).toMatchObject([{ isExact: true }]);
+  expect(app).not.toShow(/^Exact alarms are off/);
+});
+
 test('the master switch empties the upcoming list', async () => {
   const app = await launchApp('android', 'settings', { seed: { days } });
   expect(app).toShow('Upcoming reminders, 1');

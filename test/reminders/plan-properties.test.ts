@@ -27,6 +27,7 @@ const anyDay = fc.record({
 const anyMoment = fc.record({
   state: anyState,
   msAhead: fc.integer({ min: -DAY_MS, max: 3 * DAY_MS }),
+  alertMinutes: fc.array(fc.constantFrom(5, 60, 1440), { maxLength: 3 }),
 });
 const anyGoal = fc.record({
   state: anyState,
@@ -70,7 +71,7 @@ const anyScenario = fc
         ),
       ),
     };
-    const context = { now, zone, settings, firedIds: new Set() };
+    const context = { now, zone, settings, firedIds: new Set(), pendingTimes: new Map() };
     return { ...context, records, plan: buildPlan(records, context) };
   });
 

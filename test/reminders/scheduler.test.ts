@@ -99,6 +99,29 @@ describe('the limit of 60', () => {
   });
 });
 
+describe('spare slots', () => {
+  const RENT = { title: 'Rent', date: '2027-02-01', repeat: 'monthly' };
+
+  test('a monthly Day fills them', async () => {
+    const device = await startDevice({ seed: { days: [RENT] } });
+    expect(await listFireTimes(device)).toHaveLength(60);
+  });
+
+  test('a daily Day does not displace a Day six months ahead', async () => {
+    const days = [
+      { ...RENT, repeat: 'daily' },
+      { title: 'Visa', date: '2027-07-07' },
+    ];
+    const device = await startDevice({ seed: { days } });
+    expect((await listFireTimes(device)).at(-1)).toBe('2027-07-07T09:00');
+  });
+
+  test('a yearly Day takes five years of them', async () => {
+    const device = await startDevice({ seed: { days: [{ ...RENT, repeat: 'yearly' }] } });
+    expect(await listFireTimes(device)).toHaveLength(5);
+  });
+});
+
 describe('the master switch and permission', () => {
   test('turning the switch off cancels everything', async () => {
     const device = await startDevice({ seed: { moments: [TEA], goals: [READING_GOAL] } });

@@ -1,5 +1,6 @@
 import Row from '@/components/ui/list/row';
 import { useNotificationPermission } from '@/hooks/reminders/use-notification-permission';
+import { useCanScheduleExactly } from '@/hooks/reminders/use-reminder-status';
 import { useAction } from '@/hooks/use-action';
 import { useLanguage } from '@/hooks/use-language';
 import { useChangeSettings, useSetting } from '@/hooks/use-setting';
@@ -12,6 +13,7 @@ export default function ReminderNotice(dueTime: DueTime) {
   const runAction = useAction();
   const changeSettings = useChangeSettings();
   const permission = useNotificationPermission();
+  const canScheduleExactly = useCanScheduleExactly();
   const notificationsOn = useSetting('notificationsOn');
 
   if (permission === 'denied') {
@@ -45,5 +47,18 @@ export default function ReminderNotice(dueTime: DueTime) {
       />
     );
   }
-  return <ReminderDelayNotice {...dueTime} />;
+  return (
+    <>
+      {!canScheduleExactly && (
+        <Row
+          icon="alarm-off"
+          tone="danger"
+          label={t('reminders.notice.inexact')}
+          hint={t('reminders.notice.inexactHint')}
+          onPress={() => runAction(({ ports }) => ports.device.openSettings('exactAlarms'))}
+        />
+      )}
+      <ReminderDelayNotice {...dueTime} />
+    </>
+  );
 }

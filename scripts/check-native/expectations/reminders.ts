@@ -4,9 +4,14 @@ import { MOMENT_SOUNDS } from '@/constants/sounds';
 import type { NativeProjects } from '@/scripts/check-native/projects';
 
 export function expectReminders(projects: NativeProjects): void {
-  const { entitlements, permissions, application, has, read } = projects;
+  const { entitlements, infoPlist, permissions, application, has, read } = projects;
   assert.equal(entitlements['com.apple.developer.usernotifications.time-sensitive'], true);
   assert.equal(entitlements['aps-environment'], undefined, 'The APNs entitlement is present.');
+  // expo-task-manager adds `fetch`, and expo-background-task `processing`.
+  assert.deepEqual(infoPlist.UIBackgroundModes, ['fetch', 'processing']);
+  assert.deepEqual(infoPlist.BGTaskSchedulerPermittedIdentifiers, [
+    'com.expo.modules.backgroundtask.processing',
+  ]);
 
   assert.deepEqual(
     permissions

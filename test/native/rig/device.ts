@@ -2,6 +2,7 @@ import { createAccessibilityDouble } from './doubles/accessibility';
 import { createAnimationsDouble } from './doubles/animations';
 import { createCipherDouble } from './doubles/cipher';
 import { createContactsDouble } from './doubles/contacts';
+import { createBackgroundTaskDouble } from './doubles/background-task';
 import { createDeviceLockDouble } from './doubles/device-lock';
 import { createDisk } from './doubles/disk';
 import { createDisplayDouble } from './doubles/display';
@@ -36,6 +37,7 @@ const DOUBLES = {
   animations: createAnimationsDouble,
   cipher: createCipherDouble,
   contacts: createContactsDouble,
+  backgroundTask: createBackgroundTaskDouble,
   deviceLock: createDeviceLockDouble,
   display: createDisplayDouble,
   documents: createDocumentsDouble,

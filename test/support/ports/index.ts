@@ -1,3 +1,4 @@
+import { createDevBackgroundTask } from '@/dev/stand-ins/background-task';
 import { createDevNetwork } from '@/dev/stand-ins/network';
 
 import { createTestBilling } from './billing';
@@ -31,6 +32,7 @@ export function createTestPorts({ folder, now, zone, name }, given = {}) {
     ...given,
   };
   return {
+    backgroundTask: createDevBackgroundTask(),
     billing: createTestBilling(),
     cipher: createTestCipher(),
     contacts: createTestContacts(),

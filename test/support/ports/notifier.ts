@@ -40,6 +40,7 @@ export function createTestNotifier({ clock }) {
     getPresented: async () => [...presented.values()],
     dismiss: async (id) => void presented.delete(id),
     getPermission: async () => notifier.permission,
+    canScheduleExactly: () => true,
     async requestPermission() {
       if (notifier.permission === 'undetermined') notifier.permission = 'granted';
       return notifier.permission;

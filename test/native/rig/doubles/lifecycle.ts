@@ -39,6 +39,8 @@ export function createLifecycleDouble(device) {
       if (platform === 'ios') setState('inactive');
       setState('background');
     },
+    /** iOS resumes a suspended app to run its scheduled task. */
+    renewBackgroundTime: () => void (changedAt = loop.now()),
     isSuspended() {
       const allowedMs = backgroundTasks.size > 0 ? IOS_BACKGROUND_TIME_MS : IOS_SUSPENSION_DELAY_MS;
       return platform === 'ios' && state === 'background' && loop.now() - changedAt >= allowedMs;

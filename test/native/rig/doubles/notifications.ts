@@ -32,10 +32,11 @@ export function createNotificationsDouble(device) {
     date: request.fireAt,
   });
 
-  const describeRequest = ({ identifier, content, fireAt, channelId }) => ({
+  const describeRequest = ({ identifier, content, fireAt, channelId, isExact }) => ({
     ...content,
     identifier,
     channelId,
+    isExact,
     at: new Date(fireAt).toISOString(),
   });
 
@@ -71,7 +72,9 @@ export function createNotificationsDouble(device) {
       throw createCodedError('ERR_NOTIFICATIONS_FAILED_TO_SCHEDULE');
     }
     if (fireAt < loop.now()) return identifier;
-    const request = { identifier, content, fireAt, channelId };
+    // `ExpoSchedulingDelegate.kt` chooses the kind of alarm when it sets it.
+    const isExact = notifications.allowsExactAlarms;
+    const request = { identifier, content, fireAt, channelId, isExact };
     const cancelAlarm = loop.schedule(() => deliver(request), fireAt - loop.now());
     pending.set(identifier, { ...request, cancelAlarm });
     return identifier;
@@ -132,6 +135,8 @@ export function createNotificationsDouble(device) {
     permission: 'granted',
     /** Android: the app's notifications are off in system Settings, whatever the permission. */
     isSwitchedOff: false,
+    /** Android: "Alarms & reminders" in system Settings. */
+    allowsExactAlarms: true,
     /** What the user answers when the app requests the permission. `error` rejects the request. */
     promptAnswer: 'granted',
     channels: new Map(),
@@ -166,6 +171,10 @@ export function createNotificationsDouble(device) {
       for (const [name, asyncFunctions] of Object.entries(MODULES)) {
         runtime.defineExpoModule(name, { asyncFunctions });
       }
+      runtime.defineExpoModule('ExactAlarm', {
+        platform: 'android',
+        functions: { isPermitted: () => notifications.allowsExactAlarms },
+      });
       runtime.defineExpoModule('ExpoNotificationsEmitter', {
         functions: {
           getLastNotificationResponse: () => lastResponse,
