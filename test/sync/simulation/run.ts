@@ -14,6 +14,8 @@ import { readSnapshot } from './snapshot';
 const DEVICE_NAMES = ['phone', 'tablet', 'computer'];
 const STEP_COUNT = 50;
 const MAX_FINAL_ROUNDS = 8;
+/** A copy can refer to a photo that its owner removed before the upload. `lostPhotoFiles` checks the rest. */
+const FINAL_STATES = ['upToDate', 'photosMissing'];
 
 /** Syncs without faults until a whole round leaves the cloud unchanged. Returns whether one did. */
 async function syncUntilStable(devices, cloud) {
@@ -21,8 +23,10 @@ async function syncUntilStable(devices, cloud) {
   for (let round = 0; round < MAX_FINAL_ROUNDS; round++) {
     const blobsBefore = listBlobs();
     for (const { phone } of devices) await phone.sync.syncNow();
-    const isUpToDate = devices.every(({ phone }) => phone.sync.getStatus().state === 'upToDate');
-    if (isUpToDate && listBlobs() === blobsBefore) return true;
+    const isFinished = devices.every(({ phone }) =>
+      FINAL_STATES.includes(phone.sync.getStatus().state),
+    );
+    if (isFinished && listBlobs() === blobsBefore) return true;
   }
   return false;
 }
