@@ -3,6 +3,7 @@ import { useFormState } from 'react-hook-form';
 import DateField from '@/components/ui/calendar/date-field';
 import Row from '@/components/ui/list/row';
 import { buildAnchorFields, hasFixedWeekday, listRepeatAnchors } from '@/domain/days/edit-repeat';
+import { isLunarRepeat } from '@/domain/days/schedule';
 import { WEEKEND_SHIFTS } from '@/domain/records/kinds';
 import { useLanguage } from '@/hooks/use-language';
 import { useToday } from '@/hooks/use-today';
@@ -27,12 +28,14 @@ export default function CustomRepeatFields({ form, schedule, updateSchedule }: P
   const anchors = schedule.date && !schedule.isLunar ? listRepeatAnchors(schedule, today) : [];
   return (
     <>
-      <RepeatIntervalField
-        frequency={repeat}
-        interval={schedule.repeatInterval}
-        error={errors.repeatInterval?.message}
-        onChange={updateSchedule}
-      />
+      {!isLunarRepeat(schedule) && (
+        <RepeatIntervalField
+          frequency={repeat}
+          interval={schedule.repeatInterval}
+          error={errors.repeatInterval?.message}
+          onChange={updateSchedule}
+        />
+      )}
       {anchors.length > 1 && (
         <ChoiceField
           label={t('days.custom.on')}

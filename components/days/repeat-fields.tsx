@@ -1,6 +1,10 @@
+import { StyleSheet } from 'react-native';
+
 import ChoiceChips from '@/components/ui/form/choice-chips';
 import SwitchRow from '@/components/ui/form/switch-row';
-import Row from '@/components/ui/list/row';
+import Ruled from '@/components/ui/page/ruled';
+import Text from '@/components/ui/text';
+import { SPACE } from '@/constants/tokens';
 import { monthEnd } from '@/domain/calendar/iso-date';
 import {
   isEndOfShortLunarMonth,
@@ -33,6 +37,7 @@ export default function RepeatFields({ form }: { readonly form: DayForm }) {
 
   function chooseRepeat(nextChoice: typeof choice) {
     setCustomChosen(nextChoice === 'custom');
+    // Pressing the selected chip sets it too, so that an occasion does not replace it.
     if (nextChoice === choice) updateSchedule({ repeat });
     else if (nextChoice === 'custom')
       updateSchedule({ repeat: repeat === 'none' ? 'weekly' : repeat });
@@ -41,7 +46,10 @@ export default function RepeatFields({ form }: { readonly form: DayForm }) {
 
   return (
     <>
-      <Row label={t('days.fields.repeat')}>
+      <Ruled padded>
+        <Text aria-hidden style={styles.label}>
+          {t('days.fields.repeat')}
+        </Text>
         <ChoiceChips
           label={t('days.fields.repeat')}
           choices={isLunar && !isCustom ? PRESETS : CHOICES}
@@ -49,7 +57,7 @@ export default function RepeatFields({ form }: { readonly form: DayForm }) {
           labelOf={(option) => t(`days.repeat.${option}`)}
           onChange={chooseRepeat}
         />
-      </Row>
+      </Ruled>
       {isCustom && <CustomRepeatFields {...field} form={form} />}
       {choice === 'monthly' && !isLunar && date !== '' && date === monthEnd(date) && (
         <SwitchRow
@@ -75,3 +83,5 @@ export default function RepeatFields({ form }: { readonly form: DayForm }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ label: { paddingTop: SPACE.xs } });

@@ -78,6 +78,11 @@ export const SCREENS: readonly Screen[] = [
   { name: 'day-count-up', path: '/days/count-up' },
   { name: 'day-new', path: '/days/new' },
   { name: 'day-invalid', path: '/days/new', steps: [press('Save')] },
+  {
+    name: 'day-custom-repeat',
+    path: '/days/trip/edit',
+    steps: [press('Custom', 'radio'), press(/^Every/), press('Months', 'radio'), press(/^On, /)],
+  },
   { name: 'day-edit', path: '/days/lunar/edit' },
   {
     name: 'day-reminder-dialog',
@@ -170,7 +175,11 @@ export const SCREENS: readonly Screen[] = [
   { name: 'licences', path: '/about/licences' },
   { name: 'not-found', path: '/unknown' },
   // After the other screens with a Days list, because selection mode stays on.
-  { name: 'days-selection', path: '/days', steps: [press('More'), press('Select days'), press('Select all')] },
+  {
+    name: 'days-selection',
+    path: '/days',
+    steps: [press('More'), press('Select days'), press('Select all')],
+  },
   buildWelcomeScreen('welcome'),
   buildWelcomeScreen('welcome-accent', press('Get started')),
   buildWelcomeScreen('welcome-appearance', press('Continue')),
