@@ -48,7 +48,7 @@ export async function createNewEntryTarget(
 ): Promise<EditTarget> {
   const entry = await createBlankEntry(services, params);
   const { draftKey } = params;
-  if (draftKey && isNewDraftKey(draftKey)) {
+  if (typeof draftKey === 'string' && isNewDraftKey(draftKey)) {
     return { entry, draftKey, draft: (await readDrafts(services)).get(draftKey) };
   }
   return { entry, draftKey: getNewDraftKey(entry.id) };

@@ -66,6 +66,15 @@ describeEachPlatform((platform) => {
     expect(Object.keys(readPhotoFiles(app))).toHaveLength(40);
   });
 
+  test('a double tap on Add adds the memories once', async () => {
+    const app = await choosePhotos(takePhotos('2026-08-08', 2));
+    app.device.sqlite.latencyMs = 100;
+    app.doubleTap('Add 1');
+    app.wait(10_000);
+
+    expect(readEntries(app)).toEqual(['2026-08-08: 2']);
+  });
+
   test('no file keeps the location', async () => {
     const app = await choosePhotos(takePhotos('2026-08-08', 2));
     app.tap('Add 1');

@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import TimelineRow from '@/components/timeline/timeline-row';
@@ -13,20 +12,14 @@ import Text from '@/components/ui/text';
 import { LIMITS } from '@/constants/limits';
 import { SPACE } from '@/constants/tokens';
 import { DEFAULT_TIMELINE_ID } from '@/domain/records/ids';
-import { useLeaveGuard } from '@/hooks/navigation/use-leave-guard';
+import { useAddPhotoEntries } from '@/hooks/timeline/use-add-photo-entries';
 import { usePhotoGroups } from '@/hooks/timeline/use-photo-groups';
 import { useStagedPhotos } from '@/hooks/timeline/use-staged-photos';
 import { useTimelines } from '@/hooks/timeline/use-timelines';
-import { useAction } from '@/hooks/use-action';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useLanguage } from '@/hooks/use-language';
-import { useNotice } from '@/hooks/use-notice';
 import { useRetainedState } from '@/hooks/use-retained-state';
-import {
-  addPhotoEntries,
-  splitIntoEntries,
-  undoPhotoEntries,
-} from '@/services/timeline/photo-import';
+import { splitIntoEntries } from '@/services/timeline/photo-import';
 
 import PhotoDateDialog from './photo-date-dialog';
 import PhotoGroupCard from './photo-group-card';
@@ -39,8 +32,6 @@ interface Props {
 
 export default function FromPhotosPage({ timelineId: initialTimelineId }: Props) {
   const { t } = useLanguage();
-  const runAction = useAction();
-  const showNotice = useNotice();
   const paddingBottom = useBottomInset() + SPACE.xl;
   const { photos, unreadablePictures, canPickMore, pickPhotos, progress } = useStagedPhotos();
   const { groups, selectedDays, toggleGroup, assignedDate, assignDate } = usePhotoGroups(photos);
@@ -49,24 +40,8 @@ export default function FromPhotosPage({ timelineId: initialTimelineId }: Props)
   const writableTimelines = useTimelines().data?.filter(({ isReadOnly }) => !isReadOnly) ?? [];
   const timelineId =
     writableTimelines.find(({ id }) => id === chosenTimelineId)?.id ?? DEFAULT_TIMELINE_ID;
-  const leaveScreen = useLeaveGuard(photos.length > 0);
-  const isSavingRef = useRef(false);
+  const addEntries = useAddPhotoEntries(photos.length > 0);
   const entryCount = splitIntoEntries(selectedDays).length;
-
-  async function addEntries() {
-    if (isSavingRef.current) return;
-    isSavingRef.current = true;
-    const isSaved = await runAction(async (services) => {
-      const entryIds = await addPhotoEntries(services, timelineId, selectedDays);
-      const undo = () => runAction(() => undoPhotoEntries(services, entryIds), 'undo');
-      leaveScreen();
-      showNotice({
-        message: t('fromPhotos.added', { count: entryIds.length }),
-        action: { label: t('common.undo'), onPress: undo },
-      });
-    }, 'save');
-    if (!isSaved) isSavingRef.current = false;
-  }
 
   const addButton = (
     <View style={styles.addButton}>
@@ -74,7 +49,7 @@ export default function FromPhotosPage({ timelineId: initialTimelineId }: Props)
         pill
         label={t('fromPhotos.add', { total: entryCount })}
         disabled={entryCount === 0}
-        onPress={addEntries}
+        onPress={() => addEntries(timelineId, selectedDays)}
       />
     </View>
   );
