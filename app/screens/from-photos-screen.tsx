@@ -1,4 +1,4 @@
-import FromPhotosPage from '@/components/timeline/from-photos/from-photos-page';
+import FromPhotosPage from '@/components/timeline/from-photos-page';
 
 import type { ScreenProps } from './screen-props';
 

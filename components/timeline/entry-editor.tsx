@@ -5,7 +5,6 @@ import DateField from '@/components/ui/calendar/date-field';
 import ProgressDialog from '@/components/ui/dialog/progress-dialog';
 import FieldError from '@/components/ui/form/field-error';
 import NoteField from '@/components/ui/form/note-field';
-import Row from '@/components/ui/list/row';
 import Section from '@/components/ui/list/section';
 import Ruled from '@/components/ui/page/ruled';
 import EditorScreen from '@/components/ui/screen/editor-screen';

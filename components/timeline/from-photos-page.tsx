@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
-import TimelineRow from '@/components/timeline/timeline-row';
 import Button from '@/components/ui/button';
 import ProgressDialog from '@/components/ui/dialog/progress-dialog';
 import EmptyState from '@/components/ui/list/empty-state';
@@ -23,6 +22,7 @@ import { splitIntoEntries } from '@/services/timeline/photo-import';
 
 import PhotoDateDialog from './photo-date-dialog';
 import PhotoGroupCard from './photo-group-card';
+import TimelineRow from './timeline-row';
 import UnreadablePhotos from './unreadable-photos';
 
 interface Props {

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import PhotoStrip from '@/components/timeline/photo-strip';
 import Icon from '@/components/ui/icon';
 import Page from '@/components/ui/page/page';
 import Text from '@/components/ui/text';
@@ -9,6 +8,8 @@ import { LIMITS } from '@/constants/limits';
 import { SIZE, SPACE } from '@/constants/tokens';
 import type { SelectablePhotoGroup } from '@/hooks/timeline/use-photo-groups';
 import { useLanguage } from '@/hooks/use-language';
+
+import PhotoStrip from './photo-strip';
 
 const COLUMN_COUNT = 5;
 
