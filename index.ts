@@ -21,6 +21,7 @@ import { createNetwork } from '@/lib/network';
 import { createNotifier } from '@/lib/notifier';
 import { createPhotoAlbum } from '@/lib/photo-album';
 import { createPictures } from '@/lib/pictures';
+import { createPrinter } from '@/lib/printer';
 import { createSharing } from '@/lib/sharing';
 import { createSpeaker } from '@/lib/speaker';
 import { createSyncStore } from '@/lib/sync-store';
@@ -52,6 +53,7 @@ const services = createServices({
   notifier: createNotifier(),
   photoAlbum: createPhotoAlbum(),
   pictures: createPictures(),
+  printer: createPrinter(),
   sharing: createSharing(),
   speaker: createSpeaker(),
   syncStore: createSyncStore(basics),

@@ -47,6 +47,7 @@ export const LINKS: LinkingOptions<RootRoutes> = {
       Archive: 'archive',
       Trash: 'trash',
       Backup: 'backup',
+      MemoryExport: 'export',
       Import: 'import',
       Reminders: 'reminders',
       Cloud: 'cloud',

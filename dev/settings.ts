@@ -16,6 +16,7 @@ import { createDevNetwork } from './stand-ins/network';
 import { createDevNotifier } from './stand-ins/notifier';
 import { createDevPhotoAlbum } from './stand-ins/photo-album';
 import { createDevPictures } from './stand-ins/pictures';
+import { createDevPrinter } from './stand-ins/printer';
 import { createDevSharing } from './stand-ins/sharing';
 import { createDevSpeaker } from './stand-ins/speaker';
 import { createDevSyncStore } from './stand-ins/sync-store';
@@ -44,6 +45,7 @@ export function chooseDevPorts() {
     notifier: createDevNotifier(basics),
     photoAlbum: createDevPhotoAlbum(basics),
     pictures: createDevPictures(basics),
+    printer: createDevPrinter(basics),
     sharing: createDevSharing(basics),
     syncStore: createDevSyncStore(basics),
     widgetHost: createDevWidgetHost(basics),

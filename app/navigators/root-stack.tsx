@@ -17,6 +17,7 @@ import GoalOrderScreen from '@/app/screens/goal-order-screen';
 import ImportScreen from '@/app/screens/import-screen';
 import ItemScreen from '@/app/screens/item-screen';
 import LicencesScreen from '@/app/screens/licences-screen';
+import MemoryExportScreen from '@/app/screens/memory-export-screen';
 import MoreScreen from '@/app/screens/more-screen';
 import NewDayScreen from '@/app/screens/new-day-screen';
 import NewEntryScreen from '@/app/screens/new-entry-screen';
@@ -75,6 +76,7 @@ export default function RootStack() {
           <Stack.Screen name="Archive" getComponent={() => ArchiveScreen} />
           <Stack.Screen name="Trash" getComponent={() => TrashScreen} />
           <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
+          <Stack.Screen name="MemoryExport" getComponent={() => MemoryExportScreen} />
           <Stack.Screen name="Import" getComponent={() => ImportScreen} />
           <Stack.Screen name="Reminders" getComponent={() => RemindersScreen} />
           <Stack.Screen name="Cloud" getComponent={() => CloudScreen} />

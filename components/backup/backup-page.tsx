@@ -1,3 +1,4 @@
+import MessageDialog from '@/components/ui/dialog/message-dialog';
 import ProgressDialog from '@/components/ui/dialog/progress-dialog';
 import ImportLink from '@/components/ui/list/import-link';
 import ScrollScreen from '@/components/ui/screen/scroll-screen';
@@ -8,7 +9,7 @@ import { useLanguage } from '@/hooks/use-language';
 import ExportCard from './export-card';
 import ImportCard from './import-card';
 import ImportPreviewDialog from './import-preview-dialog';
-import MessageDialog from './message-dialog';
+import MemoryExportLink from './memory-export-link';
 import PasswordDialog from './password-dialog';
 
 export default function BackupPage() {
@@ -26,6 +27,7 @@ export default function BackupPage() {
         onShare={flow.startShare}
       />
       <ImportCard onImport={flow.startImport} />
+      <MemoryExportLink />
       <ImportLink />
       <ProgressDialog progress={flow.progress} />
       {flow.passwordRequest && <PasswordDialog {...flow.passwordRequest} />}

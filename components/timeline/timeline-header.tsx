@@ -23,6 +23,11 @@ export default function TimelineHeader() {
             label: t('screens.import'),
             onPress: () => navigator.navigate('Import'),
           },
+          {
+            icon: 'book-open-page-variant-outline',
+            label: t('exporting.title'),
+            onPress: () => navigator.navigate('MemoryExport'),
+          },
         ]}
       />
     </TabHeader>

@@ -44,6 +44,7 @@ export type RootRoutes = {
   Archive: undefined;
   Trash: undefined;
   Backup: undefined;
+  MemoryExport: undefined;
   Import: { source?: 'contacts' } | undefined;
   Reminders: undefined;
   Cloud: undefined;

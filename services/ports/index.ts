@@ -14,6 +14,7 @@ import type { Network } from './network';
 import type { Notifier } from './notifier';
 import type { PhotoAlbum } from './photo-album';
 import type { Pictures } from './pictures';
+import type { Printer } from './printer';
 import type { Sharing } from './sharing';
 import type { Speaker } from './speaker';
 import type { SyncStore } from './sync-store';
@@ -37,6 +38,7 @@ export interface Ports {
   readonly notifier: Notifier;
   readonly photoAlbum: PhotoAlbum;
   readonly pictures: Pictures;
+  readonly printer: Printer;
   readonly sharing: Sharing;
   readonly speaker: Speaker;
   readonly syncStore: SyncStore;

@@ -15,7 +15,7 @@ const seed = {
 };
 const LOCK_SCREEN_TEXTS = [
   'Countdown Memory is locked',
-  'Use your face, fingerprint or passcode to open it.',
+  'Use your face, fingerprint or passcode.',
   'Unlock',
 ];
 

@@ -46,6 +46,7 @@ const SCREENS = {
   Archive: ['archive', 'Nothing archived'],
   Trash: ['trash', 'The Trash is empty'],
   Backup: ['backup', 'Import Backup'],
+  MemoryExport: ['export', 'Save PDF'],
   Import: ['import', 'Import from another app'],
   Reminders: ['reminders', 'Send a test'],
   Cloud: ['cloud', 'Local only'],

@@ -141,6 +141,12 @@ export const SCREENS: readonly Screen[] = [
   { name: 'item-trashed', path: '/items/day/trashed' },
   { name: 'backup', path: '/backup' },
   {
+    name: 'backup-password',
+    path: '/backup',
+    steps: [(page) => page.getByRole('switch').click(), press('Export Backup')],
+  },
+  { name: 'memory-export', path: '/export' },
+  {
     name: 'backup-preview-dialog',
     path: '/backup',
     steps: [

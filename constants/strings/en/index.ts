@@ -4,6 +4,7 @@ import { backup } from './backup';
 import { calculator } from './calculator';
 import { calendar } from './calendar';
 import { days } from './days';
+import { exporting } from './exporting';
 import { fromPhotos } from './from-photos';
 import { goals } from './goals';
 import { holidays } from './holidays';
@@ -33,6 +34,7 @@ export const en = {
   calculator,
   calendar,
   days,
+  exporting,
   fromPhotos,
   goals,
   holidays,

@@ -24,7 +24,7 @@ export const lock = {
     prompt: 'Unlock Countdown Memory',
     changePrompt: 'Change App Lock',
     locked: 'Countdown Memory is locked',
-    lockedMessage: 'Use your face, fingerprint or passcode to open it.',
+    lockedMessage: 'Use your face, fingerprint or passcode.',
     unlock: 'Unlock',
     passcodeRequired:
       "App Lock uses this device's passcode. Set one in the device's settings, then try again.",

@@ -10,7 +10,7 @@ export const privacy = {
     },
     device: {
       title: 'On your device',
-      body: 'Your Days, Moments, memories, Goals, drafts and settings are stored on your device. The app copies only the photos that you pick, without their location. It reads the names and dates in your contacts only when you ask it to import them, and keeps only those that you choose. Reminders are scheduled on the device, and they and any widgets can be seen by whoever sees your screen.\nArchive Lock uses your face, fingerprint or passcode through the system, which tells the app only whether it matched. It hides the Archive inside the app, but does not encrypt it.',
+      body: 'Your Days, Moments, memories, Goals, drafts and settings are stored on your device. The app copies only the photos that you pick, without their location. It reads the names and dates in your contacts only when you ask it to import them, and keeps only those that you choose. Reminders are scheduled on the device, and they and any widgets can be seen by whoever sees your screen.\nApp Lock and Archive Lock use your face, fingerprint or passcode through the system, which tells the app only whether it matched. They hide your items inside the app, but do not encrypt them. Reminders and widgets still show titles with App Lock on.',
     },
     cloud: {
       title: 'In your own cloud',
@@ -22,7 +22,7 @@ export const privacy = {
     },
     exports: {
       title: 'What you export',
-      body: 'Backup files, calendar files and cards go only where you send them, and stay there until you delete them. A backup file holds everything, the Archive too, and is not encrypted.',
+      body: 'Backup files, year books, readable exports, calendar files and cards go only where you send them, and stay there until you delete them. A backup file holds everything, the Archive too. It is encrypted only if you give it a password, which is never stored or sent, so nobody can recover it.\nYear books and readable exports are made on your device and are not encrypted. They leave out the Archive and the Trash.',
     },
     retention: {
       title: 'How long data is kept',

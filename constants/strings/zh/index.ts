@@ -4,6 +4,7 @@ import { backup } from './backup';
 import { calculator } from './calculator';
 import { calendar } from './calendar';
 import { days } from './days';
+import { exporting } from './exporting';
 import { fromPhotos } from './from-photos';
 import { goals } from './goals';
 import { holidays } from './holidays';
@@ -34,6 +35,7 @@ export const zh = {
   calculator,
   calendar,
   days,
+  exporting,
   fromPhotos,
   goals,
   holidays,

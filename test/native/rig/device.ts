@@ -16,6 +16,7 @@ import { createLinkingDouble } from './doubles/linking';
 import { createNetworkDouble } from './doubles/network';
 import { createNotificationsDouble } from './doubles/notifications';
 import { createPhotoLibraryDouble } from './doubles/photo-library';
+import { createPrinterDouble } from './doubles/printer';
 import { createSpeakerDouble } from './doubles/speaker';
 import { createSqliteDouble } from './doubles/sqlite';
 import { createStorageDouble } from './doubles/storage';
@@ -49,6 +50,7 @@ const DOUBLES = {
   network: createNetworkDouble,
   notifications: createNotificationsDouble,
   photoLibrary: createPhotoLibraryDouble,
+  printer: createPrinterDouble,
   speaker: createSpeakerDouble,
   sqlite: createSqliteDouble,
   storage: createStorageDouble,

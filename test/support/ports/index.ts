@@ -15,6 +15,7 @@ import { createTestLifecycle } from './lifecycle';
 import { createTestNotifier } from './notifier';
 import { createTestPhotoAlbum } from './photo-album';
 import { createTestPictures } from './pictures';
+import { createTestPrinter } from './printer';
 import { createTestSharing } from './sharing';
 import { createTestSpeaker } from './speaker';
 import { createTestSyncStore } from './sync-store';
@@ -42,6 +43,7 @@ export function createTestPorts({ folder, now, zone, name }, given = {}) {
     notifier: createTestNotifier(basics),
     photoAlbum: createTestPhotoAlbum(basics),
     pictures: createTestPictures(basics),
+    printer: createTestPrinter(basics),
     sharing: createTestSharing(basics),
     speaker: createTestSpeaker(),
     syncStore: createTestSyncStore(basics),

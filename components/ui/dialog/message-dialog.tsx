@@ -1,11 +1,13 @@
 import Button from '@/components/ui/button';
-import Dialog from '@/components/ui/dialog/dialog';
-import DialogActions from '@/components/ui/dialog/dialog-actions';
 import Text from '@/components/ui/text';
-import type { BackupMessage } from '@/hooks/backup/use-backup-export';
 import { useLanguage } from '@/hooks/use-language';
 
-interface Props extends BackupMessage {
+import Dialog from './dialog';
+import DialogActions from './dialog-actions';
+
+interface Props {
+  readonly title: string;
+  readonly body: string;
   readonly onDismiss: () => void;
 }
 

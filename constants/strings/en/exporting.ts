@@ -1,0 +1,55 @@
+export const exporting = {
+  title: 'Year book and export',
+  hint: 'Your memories as a PDF or as text files.',
+  footnote:
+    "Archived and trashed items are left out. These files aren't encrypted, and can't be restored like a backup.",
+  saved: 'Saved to the folder you chose',
+  failed: "The export couldn't be finished",
+  missingPhotos_one: '{{count, number}} photo is not in this export',
+  missingPhotos_other: '{{count, number}} photos are not in this export',
+  missingPhotosAdvice:
+    "Everything else is. Photos that aren't on this device come from your cloud account, so go online, let it sync and export again.",
+  empty: {
+    title: 'No memories to export yet',
+    message: 'Once you have some, you can make them into a book or save them as text files.',
+    action: 'Add a Memory',
+  },
+  book: {
+    title: 'Year book',
+    description:
+      'A PDF of one year: its memories and photos, the Days you reached and the Goals you kept.',
+    year: 'Year',
+    save: 'Save PDF',
+    share: 'Share PDF',
+    running: 'Making your book',
+    noMemories: 'This timeline has no memories in that year.',
+    volumes: '{{total, number}} volumes, a PDF each',
+    defaultName: 'Memories',
+    volume: 'Volume {{number}} of {{total}}',
+    date: '{{weekday}} {{day}}',
+    daysReached: 'Days reached',
+    goalsKept: 'Goals kept',
+    times_one: '{{count, number}} time',
+    times_other: '{{count, number}} times',
+    goalTotals_one: '{{count, number}} check-in',
+    goalTotals_other: '{{count, number}} check-ins · best streak {{bestStreak, number}}',
+  },
+  counts: {
+    memories_one: '{{count, number}} memory',
+    memories_other: '{{count, number}} memories',
+    photos_one: '{{count, number}} photo',
+    photos_other: '{{count, number}} photos',
+    daysReached_one: '{{count, number}} day reached',
+    daysReached_other: '{{count, number}} days reached',
+    checkIns_one: '{{count, number}} check-in',
+    checkIns_other: '{{count, number}} check-ins',
+  },
+  markdown: {
+    title: 'Readable export',
+    description:
+      'Every memory in one zip that opens anywhere: a Markdown text file for each year, and photos named by date.',
+    save: 'Save Zip',
+    share: 'Share Zip',
+    running: 'Exporting your memories',
+  },
+};

@@ -1,0 +1,58 @@
+import type { IsoDate } from '@/domain/calendar/iso-date';
+import type { Entry } from '@/domain/records/kinds';
+import type { Core } from '@/services/core';
+import { describeOccasion } from '@/services/days/occasion-wording';
+import type { Reader } from '@/services/library/reader';
+
+/** One year of one timeline. */
+export interface TimelineYear {
+  readonly timelineId: string;
+  /** Four digits. */
+  readonly year: string;
+}
+
+export interface ExportedEntry extends Entry {
+  /** Its Day, with the age on its date. Undefined unless that Day is active. */
+  readonly linkedDay: string | undefined;
+}
+
+export function getYearRange(year: string): [first: IsoDate, last: IsoDate] {
+  return [`${year}-01-01`, `${year}-12-31`];
+}
+
+/** The years that have active entries, the latest first. */
+export function listTimelineYears(reader: Reader): Promise<TimelineYear[]> {
+  return reader.all<TimelineYear>(
+    `SELECT timelineId, substr(date, 1, 4) AS year FROM entries
+     WHERE state = 'active' GROUP BY timelineId, year ORDER BY year DESC`,
+  );
+}
+
+/** The active entries of `year` in date order, from every timeline unless one is given. */
+export function readYearEntries(
+  core: Core,
+  year: string,
+  timelineId?: string,
+): Promise<ExportedEntry[]> {
+  const today = core.time.today();
+  return core.library.read(async (reader) => {
+    const entries = await reader.select(
+      'entry',
+      `WHERE state = 'active' AND date BETWEEN ? AND ? AND timelineId = coalesce(?, timelineId)
+       ORDER BY date, id`,
+      [...getYearRange(year), timelineId ?? null],
+    );
+    const days = await reader.getMany(
+      'day',
+      entries.flatMap(({ dayId }) => dayId ?? []),
+    );
+    return entries.map((entry) => {
+      const day = entry.dayId ? days.get(entry.dayId) : undefined;
+      const linkedDay =
+        day?.state === 'active'
+          ? describeOccasion(core.language(), day, entry.date, today).headline
+          : undefined;
+      return { ...entry, linkedDay };
+    });
+  });
+}
