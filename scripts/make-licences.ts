@@ -8,6 +8,9 @@ const LICENCE_FILE_PATTERN = /^(licen[cs]e|copying|notice)/i;
 const BUILD_TOOL_PATTERN =
   /^(@types\/|@babel\/(?!runtime)|babel-|metro|jest-|hermes-|yargs$|@expo\/(cli|config|env|fingerprint|image-utils|metro|plist|prebuild|local-build)|@react-native\/(codegen|community-cli|gradle)|expo-modules-autolinking$|react-devtools)/;
 
+/** Development dependencies whose data ships in a generated file. */
+const DATA_PACKAGES = ['cldr-bcp47'];
+
 interface Manifest {
   readonly name: string;
   readonly license?: string;
@@ -48,7 +51,10 @@ function readLicenceParagraphs(directory: string): string[] {
     .filter(Boolean);
 }
 
-const dependencies = [...collectDependencies(resolve('.'))]
+const dataDirectories = new Map(
+  DATA_PACKAGES.map((name) => [name, findPackageDirectory(name, resolve('.'))]),
+);
+const dependencies = [...collectDependencies(resolve('.'), dataDirectories)]
   .sort(([firstName], [secondName]) => firstName.localeCompare(secondName, 'en'))
   .map(([name, directory]) => ({
     name,

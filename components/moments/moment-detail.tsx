@@ -8,16 +8,23 @@ import PageHeading from '@/components/ui/page/page-heading';
 import Ruled from '@/components/ui/page/ruled';
 import DetailScreen from '@/components/ui/screen/detail-screen';
 import ItemGate from '@/components/ui/screen/item-gate';
+import Wrap from '@/components/ui/wrap';
 import { SPACE } from '@/constants/tokens';
 import { localTime } from '@/domain/calendar/local-time';
+import { getZoneCityName } from '@/domain/moments/cities';
 import { soundOf } from '@/domain/moments/countdown';
+import { resolveTargetZone } from '@/domain/moments/target-zone';
 import type { Moment } from '@/domain/records/kinds';
 import { useMomentStatus } from '@/hooks/moments/use-moment-status';
+import { usePlanContext } from '@/hooks/reminders/use-reminder-status';
 import { useLanguage } from '@/hooks/use-language';
 import { useTheme } from '@/hooks/use-theme';
 import { useZone } from '@/hooks/use-today';
+import { describeReminders } from '@/services/moments/schedule-wording';
 
 import CountdownRing from './countdown-ring';
+import DeviceTimeRow from './device-time-row';
+import TimerButton from './timer-button';
 
 export default function MomentDetail({ id }: { readonly id: string }) {
   return (
@@ -32,13 +39,18 @@ export default function MomentDetail({ id }: { readonly id: string }) {
 }
 
 function MomentPage({ moment }: { readonly moment: Moment }) {
-  const { t, format } = useLanguage();
+  const language = useLanguage();
+  const { t, format } = language;
   const { colors } = useTheme();
-  const zone = useZone();
+  const deviceZone = useZone();
+  const zone = resolveTargetZone(moment.timeZone, deviceZone);
+  const planContext = usePlanContext();
   const { isReached, statusLabel } = useMomentStatus(moment.targetAt);
   const target = Date.parse(moment.targetAt);
   const { date, time } = localTime(target, zone);
   const color = isReached ? colors.muted : colors.accent;
+  const isActive = moment.state === 'active';
+  const { ringText, alertsText } = describeReminders(language, moment, planContext);
 
   return (
     <Page spine={color} style={!moment.note && styles.pageWithoutNote}>
@@ -50,10 +62,31 @@ function MomentPage({ moment }: { readonly moment: Moment }) {
       <View accessible role="timer" aria-label={statusLabel} style={styles.timer}>
         <CountdownRing moment={moment} color={color} />
       </View>
+      {isActive && moment.timerSeconds !== null && (
+        <Wrap style={styles.timerButtons}>
+          <TimerButton timer={moment} action="extend" />
+          <TimerButton timer={moment} action="restart" />
+        </Wrap>
+      )}
       <Row label={t('editor.date')} value={format.date(date, 'full')} />
       <Row label={t('moments.time')} value={format.time(time)} />
+      {moment.timeZone && zone !== deviceZone && (
+        <>
+          <Row
+            label={t('moments.zone.title')}
+            value={getZoneCityName(moment.timeZone, language.code)}
+          />
+          <DeviceTimeRow instant={target} />
+        </>
+      )}
+      {isActive && alertsText !== '' && (
+        <Row label={t('moments.alerts.title')} value={alertsText} />
+      )}
       <Row label={t('moments.sound')} value={t(`moments.sounds.${soundOf(moment)}`)} />
-      {!isReached && moment.state === 'active' && <ReminderNotice at={target} />}
+      {isActive && !isReached && <ReminderNotice at={moment.ignoresDnd ? undefined : target} />}
+      {isActive && moment.ignoresDnd && ringText !== '' && (
+        <Row icon="bell-ring-outline" tone="muted" label={t('moments.ringAnywayHint')} />
+      )}
       {moment.note ? (
         <Ruled>
           <NoteText>{moment.note}</NoteText>
@@ -66,4 +99,5 @@ function MomentPage({ moment }: { readonly moment: Moment }) {
 const styles = StyleSheet.create({
   pageWithoutNote: { paddingBottom: 0 },
   timer: { alignItems: 'center', paddingVertical: SPACE.xl },
+  timerButtons: { justifyContent: 'center', paddingBottom: SPACE.lg },
 });

@@ -16,6 +16,7 @@ import { useAppStore } from '@/hooks/use-services';
 import { momentListStore } from '@/stores/moment-list-store';
 
 import MomentRow from './moment-row';
+import QuickTimers from './quick-timers';
 
 export default function MomentList() {
   const { t } = useLanguage();
@@ -26,6 +27,7 @@ export default function MomentList() {
       <TabHeader title={t('screens.moments')}>
         <SearchButton />
       </TabHeader>
+      <QuickTimers />
       <Loaded from={momentList}>
         {(moments) =>
           moments.length > 0 ? (
@@ -49,12 +51,13 @@ export default function MomentList() {
 function MomentRows({ moments }: { readonly moments: readonly MomentSummary[] }) {
   const pastCount = useTick((now) => countPastMoments(moments, now));
   const orderedMoments = orderMoments(moments, pastCount);
+  const upcomingCount = moments.length - pastCount;
   useDefaultDetail(orderedMoments[0]?.id);
   return (
     <PageList
       items={orderedMoments}
       getKey={({ id }) => id}
-      renderItem={({ item }) => <MomentRow moment={item} />}
+      renderItem={({ item, index }) => <MomentRow moment={item} isPast={index >= upcomingCount} />}
     />
   );
 }

@@ -6,10 +6,11 @@ import Ruled from '@/components/ui/page/ruled';
 import Text from '@/components/ui/text';
 import Touch from '@/components/ui/touch';
 import { SIZE, SPACE } from '@/constants/tokens';
-import { localTime, omitSeconds } from '@/domain/calendar/local-time';
+import { localTime } from '@/domain/calendar/local-time';
 import { useOpenItem } from '@/hooks/navigation/use-open-item';
 import { useLanguage } from '@/hooks/use-language';
 import { useZone } from '@/hooks/use-today';
+import { formatTargetTime } from '@/services/moments/format';
 import type { LocalNotification } from '@/services/ports/notifier';
 
 interface Props {
@@ -17,16 +18,14 @@ interface Props {
 }
 
 export default function ReminderRow({ notification }: Props) {
-  const { t, format } = useLanguage();
+  const language = useLanguage();
+  const { t } = language;
   const zone = useZone();
   const openItem = useOpenItem();
   const { title, body, fireAt } = notification;
   const { payload } = notification.options;
 
-  function formatTime(instant: number): string {
-    const { time } = localTime(instant, zone);
-    return format.time(time.endsWith(':00') ? omitSeconds(time) : time);
-  }
+  const formatTime = (instant: number) => formatTargetTime(language, localTime(instant, zone).time);
 
   const content = (
     <>

@@ -2,7 +2,17 @@ import { MINUTE_MS } from '@/constants/time';
 import { isoInstant } from '@/domain/calendar/local-time';
 import type { Moment } from '@/domain/records/kinds';
 
-export type MomentSummary = Pick<Moment, 'id' | 'title' | 'targetAt' | 'startedAt'>;
+export type MomentSummary = Pick<
+  Moment,
+  | 'id'
+  | 'title'
+  | 'targetAt'
+  | 'startedAt'
+  | 'timeZone'
+  | 'timerSeconds'
+  | 'alertMinutes'
+  | 'ignoresDnd'
+>;
 
 /** A reached Moment keeps its position this long, so its row does not move as it hits zero. */
 const REORDER_DELAY_MS = MINUTE_MS;

@@ -39,3 +39,13 @@ export function parseTargetFields({ date, time, seconds }: TargetFields, zone: Z
     : null;
   return { date, time, seconds, instant };
 }
+
+/** Returns the time that replaces `time` if daylight saving skips it on `date`, otherwise null. */
+export function findSkippedTimeReplacement(
+  { date, time }: TargetFields,
+  zone: Zone,
+): TimeOfDay | null {
+  if (date === '') return null;
+  const resolvedTime = omitSeconds(localTime(instantAt(date, time, zone), zone).time);
+  return resolvedTime === time ? null : resolvedTime;
+}

@@ -3,11 +3,14 @@ import type { Moment, Unstamped } from '@/domain/records/kinds';
 import type { Core } from '@/services/core';
 import { saveItem } from '@/services/items/save';
 
-/** A new or changed `targetAt` resets `startedAt`, which restarts the progress indicator. */
+/** A new or changed `targetAt` restarts the progress indicator, and ends a quick timer. */
 export function saveMoment(
   core: Core,
   opened: Unstamped<'moment'>,
-  edited: Pick<Moment, 'title' | 'targetAt' | 'sound' | 'note'>,
+  edited: Pick<
+    Moment,
+    'title' | 'targetAt' | 'timeZone' | 'alertMinutes' | 'ignoresDnd' | 'sound' | 'note'
+  >,
 ): Promise<void> {
   const hasTargetChanged = edited.targetAt !== opened.targetAt;
   return saveItem(core, {
@@ -15,6 +18,8 @@ export function saveMoment(
     opened,
     edited,
     finish: async (moment, tx, isNew) =>
-      isNew || hasTargetChanged ? { ...moment, startedAt: isoInstant(tx.author.now) } : moment,
+      isNew || hasTargetChanged
+        ? { ...moment, startedAt: isoInstant(tx.author.now), timerSeconds: null }
+        : moment,
   });
 }

@@ -1,5 +1,6 @@
 import { createMomentFormSchema } from '@/domain/moments/form-schema';
 import { createTargetInput, parseTargetFields } from '@/domain/moments/target-input';
+import { DEFAULT_MOMENT } from '@/domain/records/defaults';
 import { saveMoment } from '@/services/moments/save';
 import { zoneNamed } from '@/test/support/arbitraries';
 import { createPhone } from '@/test/support/phone';
@@ -33,7 +34,7 @@ describe('target fields', () => {
 
 describe('validation at noon', () => {
   function validateTarget(fields, savedInstant = null) {
-    const values = { title: 'Tea', sound: 'chime', note: null, target: parseTarget(fields) };
+    const values = { ...DEFAULT_MOMENT, title: 'Tea', target: parseTarget(fields) };
     return createMomentFormSchema(savedInstant, () => NOON_INSTANT).validateSync(values).target;
   }
 

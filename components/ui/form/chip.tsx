@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import Icon, { type IconName } from '@/components/ui/icon';
 import Text from '@/components/ui/text';
 import Touch from '@/components/ui/touch';
 import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
@@ -7,6 +8,9 @@ import { useTheme } from '@/hooks/use-theme';
 
 interface Props {
   readonly label: string;
+  /** The accessible name, where `label` alone is ambiguous. */
+  readonly 'aria-label'?: string;
+  readonly icon?: IconName;
   readonly role?: 'radio' | 'checkbox' | 'button';
   readonly selected?: boolean;
   /** The fill when selected, in place of the accent. */
@@ -14,11 +18,20 @@ interface Props {
   readonly onPress: () => void;
 }
 
-export default function Chip({ label, role = 'button', selected = false, color, onPress }: Props) {
+export default function Chip({
+  label,
+  icon,
+  role = 'button',
+  selected = false,
+  color,
+  onPress,
+  ...rest
+}: Props) {
   const { colors } = useTheme();
   const fill = selected ? (color ?? colors.accent) : colors.page;
   return (
     <Touch
+      {...rest}
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
       onPress={() => onPress()}
@@ -27,9 +40,11 @@ export default function Chip({ label, role = 'button', selected = false, color, 
       <View
         style={[
           styles.chip,
+          icon && styles.withIcon,
           { backgroundColor: fill, borderColor: selected ? fill : colors.outline },
         ]}
       >
+        {icon && <Icon name={icon} size={SIZE.smallIcon} tone={selected ? 'onAccent' : 'ink'} />}
         <Text variant="smallLabel" tone={selected ? 'onAccent' : 'ink'} centered>
           {label}
         </Text>
@@ -53,4 +68,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.round,
     borderWidth: SIZE.line,
   },
+  withIcon: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, paddingLeft: SPACE.md },
 });

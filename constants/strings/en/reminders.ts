@@ -35,7 +35,7 @@ export const reminders = {
     inexactHint: 'Reminders can be up to an hour late.',
     moved: 'Do Not Disturb moves this reminder to {{time}}.',
   },
-  status: { off: 'Notifications off', none: 'None coming' },
+  status: { off: 'Notifications off', none: 'No reminder ahead' },
   notifications: 'Notifications',
   dayReminderTime: 'Day reminders at',
   doNotDisturb: {

@@ -1,0 +1,37 @@
+import { describeEachPlatform, launchApp } from './rig';
+
+const TEA = { title: 'Tea', targetAt: '2027-01-07T11:00:00.000Z', timerSeconds: 180 };
+
+describeEachPlatform((platform) => {
+  test('one tap starts a titled timer that rings in Do Not Disturb', async () => {
+    const settings = { dndStart: '11:00', dndEnd: '15:00' };
+    const app = await launchApp(platform, 'moments', { settings });
+    app.tap('Start a 10 min timer');
+
+    expect(app).toShow(/^10-minute timer, .* rings in Do Not Disturb$/);
+    expect(app.device.notifications.listPending()).toMatchObject([
+      { title: '10-minute timer', at: '2027-01-07T12:10:03.000Z' },
+    ]);
+  });
+
+  test('"+1 min" postpones the notification', async () => {
+    const app = await launchApp(platform, 'moments');
+    app.tap('Start a 3 min timer');
+    app.tap('+1 min: 3-minute timer');
+
+    expect(app.device.notifications.listPending()).toMatchObject([
+      { at: '2027-01-07T12:04:03.000Z' },
+    ]);
+  });
+});
+
+test.each(['Restart: Tea', 'Start a 3 min timer'])(
+  '"%s" reuses the reached timer',
+  async (label) => {
+    const app = await launchApp('android', 'moments', { seed: { moments: [TEA] } });
+    app.tap(label);
+
+    expect(app).toShow(/^Tea, 2 minutes left/);
+    expect(app.device.sqlite.query('SELECT title FROM moments')).toEqual([{ title: 'Tea' }]);
+  },
+);
