@@ -18,8 +18,8 @@ import { useCategory } from '@/hooks/days/use-categories';
 import { useLanguage } from '@/hooks/use-language';
 import { useToday } from '@/hooks/use-today';
 import { describeCount } from '@/services/days/occasion-wording';
-import { formatReminderOffsets } from '@/services/days/wording';
 
+import DayReminderRow from './day-reminder-row';
 import HeroCount from './hero-count';
 import MilestoneRows from './milestone-rows';
 import OccurrenceRows from './occurrence-rows';
@@ -54,10 +54,7 @@ export default function DayPage({ day }: { readonly day: Day }) {
       {count.direction !== 'today' && <BreakdownFigures from={today} to={count.target} />}
       <OccurrenceRows day={day} count={count} />
       {count.direction === 'left' && <WeekRows from={today} to={count.target} />}
-      <Row
-        label={t('days.fields.reminders')}
-        value={formatReminderOffsets(language, day.reminderOffsets, day.reminderMonths)}
-      />
+      <DayReminderRow day={day} />
       <RestartRows day={day} />
       {day.date <= today && <MilestoneRows day={day} />}
       <Ruled>

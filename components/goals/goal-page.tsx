@@ -31,7 +31,7 @@ export default function GoalPage({ storedHistory }: { readonly storedHistory: Go
   return (
     <>
       <Page>
-        <GoalHeading summary={summary} />
+        <GoalHeading history={history} summary={summary} />
         <Figures
           figures={[
             { value: format.number(bestStreak), caption: t('goals.bestStreak') },
