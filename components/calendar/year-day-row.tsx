@@ -35,15 +35,19 @@ export default function YearDayRow({ day, date, occurrenceCount }: OverviewRow) 
         <View style={styles.labels}>
           <Text variant="label">{day.title}</Text>
           <Text variant="small" tone="muted">
-            {[format.date(date, isNarrowLayout ? 'noYear' : 'weekday'), note].filter(Boolean).join(' · ')}
+            {[format.date(date, isNarrowLayout ? 'noYear' : 'weekday'), note]
+              .filter(Boolean)
+              .join(' · ')}
           </Text>
         </View>
-{!isNarrowLayout && <BigNumber
-          variant="headline"
-          value={String(dateParts(date).day)}
-          caption={format.date(date, 'shortMonth')}
-          color={color}
-        />}
+        {!isNarrowLayout && (
+          <BigNumber
+            variant="headline"
+            value={String(dateParts(date).day)}
+            caption={format.date(date, 'shortMonth')}
+            color={color}
+          />
+        )}
       </Page>
     </Touch>
   );

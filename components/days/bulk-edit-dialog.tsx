@@ -5,11 +5,13 @@ import CategoryDialog from '@/components/ui/dialog/category-dialog';
 import Dialog from '@/components/ui/dialog/dialog';
 import DialogActions from '@/components/ui/dialog/dialog-actions';
 import Chip from '@/components/ui/form/chip';
+import ReminderNotice from '@/components/ui/form/reminder-notice';
 import Text from '@/components/ui/text';
 import Wrap from '@/components/ui/wrap';
 import { DEFAULT_DAY } from '@/domain/records/defaults';
 import { OCCASIONS, type Day } from '@/domain/records/kinds';
 import { useLanguage } from '@/hooks/use-language';
+import { useSetting } from '@/hooks/use-setting';
 
 import CategoryChips from './category-chips';
 import ReminderOffsetPicker, { type ReminderOffsets } from './reminder-offset-picker';
@@ -39,8 +41,8 @@ function CategoryChoiceDialog({ onApply, onDismiss }: Props) {
 function OccasionChoiceDialog({ onApply, onDismiss }: Props) {
   const { t } = useLanguage();
   return (
-    <Dialog title={t('selection.occasion')} onDismiss={onDismiss}>
-      <Wrap role="radiogroup" aria-label={t('selection.occasion')}>
+    <Dialog title={t('days.fields.occasion')} onDismiss={onDismiss}>
+      <Wrap role="radiogroup" aria-label={t('days.fields.occasion')}>
         {OCCASIONS.map((occasion) => (
           <Chip
             key={occasion}
@@ -57,6 +59,7 @@ function OccasionChoiceDialog({ onApply, onDismiss }: Props) {
 
 function ReminderChoiceDialog({ onApply, onDismiss }: Props) {
   const { t } = useLanguage();
+  const reminderTime = useSetting('dayReminderTime');
   const [offsets, setOffsets] = useState<ReminderOffsets>({
     reminderOffsets: DEFAULT_DAY.reminderOffsets,
     reminderMonths: [],
@@ -65,6 +68,7 @@ function ReminderChoiceDialog({ onApply, onDismiss }: Props) {
     <Dialog title={t('days.fields.reminders')} onDismiss={onDismiss}>
       <Text tone="muted">{t('selection.remindersHint')}</Text>
       <ReminderOffsetPicker value={offsets} onChange={setOffsets} />
+      <ReminderNotice time={reminderTime} />
       <DialogActions>
         <Button look="quiet" label={t('common.cancel')} onPress={onDismiss} />
         <Button label={t('common.save')} onPress={() => onApply(offsets)} />

@@ -29,7 +29,9 @@ export default function SelectableRow({ id, label, children }: Props) {
       onPress={() => toggleDay(id)}
       style={styles.row}
     >
-      <View style={isNarrowLayout && [styles.overSpine, { backgroundColor: colors.page }]}><CheckboxIcon isChecked={isSelected} /></View>
+      <View style={isNarrowLayout && [styles.overSpine, { backgroundColor: colors.page }]}>
+        <CheckboxIcon isChecked={isSelected} />
+      </View>
       <View style={styles.card}>{children}</View>
     </Touch>
   );

@@ -15,7 +15,7 @@ import BulkEditDialog, { type BulkEditField } from './bulk-edit-dialog';
 
 const ACTIONS = [
   { name: 'category', icon: 'tag-outline', labelKey: 'days.fields.category' },
-  { name: 'occasion', icon: 'cake-variant-outline', labelKey: 'selection.occasion' },
+  { name: 'occasion', icon: 'cake-variant-outline', labelKey: 'days.fields.occasion' },
   { name: 'reminders', icon: 'bell-outline', labelKey: 'days.fields.reminders' },
   { name: 'archive', icon: 'archive-outline', labelKey: 'item.archive' },
   { name: 'trash', icon: 'trash-can-outline', labelKey: 'common.delete' },

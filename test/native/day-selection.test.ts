@@ -68,7 +68,7 @@ test('a selected Day that the filter hides is left unchanged', async () => {
   app.tap('Archive');
   expect(app).toShow('1 day moved to the Archive');
 
-  app.tap('All');
+  app.relaunch('days');
   expect(app).toShow(/^Dad, /);
 });
 

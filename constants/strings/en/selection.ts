@@ -5,7 +5,6 @@ export const selection = {
   selectNone: 'Deselect all',
   end: 'Stop selecting',
   count: '{{count, number}} selected',
-  occasion: 'Occasion',
   remindersHint: 'These replace the reminders of every selected day. Choose none to turn them off.',
   done: {
     edit_one: '{{count, number}} day changed',

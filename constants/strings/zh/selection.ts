@@ -8,7 +8,6 @@ export const selection: Translation<typeof english> = {
   selectNone: '取消全选',
   end: '退出多选',
   count: '已选 {{count, number}} 个',
-  occasion: '类型',
   remindersHint: '将替换所有已选日子的提醒。全部不选即可关闭提醒。',
   done: {
     edit_other: '已修改 {{count, number}} 个日子',
