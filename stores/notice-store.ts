@@ -7,6 +7,8 @@ export interface Notice {
   /** The name of the item that `message` is about. */
   readonly subject?: string;
   readonly message: string;
+  /** Forces the top position, for a `message` that refers to a control low on the screen. */
+  readonly isAtTop?: boolean;
   readonly action?: { readonly label: string; readonly onPress: () => void };
 }
 

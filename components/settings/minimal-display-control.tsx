@@ -12,7 +12,9 @@ export default function MinimalDisplayControl() {
   async function setMinimalDisplay(minimalDisplay: boolean) {
     const isSaved = await changeSettings({ minimalDisplay });
     // Enabling it removes this switch from the screen, so the notice names its new location.
-    if (isSaved && minimalDisplay) showNotice({ message: t('settings.minimalDisplay.enabled') });
+    if (isSaved && minimalDisplay) {
+      showNotice({ message: t('settings.minimalDisplay.enabled'), isAtTop: true });
+    }
   }
 
   return (

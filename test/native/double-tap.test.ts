@@ -79,6 +79,15 @@ test('a double tap checks in and undoes it', async () => {
   expect(app.getState('Check in: Read').checked).toBe(false);
 });
 
+test('a double tap adds two to an amount', async () => {
+  const schedules = [{ from: '2027-01-01', kind: 'daily', target: 8 }];
+  const goal = { title: 'Water', startDate: '2027-01-01', unit: 'cups', schedules };
+  const app = await launchApp('ios', 'goals', { seed: { goals: [goal] } });
+  app.doubleTap(/^Add one: Water/, { intervalMs: 150 });
+
+  expect(app).toShow(/2 of 8 cups/);
+});
+
 test('a double tap on Next month advances two months', async () => {
   const app = await launchApp('ios', 'calendar');
   app.doubleTap('Next month');

@@ -23,6 +23,14 @@ test('a notice does not name an item that Archive Lock protects', async () => {
   expect(app).not.toShow(/Trip/);
 });
 
+test('the notice about More leaves that row uncovered', async () => {
+  const app = await launchApp('android', 'settings');
+  app.tap(/^Minimal/);
+  const notice = app.getBounds({ testID: 'notice' });
+
+  expect(notice.y + notice.height).toBeLessThan(app.getBounds('More').y);
+});
+
 test.each([568, 667, 844])(
   'a notice clears the tapped control at a height of %i',
   async (height) => {

@@ -21,8 +21,8 @@ const TOP_BAR_HEIGHT = SIZE.touch + 2 * SPACE.sm;
 /** The height of a notice and of a control beside it, at the default text size. */
 const TOUCH_CLEARANCE = 3 * SIZE.row;
 
-/** Above the keyboard, tab bar and add button, or under the top bar if the last touch was there. */
-function useNoticePosition() {
+/** Above the keyboard, tab bar and add button, or under the top bar to avoid the last touch. */
+function useNoticePosition({ isAtTop }: Notice) {
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const keyboardHeight = useKeyboardState(({ height }) => height);
@@ -33,16 +33,15 @@ function useNoticePosition() {
   const top = Math.max(insets.top, SPACE.lg) + TOP_BAR_HEIGHT;
   const bottomEdge = windowHeight - insets.bottom - bottom;
   const coveredFrom = Math.max(bottomEdge - clearance, (top + bottomEdge) / 2);
-  return lastTouch && lastTouch.pageY > coveredFrom
-    ? ({ top, bottom: 'auto' } as const)
-    : { bottom };
+  const wouldCoverTouch = lastTouch !== undefined && lastTouch.pageY > coveredFrom;
+  return isAtTop || wouldCoverTouch ? ({ top, bottom: 'auto' } as const) : { bottom };
 }
 
 function NoticeSnackbar({ notice }: { readonly notice: Notice }) {
   const { subject, message, action } = notice;
   const dismiss = useAppStore(noticeStore, (state) => state.dismiss);
   const { inversePrimary } = usePaperTheme().colors;
-  const position = useNoticePosition();
+  const position = useNoticePosition(notice);
   const acceptPress = usePressGuard();
   useAnnouncement(subject ? `${subject}\n${message}` : message);
 
