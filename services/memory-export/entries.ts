@@ -3,6 +3,7 @@ import type { Entry } from '@/domain/records/kinds';
 import type { Core } from '@/services/core';
 import { describeOccasion } from '@/services/days/occasion-wording';
 import type { Reader } from '@/services/library/reader';
+import { LISTED_TIMELINE_ID } from '@/services/timeline/entry-previews';
 
 /** One year of one timeline. */
 export interface TimelineYear {
@@ -23,8 +24,8 @@ export function getYearRange(year: string): [first: IsoDate, last: IsoDate] {
 /** The years that have active entries, the latest first. */
 export function listTimelineYears(reader: Reader): Promise<TimelineYear[]> {
   return reader.all<TimelineYear>(
-    `SELECT timelineId, substr(date, 1, 4) AS year FROM entries
-     WHERE state = 'active' GROUP BY timelineId, year ORDER BY year DESC`,
+    `SELECT ${LISTED_TIMELINE_ID} AS timelineId, substr(date, 1, 4) AS year FROM entries
+     WHERE state = 'active' GROUP BY 1, year ORDER BY year DESC`,
   );
 }
 
@@ -38,7 +39,7 @@ export function readYearEntries(
   return core.library.read(async (reader) => {
     const entries = await reader.select(
       'entry',
-      `WHERE state = 'active' AND date BETWEEN ? AND ? AND timelineId = coalesce(?, timelineId)
+      `WHERE state = 'active' AND date BETWEEN ? AND ? AND coalesce(${LISTED_TIMELINE_ID} = ?, TRUE)
        ORDER BY date, id`,
       [...getYearRange(year), timelineId ?? null],
     );

@@ -1,5 +1,6 @@
 import type { IsoDate } from '@/domain/calendar/iso-date';
 import { renderMarkdownYear, type MarkdownMemory } from '@/domain/memory-export/markdown';
+import { DEFAULT_TIMELINE_ID } from '@/domain/records/ids';
 import type { Services } from '@/services';
 import { removePreviousExports, withExportFile } from '@/services/export-file';
 import { readPhotoBytes } from '@/services/photos/export-source';
@@ -66,7 +67,12 @@ async function writeArchive(
     for (const [index, entry] of entries.entries()) {
       memories.push({
         heading: format.date(entry.date, 'spoken'),
-        caption: [timelineNames.get(entry.timelineId), entry.linkedDay].filter(Boolean).join(' · '),
+        caption: [
+          timelineNames.get(entry.timelineId) ?? timelineNames.get(DEFAULT_TIMELINE_ID),
+          entry.linkedDay,
+        ]
+          .filter(Boolean)
+          .join(' · '),
         text: entry.text,
         photoPaths: await photoWriter.addPhotos(entry, yearTask.createStep(index, entries.length)),
       });

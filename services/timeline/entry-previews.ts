@@ -23,6 +23,9 @@ export function buildTimelineCondition(timelineId: string): string {
     : `state = 'active' AND timelineId = ?`;
 }
 
+/** An SQL expression for the id of the timeline that lists an entry, by the same rule. */
+export const LISTED_TIMELINE_ID = `iif(timelineId IN (SELECT id FROM timelines), timelineId, '${DEFAULT_TIMELINE_ID}')`;
+
 export async function selectEntryPreviews(
   reader: Reader,
   clause: string,

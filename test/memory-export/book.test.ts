@@ -1,5 +1,7 @@
 import { addDays } from '@/domain/calendar/iso-date';
 import { splitIntoVolumes } from '@/domain/memory-export/volumes';
+import { DEFAULT_TIMELINE_ID } from '@/domain/records/ids';
+import { listTimelineYears } from '@/services/memory-export/entries';
 import { photoPath } from '@/services/photos/paths';
 
 import { createSeededPhone, exportBook, LIBRARY_WITH_SECRETS } from './support';
@@ -29,6 +31,21 @@ test('holds only the chosen year of the chosen timeline', async () => {
     ],
   });
   expect(html.match(/On [\d-]+/g)).toEqual(['On 2026-01-01', 'On 2026-12-31']);
+});
+
+describe('an entry of a deleted timeline', () => {
+  const entries = [ENTRY, { ...ENTRY, text: 'Kyoto', timelineId: 'deleted' }];
+
+  test("is in the Default Timeline's book", async () => {
+    expect(await exportHtml({ entries })).toContain('Kyoto');
+  });
+
+  test("counts towards the Default Timeline's years", async () => {
+    const { library } = await createSeededPhone({ entries });
+    expect(await listTimelineYears(library)).toEqual([
+      { timelineId: DEFAULT_TIMELINE_ID, year: '2026' },
+    ]);
+  });
 });
 
 test('omits everything that is archived or trashed', async () => {
