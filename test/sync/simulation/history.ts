@@ -49,6 +49,8 @@ export function createHistory(clock) {
   };
 
   function recordMove(key, before, after, origin) {
+    // A backup adds a check-in with its original stamp, which repeats that move.
+    if (after && history.moves.get(key)?.some(({ id }) => id === getMoveId(after))) return;
     const replacedMove = history.moves
       .get(key)
       ?.find(({ id }) => before && id === getMoveId(before));

@@ -54,7 +54,9 @@ export function findViolations(snapshots, history, hasCorrectClocks) {
     if (isChild && moves.get(key).filter(({ isCreation }) => isCreation).length > 1) return false;
     // Concurrent notes of a check-in are joined, which `lostContent` checks.
     if (kind === 'checkIn' && name === 'note') return false;
-    const candidates = hasCorrectClocks ? listLatest(edits) : edits;
+    // Amount 0 does not undo progress that its device had not seen.
+    const isCleared = fieldEdits.get(`${key} amount`)?.at(-1).value === 0;
+    const candidates = hasCorrectClocks && !isCleared ? listLatest(edits) : edits;
     return !candidates.some(({ value }) => isSameJson(value, record[name]));
   }
 
