@@ -6,23 +6,10 @@ import type { DatedDay } from '@/domain/days/anniversary';
 import { applyScheduleChanges, isYearless } from '@/domain/days/edit-date';
 import type { OccasionDay } from '@/domain/days/occasion-age';
 import { getOccasionDefaults, OCCASION_DEFAULT_FIELDS } from '@/domain/days/occasion-defaults';
+import { SCHEDULE_FIELD_NAMES } from '@/domain/days/schedule';
 import type { Unstamped } from '@/domain/records/kinds';
 import { SCHEMAS } from '@/domain/records/schemas';
 import { useToday } from '@/hooks/use-today';
-
-const SCHEDULE_FIELD_NAMES = [
-  'date',
-  'yearKnown',
-  'isLunar',
-  'lunarMonth',
-  'lunarDay',
-  'lunarLeap',
-  'repeat',
-  'repeatInterval',
-  'repeatOn',
-  'repeatUntil',
-  'weekendShift',
-] as const;
 
 const FIELD_NAMES = [
   ...SCHEDULE_FIELD_NAMES,

@@ -7,7 +7,14 @@ import { KINDS, type Kind } from '@/domain/records/kinds';
 
 import type { Seed } from './seed';
 import { SAMPLE_SIZES, type SampleSize } from './sizes';
-import { CATEGORY_NAMES, DAY_TITLES, GOALS, MOMENT_TITLES, SENTENCES } from './words';
+import {
+  CATEGORY_NAMES,
+  DAY_OCCASIONS,
+  DAY_TITLES,
+  GOALS,
+  MOMENT_TITLES,
+  SENTENCES,
+} from './words';
 
 const TEN_YEARS = 3650;
 const FIRST_MOMENTS_HOURS = [0.4, 15.3, 228.7, -2.7];
@@ -53,6 +60,7 @@ export function generateSample(size: SampleSize, today: IsoDate, now: number): S
   const days = times(count.days, (index) => ({
     id: sampleId('day', index),
     title: numbered(DAY_TITLES, index),
+    occasion: DAY_OCCASIONS[cycle(DAY_TITLES, index)] ?? 'event',
     ...(index % 3 === 1
       ? lunarBirthday(addDays(today, -roll(8 * TEN_YEARS)))
       : {

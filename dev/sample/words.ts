@@ -1,3 +1,5 @@
+import type { Day } from '@/domain/records/kinds';
+
 export const CATEGORY_NAMES = ['Travel', 'Work', 'Friends', 'Family'];
 
 export const DAY_TITLES = [
@@ -12,6 +14,14 @@ export const DAY_TITLES = [
   'Adopted the cat',
   'Graduation',
 ];
+
+export const DAY_OCCASIONS: Partial<Record<string, Day['occasion']>> = {
+  'Grandma’s birthday': 'birthday',
+  Together: 'anniversary',
+  'Visa renewal': 'deadline',
+  'Family reunion': 'holiday',
+  'Temple fair': 'holiday',
+};
 
 export const MOMENT_TITLES = [
   'Bread out of the oven',

@@ -10,6 +10,21 @@ export type RepeatOptions = Pick<
 export type DaySchedule = RepeatOptions &
   Pick<Day, 'date' | 'repeat' | 'isLunar' | 'lunarMonth' | 'lunarDay' | 'lunarLeap'>;
 
+/** The fields of `DaySchedule`, and `yearKnown`. */
+export const SCHEDULE_FIELD_NAMES = [
+  'date',
+  'yearKnown',
+  'isLunar',
+  'lunarMonth',
+  'lunarDay',
+  'lunarLeap',
+  'repeat',
+  'repeatInterval',
+  'repeatOn',
+  'repeatUntil',
+  'weekendShift',
+] as const;
+
 export type Frequency = Exclude<Day['repeat'], 'none'>;
 
 export const DEFAULT_REPEAT_OPTIONS: RepeatOptions = {

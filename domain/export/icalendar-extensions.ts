@@ -1,3 +1,5 @@
+import { SCHEDULE_FIELD_NAMES } from '@/domain/days/schedule';
+
 // What this app adds to an iCalendar event, so that its item can be imported unchanged.
 
 export const UID_SUFFIX = '@countdown-memory';
@@ -16,17 +18,4 @@ export const VERSION_1_PROPERTIES = {
   yearUnknown: 'x-countdown-memory-year-unknown',
 } as const;
 
-export const EXPORTED_DAY_FIELDS = [
-  'occasion',
-  'date',
-  'yearKnown',
-  'isLunar',
-  'lunarMonth',
-  'lunarDay',
-  'lunarLeap',
-  'repeat',
-  'repeatInterval',
-  'repeatOn',
-  'repeatUntil',
-  'weekendShift',
-] as const;
+export const EXPORTED_DAY_FIELDS = ['occasion', ...SCHEDULE_FIELD_NAMES] as const;
