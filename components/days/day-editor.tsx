@@ -44,7 +44,7 @@ export default function DayEditor({ initialDay, isNew = false, onBeforeSave, onS
   const { t } = useLanguage();
   const services = useServices();
   const today = useToday();
-  // The first frame renders only the first section.
+  // The first frame renders only the title, which takes the focus.
   const isFirstFrame = useDeferredValue(false, true);
   const opened = useRetainedValue('snapshot', () => initialDay);
   // Mutable, because a cover can arrive after Save was pressed.
@@ -92,10 +92,14 @@ export default function DayEditor({ initialDay, isNew = false, onBeforeSave, onS
           placeholder={t('days.fields.titlePlaceholder')}
           color={color}
         />
-        <OccasionField form={form} onChanged={updateDefaults} />
-        <Lines>
-          <DateFields form={form} startsOpen={isNew} onDateChanged={updateDefaults} />
-        </Lines>
+        {!isFirstFrame && (
+          <>
+            <OccasionField form={form} onChanged={updateDefaults} />
+            <Lines>
+              <DateFields form={form} startsOpen={isNew} onDateChanged={updateDefaults} />
+            </Lines>
+          </>
+        )}
       </Section>
       {!isFirstFrame && (
         <>

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import DisclosureRow from '@/components/ui/form/disclosure-row';
@@ -44,8 +44,6 @@ export default function DateField({
   const { t, format } = useLanguage();
   const today = useToday();
   const [isExpanded, setExpanded] = useState(startsOpen);
-  // The calendar is most of an editor's views, so it mounts after the first frame.
-  const isFirstFrame = useDeferredValue(false, startsOpen);
   const [visibleMonth, setVisibleMonth] = useState(value || today);
   const [previousValue, setPreviousValue] = useState(value);
   if (value !== previousValue) {
@@ -69,7 +67,7 @@ export default function DateField({
         isExpanded={isExpanded}
         onChange={setExpanded}
       />
-      {isExpanded && !isFirstFrame ? (
+      {isExpanded ? (
         <View style={styles.picker}>
           <MonthView
             month={visibleMonth}
