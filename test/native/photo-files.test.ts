@@ -50,6 +50,7 @@ describeEachPlatform((platform) => {
     const app = await addPhoto({ subject: 'lake' });
     app.device.disk.remove(app.device.disk.cacheDirectory);
     app.relaunch('entries/new');
+    app.tap(/^Continue your unsaved memory/);
     expect(readThumbnail(app).subject).toBe('lake');
   });
 
