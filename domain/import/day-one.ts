@@ -39,6 +39,7 @@ const RICH_TEXT_SCHEMA = object({ contents: array(object({ text: string() })).de
 
 type DayOneEntry = InferType<typeof ENTRY_SCHEMA>;
 
+const OFFSET_SUFFIX = /[+-]\d\d:?\d\d$/;
 /** Captures the attachment's type, which is empty for a photo, and its identifier. */
 const ATTACHMENT_REFERENCE = /!\[[^\]\n]{0,200}\]\(dayone-moment:\/(\w*)\/([\w-]*)\)/g;
 
@@ -79,10 +80,14 @@ function parseCreationTime({ creationDate, timeZone }: DayOneEntry, context: Par
   if (Number.isNaN(instant) || !isIsoDate(writtenDate)) {
     throw new ImportError('invalidDate', creationDate);
   }
-  // A timestamp that is not in UTC already shows the local date.
-  if (!creationDate.endsWith('Z')) return { date: writtenDate, createdAt: instant };
   const entryZone = timeZone ? findNamedZone(timeZone) : null;
-  return { date: localTime(instant, entryZone ?? context.deviceZone).date, createdAt: instant };
+  // Any other timestamp already shows the local date.
+  const needsConversion =
+    creationDate.endsWith('Z') || (entryZone && OFFSET_SUFFIX.test(creationDate));
+  const date = needsConversion
+    ? localTime(instant, entryZone ?? context.deviceZone).date
+    : writtenDate;
+  return { date, createdAt: instant };
 }
 
 function parseEntry(

@@ -100,6 +100,8 @@ async function resolveStatus(
     return { status: 'deleted', id: earlier.kind === candidate.kind ? earlier.id : id };
   }
 
+  // A past event was moved into the future, or its zone was unknown, so the Moment stays selectable.
+  if (earlier.kind === 'day' && candidate.kind === 'moment') return { status: 'matching' };
   const storedItem = itemById.get(earlier.id);
   if (!storedItem) return { status: 'imported' };
   const wasFoundByStableKey = storedItem.id === id && id !== contentId;

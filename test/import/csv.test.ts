@@ -121,9 +121,9 @@ test('rows that differ only in their note are both kept', async () => {
 });
 
 test('columns that are not imported are named', async () => {
-  const { notices } = await previewCsv('title,date,Budget,Empty\nTrip,2027-01-17,300,');
+  const { notices } = await previewCsv('title,date,Budget,Type,Empty\nTrip,2027-01-17,300,Work,');
 
-  expect(notices).toEqual([{ code: 'columnsOmitted', value: 'Budget' }]);
+  expect(notices).toEqual([{ code: 'columnsOmitted', value: 'Budget, Type' }]);
 });
 
 test.each([
@@ -147,6 +147,8 @@ test.each([
     { schedule: { date: '2000-04-03', yearKnown: false } },
   ],
   ['Name,Month,Day,Year\nTrip,April,3,2027', { schedule: { date: '2027-04-03' } }],
+  ['Name,Year,Month,Day\nTrip,2027.0,4.0,3.0', { schedule: { date: '2027-04-03' } }],
+  ['Title,Month,Day,Date\nTrip,April,Saturday,2027-04-03', { schedule: { date: '2027-04-03' } }],
   ['Title,Due Date\nTax,2027-01-31', { occasion: 'deadline' }],
   [
     'Title,Date,Occasion\nGrandpa,2015-01-31,Memorial',

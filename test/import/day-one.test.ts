@@ -11,6 +11,8 @@ const previewEntries = (...entries) => previewContent(services, buildJournal(...
 test.each([
   [{ creationDate: '2021-06-10T23:30:00Z', timeZone: 'Europe/Rome' }, '2021-06-11'],
   [{ creationDate: '2021-06-10T02:00:00Z', timeZone: 'America/Denver' }, '2021-06-09'],
+  [{ creationDate: '2021-06-10T23:30:00+00:00', timeZone: 'Europe/Rome' }, '2021-06-11'],
+  [{ creationDate: '2021-06-10T19:30:00-04:00', timeZone: 'Europe/Rome' }, '2021-06-11'],
   [{ creationDate: '2021-06-10T22:00:00-08:00' }, '2021-06-10'],
 ])('%j is dated %s', async (fields, date) => {
   expect((await previewEntries({ text: 'A', ...fields })).candidates).toMatchObject([{ date }]);

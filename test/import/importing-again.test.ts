@@ -51,6 +51,12 @@ describe('a calendar event', () => {
     ]);
   });
 
+  test('can be selected when it has moved from the past into the future', async () => {
+    await importContent(services, buildAppointment('20260601T090000Z', UID));
+
+    expect(await listStatuses(buildAppointment('20270601T090000Z', UID))).toEqual(['matching']);
+  });
+
   test('is not mistaken for another with the same short UID', async () => {
     await importContent(services, buildAppointment('20270601', 'UID:1'));
 

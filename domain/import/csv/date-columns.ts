@@ -72,13 +72,15 @@ export function findDateColumns(header: CsvRow): DateColumn[] {
   const findCells = (headerName: string) => cells.filter(({ name }) => name === headerName);
 
   function findColumns(occasion: DateColumn['occasion']): DateColumn[] {
+    const matches = DATE_HEADERS[occasion].flatMap(findCells);
     for (const [splitOccasion, ...names] of SPLIT_DATE_HEADERS) {
       if (splitOccasion !== occasion) continue;
       const [year, month, day] = names.map((name) => findCells(name)[0]);
-      if (month && day)
+      // "Birth Day" also matches as a whole date. Beside a real one, "Day" may be the weekday.
+      if (month && day && matches.every((cell) => cell === day)) {
         return [{ ...day, occasion, monthIndex: month.index, yearIndex: year?.index }];
+      }
     }
-    const matches = DATE_HEADERS[occasion].flatMap(findCells);
     return [
       matches.find(({ isLunar }) => !isLunar),
       matches.find(({ isLunar }) => isLunar),
@@ -94,7 +96,10 @@ export function readDateText(row: CsvRow, { index, monthIndex, yearIndex }: Date
   const readCell = (cellIndex = -1) => normalizeDateCell(row[cellIndex] ?? '');
   if (monthIndex === undefined) return readCell(index);
 
-  const [year, month, day] = [readCell(yearIndex), readCell(monthIndex), readCell(index)];
+  // Data tools write the whole numbers of a column that has gaps as 1990.0.
+  const [year, month, day] = [yearIndex, monthIndex, index].map((partIndex) =>
+    readCell(partIndex).replace(/\.0+$/, ''),
+  );
   if (!month || !day) return [year, month, day].filter(Boolean).join(' ');
   if (year) return year.length === 4 ? `${year}-${month}-${day}` : `${day}/${month}/${year}`;
   const isMonthName = /[a-z]/i.test(month);

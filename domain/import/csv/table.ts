@@ -1,4 +1,5 @@
 import { ImportError } from '@/domain/import/errors';
+import { findOccasion } from '@/domain/import/occasions';
 
 import { findDateColumns, type DateColumn } from './date-columns';
 import { normalizeHeader, splitAtHeader, type HeaderAndRows } from './header';
@@ -50,12 +51,12 @@ export function isHeaderRow(row: CsvRow): boolean {
 export function parseCsvTable(text: string): CsvTable {
   const table = splitAtHeader(text, isHeaderRow);
   if (!table) throw new ImportError('unknownFormat');
-  const { header } = table;
-  return {
-    ...table,
-    columnIndexes: findColumnIndexes(header),
-    dateColumns: findDateColumns(header),
-  };
+  const columnIndexes = findColumnIndexes(table.header);
+  const csvTable = { ...table, columnIndexes, dateColumns: findDateColumns(table.header) };
+  // A "Type" column can hold anything, and is then listed among the unused ones.
+  const namesOccasion = table.rows.some((row) => findOccasion(getCell(csvTable, row, 'occasion')));
+  if (!namesOccasion && !isBirdayTable(csvTable)) columnIndexes.delete('occasion');
+  return csvTable;
 }
 
 export function getCell({ columnIndexes }: CsvTable, row: CsvRow, column: ColumnName): string {

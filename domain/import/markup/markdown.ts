@@ -2,6 +2,8 @@ import MarkdownIt from 'markdown-it';
 import underlinePlugin from 'markdown-it-ins';
 import highlightPlugin from 'markdown-it-mark';
 
+import { withoutNul } from '@/domain/text';
+
 import { convertHtmlToText } from './html';
 
 /** Day One puts one on each side of emphasis in Chinese and Japanese text. */
@@ -16,7 +18,7 @@ const parser = new MarkdownIt({ breaks: true })
 parser.normalizeLink = parser.normalizeLinkText = (url) => url;
 
 export function convertMarkdownToText(markdown: string): string {
-  return convertHtmlToText(parser.render(markdown).replaceAll(ZERO_WIDTH_SPACE, ''))
+  return convertHtmlToText(parser.render(withoutNul(markdown)).replaceAll(ZERO_WIDTH_SPACE, ''))
     .replace(/\n{3,}/g, '\n\n')
     .trim();
 }
