@@ -8,10 +8,10 @@ export const IMPORT_LIMITS = {
   /** Without the photos and attachments that contacts and calendars embed. */
   textBytes: 32 * MEGABYTE,
   fieldLength: 500_000,
-  recordCount: 50_000,
-  checkInCount: 200_000,
+  recordCount: 20_000,
+  checkInCount: 100_000,
   /** CSV cells or JSON values. */
-  valueCount: 3_000_000,
+  valueCount: 2_000_000,
   /** Unfolded lines of a vCard or iCalendar file. */
   lineCount: 1_000_000,
 } as const;

@@ -2,6 +2,7 @@ import { ACCENTS } from '@/constants/tokens';
 import type { IsoDate } from '@/domain/calendar/iso-date';
 import { isoInstant } from '@/domain/calendar/local-time';
 import { isReservedCategoryName } from '@/domain/days/category-form';
+import { getOccasionDefaults } from '@/domain/days/occasion-defaults';
 import { splitEntry } from '@/domain/import/apply-limits';
 import { deriveId, foldForIdentity, getPartId } from '@/domain/import/identity';
 import type {
@@ -139,12 +140,18 @@ export async function buildRecords(
   });
 
   function addDay(id: string, { title, note, categoryName, occasion, schedule }: DayCandidate) {
+    const { reminderOffsets, remindMilestones } = getOccasionDefaults(
+      { occasion, date: schedule.date },
+      today,
+    );
     records.day.push({
       ...DEFAULT_DAY,
       ...schedule,
       id,
       title,
       occasion,
+      reminderOffsets,
+      remindMilestones,
       note: note || null,
       categoryId:
         categoryName && !isReservedCategoryName(categoryName)

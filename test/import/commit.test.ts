@@ -217,3 +217,9 @@ test('a long name is shortened so that the titles of its Days still differ', asy
     { title: "Maria del Carmen Fernánde…'s anniversary" },
   ]);
 });
+
+test("an imported birthday gets a birthday's reminders", async () => {
+  await importContent(services, CONTACTS);
+
+  expect((await listDays())[0]).toMatchObject({ occasion: 'birthday', reminderOffsets: [0, 7] });
+});

@@ -164,6 +164,7 @@ export const SCREENS: readonly Screen[] = [
     path: '/import',
     steps: [chooseFile('Choose a file', CSV_FILE, 'Temple fair')],
   },
+  { name: 'import-contacts', path: '/import?source=contacts' },
   { name: 'reminders', path: '/reminders' },
   { name: 'cloud', path: '/cloud' },
   { name: 'paywall', path: '/paywall' },

@@ -88,7 +88,7 @@ export const importing = {
       "The text isn't UTF-8. Save it as UTF-8 (in a spreadsheet, “CSV UTF-8”) and try again.",
     textTooLarge: 'It holds more than 32 MB of text. Export it in smaller parts.',
     tooManyRecords:
-      'It holds more than 50,000 records or 200,000 check-ins. Export it in smaller parts.',
+      'It holds more than 20,000 records or 100,000 check-ins. Export it in smaller parts.',
     tooManyValues: 'It holds too many lines or cells. Export it in smaller parts.',
     fieldTooLong: 'One of its fields holds more than 500 KB of text. Shorten it and export again.',
     notText:
