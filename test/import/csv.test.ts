@@ -99,7 +99,7 @@ test.each([
   ['Bad,2027-01-17,hourly', 'invalidRepeat'],
   ['Bad,2027-01-17,every 0 days', 'invalidInterval'],
   ['Bad,12/27,', 'missingYear'],
-  ['Bad,۱۴۰۶/۰۱/۰۱,', 'invalidDate'],
+  ['Bad,۱۴۰۶/۰۱/۰۱,', 'unsupportedCalendar'],
   ['Bad,Jan 17, 2027,none', 'extraCells'],
 ])('the row %s is reported as %s', async (row, expectedCode) => {
   expect(await previewCsv(`title,date,repeat\n${row}\nTrip,2027-01-17,`)).toMatchObject({

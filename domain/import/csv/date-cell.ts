@@ -19,10 +19,14 @@ const NUMBER_BY_MONTH_NAME = new Map([
   ['臘', 12],
 ]);
 
-/** Leaves a Hijri date unconverted, since its year would pass for a Gregorian one. */
+/** A year around 1400 in Arabic or Persian digits is not a Gregorian one. */
+export function isHijriDate(dateText: string): boolean {
+  return !HIJRI_YEAR.test(dateText) && HIJRI_YEAR.test(toAsciiDigits(dateText));
+}
+
+/** A Hijri date keeps its digits, by which it is recognized later. */
 function convertDigits(text: string): string {
-  const converted = toAsciiDigits(text);
-  return HIJRI_YEAR.test(converted) ? text : converted;
+  return isHijriDate(text) ? text : toAsciiDigits(text);
 }
 
 /** Parses 八, 十五, 廿三, 三十 or 一九五〇. */

@@ -12,7 +12,7 @@ import { ImportError } from '@/domain/import/errors';
 import type { ImportedSchedule, ParseOptions } from '@/domain/import/types';
 import type { Day } from '@/domain/records/kinds';
 
-import { readNumericMonthAndDay } from './date-cell';
+import { isHijriDate, readNumericMonthAndDay } from './date-cell';
 import { isPersonalOccasion } from './date-columns';
 import type { CsvDate, CsvRecord } from './records';
 import { parseRepeatCell, type CsvRepeat } from './repeat';
@@ -74,6 +74,7 @@ function parseDate(
   repeat: Day['repeat'],
   { dateOrder = 'dayFirst', lunarRowCalendar }: ParseOptions,
 ): ImportedSchedule {
+  if (isHijriDate(text)) throw new ImportError('unsupportedCalendar', 'Hijri');
   const isLunarRow = parseBoolean(getCell(table, row, 'lunar'));
   if (
     column.isLunar ||
