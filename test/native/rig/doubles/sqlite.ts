@@ -44,7 +44,7 @@ export function createSqliteDouble({ disk, loop }) {
         database.connection = new Database(database.path);
         openDatabases.add(database);
         // This build has no shared memory, so its write-ahead log needs the file to itself.
-        database.connection.exec('PRAGMA locking_mode = EXCLUSIVE');
+        database.connection.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA synchronous = OFF');
       },
       closeAsync: closeDatabase,
       execAsync: ({ connection }, sql) => execute(sql, () => connection.exec(sql)),

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import { fromAbsolute } from '@internationalized/date';
+import memoize from 'lodash/memoize';
 import { v4 as uuidV4 } from 'uuid';
 
 import appConfig from '@/app.config';
@@ -29,6 +30,11 @@ const DISABLED_FEATURE_FLAGS = [
   'enablePreparedTextLayout',
   'shouldPressibilityUseW3CPointerEventsForHover',
 ];
+
+const getUtcOffset = memoize(
+  (instant, zone) => fromAbsolute(instant, zone).offset,
+  (instant, zone) => `${instant} ${zone}`,
+);
 
 function installReactNativeModules(runtime, { androidApiLevel }) {
   const { platform } = runtime;
@@ -90,7 +96,7 @@ export function createSystemDouble(device) {
         },
       });
       runtime.defineExpoModule('DeviceZone', {
-        functions: { utcOffset: (instant) => fromAbsolute(instant, system.zone).offset },
+        functions: { utcOffset: (instant) => getUtcOffset(instant, system.zone) },
       });
     },
   };

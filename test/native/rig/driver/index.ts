@@ -1,4 +1,3 @@
-
 import { SECOND_MS } from '@/constants/time';
 import { LINK_PREFIX } from '@/domain/links';
 

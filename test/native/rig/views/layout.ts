@@ -38,6 +38,7 @@ function measureText(node, maxWidth) {
 /** Lays out a shadow tree with Yoga. An unchanged subtree keeps its Yoga nodes and their cache. */
 export function createLayout() {
   const entriesByTag = new Map();
+  const framesByTag = new Map();
 
   function freeEntry(tag) {
     entriesByTag.get(tag)?.yogaNode.free();
@@ -66,16 +67,21 @@ export function createLayout() {
     for (const tag of entriesByTag.keys()) if (!isMounted(tag)) freeEntry(tag);
   }
 
+  function readFrame(tag) {
+    const { left, top, width, height } = entriesByTag.get(tag)?.yogaNode.getComputedLayout() ?? {};
+    return { x: left || 0, y: top || 0, width: width || 0, height: height || 0 };
+  }
+
   return {
     calculate(root, { width, height }, isMounted) {
       buildYogaNode(root).calculateLayout(width, height, Yoga.DIRECTION_LTR);
       freeUnmounted(isMounted);
+      framesByTag.clear();
     },
     /** The frame of `node` within its parent. */
-    getFrame(node) {
-      const frame = entriesByTag.get(node.tag)?.yogaNode.getComputedLayout() ?? {};
-      const { left, top, width, height } = frame;
-      return { x: left || 0, y: top || 0, width: width || 0, height: height || 0 };
+    getFrame({ tag }) {
+      if (!framesByTag.has(tag)) framesByTag.set(tag, readFrame(tag));
+      return framesByTag.get(tag);
     },
     dispose: () => freeUnmounted(() => false),
   };
