@@ -9,7 +9,7 @@ import { useLanguage } from '@/hooks/use-language';
 import { useToday } from '@/hooks/use-today';
 import { formatRepeatPreview } from '@/services/days/repeat-wording';
 
-function isComplete({ date, repeatInterval, repeatUntil }: DaySchedule): boolean {
+export function isScheduleComplete({ date, repeatInterval, repeatUntil }: DaySchedule): boolean {
   const hasInterval = repeatInterval >= 1 && repeatInterval <= LIMITS.repeatInterval;
   return date !== '' && hasInterval && (repeatUntil ?? date) >= date;
 }
@@ -17,7 +17,7 @@ function isComplete({ date, repeatInterval, repeatUntil }: DaySchedule): boolean
 export default function RepeatPreview({ schedule }: { readonly schedule: DaySchedule }) {
   const language = useLanguage();
   const today = useToday();
-  if (!isComplete(schedule)) return null;
+  if (!isScheduleComplete(schedule)) return null;
   return (
     <Ruled>
       <Text variant="small" tone="muted" aria-live="polite" style={styles.preview}>

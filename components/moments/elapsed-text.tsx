@@ -1,5 +1,3 @@
-import { StyleSheet } from 'react-native';
-
 import Text from '@/components/ui/text';
 import { countMoment } from '@/domain/moments/countdown';
 import type { MomentSummary } from '@/domain/moments/list-order';
@@ -13,10 +11,8 @@ export default function ElapsedText({ moment }: { readonly moment: MomentSummary
   const now = useTick((instant) => instant);
   const clock = countdownText(language, countMoment(moment, now));
   return (
-    <Text aria-hidden variant="small" tone="muted" style={styles.digits}>
+    <Text aria-hidden variant="small" tone="muted">
       {language.t('moments.reachedClock', { clock })}
     </Text>
   );
 }
-
-const styles = StyleSheet.create({ digits: { fontVariant: ['tabular-nums'] } });

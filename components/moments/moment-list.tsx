@@ -48,6 +48,11 @@ export default function MomentList() {
   );
 }
 
+/** A restarted timer or a moved Moment gets a new key, so the list scrolls to its new position. */
+function getRowKey({ id, startedAt }: MomentSummary): string {
+  return `${id} ${startedAt}`;
+}
+
 function MomentRows({ moments }: { readonly moments: readonly MomentSummary[] }) {
   const pastCount = useTick((now) => countPastMoments(moments, now));
   const orderedMoments = orderMoments(moments, pastCount);
@@ -56,7 +61,7 @@ function MomentRows({ moments }: { readonly moments: readonly MomentSummary[] })
   return (
     <PageList
       items={orderedMoments}
-      getKey={({ id }) => id}
+      getKey={getRowKey}
       renderItem={({ item, index }) => <MomentRow moment={item} isPast={index >= upcomingCount} />}
     />
   );

@@ -60,7 +60,7 @@ export default function MomentRow({ moment, isPast }: Props) {
       controls={
         isTimer && (
           <View style={[styles.button, isPast && styles.pastButton]}>
-            <TimerButton timer={moment} action={isReached ? 'restart' : 'extend'} />
+            <TimerButton key={id} timer={moment} action={isReached ? 'restart' : 'extend'} />
           </View>
         )
       }

@@ -1,7 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import Chip from '@/components/ui/form/chip';
-import Wrap from '@/components/ui/wrap';
 import { SPACE } from '@/constants/tokens';
 import { useAction } from '@/hooks/use-action';
 import { useLanguage } from '@/hooks/use-language';
@@ -13,7 +12,12 @@ export default function QuickTimers() {
   const { t } = useLanguage();
   const runAction = useAction();
   return (
-    <Wrap style={styles.chips}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroll}
+      contentContainerStyle={styles.chips}
+    >
       {TIMER_MINUTES.map((minutes, index) => (
         <Chip
           key={minutes}
@@ -23,10 +27,11 @@ export default function QuickTimers() {
           onPress={() => runAction((services) => startTimer(services, minutes), 'save')}
         />
       ))}
-    </Wrap>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { flexShrink: 0, rowGap: 0, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xs },
+  scroll: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xs },
 });

@@ -28,7 +28,8 @@ function buildSearchIndex() {
     const regionKeys = [foldName(zone.en[0]), foldName(zone.zh[0])];
     return zone.en.slice(1).map((name, index) => ({
       zone,
-      regionKeys,
+      // A search by region lists each zone once.
+      regionKeys: index === 0 ? regionKeys : [],
       nameIndex: index + 1,
       cityKeys: [foldName(name), foldName(zone.zh[index + 1])],
     }));

@@ -51,6 +51,9 @@ const zones = Object.entries(keyword.u.tz).flatMap(([key, zoneKey]) => {
   return [{ ids, en: listEnglishNames(id, region), zh: listChineseNames(id, region) }];
 });
 
-const lines = [...zones, UTC].map((zone) => JSON.stringify(zone));
+// Search results keep this order, so the zones with many large cities come first.
+const lines = [...zones, UTC]
+  .sort((left, right) => right.en.length - left.en.length)
+  .map((zone) => JSON.stringify(zone));
 writeFileSync(OUTPUT_PATH, `[\n${lines.join(',\n')}\n]\n`);
 console.log(`Wrote ${lines.length} time zones to ${OUTPUT_PATH}.`);

@@ -15,7 +15,7 @@ interface ReminderWording {
   readonly willRing: boolean;
   /** "rings at 07:00" or "rings in Do Not Disturb". Empty outside Do Not Disturb. */
   readonly ringText: string;
-  /** "1 day and 1 hour before". Empty if no early alert is planned. */
+  /** "1 day before, 1 hour before". Empty if no early alert is planned. */
   readonly alertsText: string;
 }
 
@@ -52,16 +52,14 @@ export function formatZonedTarget(
   });
 }
 
-/** "1 day and 1 hour before", or an empty string. */
+/** "1 day before, 1 hour before", or an empty string. */
 export function formatAlerts(language: Language, alertMinutes: readonly number[]): string {
-  const { t } = language;
-  const [last, ...earlier] = [...alertMinutes]
-    .sort((left, right) => left - right)
-    .map((minutes) => formatDuration(language, minutes));
-  if (last === undefined) return '';
-  if (earlier.length === 0) return t('moments.alerts.before', { duration: last });
-  const others = earlier.reverse().join(t('moments.alerts.separator'));
-  return t('moments.alerts.severalBefore', { others, last });
+  return [...alertMinutes]
+    .sort((left, right) => right - left)
+    .map((minutes) =>
+      language.t('moments.alerts.before', { duration: formatDuration(language, minutes) }),
+    )
+    .join(language.t('moments.alerts.separator'));
 }
 
 /** Describes what the plan holds for `moment`, which can be less than its fields ask for. */

@@ -8,6 +8,7 @@ test.each([
   ['newyork', 'en', 'New York', 'America/New_York'],
   ['北京', 'zh', '北京', 'Asia/Shanghai'],
   ['Japan', 'en', 'Tokyo', 'Asia/Tokyo'],
+  ['United States', 'en', 'New York', 'America/New_York'],
   ['utc', 'en', 'UTC', 'UTC'],
 ])('"%s" in %s finds %s first', (query, language, name, timeZone) => {
   expect(searchCities(query, language, 8)[0]).toMatchObject({ name, timeZone });

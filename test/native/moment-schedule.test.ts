@@ -48,7 +48,7 @@ describeEachPlatform((platform) => {
 
 test('a row shows the time to which Do Not Disturb moves its reminder', async () => {
   const app = await launchApp('ios', 'moments', { settings, seed: { moments: [FLIGHT] } });
-  expect(app).toShow('Tomorrow 05:30 · rings at 07:00');
+  expect(app).toShow(/^Tomorrow 05:30 · rings\sat\s07:00$/);
 });
 
 test('a fourth early alert is refused', async () => {
@@ -57,7 +57,7 @@ test('a fourth early alert is refused', async () => {
   app.tap('1 hour');
 
   expect(app).toShow('You can have 3 alerts. Remove one to add another.');
-  expect(app).toShow('Early alerts, 15 minutes, 10 minutes and 5 minutes before');
+  expect(app).toShow('Early alerts, 15 minutes before, 10 minutes before, 5 minutes before');
 });
 
 test('the editor explains a time that daylight saving skips', async () => {

@@ -35,3 +35,12 @@ test.each(['Restart: Tea', 'Start a 3 min timer'])(
     expect(app.device.sqlite.query('SELECT title FROM moments')).toEqual([{ title: 'Tea' }]);
   },
 );
+
+test('the list scrolls to a restarted timer', async () => {
+  const upcoming = Array(8).fill({ title: 'Launch', targetAt: '2027-02-01T12:00:00.000Z' });
+  const app = await launchApp('android', 'moments', { seed: { moments: [...upcoming, TEA] } });
+  app.scrollBy(2000);
+  app.tap('Restart: Tea');
+
+  expect(app.isInViewport(/^Tea, 2 minutes left/)).toBe(true);
+});

@@ -40,3 +40,9 @@ test.each([
   const app = await launchApp('android', link, { seed });
   expect(app).toShow(/No reminder ahead/);
 });
+
+test('the editor of a past Day says that no reminder is ahead', async () => {
+  const app = await launchApp('android', 'days/move', { seed });
+  app.tap('Edit');
+  expect(app).toShow('No reminder ahead');
+});

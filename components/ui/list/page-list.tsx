@@ -23,7 +23,7 @@ function Separator() {
   return <View style={styles.separator} />;
 }
 
-/** A virtualized list of pages that leaves space for the add button and scrolls to an added item. */
+/** A virtualized list of pages that leaves space for the add button and scrolls to a new key. */
 export default function PageList<Item>({ items, getKey, renderItem, header }: Props<Item>) {
   const listRef = useRef<FlashListRef<Item>>(null);
   const previousItemsRef = useRef(items);
@@ -34,10 +34,12 @@ export default function PageList<Item>({ items, getKey, renderItem, header }: Pr
     if (!isVisible || !list) return;
     const previousItems = previousItemsRef.current;
     previousItemsRef.current = items;
-    if (items.length !== previousItems.length + 1) return;
+    const addedCount = items.length - previousItems.length;
+    if (items === previousItems || addedCount < 0 || addedCount > 1) return;
 
     const previousKeys = new Set(previousItems.map(getKey));
     const index = items.findIndex((item) => !previousKeys.has(getKey(item)));
+    if (index === -1) return;
     const { startIndex, endIndex } = list.computeVisibleIndices();
     if (index <= startIndex || index >= endIndex) {
       void list.scrollToIndex({ index, viewPosition: 0.5 });

@@ -39,7 +39,6 @@ export const moments: Translation<typeof english> = {
     none: '无',
     separator: '、',
     before: '提前 {{duration}}',
-    severalBefore: '提前 {{others}}和 {{last}}',
     summary: '{{alerts}}提醒',
     limit: '最多可设 {{limit}} 个提醒，请先取消一个。',
     held: '有提前提醒落在勿扰时段内，将被推迟或跳过。',
