@@ -16,7 +16,7 @@ function normalizeAmount(text: string): string {
 /** Accepts a point or a comma as the decimal separator. Returns NaN for anything else. */
 export function parseAmount(text: string): number {
   const normalized = normalizeAmount(text);
-  if (!DECIMAL.test(normalized)) return NaN;
+  if (!DECIMAL.test(normalized) || AMBIGUOUS_COMMA.test(normalized)) return NaN;
   return Number(Number(normalized.replace(',', '.')).toFixed(AMOUNT_DECIMALS));
 }
 

@@ -1,7 +1,7 @@
 import { LIMITS } from '@/constants/limits';
 import { accentOf } from '@/constants/theme';
 import { readWrittenDate } from '@/domain/calendar/written-date';
-import { toAsciiDigits } from '@/domain/digits';
+import { parseAmount } from '@/domain/goals/amount-text';
 import { getValueFields, type CheckInValue } from '@/domain/goals/check-in-value';
 import { getWeekStart } from '@/domain/goals/schedule';
 import { isHexColor } from '@/domain/stored-value';
@@ -56,8 +56,9 @@ function parseCheckmarks(text: string) {
   return { checkmarks, invalidCount: rows.length - validRows.length };
 }
 
+/** Loop writes a large target with an exponent. Returns NaN for thousands separators. */
 function parseNumber(text = ''): number {
-  return parseFloat(toAsciiDigits(text).replace(',', '.'));
+  return /\dE\d/.test(text) ? Number(text) : parseAmount(text);
 }
 
 function parseFrequency(habit: NamedCells): LoopFrequency {
@@ -103,7 +104,9 @@ function convertHistory(
 
   const { unit = '' } = habit;
   const target = habit.type ? parseNumber(habit.targetvalue) : 0;
-  if (!(target >= 0 && target <= LIMITS.goalAmount)) throw new ImportError('malformedRecord');
+  if (Number.isNaN(target) || target > LIMITS.goalAmount) {
+    throw new ImportError('invalidTarget', habit.targetvalue ?? '');
+  }
   const isLimit = habit.targettype?.toUpperCase() === 'AT_MOST';
   const targetText = `${target} ${unit}`.trim();
   if (dayCount === 1 && isLimit) {

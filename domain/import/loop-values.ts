@@ -25,7 +25,7 @@ export interface Checkmark {
 
 /** Returns undefined for text that is neither a state nor an amount within the limit. */
 export function parseCheckmarkCode(text: string): number | undefined {
-  const code = CODE_BY_NAME.get(text.toUpperCase()) ?? parseInt(text, 10);
+  const code = CODE_BY_NAME.get(text.toUpperCase()) ?? (/^-?\d+$/.test(text) ? Number(text) : NaN);
   return code <= LIMITS.goalAmount * AMOUNT_SCALE ? code : undefined;
 }
 

@@ -75,6 +75,15 @@ test.each([
   });
 });
 
+test('a target with a thousands separator is reported instead of misread', async () => {
+  const { skipCodes } = await previewZip({
+    'Habits.csv': `${HABIT_HEADER}\n001,Walk,NUMERICAL,1,1,,steps,AT_LEAST,"10,000"`,
+    '001 Walk/Checkmarks.csv': '',
+  });
+
+  expect(skipCodes).toEqual(['invalidTarget']);
+});
+
 test('a daily limit completes the days within it, and keeps each amount as a note', async () => {
   expect((await previewZip(LOOP_FILES)).candidates[1].checkIns).toMatchObject([
     { day: '2027-01-02', amount: 0, note: '3' },

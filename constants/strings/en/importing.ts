@@ -143,6 +143,7 @@ export const importing = {
     attachmentsOmitted: 'Its video, audio and PDF files are left out.',
     loneCheckmarks:
       'This is one part of a Loop Habit Tracker export. Choose the whole zip that it came in.',
+    invalidTarget: 'Its target “{{value}}” should be a plain number, such as 10000 or 2.5.',
     habitDescriptionOmitted: 'Its question and description are left out.',
     habitFrequencyChanged:
       'No schedule matches its {{value}} days, so it gets the nearest easier one, or once a month.',

@@ -127,6 +127,7 @@ export const importing: Translation<typeof english> = {
     photosMissing: '此文件中缺少 {{value}} 张照片。',
     attachmentsOmitted: '视频、音频和 PDF 不会导入。',
     loneCheckmarks: '这只是 Loop 导出文件的一部分。请选择它所在的整个压缩包。',
+    invalidTarget: '目标量“{{value}}”应为普通数字，如 10000 或 2.5。',
     habitDescriptionOmitted: '问题和描述不会导入。',
     habitFrequencyChanged:
       '没有与“{{value}} 天”相同的频率，已改为最接近且更宽松的一种，最少每月一次。',
