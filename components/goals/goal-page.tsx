@@ -1,7 +1,9 @@
 import { useDeferredValue } from 'react';
+import { StyleSheet } from 'react-native';
 
 import Figures from '@/components/ui/page/figures';
 import Page from '@/components/ui/page/page';
+import { SPACE } from '@/constants/tokens';
 import { dayOrdinal } from '@/domain/calendar/iso-date';
 import type { GoalHistory } from '@/domain/goals/history';
 import { computeCompletionRate, computeStreak } from '@/domain/goals/streak';
@@ -25,12 +27,13 @@ export default function GoalPage({ storedHistory }: { readonly storedHistory: Go
 
   const ordinal = dayOrdinal(today);
   const { streak, bestStreak, completedCount } = computeStreak(history, ordinal);
+  // The checkpoint saves a second pass over the history.
   const summary = summarizeGoal({ ...history, checkpoint: { ordinal, streak } }, today);
   const rate = computeCompletionRate(history, ordinal);
 
   return (
     <>
-      <Page>
+      <Page style={styles.page}>
         <GoalHeading history={history} summary={summary} />
         <Figures
           figures={[
@@ -52,3 +55,5 @@ export default function GoalPage({ storedHistory }: { readonly storedHistory: Go
     </>
   );
 }
+
+const styles = StyleSheet.create({ page: { paddingBottom: SPACE.xs } });

@@ -14,7 +14,7 @@ export type CheckInRequest = {
   readonly goalId: string;
   /** The date for which the tapped widget was drawn. */
   readonly day: IsoDate;
-  /** The requested state rather than a toggle, so that a repeated tap is idempotent. */
+  /** The requested state, so that a repeated tap is idempotent. A Goal with a target adds one. */
   readonly isChecked: boolean;
 };
 

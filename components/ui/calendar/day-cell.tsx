@@ -14,8 +14,6 @@ import CellText from './cell-text';
 interface Props {
   readonly date: IsoDate;
   readonly filled: boolean;
-  /** A checkbox, as in a heatmap, is outlined when it is not filled. */
-  readonly role?: 'radio' | 'checkbox';
   readonly showLunar?: boolean;
   /** Read out after the date. */
   readonly description?: string;
@@ -28,7 +26,6 @@ interface Props {
 export default function DayCell({
   date,
   filled,
-  role = 'radio',
   showLunar,
   description,
   disabled,
@@ -40,7 +37,6 @@ export default function DayCell({
   const isToday = useToday() === date;
   const lunar = showLunar ? describeLunarDate(language, date) : null;
   const lunarTone = lunar?.isFestival ? 'accent' : 'muted';
-  const idleBorderColor = role === 'checkbox' ? colors.rule : colors.clear;
   const labelParts = [
     language.format.date(date, 'spoken'),
     description,
@@ -48,7 +44,7 @@ export default function DayCell({
   ];
   return (
     <Touch
-      role={role}
+      role="radio"
       aria-checked={filled}
       aria-label={labelParts.filter(Boolean).join(', ')}
       disabled={disabled}
@@ -60,7 +56,7 @@ export default function DayCell({
           styles.cell,
           {
             backgroundColor: filled ? colors.accent : colors.clear,
-            borderColor: filled || isToday ? colors.accent : idleBorderColor,
+            borderColor: filled || isToday ? colors.accent : colors.clear,
           },
         ]}
       >

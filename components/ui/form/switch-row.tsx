@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import Row, { type RowProps } from '@/components/ui/list/row';
+import { useTheme } from '@/hooks/use-theme';
 
 interface Props extends Pick<RowProps, 'label' | 'icon' | 'hint' | 'disabled'> {
   readonly value: boolean;
@@ -10,6 +11,7 @@ interface Props extends Pick<RowProps, 'label' | 'icon' | 'hint' | 'disabled'> {
 
 /** The whole row is the switch, so it is one large target with one name. */
 export default function SwitchRow({ value, onChange, ...row }: Props) {
+  const { colors } = useTheme();
   return (
     <Row
       {...row}
@@ -18,7 +20,7 @@ export default function SwitchRow({ value, onChange, ...row }: Props) {
       onPress={() => onChange(!value)}
       end={
         <View aria-hidden style={styles.indicator}>
-          <Switch value={value} />
+          <Switch value={value} color={colors.accent} />
         </View>
       }
     />
