@@ -23,6 +23,7 @@ import { goalListStore } from '@/stores/goal-queries';
 
 import GoalRow from './goal-row';
 import TodayProgress from './today-progress';
+import { useGoalMenuBuilder } from './use-goal-menu-builder';
 
 export default function GoalList() {
   const { t } = useLanguage();
@@ -50,6 +51,7 @@ export default function GoalList() {
 function GoalRows({ histories }: { readonly histories: readonly GoalHistory[] }) {
   const { t } = useLanguage();
   const recentDays = useRecentDays();
+  const buildMenu = useGoalMenuBuilder();
   const { due, notDue, holdInPlace } = useGoalSections(histories);
   const orderedHistories = [...due, ...notDue];
   // Not the first listed Goal, which would change when the detail pane pauses it.
@@ -78,7 +80,12 @@ function GoalRows({ histories }: { readonly histories: readonly GoalHistory[] })
                 {t('goals.notDue')}
               </Text>
             )}
-            <GoalRow history={item} recentDays={recentDays} onSkippedTap={holdInPlace} />
+            <GoalRow
+              history={item}
+              recentDays={recentDays}
+              buildMenu={buildMenu}
+              onSkippedTap={holdInPlace}
+            />
           </>
         )}
       />

@@ -1,9 +1,9 @@
 import { useDeferredValue } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import Figures from '@/components/ui/page/figures';
 import Page from '@/components/ui/page/page';
-import { SPACE } from '@/constants/tokens';
+import { SIZE, SPACE } from '@/constants/tokens';
 import { dayOrdinal } from '@/domain/calendar/iso-date';
 import type { GoalHistory } from '@/domain/goals/history';
 import { computeCompletionRate, computeStreak } from '@/domain/goals/streak';
@@ -22,7 +22,7 @@ export default function GoalPage({ storedHistory }: { readonly storedHistory: Go
   const { t, format } = useLanguage();
   const today = useToday();
   const history = useOptimisticHistory(storedHistory);
-  // The whole history is below the first screen, so it renders after the rest.
+  // The heatmaps mount in a second pass, so that the screen's transition starts without them.
   const deferredHistory = useDeferredValue<GoalHistory | null>(history, null);
 
   const ordinal = dayOrdinal(today);
@@ -49,11 +49,14 @@ export default function GoalPage({ storedHistory }: { readonly storedHistory: Go
           ]}
         />
         <TodayControls history={history} summary={summary} />
-        <MonthHeatmap history={history} />
+        <View style={styles.month}>{deferredHistory && <MonthHeatmap history={history} />}</View>
       </Page>
       <HistoryHeatmap history={deferredHistory} />
     </>
   );
 }
 
-const styles = StyleSheet.create({ page: { paddingBottom: SPACE.xs } });
+const styles = StyleSheet.create({
+  page: { paddingBottom: SPACE.xs },
+  month: { minHeight: SIZE.week },
+});

@@ -19,18 +19,24 @@ import { useToday } from '@/hooks/use-today';
 import { formatGoalStatus, formatStreak, getStreakCaption } from '@/services/goals/wording';
 
 import RecentDots from './recent-dots';
-import { useGoalMenu } from './use-goal-menu';
+import type { GoalMenuBuilder } from './use-goal-menu-builder';
 
 const CHECK_COLUMN_WIDTH = GOAL_RING_SIZE + SPACE.md;
 
 interface Props {
   readonly history: GoalHistory;
   readonly recentDays: readonly RecentDay[];
+  readonly buildMenu: GoalMenuBuilder;
   /** Called when the ring is tapped while today is skipped. */
   readonly onSkippedTap: (goalId: string) => void;
 }
 
-export default function GoalRow({ history: storedHistory, recentDays, onSkippedTap }: Props) {
+export default function GoalRow({
+  history: storedHistory,
+  recentDays,
+  buildMenu,
+  onSkippedTap,
+}: Props) {
   const history = useOptimisticHistory(storedHistory);
   const { goal } = history;
   const language = useLanguage();
@@ -40,7 +46,7 @@ export default function GoalRow({ history: storedHistory, recentDays, onSkippedT
   const isTitleAbove = useIsNarrowLayout();
 
   const summary = summarizeGoal(history, today);
-  const menuActions = useGoalMenu(history, summary);
+  const menuActions = buildMenu(history, summary);
   const statuses = listRecentStatuses(history, today);
   const statusText = formatGoalStatus(language, summary);
   const checkedCount = statuses.filter((status) => status === 'completed').length;

@@ -4,8 +4,10 @@ import Confetti from '@/components/ui/goal/confetti';
 import ProgressLine from '@/components/ui/progress-line';
 import Text from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
+import { dayOrdinal } from '@/domain/calendar/iso-date';
 import { applyCheckInChanges, type GoalHistory } from '@/domain/goals/history';
-import { countDueGoals, summarizeGoal } from '@/domain/goals/summary';
+import { isCompletedOn, isDueOn } from '@/domain/goals/requirement';
+import { countDueGoals } from '@/domain/goals/summary';
 import { useIsCelebrating } from '@/hooks/goals/use-is-celebrating';
 import { useLanguage } from '@/hooks/use-language';
 import { useAppStore } from '@/hooks/use-services';
@@ -19,12 +21,13 @@ interface Props {
 /** How many of the Goals that are due are checked today. */
 export default function TodayProgress({ histories }: Props) {
   const { t } = useLanguage();
-  const today = useToday();
+  const ordinal = dayOrdinal(useToday());
   const pendingChanges = useAppStore(pendingCheckInStore, ({ changes }) => changes);
 
   const summaries = histories.map((history) => {
     const changes = pendingChanges.filter(({ goalId }) => goalId === history.goal.id);
-    return summarizeGoal(applyCheckInChanges(history, changes), today);
+    const current = applyCheckInChanges(history, changes);
+    return { isDue: isDueOn(current, ordinal), isCompleted: isCompletedOn(current, ordinal) };
   });
   const { checkedCount, goalCount } = countDueGoals(summaries);
   const hasPendingChange = pendingChanges.length > 0;

@@ -63,7 +63,7 @@ export function isLateCheckIn({ isPreviousDayOpen }: GoalSummary, time: TimeOfDa
 }
 
 /** The two numbers of "1 of 3 today". */
-export function countDueGoals(summaries: readonly GoalSummary[]) {
+export function countDueGoals(summaries: readonly Pick<GoalSummary, 'isDue' | 'isCompleted'>[]) {
   const due = summaries.filter(({ isDue }) => isDue);
   return {
     checkedCount: due.filter(({ isCompleted }) => isCompleted).length,

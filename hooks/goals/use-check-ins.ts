@@ -95,12 +95,13 @@ export function useGoalTap() {
       });
   }
 
-  return async function tapGoal(summary: GoalSummary): Promise<void> {
+  return async function tapGoal(summary: GoalSummary): Promise<boolean> {
     const { goal, day, schedule } = summary;
     const { time } = services;
     const value = getValueAfterTap(summary.value, schedule);
     const isSaved = await submitCheckIn({ goalId: goal.id, day, value });
-    if (!isSaved || value === undefined) return;
-    if (isLateCheckIn(summary, localTime(time.now(), time.zone).time)) offerPreviousDay(summary);
+    const isLate = isLateCheckIn(summary, localTime(time.now(), time.zone).time);
+    if (isSaved && value !== undefined && isLate) offerPreviousDay(summary);
+    return isSaved;
   };
 }

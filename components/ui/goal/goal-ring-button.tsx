@@ -40,15 +40,15 @@ export default function GoalRingButton({ summary, style, onTap, children }: Prop
   const { t } = language;
   const isMotionReduced = useStillness();
   const tapGoal = useGoalTap();
-  // The animated view is mounted only after a tap, which keeps resting rows cheap.
+  // The animated view is mounted only once a tap is saved, which keeps resting rows cheap.
   const [pulseCount, setPulseCount] = useState(0);
   const amountText = formatAmount(language, summary);
 
-  function handlePress() {
+  async function handlePress() {
     onTap?.();
-    void tapGoal(summary);
+    const isSaved = await tapGoal(summary);
     const isUndo = isCompleted && !amountText;
-    if (!isUndo && !isMotionReduced) setPulseCount(pulseCount + 1);
+    if (isSaved && !isUndo && !isMotionReduced) setPulseCount((count) => count + 1);
   }
 
   const ring = (
