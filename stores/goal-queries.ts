@@ -19,7 +19,7 @@ import { readGoalHistory } from '@/services/goals/history';
 import { readMonthNotes, type DayNote } from '@/services/goals/notes';
 import { readActiveHistories } from '@/services/goals/summaries';
 import { requireItem } from '@/services/items/move';
-import type { ChangeSet } from '@/services/library/changes';
+import { listsAllCheckIns, type ChangeSet } from '@/services/library/changes';
 
 import { defineQueryStore, type Query } from './query';
 
@@ -42,6 +42,7 @@ function hasSameRules(before: Goal | undefined, after: Goal | null): boolean {
 
 /** Unchanged histories keep their identity, so a check-in renders only its own row. */
 function patchHistories(histories: readonly GoalHistory[], changeSet: ChangeSet) {
+  if (!listsAllCheckIns(changeSet)) return undefined;
   for (const [id, goal] of changeSet.records.goal ?? []) {
     const before = histories.find((history) => history.goal.id === id);
     if (!hasSameRules(before?.goal, goal)) return undefined;

@@ -1,4 +1,5 @@
 import { hasSameData } from '@/domain/backup/comparison';
+import { restoreDerivedHistory } from '@/domain/backup/derived-history';
 import {
   BACKUP_KINDS,
   countRecords,
@@ -52,7 +53,7 @@ async function planBatch(
     }
     if (!stored) (tombstone ? batch.recreated : batch.added).push(record);
     else if (hasSameData(stored, record)) batch.unchanged.push(record);
-    else batch.replaced.push({ stored, record });
+    else batch.replaced.push({ stored, record: restoreDerivedHistory(kind, version, record) });
   }
   return batch;
 }

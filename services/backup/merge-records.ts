@@ -1,3 +1,4 @@
+import { restoreDerivedHistory } from '@/domain/backup/derived-history';
 import { BACKUP_KINDS, type BackupData, type BackupKind } from '@/domain/backup/format';
 import { isoInstant } from '@/domain/calendar/local-time';
 import { isItemKind, type Item, type RecordOf } from '@/domain/records/kinds';
@@ -68,7 +69,7 @@ function stampRestore(kind: BackupKind, record: RecordOf<BackupKind>, author: Au
  * A record that is new here keeps its stamps. One that replaces different data or a tombstone is
  * restamped, or the next sync would undo the restore.
  */
-async function writeBatch(tx: Transaction, batch: PlannedBatch): Promise<void> {
+async function writeBatch(tx: Transaction, batch: PlannedBatch, version: number): Promise<void> {
   const { kind, added, recreated, replaced, unchanged } = batch;
   const restamped = [
     ...recreated,
@@ -82,6 +83,7 @@ async function writeBatch(tx: Transaction, batch: PlannedBatch): Promise<void> {
     records
       // A backup made during a sync can hold child records of an item that is already erased.
       .filter(({ id }) => !erasedIds.has(getParentId(kind, id)))
+      .map((record) => restoreDerivedHistory(kind, version, record))
       // Restarts the retention period, or the next launch could purge the item unseen.
       .map((record) => (isTrashedItem(kind, record) ? { ...record, trashedAt } : record));
 
@@ -96,7 +98,7 @@ export async function mergeRecords(tx: Transaction, data: BackupData, task: Task
   await writeTrashCopies(tx, await listReplacedItems(tx, plan));
   const writeTask = task.createSubtask(0.3, 1);
   for (const [index, batch] of plan.entries()) {
-    await writeBatch(tx, batch);
+    await writeBatch(tx, batch, data.version);
     await writeTask.reportProgress((index + 1) / plan.length);
   }
 }

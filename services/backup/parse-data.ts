@@ -1,5 +1,6 @@
 import { ValidationError } from 'yup';
 
+import { omitDerivedHistory } from '@/domain/backup/derived-history';
 import {
   BACKUP_KINDS,
   COLLECTION_NAMES,
@@ -115,7 +116,7 @@ async function parseRecords(json: JsonObject, context: FileContext, task: Task) 
       }
       seenIds.add(record.id);
       // Replaced in place, so that a large backup is never in memory twice.
-      collection[index] = record;
+      collection[index] = omitDerivedHistory(kind, context.version, record);
       if (++parsedCount % RECORDS_PER_PROGRESS_REPORT === 0) {
         await task.reportProgress(parsedCount / totalCount);
       }

@@ -5,8 +5,16 @@ export type Origin = 'owner' | 'undo' | 'import' | 'sync' | 'upkeep';
 
 export interface ChangeSet {
   readonly origin: Origin;
-  /** Each changed record by its id, or null where it is gone. */
+  /** Each changed record by its id, or null where it is gone. See also `listsAllCheckIns`. */
   readonly records: { [K in Kind]?: Map<string, RecordOf<K> | null> };
+}
+
+/** A large backup has too many check-ins to keep in memory a second time. */
+export const MAX_LISTED_CHECK_INS = 10_000;
+
+/** False once the map of check-ins is full; a listener must then read them from the library. */
+export function listsAllCheckIns({ records }: ChangeSet): boolean {
+  return (records.checkIn?.size ?? 0) < MAX_LISTED_CHECK_INS;
 }
 
 export function touches(changes: ChangeSet, kinds: readonly Kind[]): boolean {

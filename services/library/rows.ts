@@ -3,7 +3,7 @@ import type { Kind, RecordOf } from '@/domain/records/kinds';
 import type { Tombstone } from '@/domain/records/stamps';
 import type { Connection } from '@/services/ports/database';
 
-import type { ChangeSet } from './changes';
+import { listsAllCheckIns, type ChangeSet } from './changes';
 import { IN_LIST } from './reader';
 import { encodeRecords, TABLES, writeColumns } from './tables';
 
@@ -59,7 +59,8 @@ export function replaceTombstones(
 export function createRowWriter(sql: Connection, changes: ChangeSet): RowWriter {
   function recordChange<K extends Kind>(kind: K, id: string, record: RecordOf<K> | null) {
     const recordsByKind: Partial<Record<Kind, Map<string, unknown>>> = changes.records;
-    (recordsByKind[kind] ??= new Map()).set(id, record);
+    const recordsById = (recordsByKind[kind] ??= new Map());
+    if (kind !== 'checkIn' || listsAllCheckIns(changes)) recordsById.set(id, record);
   }
 
   const enqueue = (kind: Kind, ids: readonly string[]) =>
