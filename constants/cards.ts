@@ -3,11 +3,13 @@ import { ACCENTS, FONTS, PALETTES } from './tokens';
 /** Lengths on a card are in design units, which scale with the card's rendered width. */
 export const CARD_SIZE = {
   width: 360,
-  height: 450,
   padding: 28,
-  frameInset: 12,
   spine: 6,
   icon: 26,
+  badge: 48,
+  watermark: 250,
+  tileMinWidth: 190,
+  tileRadius: 28,
   dot: 11,
   dividerWidth: 32,
   scrimFade: 200,
@@ -16,9 +18,17 @@ export const CARD_SIZE = {
   splitMinTitleWidth: 140,
 } as const;
 
+/** `safeInset` keeps text clear of the controls that apps draw over a story's top and bottom. */
+export const CARD_FORMAT_METRICS = {
+  post: { height: 450, safeInset: 0, extraExcerptLines: 0 },
+  story: { height: 640, safeInset: 52, extraExcerptLines: 3 },
+} as const;
+
 export const CARD_TYPE = {
   value: { fontFamily: FONTS.bold, fontSize: 124, lineHeightRatio: 1.12, letterSpacing: 0 },
   title: { fontFamily: FONTS.bold, fontSize: 28, lineHeightRatio: 1.25, letterSpacing: 0 },
+  occasion: { fontFamily: FONTS.semiBold, fontSize: 16, lineHeightRatio: 1.5, letterSpacing: 0 },
+  message: { fontFamily: FONTS.italic, fontSize: 19, lineHeightRatio: 1.35, letterSpacing: 0 },
   excerpt: { fontFamily: FONTS.italic, fontSize: 16, lineHeightRatio: 1.5, letterSpacing: 0 },
   subtitle: { fontFamily: FONTS.semiBold, fontSize: 13, lineHeightRatio: 1.4, letterSpacing: 0 },
   caption: { fontFamily: FONTS.semiBold, fontSize: 13, lineHeightRatio: 1.4, letterSpacing: 2 },
@@ -32,11 +42,14 @@ export const CARD_FONT_SIZE = {
   compactCaption: 10,
   compactTitle: 23,
   minTitle: 17,
+  minMessage: 13,
   shortExcerpt: 22,
   compactExcerpt: 14,
 } as const;
 
-export const CARD_OPACITY = { line: 0.4 } as const;
+export const CARD_OPACITY = { watermark: 0.12, confetti: 0.9 } as const;
+
+export const CARD_ROTATION = { tile: '-3deg', watermark: '12deg' } as const;
 
 /** Each hue has a text colour for a `light` card and one for a `dark` card. */
 export const CARD_TEXT_COLORS = [

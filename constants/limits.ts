@@ -7,6 +7,7 @@ export const LIMITS = {
   goalTitle: 30,
   goalUnit: 20,
   goalAmount: 1_000_000_000,
+  cardMessage: 60,
   note: 5000,
   /** A merge joins the notes that several devices wrote for one day. */
   mergedCheckInNote: 25_000,

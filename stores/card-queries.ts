@@ -15,8 +15,9 @@ interface LoadedCard extends Card {
 function patchCardStyle(card: LoadedCard, { records }: ChangeSet): LoadedCard | undefined {
   const style = records.cardStyle?.get(card.itemId);
   if (!style || Object.keys(records).length > 1) return undefined;
-  const backdrop = resolveBackdrop(style.backdrop, card.photos, card.settings);
-  return { ...card, layout: style.layout, textColor: style.textColor, backdrop };
+  const backdrop = resolveBackdrop(style.backdrop, card.photos, card.content.tone, card.settings);
+  const { layout, textColor, format, message } = style;
+  return { ...card, layout, textColor, format, message, backdrop };
 }
 
 export const CARD_QUERY: Query<LoadedCard, [ItemRef]> = {

@@ -16,12 +16,13 @@ const CAPTURE_OPTIONS: CaptureOptions = {
   useRenderInContext: true,
 };
 
-/** A width that is a multiple of this gives the 4:5 card a whole-number height. */
-const WIDTH_STEP = 4;
+/** A width that is a multiple of its format's step gives a whole-number height. */
+const WIDTH_STEPS = { post: 4, story: 9 };
 
 /** The width in points at which a card has at least `CARD_IMAGE.pixelWidth` device pixels. */
-function getCaptureWidth(): number {
-  return Math.ceil(CARD_IMAGE.pixelWidth / PixelRatio.get() / WIDTH_STEP) * WIDTH_STEP;
+function getCaptureWidth(format: keyof typeof WIDTH_STEPS): number {
+  const step = WIDTH_STEPS[format];
+  return Math.ceil(CARD_IMAGE.pixelWidth / PixelRatio.get() / step) * step;
 }
 
 /** Renders `card` invisibly at its export size, and captures it once its photo is displayed. */
@@ -50,7 +51,7 @@ export default function CardCapture({ card, resolve, reject }: CaptureRequest) {
       >
         <CardView
           card={card}
-          width={getCaptureWidth()}
+          width={getCaptureWidth(card.format)}
           onPhotoDisplay={() => setIsPhotoDisplayed(true)}
           onPhotoError={reject}
         />

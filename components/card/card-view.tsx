@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import SizedBackdrop from '@/components/backdrop/sized-backdrop';
-import { CARD_SIZE } from '@/constants/cards';
+import { CARD_FORMAT_METRICS, CARD_SIZE } from '@/constants/cards';
 import { PALETTES } from '@/constants/tokens';
 import { getCardScheme } from '@/domain/cards/contrast';
 import type { Card } from '@/services/cards/card';
 
+import CardConfetti from './card-confetti';
 import CardPhoto from './card-photo';
 import { CardThemeContext } from './card-theme';
 import CenteredLayout from './centered-layout';
@@ -13,9 +14,9 @@ import LeftLayout from './left-layout';
 import SplitLayout from './split-layout';
 
 const LAYOUTS = {
-  centered: { Layout: CenteredLayout, backdropHeight: CARD_SIZE.height },
-  left: { Layout: LeftLayout, backdropHeight: CARD_SIZE.height },
-  split: { Layout: SplitLayout, backdropHeight: CARD_SIZE.height - CARD_SIZE.splitMinPageHeight },
+  centered: { Layout: CenteredLayout, minPageHeight: 0 },
+  left: { Layout: LeftLayout, minPageHeight: 0 },
+  split: { Layout: SplitLayout, minPageHeight: CARD_SIZE.splitMinPageHeight },
 };
 
 interface Props {
@@ -28,17 +29,19 @@ interface Props {
 
 /** The card itself, for both the preview and the exported image. */
 export default function CardView({ card, width, onPhotoDisplay, onPhotoError }: Props) {
-  const { content, textColor, backdrop } = card;
-  const { Layout, backdropHeight } = LAYOUTS[card.layout];
+  const { content, textColor, backdrop, format, message } = card;
+  const { Layout, minPageHeight } = LAYOUTS[card.layout];
   const scale = width / CARD_SIZE.width;
   const scheme = getCardScheme(textColor);
-  const height = (width * CARD_SIZE.height) / CARD_SIZE.width;
-  const backdropSize = { width, height: backdropHeight * scale };
+  const height = (width * CARD_FORMAT_METRICS[format].height) / CARD_SIZE.width;
+  const backdropSize = { width, height: height - minPageHeight * scale };
   return (
     <CardThemeContext value={{ scale, textColor, scheme }}>
       <View style={[styles.card, { width, height, backgroundColor: PALETTES[scheme].page }]}>
         <Layout
           content={content}
+          format={format}
+          message={message}
           hasPhoto={backdrop.photo !== undefined}
           backdrop={
             backdrop.photo ? (
@@ -49,7 +52,10 @@ export default function CardView({ card, width, onPhotoDisplay, onPhotoError }: 
                 onError={onPhotoError}
               />
             ) : (
-              <SizedBackdrop {...backdropSize} background={backdrop.background} scheme={scheme} />
+              <>
+                <SizedBackdrop {...backdropSize} background={backdrop.background} scheme={scheme} />
+                {content.tone === 'festive' && <CardConfetti />}
+              </>
             )
           }
         />

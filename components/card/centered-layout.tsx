@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { CARD_OPACITY, CARD_SIZE } from '@/constants/cards';
-import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
+import { CARD_FORMAT_METRICS, CARD_SIZE } from '@/constants/cards';
+import { SPACE } from '@/constants/tokens';
 import { getScrimColor } from '@/domain/cards/contrast';
 import { useLanguage } from '@/hooks/use-language';
 
@@ -11,39 +11,33 @@ import { useCardTheme } from './card-theme';
 import ContentColumn from './content-column';
 import type { LayoutProps } from './layout-props';
 
-/** Centred text inside a thin frame, over the whole backdrop. */
-export default function CenteredLayout({ content, backdrop, hasPhoto }: LayoutProps) {
+/** Centred text over the whole backdrop. Without a photo, a tile or an icon is the focal point. */
+export default function CenteredLayout({ backdrop, ...columnProps }: LayoutProps) {
+  const { content, format, hasPhoto } = columnProps;
   const { t } = useLanguage();
   const { scale, textColor } = useCardTheme();
-  const frameStyle = {
-    inset: CARD_SIZE.frameInset * scale,
-    borderRadius: RADIUS.page * scale,
-    borderWidth: SIZE.line * scale,
-    borderColor: textColor,
-  };
+  const hasTile = !hasPhoto && !content.text && content.tone !== 'solemn';
+  const paddingVertical = (SPACE.lg + CARD_FORMAT_METRICS[format].safeInset) * scale;
   return (
     <>
       {backdrop}
       <View
         style={[
           styles.column,
-          { padding: CARD_SIZE.padding * scale, gap: SPACE.xs * scale },
+          { paddingVertical },
           hasPhoto && { backgroundColor: getScrimColor(textColor) },
         ]}
       >
-        <View style={[styles.content, { paddingTop: CARD_SIZE.icon * scale }]}>
-          <ContentColumn content={content} textAlign="center" countSize="large" />
+        <View style={[styles.column, { gap: SPACE.md * scale }]}>
+          {!hasPhoto && !hasTile && <CardIcon content={content} size={CARD_SIZE.badge} />}
+          <ContentColumn {...columnProps} textAlign="center" hasTile={hasTile} />
         </View>
-        <CardIcon content={content} />
         <CardText variant="wordmark">{t('appName')}</CardText>
       </View>
-      <View style={[styles.frame, frameStyle]} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, alignItems: 'center' },
-  content: { flex: 1, justifyContent: 'center' },
-  frame: { position: 'absolute', opacity: CARD_OPACITY.line },
+  column: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });

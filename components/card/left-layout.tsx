@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
-import { CARD_SIZE } from '@/constants/cards';
+import { CARD_FORMAT_METRICS, CARD_OPACITY, CARD_ROTATION, CARD_SIZE } from '@/constants/cards';
 import { SPACE } from '@/constants/tokens';
 import { getScrimColor } from '@/domain/cards/contrast';
 import { useLanguage } from '@/hooks/use-language';
@@ -13,22 +13,30 @@ import ContentColumn from './content-column';
 import type { LayoutProps } from './layout-props';
 
 /** Tall enough for any text; the card clips the excess. */
-const SCRIM_HEIGHT = CARD_SIZE.scrimFade + CARD_SIZE.height;
+const SCRIM_HEIGHT = CARD_SIZE.scrimFade + CARD_FORMAT_METRICS.story.height;
 const FADE_END = CARD_SIZE.scrimFade / SCRIM_HEIGHT;
 const FADE_LOCATIONS = [0, FADE_END * 0.25, FADE_END * 0.5, FADE_END * 0.75, FADE_END] as const;
 
 /** Text at the bottom left. A photo's scrim fades out above the text. */
-export default function LeftLayout({ content, backdrop, hasPhoto }: LayoutProps) {
+export default function LeftLayout({ backdrop, ...columnProps }: LayoutProps) {
+  const { content, format, hasPhoto } = columnProps;
   const { t } = useLanguage();
   const { scale, textColor } = useCardTheme();
   const padding = CARD_SIZE.padding * scale;
+  const safeInset = CARD_FORMAT_METRICS[format].safeInset * scale;
   const getStopColor = (strength: number) => getScrimColor(textColor, strength);
   return (
     <>
       {backdrop}
       {!hasPhoto && (
-        <View style={[styles.icon, { top: padding, left: padding }]}>
-          <CardIcon content={content} />
+        <View
+          style={[
+            styles.watermark,
+            content.tone !== 'solemn' && styles.rotated,
+            { top: safeInset, right: -padding },
+          ]}
+        >
+          <CardIcon content={content} size={CARD_SIZE.watermark} />
         </View>
       )}
       <View style={styles.bottom}>
@@ -49,12 +57,14 @@ export default function LeftLayout({ content, backdrop, hasPhoto }: LayoutProps)
             ]}
           />
         )}
-        <View style={{ paddingHorizontal: padding, paddingBottom: padding, gap: SPACE.md * scale }}>
-          <ContentColumn
-            content={content}
-            textAlign="left"
-            countSize={hasPhoto ? 'medium' : 'large'}
-          />
+        <View
+          style={{
+            paddingHorizontal: padding,
+            paddingBottom: padding + safeInset,
+            gap: SPACE.md * scale,
+          }}
+        >
+          <ContentColumn {...columnProps} textAlign="left" />
           <CardText variant="wordmark">{t('appName')}</CardText>
         </View>
       </View>
@@ -63,7 +73,8 @@ export default function LeftLayout({ content, backdrop, hasPhoto }: LayoutProps)
 }
 
 const styles = StyleSheet.create({
-  icon: { position: 'absolute' },
+  watermark: { position: 'absolute', opacity: CARD_OPACITY.watermark },
+  rotated: { transform: [{ rotate: CARD_ROTATION.watermark }] },
   bottom: { marginTop: 'auto' },
   scrim: { position: 'absolute', width: '100%' },
 });

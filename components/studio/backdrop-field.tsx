@@ -7,7 +7,7 @@ import Text from '@/components/ui/text';
 import Wrap from '@/components/ui/wrap';
 import { SPACE } from '@/constants/tokens';
 import { getCardScheme } from '@/domain/cards/contrast';
-import { BACKGROUNDS } from '@/domain/settings';
+import { listBackgrounds } from '@/domain/cards/style';
 import { useLanguage } from '@/hooks/use-language';
 import type { Card } from '@/services/cards/card';
 
@@ -42,7 +42,7 @@ export default function BackdropField({ card, onChange }: Props) {
             <Photo id={id} size="thumbnail" style={StyleSheet.absoluteFill} />
           </BackdropOption>
         ))}
-        {BACKGROUNDS.map((background) => (
+        {listBackgrounds(content.tone).map((background) => (
           <BackdropOption
             key={background}
             label={t(`backgrounds.styles.${background}`)}

@@ -2,15 +2,15 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import CardView from '@/components/card/card-view';
-import { CARD_SIZE } from '@/constants/cards';
+import { CARD_FORMAT_METRICS, CARD_SIZE } from '@/constants/cards';
 import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
 import { useColumnWidth } from '@/hooks/navigation/use-split-pane';
 import { useLanguage } from '@/hooks/use-language';
 import type { Card } from '@/services/cards/card';
 
 /** The height of the top bar, the controls and the buttons at the default text size. */
-const CONTROLS_HEIGHT = 460;
-const MIN_PREVIEW_HEIGHT = 220;
+const CONTROLS_HEIGHT = 550;
+const MIN_PREVIEW_HEIGHT = 240;
 
 interface Props {
   readonly card: Card;
@@ -24,10 +24,13 @@ export default function CardPreview({ card }: Props) {
   const availableHeight = windowHeight - insets.top - insets.bottom - CONTROLS_HEIGHT;
   const maxHeight = Math.max(MIN_PREVIEW_HEIGHT, availableHeight);
   const maxWidth = useColumnWidth() - 2 * SPACE.lg;
-  const width = Math.floor(Math.min(maxWidth, (maxHeight * CARD_SIZE.width) / CARD_SIZE.height));
+  const aspectRatio = CARD_SIZE.width / CARD_FORMAT_METRICS[card.format].height;
+  const width = Math.floor(Math.min(maxWidth, maxHeight * aspectRatio));
 
-  const { title, value, caption, subtitle } = card.content;
-  const description = [title, `${value} ${caption}`.trim(), subtitle].filter(Boolean).join(', ');
+  const { title, occasion, value, caption, subtitle } = card.content;
+  const description = [title, occasion, `${value} ${caption}`.trim(), subtitle, card.message]
+    .filter(Boolean)
+    .join(', ');
   return (
     <View
       accessible

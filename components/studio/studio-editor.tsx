@@ -6,7 +6,7 @@ import Section from '@/components/ui/list/section';
 import Loaded from '@/components/ui/screen/loaded';
 import ScrollScreen from '@/components/ui/screen/scroll-screen';
 import type { CardOptions } from '@/domain/cards/style';
-import { CARD_LAYOUTS, type Item, type ItemKind } from '@/domain/records/kinds';
+import { CARD_FORMATS, CARD_LAYOUTS, type Item, type ItemKind } from '@/domain/records/kinds';
 import { useCard } from '@/hooks/cards/use-card';
 import { useAction } from '@/hooks/use-action';
 import { useLanguage } from '@/hooks/use-language';
@@ -15,6 +15,7 @@ import { updateCardStyle } from '@/services/cards/card';
 import BackdropField from './backdrop-field';
 import CardPreview from './card-preview';
 import ExportButtons from './export-buttons';
+import MessageField from './message-field';
 import MomentPreview from './moment-preview';
 import TextColorField from './text-color-field';
 
@@ -53,6 +54,7 @@ export default function StudioEditor({ kind, item }: Props) {
         {(card) => (
           <>
             <Section>
+              <MessageField itemRef={itemRef} message={card.message} />
               <Row label={t('studio.layout')}>
                 <ChoiceChips
                   label={t('studio.layout')}
@@ -60,6 +62,15 @@ export default function StudioEditor({ kind, item }: Props) {
                   value={card.layout}
                   labelOf={(layout) => t(`studio.layouts.${layout}`)}
                   onChange={(layout) => changeStyle({ layout })}
+                />
+              </Row>
+              <Row label={t('studio.format')}>
+                <ChoiceChips
+                  label={t('studio.format')}
+                  choices={CARD_FORMATS}
+                  value={card.format}
+                  labelOf={(format) => t(`studio.formats.${format}`)}
+                  onChange={(format) => changeStyle({ format })}
                 />
               </Row>
               <TextColorField

@@ -68,3 +68,9 @@ export const DEFAULT_CHECK_IN: Pick<Unstamped<'checkIn'>, 'amount' | 'isSkipped'
   isSkipped: false,
   note: null,
 };
+
+export const DEFAULT_CARD_STYLE: Pick<Unstamped<'cardStyle'>, 'backdrop' | 'format' | 'message'> = {
+  backdrop: null,
+  format: 'post',
+  message: null,
+};

@@ -23,6 +23,7 @@ export const OCCASIONS = [
 ] as const;
 export const SCHEDULE_KINDS = ['daily', 'weekdays', 'weekly', 'monthly', 'paused'] as const;
 export const CARD_LAYOUTS = ['centered', 'left', 'split'] as const;
+export const CARD_FORMATS = ['post', 'story'] as const;
 
 /** Items are the records that can be archived, trashed and shared. */
 export const ITEM_KINDS = ['day', 'moment', 'entry', 'goal'] as const;

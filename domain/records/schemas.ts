@@ -8,6 +8,7 @@ import * as field from './fields';
 import { historySchema } from './history-schema';
 import { checkInId } from './ids';
 import {
+  CARD_FORMATS,
   CARD_LAYOUTS,
   ITEM_STATES,
   OCCASIONS,
@@ -165,6 +166,9 @@ export const SCHEMAS = {
     textColor: field.hexColor(),
     /** What the card is drawn on; null is the item's photo, or the default without one. */
     backdrop: field.symbolKey().nullable(),
+    format: field.choice(CARD_FORMATS),
+    /** The owner's own line on the card. */
+    message: field.prose(LIMITS.cardMessage).nullable(),
   }),
   /** Says that Archive Lock was turned on somewhere; each device obeys a version once. */
   lockRequest: object(stamped),

@@ -5,6 +5,7 @@ import type { JsonObject } from '@/domain/json';
 import { toWellFormed } from '@/domain/text';
 
 import {
+  DEFAULT_CARD_STYLE,
   DEFAULT_CHECK_IN,
   DEFAULT_DAY,
   DEFAULT_ENTRY,
@@ -34,6 +35,7 @@ const FIELDS_SINCE_VERSION_2: { [K in Kind]?: readonly (keyof Unstamped<K> & str
   entry: ['copyOf', 'dayId'],
   goal: ['copyOf', 'schedules', 'color', 'unit'],
   checkIn: ['amount', 'isSkipped', 'note'],
+  cardStyle: ['format', 'message'],
 };
 
 function getDefaults(kind: Kind, record: Fields): Fields {
@@ -48,6 +50,8 @@ function getDefaults(kind: Kind, record: Fields): Fields {
       return getGoalDefaults(record.startDate as IsoDate);
     case 'checkIn':
       return DEFAULT_CHECK_IN;
+    case 'cardStyle':
+      return DEFAULT_CARD_STYLE;
     default:
       return {};
   }

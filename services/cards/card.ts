@@ -5,14 +5,14 @@ import {
   type CardOptions,
 } from '@/domain/cards/style';
 import { photoIdsOf } from '@/domain/records/items';
-import type { Item, ItemRef, KindedItem, Photo } from '@/domain/records/kinds';
+import type { ItemKind, ItemRef, KindedItem, Photo, RecordOf } from '@/domain/records/kinds';
 import type { Core } from '@/services/core';
 import { AppError } from '@/services/errors';
 import { openItem } from '@/services/items/open';
 
 import { readCardContent, type CardContent } from './content';
 
-export interface Card extends Pick<CardOptions, 'layout' | 'textColor'> {
+export interface Card extends Omit<CardOptions, 'backdrop'> {
   readonly content: CardContent;
   readonly backdrop: CardBackdrop;
   /** The item's photos, any of which can be the backdrop. */
@@ -20,7 +20,10 @@ export interface Card extends Pick<CardOptions, 'layout' | 'textColor'> {
 }
 
 /** Rejects when the item is locked, trashed or missing. */
-export async function requireAccessibleItem(core: Core, itemRef: ItemRef): Promise<Item> {
+export async function requireAccessibleItem<K extends ItemKind>(
+  core: Core,
+  itemRef: ItemRef<K>,
+): Promise<RecordOf<K>> {
   const result = await openItem(core, itemRef);
   if (result.status === 'found') return result.item;
   throw new AppError(result.status === 'locked' ? 'lock.itemLocked' : 'errors.itemGone');
@@ -35,14 +38,17 @@ export async function readCard(core: Core, { kind, id }: ItemRef): Promise<Card>
     core.library.getMany('photo', photoIds),
   ]);
   const settings = core.settings.current();
-  const { layout, textColor, backdrop } = storedStyle ?? getDefaultOptions(item, settings);
+  const { layout, textColor, backdrop, format, message } =
+    storedStyle ?? getDefaultOptions(item, settings);
   const photos = photoIds.flatMap((photoId) => photosById.get(photoId) ?? []);
   return {
     content,
     layout,
     textColor,
+    format,
+    message,
     photos,
-    backdrop: resolveBackdrop(backdrop, photos, settings),
+    backdrop: resolveBackdrop(backdrop, photos, content.tone, settings),
   };
 }
 

@@ -1,6 +1,7 @@
 import { OCCASION_ICONS } from '@/constants/occasions';
 import { dateParts, dayOrdinal, type IsoDate } from '@/domain/calendar/iso-date';
 import { localTime, type Zone } from '@/domain/calendar/local-time';
+import { getCardTone, type CardTone } from '@/domain/cards/style';
 import { countDay } from '@/domain/days/count';
 import { computeStreak } from '@/domain/goals/streak';
 import { listRecentStatuses, type DayStatus } from '@/domain/goals/summary';
@@ -8,6 +9,7 @@ import { countMoment } from '@/domain/moments/countdown';
 import type { Day, Entry, Goal, ItemKind, KindedItem, Moment } from '@/domain/records/kinds';
 import type { Core } from '@/services/core';
 import { describeDay } from '@/services/days/card-text';
+import { describeCount } from '@/services/days/occasion-wording';
 import { readGoalHistory } from '@/services/goals/history';
 import { getStreakCaption } from '@/services/goals/wording';
 import type { Language } from '@/services/language';
@@ -17,7 +19,10 @@ import { formatAbsoluteTarget } from '@/services/moments/format';
 /** Everything that a card shows of its item. Notes are private and never included. */
 export interface CardContent {
   readonly kind: ItemKind;
+  readonly tone: CardTone;
   readonly title: string;
+  /** "8th anniversary". Absent when `title` includes it, as "Mum turns 65" does. */
+  readonly occasion?: string;
   /** The large number. */
   readonly value: string;
   readonly caption: string;
@@ -32,9 +37,22 @@ export interface CardContent {
 
 function buildDayContent(language: Language, day: Day, today: IsoDate): CardContent {
   const count = countDay(day, today);
-  const subtitle = describeDay(language, day, count, today).summary;
-  const icon = OCCASION_ICONS[day.occasion];
-  return { kind: 'day', title: day.title, subtitle, icon, ...countParts(language, count) };
+  const { label, headline } = describeCount(language, day, count, today);
+  const hasSeparateLabel = label !== null && headline !== `${day.title} ${label}`;
+  const { value, caption } = countParts(language, count);
+  // Under the name of someone who has died, "days left" reads as time left to live.
+  const isUpcomingMemorial = day.occasion === 'memorial' && count.direction === 'left';
+  return {
+    kind: 'day',
+    tone: getCardTone(day),
+    ...(hasSeparateLabel ? { title: day.title, occasion: label } : { title: headline }),
+    value,
+    caption: isUpcomingMemorial
+      ? language.t('studio.memorialCaption', { count: count.days })
+      : caption,
+    subtitle: describeDay(language, day, count, today).dateSummary,
+    icon: OCCASION_ICONS[day.occasion],
+  };
 }
 
 export function buildMomentContent(
@@ -48,6 +66,7 @@ export function buildMomentContent(
   const target = localTime(Date.parse(moment.targetAt), zone);
   return {
     kind: 'moment',
+    tone: getCardTone(moment),
     title: moment.title,
     value: countdownText(language, countdown),
     caption: t(countdown.reached ? 'moments.elapsedCaption' : 'moments.remainingCaption'),
@@ -60,6 +79,7 @@ function buildEntryContent({ format }: Language, entry: Entry): CardContent {
   const lines = entry.text.split('\n').map((line) => line.trim());
   return {
     kind: 'entry',
+    tone: getCardTone(entry),
     title: format.date(entry.date, 'weekday'),
     value: String(dateParts(entry.date).day),
     caption: format.date(entry.date, 'monthAndYear'),
@@ -74,6 +94,7 @@ async function readGoalContent(core: Core, goal: Goal): Promise<CardContent> {
   const { streak, bestStreak, completedCount } = computeStreak(history, dayOrdinal(today));
   return {
     kind: 'goal',
+    tone: getCardTone(goal),
     title: goal.title,
     value: language.format.number(streak),
     caption: getStreakCaption(language, goal),

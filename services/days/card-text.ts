@@ -71,12 +71,11 @@ export function describeDay(
     [dateText, occasionText && preventLineBreaks(language, occasionText)],
     ' · ',
   );
-  const summary = joinPresent([dateLine, lunarText, infantAge], '\n');
   return {
-    /** The date and the occasion. */
-    summary,
-    /** `summary`, then the next milestone. */
-    subtitle: joinPresent([summary, milestoneText], '\n'),
+    /** The lines that go under the occasion's headline, which they do not repeat. */
+    dateSummary: joinPresent([dateText, lunarText, infantAge !== label && infantAge], '\n'),
+    /** The date, the occasion and the next milestone. */
+    subtitle: joinPresent([dateLine, lunarText, infantAge, milestoneText], '\n'),
     sentence: joinPresent(
       [
         day.title,

@@ -64,7 +64,7 @@ const COLUMNS: { [K in Kind]: Record<keyof RecordOf<K>, Storage> } = {
     ...plain('goalId', 'day', 'createdAt', 'amount', 'note'),
     isSkipped: 'flag',
   },
-  cardStyle: { ...stamped, ...plain('layout', 'textColor', 'backdrop') },
+  cardStyle: { ...stamped, ...plain('layout', 'textColor', 'backdrop', 'format', 'message') },
   lockRequest: stamped,
 };
 

@@ -69,7 +69,14 @@ export async function createSamplePhone(options = {}) {
   const phone = await createPhone(options);
   await phone.seed(SAMPLE_RECORDS, PHOTO_IDS.map(generatePhoto));
   await phone.library.write((tx) =>
-    tx.save('cardStyle', { id: 'trip', layout: 'split', textColor: '#FFFFFF', backdrop: null }),
+    tx.save('cardStyle', {
+      id: 'trip',
+      layout: 'split',
+      textColor: '#FFFFFF',
+      backdrop: null,
+      format: 'story',
+      message: 'See you there',
+    }),
   );
   await phone.settings.update(SAMPLE_SETTINGS);
   return phone;

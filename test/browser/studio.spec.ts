@@ -35,6 +35,13 @@ test('a detail shares its card in the stored style with one tap', async ({ app }
   expect(locateColor(image, ROSE).x).toBeLessThan(0.35);
 });
 
+test('a story is exported at 9:16', async ({ app }) => {
+  await app.open(STUDIO_PATH, WITH_TRIP);
+  await app.radio('Story 9:16').click();
+  const { width, height } = await exportImage(app.button('Share'));
+  expect(width * 16).toBe(height * 9);
+});
+
 test('the details of Moments, entries and Goals share their cards', async ({ app }) => {
   const seed = {
     moments: [{ id: 'tea', title: 'Tea', targetAt: '2027-01-17T07:25:00.000Z' }],

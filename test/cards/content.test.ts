@@ -17,6 +17,26 @@ test.each([
   expect(content).toMatchObject({ title: 'Trip', value, caption });
 });
 
+test.each([
+  ['birthday', 'Mum', 'Mum turns 65', undefined, 'festive'],
+  ['birthday', "Mum's birthday", "Mum's birthday", 'turns 65', 'festive'],
+  ['anniversary', 'Wedding', 'Wedding', '65th anniversary', 'festive'],
+  ['memorial', 'Grandpa', 'Grandpa', '65 years on', 'solemn'],
+  ['deadline', 'Tax return', 'Tax return', undefined, 'neutral'],
+])('the %s "%s" has the title "%s" and the label %s', async (occasion, title, ...expected) => {
+  const days = [{ id: 'item', title, occasion, date: '1962-01-19', repeat: 'yearly' }];
+  const content = await readContent('day', { days });
+  expect([content.title, content.occasion, content.tone]).toEqual(expected);
+  expect(content.subtitle).not.toContain('65');
+});
+
+test('an upcoming memorial has its own caption', async () => {
+  const days = [
+    { id: 'item', title: 'Joe', occasion: 'memorial', date: '2015-01-12', repeat: 'yearly' },
+  ];
+  expect(await readContent('day', { days })).toMatchObject({ value: '5', caption: 'days away' });
+});
+
 test.each(['day', 'moment'])('a %s card omits the note', async (kind) => {
   const item = { id: 'item', title: 'Trip', note: 'Door code' };
   const content = await readContent(kind, {

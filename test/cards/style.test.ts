@@ -1,3 +1,4 @@
+import { PALETTES } from '@/constants/tokens';
 import { readCard, updateCardStyle } from '@/services/cards/card';
 import { createPhone } from '@/test/support/phone';
 
@@ -67,4 +68,27 @@ test('an entry in a read-only timeline can be styled', async () => {
 test('a style for a missing item is refused', async () => {
   const update = updateCardStyle(phone, { kind: 'day', id: 'missing' }, { layout: 'left' });
   await expect(update).rejects.toThrow('errors.itemGone');
+});
+
+describe('a memorial', () => {
+  const MEMORIAL = { kind: 'day', id: 'memorial' };
+
+  beforeEach(() =>
+    phone.seed({
+      days: [{ id: MEMORIAL.id, title: 'Joe', date: '2015-01-12', occasion: 'memorial' }],
+    }),
+  );
+
+  test("ignores the app's accent and festive background", async () => {
+    await phone.settings.update({ accent: ROSE, background: 'particles' });
+    expect(await readCard(phone, MEMORIAL)).toMatchObject({
+      textColor: PALETTES.light.ink,
+      backdrop: { background: 'dawn' },
+    });
+  });
+
+  test('ignores a stored festive background', async () => {
+    await updateCardStyle(phone, MEMORIAL, { backdrop: 'circles' });
+    expect((await readCard(phone, MEMORIAL)).backdrop).toEqual({ background: 'dawn' });
+  });
 });

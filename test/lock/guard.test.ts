@@ -1,4 +1,4 @@
-import { DEFAULT_CHECK_IN } from '@/domain/records/defaults';
+import { DEFAULT_CARD_STYLE, DEFAULT_CHECK_IN } from '@/domain/records/defaults';
 import { ITEM_KINDS } from '@/domain/records/kinds';
 import { listArchive } from '@/services/items/archive';
 import { moveItem } from '@/services/items/move';
@@ -54,7 +54,7 @@ test('an archived Goal cannot be checked in while locked', async () => {
 });
 
 test('the card style of an archived item cannot be saved while locked', async () => {
-  const style = { id: 'entry', layout: 'left', textColor: '#FFFFFF', backdrop: null };
+  const style = { ...DEFAULT_CARD_STYLE, id: 'entry', layout: 'left', textColor: '#FFFFFF' };
   await expect(phone.library.write((tx) => tx.save('cardStyle', style))).rejects.toThrow(REFUSAL);
 });
 

@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/time';
+import { DEFAULT_CARD_STYLE } from '@/domain/records/defaults';
 import { ITEM_KINDS } from '@/domain/records/kinds';
 import { RECORD_VERSION } from '@/domain/records/upgrade';
 import { mergeRecords } from '@/services/backup/merge-records';
@@ -93,7 +94,7 @@ export async function toggleCheckIn(context) {
 async function saveCardStyle(context) {
   const target = await pickItem(context);
   const layout = context.random.pickOne(['centered', 'left', 'split']);
-  const style = { layout, textColor: '#FFFFFF', backdrop: null };
+  const style = { ...DEFAULT_CARD_STYLE, layout, textColor: '#FFFFFF' };
   if (target) await saveRecord(context, 'cardStyle', { ...style, id: target.id });
 }
 

@@ -1,4 +1,10 @@
-import { CARD_LAYOUTS, OCCASIONS, REPEAT_ANCHORS, REPEATS } from '@/domain/records/kinds';
+import {
+  CARD_FORMATS,
+  CARD_LAYOUTS,
+  OCCASIONS,
+  REPEAT_ANCHORS,
+  REPEATS,
+} from '@/domain/records/kinds';
 
 /** For each kind, the edits that a user can make. Together they cover every editable field. */
 export function listFieldEdits({ random, generateText }, addPhoto) {
@@ -61,6 +67,8 @@ export function listFieldEdits({ random, generateText }, addPhoto) {
       () => ({ layout: random.pickOne(CARD_LAYOUTS) }),
       () => ({ textColor: color() }),
       () => ({ backdrop: key() }),
+      () => ({ format: random.pickOne(CARD_FORMATS) }),
+      () => ({ message: key() }),
     ],
   };
 }
