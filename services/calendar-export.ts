@@ -5,17 +5,20 @@ import { AppError } from './errors';
 import type { FilePath } from './ports/files';
 import type { Task } from './task';
 
-// Deleted at the next launch, because the receiving app may read it after `share` resolves.
 const EXPORT_PATH: FilePath = 'scratch/countdown-memory.ics';
 const CALENDAR_TYPE = { mimeType: 'text/calendar', uti: 'com.apple.ical.ics' };
 
-/** Writes serialized `events` to an iCalendar file and opens the share sheet. */
+/**
+ * Writes serialized `events` to the scratch file `path` and opens the share sheet. The file is
+ * deleted at the next launch, because the receiving app may read it after `share` resolves.
+ */
 export async function shareCalendarEvents(
   { lock, ports }: Core,
   events: readonly string[],
+  path: FilePath,
 ): Promise<void> {
-  await ports.files.write(EXPORT_PATH, new TextEncoder().encode(serializeCalendar(events)));
-  await lock.duringSystemPrompt(() => ports.sharing.share(EXPORT_PATH, CALENDAR_TYPE));
+  await ports.files.write(path, new TextEncoder().encode(serializeCalendar(events)));
+  await lock.duringSystemPrompt(() => ports.sharing.share(path, CALENDAR_TYPE));
 }
 
 /** Shares the active Days and Moments, with their notes. */
@@ -35,5 +38,5 @@ export async function exportCalendar(core: Core, task: Task): Promise<void> {
   }
   for (const moment of moments) events.push(serializeMoment(moment, context));
   await task.reportProgress(1);
-  await shareCalendarEvents(core, events);
+  await shareCalendarEvents(core, events, EXPORT_PATH);
 }

@@ -1,3 +1,4 @@
+import SendEventButton from '@/components/card/send-event-button';
 import DetailScreen from '@/components/ui/screen/detail-screen';
 import ItemGate from '@/components/ui/screen/item-gate';
 
@@ -9,6 +10,7 @@ export default function DayDetail({ id }: { readonly id: string }) {
       {(day) => (
         <DetailScreen kind="day" item={day}>
           <DayPage day={day} />
+          <SendEventButton kind="day" item={day} />
         </DetailScreen>
       )}
     </ItemGate>

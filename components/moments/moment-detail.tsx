@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import SendEventButton from '@/components/card/send-event-button';
 import ReminderNotice from '@/components/ui/form/reminder-notice';
 import Row from '@/components/ui/list/row';
 import NoteText from '@/components/ui/page/note-text';
@@ -32,6 +33,7 @@ export default function MomentDetail({ id }: { readonly id: string }) {
       {(moment) => (
         <DetailScreen kind="moment" item={moment}>
           <MomentPage moment={moment} />
+          <SendEventButton kind="moment" item={moment} />
         </DetailScreen>
       )}
     </ItemGate>

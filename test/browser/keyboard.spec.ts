@@ -21,7 +21,17 @@ test('Tab moves through the list, the detail and then the tab bar', async ({ app
   await app.open('/days', { seed: { days } });
   await app.button('Studio').waitFor();
   await page.getByRole('button', { name: /^Trip/ }).focus();
-  const expected = ['Exam', 'Add a day', 'Delete', 'Share', 'Studio', 'Edit', 'Archive', 'Days'];
+  const expected = [
+    'Exam',
+    'Add a day',
+    'Delete',
+    'Share',
+    'Send as a calendar event',
+    'Studio',
+    'Edit',
+    'Archive',
+    'Days',
+  ];
 
   expect(await collectTabStops(page, expected.length)).toEqual(expected);
 });
