@@ -72,7 +72,8 @@ test('a card shows its photo upright', async ({ app, page }) => {
 });
 
 test('the card ignores the text size and appearance settings', async ({ app, page }) => {
-  await app.open(STUDIO_PATH, WITH_TRIP);
+  // The detail's Share button stays in place. A subpixel move changes the browser's antialiasing.
+  await app.open('/days/trip', WITH_TRIP);
   const defaultImage = await exportImage(app.button('Share'));
   await page.evaluate('dev.services.settings.update({ textScale: 1.3, appearance: "dark" })');
   const largeTextImage = await exportImage(app.button('Share'));
