@@ -73,6 +73,7 @@ export const SIZE = {
   addButton: 60,
   emblem: 88,
   timerRing: 248,
+  cover: 280,
   /** Seven touch targets. */
   week: 308,
   dialog: 400,
@@ -87,7 +88,13 @@ export const SHADOW = {
   raised: '0 4px 10px rgba(0, 0, 0, 0.25)',
 } as const;
 
-export const OPACITY = { pressed: 0.6, disabled: 0.4 } as const;
+export const OPACITY = { pressed: 0.6, disabled: 0.4, pattern: 0.25 } as const;
+
+/** Gradients from top to bottom. White text keeps a contrast of 4.5 even on a white photo. */
+export const COVER_SCRIM = {
+  aboveText: ['#00000000', '#0000001F', '#00000061', '#0000008F'],
+  behindText: ['#0000008F', '#000000C2'],
+} as const;
 
 export const FONTS = {
   regular: 'Figtree_400Regular',

@@ -26,6 +26,7 @@ export const settingsSchema = {
   /** Null follows the language, the region and the Days. */
   calendarLunar: field.nullable(field.flag()),
   onThisDay: field.flag(),
+  showToday: field.flag(),
   onboarded: field.flag(),
 };
 

@@ -31,5 +31,6 @@ export const DEFAULT_SETTINGS: Settings = {
   daySort: 'own',
   calendarLunar: null,
   onThisDay: true,
+  showToday: true,
   onboarded: false,
 };

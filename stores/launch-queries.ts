@@ -11,6 +11,7 @@ import { once } from '@/services/queue';
 import { categoriesStore } from './categories-store';
 import { daysStore } from './days-store';
 import type { Query } from './query';
+import { todayLayoutStore } from './today-layout-store';
 
 const loadFonts = once(() =>
   loadAsync({
@@ -24,6 +25,8 @@ const loadFonts = once(() =>
 );
 
 async function openLibrary(services: Services) {
+  // Today's stored height is read while the database opens.
+  todayLayoutStore(services);
   await services.open();
   // Creating a store starts its read, which then overlaps with mounting the navigators.
   daysStore(services);

@@ -7,7 +7,7 @@ import Page from '@/components/ui/page/page';
 import Photo from '@/components/ui/photo';
 import Text from '@/components/ui/text';
 import { OCCASION_ICONS } from '@/constants/occasions';
-import { SIZE, SPACE, TYPE } from '@/constants/tokens';
+import { RADIUS, SIZE, SPACE, TYPE } from '@/constants/tokens';
 import type { DayCount } from '@/domain/days/count';
 import type { DaySummary } from '@/domain/days/list';
 import { useLanguage } from '@/hooks/use-language';
@@ -32,8 +32,16 @@ export default function DayCard({ day, count, subtitle, color, hasDragHandle }: 
     useLineHeight('heading') * MIN_TITLE_WIDTH,
     useLongestWordWidth(day.title),
   );
+  const isToday = count.direction === 'today';
   return (
-    <Page spine={color} style={[styles.page, hasDragHandle && styles.besideHandle]}>
+    <Page
+      spine={color}
+      style={[
+        styles.page,
+        hasDragHandle && styles.besideHandle,
+        isToday && [styles.outlined, { borderColor: color }],
+      ]}
+    >
       {day.coverImageId && <Photo id={day.coverImageId} size="thumbnail" style={styles.cover} />}
       <View style={[styles.labels, { flexBasis }]}>
         <Text variant="heading">
@@ -55,11 +63,15 @@ export default function DayCard({ day, count, subtitle, color, hasDragHandle }: 
           {subtitle}
         </Text>
       </View>
-      <BigNumber
-        {...countParts(language, count)}
-        variant={count.direction === 'today' ? 'headline' : 'number'}
-        color={color}
-      />
+      {isToday ? (
+        <View style={[styles.badge, { backgroundColor: color }]}>
+          <Text variant="heading" tone="onAccent">
+            {language.t('count.today')}
+          </Text>
+        </View>
+      ) : (
+        <BigNumber {...countParts(language, count)} color={color} />
+      )}
     </Page>
   );
 }
@@ -75,6 +87,8 @@ const styles = StyleSheet.create({
     columnGap: SPACE.md,
     paddingVertical: SPACE.md,
   },
+  outlined: { borderWidth: SIZE.headingRule },
+  badge: { borderRadius: RADIUS.round, paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
   besideHandle: { paddingRight: DRAG_HANDLE_INSET },
   cover: { width: SIZE.thumbnail, height: SIZE.thumbnail, marginRight: 'auto' },
   // No `flexShrink`: Yoga would then ignore `flexBasis`, and the count would never wrap on phones.

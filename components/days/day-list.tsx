@@ -1,3 +1,5 @@
+import { StyleSheet, View } from 'react-native';
+
 import AddButton from '@/components/ui/list/add-button';
 import PageList from '@/components/ui/list/page-list';
 import Loaded from '@/components/ui/screen/loaded';
@@ -8,8 +10,10 @@ import { useVisibleDays } from '@/hooks/days/use-visible-days';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
 import { useDefaultDetail } from '@/hooks/navigation/use-split-pane';
 import { useLanguage } from '@/hooks/use-language';
-import { useAppStore } from '@/hooks/use-services';
+import { useAppStore, useServices } from '@/hooks/use-services';
+import { useSetting } from '@/hooks/use-setting';
 import { daySelectionStore } from '@/stores/day-selection-store';
+import { todayLayoutStore } from '@/stores/today-layout-store';
 
 import CategoryFilter from './category-filter';
 import DayRow from './day-row';
@@ -18,6 +22,7 @@ import EmptyDays from './empty-days';
 import ManualOrderList from './manual-order-list';
 import SelectionHeader from './selection-header';
 import SelectionToolbar from './selection-toolbar';
+import TodayHeader from './today-header';
 
 const getDayId = ({ id }: DaySummary) => id;
 const renderDay = ({ item }: { item: DaySummary }) => <DayRow day={item} />;
@@ -28,19 +33,39 @@ export default function DayList() {
   const { filter } = useDayFilter();
   const visibleDays = useVisibleDays(filter);
   const isSelecting = useAppStore(daySelectionStore, (state) => state.selectedIds !== null);
+  const isFiltered = filter !== ALL_CATEGORIES;
+  const isTodayEnabled = useSetting('showToday');
+  const header = isTodayEnabled && !isFiltered && !isSelecting ? <TodayHeader /> : undefined;
+  const { reportTouchStart, reportTouchEnd, reportTouchCancel } =
+    todayLayoutStore(useServices()).getState();
   useDefaultDetail(visibleDays.data?.days[0]?.id);
   return (
     <Screen>
       {isSelecting ? <SelectionHeader /> : <DaysHeader />}
       <CategoryFilter />
-      <Loaded from={visibleDays}>
-        {({ days, sort }) => {
-          if (days.length === 0) return <EmptyDays isFiltered={filter !== ALL_CATEGORIES} />;
-          // The key resets the scroll position when the filter changes.
-          if (sort === 'own') return <ManualOrderList key={filter} days={days} />;
-          return <PageList key={filter} items={days} getKey={getDayId} renderItem={renderDay} />;
-        }}
-      </Loaded>
+      <View
+        onTouchStart={reportTouchStart}
+        onTouchEnd={reportTouchEnd}
+        onTouchCancel={reportTouchCancel}
+        style={styles.list}
+      >
+        <Loaded from={visibleDays}>
+          {({ days, sort }) => {
+            if (days.length === 0) return <EmptyDays isFiltered={isFiltered} header={header} />;
+            // The key resets the scroll position when the filter changes.
+            if (sort === 'own') return <ManualOrderList key={filter} days={days} header={header} />;
+            return (
+              <PageList
+                key={filter}
+                items={days}
+                getKey={getDayId}
+                renderItem={renderDay}
+                header={header}
+              />
+            );
+          }}
+        </Loaded>
+      </View>
       {isSelecting ? (
         <SelectionToolbar />
       ) : (
@@ -49,3 +74,5 @@ export default function DayList() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ list: { flex: 1 } });

@@ -9,9 +9,9 @@ import Page from '@/components/ui/page/page';
 import PageHeading from '@/components/ui/page/page-heading';
 import Ruled from '@/components/ui/page/ruled';
 import WeekRows from '@/components/ui/page/week-rows';
-import Photo from '@/components/ui/photo';
 import { OCCASION_ICONS } from '@/constants/occasions';
 import { SPACE } from '@/constants/tokens';
+import { findDayArrival, isCelebratedOn } from '@/domain/days/arrival';
 import { countDay } from '@/domain/days/count';
 import type { Day } from '@/domain/records/kinds';
 import { useCategory } from '@/hooks/days/use-categories';
@@ -19,13 +19,13 @@ import { useLanguage } from '@/hooks/use-language';
 import { useToday } from '@/hooks/use-today';
 import { describeCount } from '@/services/days/occasion-wording';
 
+import DayBanner from './day-banner';
 import DayReminderRow from './day-reminder-row';
 import HeroCount from './hero-count';
+import MemoryOffer from './memory-offer';
 import MilestoneRows from './milestone-rows';
 import OccurrenceRows from './occurrence-rows';
 import RestartRows from './restart-rows';
-
-const COVER_ASPECT_RATIO = 2.3;
 
 export default function DayPage({ day }: { readonly day: Day }) {
   const language = useLanguage();
@@ -37,20 +37,28 @@ export default function DayPage({ day }: { readonly day: Day }) {
   const occasionName = isEvent ? null : t(`days.occasions.${day.occasion}`);
   const occasionText = describeCount(language, day, count, today).label ?? occasionName;
   const caption = [categoryName, occasionText].filter(Boolean).join(' · ');
+  const arrival = findDayArrival(day, today);
+  const celebratedArrival = arrival && isCelebratedOn(arrival, today) ? arrival : null;
+  const hasBanner = day.coverImageId !== null || celebratedArrival !== null;
   return (
-    <Page spine={color} style={styles.page}>
-      {day.coverImageId && (
-        <Photo
-          id={day.coverImageId}
-          size="full"
-          label={t('days.fields.cover')}
-          style={styles.cover}
+    <Page spine={color} style={[styles.page, hasBanner && styles.withoutSpine]}>
+      {hasBanner ? (
+        <DayBanner
+          day={day}
+          count={count}
+          caption={caption}
+          color={color}
+          celebratedArrival={celebratedArrival}
         />
+      ) : (
+        <>
+          <PageHeading title={day.title} caption={caption} color={color}>
+            {!isEvent && <Icon name={OCCASION_ICONS[day.occasion]} color={color} />}
+          </PageHeading>
+          <HeroCount count={count} color={color} />
+        </>
       )}
-      <PageHeading title={day.title} caption={caption} color={color}>
-        {!isEvent && <Icon name={OCCASION_ICONS[day.occasion]} color={color} />}
-      </PageHeading>
-      <HeroCount count={count} color={color} />
+      {arrival && <MemoryOffer arrival={arrival} />}
       {count.direction !== 'today' && <BreakdownFigures from={today} to={count.target} />}
       <OccurrenceRows day={day} count={count} />
       {count.direction === 'left' && <WeekRows from={today} to={count.target} />}
@@ -74,6 +82,5 @@ export default function DayPage({ day }: { readonly day: Day }) {
 
 const styles = StyleSheet.create({
   page: { paddingBottom: SPACE.xs },
-  // Without `width`, Yoga subtracts the margin from the height and narrows the cover to match.
-  cover: { width: '100%', aspectRatio: COVER_ASPECT_RATIO, marginBottom: SPACE.md },
+  withoutSpine: { borderLeftWidth: 0 },
 });

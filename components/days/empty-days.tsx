@@ -1,10 +1,17 @@
+import type { ReactNode } from 'react';
+
 import { KIND_ICONS } from '@/components/ui/kind-icons';
 import EmptyState from '@/components/ui/list/empty-state';
 import { useLanguage } from '@/hooks/use-language';
 
 import Starters from './starters';
 
-export default function EmptyDays({ isFiltered }: { readonly isFiltered: boolean }) {
+interface Props {
+  readonly isFiltered: boolean;
+  readonly header?: ReactNode;
+}
+
+export default function EmptyDays({ isFiltered, header }: Props) {
   const { t } = useLanguage();
   if (isFiltered) {
     return (
@@ -20,6 +27,7 @@ export default function EmptyDays({ isFiltered }: { readonly isFiltered: boolean
       icon={KIND_ICONS.day}
       title={t('days.empty.title')}
       message={t('days.empty.message')}
+      header={header}
       footer={<Starters />}
     />
   );

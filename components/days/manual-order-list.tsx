@@ -1,4 +1,4 @@
-import { memo, useRef, useState } from 'react';
+import { memo, useRef, useState, type ReactElement } from 'react';
 import type { FlatList } from 'react-native';
 
 import DraggableList from '@/components/ui/list/draggable-list';
@@ -20,7 +20,12 @@ const SCROLLING_WINDOW_SIZE = 7;
 // The list creates row elements outside the React Compiler's memoisation.
 const MemoizedDayRow = memo(DayRow);
 
-export default function ManualOrderList({ days }: { readonly days: DaySummary[] }) {
+interface Props {
+  readonly days: DaySummary[];
+  readonly header?: ReactElement;
+}
+
+export default function ManualOrderList({ days, header }: Props) {
   const listRef = useRef<FlatList<DaySummary>>(null);
   const loadAll = useAppStore(daysStore, (state) => state.loadAll);
   const runAction = useAction();
@@ -45,6 +50,7 @@ export default function ManualOrderList({ days }: { readonly days: DaySummary[] 
     <DraggableList
       ref={listRef}
       data={days}
+      header={header}
       onMove={moveDay}
       initialNumToRender={INITIAL_ROW_COUNT}
       maxToRenderPerBatch={ROWS_PER_BATCH}

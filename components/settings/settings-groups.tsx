@@ -26,6 +26,7 @@ import OnThisDayControl from './on-this-day-control';
 import PurchasesControl from './purchases-control';
 import SoundsControl from './sounds-control';
 import TextSizeControl from './text-size-control';
+import TodayControl from './today-control';
 import TrashControl from './trash-control';
 import UpcomingRemindersControl from './upcoming-reminders-control';
 import VersionControl from './version-control';
@@ -65,7 +66,13 @@ const GROUPS: readonly SettingsGroup[] = [
   {
     titleKey: 'settings.groups.general',
     primary: [],
-    secondary: [SoundsControl, LanguageControl, OnThisDayControl, MinimalDisplayControl],
+    secondary: [
+      SoundsControl,
+      LanguageControl,
+      TodayControl,
+      OnThisDayControl,
+      MinimalDisplayControl,
+    ],
   },
   { titleKey: 'settings.groups.purchases', primary: [], secondary: [PurchasesControl] },
   { titleKey: 'settings.groups.about', primary: [VersionControl], secondary: [AboutControl] },

@@ -7,10 +7,12 @@ import Page from '@/components/ui/page/page';
 import Touch from '@/components/ui/touch';
 import { SPACE } from '@/constants/tokens';
 import { useOpenItem } from '@/hooks/navigation/use-open-item';
+import { useLinkedDay } from '@/hooks/timeline/use-linked-day';
 import { useLanguage } from '@/hooks/use-language';
 import type { EntryPreview } from '@/services/timeline/entry-previews';
 
 import { getEntryLabel } from './entry-label';
+import LinkedDayLabel from './linked-day-label';
 import PhotoStrip from './photo-strip';
 
 const EXCERPT_LINE_COUNT = 3;
@@ -23,10 +25,15 @@ interface Props {
 export default function EntryCard({ entry, isReadOnly }: Props) {
   const language = useLanguage();
   const openItem = useOpenItem();
-  const label = getEntryLabel(language, entry);
+  const linkedDay = useLinkedDay(entry);
+  const label = [getEntryLabel(language, entry), linkedDay?.headline].filter(Boolean).join(', ');
   const page = (
     <Page style={styles.page}>
-      <DateHeading date={entry.date} isCompact />
+      <DateHeading
+        date={entry.date}
+        isCompact
+        belowTitle={linkedDay && <LinkedDayLabel {...linkedDay} />}
+      />
       {entry.excerpt ? <NoteText lines={EXCERPT_LINE_COUNT}>{entry.excerpt}</NoteText> : null}
       {entry.photoIds.length > 0 && <PhotoStrip photoIds={entry.photoIds} />}
     </Page>

@@ -14,6 +14,7 @@ import { ADJACENT_ENTRIES_QUERY } from '@/stores/timeline-queries';
 
 import AdjacentEntryLinks from './adjacent-entry-links';
 import EntryPhotos from './entry-photos';
+import LinkedDayButton from './linked-day-button';
 import PageSwipe from './page-swipe';
 import ReadOnlyNotice from './read-only-notice';
 import TimelineRow from './timeline-row';
@@ -31,6 +32,7 @@ function EntryContent({ entry }: { readonly entry: Entry }) {
       <PageSwipe newerId={newer?.id} olderId={older?.id} onSelect={replaceEntry}>
         <Page>
           <DateHeading date={entry.date} />
+          <LinkedDayButton entry={entry} />
           {entry.text.trim() ? <NoteText>{entry.text.trimEnd()}</NoteText> : null}
           {entry.photoIds.length > 0 && <EntryPhotos entry={entry} />}
         </Page>

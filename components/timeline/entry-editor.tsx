@@ -24,6 +24,7 @@ import { stopAll } from '@/services/events';
 import { isNewDraftKey, type EntryFields } from '@/services/timeline/drafts';
 import { createEditSession, type EditTarget } from '@/services/timeline/edit-session';
 
+import DayLinkField from './day-link-field';
 import DraftList from './draft-list';
 import PhotoDateRow from './photo-date-row';
 import PhotoField from './photo-field';
@@ -31,7 +32,7 @@ import ReadOnlyNotice from './read-only-notice';
 import RestoredDraftNotice from './restored-draft-notice';
 import TimelineRow from './timeline-row';
 
-const FORM_SCHEMA = SCHEMAS.entry.pick(['timelineId', 'date', 'photoIds']).shape({
+const FORM_SCHEMA = SCHEMAS.entry.pick(['timelineId', 'dayId', 'date', 'photoIds']).shape({
   text: fieldRules
     .prose(LIMITS.entryText)
     .test('hasContent', 'emptyEntry', (text, { parent }) =>
@@ -191,6 +192,11 @@ export default function EntryEditor({ target, onSelectDraft, onDraftDeleted }: P
             )}
           </Section>
         )}
+      />
+      <Controller
+        control={form.control}
+        name="dayId"
+        render={({ field }) => <DayLinkField dayId={field.value} onChange={field.onChange} />}
       />
       <ProgressDialog progress={photoPicker.waitProgress} />
     </EditorScreen>

@@ -8,9 +8,14 @@ import { TARGET_QUERY } from '@/stores/timeline-queries';
 import EditorPlaceholder from './editor-placeholder';
 import EntryEditor from './entry-editor';
 
-export default function NewEntry({ timelineId, date, draftKey: initialDraftKey }: NewEntryParams) {
+export default function NewEntry({
+  timelineId,
+  date,
+  dayId,
+  draftKey: initialDraftKey,
+}: NewEntryParams) {
   // A link that changes the parameters of an open editor must not reset its form.
-  const [initialParams] = useState({ timelineId, date });
+  const [initialParams] = useState({ timelineId, date, dayId });
   const [draftKey, setDraftKey] = useRetainedState('draftKey', initialDraftKey);
   const target = useQuery(TARGET_QUERY, { ...initialParams, draftKey });
   if (target.status !== 'ready') return <EditorPlaceholder result={target} />;

@@ -80,6 +80,13 @@ function applyAnchor({ date, repeatOn }: DaySchedule, sameDate: IsoDate): IsoDat
   }
 }
 
+/** The date of a yearly rule in `year`, which may precede `day.date`. Null in a skipped year. */
+export function findYearlyDate(day: DaySchedule, year: number): IsoDate | null {
+  const yearOffset = year - dateParts(day.date).year;
+  if (yearOffset % day.repeatInterval !== 0) return null;
+  return applyAnchor(day, addMonths(day.date, yearOffset * MONTHS_PER_YEAR));
+}
+
 function createDayRule({ date: start }: DaySchedule, stepDays: number): IndexedRule {
   return {
     getDate: (index) => addDaysWithinRange(start, index * stepDays),

@@ -1,7 +1,13 @@
-import { addDays, getIsoWeekday, LAST_DATE, type IsoDate } from '@/domain/calendar/iso-date';
-import { toLunar } from '@/domain/lunar/lunar-date';
+import {
+  addDays,
+  dateParts,
+  getIsoWeekday,
+  LAST_DATE,
+  type IsoDate,
+} from '@/domain/calendar/iso-date';
+import { fromLunar, toLunar } from '@/domain/lunar/lunar-date';
 
-import { createGregorianSeries } from './gregorian-series';
+import { createGregorianSeries, findYearlyDate } from './gregorian-series';
 import { createLunarSeries, type LunarAnchor } from './lunar-series';
 import { isLunarRepeat, type DateSeries, type DaySchedule, type Frequency } from './schedule';
 
@@ -78,4 +84,22 @@ export function listOccurrences(
 
 export function listNextOccurrences(day: DaySchedule, from: IsoDate, count: number): IsoDate[] {
   return listOccurrences(day, from, LAST_DATE, count);
+}
+
+/** The dates from `first` to `last` on which a yearly rule would have fallen before `day.date`. */
+export function listYearlyDatesBeforeStart(
+  day: DaySchedule,
+  first: IsoDate,
+  last: IsoDate,
+): IsoDate[] {
+  const anchor = lunarAnchor(day);
+  // The last months of a lunar year fall in the next Gregorian year.
+  const firstYear = dateParts(first).year - (anchor ? 1 : 0);
+  const lastYear = dateParts(last < day.date ? last : day.date).year;
+  const dates: IsoDate[] = [];
+  for (let year = firstYear; year <= lastYear; year++) {
+    const date = anchor ? fromLunar({ ...anchor, year }) : findYearlyDate(day, year);
+    if (date && date < day.date) dates.push(shiftOffWeekend(date, day.weekendShift));
+  }
+  return dates.filter((date) => date >= first && date <= last);
 }

@@ -1,5 +1,9 @@
+import { MONTHS_PER_YEAR } from '@/constants/time';
 import type { IsoDate } from '@/domain/calendar/iso-date';
 import type { Day } from '@/domain/records/kinds';
+
+const DAYS_PER_YEAR = 365;
+const WEEKS_PER_YEAR = 52;
 
 /** The fields that refine `repeat`. They have no effect when it is `none`. */
 export type RepeatOptions = Pick<
@@ -37,6 +41,21 @@ export const DEFAULT_REPEAT_OPTIONS: RepeatOptions = {
 /** Such a repeat counts lunar months or years, and ignores `repeatInterval` and `repeatOn`. */
 export function isLunarRepeat({ isLunar, repeat }: DaySchedule): boolean {
   return isLunar && (repeat === 'monthly' || repeat === 'yearly');
+}
+
+/** Whether the Day repeats more often than yearly. */
+export function repeatsWithinYear(day: DaySchedule): boolean {
+  switch (day.repeat) {
+    case 'none':
+    case 'yearly':
+      return false;
+    case 'monthly':
+      return isLunarRepeat(day) || day.repeatInterval < MONTHS_PER_YEAR;
+    case 'weekly':
+      return day.repeatInterval < WEEKS_PER_YEAR;
+    case 'daily':
+      return day.repeatInterval < DAYS_PER_YEAR;
+  }
 }
 
 /** The dates of a rule before `repeatUntil` and `weekendShift` apply. */

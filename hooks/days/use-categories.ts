@@ -10,7 +10,7 @@ export function useCategories(): Loadable<Category[]> {
 }
 
 /** A category's name and its colour in the current scheme. Without a category, the accent. */
-export function useCategory(categoryId: string | null): { name?: string; color: string } {
+export function useCategory(categoryId: string | null) {
   const { scheme, colors } = useTheme();
   const category = useAppStore(categoriesStore, ({ data }) =>
     data?.find(({ id }) => id === categoryId),
@@ -18,5 +18,7 @@ export function useCategory(categoryId: string | null): { name?: string; color: 
   return {
     name: category?.name,
     color: category ? accentOf(category.color)[scheme] : colors.accent,
+    /** For `AccentScope`. */
+    storedColor: category?.color ?? null,
   };
 }

@@ -27,7 +27,7 @@ export type RootRoutes = {
   EditDay: ById;
   NewMoment: undefined;
   EditMoment: ById;
-  NewEntry: { timelineId?: string; date?: IsoDate; draftKey?: string } | undefined;
+  NewEntry: { timelineId?: string; date?: IsoDate; dayId?: string; draftKey?: string } | undefined;
   FromPhotos: { timelineId?: string } | undefined;
   EditEntry: ById;
   NewGoal: undefined;

@@ -14,7 +14,11 @@ export function useOpenItem() {
   const navigator = useNavigator();
   return ({ kind, id }: ItemRef) => {
     const { detail } = ITEM_ROUTES[kind];
-    if (navigator.getState().routeNames.includes(detail)) navigator.navigate(detail, { id });
+    const { routeNames, routes, index } = navigator.getState();
+    const isItemScreen = routes[index]?.name === 'Item';
+    if (routeNames.includes(detail)) navigator.navigate(detail, { id });
+    // On an `Item` screen, `navigate` would replace the item instead of opening another over it.
+    else if (isItemScreen) navigator.push('Item', { kind, id });
     else navigator.navigate('Item', { kind, id });
   };
 }

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { useServices } from '@/hooks/use-services';
+import { linkedDaysStore } from '@/stores/day-memory-queries';
 import { goalListStore } from '@/stores/goal-queries';
 import { momentListStore } from '@/stores/moment-list-store';
 import {
@@ -22,6 +23,7 @@ export function useTabPrefetch(): void {
         timelinesStore(services);
         timelineSummariesStore(services);
         latestEntriesStore(services);
+        linkedDaysStore(services);
         goalListStore(services);
       }),
     [services],

@@ -19,7 +19,7 @@ import { copyPictures } from '@/services/photos/pick';
 // Version 1 had a single new-entry draft, whose whole key is this prefix.
 const NEW_DRAFT_KEY_PREFIX = ':new';
 
-export type EntryFields = Pick<Entry, 'timelineId' | 'date' | 'text' | 'photoIds'>;
+export type EntryFields = Pick<Entry, 'timelineId' | 'dayId' | 'date' | 'text' | 'photoIds'>;
 
 export interface EntryDraft {
   /** For a stored entry, only the edited fields, so that synced changes to the others are kept. */
@@ -34,6 +34,7 @@ export interface EntryDraft {
 
 const isDraftFields = objectOf({
   timelineId: optional(text()),
+  dayId: optional(nullable(text())),
   date: optional(date()),
   text: optional(text()),
   photoIds: optional(arrayOf(text())),

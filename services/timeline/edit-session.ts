@@ -38,8 +38,8 @@ interface EditSession {
   saveEntry(fields: EntryFields): Promise<void>;
 }
 
-function pickEntryFields({ timelineId, date, text, photoIds }: EntryFields): EntryFields {
-  return { timelineId, date, text, photoIds };
+function pickEntryFields({ timelineId, dayId, date, text, photoIds }: EntryFields): EntryFields {
+  return { timelineId, dayId, date, text, photoIds };
 }
 
 function getChangedFields(original: EntryFields, edited: EntryFields): Partial<EntryFields> {

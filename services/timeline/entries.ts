@@ -12,6 +12,8 @@ import type { EditTarget } from './edit-session';
 export interface NewEntryParams {
   readonly timelineId?: unknown;
   readonly date?: unknown;
+  /** The Day to link. It is ignored unless that Day is active. */
+  readonly dayId?: unknown;
   /** The draft to continue. */
   readonly draftKey?: string;
 }
@@ -26,16 +28,18 @@ export function createEntryId({ time, ports }: Core): string {
 /** An invalid `date` becomes today; an unknown or read-only `timelineId`, the Default Timeline. */
 export async function createBlankEntry(
   services: Services,
-  { timelineId, date }: NewEntryParams,
+  { timelineId, date, dayId }: NewEntryParams,
 ): Promise<Unstamped<'entry'>> {
   const { library, pack, time } = services;
   const isWritableTimeline =
     typeof timelineId === 'string' &&
     (await pack.owned()) &&
     (await library.get('timeline', timelineId)) !== undefined;
+  const day = typeof dayId === 'string' ? await library.get('day', dayId) : undefined;
   return {
     ...DEFAULT_ENTRY,
     id: createEntryId(services),
+    dayId: day?.state === 'active' ? day.id : null,
     date: typeof date === 'string' && isIsoDate(date) ? date : time.today(),
     timelineId: isWritableTimeline ? timelineId : DEFAULT_ENTRY.timelineId,
   };

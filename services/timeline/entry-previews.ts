@@ -7,11 +7,11 @@ import type { SqlValue } from '@/services/ports/database';
 const EXCERPT_LENGTH = 320;
 
 /** The part of an entry that a list row shows. */
-export interface EntryPreview extends Pick<Entry, 'id' | 'date' | 'photoIds'> {
+export interface EntryPreview extends Pick<Entry, 'id' | 'date' | 'photoIds' | 'dayId'> {
   readonly excerpt: string;
 }
 
-type PreviewRow = Record<keyof EntryPreview, string>;
+type PreviewRow = Omit<EntryPreview, 'photoIds'> & { readonly photoIds: string };
 
 /**
  * Returns an SQL condition for a timeline's active entries, with `timelineId` as its one parameter.
@@ -32,7 +32,7 @@ export async function selectEntryPreviews(
   params: readonly SqlValue[],
 ): Promise<EntryPreview[]> {
   const rows = await reader.all<PreviewRow>(
-    `SELECT id, date, photoIds, substr(text, 1, ${EXCERPT_LENGTH}) AS excerpt FROM entries ${clause}`,
+    `SELECT id, date, dayId, photoIds, substr(text, 1, ${EXCERPT_LENGTH}) AS excerpt FROM entries ${clause}`,
     params,
   );
   return rows.map((row) => ({

@@ -12,6 +12,8 @@ interface Props {
   readonly icon: IconName;
   readonly title: string;
   readonly message?: string;
+  /** Full-width content above the emblem. */
+  readonly header?: ReactNode;
   /** Buttons for what to do next. */
   readonly children?: ReactNode;
   /** Full-width pages, in place of `children`. */
@@ -19,9 +21,10 @@ interface Props {
 }
 
 /** Fills a screen that has nothing else to show: no items, an error, a lock. */
-export default function EmptyState({ icon, title, message, children, footer }: Props) {
+export default function EmptyState({ icon, title, message, header, children, footer }: Props) {
   return (
     <ScrollView contentContainerStyle={[styles.state, footer ? styles.withFooter : null]}>
+      {header && <View style={styles.header}>{header}</View>}
       <Page style={[styles.emblem, footer ? styles.smallEmblem : null]}>
         <Icon name={icon} size={SIZE.touch} tone="accent" />
       </Page>
@@ -50,6 +53,7 @@ const styles = StyleSheet.create({
   emblem: { padding: SPACE.xl, marginBottom: SPACE.lg, transform: [{ rotate: '-4deg' }] },
   withFooter: { paddingTop: SPACE.sm, paddingHorizontal: SPACE.lg, gap: SPACE.xs },
   smallEmblem: { padding: SPACE.lg, marginBottom: SPACE.sm },
+  header: { alignSelf: 'stretch' },
   footer: { alignSelf: 'stretch', gap: SPACE.md, marginTop: SPACE.md },
   message: { maxWidth: SIZE.dialog },
   actions: { gap: SPACE.sm, marginTop: SPACE.sm, maxWidth: '100%' },

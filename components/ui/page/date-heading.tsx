@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { dateParts, type IsoDate } from '@/domain/calendar/iso-date';
 import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import { useLanguage } from '@/hooks/use-language';
@@ -11,9 +13,10 @@ interface Props {
   readonly caption?: string;
   /** Smaller and without the year, for a list that has its own year labels. */
   readonly isCompact?: boolean;
+  readonly belowTitle?: ReactNode;
 }
 
-export default function DateHeading({ date, caption, isCompact }: Props) {
+export default function DateHeading({ date, caption, isCompact, belowTitle }: Props) {
   const { format } = useLanguage();
   const isNarrowLayout = useIsNarrowLayout();
   if (isNarrowLayout) {
@@ -21,6 +24,7 @@ export default function DateHeading({ date, caption, isCompact }: Props) {
       <PageHeading
         variant="heading"
         caption={caption}
+        belowTitle={belowTitle}
         title={format.date(date, isCompact ? 'noYear' : 'full')}
       />
     );
@@ -28,6 +32,7 @@ export default function DateHeading({ date, caption, isCompact }: Props) {
   return (
     <PageHeading
       title={format.date(date, 'weekday')}
+      belowTitle={belowTitle}
       caption={isCompact ? caption : (caption ?? String(dateParts(date).year))}
       variant={isCompact ? 'heading' : 'headline'}
     >

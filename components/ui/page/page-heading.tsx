@@ -9,6 +9,7 @@ interface Props {
   readonly title: string;
   readonly caption?: string;
   readonly subtitle?: string;
+  readonly belowTitle?: ReactNode;
   readonly variant?: 'headline' | 'heading';
   readonly color?: string;
   /** Stands at the top right, usually a `BigNumber`. */
@@ -20,6 +21,7 @@ export default function PageHeading({
   title,
   caption,
   subtitle,
+  belowTitle,
   variant = 'headline',
   color,
   children,
@@ -37,6 +39,7 @@ export default function PageHeading({
             {subtitle}
           </Text>
         ) : null}
+        {belowTitle}
       </View>
       {children}
     </View>

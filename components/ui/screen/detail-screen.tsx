@@ -21,10 +21,12 @@ interface Props {
   /** Leaves only what changes nothing. */
   readonly readOnly?: boolean;
   readonly children: ReactNode;
+  /** Rendered below the buttons. */
+  readonly footer?: ReactNode;
 }
 
 /** What every item's detail shares: Delete and Share above; Studio, Edit and Archive below. */
-export default function DetailScreen({ kind, item, readOnly, children }: Props) {
+export default function DetailScreen({ kind, item, readOnly, children, footer }: Props) {
   const { t } = useLanguage();
   const navigator = useNavigator();
   const moveItem = useMoveItem();
@@ -83,6 +85,7 @@ export default function DetailScreen({ kind, item, readOnly, children }: Props) 
           </>
         )}
       </Wrap>
+      {footer}
     </ScrollScreen>
   );
 }

@@ -22,6 +22,7 @@ import { shared } from './shared';
 import { studio } from './studio';
 import { sync } from './sync';
 import { timeline } from './timeline';
+import { today } from './today';
 import { trash } from './trash';
 import { welcome } from './welcome';
 import { widgets } from './widgets';
@@ -52,6 +53,7 @@ export const zh = {
   studio,
   sync,
   timeline,
+  today,
   trash,
   welcome,
   widgets,

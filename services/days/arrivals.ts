@@ -1,0 +1,36 @@
+import type { IsoDate } from '@/domain/calendar/iso-date';
+import { chunks } from '@/domain/chunks';
+import {
+  findDayArrival,
+  findRecentArrival,
+  getOfferStart,
+  type DayArrival,
+  type EntryLink,
+} from '@/domain/days/arrival';
+import type { Core } from '@/services/core';
+import { yieldToScreen } from '@/services/time';
+
+import { readSortedDays } from './list';
+
+const DAYS_PER_TASK = 100;
+
+export async function readRecentArrivals({ library }: Core, today: IsoDate): Promise<DayArrival[]> {
+  const { entries } = await readSortedDays(library, { sort: 'own', today });
+  const ids: string[] = [];
+  for (const batch of chunks(entries, DAYS_PER_TASK)) {
+    await yieldToScreen();
+    for (const { day } of batch) if (findRecentArrival(day, today)) ids.push(day.id);
+  }
+  if (ids.length === 0) return [];
+  const days = await library.getMany('day', ids);
+  return [...days.values()].flatMap((day) => findDayArrival(day, today) ?? []);
+}
+
+/** The dates and links of the active entries that can be the memory of a recent arrival. */
+export function readRecentEntryLinks({ library, time }: Core): Promise<EntryLink[]> {
+  const today = time.today();
+  return library.all<EntryLink>(
+    `SELECT DISTINCT date, dayId FROM entries WHERE state = 'active' AND date BETWEEN ? AND ?`,
+    [getOfferStart(today), today],
+  );
+}
