@@ -88,7 +88,7 @@ export const SHADOW = {
   raised: '0 4px 10px rgba(0, 0, 0, 0.25)',
 } as const;
 
-export const OPACITY = { pressed: 0.6, disabled: 0.4, pattern: 0.25 } as const;
+export const OPACITY = { pressed: 0.6, disabled: 0.4, pattern: 0.25, tint: 0.08 } as const;
 
 /** Gradients from top to bottom. White text keeps a contrast of 4.5 even on a white photo. */
 export const COVER_SCRIM = {

@@ -3,8 +3,6 @@ import { finiteNumber, parseStoredValue } from '@/domain/stored-value';
 import { defineStore } from './define-store';
 
 const STORAGE_KEY = 'todayHeight';
-/** Covers the second touch of a double tap. */
-const TOUCH_END_DELAY_MS = 350;
 /** A native scroll or drag cancels the touch, and its end is then not reported. */
 const TOUCH_CANCEL_DELAY_MS = 3000;
 
@@ -40,13 +38,13 @@ export const todayLayoutStore = defineStore<TodayLayout>(({ ports }, set, get) =
     ports.keyValue.set(STORAGE_KEY, String(contentHeight)).catch(() => undefined);
   }
 
-  function scheduleRelease(delayMs: number) {
-    cancelRelease?.();
-    cancelRelease = ports.clock.after(delayMs, () => {
-      isTouching = false;
-      applyContentHeight();
-    });
+  function reportTouchEnd() {
+    isTouching = false;
+    applyContentHeight();
   }
+
+  // A touch on a row that has unmounted reports no end.
+  ports.lifecycle.onChange(reportTouchEnd);
 
   return {
     reservedHeight: 0,
@@ -59,7 +57,10 @@ export const todayLayoutStore = defineStore<TodayLayout>(({ ports }, set, get) =
       cancelRelease?.();
       isTouching = true;
     },
-    reportTouchEnd: () => scheduleRelease(TOUCH_END_DELAY_MS),
-    reportTouchCancel: () => scheduleRelease(TOUCH_CANCEL_DELAY_MS),
+    reportTouchEnd,
+    reportTouchCancel() {
+      cancelRelease?.();
+      cancelRelease = ports.clock.after(TOUCH_CANCEL_DELAY_MS, reportTouchEnd);
+    },
   };
 });

@@ -8,12 +8,12 @@ const PIECE_COUNT = 12;
 
 // Coprime steps scatter the pieces without randomness, so that rendering stays pure.
 const PLACEMENTS = Array.from({ length: PIECE_COUNT }, (_, index): ViewStyle => ({
-  left: `${3 + index * 8}%`,
+  left: `${52 + index * 4}%`,
   top: `${4 + ((index * index * 29 + index * 17) % 83)}%`,
   transform: [{ rotate: `${index * 67}deg` }],
 }));
 
-/** Static confetti that fills its parent. */
+/** Static confetti over the right half of its parent, clear of most text. */
 export default function ConfettiPattern({ tone }: { readonly tone: Tone }) {
   const backgroundColor = useTheme().colors[tone];
   return (

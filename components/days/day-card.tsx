@@ -7,7 +7,7 @@ import Page from '@/components/ui/page/page';
 import Photo from '@/components/ui/photo';
 import Text from '@/components/ui/text';
 import { OCCASION_ICONS } from '@/constants/occasions';
-import { RADIUS, SIZE, SPACE, TYPE } from '@/constants/tokens';
+import { OPACITY, RADIUS, SIZE, SPACE, TYPE } from '@/constants/tokens';
 import type { DayCount } from '@/domain/days/count';
 import type { DaySummary } from '@/domain/days/list';
 import { useLanguage } from '@/hooks/use-language';
@@ -34,14 +34,8 @@ export default function DayCard({ day, count, subtitle, color, hasDragHandle }: 
   );
   const isToday = count.direction === 'today';
   return (
-    <Page
-      spine={color}
-      style={[
-        styles.page,
-        hasDragHandle && styles.besideHandle,
-        isToday && [styles.outlined, { borderColor: color }],
-      ]}
-    >
+    <Page spine={color} style={[styles.page, hasDragHandle && styles.besideHandle]}>
+      {isToday && <View style={[styles.tint, { backgroundColor: color }]} />}
       {day.coverImageId && <Photo id={day.coverImageId} size="thumbnail" style={styles.cover} />}
       <View style={[styles.labels, { flexBasis }]}>
         <Text variant="heading">
@@ -87,7 +81,13 @@ const styles = StyleSheet.create({
     columnGap: SPACE.md,
     paddingVertical: SPACE.md,
   },
-  outlined: { borderWidth: SIZE.headingRule },
+  tint: {
+    position: 'absolute',
+    inset: 0,
+    opacity: OPACITY.tint,
+    borderTopRightRadius: RADIUS.page,
+    borderBottomRightRadius: RADIUS.page,
+  },
   badge: { borderRadius: RADIUS.round, paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
   besideHandle: { paddingRight: DRAG_HANDLE_INSET },
   cover: { width: SIZE.thumbnail, height: SIZE.thumbnail, marginRight: 'auto' },

@@ -17,7 +17,7 @@ import type { Day } from '@/domain/records/kinds';
 import { useCategory } from '@/hooks/days/use-categories';
 import { useLanguage } from '@/hooks/use-language';
 import { useToday } from '@/hooks/use-today';
-import { describeCount } from '@/services/days/occasion-wording';
+import { describeCount, formatMilestone } from '@/services/days/occasion-wording';
 
 import DayBanner from './day-banner';
 import DayReminderRow from './day-reminder-row';
@@ -36,9 +36,14 @@ export default function DayPage({ day }: { readonly day: Day }) {
   const isEvent = day.occasion === 'event';
   const occasionName = isEvent ? null : t(`days.occasions.${day.occasion}`);
   const occasionText = describeCount(language, day, count, today).label ?? occasionName;
-  const caption = [categoryName, occasionText].filter(Boolean).join(' · ');
   const arrival = findDayArrival(day, today);
   const celebratedArrival = arrival && isCelebratedOn(arrival, today) ? arrival : null;
+  // A repeat counts to its next occurrence, so only the caption can name today's milestone.
+  const milestone = day.repeat === 'none' ? null : celebratedArrival?.milestone;
+  const milestoneText =
+    milestone &&
+    t('days.card.milestoneToday', { milestone: formatMilestone(language, day, milestone) });
+  const caption = [categoryName, milestoneText ?? occasionText].filter(Boolean).join(' · ');
   const hasBanner = day.coverImageId !== null || celebratedArrival !== null;
   return (
     <Page spine={color} style={[styles.page, hasBanner && styles.withoutSpine]}>

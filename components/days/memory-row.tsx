@@ -4,6 +4,7 @@ import Photo from '@/components/ui/photo';
 import Text from '@/components/ui/text';
 import Touch from '@/components/ui/touch';
 import { FONTS, SIZE, SPACE } from '@/constants/tokens';
+import { useTodayMetrics } from '@/hooks/days/use-today-metrics';
 import { useOpenItem } from '@/hooks/navigation/use-open-item';
 import { useLanguage } from '@/hooks/use-language';
 import type { EntryPreview } from '@/services/timeline/entry-previews';
@@ -14,7 +15,7 @@ interface Props {
   readonly entry: EntryPreview;
   readonly caption: string;
   readonly captionColor?: string;
-  /** A smaller photo and one line of the excerpt. */
+  /** Fits a row of Today, with a smaller photo and a shorter excerpt. */
   readonly isCompact?: boolean;
 }
 
@@ -22,6 +23,7 @@ export default function MemoryRow({ entry, caption, captionColor, isCompact }: P
   const { id, excerpt, photoIds } = entry;
   const { t } = useLanguage();
   const openItem = useOpenItem();
+  const { lineCount } = useTodayMetrics();
   const [photoId] = photoIds;
   const photoCountText = photoId && t('timeline.photoCount', { count: photoIds.length });
   return (
@@ -39,7 +41,7 @@ export default function MemoryRow({ entry, caption, captionColor, isCompact }: P
         </Text>
         <Text
           tone={excerpt ? 'ink' : 'muted'}
-          numberOfLines={isCompact ? 1 : EXCERPT_LINE_COUNT}
+          numberOfLines={isCompact ? lineCount : EXCERPT_LINE_COUNT}
           style={excerpt ? styles.excerpt : undefined}
         >
           {excerpt || photoCountText}

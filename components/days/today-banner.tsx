@@ -7,6 +7,7 @@ import { OCCASION_ICONS } from '@/constants/occasions';
 import { MAX_TEXT_SCALE_WITH_ICON, RADIUS, SIZE, SPACE } from '@/constants/tokens';
 import type { DayArrival } from '@/domain/days/arrival';
 import { useCategory } from '@/hooks/days/use-categories';
+import { useTodayMetrics } from '@/hooks/days/use-today-metrics';
 import { useOpenItem } from '@/hooks/navigation/use-open-item';
 import { useLanguage } from '@/hooks/use-language';
 import { useTextScale } from '@/hooks/use-text-scale';
@@ -14,7 +15,7 @@ import { formatArrival } from '@/services/days/memory-wording';
 
 import ConfettiPattern from './confetti-pattern';
 
-/** A longer headline is set in smaller type, so that more of it fits on its one line. */
+/** A longer headline is set in smaller type, so that more of it fits. */
 const MAX_LARGE_HEADLINE_LENGTH = 18;
 
 interface Props {
@@ -28,6 +29,7 @@ export default function TodayBanner({ arrival, height, hasRowsBelow }: Props) {
   const language = useLanguage();
   const openItem = useOpenItem();
   const { color } = useCategory(categoryId);
+  const { lineCount } = useTodayMetrics();
   const hasSpaceForIcon = useTextScale() <= MAX_TEXT_SCALE_WITH_ICON;
   const headline = formatArrival(language, arrival);
   return (
@@ -47,8 +49,9 @@ export default function TodayBanner({ arrival, height, hasRowsBelow }: Props) {
         <Text
           variant={headline.length > MAX_LARGE_HEADLINE_LENGTH ? 'heading' : 'headline'}
           tone="onAccent"
-          numberOfLines={1}
-          ellipsizeMode="middle"
+          numberOfLines={lineCount}
+          // The middle keeps the age visible, but Android supports it on one line only.
+          ellipsizeMode={lineCount === 1 ? 'middle' : 'tail'}
         >
           {headline}
         </Text>

@@ -8,6 +8,7 @@ import { MAX_BAR_TEXT_SCALE, SIZE, SPACE } from '@/constants/tokens';
 import { dayOrdinal } from '@/domain/calendar/iso-date';
 import type { GoalHistory } from '@/domain/goals/history';
 import { isCompletedOn } from '@/domain/goals/requirement';
+import { useTodayMetrics } from '@/hooks/days/use-today-metrics';
 import { useGoalSummary } from '@/hooks/goals/use-check-ins';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
 import { useOpenItem } from '@/hooks/navigation/use-open-item';
@@ -17,13 +18,14 @@ import { useTextScale } from '@/hooks/use-text-scale';
 import { useToday } from '@/hooks/use-today';
 
 const COLUMN_WIDTH = GOAL_RING_SIZE + SPACE.xl + SPACE.xs;
-const TITLE_LINE_COUNT = 2;
 const INITIAL_GOAL_COUNT = 4;
 /** In viewport widths. */
 const WINDOW_SIZE = 3;
 
 export function useGoalsHeight(): number {
-  const titleHeight = TITLE_LINE_COUNT * useLineHeight('tiny') + SPACE.sm;
+  const { lineCount } = useTodayMetrics();
+  // The extra line holds the amount or, without one, more of the title.
+  const titleHeight = (lineCount + 1) * useLineHeight('tiny') + SPACE.sm;
   return SIZE.line + SPACE.md + GOAL_RING_SIZE + Math.max(SIZE.touch, titleHeight);
 }
 
@@ -31,6 +33,7 @@ function GoalColumn({ history }: { readonly history: GoalHistory }) {
   const { t, format } = useLanguage();
   const openItem = useOpenItem();
   const width = COLUMN_WIDTH * useTextScale();
+  const { lineCount } = useTodayMetrics();
   const summary = useGoalSummary(history);
   const { id, title } = summary.goal;
   const { target } = summary.schedule;
@@ -42,11 +45,22 @@ function GoalColumn({ history }: { readonly history: GoalHistory }) {
         onPress={() => openItem({ kind: 'goal', id })}
         style={styles.title}
       >
-        <Text variant="tiny" tone="muted" centered numberOfLines={target ? 1 : TITLE_LINE_COUNT}>
+        <Text
+          variant="tiny"
+          tone="muted"
+          centered
+          numberOfLines={target ? lineCount : lineCount + 1}
+        >
           {title}
         </Text>
         {target !== undefined && (
-          <Text variant="tiny" tone="muted" centered numberOfLines={1}>
+          <Text
+            variant="tiny"
+            tone="muted"
+            centered
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+          >
             {`${format.number(summary.amount)}/${format.number(target)}`}
           </Text>
         )}

@@ -13,6 +13,7 @@ import { countMoment } from '@/domain/moments/countdown';
 import type { MomentSummary } from '@/domain/moments/list-order';
 import { useCategory } from '@/hooks/days/use-categories';
 import { useOfferActions } from '@/hooks/days/use-memory-offer';
+import { useTodayMetrics } from '@/hooks/days/use-today-metrics';
 import { useMomentStatus } from '@/hooks/moments/use-moment-status';
 import { useTick } from '@/hooks/moments/use-tick';
 import { useOpenItem } from '@/hooks/navigation/use-open-item';
@@ -34,13 +35,14 @@ interface LineProps {
   readonly children?: ReactNode;
 }
 
-/** A one-line button that fills its row of Today. */
+/** A button that fills its row of Today. */
 export function TodayLine({ icon, iconColor, text, tone, label, onPress, children }: LineProps) {
+  const { lineCount } = useTodayMetrics();
   const hasSpaceForIcon = useTextScale() <= MAX_TEXT_SCALE_WITH_ICON;
   return (
     <Touch aria-label={label ?? text} onPress={() => onPress()} style={styles.line}>
       {hasSpaceForIcon && <Icon name={icon} tone="accent" color={iconColor} />}
-      <Text tone={tone} numberOfLines={1} style={styles.text}>
+      <Text tone={tone} numberOfLines={lineCount} style={styles.text}>
         {text}
       </Text>
       {children}

@@ -8,8 +8,8 @@ import { dateParts } from '@/domain/calendar/iso-date';
 import { isCelebratedOn } from '@/domain/days/arrival';
 import { selectFittingRows } from '@/domain/days/today-rows';
 import type { TodayContent } from '@/hooks/days/use-today-content';
+import { useTodayMetrics } from '@/hooks/days/use-today-metrics';
 import { useLanguage } from '@/hooks/use-language';
-import { useLineHeight } from '@/hooks/use-line-height';
 import { useTheme } from '@/hooks/use-theme';
 import { useToday } from '@/hooks/use-today';
 
@@ -20,48 +20,55 @@ import { ArrivalLine, MomentLine, OfferLine, TodayLine } from './today-lines';
 
 const MAX_WINDOW_FRACTION = 0.5;
 const ROWS_PER_EXPANSION = 20;
+const RANK = { essential: 0, firstOffer: 1, memory: 2, other: 3 };
+/** More Days than this would displace the Goals. */
+const ESSENTIAL_DAY_COUNT = 3;
 
 interface TodayRow {
   readonly key: string;
-  readonly part: 'days' | 'moments' | 'goals' | 'memory';
+  readonly rank: number;
   readonly height: number;
   readonly element: ReactNode;
 }
 
-/** Every row below the banner. Rows have fixed heights, so that they are fitted before a layout. */
-function useTodayRows(content: TodayContent, hasBanner: boolean, lineHeight: number): TodayRow[] {
+/** Every row below the banner. */
+function useTodayRows(content: TodayContent, hasBanner: boolean): TodayRow[] {
   const { arrivals, offers, moments, dueGoals, entry } = content;
   const { t } = useLanguage();
   const today = useToday();
   const goalsHeight = useGoalsHeight();
-  const memoryTextHeight = useLineHeight('caption') + useLineHeight('body');
+  const { rowHeight, memoryHeight } = useTodayMetrics();
   const rows: TodayRow[] = [];
 
   for (const [index, arrival] of arrivals.entries()) {
     const { id } = arrival.day;
     if (arrival.date === today && !(hasBanner && index === 0)) {
       const element = <ArrivalLine arrival={arrival} />;
-      rows.push({ key: `day/${id}`, part: 'days', height: lineHeight, element });
+      const rank = index < ESSENTIAL_DAY_COUNT ? RANK.essential : RANK.other;
+      rows.push({ key: `day/${id}`, rank, height: rowHeight, element });
     }
     if (offers.includes(arrival)) {
       const element = <OfferLine arrival={arrival} />;
-      rows.push({ key: `offer/${id}`, part: 'days', height: lineHeight, element });
+      const rank =
+        arrival === offers[0] && index < ESSENTIAL_DAY_COUNT ? RANK.firstOffer : RANK.other;
+      rows.push({ key: `offer/${id}`, rank, height: rowHeight, element });
     }
   }
   for (const moment of moments) {
     const element = <MomentLine moment={moment} />;
-    rows.push({ key: `moment/${moment.id}`, part: 'moments', height: lineHeight, element });
+    const rank = moment === moments[0] ? RANK.essential : RANK.other;
+    rows.push({ key: `moment/${moment.id}`, rank, height: rowHeight, element });
   }
   if (dueGoals.length > 0) {
     const element = <TodayGoals histories={dueGoals} />;
-    rows.push({ key: 'goals', part: 'goals', height: goalsHeight, element });
+    rows.push({ key: 'goals', rank: RANK.essential, height: goalsHeight, element });
   }
   if (entry) {
     const count = dateParts(today).year - dateParts(entry.date).year;
     rows.push({
       key: `entry/${entry.id}`,
-      part: 'memory',
-      height: Math.max(SIZE.touch, memoryTextHeight) + 2 * SPACE.md,
+      rank: RANK.memory,
+      height: memoryHeight,
       element: <MemoryRow isCompact entry={entry} caption={t('timeline.yearsAgo', { count })} />,
     });
   }
@@ -75,16 +82,15 @@ export default function TodayPage({ content }: { readonly content: TodayContent 
   const today = useToday();
   const windowHeight = useWindowDimensions().height;
   const [extraRowCount, setExtraRowCount] = useState(0);
-  const lineHeight = Math.max(SIZE.row, useLineHeight('body') + SPACE.lg);
-  const bannerHeight = useLineHeight('caption') + useLineHeight('headline') + SPACE.xl;
+  const { bannerHeight, rowHeight } = useTodayMetrics();
   const [firstArrival] = content.arrivals;
   const hasBanner = firstArrival !== undefined && isCelebratedOn(firstArrival, today);
-  const rows = useTodayRows(content, hasBanner, lineHeight);
+  const rows = useTodayRows(content, hasBanner);
   if (!hasBanner && rows.length === 0) return null;
 
   const collapsedHeight = windowHeight * MAX_WINDOW_FRACTION - (hasBanner ? bannerHeight : 0);
-  const maxHeight = collapsedHeight + extraRowCount * lineHeight;
-  const visibleRows = selectFittingRows(rows, maxHeight, lineHeight);
+  const maxHeight = collapsedHeight + extraRowCount * rowHeight;
+  const visibleRows = selectFittingRows(rows, maxHeight, rowHeight);
   const hiddenCount = rows.length - visibleRows.length;
   const rowStyle = [styles.row, { borderTopColor: colors.rule }];
   return (
@@ -99,7 +105,7 @@ export default function TodayPage({ content }: { readonly content: TodayContent 
           </View>
         ))}
         {hiddenCount > 0 && (
-          <View style={[rowStyle, { height: lineHeight }]}>
+          <View style={[rowStyle, { height: rowHeight }]}>
             <TodayLine
               icon="chevron-down"
               tone="accent"
@@ -109,7 +115,7 @@ export default function TodayPage({ content }: { readonly content: TodayContent 
           </View>
         )}
         {extraRowCount > 0 && (
-          <View style={[rowStyle, { height: lineHeight }]}>
+          <View style={[rowStyle, { height: rowHeight }]}>
             <TodayLine
               icon="chevron-up"
               tone="accent"

@@ -1,7 +1,7 @@
 import type { IsoDate } from '@/domain/calendar/iso-date';
 import type { Entry } from '@/domain/records/kinds';
 import type { Core } from '@/services/core';
-import { describeOccasion } from '@/services/days/occasion-wording';
+import { describeLinkedDay } from '@/services/days/memory-wording';
 import type { Reader } from '@/services/library/reader';
 import { LISTED_TIMELINE_ID } from '@/services/timeline/entry-previews';
 
@@ -51,7 +51,7 @@ export function readYearEntries(
       const day = entry.dayId ? days.get(entry.dayId) : undefined;
       const linkedDay =
         day?.state === 'active'
-          ? describeOccasion(core.language(), day, entry.date, today).headline
+          ? describeLinkedDay(core.language(), day, entry.date, today).headline
           : undefined;
       return { ...entry, linkedDay };
     });

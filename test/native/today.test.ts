@@ -101,6 +101,12 @@ describe('a crowded Today', () => {
     const app = await launchApp('ios', 'days', options);
 
     expect(app.getBounds(TODAY_PAGE).height).toBeLessThanOrEqual(422);
+  });
+
+  test('keeps the first Days and the Goals', async () => {
+    const app = await launchApp('ios', 'days', options);
+
+    expect(app).toShow('Today: Day 2');
     expect(app).toShow('Check in: Read');
   });
 

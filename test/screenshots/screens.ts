@@ -108,6 +108,7 @@ export const SCREENS: readonly Screen[] = [
   { name: 'entry', path: '/entries/snow' },
   { name: 'entry-new', path: '/entries/new' },
   { name: 'entry-edit', path: '/entries/snow/edit' },
+  { name: 'entry-day-dialog', path: '/entries/snow/edit', steps: [press(/^Link to a day/)] },
   { name: 'photo-viewer', path: '/entries/snow/photos/1' },
   { name: 'goal', path: '/goals/read' },
   { name: 'goal-new', path: '/goals/new' },
