@@ -15,6 +15,27 @@ const CONTAINER_WEIGHT = 9;
 const MAX_TOTAL_WEIGHT = 30_000_000;
 const MAX_INTERNED_LENGTH = 64;
 const MAX_INTERNED_COUNT = 50_000;
+const BOM = '\uFEFF';
+const BOM_SIZE = 3;
+const ESCAPED_BOM = '\\ufeff';
+const BACKSLASH = 0x5c;
+
+function hasBomAt(bytes: Uint8Array, offset: number): boolean {
+  return bytes[offset] === 0xef && bytes[offset + 1] === 0xbb && bytes[offset + 2] === 0xbf;
+}
+
+function hasEscapedBomAt(bytes: Uint8Array, offset: number): boolean {
+  if (bytes[offset] !== BACKSLASH) return false;
+  const sequence = String.fromCharCode(...bytes.subarray(offset, offset + ESCAPED_BOM.length));
+  return sequence.toLowerCase() === ESCAPED_BOM;
+}
+
+/** The tokenizer decodes each string separately, and TextDecoder strips a leading U+FEFF. */
+function restoreLeadingBom(text: string, bytes: Uint8Array, tokenOffset: number): string {
+  // `tokenOffset` is that of the opening quote, and does not count the file's own BOM.
+  const offset = (hasBomAt(bytes, 0) ? BOM_SIZE : 0) + tokenOffset + 1;
+  return hasBomAt(bytes, offset) || hasEscapedBomAt(bytes, offset) ? BOM + text : text;
+}
 
 /** Returns one instance for equal short strings: ids, dates and device names repeat in each record. */
 function createStringInterner() {
@@ -62,8 +83,8 @@ function translateParseErrors(parse: () => void): void {
 
 /** Parses in chunks, so that the text is never one string and a limit stops the parser at once. */
 export async function parseJson(bytes: Uint8Array, task: Task): Promise<unknown> {
-  // Without a buffer, the tokenizer drops a U+FEFF in the middle of a string.
-  const tokenizer = new Tokenizer({ stringBufferSize: CHUNK_SIZE });
+  // A string that exceeded the buffer would be decoded in parts, and each could lose a U+FEFF.
+  const tokenizer = new Tokenizer({ stringBufferSize: MAX_FIELD_SIZE });
   const parser = new TokenParser({ paths: ['$'] });
   const checkLimits = createLimitChecker();
   const internString = createStringInterner();
@@ -71,12 +92,15 @@ export async function parseJson(bytes: Uint8Array, task: Task): Promise<unknown>
   let sizeSinceLastToken = 0;
 
   parser.onValue = ({ value }) => (root = value);
-  tokenizer.onToken = ({ token, value }) => {
+  tokenizer.onToken = ({ token, value, offset }) => {
     sizeSinceLastToken = 0;
     checkLimits(token);
     parser.write({
       token,
-      value: token === TokenType.STRING ? internString(value as string) : value,
+      value:
+        token === TokenType.STRING
+          ? internString(restoreLeadingBom(value as string, bytes, offset))
+          : value,
     });
   };
 

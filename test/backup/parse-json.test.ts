@@ -18,6 +18,24 @@ test('keeps characters that cross a chunk boundary', async () => {
   expect(await parseText(JSON.stringify(texts))).toEqual(texts);
 });
 
+test('keeps a U+FEFF at the start of a string, whatever precedes the string', () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.constantFrom('', '\ufeff'),
+      fc.json({ stringUnit: 'binary' }),
+      fc.constantFrom('\ufeff', '\ufeff\ufeff', '\\ufeff', '\\uFEFF'),
+      async (fileBom, precedingValue, start) => {
+        const text = `[${precedingValue}, "\\ud83d\\ude00\\ud83d\\u00e9",\n"${start}a"]`;
+        expect((await parseText(fileBom + text))[2]).toBe(JSON.parse(text)[2]);
+      },
+    ),
+  ));
+
+test('keeps every U+FEFF of a string that spans several chunks', async () => {
+  const texts = Array(2).fill('\ufeff'.repeat(100_000));
+  expect(await parseText(JSON.stringify(texts))).toEqual(texts);
+});
+
 // Each text that exceeds a limit is unterminated, so the limit must precede the syntax error.
 test.each([
   ['tooManyRecords', `{"checkIns":[${'{},'.repeat(MAX_RECORD_COUNT + 1)}`],
