@@ -1,13 +1,18 @@
 // Converts between stored records and their form in data.json. Nothing here validates.
 import { isIsoDate } from '@/domain/calendar/iso-date';
 import { isoInstant } from '@/domain/calendar/local-time';
-import { isJsonObject, isNestedTooDeeply, type JsonObject } from '@/domain/json';
+import {
+  containsOversizedString,
+  isJsonObject,
+  isNestedTooDeeply,
+  type JsonObject,
+} from '@/domain/json';
 import { toLunar } from '@/domain/lunar/lunar-date';
 import { checkInId, DEFAULT_TIMELINE_ID } from '@/domain/records/ids';
 import { isItemKind, type RecordOf } from '@/domain/records/kinds';
 import { getVersion2Defaults, upgradeRecord } from '@/domain/records/upgrade';
 
-import type { BackupKind, BackupRecords } from './format';
+import { MAX_FIELD_SIZE, type BackupKind, type BackupRecords } from './format';
 import { compactHistory, expandHistory } from './history-mapping';
 import { getOptionalFieldDefaults, omitDefaults } from './optional-fields';
 
@@ -103,12 +108,20 @@ const DERIVED_FIELDS: { [K in BackupKind]?: readonly string[] } = {
   cardStyle: ['id'],
 };
 
+/** Version 1 stored unknown fields of any depth and size, which import refuses. */
+function exceedsImportLimits(name: string, value: unknown): boolean {
+  return (
+    isNestedTooDeeply(value) ||
+    containsOversizedString(name, MAX_FIELD_SIZE) ||
+    containsOversizedString(value, MAX_FIELD_SIZE)
+  );
+}
+
 /** The form of `record` in data.json, without the fields that `normalizeRecord` fills in. */
 export function compactRecord(kind: BackupKind, record: RecordOf<BackupKind>): JsonObject {
-  // Version 1 stored unknown fields of any depth, which import refuses.
   const fields: JsonObject = Object.fromEntries(
     Object.entries(record).filter(
-      ([name, value]) => !DERIVED_FIELDS[kind]?.includes(name) && !isNestedTooDeeply(value),
+      ([name, value]) => !DERIVED_FIELDS[kind]?.includes(name) && !exceedsImportLimits(name, value),
     ),
   );
   if (kind === 'cardStyle') fields.itemId = record.id;

@@ -21,6 +21,8 @@ export const BACKUP_FILE_TYPE: FileType = {
 };
 
 const FILE_EXTENSION = '.daymark';
+/** data.json and, with a password, data.zip.enc. */
+const MAX_DATA_ENTRY_COUNT = 2;
 
 export interface ExportResult {
   readonly exportedAt: string;
@@ -55,7 +57,7 @@ async function writeArchive(
 ) {
   const snapshot = await createSnapshot(services, task.createSubtask(0, 0.1));
   const { photoIds, invalidRecordCount } = snapshot;
-  if (photoIds.length + 1 > MAX_ENTRY_COUNT) {
+  if (photoIds.length + MAX_DATA_ENTRY_COUNT > MAX_ENTRY_COUNT) {
     throw new AppError('backup.export.tooManyPhotos', { limit: MAX_ENTRY_COUNT });
   }
 

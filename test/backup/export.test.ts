@@ -3,6 +3,7 @@ import { truncateSync } from 'node:fs';
 import { MAX_DATA_SIZE, MAX_PHOTO_SIZE } from '@/domain/backup/format';
 import { shareBackup } from '@/services/backup/export';
 import { encodeBackupData } from '@/services/backup/snapshot';
+import { NONCE_SIZE, TAG_SIZE } from '@/services/ports/cipher';
 import { CancellationError, createTask } from '@/services/task';
 import { updateItem } from '@/test/support/records';
 import { createTaskCancelledAt } from '@/test/support/tasks';
@@ -66,10 +67,13 @@ test('reports a photo that is unavailable', async () => {
   expect(await shareBackup(phone, createTask())).toMatchObject({ missingPhotoCount: 1 });
 });
 
-test.each([0, MAX_PHOTO_SIZE + 1])('declares a photo of %i bytes as missing', async (size) => {
-  truncateSync(await phone.ports.files.uri('photos/cover.jpg'), size);
-  expect((await exportAndLoad()).data.missingPhotos).toEqual(['cover']);
-});
+test.each([0, MAX_PHOTO_SIZE - NONCE_SIZE - TAG_SIZE + 1])(
+  'declares a photo of %i bytes as missing',
+  async (size) => {
+    truncateSync(await phone.ports.files.uri('photos/cover.jpg'), size);
+    expect((await exportAndLoad()).data.missingPhotos).toEqual(['cover']);
+  },
+);
 
 test('refuses to write a data.json that import would reject', () => {
   const snapshot = { collectionChunks: [new Uint8Array(MAX_DATA_SIZE)], photoIds: [] };

@@ -1,3 +1,4 @@
+import { MAX_FIELD_SIZE } from '@/domain/backup/format';
 import { getNewDraftKey, readDrafts, writeDraft } from '@/services/timeline/drafts';
 import { createPhone } from '@/test/support/phone';
 import { updateItem } from '@/test/support/records';
@@ -91,6 +92,23 @@ describe('export writes an importable file', () => {
     await updateTrip('extra', JSON.stringify({ nested: NESTED_VALUE, flat: 1 }));
     await transferLibrary();
     expect(await newPhone.library.get('day', 'trip')).toMatchObject({ flat: 1 });
+  });
+
+  test.each([
+    ['value', (text) => ({ oversized: [text] })],
+    ['key', (text) => ({ [text]: 1 })],
+  ])('without a stored field whose %s exceeds the size limit', async (_, createField) => {
+    const extra = { ...createField('生'.repeat(MAX_FIELD_SIZE / 2)), flat: 1 };
+    await updateTrip('extra', JSON.stringify(extra));
+    await transferLibrary();
+    expect(await newPhone.library.get('day', 'trip')).toMatchObject({ flat: 1 });
+  });
+
+  test('with a stored field at the size limit', async () => {
+    const length = MAX_FIELD_SIZE - '""'.length;
+    await updateTrip('extra', JSON.stringify({ largest: 'a'.repeat(length) }));
+    await transferLibrary();
+    expect((await newPhone.library.get('day', 'trip')).largest).toHaveLength(length);
   });
 
   test('without a stored record that fails its schema', async () => {
