@@ -88,6 +88,16 @@ test('omits a Day that is still ahead', async () => {
   expect(readRows(html)).toEqual([['2027-01-07', '7 January']]);
 });
 
+test('a future year lists no Day or Goal', async () => {
+  const seed = {
+    days: [{ title: 'Rent', date: '2020-01-01', repeat: 'monthly' }],
+    goals: [{ id: 'read', title: 'Read', startDate: '2027-01-01' }],
+    checkIns: [{ goalId: 'read', day: '2027-01-07' }],
+    entries: [{ ...ENTRY, date: '2030-01-01' }],
+  };
+  expect(readRows(await exportHtml(seed, '2030'))).toEqual([]);
+});
+
 test("counts only the year's check-ins for a Goal", async () => {
   const dates = [
     '2025-12-30',
