@@ -1,8 +1,21 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { Platform, Pressable, StyleSheet, Text } from 'react-native';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+  type AndroidNativeProps,
+} from '@react-native-community/datetimepicker';
+import { AppState, Platform, Pressable, StyleSheet, Text } from 'react-native';
 
 import { FONTS, OPACITY, SIZE } from '@/constants/tokens';
 import type { TimePickerProps } from '@/services/ports/time-picker';
+
+/** The dialog has its own window, which App Lock cannot cover, so a return to the app closes it. */
+function openAndroidDialog(options: AndroidNativeProps) {
+  const subscription = AppState.addEventListener('change', (status) => {
+    if (status !== 'active') return;
+    subscription.remove();
+    void DateTimePickerAndroid.dismiss('time');
+  });
+  DateTimePickerAndroid.open(options);
+}
 
 export default function TimePicker(props: TimePickerProps) {
   const { label, value, text, uses24Hours, scheme, accent, fontSize, onChange } = props;
@@ -29,7 +42,7 @@ export default function TimePicker(props: TimePickerProps) {
     <Pressable
       role="button"
       aria-label={`${label}, ${text}`}
-      onPress={() => DateTimePickerAndroid.open({ ...picker, is24Hour: uses24Hours })}
+      onPress={() => openAndroidDialog({ ...picker, is24Hour: uses24Hours })}
       style={({ pressed }) => [styles.button, pressed && styles.pressed]}
     >
       <Text allowFontScaling={false} style={[styles.time, { color: accent, fontSize }]}>

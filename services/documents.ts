@@ -9,8 +9,15 @@ export function pickDocument({ ports, lock }: Core): Promise<DocumentReference |
   return lock.duringSystemPrompt(() => ports.documents.pick());
 }
 
-export function pickDirectory({ ports, lock }: Core): Promise<DirectoryReference | null> {
-  return lock.duringSystemPrompt(() => ports.documents.pickDirectory());
+export async function pickDirectory({
+  ports,
+  lock,
+  appLock,
+}: Core): Promise<DirectoryReference | null> {
+  const directory = await lock.duringSystemPrompt(() => ports.documents.pickDirectory());
+  // An abandoned picker stays above the lock screen, where anyone could start the export.
+  await appLock.waitUntilUnlocked();
+  return directory;
 }
 
 /** Never throws: a failure to delete the local copy is reported as a problem. */

@@ -47,6 +47,7 @@ export function createAppLock(
   let isLocked = false;
   let gracePeriod: GracePeriod | undefined;
   let previousPresence: Presence | undefined;
+  let isBehindSystemActivity = false;
   let pendingUnlock: Promise<void> | undefined;
 
   function setLocked(value: boolean) {
@@ -55,35 +56,50 @@ export function createAppLock(
   }
 
   function startGracePeriod() {
-    if (delayMinutes === null || isLocked) return;
-    // An Android picker puts the app in the background. iOS gets there only when the user leaves,
-    // and always through `inactive`.
-    const isBehindPicker = security.isSystemPromptOpen() && previousPresence !== 'inactive';
-    const minDurationMs = isBehindPicker ? SYSTEM_PROMPT_TIMEOUT_MS : 0;
+    if (delayMinutes === null) return;
+    const minDurationMs = isBehindSystemActivity ? SYSTEM_PROMPT_TIMEOUT_MS : 0;
     gracePeriod = {
       startedAt: clock.now(),
       durationMs: Math.max(delayMinutes * MINUTE_MS, minDurationMs),
     };
     // Locks in advance, or a late return would show the content until the next render.
-    if (!isBehindPicker) setLocked(true);
+    setLocked(!isBehindSystemActivity);
+  }
+
+  function isGracePeriodExpired(): boolean {
+    if (!gracePeriod) return false;
+    const elapsedMs = clock.now() - gracePeriod.startedAt;
+    return elapsedMs < 0 || elapsedMs >= gracePeriod.durationMs;
   }
 
   function endGracePeriod() {
     if (!gracePeriod) return;
-    const elapsedMs = clock.now() - gracePeriod.startedAt;
-    const isExpired = elapsedMs < 0 || elapsedMs >= gracePeriod.durationMs;
+    const isExpired = isGracePeriodExpired();
     gracePeriod = undefined;
     setLocked(isExpired && delayMinutes !== null);
   }
 
+  /** Otherwise, setting the clock back into the grace period would unlock the app. */
+  function expireGracePeriod() {
+    if (gracePeriod) gracePeriod = { ...gracePeriod, durationMs: 0 };
+  }
+
   function handlePresence(presence: Presence) {
-    if (presence === 'background') startGracePeriod();
+    if (presence === 'background') {
+      // An Android picker or passcode prompt puts the app in the background. iOS gets there only
+      // when the user leaves, and always through `inactive`.
+      isBehindSystemActivity = security.isSystemPromptOpen() && previousPresence !== 'inactive';
+      if (!isLocked) startGracePeriod();
+    }
     if (presence === 'active') endGracePeriod();
     previousPresence = presence;
   }
 
   async function authenticateAndUnlock() {
-    if (await security.authenticate('lock.app.prompt')) setLocked(false);
+    if (!(await security.authenticate('lock.app.prompt'))) return;
+    // The prompt can resolve after the user has left, when no later event would lock the app.
+    if (lifecycle.presence() === 'background') startGracePeriod();
+    else setLocked(false);
   }
 
   return {
@@ -94,6 +110,7 @@ export function createAppLock(
     async load() {
       delayMinutes = parseDelayMinutes(await keyValue.get(DELAY_KEY));
       lifecycle.onChange(handlePresence);
+      clock.onChange(expireGracePeriod);
       setLocked(delayMinutes !== null);
     },
     async unlock() {
@@ -103,7 +120,8 @@ export function createAppLock(
     },
     waitUntilUnlocked: () =>
       new Promise((resolve) => {
-        if (!isLocked) return resolve();
+        // Android delivers a picker's result before the `active` event that locks the app.
+        if (!isLocked && !isGracePeriodExpired()) return resolve();
         const unsubscribe = events.on('appLock', () => {
           if (isLocked) return;
           unsubscribe();
@@ -115,6 +133,7 @@ export function createAppLock(
       if (minutes === null) await keyValue.remove(DELAY_KEY);
       else await keyValue.set(DELAY_KEY, String(minutes));
       delayMinutes = minutes;
+      if (lifecycle.presence() === 'background') startGracePeriod();
       events.emit('appLock');
       if (minutes === null) await security.requireScreenProtection('app', false);
     },

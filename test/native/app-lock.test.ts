@@ -135,6 +135,24 @@ test('turning the lock off requires authentication', async () => {
   expect(app.getState(/^App Lock/, { role: 'switch' }).checked).toBe(false);
 });
 
+test('VoiceOver announces nothing from behind the lock', async () => {
+  const app = await launchWithAppLock('ios');
+  app.relaunch('entries/secret/photos/0');
+  expect(app.device.accessibility.announcements).toEqual([]);
+});
+
+test("Android's time dialog does not stay above the lock screen", async () => {
+  const app = await launchWithAppLock('android');
+  const { timePicker } = app.device;
+  app.open('moments/secret/edit');
+  timePicker.selection = null;
+  app.tap(/^Time, /);
+  expect(timePicker.isOpen()).toBe(true);
+  app.leave();
+  app.open();
+  expect(timePicker.isOpen()).toBe(false);
+});
+
 test('a recreated activity is protected in Recents', async () => {
   const app = await launchWithAppLock('android');
   app.recreateActivity();

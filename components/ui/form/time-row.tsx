@@ -1,6 +1,7 @@
 import Row, { type RowProps } from '@/components/ui/list/row';
 import { getScaledType } from '@/constants/theme';
 import type { TimeOfDay } from '@/domain/calendar/local-time';
+import { useIsAppLocked } from '@/hooks/lock/use-app-lock';
 import { useLanguage } from '@/hooks/use-language';
 import { useHandover } from '@/hooks/use-services';
 import { useTheme } from '@/hooks/use-theme';
@@ -13,11 +14,14 @@ interface Props extends Pick<RowProps, 'label' | 'icon' | 'hint'> {
 
 export default function TimeRow({ value, onChange, ...row }: Props) {
   const { TimePicker } = useHandover();
+  const isAppLocked = useIsAppLocked();
   const { format } = useLanguage();
   const { scheme, colors, textScale } = useTheme();
   return (
     <Row {...row}>
       <TimePicker
+        // Remounting closes the iOS popover, which App Lock cannot cover.
+        key={String(isAppLocked)}
         label={row.label}
         value={value}
         text={format.time(value)}
