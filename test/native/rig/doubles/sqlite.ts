@@ -44,7 +44,12 @@ export function createSqliteDouble({ disk, loop }) {
         database.connection = new Database(database.path);
         openDatabases.add(database);
         // This build has no shared memory, so its write-ahead log needs the file to itself.
-        database.connection.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA synchronous = OFF');
+        database.connection.exec('PRAGMA locking_mode = EXCLUSIVE');
+        try {
+          database.connection.exec('PRAGMA synchronous = OFF');
+        } catch {
+          // This pragma reads the schema. The app's own first statement reports a damaged file.
+        }
       },
       closeAsync: closeDatabase,
       execAsync: ({ connection }, sql) => execute(sql, () => connection.exec(sql)),
