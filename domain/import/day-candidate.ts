@@ -1,4 +1,6 @@
 import type { IsoDate } from '@/domain/calendar/iso-date';
+import { resolveStartDate } from '@/domain/days/edit-date';
+import { getOccasionDefaults } from '@/domain/days/occasion-defaults';
 import { DEFAULT_REPEAT_OPTIONS } from '@/domain/days/schedule';
 import { fromLunar, toLunar, type LunarDate } from '@/domain/lunar/lunar-date';
 import type { Day } from '@/domain/records/kinds';
@@ -17,9 +19,9 @@ export function buildSchedule(date: IsoDate, repeat: Day['repeat']): ImportedSch
     return buildYearlessSchedule(date);
   }
   return {
-    ...DEFAULT_REPEAT_OPTIONS,
     date,
     repeat,
+    ...DEFAULT_REPEAT_OPTIONS,
     yearKnown: true,
     isLunar: false,
     lunarMonth: null,
@@ -90,4 +92,13 @@ export function buildDayCandidate({ sourceName, ...fields }: DayFields): DayCand
   } = fields;
   const identity = buildDayIdentity(sourceName ?? title, schedule);
   return { ...fields, ...identity, note, categoryName, occasion, warnings };
+}
+
+/** Calendars and spreadsheets give a birthday without a year the year of its next occurrence. */
+export function discardFutureYear(day: DayCandidate, today: IsoDate): DayCandidate {
+  const { occasion, schedule, exportedId } = day;
+  if (exportedId || schedule.repeat !== 'yearly') return day;
+  if (getOccasionDefaults({ occasion, date: schedule.date }, today).yearKnown) return day;
+  const yearless = { ...schedule, yearKnown: false };
+  return { ...day, schedule: { ...yearless, date: resolveStartDate(yearless, today) } };
 }

@@ -1,4 +1,6 @@
+import type { IsoDate } from '@/domain/calendar/iso-date';
 import { applyLimits } from '@/domain/import/apply-limits';
+import { discardFutureYear } from '@/domain/import/day-candidate';
 import { ImportError, parseOrSkip } from '@/domain/import/errors';
 import { deriveItemId } from '@/domain/import/identity';
 import { assertRecordCount, IMPORT_LIMITS } from '@/domain/import/size-limits';
@@ -43,8 +45,10 @@ function createParseContext({ time, language }: Core, options: ParseOptions): Pa
   };
 }
 
-function getCandidateLabel(candidate: Candidate): string {
-  return candidate.kind === 'entry' ? candidate.date : candidate.title;
+function normalizeCandidate(candidate: Candidate, today: IsoDate): Candidate | SkippedRecord {
+  return parseOrSkip(candidate.kind === 'entry' ? candidate.date : candidate.title, () =>
+    applyLimits(candidate.kind === 'day' ? discardFutureYear(candidate, today) : candidate),
+  );
 }
 
 /** Returns the fields that can differ between two records with the same source key. */
@@ -75,6 +79,7 @@ export async function buildPreview(
   options: ParseOptions,
   task: Task,
 ): Promise<ImportPreview | DateOrderQuestion> {
+  const today = core.time.today();
   const candidateById = new Map<string, Candidate>();
   const skippedRecords: SkippedRecord[] = [];
   const noticeByKey = new Map<string, ImportMessage>();
@@ -98,10 +103,7 @@ export async function buildPreview(
     if (output.kind === 'goal') checkInCount += output.checkIns.length;
     if (checkInCount > IMPORT_LIMITS.checkInCount) throw new ImportError('tooManyRecords');
 
-    const record =
-      output.kind === 'skipped'
-        ? output
-        : parseOrSkip(getCandidateLabel(output), () => applyLimits(output));
+    const record = output.kind === 'skipped' ? output : normalizeCandidate(output, today);
     if (record.kind === 'skipped') skippedRecords.push(record);
     else if (!addCandidate(candidateById, record)) repeatedCount++;
   }

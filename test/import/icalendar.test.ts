@@ -185,10 +185,52 @@ test.each([
     '<b>Bring</b> tea &amp; cake<br><a href="https://example.org">Map</a>',
     'Bring tea & cake\nMap (https://example.org)',
   ],
+  [
+    'Ann <ann@example.org><br>Join<https://example.org/1>',
+    'Ann <ann@example.org>\nJoin<https://example.org/1>',
+  ],
   ['<ul><li>Hat</li><li>Boots</li></ul>', '• Hat\n• Boots'],
   ['Ann <ann@example.org> if a < b', 'Ann <ann@example.org> if a < b'],
 ])('the description %j becomes %j', async (description, note) => {
   const { candidates } = await previewEvent('DTSTART:20270310', `DESCRIPTION:${description}`);
 
   expect(candidates).toMatchObject([{ note }]);
+});
+
+test.each([
+  ['ends in UTC', '20270228T235959Z'],
+  ['ends in New York', '20270301T045959Z'],
+  ['ends in Shanghai', '20270228T155959Z'],
+  ['starts in UTC', '20270228T000000Z'],
+  ['starts in New York', '20270228T050000Z'],
+  ['starts in Berlin', '20270227T230000Z'],
+])('an all-day series lasts until the day that %s at its UNTIL', async (_description, until) => {
+  const { candidates } = await previewEvent('DTSTART:20270201', `RRULE:FREQ=DAILY;UNTIL=${until}`);
+
+  expect(candidates[0].schedule.repeatUntil).toBe('2027-02-28');
+});
+
+test.each([
+  ['Birthdays', 'Ann', 'birthday'],
+  ['Birthdays', "Ann's anniversary", 'anniversary'],
+  ['Birthdays and anniversaries', "Ann's birthday", 'birthday'],
+  ['Holidays', "Washington's Birthday", 'holiday'],
+  ['Home', 'Birthday party', 'event'],
+])('in the calendar %s, %s has the occasion %s', async (calendarName, title, occasion) => {
+  const { candidates } = await previewEvents(
+    `X-WR-CALNAME:${calendarName}`,
+    buildEvent(`SUMMARY:${title}`, 'DTSTART:20150620', 'RRULE:FREQ=YEARLY'),
+  );
+
+  expect(candidates).toMatchObject([{ occasion }]);
+});
+
+test('a birthday that starts at its next occurrence has no known year', async () => {
+  const { candidates } = await previewEvent(
+    'DTSTART:20270509',
+    'RRULE:FREQ=YEARLY',
+    'CATEGORIES:Birthday',
+  );
+
+  expect(candidates).toMatchObject([{ schedule: { yearKnown: false } }]);
 });

@@ -27,7 +27,8 @@ const CONTENTS = {
   ),
   spreadsheet:
     'title,date,repeat,lunar,note\nExam,2027-01-17,,,Art\nExam,2027-01-17,,,Maths\nMum,1960-10-05,yearly,yes,',
-  'Birday export': 'type,name,surname,yearMatter,date,notes\nBIRTHDAY,Mia,Ross,false,1991-05-02,',
+  'Birday export':
+    'type,name,surname,yearMatter,date,notes\nBIRTHDAY,Mia,Ross,false,1991-05-02,\nBIRTHDAY,小明,王,true,1990-04-12,',
   'Google contact list': readCase('google-name-twice.csv'),
   'Outlook contact list': readCase('outlook-no-birthday.csv'),
   'list of names and events': readCase('name-and-event.csv'),

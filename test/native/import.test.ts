@@ -80,6 +80,25 @@ test('a fortnightly calendar event counts down to its next date', async () => {
   expect(app).toShow(/^Bins, 5 days left/);
 });
 
+test('a calendar of birthdays gives no age to an anniversary or an unknown year', async () => {
+  const buildYearlyEvent = (title, start) =>
+    buildEvent(`SUMMARY:${title}`, `DTSTART:${start}`, 'RRULE:FREQ=YEARLY');
+  const app = await launchApp('android', 'import');
+  pickImportFile(
+    app,
+    buildCalendar(
+      'X-WR-CALNAME:Birthdays',
+      buildYearlyEvent("Ann's anniversary", '20150620'),
+      buildYearlyEvent('Bo', '20270509'),
+    ),
+  );
+  expect(app).toShow(/^Bo, 9 May, Yearly/);
+  for (const label of ['Import', 'Done']) app.tap(label);
+
+  expect(app).toShow(/^Ann's anniversary, /);
+  expect(app).not.toShow(/turns/);
+});
+
 test('text that is not UTF-8 gets a message that says so', async () => {
   const app = await launchApp('android', 'import');
   pickImportFile(app, Buffer.from('title,date\nCafé,2027-01-17', 'latin1'));

@@ -1,3 +1,4 @@
+import { PERSONAL_OCCASIONS } from '@/domain/import/occasions';
 import type { Day } from '@/domain/records/kinds';
 
 import { normalizeDateCell } from './date-cell';
@@ -50,17 +51,8 @@ const SPLIT_DATE_HEADERS = [
   ['anniversary', 'anniversaryyear', 'anniversarymonth', 'anniversaryday'],
 ] as const;
 
-const PERSONAL_OCCASIONS = ['birthday', 'anniversary', 'memorial'] as const;
-
 const LUNAR_NAME = /lunar|农历|阴历|農曆|陰曆/i;
 const GREGORIAN_NAME = /solar|gregorian|公历|阳历|公曆|陽曆|國曆/i;
-
-/** These repeat yearly, and one row can have each of them. */
-export function isPersonalOccasion(
-  occasion?: string,
-): occasion is (typeof PERSONAL_OCCASIONS)[number] {
-  return PERSONAL_OCCASIONS.some((personal) => personal === occasion);
-}
 
 /** Returns the one general date column of `header`, or else each personal one. */
 export function findDateColumns(header: CsvRow): DateColumn[] {

@@ -1,4 +1,5 @@
 import { readDateText, type DateColumn } from './date-columns';
+import { getPersonName } from './person-name';
 import { isBlankRow, type CsvRow } from './rows';
 import { getCell, isBirdayTable, isHeaderRow, type CsvTable } from './table';
 
@@ -18,15 +19,6 @@ export interface CsvRecord {
   readonly note: string;
   /** True when the row has cells beyond the header that are not part of the note. */
   readonly hasExtraCells: boolean;
-}
-
-function getPersonName(table: CsvTable, row: CsvRow): string {
-  const name = getCell(table, row, 'name');
-  const surname = getCell(table, row, 'surname');
-  const includesSurname = name !== surname && ` ${name.replace(',', '')} `.includes(` ${surname} `);
-  if (name && (includesSurname || table.columnIndexes.has('givenName'))) return name;
-  const givenName = name || getCell(table, row, 'givenName');
-  return `${givenName} ${surname}`.trim() || getCell(table, row, 'displayName');
 }
 
 function buildRecord(table: CsvTable, row: CsvRow, rowNumber: number): CsvRecord {

@@ -9,11 +9,11 @@ import {
   requireLunarDate,
 } from '@/domain/import/day-candidate';
 import { ImportError } from '@/domain/import/errors';
+import { isPersonalOccasion } from '@/domain/import/occasions';
 import type { ImportedSchedule, ParseOptions } from '@/domain/import/types';
 import type { Day } from '@/domain/records/kinds';
 
 import { isHijriDate, readNumericMonthAndDay } from './date-cell';
-import { isPersonalOccasion } from './date-columns';
 import type { CsvDate, CsvRecord } from './records';
 import { parseRepeatCell, type CsvRepeat } from './repeat';
 import type { CsvRow } from './rows';

@@ -1,7 +1,8 @@
-import { findOccasion, OCCASION_BY_TYPE } from '@/domain/import/occasions';
+import { findOccasion, isPersonalOccasion, OCCASION_BY_TYPE } from '@/domain/import/occasions';
 import type { DayCandidate, OccasionType, ParseContext } from '@/domain/import/types';
 
-import { isPersonalOccasion, type DateColumn } from './date-columns';
+import type { DateColumn } from './date-columns';
+import { containsName } from './person-name';
 import type { CsvRecord } from './records';
 import { getCell, isBirdayTable, type CsvTable } from './table';
 
@@ -60,13 +61,17 @@ export function buildCsvTitle(
   }
   const titleOccasion = findTitleOccasion(record);
   if (isPersonalOccasion(titleOccasion)) return buildOccasionTitle(titleOccasion);
-  if (!title || title.includes(personName)) return buildPlainTitle(title || personName);
-  return buildPlainTitle(`${personName}: ${title}`);
+  if (!title || !personName) return buildPlainTitle(title || personName);
+  return buildPlainTitle(containsName(title, personName) ? title : `${personName}: ${title}`);
 }
 
 /** The name from which version 1 derived the id of a row's Day. */
-export function getVersion1SourceName(table: CsvTable, { row, title }: CsvRecord): string {
+export function getVersion1SourceName(table: CsvTable, record: CsvRecord): string {
+  const { row, title } = record;
   const name = getCell(table, row, 'name') || getCell(table, row, 'givenName');
-  if (!table.columnIndexes.has('surname')) return title || name;
-  return `${name} ${getCell(table, row, 'surname')}`.trim();
+  const fullName = table.columnIndexes.has('surname')
+    ? `${name} ${getCell(table, row, 'surname')}`.trim()
+    : title || name;
+  const birdayType = findBirdayType(table, record);
+  return birdayType ? `${fullName}|${birdayType}` : fullName;
 }

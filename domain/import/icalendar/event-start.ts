@@ -50,10 +50,17 @@ export function parseEventStart(
   return { date, zoneId, findInstantOn: (day) => resolveInstant({ date: day, time }, zoneId) };
 }
 
+/** Calendars end an all-day series at the first or last second of a local day, written in UTC. */
+function findAllDayUntilDate(utcDate: IsoDate, utcTime: string): IsoDate {
+  const dateAtNearestMidnight = addDays(utcDate, utcTime > '12:00:00' ? 1 : 0);
+  return addDays(dateAtNearestMidnight, utcTime.includes(':59') ? -1 : 0);
+}
+
 /** Returns the last date on which an occurrence starts no later than the UNTIL `value`. */
 export function parseUntilDate(value: string, { findInstantOn }: EventStart): IsoDate {
-  const { date, utcInstant } = parseDateTime(value);
-  if (utcInstant === undefined || !findInstantOn || date === LAST_DATE) return date;
+  const { date, time, utcInstant } = parseDateTime(value);
+  if (!time || utcInstant === undefined || date === LAST_DATE) return date;
+  if (!findInstantOn) return findAllDayUntilDate(date, time);
   const nearbyDates = [addDays(date, 1), date, addDays(date, -1)];
   return nearbyDates.find((day) => (findInstantOn(day) ?? Infinity) <= utcInstant) ?? date;
 }

@@ -7,7 +7,7 @@ import { unescapeText } from '@/domain/import/content-lines';
 import { buildDayCandidate, buildDayIdentity, buildSchedule } from '@/domain/import/day-candidate';
 import { ImportError } from '@/domain/import/errors';
 import { convertDescriptionToText } from '@/domain/import/markup/html';
-import { findOccasion } from '@/domain/import/occasions';
+import { findCalendarOccasion, findOccasion } from '@/domain/import/occasions';
 import type {
   DayCandidate,
   ImportMessage,
@@ -30,8 +30,7 @@ import type { InstantResolver } from './time-zones';
 
 export interface CalendarContext extends ParseContext {
   readonly resolveInstant: InstantResolver;
-  /** The occasion that the calendar's own name states. */
-  readonly calendarOccasion?: DayCandidate['occasion'];
+  readonly calendarNameLine: string;
   /** The UID lines of the events that have an RRULE. */
   readonly recurringUidLines: ReadonlySet<string | undefined>;
   /** The UID lines that several events have, apart from changes to one occurrence. */
@@ -171,7 +170,7 @@ function buildDay(
   const occasion =
     findContactOccasion(event) ??
     findOccasion(getPropertyText(event, 'categories')) ??
-    context.calendarOccasion;
+    findCalendarOccasion(context.calendarNameLine, fields.title);
   const categoryName = getFirstCategory(event);
   return {
     // The source key uses the written start, as in version 1.

@@ -1,6 +1,5 @@
 import { splitComponents } from '@/domain/import/content-lines';
 import { parseOrSkip } from '@/domain/import/errors';
-import { findOccasion } from '@/domain/import/occasions';
 import type { DayCandidate, ParseContext, ParserOutput } from '@/domain/import/types';
 
 import { getPropertyText, indexEvent, type CalendarEvent } from './calendar-event';
@@ -31,7 +30,7 @@ function createCalendarContext(lines: readonly string[], context: ParseContext):
     reusedUidLines,
     recurringUidLines,
     resolveInstant: createInstantResolver(lines),
-    calendarOccasion: findOccasion(lines.find((line) => /^X-WR-CALNAME[;:]/i.test(line)) ?? ''),
+    calendarNameLine: lines.find((line) => /^X-WR-CALNAME[;:]/i.test(line)) ?? '',
   };
 }
 

@@ -6,9 +6,10 @@ const MAX_ELEMENT_DEPTH = 100;
 /** Plain text also uses angle brackets, as in `Ann <ann@example.org>`, but has no such tags. */
 const HTML_TAG =
   /<br\s?\/?>|<\/(a|b|i|u|p|em|strong|span|font|div|li|td|h\d|body|html|html-blob)>/i;
+/** The start of `<ann@example.org>` or `<https://example.org>`, which would be dropped as a tag. */
+const ADDRESS_BRACKET = /<(?=(https?|mailto|tel):|[\w.+-]+@)/gi;
 
-/** Keeps line breaks, list markers and the address of each web link. */
-export const convertHtmlToText = compile({
+const renderAsText = compile({
   wordwrap: false,
   limits: { maxDepth: MAX_ELEMENT_DEPTH },
   selectors: [
@@ -25,10 +26,15 @@ export const convertHtmlToText = compile({
   ],
 });
 
+/** Keeps line breaks, list markers and the address of each web link. */
+export function convertHtmlToText(html: string): string {
+  return renderAsText(html)
+    .replace(/\n{3,}/g, '\n\n')
+    .trim();
+}
+
 /** Google Calendar writes HTML, mixed with plain line breaks, into a property meant for text. */
 export function convertDescriptionToText(description: string): string {
   if (!HTML_TAG.test(description)) return description;
-  return convertHtmlToText(description.replaceAll('\n', '<br>'))
-    .replace(/\n{3,}/g, '\n\n')
-    .trim();
+  return convertHtmlToText(description.replace(ADDRESS_BRACKET, '&lt;').replaceAll('\n', '<br>'));
 }

@@ -18,7 +18,5 @@ const parser = new MarkdownIt({ breaks: true })
 parser.normalizeLink = parser.normalizeLinkText = (url) => url;
 
 export function convertMarkdownToText(markdown: string): string {
-  return convertHtmlToText(parser.render(withoutNul(markdown)).replaceAll(ZERO_WIDTH_SPACE, ''))
-    .replace(/\n{3,}/g, '\n\n')
-    .trim();
+  return convertHtmlToText(parser.render(withoutNul(markdown)).replaceAll(ZERO_WIDTH_SPACE, ''));
 }
