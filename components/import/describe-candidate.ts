@@ -44,7 +44,7 @@ export function describeCandidate(language: Language, candidate: Candidate, zone
 }
 
 /** Returns an empty string for a new item. */
-export function describeStatus(t: Translate, { status, candidate, missingCount = 0 }: PreviewItem) {
+export function describeStatus(t: Translate, { status, candidate, missingCount }: PreviewItem) {
   if (status === 'new') return '';
   if (status !== 'incomplete') return t(`importing.statuses.${status}`);
   const missingKind = candidate.kind === 'goal' ? 'checkIn' : 'photo';

@@ -81,7 +81,8 @@ function limitTitle(sourceTitle: string, limit: number, personName = '') {
 function limitTitleAndNote(candidate: DayCandidate | MomentCandidate, titleLimit: number) {
   const personName = candidate.kind === 'day' ? candidate.personName : undefined;
   const { title, fullTitle, isTruncated } = limitTitle(candidate.title, titleLimit, personName);
-  const fullNote = `${isTruncated ? fullTitle : ''}\n${withoutNul(candidate.note)}`.trim();
+  const sourceNote = withoutNul(candidate.note);
+  const fullNote = (isTruncated ? `${fullTitle}\n${sourceNote}` : sourceNote).trim();
   const note = truncateToLimit(fullNote, LIMITS.note);
   const warnings = [...candidate.warnings];
   if (isTruncated) warnings.push({ code: 'titleMovedToNote' });

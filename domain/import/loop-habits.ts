@@ -20,6 +20,7 @@ type NamedCells = Readonly<Partial<Record<string, string>>>;
 
 const HABIT_COLUMNS = ['position', 'name'];
 const CHECKMARK_COLUMNS = ['date', 'value'];
+const LOOP_KEYWORD = /\b(YES_MANUAL|YES_AUTO|NumRepetitions|FrequencyNumerator)\b/;
 
 /** Returns null when no header row has all of `requiredColumns`. */
 function parseNamedRows(text: string, requiredColumns: readonly string[]): NamedCells[] | null {
@@ -174,9 +175,9 @@ function parseHabit(
   };
 }
 
-/** Whether a file that is not in a zip is one of an export's Checkmarks.csv files. */
-export function isLoopCheckmarks(name: string, leadingText: string): boolean {
-  return /(^|\/)Checkmarks[^/]*\.csv$/i.test(name) || /\bYES_(MANUAL|AUTO)\b/.test(leadingText);
+/** Whether a file that is not in a zip is an export's Habits.csv or Checkmarks.csv. */
+export function isLoopExportPart(name: string, leadingText: string): boolean {
+  return /(^|\/)Checkmarks[^/]*\.csv$/i.test(name) || LOOP_KEYWORD.test(leadingText);
 }
 
 /** `checkmarksByPosition` maps the number of each habit's directory to its Checkmarks.csv text. */

@@ -8,7 +8,7 @@ export const IMPORT_LIMITS = {
   /** Without the photos and attachments that contacts and calendars embed. */
   textBytes: 32 * MEGABYTE,
   fieldLength: 500_000,
-  recordCount: 20_000,
+  recordCount: 50_000,
   checkInCount: 100_000,
   /** CSV cells or JSON values. */
   valueCount: 2_000_000,

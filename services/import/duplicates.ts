@@ -1,3 +1,4 @@
+import { chunks } from '@/domain/chunks';
 import {
   deriveItemId,
   deriveNewItemId,
@@ -18,6 +19,9 @@ import type { Task } from '@/services/task';
 import { countMissingRecords } from './additions';
 import { getIndexKey, readItemIndex, type IndexedItem } from './item-index';
 
+/** Stored items are read in batches, so that their notes are never all in memory. */
+const BATCH_SIZE = 250;
+
 /**
  * - `imported`: an earlier import stored it. It may have been edited, archived or trashed since.
  * - `incomplete`: it was imported without photos or check-ins that the source now has.
@@ -36,7 +40,7 @@ export interface PreviewItem {
   readonly candidate: Candidate;
   readonly status: DuplicateStatus;
   /** The number of photos or check-ins that an `incomplete` item lacks. */
-  readonly missingCount?: number;
+  readonly missingCount: number;
 }
 
 interface ComparableItems {
@@ -77,15 +81,29 @@ function hasOtherDate(item: Item, candidate: Candidate): boolean {
 async function readComparableItems(
   { library, lock }: Core,
   kind: ItemKind,
-): Promise<ComparableItems> {
-  const storedItems = await library.select(kind);
-  const items = storedItems.filter((item) => item.state !== 'trashed' && !lock.hides(item));
-  return {
-    itemById: new Map(items.map((item) => [item.id, item])),
-    contentKeys: new Set<string | null>(
-      items.map((item) => getItemContentKey({ kind, item } as KindedItem)),
-    ),
-  };
+  refs: readonly ItemRef[],
+): Promise<Map<string, Item>> {
+  const ids = refs.map(({ id }) => id);
+  const storedItems = await library.getMany(kind, ids);
+  return new Map(
+    [...storedItems].filter(([, item]) => item.state !== 'trashed' && !lock.hides(item)),
+  );
+}
+
+async function readContentKeys(
+  core: Core,
+  kind: ItemKind,
+  index: ReadonlyMap<string, IndexedItem>,
+) {
+  const storedRefs = [...index.values()].filter((ref) => ref.kind === kind && !ref.isErased);
+  const contentKeys = new Set<string | null>();
+  for (const refs of chunks(storedRefs, BATCH_SIZE)) {
+    const itemById = await readComparableItems(core, kind, refs);
+    for (const item of itemById.values()) {
+      contentKeys.add(getItemContentKey({ kind, item } as KindedItem));
+    }
+  }
+  return contentKeys;
 }
 
 async function resolveStatus(
@@ -118,26 +136,36 @@ export async function classifyCandidates(
   candidateByContentId: ReadonlyMap<string, Candidate>,
   task: Task,
 ): Promise<PreviewItem[]> {
-  const findEarlierImport = createEarlierImportFinder(
-    await readItemIndex(core.library),
-    candidateByContentId,
-  );
+  const index = await readItemIndex(core.library);
+  const findEarlierImport = createEarlierImportFinder(index, candidateByContentId);
+  const assignedIds = new Set<string>();
   const items: PreviewItem[] = [];
+
+  function identifyCandidate([contentId, candidate]: [string, Candidate]) {
+    const preferredId = deriveNewItemId(candidate, contentId);
+    // Two calendars in one zip can use the same UID.
+    const id = assignedIds.has(preferredId) ? contentId : preferredId;
+    assignedIds.add(id);
+    const item: PreviewItem = { id, contentId, candidate, status: 'new', missingCount: 0 };
+    const ownIds = [contentId, id, candidate.exportedId ?? id];
+    return { item, earlier: findEarlierImport(candidate, ownIds) };
+  }
 
   for (const kind of ITEM_KINDS) {
     const entries = [...candidateByContentId].filter(([, candidate]) => candidate.kind === kind);
     if (entries.length === 0) continue;
-    const comparable = await readComparableItems(core, kind);
-    for (const [contentId, candidate] of entries) {
-      const newId = deriveNewItemId(candidate, contentId);
-      const earlier = findEarlierImport(candidate, [
-        contentId,
-        newId,
-        candidate.exportedId ?? newId,
-      ]);
-      const item: PreviewItem = { id: newId, contentId, candidate, status: 'new' };
-      items.push({ ...item, ...(await resolveStatus(core, item, earlier, comparable)) });
-      await task.reportProgress(items.length / candidateByContentId.size);
+    const contentKeys = await readContentKeys(core, kind, index);
+    for (const batch of chunks(entries, BATCH_SIZE)) {
+      const identified = batch.map(identifyCandidate);
+      const earlierRefs = identified.flatMap(({ earlier }) => earlier ?? []);
+      const comparable = {
+        contentKeys,
+        itemById: await readComparableItems(core, kind, earlierRefs),
+      };
+      for (const { item, earlier } of identified) {
+        items.push({ ...item, ...(await resolveStatus(core, item, earlier, comparable)) });
+        await task.reportProgress(items.length / candidateByContentId.size);
+      }
     }
   }
   return items;

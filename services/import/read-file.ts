@@ -3,7 +3,7 @@ import { parseCsv } from '@/domain/import/csv';
 import { parseDayOne, parseEntryList } from '@/domain/import/day-one';
 import { ImportError } from '@/domain/import/errors';
 import { parseICalendar } from '@/domain/import/icalendar';
-import { isLoopCheckmarks, parseLoopHabits } from '@/domain/import/loop-habits';
+import { isLoopExportPart, parseLoopHabits } from '@/domain/import/loop-habits';
 import { IMPORT_LIMITS } from '@/domain/import/size-limits';
 import type { ParseContext, ParserOutput, SkippedRecord } from '@/domain/import/types';
 import { parseVCards } from '@/domain/import/vcard';
@@ -56,7 +56,7 @@ function selectParser(
     case 'icalendar':
       return (context) => parseICalendar(text, context);
     case 'csv':
-      if (isLoopCheckmarks(path, text.slice(0, 200))) throw new ImportError('loneCheckmarks');
+      if (isLoopExportPart(path, text.slice(0, 200))) throw new ImportError('loopExportPart');
       return (context) => parseCsv(text, context);
     case 'json':
       return createJournalParser(path, parseEntryList(text), photoPathByMd5);

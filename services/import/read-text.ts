@@ -10,6 +10,8 @@ const HEAD_SIZE = 1024;
 const CHUNK_SIZE = 256 * 1024;
 /** Matches the start of a PDF, or a control character, as images and workbooks contain. */
 const BINARY_HEAD = /^%PDF|[\x01-\x08\x0e-\x19]/;
+/** The bytes of UTF-16 text outside ASCII also look like control characters. */
+const UTF_16_BYTE_ORDER_MARK = /^(\xff\xfe|\xfe\xff)/;
 
 type TextFormat = 'vcard' | 'icalendar' | 'json' | 'csv';
 type ReadableBytes = Pick<ByteSource, 'size' | 'read'>;
@@ -28,16 +30,12 @@ const ENCODING_ERROR_BY_FORMAT: Record<TextFormat, ImportMessage['code']> = {
   csv: 'notUtf8',
 };
 
-/** The ASCII characters at the start of `source`, which are enough to tell the formats apart. */
-async function readAsciiHead(source: ReadableBytes): Promise<string> {
-  const bytes = await source.read(0, HEAD_SIZE);
-  return String.fromCharCode(...bytes.filter((byte) => byte > 0 && byte < 0x80)).trimStart();
-}
-
+/** `head` has one character for each byte. Its ASCII ones are enough to tell the formats apart. */
 function detectFormat(head: string): TextFormat {
-  if (/^BEGIN:VCARD/im.test(head)) return 'vcard';
-  if (/^BEGIN:VCALENDAR/im.test(head)) return 'icalendar';
-  return head.startsWith('{') ? 'json' : 'csv';
+  const asciiHead = head.replace(/[^\x01-\x7f]/g, '').trimStart();
+  if (/^BEGIN:VCARD/im.test(asciiHead)) return 'vcard';
+  if (/^BEGIN:VCALENDAR/im.test(asciiHead)) return 'icalendar';
+  return asciiHead.startsWith('{') ? 'json' : 'csv';
 }
 
 async function readUnfoldedBytes(source: ReadableBytes, task: Task): Promise<Uint8Array> {
@@ -63,7 +61,9 @@ export async function readTextFile(
   task: Task,
   earlierByteCount = 0,
 ): Promise<TextFile> {
-  const head = await readAsciiHead(source);
+  const head = String.fromCharCode(...(await source.read(0, HEAD_SIZE)));
+  const isBinary = BINARY_HEAD.test(head) && !UTF_16_BYTE_ORDER_MARK.test(head);
+  if (isBinary && source.size > IMPORT_LIMITS.textBytes) throw new ImportError('notText');
   const format = detectFormat(head);
   const bytes = await readTextBytes(source, format, task.createSubtask(0, 0.5));
   assertTextSize(earlierByteCount + bytes.length);
@@ -74,6 +74,6 @@ export async function readTextFile(
     return { format, text: normalizedText, byteCount: bytes.length };
   } catch (error) {
     if (error instanceof CancellationError) throw error;
-    throw new ImportError(BINARY_HEAD.test(head) ? 'notText' : ENCODING_ERROR_BY_FORMAT[format]);
+    throw new ImportError(isBinary ? 'notText' : ENCODING_ERROR_BY_FORMAT[format]);
   }
 }

@@ -1,3 +1,4 @@
+// No record literal starts with a spread: V8 would give each one its own hidden class, of up to 1 KB.
 import { ACCENTS } from '@/constants/tokens';
 import type { IsoDate } from '@/domain/calendar/iso-date';
 import { isoInstant } from '@/domain/calendar/local-time';
@@ -85,8 +86,8 @@ export function buildCheckIns(
 ): Unstamped<'checkIn'>[] {
   const createdAt = isoInstant(now);
   return checkIns.map((checkIn) => ({
-    ...checkIn,
     id: checkInId(goalId, checkIn.day),
+    ...checkIn,
     goalId,
     createdAt,
   }));
@@ -105,9 +106,9 @@ export function buildEntryParts(
     })
     .filter(({ text, photoIds }) => text !== '' || photoIds.length > 0)
     .map((part, index) => ({
+      id: getPartId(itemId, index),
       ...DEFAULT_ENTRY,
       ...part,
-      id: getPartId(itemId, index),
       date: entry.date,
     }));
 }
@@ -145,9 +146,9 @@ export async function buildRecords(
       today,
     );
     records.day.push({
+      id,
       ...DEFAULT_DAY,
       ...schedule,
-      id,
       title,
       occasion,
       reminderOffsets,
@@ -166,8 +167,8 @@ export async function buildRecords(
     { title, note, targetAt, timeZone, alertMinutes }: MomentCandidate,
   ) {
     records.moment.push({
-      ...DEFAULT_MOMENT,
       id,
+      ...DEFAULT_MOMENT,
       title,
       targetAt,
       timeZone,

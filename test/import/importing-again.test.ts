@@ -57,6 +57,18 @@ describe('a calendar event', () => {
     expect(await listStatuses(buildAppointment('20270601T090000Z', UID))).toEqual(['matching']);
   });
 
+  test('is stored once beside another with its UID in the same zip', async () => {
+    const zip = await buildZip({
+      'home.ics': buildAppointment('20270601', UID),
+      'work.ics': buildAppointment('20270901', UID),
+    });
+
+    await importContent(services, zip);
+
+    expect(await services.library.count('day')).toBe(2);
+    expect(await listStatuses(zip)).toEqual(['imported', 'imported']);
+  });
+
   test('is not mistaken for another with the same short UID', async () => {
     await importContent(services, buildAppointment('20270601', 'UID:1'));
 

@@ -102,7 +102,7 @@ test.each(['001', '٠٠١'])('a position in Arabic digits matches directory %s',
 
 test('a Checkmarks.csv outside its zip is refused with its own message', async () => {
   await expect(previewContent(services, LOOP_FILES['001 Stretch/Checkmarks.csv'])).rejects.toThrow(
-    'loneCheckmarks',
+    'loopExportPart',
   );
 });
 

@@ -1,6 +1,7 @@
 import { IMPORT_LIMITS } from '@/domain/import/size-limits';
 import { readImportFile } from '@/services/import/read-file';
 import { createTask } from '@/services/task';
+import { createMemorySource } from '@/test/support/bytes';
 import { createPhone } from '@/test/support/phone';
 
 import { buildCalendar, buildEvent, buildVCard, buildZip } from './fixtures';
@@ -15,6 +16,7 @@ beforeAll(async () => (services = await createPhone()));
 test.each([
   ['Latin-1 text', Buffer.from('title,date\nCafé,2027-01-17', 'latin1'), 'notUtf8'],
   ['UTF-16 text', Buffer.from('\ufefftitle,date', 'utf16le'), 'notUtf8'],
+  ['Chinese UTF-16 text', Buffer.from('\ufeff姓名,生日\n小明,5月9日', 'utf16le'), 'notUtf8'],
   [
     'a Latin-1 calendar',
     Buffer.from(buildCalendar('X-WR-CALNAME:Café'), 'latin1'),
@@ -43,6 +45,7 @@ test.each([
     buildCalendar(buildEvent(`SUMMARY:${LONG_FIELD}`)),
     'fieldTooLong',
   ],
+  ["Loop's Habits.csv", 'Position,Name,Question,Description,NumRepetitions', 'loopExportPart'],
   ['an empty file', '', 'emptyFile'],
   ['prose', 'Dear diary, hello.', 'unknownFormat'],
   ['unrelated JSON', '{"items":[]}', 'unknownFormat'],
@@ -74,6 +77,25 @@ test('a text file over the limit is rejected before it is read', async () => {
     reason: { code: 'fileTooLarge' },
   });
   expect(read.mock.calls.every(([, length]) => length < 100)).toBe(true);
+});
+
+test('a picture over the text limit is rejected as a picture', async () => {
+  const read = async () => Buffer.from('ffd8ffe000104a46494600010100', 'hex');
+  const source = { size: IMPORT_LIMITS.textBytes + 1, read, close: async () => {} };
+
+  await expect(readImportFile('large.jpg', source, createTask())).rejects.toMatchObject({
+    reason: { code: 'notText' },
+  });
+});
+
+test('50,000 contacts, which version 1 documented, are within the limits', async () => {
+  const source = createMemorySource(
+    Buffer.from(buildVCard('FN:Ann', 'BDAY:--0509').repeat(50_000)),
+  );
+
+  await expect(readImportFile('all.vcf', source, createTask())).resolves.toMatchObject({
+    name: 'all.vcf',
+  });
 });
 
 test("a contact's photo does not count towards the field limit", async () => {

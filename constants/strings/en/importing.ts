@@ -88,7 +88,7 @@ export const importing = {
       "The text isn't UTF-8. Save it as UTF-8 (in a spreadsheet, “CSV UTF-8”) and try again.",
     textTooLarge: 'It holds more than 32 MB of text. Export it in smaller parts.',
     tooManyRecords:
-      'It holds more than 20,000 records or 100,000 check-ins. Export it in smaller parts.',
+      'It holds more than 50,000 records or 100,000 check-ins. Export it in smaller parts.',
     tooManyValues: 'It holds too many lines or cells. Export it in smaller parts.',
     fieldTooLong: 'One of its fields holds more than 500 KB of text. Shorten it and export again.',
     notText:
@@ -141,7 +141,7 @@ export const importing = {
     entrySplit: 'It is too long for one memory, so it becomes {{value}}.',
     photosMissing: 'Photos missing from this file: {{value}}.',
     attachmentsOmitted: 'Its video, audio and PDF files are left out.',
-    loneCheckmarks:
+    loopExportPart:
       'This is one part of a Loop Habit Tracker export. Choose the whole zip that it came in.',
     invalidTarget: 'Its target “{{value}}” should be a plain number, such as 10000 or 2.5.',
     habitDescriptionOmitted: 'Its question and description are left out.',

@@ -78,7 +78,7 @@ export const importing: Translation<typeof english> = {
     fileTooLarge: '文件超过 128 MB，请分成几份导出。',
     notUtf8: '文本不是 UTF-8 编码。请另存为 UTF-8（在表格软件中选“CSV UTF-8”）后重试。',
     textTooLarge: '其中的文字超过 32 MB，请分成几份导出。',
-    tooManyRecords: '记录超过 20,000 条或打卡超过 100,000 次，请分成几份导出。',
+    tooManyRecords: '记录超过 50,000 条或打卡超过 100,000 次，请分成几份导出。',
     tooManyValues: '行或单元格太多，请分成几份导出。',
     fieldTooLong: '有一个字段的文字超过 500 KB，请缩短后重新导出。',
     notText: '这是图片或其他无法读取的文件。请选择下列格式之一。',
@@ -126,7 +126,7 @@ export const importing: Translation<typeof english> = {
     entrySplit: '内容超出一条回忆的上限，将分为 {{value}} 条。',
     photosMissing: '此文件中缺少 {{value}} 张照片。',
     attachmentsOmitted: '视频、音频和 PDF 不会导入。',
-    loneCheckmarks: '这只是 Loop 导出文件的一部分。请选择它所在的整个压缩包。',
+    loopExportPart: '这只是 Loop 导出文件的一部分。请选择它所在的整个压缩包。',
     invalidTarget: '目标量“{{value}}”应为普通数字，如 10000 或 2.5。',
     habitDescriptionOmitted: '问题和描述不会导入。',
     habitFrequencyChanged:
