@@ -1,5 +1,3 @@
-const { withInfoPlist } = require('expo/config-plugins');
-
 const { ios } = require('./base');
 
 // The system's widget picker shows this text, so it is compiled into the native projects.
@@ -24,8 +22,8 @@ const WIDGETS = [
     name: 'GoalsWidget',
     label: { en: 'Goals', zh: '目标' },
     description: {
-      en: 'See your streaks and what is left today.',
-      zh: '查看连续天数和今日待打卡的目标。',
+      en: 'Check in with one tap.',
+      zh: '轻点一下即可打卡。',
     },
     hasSmallSize: true,
   },
@@ -40,11 +38,15 @@ const WIDGETS = [
   },
 ];
 
-const TITLE_QUERY_LABEL = { en: 'Title contains', zh: '标题包含' };
+const TITLE_QUERY_LABEL = { en: 'Show', zh: '显示' };
+const FIRST_LAUNCH_MESSAGE = { en: 'Open the app to get started', zh: '打开应用即可开始' };
 
 const ANDROID_FONT_PATHS = ['400Regular', '600SemiBold', '700Bold'].map(
   (weight) => `./node_modules/@expo-google-fonts/figtree/${weight}/Figtree_${weight}.ttf`,
 );
+
+const ICON_FONT_PATH =
+  './node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf';
 
 function buildIosWidget({ name, label, description, hasSmallSize, lockScreenFamilies = [] }) {
   const listWidget = {
@@ -86,22 +88,13 @@ function buildAndroidWidget({ name, description, hasSmallSize }) {
   };
 }
 
-// expo-widgets always declares Live Activities, and the app has none.
-function withoutLiveActivities(config) {
-  return withInfoPlist(config, (modConfig) => {
-    delete modConfig.modResults.NSSupportsLiveActivities;
-    delete modConfig.modResults.NSSupportsLiveActivitiesFrequentUpdates;
-    return modConfig;
-  });
-}
-
 module.exports = {
   // Mods run in reverse order, so the first two see what the libraries generate.
   plugins: [
-    withoutLiveActivities,
+    ['./config/plugins/with-ios-widget-patches', { widgets: WIDGETS }],
     [
       './config/plugins/with-widget-translations',
-      { widgets: WIDGETS, parameterLabels: [TITLE_QUERY_LABEL] },
+      { widgets: WIDGETS, otherTexts: [TITLE_QUERY_LABEL, FIRST_LAUNCH_MESSAGE] },
     ],
     [
       'expo-widgets',
@@ -113,8 +106,9 @@ module.exports = {
     ],
     [
       'react-native-android-widget',
-      { fonts: ANDROID_FONT_PATHS, widgets: WIDGETS.map(buildAndroidWidget) },
+      { fonts: [...ANDROID_FONT_PATHS, ICON_FONT_PATH], widgets: WIDGETS.map(buildAndroidWidget) },
     ],
+    './config/plugins/with-android-widget-patches',
     './modules/widget-alarm/app.plugin.js',
   ],
 };

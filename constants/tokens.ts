@@ -96,6 +96,9 @@ export const COVER_SCRIM = {
   behindText: ['#0000008F', '#000000C2'],
 } as const;
 
+/** From the top of a widget's cover to its bottom. Keeps white text legible on a white photo. */
+export const WIDGET_SCRIM = { from: '#0000001A', to: '#000000CC' } as const;
+
 export const FONTS = {
   regular: 'Figtree_400Regular',
   italic: 'Figtree_400Regular_Italic',

@@ -4,7 +4,10 @@ import { cacheDirectory, documentDirectory, makeDirectoryAsync } from 'expo-file
 
 import { splitPath, type FilePath, type Folder } from '@/services/ports/files';
 
+import { WIDGET_DIRECTORY } from './widget-directory';
+
 function getDirectoryUri(folder: Folder): string {
+  if (folder === 'widget-covers') return `${WIDGET_DIRECTORY}${folder}/`;
   // Thumbnails are remade on demand, so they can stay out of the system's backups.
   return `${folder === 'photos' ? documentDirectory : cacheDirectory}${folder}/`;
 }

@@ -2,8 +2,10 @@ import { WIDGET_NAMES } from '@/domain/widgets/feed';
 import type { Services } from '@/services';
 
 async function refreshRemindersAndWidgets({ reminders, widgets }: Services): Promise<void> {
+  // Applies the pending taps, which can cancel a reminder.
+  await widgets.refresh('GoalsWidget');
   await reminders.refresh();
-  await Promise.all(WIDGET_NAMES.map(widgets.refresh));
+  await Promise.all(WIDGET_NAMES.filter((name) => name !== 'GoalsWidget').map(widgets.refresh));
 }
 
 /** The periodic work while the app is closed. Rejects if the database cannot be opened. */

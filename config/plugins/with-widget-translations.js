@@ -41,10 +41,10 @@ function buildStringCatalog(texts) {
   return { version: '1.0', sourceLanguage: 'en', strings: Object.fromEntries(strings) };
 }
 
-function addIosStrings(config, { widgets, parameterLabels }) {
+function addIosStrings(config, { widgets, otherTexts }) {
   const texts = [
     ...widgets.flatMap(({ label, description }) => [label, description]),
-    ...parameterLabels,
+    ...otherTexts,
   ];
   addWidgetResource(config, {
     fileName: 'Localizable.xcstrings',

@@ -7,6 +7,7 @@ import {
   type WidgetName,
   type WidgetTimeline,
 } from '@/domain/widgets/feed';
+import type { MomentActivity } from '@/domain/widgets/live-activity';
 import type { WidgetHost } from '@/services/ports/widget-host';
 
 import type { Basics } from './basics';
@@ -24,6 +25,9 @@ export function getWidgetId(name: WidgetName): number {
 /** Requests the iOS timeline, the larger of the two, so that the preview bears its full cost. */
 export function createDevWidgetHost({ keyValue }: Basics) {
   const store = createStore<Partial<Record<WidgetName, PublishedWidget>>>(() => ({}));
+  const activityStore = createStore<{ activity: MomentActivity | null }>(() => ({
+    activity: null,
+  }));
   const readSelectedId = (name: WidgetName) => keyValue.get(getSelectionKey(getWidgetId(name)));
   const host: WidgetHost = {
     async getFeedRequest(name) {
@@ -33,6 +37,7 @@ export function createDevWidgetHost({ keyValue }: Basics) {
     async publishTimeline(name, timeline) {
       store.setState({ [name]: { timeline, selectedId: await readSelectedId(name) } });
     },
+    setLiveActivity: async (activity) => activityStore.setState({ activity }),
   };
-  return { ...host, store };
+  return { ...host, store, activityStore };
 }

@@ -1,13 +1,17 @@
 import type { CSSProperties, JSX } from 'react';
 import {
   FlexWidget,
+  ImageWidget,
+  OverlapWidget,
   SvgWidget,
   TextWidget,
   type FlexWidgetStyle,
   type TextWidgetStyle,
 } from 'react-native-android-widget';
 
-import { CHECK_IN_ACTION, type CheckInRequest } from '@/services/widgets/check-in';
+import type { CheckInRequest } from '@/domain/widgets/feed';
+import { CHECK_IN_ACTION } from '@/services/widgets/check-in';
+import { ICON_FONT } from '@/widgets/android/widget-icon';
 
 import { getClickProps, getColdStartProps } from './click-props';
 import FittedText from './fitted-text';
@@ -18,10 +22,19 @@ interface Props {
 }
 
 function convertStyle(style: FlexWidgetStyle & TextWidgetStyle): CSSProperties {
-  const { width, height, marginHorizontal, adjustsFontSizeToFit: _, ...cssProperties } = style;
+  const {
+    width,
+    height,
+    marginHorizontal,
+    backgroundGradient: gradient,
+    adjustsFontSizeToFit: _,
+    ...cssProperties
+  } = style;
   return {
     ...(marginHorizontal && { marginInline: marginHorizontal }),
     ...cssProperties,
+    ...(gradient && { background: `linear-gradient(${gradient.from}, ${gradient.to})` }),
+    ...(style.fontFamily === ICON_FONT && { fontFamily: 'material-community', lineHeight: 1 }),
     ...(width === 'match_parent' ? { alignSelf: 'stretch' } : { width }),
     height: height === 'match_parent' ? '100%' : height,
   };
@@ -40,13 +53,16 @@ export default function AndroidPreview({ element, onCheckIn }: Props) {
       <FittedText text={props.text} maxLines={props.maxLines} minScale={minScale} style={style} />
     );
   }
-  if (type !== FlexWidget) return <AndroidPreview element={type(props)} onCheckIn={onCheckIn} />;
+  if (type === ImageWidget)
+    return <img alt="" style={{ ...style, objectFit: 'cover' }} src={props.image} />;
+  if (type !== FlexWidget && type !== OverlapWidget)
+    return <AndroidPreview element={type(props)} onCheckIn={onCheckIn} />;
 
   const { clickAction, clickActionData } = props;
   const children: JSX.Element[] = [props.children].flat(2).filter(Boolean);
   return (
     <div
-      className="linear-layout"
+      className={type === FlexWidget ? 'linear-layout' : 'frame-layout'}
       style={style}
       aria-label={props.accessibilityLabel}
       {...(clickAction === 'OPEN_URI' && getColdStartProps(clickActionData.uri))}

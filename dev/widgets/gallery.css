@@ -63,11 +63,20 @@
     align-items: start;
     border: 0 solid;
   }
-  /* An Android border is painted under the children and takes no space. */
-  .android > .linear-layout > .linear-layout {
-    margin-left: -4px;
+  .frame-layout,
+  .z-stack {
+    display: grid;
+    grid-template: 100% / 100%;
+    flex-shrink: 0;
+  }
+  .frame-layout > *,
+  .z-stack > * {
+    position: relative;
+    grid-area: 1 / 1;
+    align-self: stretch;
   }
 
+  .live-activity,
   .ios[class*='system'] {
     border-radius: 22px;
   }
@@ -84,13 +93,19 @@
   .spacer {
     flex-grow: 1;
   }
-  .z-stack {
-    display: grid;
-  }
-  .z-stack > * {
-    grid-area: 1 / 1;
-    align-self: stretch;
+  .z-stack > .v-stack {
     justify-content: center;
+  }
+  .h-stack:not(:has(> .spacer)) {
+    justify-content: center;
+  }
+  .symbol {
+    display: grid;
+    place-items: center;
+  }
+  .circle {
+    border-radius: 50%;
+    background: currentColor;
   }
   .link {
     display: contents;
@@ -103,14 +118,8 @@
     border-radius: 50%;
     background: #fff3;
   }
-  .progress {
-    align-self: stretch;
-    border-radius: 2px;
-    background: #8884;
-  }
-  .progress > div {
-    height: 4px;
-    border-radius: 2px;
-    background: currentColor;
+  .progress-ring {
+    border-radius: 50%;
+    mask: radial-gradient(closest-side, transparent 84%, #000 87%);
   }
 }

@@ -12,6 +12,7 @@ import { applyWidgetCheckIn } from '@/services/widgets/check-in';
 import ConfigurationScreen from '@/widgets/android/configuration-screen';
 
 import './gallery.css';
+import { LiveActivityPreview } from './ios-preview';
 import WidgetGroup from './widget-group';
 
 interface Props extends Workbench {
@@ -20,10 +21,10 @@ interface Props extends Workbench {
 
 export default function Gallery({ services, ports, onClose }: Props) {
   const publishedWidgets = useStore(ports.widgetHost.store);
+  const { activity } = useStore(ports.widgetHost.activityStore);
   const [now, setNow] = useState(services.time.now);
   const [dayOffset, setDayOffset] = useState(0);
   const [isDark, setIsDark] = useState(false);
-  const [titleQuery, setTitleQuery] = useState('');
   const [configuredName, setConfiguredName] = useState<WidgetName | null>(null);
 
   useEffect(() => {
@@ -63,11 +64,15 @@ export default function Gallery({ services, ports, onClose }: Props) {
             onChange={({ target }) => setDayOffset(Number(target.value))}
           />
         </label>
-        <label>
-          Title contains (iOS){' '}
-          <input value={titleQuery} onChange={({ target }) => setTitleQuery(target.value)} />
-        </label>
       </header>
+      {activity && (
+        <section>
+          <h2>Live Activity on iOS</h2>
+          <figure aria-label="Live Activity" className="ios live-activity" style={{ width: 338 }}>
+            <LiveActivityPreview activity={activity} now={now + dayOffset * DAY_MS} />
+          </figure>
+        </section>
+      )}
       {WIDGET_NAMES.map((name) => {
         const widget = publishedWidgets[name];
         if (!widget) return null;
@@ -77,7 +82,6 @@ export default function Gallery({ services, ports, onClose }: Props) {
             {...widget}
             now={now + dayOffset * DAY_MS}
             scheme={isDark ? 'dark' : 'light'}
-            titleQuery={titleQuery}
             onCheckIn={(request) => applyWidgetCheckIn(services, request)}
             onConfigure={() => setConfiguredName(name)}
           />

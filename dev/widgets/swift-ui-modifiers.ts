@@ -12,26 +12,35 @@ type Lengths = Partial<Record<string, number>>;
 
 const FONT_WEIGHTS = { regular: 400, semibold: 600, bold: 700 };
 
-function convertFrame({ width, height, maxWidth, maxHeight }: Lengths): Modifier {
-  if (width) return { width, flexShrink: 0 };
+function convertFrame({ width, height, minWidth, maxWidth, maxHeight }: Lengths): Modifier {
+  if (minWidth === 0) return { width: '100%', height: '100%' };
+  if (width) return { width, height, flexShrink: 0 };
   if (height) return { height, flexShrink: 0 };
   return {
     flexGrow: 1,
     ...(Number.isFinite(maxHeight) && { maxHeight }),
-    ...(maxWidth && { justifyContent: 'center' }),
+    ...(maxWidth && { flexBasis: 0, justifyContent: 'center' }),
   };
 }
 
 export const MODIFIERS = {
   accessibilityHidden: () => ({}),
   accessibilityLabel: () => ({}),
+  activityBackgroundTint: (background: string) => ({ background }),
+  aspectRatio: () => ({ objectFit: 'cover' }),
+  buttonStyle: () => ({}),
+  clipped: () => ({}),
+  clipShape: (_shape: string, borderRadius: number) => ({ borderRadius }),
   containerBackground: (color: string) => ({ background: color === 'clear' ? 'none' : color }),
   environment: (key: string, value: string) => ({ [key]: value }),
   font: ({ size, weight }: { size: number; weight: keyof typeof FONT_WEIGHTS }) => ({
     fontSize: size,
     fontWeight: FONT_WEIGHTS[weight],
   }),
-  foregroundStyle: (color: string) => ({ color: color === 'primary' ? 'inherit' : color }),
+  foregroundStyle: (style: string | { colors: string[] }) =>
+    typeof style === 'string'
+      ? { color: style === 'primary' ? 'inherit' : style }
+      : { background: `linear-gradient(${style.colors.join()})` },
   frame: convertFrame,
   kerning: (letterSpacing: number) => ({ letterSpacing }),
   layoutPriority: () => ({ flexShrink: 0 }),
@@ -39,14 +48,17 @@ export const MODIFIERS = {
   minimumScaleFactor: (minScale: number) => ({ minScale }),
   monospacedDigit: () => ({ fontVariantNumeric: 'tabular-nums' }),
   multilineTextAlignment: (edge: string) => ({ textAlign: edge === 'trailing' ? 'end' : 'center' }),
-  padding: ({ vertical = 0, horizontal = 0, bottom, leading, trailing }: Lengths) => ({
-    paddingTop: vertical,
-    paddingBottom: bottom ?? vertical,
-    paddingLeft: leading ?? horizontal,
-    paddingRight: trailing ?? horizontal,
+  offset: ({ x, y }: Lengths) => ({ translate: `${x}px ${y}px`, placeSelf: 'center' }),
+  opacity: (opacity: number) => ({ opacity }),
+  padding: ({ vertical, horizontal }: Lengths) => ({
+    paddingBlock: vertical,
+    paddingInline: horizontal,
   }),
   progressViewStyle: () => ({}),
+  resizable: () => ({}),
+  rotationEffect: (degrees: number) => ({ rotate: `${degrees}deg` }),
   tint: (color: string) => ({ color }),
+  widgetAccentedRenderingMode: () => ({}),
   widgetURL: (url: string) => ({ url }),
 } satisfies Record<string, (...args: never[]) => Modifier>;
 

@@ -2,9 +2,12 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { createContext, use, type PropsWithChildren } from 'react';
 
+import { iconNamed } from '@/components/ui/icon';
+import { SF_SYMBOLS } from '@/constants/sf-symbols';
 import { countMoment } from '@/domain/moments/countdown';
+import type { PendingTap } from '@/domain/widgets/feed';
 
-import { getColdStartProps } from './click-props';
+import { getClickProps, getColdStartProps } from './click-props';
 import FittedText from './fitted-text';
 import { mergeModifiers, type Modifier } from './swift-ui-modifiers';
 
@@ -16,16 +19,15 @@ const ALIGNMENTS = {
   firstTextBaseline: 'baseline',
 };
 
-const SYMBOL_ICONS = {
-  calendar: 'calendar-month-outline',
-  hourglass: 'timer-sand',
-  circle: 'circle-outline',
+const SYMBOL_ICONS: Record<string, string> = {
+  ...Object.fromEntries(Object.entries(SF_SYMBOLS).map(([icon, symbol]) => [symbol, icon])),
+  checkmark: 'check',
   'checkmark.circle.fill': 'check-circle',
   'plus.circle.fill': 'plus-circle',
   magnifyingglass: 'magnify',
   pin: 'pin-outline',
   plus: 'plus',
-} as const;
+};
 
 interface ViewProps extends PropsWithChildren {
   readonly modifiers?: readonly Modifier[];
@@ -41,14 +43,18 @@ interface TextProps extends ViewProps {
   readonly timerInterval?: { readonly upper: Date };
 }
 
-interface ImageProps {
-  readonly systemName: keyof typeof SYMBOL_ICONS;
+interface ImageProps extends ViewProps {
+  readonly systemName?: string;
+  readonly uiImage?: string;
   readonly size?: number;
   readonly color?: string;
 }
 
 /** The instant, in epoch milliseconds, from which timers count. */
 export const NowContext = createContext(0);
+
+/** Receives the props that a button's handler returns. */
+export const PressContext = createContext((_props: { taps: PendingTap[] }) => {});
 
 function formatTimer({ date, timerInterval }: TextProps, now: number, locale?: string) {
   const target = date ?? timerInterval?.upper;
@@ -96,14 +102,37 @@ function Link({ destination, children }: ViewProps & { readonly destination: str
 }
 
 function ProgressView({ value, modifiers }: ViewProps & { readonly value: number }) {
+  const { color } = mergeModifiers(modifiers);
+  const background = `conic-gradient(${color} ${value}turn, ${color}40 0)`;
+  return <div className="progress-ring" style={{ background }} />;
+}
+
+function Button({
+  onPress,
+  children,
+}: ViewProps & { readonly onPress: () => { taps: PendingTap[] } }) {
+  const handleResult = use(PressContext);
+  return <div {...getClickProps('button', () => handleResult(onPress()))}>{children}</div>;
+}
+
+function Image({ systemName = '', uiImage, size = 24, color = 'white', modifiers }: ImageProps) {
+  const style = mergeModifiers(modifiers);
+  if (uiImage) return <img alt="" src={uiImage} style={style} />;
   return (
-    <div className="progress" style={mergeModifiers(modifiers)}>
-      <div style={{ width: `${value * 100}%` }} />
+    <div className="symbol" style={style}>
+      <MaterialCommunityIcons
+        aria-hidden
+        name={iconNamed(SYMBOL_ICONS[systemName] ?? '')}
+        size={size + 2}
+        color={color}
+      />
     </div>
   );
 }
 
 export const VIEWS = {
+  Button,
+  Image,
   Text,
   Link,
   ProgressView,
@@ -115,12 +144,7 @@ export const VIEWS = {
   Rectangle: ({ modifiers }: ViewProps) => (
     <div className="rectangle" style={mergeModifiers(modifiers)} />
   ),
-  Image: ({ systemName, size = 24, color = 'white' }: ImageProps) => (
-    <MaterialCommunityIcons
-      aria-hidden
-      name={SYMBOL_ICONS[systemName]}
-      size={size + 2}
-      color={color}
-    />
+  Circle: ({ modifiers }: ViewProps) => (
+    <div className="circle" style={mergeModifiers(modifiers)} />
   ),
 };

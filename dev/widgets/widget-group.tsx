@@ -1,6 +1,8 @@
+import { useState } from 'react';
+
 import type { Scheme } from '@/constants/tokens';
 import type { PublishedWidget } from '@/dev/stand-ins/widget-host';
-import type { CheckInRequest } from '@/services/widgets/check-in';
+import type { CheckInRequest } from '@/domain/widgets/feed';
 import { renderAndroidWidget } from '@/widgets/android/layout';
 
 import AndroidPreview from './android-preview';
@@ -27,7 +29,6 @@ const ANDROID_SIZES = [
 interface Props extends PublishedWidget {
   readonly now: number;
   readonly scheme: Scheme;
-  readonly titleQuery: string;
   readonly onCheckIn: (request: CheckInRequest) => void;
   readonly onConfigure: () => void;
 }
@@ -40,7 +41,9 @@ export default function WidgetGroup({
   onConfigure,
   ...display
 }: Props) {
-  const { entries, fallback } = timeline;
+  const { entries, fallback, choices } = timeline;
+  const [choiceLabel, setChoiceLabel] = useState('');
+  const choice = choices.find(({ label }) => label === choiceLabel);
   const { content } =
     [...entries, fallback].findLast(({ startsAt }) => startsAt <= display.now) ?? entries[0];
   const { title } = content.labels;
@@ -50,7 +53,19 @@ export default function WidgetGroup({
 
   return (
     <section>
-      <h2>{title} on iOS</h2>
+      <h2>
+        {title} on iOS{' '}
+        {hasSmallSize && (
+          <select
+            aria-label={`Edit ${title} widget`}
+            onChange={({ target }) => setChoiceLabel(target.value)}
+          >
+            {choices.map(({ label }) => (
+              <option key={label}>{label}</option>
+            ))}
+          </select>
+        )}
+      </h2>
       <div className="sizes">
         {iosSizes.slice(firstSizeIndex).map(({ family, ...size }) => (
           <figure
@@ -59,7 +74,13 @@ export default function WidgetGroup({
             className={`ios ${family}`}
             style={size}
           >
-            <IosPreview {...display} content={content} family={family} />
+            <IosPreview
+              {...display}
+              content={content}
+              family={family}
+              choice={choice}
+              onCheckIn={onCheckIn}
+            />
           </figure>
         ))}
       </div>

@@ -1,4 +1,6 @@
-import type { Scheme } from '@/constants/tokens';
+import type { SymbolName } from '@/constants/sf-symbols';
+import type { Scheme, WIDGET_SCRIM } from '@/constants/tokens';
+import type { IsoDate } from '@/domain/calendar/iso-date';
 
 /** Also the Swift struct names and the Android provider class names. */
 export const WIDGET_NAMES = [
@@ -12,6 +14,15 @@ export type WidgetName = (typeof WIDGET_NAMES)[number];
 
 export type WidgetItemKind = 'day' | 'moment' | 'goal';
 
+export type WidgetColor = Readonly<Record<Scheme, `#${string}`>>;
+
+/** The downscaled copies of a Day's cover. */
+export interface WidgetCover {
+  readonly uri: string;
+  readonly thumbnailUri: string;
+  readonly aspectRatio: number;
+}
+
 // iOS stores the feed in UserDefaults, which rejects null. An optional field is omitted instead.
 export interface WidgetItem {
   readonly id: string;
@@ -24,8 +35,18 @@ export interface WidgetItem {
   /** `valueText` split for a small widget: "10" above "days left". */
   readonly figure: string;
   readonly caption: string;
+  /** A Material Community icon name, and the SF Symbol that replaces it on iOS. */
+  readonly icon: string;
+  readonly symbol: SymbolName;
+  /** The colour of a Day's category or of a Goal. Without it, the accent applies. */
+  readonly color?: WidgetColor;
+  readonly cover?: WidgetCover;
+  /** Days only, on the day itself. */
+  readonly todayStyle?: 'confetti' | 'plain';
   /** Goals only. */
   readonly isChecked?: boolean;
+  /** Goals with a target only. */
+  readonly quantity?: { readonly amount: number; readonly target: number };
   /** Upcoming Moments only: the format of the live countdown on iOS. */
   readonly timerStyle?: 'clock' | 'relative';
 }
@@ -33,7 +54,7 @@ export interface WidgetItem {
 export type WidgetSnapshot = readonly WidgetItem[];
 
 export type WidgetPalette = Readonly<
-  Record<'page' | 'ink' | 'muted' | 'rule' | 'accent', `#${string}`>
+  Record<'page' | 'ink' | 'muted' | 'rule' | 'accent' | 'onAccent', `#${string}`>
 >;
 
 /** The part of a widget's content that depends on the time. */
@@ -42,8 +63,6 @@ export interface WidgetList {
   /** Includes the items that `items` omits. */
   readonly totalCount: number;
   readonly subtitle: string;
-  /** Goals only: the checked fraction, from 0 to 1. */
-  readonly progress?: number;
 }
 
 /** Text, links and colours are passed as data, because the iOS layout cannot import modules. */
@@ -67,9 +86,38 @@ export interface WidgetResources {
   /** An item's link is the prefix for its kind followed by its id. */
   readonly itemUrlPrefixes: Readonly<Record<WidgetItemKind, string>>;
   readonly palettes: Readonly<Record<Scheme, WidgetPalette>>;
+  readonly scrim: typeof WIDGET_SCRIM;
 }
 
-export type WidgetContent = WidgetResources & WidgetList;
+export type WidgetContent = WidgetResources &
+  WidgetList & {
+    /** The entry's local date. The fallback entry has none. */
+    readonly today?: IsoDate;
+  };
+
+/** An option of the list in Edit Widget on iOS. */
+export interface WidgetChoice {
+  /** The item's id. The automatic selection has none. */
+  readonly id?: string;
+  /** What iOS shows and stores for the selection. */
+  readonly label: string;
+  /**
+   * The item from each instant at which its wording changes, for the entries that omit it. Between
+   * two instants only a Day's number changes, which the layout substitutes.
+   */
+  readonly states: readonly { readonly startsAt: number; readonly item: WidgetItem }[];
+}
+
+export type CheckInRequest = {
+  readonly goalId: string;
+  /** The date for which the tapped widget was drawn. */
+  readonly day: IsoDate;
+  /** The requested state of a Goal without a target, so that a repeated tap is idempotent. */
+  readonly isChecked: boolean;
+};
+
+/** A tap that the iOS extension stored while the app was not running. */
+export type PendingTap = CheckInRequest & { readonly id: string };
 
 export interface WidgetEntry {
   /** Epoch milliseconds. The entry is valid until the next one starts. */
@@ -82,6 +130,7 @@ export interface WidgetTimeline {
   readonly entries: readonly [WidgetEntry, ...WidgetEntry[]];
   /** Starts when the last entry expires. It has dates instead of counts, so it never expires. */
   readonly fallback: WidgetEntry;
+  readonly choices: readonly WidgetChoice[];
 }
 
 export interface FeedRequest {
@@ -89,10 +138,12 @@ export interface FeedRequest {
   readonly lookahead: number;
   /** Items to include even if they rank beyond the item limit. */
   readonly selectedIds: readonly string[];
+  /** True if an item can be selected without the app running. */
+  readonly needsChoices: boolean;
 }
 
 /** WidgetKit cannot start the app, so iOS stores its future entries. */
-export const IOS_FEED_REQUEST: FeedRequest = { lookahead: 60, selectedIds: [] };
+export const IOS_FEED_REQUEST: FeedRequest = { lookahead: 60, selectedIds: [], needsChoices: true };
 
 /** The key-value key that holds the id of the item selected for an Android widget. */
 export function getSelectionKey(widgetId: number): string {

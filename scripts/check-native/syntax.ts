@@ -14,13 +14,12 @@ function faults(node: SgNode): SgNode[] {
 /** Parses our Swift and Kotlin. This finds no type errors. */
 export function checkSyntax(): void {
   registerDynamicLanguage({ kotlin, swift });
-  const paths = readdirSync('modules', { recursive: true, encoding: 'utf8' });
+  const paths = ['modules', 'widgets'].flatMap((root) =>
+    readdirSync(root, { recursive: true, encoding: 'utf8' }).map((name) => `${root}/${name}`),
+  );
   for (const path of paths.filter((name) => /\.(swift|kt)$/.test(name))) {
-    const tree = parse(
-      path.endsWith('.kt') ? 'kotlin' : 'swift',
-      readFileSync(`modules/${path}`, 'utf8'),
-    );
+    const tree = parse(path.endsWith('.kt') ? 'kotlin' : 'swift', readFileSync(path, 'utf8'));
     const lines = faults(tree.root()).map((node) => node.range().start.line + 1);
-    assert.deepEqual(lines, [], `modules/${path} does not parse at line ${lines.join(', ')}.`);
+    assert.deepEqual(lines, [], `${path} does not parse at line ${lines.join(', ')}.`);
   }
 }

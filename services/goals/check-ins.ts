@@ -22,7 +22,7 @@ import type { Transaction } from '@/services/library/transaction';
 type CheckInUpdate = (stored: CheckInContent, schedule: Schedule) => Partial<CheckInContent>;
 
 /** A day with neither a value nor a note has no record. A note alone is stored with amount 0. */
-async function updateCheckIn(
+export async function updateCheckIn(
   { time }: Core,
   tx: Transaction,
   { goalId, day }: { goalId: string; day: IsoDate },

@@ -1,5 +1,5 @@
 /** The system may empty `cache` and `scratch`; the app also empties `scratch` at launch. */
-export type Folder = 'photos' | 'thumbnails' | 'cache' | 'scratch';
+export type Folder = 'photos' | 'thumbnails' | 'widget-covers' | 'cache' | 'scratch';
 
 /** Always relative, since iOS moves the app's folder on updates. */
 export type FilePath = `${Folder}/${string}`;

@@ -1,22 +1,13 @@
 import { SECOND_MS } from '@/constants/time';
-import type { IsoDate } from '@/domain/calendar/iso-date';
-import { getScheduleOn } from '@/domain/goals/schedule';
-import { WIDGET_NAMES, type WidgetName } from '@/domain/widgets/feed';
+import { WIDGET_NAMES, type CheckInRequest, type WidgetName } from '@/domain/widgets/feed';
 import type { Services } from '@/services';
-import { applyGoalTap, setCheckIn } from '@/services/goals/check-ins';
+
+import { applyRingTap } from './taps';
 
 export const CHECK_IN_ACTION = 'CHECK_IN';
 
 /** Android stops a widget task after 30 seconds. The remainder is for the final redraw. */
 const SYNC_DEADLINE_MS = 20 * SECOND_MS;
-
-export type CheckInRequest = {
-  readonly goalId: string;
-  /** The date for which the tapped widget was drawn. */
-  readonly day: IsoDate;
-  /** The requested state, so that a repeated tap is idempotent. A Goal with a target adds one. */
-  readonly isChecked: boolean;
-};
 
 async function refreshWidgetsAndReminders(
   { widgets, reminders }: Services,
@@ -47,18 +38,14 @@ async function syncUntil(services: Services, deadline: number) {
 /** Applies a tap on a widget's check button. A tap on a stale widget only redraws it. */
 export async function applyWidgetCheckIn(
   services: Services,
-  { goalId, day, isChecked }: CheckInRequest,
+  request: CheckInRequest,
 ): Promise<void> {
   const { library, time, events } = services;
   const syncDeadline = time.now() + SYNC_DEADLINE_MS;
   try {
     await services.open();
-    const goal = await library.get('goal', goalId);
-    if (goal?.state === 'active' && day === time.today()) {
-      const hasTarget = getScheduleOn(goal, day).target !== undefined;
-      if (hasTarget) await applyGoalTap(services, goalId, day);
-      else await setCheckIn(services, goalId, day, isChecked);
-    }
+    if (request.day === time.today())
+      await library.write((tx) => applyRingTap(services, tx, request));
   } catch (error) {
     events.emit('problem', { title: 'errors.actionFailed', error });
   }

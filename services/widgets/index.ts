@@ -5,8 +5,11 @@ import { stopAll } from '@/services/events';
 import type { Stop } from '@/services/ports/clock';
 import { createQueue } from '@/services/queue';
 
+import { removeUnusedCovers } from './covers';
 import { buildTimeline } from './feed';
+import { updateLiveActivity } from './live-activity';
 import { SOURCE_KINDS } from './records';
+import { applyPendingTaps } from './taps';
 
 // Longer than the screen transition that follows a save.
 const REFRESH_DELAY_MS = 800;
@@ -24,9 +27,11 @@ export function createWidgets(core: Core): Widgets {
   const enqueue = createQueue();
 
   async function updateWidget(name: WidgetName) {
+    if (name === 'DaysWidget') await removeUnusedCovers(core);
     const request = await widgetHost.getFeedRequest(name);
     if (!request) return;
     await core.open();
+    if (name === 'GoalsWidget') await applyPendingTaps(core);
     await widgetHost.publishTimeline(name, await buildTimeline(core, name, request));
   }
 
@@ -44,8 +49,18 @@ export function createWidgets(core: Core): Widgets {
     WIDGET_NAMES.map((name) => [name, createRefreshTask(name)]),
   ) as Record<WidgetName, Duty>;
 
+  const liveActivityTask = createDuty(core, {
+    // Not queued behind the timelines, because it can start only while the app is in the foreground.
+    work: () => updateLiveActivity(core),
+    kinds: ['moment'],
+    settings: ['accent'],
+    delayMs: REFRESH_DELAY_MS,
+    failure: 'widgets.updateFailed',
+  });
+
   return {
-    start: () => stopAll(...WIDGET_NAMES.map((name) => refreshTasks[name].start())),
+    start: () =>
+      stopAll(liveActivityTask.start(), ...WIDGET_NAMES.map((name) => refreshTasks[name].start())),
     refresh: (name) => refreshTasks[name].runNow(),
   };
 }

@@ -1,3 +1,6 @@
+import { OCCASION_ICONS } from '@/constants/occasions';
+import { getSymbolName } from '@/constants/sf-symbols';
+import { accentOf } from '@/constants/theme';
 import { daysBetween, type IsoDate } from '@/domain/calendar/iso-date';
 import { localTime, omitSeconds, type Zone } from '@/domain/calendar/local-time';
 import { countDay } from '@/domain/days/count';
@@ -5,7 +8,7 @@ import type { GoalSummary } from '@/domain/goals/summary';
 import { countMoment } from '@/domain/moments/countdown';
 import type { MomentSummary } from '@/domain/moments/list-order';
 import type { DayTarget } from '@/domain/widgets/day-ranking';
-import type { WidgetItem } from '@/domain/widgets/feed';
+import type { WidgetCover, WidgetItem } from '@/domain/widgets/feed';
 import { describeCount } from '@/services/days/occasion-wording';
 import { formatAmount, formatStreak, getStreakCaption } from '@/services/goals/wording';
 import type { Language } from '@/services/language';
@@ -15,6 +18,9 @@ import { formatRelativeDate } from '@/services/moments/format';
 export interface EntryContext {
   readonly language: Language;
   readonly zone: Zone;
+  /** By photo id and by category id. */
+  readonly covers: ReadonlyMap<string, WidgetCover>;
+  readonly categoryColors: ReadonlyMap<string, string>;
   /** The start of the entry being built, and its local date. */
   readonly now: number;
   readonly today: IsoDate;
@@ -30,9 +36,28 @@ function formatAbsoluteDate({ format }: Language, date: IsoDate) {
   };
 }
 
-export function buildDayItem({ day, target }: DayTarget, context: EntryContext): WidgetItem {
+function getAppearance(icon: string, storedColor?: string | null) {
+  const icons = { icon, symbol: getSymbolName(icon) };
+  if (!storedColor) return icons;
+  const { light, dark } = accentOf(storedColor);
+  return { ...icons, color: { light, dark } };
+}
+
+export function buildDayItem(
+  { day, target }: Pick<DayTarget, 'day' | 'target'>,
+  context: EntryContext,
+): WidgetItem {
   const { language, today, isFallback } = context;
-  const identity = { id: day.id, kind: 'day', title: day.title, targetISO: target } as const;
+  const cover = day.coverImageId && context.covers.get(day.coverImageId);
+  const color = day.categoryId && context.categoryColors.get(day.categoryId);
+  const identity = {
+    id: day.id,
+    kind: 'day',
+    title: day.title,
+    targetISO: target,
+    ...getAppearance(OCCASION_ICONS[day.occasion], color),
+    ...(cover && { cover }),
+  } as const;
   if (isFallback) return { ...identity, ...formatAbsoluteDate(language, target) };
 
   const count = countDay(day, today);
@@ -43,6 +68,9 @@ export function buildDayItem({ day, target }: DayTarget, context: EntryContext):
     valueText: countText(language, count),
     figure: value,
     caption: caption || language.format.date(target, 'noYear'),
+    ...(target === today && {
+      todayStyle: day.occasion === 'memorial' || day.occasion === 'deadline' ? 'plain' : 'confetti',
+    }),
   };
 }
 
@@ -50,7 +78,13 @@ export function buildDayItem({ day, target }: DayTarget, context: EntryContext):
 export function buildMomentItem(moment: MomentSummary, context: EntryContext): WidgetItem {
   const { language, zone, now, today, isFallback } = context;
   const { id, title, targetAt } = moment;
-  const identity = { id, kind: 'moment', title, targetISO: targetAt } as const;
+  const identity = {
+    id,
+    kind: 'moment',
+    title,
+    targetISO: targetAt,
+    ...getAppearance('timer-sand'),
+  } as const;
   const target = localTime(Date.parse(targetAt), zone);
   if (isFallback) return { ...identity, ...formatAbsoluteDate(language, target.date) };
 
@@ -72,7 +106,8 @@ export function buildMomentItem(moment: MomentSummary, context: EntryContext): W
 }
 
 export function buildGoalItem(summary: GoalSummary, { language }: EntryContext): WidgetItem {
-  const { goal } = summary;
+  const { goal, amount } = summary;
+  const { target } = summary.schedule;
   return {
     id: goal.id,
     kind: 'goal',
@@ -82,5 +117,7 @@ export function buildGoalItem(summary: GoalSummary, { language }: EntryContext):
     figure: language.format.number(summary.streak),
     caption: getStreakCaption(language, goal),
     isChecked: summary.isCompleted,
+    ...getAppearance(goal.icon, goal.color),
+    ...(target !== undefined && { quantity: { amount, target } }),
   };
 }

@@ -31,10 +31,6 @@ function summarizeGoals({ goalHistories }: FeedRecords, { today }: EntryContext)
   return goalHistories.map((history) => summarizeGoal(history, today));
 }
 
-function isGoalOpen({ isDue, isCompleted }: GoalSummary): boolean {
-  return isDue && !isCompleted;
-}
-
 function buildDayList({ rankDays }: FeedRecords, context: ListContext): WidgetList {
   const ranking = rankDays(context.today);
   return {
@@ -57,18 +53,17 @@ function buildMomentList({ moments }: FeedRecords, context: ListContext): Widget
   };
 }
 
-/** Open Goals come first, so that a short list can reach each of them, and those not due last. */
+/** Due Goals come first. A check-in moves nothing, so that a second tap reaches the same Goal. */
 function buildGoalList(records: FeedRecords, context: ListContext): WidgetList {
   const summaries = summarizeGoals(records, context);
-  const completedGoals = summaries.filter(({ isDue, isCompleted }) => isDue && isCompleted);
+  const dueGoals = summaries.filter(({ isDue }) => isDue);
   const restingGoals = summaries.filter(({ isDue }) => !isDue);
   const { checkedCount, goalCount } = countDueGoals(summaries);
   const { t } = context.language;
   return {
     subtitle: goalCount > 0 ? t('goals.todayProgress', { checkedCount, goalCount }) : '',
-    progress: goalCount > 0 ? checkedCount / goalCount : 0,
     totalCount: summaries.length,
-    items: [...summaries.filter(isGoalOpen), ...completedGoals, ...restingGoals]
+    items: [...dueGoals, ...restingGoals]
       .filter(({ goal }, index) => context.isIncluded(goal.id, index))
       .map((goalSummary) => buildGoalItem(goalSummary, context)),
   };
@@ -79,11 +74,10 @@ function buildOverviewList(records: FeedRecords, context: ListContext): WidgetLi
   const { language, today, zone } = context;
   const days = records.rankDays(today).filter(({ isPast }) => !isPast);
   const moments = filterUpcomingMoments(records.moments, context);
-  const goals = summarizeGoals(records, context).filter(isGoalOpen);
+  const goals = summarizeGoals(records, context).filter(({ isDue }) => isDue);
   // Pinned Days rank first whatever their date, so the nearest Days may follow all of them.
   const pinnedCount = days.filter(({ day }) => day.pinned).length;
   const endOfToday = instantAt(today, '23:59:59', zone);
-  const toDoText = language.t('widgets.toDo');
   const candidates = [
     ...days.slice(0, pinnedCount + OVERVIEW_ITEM_LIMIT).map((dayTarget) => ({
       dueAt: instantAt(dayTarget.target, '00:00', zone),
@@ -97,7 +91,9 @@ function buildOverviewList(records: FeedRecords, context: ListContext): WidgetLi
       dueAt: index < OVERVIEW_LEADING_GOAL_COUNT ? endOfToday : Number.MAX_SAFE_INTEGER,
       buildItem: () => ({
         ...buildGoalItem(goalSummary, context),
-        valueText: formatAmount(language, goalSummary) ?? toDoText,
+        valueText:
+          formatAmount(language, goalSummary) ??
+          language.t(goalSummary.isCompleted ? 'widgets.done' : 'widgets.toDo'),
       }),
     })),
   ];

@@ -1,3 +1,4 @@
+import type { DaySummary } from '@/domain/days/list';
 import type { GoalHistory } from '@/domain/goals/history';
 import type { MomentSummary } from '@/domain/moments/list-order';
 import type { Kind } from '@/domain/records/kinds';
@@ -10,14 +11,17 @@ import { readMomentSummaries } from '@/services/moments/list';
 
 /** The record kinds that each widget reads. A change to any other kind does not rebuild it. */
 export const SOURCE_KINDS: Record<WidgetName, readonly Kind[]> = {
-  DaysWidget: ['day'],
+  DaysWidget: ['day', 'category'],
   MomentsWidget: ['moment'],
   GoalsWidget: ['goal', 'checkIn'],
-  OverviewWidget: ['day', 'moment', 'goal', 'checkIn'],
+  OverviewWidget: ['day', 'category', 'moment', 'goal', 'checkIn'],
 };
 
 export interface FeedRecords {
+  readonly days: readonly DaySummary[];
   readonly rankDays: DayRanker;
+  /** By category id. */
+  readonly categoryColors: ReadonlyMap<string, string>;
   /** Sorted by `targetAt`. */
   readonly moments: readonly MomentSummary[];
   readonly goalHistories: readonly GoalHistory[];
@@ -31,8 +35,12 @@ export function readFeedRecords({ library, time }: Core, name: WidgetName): Prom
     const dayEntries = kinds.includes('day')
       ? (await readSortedDays(reader, { sort: 'own', today })).entries
       : [];
+    const days = dayEntries.map(({ day }) => day);
+    const categories = days.length > 0 ? await reader.select('category') : [];
     return {
-      rankDays: createDayRanker(dayEntries.map(({ day }) => day)),
+      days,
+      rankDays: createDayRanker(days),
+      categoryColors: new Map(categories.map(({ id, color }) => [id, color])),
       moments: kinds.includes('moment') ? await readMomentSummaries(reader) : [],
       goalHistories: kinds.includes('goal') ? await readActiveHistories(reader, today) : [],
     };

@@ -1,5 +1,5 @@
 import { accentOf } from '@/constants/theme';
-import { PALETTES, type Scheme } from '@/constants/tokens';
+import { PALETTES, WIDGET_SCRIM, type Scheme } from '@/constants/tokens';
 import { itemPath, LINK_PREFIX } from '@/domain/links';
 import type {
   WidgetItemKind,
@@ -16,12 +16,12 @@ const LIST_PATHS: Record<WidgetName, string> = {
   OverviewWidget: 'days',
 };
 
-function buildPalette(scheme: Scheme, accent: string): WidgetPalette {
-  const { page, ink, muted, rule } = PALETTES[scheme];
-  return { page, ink, muted, rule, accent: accentOf(accent)[scheme] } as WidgetPalette;
+export function buildPalette(scheme: Scheme, accent: string): WidgetPalette {
+  const { page, ink, muted, rule, onAccent } = PALETTES[scheme];
+  return { page, ink, muted, rule, onAccent, accent: accentOf(accent)[scheme] } as WidgetPalette;
 }
 
-function getUrlPrefix(kind: WidgetItemKind): string {
+export function getUrlPrefix(kind: WidgetItemKind): string {
   return LINK_PREFIX + itemPath({ kind, id: '' });
 }
 
@@ -36,8 +36,7 @@ export function buildResources(core: Core, name: WidgetName): WidgetResources {
       title: t(`widgets.titles.${name}`),
       more: t('widgets.more', { hiddenCount: '#' }),
       empty: t(`widgets.empty.${name}`),
-      // Only Days can be pinned.
-      noMatch: t(name === 'DaysWidget' ? 'widgets.noMatch.day' : 'widgets.noMatch.other'),
+      noMatch: t('widgets.noMatch'),
       unavailable: t('widgets.unavailable'),
       checked: t('goals.checkedToday'),
       checkIn: t('widgets.checkIn'),
@@ -50,6 +49,7 @@ export function buildResources(core: Core, name: WidgetName): WidgetResources {
       moment: getUrlPrefix('moment'),
       goal: getUrlPrefix('goal'),
     },
+    scrim: WIDGET_SCRIM,
     palettes: { light: buildPalette('light', accent), dark: buildPalette('dark', accent) },
   };
 }

@@ -20,7 +20,7 @@ test('each list header opens its tab from a cold start', async ({ app, page }) =
   await app.open('/settings', { seed: RECORDS });
   for (const title of ['Days', 'Moments', 'Goals']) {
     await openGallery(app);
-    await getWidget(page, `${title}Widget iOS systemMedium`)
+    await getWidget(page, `${title}Widget iOS systemLarge`)
       .getByText(title, { exact: true })
       .click();
     await expect(page.getByRole('tab', { name: title, selected: true })).toBeVisible();

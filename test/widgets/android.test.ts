@@ -8,7 +8,7 @@ import { createSeededPhone } from '@/test/support/phone';
 import { createTestKeyValue } from '@/test/support/ports/key-value';
 import { registerAndroidWidgets } from '@/widgets/android/register';
 
-import { createDays, listNodes, listTexts, ONE_OF_EACH, READ, READ_STREAK } from './support';
+import { createDays, listNodes, listTexts, ONE_OF_EACH, READ, READ_STREAK, WATER } from './support';
 
 const mockLauncher = { instance: null, drawing: null, alarms: {}, runTask: null };
 
@@ -29,6 +29,9 @@ jest.mock('react-native', () => ({
 }));
 jest.mock('@/modules/widget-alarm', () => ({
   widgetAlarm: { scheduleUpdate: (name, instant) => (mockLauncher.alarms[name] = instant) },
+}));
+jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => ({
+  glyphMap: { 'star-outline': 0xf04d2 },
 }));
 jest.mock('@/widgets/android/configuration-screen', () => jest.fn());
 
@@ -58,7 +61,9 @@ async function addWidget(widgetName, size, records, options = {}) {
   return device;
 }
 
-const getTexts = () => listTexts(mockLauncher.drawing.light);
+/** Omits the icons, which are private-use characters. */
+const getTexts = () =>
+  listTexts(mockLauncher.drawing.light).filter((text) => !/\p{Co}/u.test(text));
 
 function listClickTargets(clickAction) {
   return listNodes(mockLauncher.drawing.light)
@@ -111,11 +116,10 @@ describe('layout', () => {
   });
 
   test.each(['light', 'dark'])('the %s scheme has its page colour and accent', async (scheme) => {
-    await addWidget('DaysWidget', 'small', ONE_OF_EACH);
-    expect(mockLauncher.drawing[scheme].props).toMatchObject({
-      backgroundColor: PALETTES[scheme].page,
-      borderColor: { left: ACCENTS[0][scheme] },
-    });
+    await addWidget('DaysWidget', 'medium', ONE_OF_EACH);
+    const drawing = mockLauncher.drawing[scheme];
+    expect(drawing.props.backgroundColor).toBe(PALETTES[scheme].page);
+    expect(JSON.stringify(drawing)).toContain(ACCENTS[0][scheme]);
   });
 
   test('a small widget opens its item', async () => {
@@ -159,12 +163,19 @@ describe('updates', () => {
 
   test('the midnight alarm recomputes a count', async () => {
     await fireAlarm(await addWidget('DaysWidget', 'small', ONE_OF_EACH));
-    expect(getTexts()).toEqual(['Trip', '9', 'DAYS LEFT']);
+    expect(getTexts()).toEqual(['9', 'DAYS LEFT', 'Trip']);
   });
 
   test("the alarm at a Moment's target marks it as reached", async () => {
     await fireAlarm(await addWidget('MomentsWidget', 'small', ONE_OF_EACH));
-    expect(getTexts()).toEqual(['Tea', 'Reached', 'TODAY']);
+    expect(getTexts()).toEqual(['Reached', 'TODAY', 'Tea']);
+  });
+
+  test('a native drawing error leaves a retry in 30 minutes', async () => {
+    await addWidget('DaysWidget', 'small', ONE_OF_EACH);
+    mockLauncher.instance.drawError = 'java.lang.IllegalStateException';
+    await sendAction('WIDGET_UPDATE');
+    expect(mockLauncher.alarms).toEqual({ DaysWidget: Date.parse('2027-01-07T12:30Z') });
   });
 
   test('a widget that is not on the home screen gets no alarm', async () => {
@@ -182,9 +193,9 @@ describe('selection', () => {
     return device;
   }
 
-  test('an item beyond the nearest 20 can be selected', async () => {
+  test('an item beyond the nearest 12 can be selected', async () => {
     await selectLastDay();
-    expect(getTexts()[0]).toBe('Day 25');
+    expect(getTexts().at(-1)).toBe('Day 25');
   });
 
   test('an archived selection is replaced by a message', async () => {
@@ -203,9 +214,26 @@ describe('selection', () => {
 
 describe('check-in', () => {
   test('a tap redraws the streak', async () => {
-    await addWidget('GoalsWidget', 'medium', { goals: [READ] });
+    await addWidget('GoalsWidget', 'small', { goals: [READ] });
     await tapButton(getCheckButton());
-    expect(getTexts()).toEqual(['Goals', '1 OF 1 TODAY', 'Read', '1']);
+    expect(getTexts()).toEqual(['Read', '1 DAY STREAK']);
+  });
+
+  test.each(['GoalsWidget', 'OverviewWidget'])(
+    'a second tap in the same place of %s undoes the first',
+    async (name) => {
+      const device = await addWidget(name, 'medium', { goals: [READ, { title: 'Run' }] });
+      await tapButton(getCheckButton());
+      await tapButton(getCheckButton());
+      expect(await listCheckedDays(device)).toEqual([]);
+    },
+  );
+
+  test('each tap adds one to an amount', async () => {
+    await addWidget('GoalsWidget', 'medium', { goals: [WATER] });
+    await tapButton(getCheckButton());
+    await tapButton(getCheckButton());
+    expect(getTexts()).toContain('2/8');
   });
 
   test("a tap cancels today's reminder before the task ends", async () => {

@@ -101,7 +101,7 @@ describe('with the app closed', () => {
       const [history] = await readActiveHistories(library, today);
       return [
         ...entries
-          .slice(0, 20)
+          .slice(0, 12)
           .map(({ day }) => [day.id, countText(language(), countDay(day, today))]),
         ['read', formatStreak(language(), summarizeGoal(history, today))],
       ];
@@ -137,9 +137,9 @@ describe('with the app closed', () => {
 });
 
 describe('the snapshot', () => {
-  test('holds at most 20 items', async () => {
+  test('holds at most 12 items', async () => {
     const { entries } = await buildIosTimeline('DaysWidget', { days: createDays(25) });
-    expect(entries[0].content.items).toHaveLength(20);
+    expect(entries[0].content.items).toHaveLength(12);
   });
 
   test('counts the omitted items in the total', async () => {
@@ -158,10 +158,10 @@ describe('the snapshot', () => {
   test('excludes a Goal that has not started from the progress', async () => {
     const goals = [READ, { title: 'Run' }, { title: 'Swim', startDate: '2027-06-01' }];
     const { entries } = await buildIosTimeline('GoalsWidget', { ...READ_STREAK, goals });
-    expect(entries[0].content).toMatchObject({ subtitle: '1 of 2 today', progress: 0.5 });
+    expect(entries[0].content.subtitle).toBe('1 of 2 today');
   });
 
-  test('of All Overview has only upcoming items, in chronological order', async () => {
+  test('of All Overview has upcoming items and due Goals, in chronological order', async () => {
     const timeline = await buildIosTimeline('OverviewWidget', {
       days: [
         { ...TRIP, pinned: true },
@@ -172,7 +172,7 @@ describe('the snapshot', () => {
       goals: [READ, { title: 'Run' }],
       checkIns: READ_STREAK.checkIns,
     });
-    expect(listTitles(timeline)).toEqual(['Birthday', 'Tea', 'Run', 'Trip']);
+    expect(listTitles(timeline)).toEqual(['Birthday', 'Tea', 'Read', 'Run', 'Trip']);
   });
 
   test('of All Overview lists at most two Goals before later items', async () => {

@@ -56,5 +56,9 @@ export async function loadIosRuntime() {
       context.__expoWidgetLayout = runInContext(`(${layout})`, context);
       return context.__expoWidgetRender(props, environment);
     },
+    pressButton(layout, props, environment) {
+      context.__expoWidgetLayout = runInContext(`(${layout})`, context);
+      return context.__expoWidgetHandlePress(props, environment);
+    },
   };
 }

@@ -5,6 +5,12 @@ import { createSeededPhone } from '@/test/support/phone';
 export const TRIP = { id: 'trip', title: 'Trip', date: '2027-01-17' };
 export const TEA = { id: 'tea', title: 'Tea', targetAt: '2027-01-07T15:30:00.000Z' };
 export const READ = { id: 'read', title: 'Read', startDate: '2027-01-01' };
+export const WATER = {
+  ...READ,
+  id: 'water',
+  title: 'Water',
+  schedules: [{ from: READ.startDate, kind: 'daily', target: 8 }],
+};
 export const ONE_OF_EACH = { days: [TRIP], moments: [TEA], goals: [READ] };
 
 /** A streak of 3 that ends on the default date, 2027-01-07. */

@@ -2,63 +2,34 @@
 
 import { FlexWidget, TextWidget } from 'react-native-android-widget';
 
-import { SIZE, SPACE } from '@/constants/tokens';
+import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
 
-import {
-  getCheckInProps,
-  getItemLinkProps,
-  type ItemProps,
-  type LayoutProps,
-} from './layout-props';
-import { FILL_ROW, PAGE_PADDING, TEXT_STYLES } from './styles';
-import WidgetIcon, { getItemIconName } from './widget-icon';
+import CoverImage from './cover-image';
+import GoalRing from './goal-ring';
+import { getItemColor, getItemLinkProps, type ItemProps, type LayoutProps } from './layout-props';
+import { Footer, FOOTER_HEIGHT, Header, HEADER_HEIGHT, PAGE_MARGINS } from './list-frame';
+import { CENTERED, FILL_PARENT, FILL_ROW, PAGE_PADDING, TEXT_STYLES } from './styles';
+import WidgetIcon from './widget-icon';
 
-const HEADER_HEIGHT = 38;
-const FOOTER_HEIGHT = 24;
 const MAX_ROW_HEIGHT = 52;
-const PAGE_MARGINS = {
-  width: 'match_parent',
-  marginLeft: PAGE_PADDING.left,
-  marginRight: PAGE_PADDING.right,
-} as const;
+const THUMBNAIL_SIZE = { width: SIZE.swatch, height: SIZE.swatch };
 
-function Header({ content, palette, size }: LayoutProps) {
-  const lineWidth = size.width - PAGE_PADDING.left - PAGE_PADDING.right;
+function Thumbnail(props: ItemProps) {
+  const { kind, cover, icon } = props.item;
+  if (kind === 'goal') return <GoalRing {...props} diameter={SIZE.swatch} />;
+  if (!cover) return <WidgetIcon name={icon} size={SIZE.icon} color={getItemColor(props)} />;
   return (
-    <FlexWidget style={{ ...PAGE_MARGINS, height: HEADER_HEIGHT, justifyContent: 'flex-end' }}>
-      <FlexWidget style={{ width: 'match_parent', flexDirection: 'row', alignItems: 'center' }}>
-        <FlexWidget style={FILL_ROW}>
-          <TextWidget
-            text={content.labels.title}
-            maxLines={1}
-            allowFontScaling={false}
-            style={{ ...TEXT_STYLES.bold, color: palette.ink }}
-          />
-        </FlexWidget>
-        <TextWidget
-          text={content.subtitle.toUpperCase()}
-          maxLines={1}
-          allowFontScaling={false}
-          style={{ ...TEXT_STYLES.caption, color: palette.muted }}
-        />
-      </FlexWidget>
-      <FlexWidget
-        style={{ width: 'match_parent', marginTop: SPACE.xs, backgroundColor: palette.rule }}
-      >
-        <FlexWidget
-          style={{
-            width: Math.round(lineWidth * (content.progress ?? 1)),
-            height: SIZE.headingRule,
-            backgroundColor: palette.accent,
-          }}
-        />
-      </FlexWidget>
-    </FlexWidget>
+    <CoverImage
+      uri={cover.thumbnailUri}
+      aspectRatio={cover.aspectRatio}
+      size={THUMBNAIL_SIZE}
+      radius={RADIUS.photo}
+    />
   );
 }
 
-function ItemRow({ item, content, palette, height }: ItemProps & { readonly height: number }) {
-  const hasIcon = item.kind === 'goal' || content.name === 'OverviewWidget';
+function ItemRow({ height, ...props }: ItemProps & { readonly height: number }) {
+  const { item, content, palette } = props;
   return (
     <FlexWidget
       {...getItemLinkProps(content, item)}
@@ -67,23 +38,13 @@ function ItemRow({ item, content, palette, height }: ItemProps & { readonly heig
         height,
         flexDirection: 'row',
         alignItems: 'center',
-        paddingLeft: hasIcon ? 0 : PAGE_PADDING.left,
-        paddingRight: PAGE_PADDING.right,
+        paddingLeft: PAGE_PADDING - (SIZE.touch - THUMBNAIL_SIZE.width) / 2,
+        paddingRight: PAGE_PADDING,
       }}
     >
-      {hasIcon && (
-        <FlexWidget
-          {...(item.kind === 'goal' && getCheckInProps(content, item))}
-          style={{
-            width: SIZE.touch,
-            height,
-            paddingLeft: PAGE_PADDING.left,
-            justifyContent: 'center',
-          }}
-        >
-          <WidgetIcon name={getItemIconName(item)} size={SIZE.smallIcon} palette={palette} />
-        </FlexWidget>
-      )}
+      <FlexWidget style={{ ...CENTERED, width: SIZE.touch, height, marginRight: SPACE.xs }}>
+        <Thumbnail {...props} />
+      </FlexWidget>
       <FlexWidget style={FILL_ROW}>
         <TextWidget
           text={item.title}
@@ -93,10 +54,10 @@ function ItemRow({ item, content, palette, height }: ItemProps & { readonly heig
         />
       </FlexWidget>
       <TextWidget
-        text={content.name === 'GoalsWidget' ? item.figure : item.valueText}
+        text={item.valueText}
         maxLines={1}
         allowFontScaling={false}
-        style={{ ...TEXT_STYLES.bold, marginLeft: SPACE.sm, color: palette.accent }}
+        style={{ ...TEXT_STYLES.bold, marginLeft: SPACE.sm, color: getItemColor(props) }}
       />
     </FlexWidget>
   );
@@ -112,7 +73,7 @@ export default function ItemList(props: LayoutProps) {
   const rowHeight = Math.min(MAX_ROW_HEIGHT, Math.floor(rowsHeight / rows.length) - SIZE.line);
   const hiddenCount = content.totalCount - rows.length;
   return (
-    <FlexWidget style={{ width: 'match_parent', height: 'match_parent' }}>
+    <FlexWidget style={FILL_PARENT}>
       <Header {...props} />
       {rows.map((item, index) => (
         <FlexWidget key={item.kind + item.id} style={{ width: 'match_parent' }}>
@@ -124,13 +85,7 @@ export default function ItemList(props: LayoutProps) {
           <ItemRow {...props} item={item} height={rowHeight} />
         </FlexWidget>
       ))}
-      {hiddenCount > 0 && (
-        <TextWidget
-          text={content.labels.more.replace('#', String(hiddenCount))}
-          allowFontScaling={false}
-          style={{ ...TEXT_STYLES.footer, ...PAGE_MARGINS, color: palette.muted }}
-        />
-      )}
+      {hiddenCount > 0 && <Footer {...props} hiddenCount={hiddenCount} />}
     </FlexWidget>
   );
 }

@@ -1,7 +1,13 @@
 import type { ClickActionProps } from 'react-native-android-widget';
 
-import type { WidgetContent, WidgetItem, WidgetPalette } from '@/domain/widgets/feed';
-import { CHECK_IN_ACTION, type CheckInRequest } from '@/services/widgets/check-in';
+import type { Scheme } from '@/constants/tokens';
+import type {
+  CheckInRequest,
+  WidgetContent,
+  WidgetItem,
+  WidgetPalette,
+} from '@/domain/widgets/feed';
+import { CHECK_IN_ACTION } from '@/services/widgets/check-in';
 
 /** In density-independent pixels. */
 export interface WidgetSize {
@@ -11,12 +17,17 @@ export interface WidgetSize {
 
 export interface LayoutProps {
   readonly content: WidgetContent;
+  readonly scheme: Scheme;
   readonly palette: WidgetPalette;
   readonly size: WidgetSize;
 }
 
 export interface ItemProps extends LayoutProps {
   readonly item: WidgetItem;
+}
+
+export function getItemColor({ item, scheme, palette }: ItemProps) {
+  return item.color?.[scheme] ?? palette.accent;
 }
 
 export function getLinkProps(uri: string, accessibilityLabel: string): ClickActionProps {
@@ -40,6 +51,6 @@ export function getCheckInProps({ labels }: WidgetContent, goal: WidgetItem): Cl
   return {
     clickAction: CHECK_IN_ACTION,
     clickActionData: request,
-    accessibilityLabel: `${goal.isChecked ? labels.undoCheckIn : labels.checkIn}: ${goal.title}`,
+    accessibilityLabel: `${goal.isChecked && !goal.quantity ? labels.undoCheckIn : labels.checkIn}: ${goal.title}`,
   };
 }

@@ -4,14 +4,17 @@
 import type { PropsWithChildren } from 'react';
 import { FlexWidget, TextWidget, type ClickActionProps } from 'react-native-android-widget';
 
+import type { IconName } from '@/components/ui/icon';
 import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
 import type { WidgetContent, WidgetPalette } from '@/domain/widgets/feed';
 
+import GoalGrid from './goal-grid';
 import ItemList from './item-list';
 import { getItemLinkProps, getLinkProps, type LayoutProps, type WidgetSize } from './layout-props';
+import SingleGoal from './single-goal';
 import SingleItem from './single-item';
-import { TEXT_STYLES } from './styles';
-import WidgetIcon, { type WidgetIconName } from './widget-icon';
+import { CENTERED, FILL_PARENT, TEXT_STYLES } from './styles';
+import WidgetIcon from './widget-icon';
 
 const MIN_LIST_WIDTH = 240;
 
@@ -22,7 +25,7 @@ interface PageProps extends PropsWithChildren {
 
 interface MessageProps {
   readonly palette: WidgetPalette;
-  readonly icon: WidgetIconName;
+  readonly icon: IconName;
   readonly text: string;
   readonly url: string;
 }
@@ -32,14 +35,10 @@ function WidgetPage({ palette, link, children }: PageProps) {
     <FlexWidget
       {...link}
       style={{
-        width: 'match_parent',
-        height: 'match_parent',
-        alignItems: 'center',
-        justifyContent: 'center',
+        ...FILL_PARENT,
+        ...CENTERED,
         backgroundColor: palette.page,
         borderRadius: RADIUS.dialog,
-        borderLeftWidth: SIZE.spine,
-        borderColor: palette.accent,
       }}
     >
       {children}
@@ -50,7 +49,7 @@ function WidgetPage({ palette, link, children }: PageProps) {
 function MessagePage({ palette, icon, text, url }: MessageProps) {
   return (
     <WidgetPage palette={palette} link={getLinkProps(url, text)}>
-      <WidgetIcon name={icon} size={SIZE.swatch} palette={palette} />
+      <WidgetIcon name={icon} size={SIZE.swatch} color={palette.accent} />
       <TextWidget
         text={text}
         maxLines={3}
@@ -70,7 +69,9 @@ function renderPage(props: LayoutProps, selectedId: string | null) {
   const { content, palette, size } = props;
   const { items, labels, listUrl } = content;
   if (items.length === 0) {
-    return <MessagePage palette={palette} icon="add" text={labels.empty} url={content.addUrl} />;
+    return (
+      <MessagePage palette={palette} icon="plus-circle" text={labels.empty} url={content.addUrl} />
+    );
   }
   if (size.width >= MIN_LIST_WIDTH || content.name === 'OverviewWidget') {
     return (
@@ -78,19 +79,28 @@ function renderPage(props: LayoutProps, selectedId: string | null) {
         palette={palette}
         link={getLinkProps(listUrl, `${labels.title} ${content.subtitle}`)}
       >
-        <ItemList {...props} />
+        {content.name === 'GoalsWidget' ? <GoalGrid {...props} /> : <ItemList {...props} />}
       </WidgetPage>
     );
   }
   const item = selectedId === null ? items[0] : items.find(({ id }) => id === selectedId);
   if (!item) {
     return (
-      <MessagePage palette={palette} icon="unavailable" text={labels.unavailable} url={listUrl} />
+      <MessagePage
+        palette={palette}
+        icon="minus-circle-outline"
+        text={labels.unavailable}
+        url={listUrl}
+      />
     );
   }
   return (
     <WidgetPage palette={palette} link={getItemLinkProps(content, item)}>
-      <SingleItem {...props} item={item} />
+      {item.kind === 'goal' ? (
+        <SingleGoal {...props} item={item} />
+      ) : (
+        <SingleItem {...props} item={item} />
+      )}
     </WidgetPage>
   );
 }
@@ -102,7 +112,10 @@ export function renderAndroidWidget(
   selectedId: string | null,
 ) {
   return {
-    light: renderPage({ content, size, palette: content.palettes.light }, selectedId),
-    dark: renderPage({ content, size, palette: content.palettes.dark }, selectedId),
+    light: renderPage(
+      { content, size, scheme: 'light', palette: content.palettes.light },
+      selectedId,
+    ),
+    dark: renderPage({ content, size, scheme: 'dark', palette: content.palettes.dark }, selectedId),
   };
 }

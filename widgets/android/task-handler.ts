@@ -1,12 +1,8 @@
 import type { WidgetTaskHandlerProps } from 'react-native-android-widget';
 
-import type { WidgetName } from '@/domain/widgets/feed';
+import type { CheckInRequest, WidgetName } from '@/domain/widgets/feed';
 import type { Services } from '@/services';
-import {
-  applyWidgetCheckIn,
-  CHECK_IN_ACTION,
-  type CheckInRequest,
-} from '@/services/widgets/check-in';
+import { applyWidgetCheckIn, CHECK_IN_ACTION } from '@/services/widgets/check-in';
 import { saveSelection } from '@/services/widgets/selection';
 
 /** Runs as a headless task, with or without the app's screens. */

@@ -1,42 +1,27 @@
 'use no memo';
 
-import { SvgWidget } from 'react-native-android-widget';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { TextWidget, type HexColor } from 'react-native-android-widget';
 
-import type { WidgetItem, WidgetPalette } from '@/domain/widgets/feed';
+import { iconNamed } from '@/components/ui/icon';
 
-const CIRCLE = '<circle cx="12" cy="12" r="10"/>';
-
-const OUTLINE_SHAPES = {
-  day: '<rect x="3" y="5" width="18" height="16" rx="3"/><path d="M3 10h18M8 3v4M16 3v4"/>',
-  moment: '<path d="M5 3h14M5 21h14M7 3v4l10 10v4M17 3v4L7 17v4"/>',
-  goal: CIRCLE,
-  unavailable: `${CIRCLE}<path d="M8 12h8"/>`,
-};
-
-/** Drawn on a disc in the accent colour. */
-const DISC_PATHS = { checked: 'M7.5 12.5l3 3 6-7', add: 'M12 7.5v9M7.5 12h9' };
-
-export type WidgetIconName = keyof typeof OUTLINE_SHAPES | keyof typeof DISC_PATHS;
+/** The file name of the font that config/widgets.js copies to the Android assets. */
+export const ICON_FONT = 'MaterialCommunityIcons';
 
 interface Props {
-  readonly name: WidgetIconName;
+  readonly name: string;
   readonly size: number;
-  readonly palette: WidgetPalette;
+  readonly color: HexColor;
 }
 
-export function getItemIconName(item: WidgetItem): WidgetIconName {
-  return item.isChecked ? 'checked' : item.kind;
-}
-
-export default function WidgetIcon({ name, size, palette: { accent, muted, page } }: Props) {
-  const shapes =
-    name === 'checked' || name === 'add'
-      ? `<g fill="${accent}" stroke="${accent}">${CIRCLE}</g><path d="${DISC_PATHS[name]}" stroke="${page}"/>`
-      : `<g stroke="${muted}">${OUTLINE_SHAPES[name]}</g>`;
+// The library's IconWidget always scales with the system's font size.
+export default function WidgetIcon({ name, size, color }: Props) {
+  const codePoint = Number(MaterialCommunityIcons.glyphMap[iconNamed(name)]);
   return (
-    <SvgWidget
-      svg={`<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 24 24" fill="none" stroke-width="2" stroke-linecap="round" stroke-linejoin="round">${shapes}</svg>`}
-      style={{ width: size, height: size }}
+    <TextWidget
+      text={String.fromCodePoint(codePoint)}
+      allowFontScaling={false}
+      style={{ fontFamily: ICON_FONT, fontSize: size, color }}
     />
   );
 }

@@ -16,7 +16,7 @@ export const lock = {
   refreshFailed: "Archive Lock couldn't be brought up to date.",
   app: {
     title: 'App Lock',
-    hint: 'Face, fingerprint or passcode to open the app. Reminders and widgets still show titles.',
+    hint: 'Face, fingerprint or passcode to open the app. Reminders and widgets still show titles and covers.',
     delay: 'Lock after leaving the app',
     immediately: 'Immediately',
     afterMinutes_one: '{{count, number}} minute',

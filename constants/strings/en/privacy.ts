@@ -10,7 +10,7 @@ export const privacy = {
     },
     device: {
       title: 'On your device',
-      body: 'Your Days, Moments, memories, Goals, drafts and settings are stored on your device. The app copies only the photos that you pick, without their location. It reads the names and dates in your contacts only when you ask it to import them, and keeps only those that you choose. Reminders are scheduled on the device, and they and any widgets can be seen by whoever sees your screen.\nApp Lock and Archive Lock use your face, fingerprint or passcode through the system, which tells the app only whether it matched. They hide your items inside the app, but do not encrypt them. Reminders and widgets still show titles with App Lock on.',
+      body: 'Your Days, Moments, memories, Goals, drafts and settings are stored on your device. The app copies only the photos that you pick, without their location. It reads the names and dates in your contacts only when you ask it to import them, and keeps only those that you choose. Reminders are scheduled on the device, and they and any widgets or Live Activities can be seen by whoever sees your screen. Widgets use small copies of your Days’ covers, which are removed when you archive or delete the Day.\nApp Lock and Archive Lock use your face, fingerprint or passcode through the system, which tells the app only whether it matched. They hide your items inside the app, but do not encrypt them. With App Lock on, reminders, widgets and Live Activities still show titles, and widgets still show covers and accept check-ins.',
     },
     cloud: {
       title: 'In your own cloud',

@@ -15,10 +15,8 @@ export const widgets = {
   toDo: 'To do',
   checkIn: 'Check in',
   undoCheckIn: 'Undo check-in',
-  noMatch: {
-    day: 'No match. Pin the day in the app to show it here.',
-    other: "No match. Check the title in this widget's settings.",
-  },
+  done: 'Done',
+  noMatch: 'Not found. Choose an item in Edit Widget.',
   unavailable: 'This item was archived or deleted',
   updateFailed: "The widgets couldn't be updated.",
   picker: {

@@ -17,7 +17,7 @@ export const lock: Translation<typeof english> = {
   refreshFailed: '无法更新归档锁的状态。',
   app: {
     title: '应用锁',
-    hint: '打开应用需要验证面容、指纹或密码。提醒和小组件仍会显示标题。',
+    hint: '打开应用需要验证面容、指纹或密码。提醒和小组件仍会显示标题和封面。',
     delay: '离开应用后锁定',
     immediately: '立即',
     afterMinutes_other: '{{count, number}} 分钟',

@@ -18,10 +18,8 @@ export const widgets: Translation<typeof english> = {
   toDo: '待打卡',
   checkIn: '打卡',
   undoCheckIn: '撤销打卡',
-  noMatch: {
-    day: '没有匹配项。在应用中置顶该日子即可显示。',
-    other: '没有匹配项。请检查小组件设置中的标题。',
-  },
+  done: '已完成',
+  noMatch: '未找到。请在“编辑小组件”中选择项目。',
   unavailable: '此项目已归档或删除',
   updateFailed: '无法更新小组件。',
   picker: {

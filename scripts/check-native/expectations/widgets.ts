@@ -14,7 +14,7 @@ function expectIosWidgets({ read, readPlist, entitlements, infoPlist }: NativePr
   assert.deepEqual(entitlements[APP_GROUPS_KEY], [APP_GROUP]);
   assert.deepEqual(targetEntitlements[APP_GROUPS_KEY], [APP_GROUP]);
   assert.equal(infoPlist.ExpoWidgetsAppGroupIdentifier, APP_GROUP);
-  assert.equal(infoPlist.NSSupportsLiveActivities, undefined);
+  assert.equal(infoPlist.NSSupportsLiveActivities, true);
 
   const xcodeProject = read('ios/CountdownMemory.xcodeproj/project.pbxproj');
   assert.match(xcodeProject, /PRODUCT_BUNDLE_IDENTIFIER = "?app\.countdownmemory\.widgets/);
@@ -54,12 +54,40 @@ function expectAndroidWidgets({ read, has, application, permissions }: NativePro
     assert.match(getReceiverJson('.WidgetAlarmReceiver'), action);
   }
   assert.match(JSON.stringify(permissions), /RECEIVE_BOOT_COMPLETED/);
-  for (const font of [FONTS.regular, FONTS.semiBold, FONTS.bold]) {
+  for (const font of [FONTS.regular, FONTS.semiBold, FONTS.bold, 'MaterialCommunityIcons']) {
     assert.ok(has(`${ANDROID_MAIN}/assets/fonts/${font}.ttf`), `assets/fonts lacks ${font}.`);
   }
 }
 
+function expectIosPatches({ read }: NativeProjects): void {
+  assert.match(read(`${IOS_TARGET}/index.swift`), /\.prefix\(15\)/);
+  assert.match(read(`${IOS_TARGET}/index.swift`), /\.containerBackground\(/);
+  for (const name of WIDGET_NAMES) {
+    const source = read(`${IOS_TARGET}/${name}.swift`);
+    assert.match(source, /makeTimeline\(|CurrentEntriesProvider\(/);
+    assert.match(source, /FirstLaunchView\(\)/);
+    if (name === 'OverviewWidget') continue;
+    assert.match(source, new RegExp(`optionsProvider: ${name}Options`));
+    assert.match(source, /"choiceJson": findChoiceJson/);
+  }
+}
+
+function expectAndroidPatches({ read }: NativeProjects): void {
+  const readClass = (name: string) =>
+    read(`android/patched/react-native-android-widget/com/reactnativeandroidwidget/${name}.java`);
+  assert.match(read('android/build.gradle'), /srcDirs = .*patched\/react-native-android-widget/);
+  assert.match(read(`${ANDROID_MAIN}/AndroidManifest.xml`), /category\.HOME/);
+  assert.match(readClass('RNWidgetImageProvider'), /if \(!isLauncher && !isSystemHost\)/);
+  assert.match(readClass('RNWidgetImageProvider'), /throw new IllegalStateException/);
+  assert.equal(readClass('RNWidgetUtil').match(/smallestScreenWidthDp < 600/g)?.length, 2);
+  assert.match(readClass('RNWidgetUtil'), /info\.minWidth : info\.minHeight/);
+  assert.match(readClass('RNWidgetUtil'), /putString\("drawError"/);
+  assert.match(readClass('AndroidWidgetModule'), /drawErrors\.put/);
+}
+
 export function expectWidgets(projects: NativeProjects): void {
   expectIosWidgets(projects);
+  expectIosPatches(projects);
   expectAndroidWidgets(projects);
+  expectAndroidPatches(projects);
 }

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@/constants/time';
 
-import { ignoreCalls } from '../runtime/native-module';
+import { createCodedError, ignoreCalls } from '../runtime/native-module';
 
 const HEADLESS_TASK_KEY = 'RNWidgetBackgroundTask';
 const HEADLESS_TASK_TIMEOUT_MS = 30 * SECOND_MS;
@@ -25,9 +25,39 @@ export function createWidgetsDouble(device) {
     device.runtime.callJavaScriptModule('AppRegistry', 'startHeadlessTask', ...args);
   }
 
+  /** `LiveActivityFactory.swift` and `LiveActivity.swift`. */
+  function defineActivityFactory(runtime) {
+    const asyncFunctions = {
+      update: (activity, props, staleDate) => void Object.assign(activity, { props, staleDate }),
+      end: (activity) => void widgets.activities.delete(activity),
+    };
+    const wrapActivity = (activity) =>
+      runtime.createSharedObject('LiveActivity', { asyncFunctions }, activity);
+    return {
+      construct: (name) => ({ name }),
+      functions: {
+        getInstances: () => [...widgets.activities].map(wrapActivity),
+        start(_factory, props, url, staleDate) {
+          if (!widgets.areActivitiesEnabled) {
+            throw createCodedError(
+              'ERR_LIVE_ACTIVITIES_NOT_SUPPORTED',
+              'Live Activities are not supported on this device',
+            );
+          }
+          const activity = { props, url, staleDate };
+          widgets.activities.add(activity);
+          return wrapActivity(activity);
+        },
+      },
+    };
+  }
+
   const widgets = {
     /** iOS: the stored timeline entries, by widget name. */
     timelines: new Map(),
+    /** iOS: the Live Activities on screen. */
+    activities: new Set<{ props: string; url: string; staleDate: number }>(),
+    areActivitiesEnabled: true,
     /** Android: the last drawn view tree, by widget id. */
     drawings: new Map(),
     /** Android: the time of the next update, by widget name. */
@@ -51,11 +81,12 @@ export function createWidgetsDouble(device) {
         platform: 'ios',
         constants: { widgetsDirectory: 'file:///var/mobile/Containers/Shared/AppGroup/Widgets/' },
         classes: {
-          LiveActivityFactory: {},
+          LiveActivityFactory: defineActivityFactory(runtime),
           Widget: {
             construct: (name) => ({ name }),
             functions: {
               ...ignoreCalls('reload'),
+              getTimeline: ({ name }) => widgets.timelines.get(name) ?? [],
               updateTimeline: ({ name }, entries) => void widgets.timelines.set(name, entries),
             },
           },

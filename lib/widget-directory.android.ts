@@ -1,0 +1,1 @@
+export { cacheDirectory as WIDGET_DIRECTORY } from 'expo-file-system/legacy';

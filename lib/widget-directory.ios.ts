@@ -1,0 +1,1 @@
+export { widgetsDirectory as WIDGET_DIRECTORY } from 'expo-widgets';
