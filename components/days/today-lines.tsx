@@ -31,7 +31,7 @@ interface LineProps {
   /** The accessible name, if it differs from `text`. */
   readonly label?: string;
   readonly onPress: () => void;
-  /** Rendered after the text. */
+  /** Rendered after the text, which then grows less so that its words stay whole. */
   readonly children?: ReactNode;
 }
 
@@ -42,7 +42,12 @@ export function TodayLine({ icon, iconColor, text, tone, label, onPress, childre
   return (
     <Touch aria-label={label ?? text} onPress={() => onPress()} style={styles.line}>
       {hasSpaceForIcon && <Icon name={icon} tone="accent" color={iconColor} />}
-      <Text tone={tone} numberOfLines={lineCount} style={styles.text}>
+      <Text
+        tone={tone}
+        numberOfLines={lineCount}
+        maxFontSizeMultiplier={children ? MAX_BAR_TEXT_SCALE : undefined}
+        style={styles.text}
+      >
         {text}
       </Text>
       {children}
@@ -133,6 +138,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.md,
   },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
   offer: { flex: 1, flexDirection: 'row', alignItems: 'center', marginRight: -SPACE.md },
 });
