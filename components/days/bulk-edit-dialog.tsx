@@ -64,6 +64,12 @@ function ReminderChoiceDialog({ onApply, onDismiss }: Props) {
     reminderOffsets: DEFAULT_DAY.reminderOffsets,
     reminderMonths: [],
   });
+
+  function applyReminders() {
+    const hasOffsets = offsets.reminderOffsets.length + offsets.reminderMonths.length > 0;
+    onApply(hasOffsets ? offsets : { ...offsets, remindMilestones: false });
+  }
+
   return (
     <Dialog title={t('days.fields.reminders')} onDismiss={onDismiss}>
       <Text tone="muted">{t('selection.remindersHint')}</Text>
@@ -71,7 +77,7 @@ function ReminderChoiceDialog({ onApply, onDismiss }: Props) {
       <ReminderNotice time={reminderTime} />
       <DialogActions>
         <Button look="quiet" label={t('common.cancel')} onPress={onDismiss} />
-        <Button label={t('common.save')} onPress={() => onApply(offsets)} />
+        <Button label={t('common.save')} onPress={applyReminders} />
       </DialogActions>
     </Dialog>
   );

@@ -62,6 +62,18 @@ test('the chosen reminders replace those of the selected Days', async () => {
   expect(app).toShow('Reminders, 7 days before');
 });
 
+test('choosing no reminders also turns off milestone reminders', async () => {
+  const days = [{ title: 'Wedding', date: '2019-01-20', remindMilestones: true }];
+  const app = await launchApp('ios', 'days', { seed: { days } });
+  app.wait(5000);
+  expect(app.device.notifications.listPending()).not.toEqual([]);
+
+  app.longPress(/^Wedding, /);
+  for (const label of ['Select', 'Reminders', 'On the day', 'Save']) app.tap(label);
+  app.wait(5000);
+  expect(app.device.notifications.listPending()).toEqual([]);
+});
+
 test('a selected Day that the filter hides is left unchanged', async () => {
   const app = await launchWithParentsSelected('ios');
   app.tap('Family');
