@@ -14,10 +14,6 @@ export function lunarDayName(day: number): string {
   return TENS.charAt(Math.floor((day - 1) / 10)) + UNITS.charAt((day - 1) % 10);
 }
 
-export function lunarName(date: Omit<LunarDate, 'year'>): string {
-  return lunarMonthName(date) + lunarDayName(date.day);
-}
-
 /** What a calendar prints under a day: the month on its first day, the day on the others. */
 export function lunarCellName(date: LunarDate): string {
   return date.day === 1 ? lunarMonthName(date) : lunarDayName(date.day);

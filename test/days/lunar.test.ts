@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { countDay } from '@/domain/days/count';
 import { nextOccurrence } from '@/domain/days/occurrences';
 import { findLunarMonth, fromLunar, toLunar } from '@/domain/lunar/lunar-date';
-import { lunarName } from '@/domain/lunar/names';
+import { lunarDayName, lunarMonthName } from '@/domain/lunar/names';
 import { anyDate } from '@/test/support/arbitraries';
 
 const lunarDay = (repeat, month, leap, day) => ({
@@ -33,7 +33,7 @@ test.each([
 ])('%s is lunar %i, month %i (leap: %s), day %i', (date, year, month, leap, day, name) => {
   expect(toLunar(date)).toEqual({ year, month, leap, day });
   expect(fromLunar({ year, month, leap, day })).toBe(date);
-  expect(lunarName({ month, leap, day })).toBe(name);
+  expect(lunarMonthName({ month, leap }) + lunarDayName(day)).toBe(name);
 });
 
 test('dates outside the table have no lunar date', () => {
