@@ -2,8 +2,9 @@ import { useFormState } from 'react-hook-form';
 
 import DateField from '@/components/ui/calendar/date-field';
 import Row from '@/components/ui/list/row';
+import { getIntendedDate } from '@/domain/days/edit-date';
 import { buildAnchorFields, hasFixedWeekday, listRepeatAnchors } from '@/domain/days/edit-repeat';
-import { isLunarRepeat } from '@/domain/days/schedule';
+import { isLunarRepeat, type DaySchedule } from '@/domain/days/schedule';
 import { WEEKEND_SHIFTS } from '@/domain/records/kinds';
 import { useLanguage } from '@/hooks/use-language';
 import { useToday } from '@/hooks/use-today';
@@ -25,7 +26,11 @@ export default function CustomRepeatFields({ form, schedule, updateSchedule }: P
   const { repeat, repeatUntil, weekendShift } = schedule;
   if (repeat === 'none') return null;
 
-  const anchors = schedule.date && !schedule.isLunar ? listRepeatAnchors(schedule, today) : [];
+  // Other anchors describe a yearless Day's next date, since its placeholder has another weekday.
+  const intended = { ...schedule, date: getIntendedDate(schedule, today) };
+  const anchors = schedule.date && !schedule.isLunar ? listRepeatAnchors(intended, today) : [];
+  const buildFields = (repeatOn: DaySchedule['repeatOn']) =>
+    buildAnchorFields(repeatOn === schedule.repeatOn ? schedule : intended, repeatOn, today);
   return (
     <>
       {!isLunarRepeat(schedule) && (
@@ -41,8 +46,10 @@ export default function CustomRepeatFields({ form, schedule, updateSchedule }: P
           label={t('days.custom.on')}
           choices={anchors}
           value={schedule.repeatOn}
-          labelOf={(repeatOn) => formatRepeatAnchor(language, { ...schedule, repeatOn })}
-          onChange={(repeatOn) => updateSchedule(buildAnchorFields(schedule, repeatOn, today))}
+          labelOf={(repeatOn) =>
+            formatRepeatAnchor(language, { ...schedule, ...buildFields(repeatOn) })
+          }
+          onChange={(repeatOn) => updateSchedule(buildFields(repeatOn))}
         />
       )}
       {(weekendShift !== null || !hasFixedWeekday(schedule)) && (

@@ -4,7 +4,7 @@ import DateField from '@/components/ui/calendar/date-field';
 import SwitchRow from '@/components/ui/form/switch-row';
 import type { IsoDate } from '@/domain/calendar/iso-date';
 import type { DatedDay } from '@/domain/days/anniversary';
-import { buildCalendarFields, buildDateFields } from '@/domain/days/edit-date';
+import { buildCalendarFields, buildDateFields, getIntendedDate } from '@/domain/days/edit-date';
 import { useLanguage } from '@/hooks/use-language';
 import { useToday } from '@/hooks/use-today';
 import { formatDayDate } from '@/services/days/wording';
@@ -23,7 +23,7 @@ export default function DateFields({ form, startsOpen, onDateChanged }: Props) {
   const { t } = language;
   const today = useToday();
   const { schedule, updateSchedule } = useScheduleField(form);
-  const { error } = useController({ control: form.control, name: 'date' }).fieldState;
+  const { error, isDirty } = useController({ control: form.control, name: 'date' }).fieldState;
   const { isLunar } = schedule;
 
   function updateDate(changes: Partial<DatedDay>) {
@@ -49,7 +49,8 @@ export default function DateFields({ form, startsOpen, onDateChanged }: Props) {
       <DateField
         label={t('editor.date')}
         value={schedule.date}
-        valueText={schedule.date && formatDayDate(language, schedule)}
+        valueText={schedule.date && formatDayDate(language, schedule, today)}
+        calendarDate={isDirty ? schedule.date : getIntendedDate(schedule, today)}
         showLunar={isLunar}
         startsOpen={startsOpen}
         error={error?.message}

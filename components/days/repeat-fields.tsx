@@ -32,7 +32,7 @@ export default function RepeatFields({ form }: { readonly form: DayForm }) {
   const { schedule, updateSchedule } = field;
   const { date, repeat, isLunar } = schedule;
   const [isCustomChosen, setCustomChosen] = useRetainedState('isCustomRepeatChosen', false);
-  const isCustom = isCustomRepeat(schedule) || (isCustomChosen && !isLunar);
+  const isCustom = isCustomRepeat(schedule) || (isCustomChosen && !isLunar && repeat !== 'none');
   const choice = isCustom ? 'custom' : repeat;
 
   function chooseRepeat(nextChoice: typeof choice) {

@@ -5,7 +5,7 @@ import Text from '@/components/ui/text';
 import Touch from '@/components/ui/touch';
 import { SPACE } from '@/constants/tokens';
 import { useLanguage } from '@/hooks/use-language';
-import { useZone } from '@/hooks/use-today';
+import { useToday, useZone } from '@/hooks/use-today';
 import type { PreviewItem } from '@/services/import/duplicates';
 
 import { describeCandidate, describeStatus } from './describe-candidate';
@@ -22,7 +22,8 @@ export default function CandidateRow({ item, isSelected, onToggle }: Props) {
   const zone = useZone();
   const { t } = language;
   const { id, candidate, status } = item;
-  const { title, details } = describeCandidate(language, candidate, zone);
+  const today = useToday();
+  const { title, details } = describeCandidate(language, candidate, zone, today);
   const statusText = describeStatus(t, item);
   const warningText = candidate.warnings.map((warning) => formatMessage(t, warning)).join(' ');
   const isImported = status === 'imported';

@@ -1,3 +1,4 @@
+import type { IsoDate } from '@/domain/calendar/iso-date';
 import { localTime, type Zone } from '@/domain/calendar/local-time';
 import type { Candidate, DayCandidate } from '@/domain/import/types';
 import { getFirstLine } from '@/domain/text';
@@ -8,9 +9,13 @@ import type { PreviewItem } from '@/services/import/duplicates';
 import type { Language } from '@/services/language';
 import type { Translate } from '@/services/language/translate';
 
-function listDayDetails(language: Language, { schedule, categoryName }: DayCandidate) {
+function listDayDetails(
+  language: Language,
+  { schedule, categoryName }: DayCandidate,
+  today: IsoDate,
+) {
   const { t, format } = language;
-  const details = [formatDayDate(language, schedule)];
+  const details = [formatDayDate(language, schedule, today)];
   if (schedule.repeat !== 'none') details.push(formatRepeat(language, schedule));
   if (schedule.repeatUntil) {
     details.push(t('importing.until', { date: format.date(schedule.repeatUntil, 'medium') }));
@@ -19,11 +24,16 @@ function listDayDetails(language: Language, { schedule, categoryName }: DayCandi
 }
 
 /** Returns the title and detail texts of a preview row. */
-export function describeCandidate(language: Language, candidate: Candidate, zone: Zone) {
+export function describeCandidate(
+  language: Language,
+  candidate: Candidate,
+  zone: Zone,
+  today: IsoDate,
+) {
   const { t, format } = language;
   switch (candidate.kind) {
     case 'day':
-      return { title: candidate.title, details: listDayDetails(language, candidate) };
+      return { title: candidate.title, details: listDayDetails(language, candidate, today) };
     case 'moment': {
       const { date, time } = localTime(Date.parse(candidate.targetAt), zone);
       return { title: candidate.title, details: [format.date(date, 'medium'), format.time(time)] };

@@ -9,6 +9,7 @@ import type { DaySummary } from '@/domain/days/list';
 import { foldForSearch } from '@/domain/text';
 import { useLanguage } from '@/hooks/use-language';
 import { useQuery } from '@/hooks/use-query';
+import { useToday } from '@/hooks/use-today';
 import { formatDayDate } from '@/services/days/wording';
 import { LINKABLE_DAYS_QUERY } from '@/stores/day-memory-queries';
 
@@ -23,6 +24,7 @@ interface Props {
 function DayOptions({ days, selectedId, onSelect }: Props & { readonly days: DaySummary[] }) {
   const language = useLanguage();
   const { t } = language;
+  const today = useToday();
   const [searchText, setSearchText] = useState('');
   const term = foldForSearch(searchText.trim());
   const matches = days
@@ -46,7 +48,7 @@ function DayOptions({ days, selectedId, onSelect }: Props & { readonly days: Day
           <RadioRow
             key={day.id}
             label={day.title}
-            hint={formatDayDate(language, day)}
+            hint={formatDayDate(language, day, today)}
             isSelected={day.id === selectedId}
             onPress={() => onSelect(day.id)}
           />

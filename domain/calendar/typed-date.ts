@@ -1,8 +1,8 @@
+import { PLACEHOLDER_YEAR } from '@/domain/days/schedule';
+
 import { dateParts, isIsoDate, type IsoDate } from './iso-date';
 import { readWrittenDate, type DateOrder } from './written-date';
 
-/** A leap year, so that 29 February parses. */
-const PLACEHOLDER_YEAR = 2000;
 const MAX_YEARS_BETWEEN_LEAP_DAYS = 8;
 
 interface TypedDate {

@@ -1,10 +1,11 @@
-import { clampedDate, dateParts, isIsoDate, type IsoDate } from '@/domain/calendar/iso-date';
+import { clampedDate, dateParts, type IsoDate } from '@/domain/calendar/iso-date';
 import { findLunarMonth, fromLunar, toLunar, type LunarDate } from '@/domain/lunar/lunar-date';
 
 import type { DatedDay } from './anniversary';
 import { fitAnchorToDate, isCustomRepeat } from './edit-repeat';
+import { applyAnchor } from './gregorian-series';
 import { lunarAnchor, nextOccurrence } from './occurrences';
-import { DEFAULT_REPEAT_OPTIONS, isLunarRepeat } from './schedule';
+import { DEFAULT_REPEAT_OPTIONS, isLunarRepeat, PLACEHOLDER_YEAR } from './schedule';
 
 export const SHORT_LUNAR_MONTH = 29;
 export const LONG_LUNAR_MONTH = 30;
@@ -32,7 +33,8 @@ export function buildYearFields(day: DatedDay, year: number): Partial<DatedDay> 
   const anchor = lunarAnchor(day);
   if (anchor) return { ...buildLunarDateFields({ ...anchor, year }), yearKnown: true };
   const parts = dateParts(day.date);
-  return { date: clampedDate(year, parts.month, parts.day), yearKnown: true };
+  const sameDate = clampedDate(year, parts.month, parts.day);
+  return { date: applyAnchor(day, sameDate) ?? sameDate, yearKnown: true };
 }
 
 /** Only a yearly Day can omit its year. */
@@ -41,7 +43,7 @@ export function isYearless({ repeat, yearKnown }: DatedDay): boolean {
 }
 
 /** The date that the owner means: for a yearless Day, its next occurrence. */
-function getIntendedDate(day: DatedDay, today: IsoDate): IsoDate {
+export function getIntendedDate(day: DatedDay, today: IsoDate): IsoDate {
   if (!day.date || !isYearless(day)) return day.date;
   const yearly = { ...day, ...DEFAULT_REPEAT_OPTIONS, repeatOn: day.repeatOn };
   return nextOccurrence(yearly, today) ?? day.date;
@@ -67,7 +69,9 @@ export function applyScheduleChanges(
 ): DatedDay {
   let day = { ...current, ...changes };
   if (!day.date) return day;
-  if (isYearless(current) && day.repeat !== 'yearly') day.date = getIntendedDate(current, today);
+  const isYearNeeded =
+    day.repeat !== 'yearly' || (current.repeatInterval === 1 && day.repeatInterval !== 1);
+  if (isYearless(current) && isYearNeeded) day.date = getIntendedDate(current, today);
   // Only a repeat can keep a lunar day 30 that its own month lacks.
   if (day.repeat === 'none') day = { ...day, ...buildDateFields(day.date, day.isLunar) };
   return { ...day, repeatOn: fitAnchorToDate(day) };
@@ -81,21 +85,9 @@ export function isEndOfShortLunarMonth(date: IsoDate): boolean {
   return findLunarMonth(year, month, leap)?.length === SHORT_LUNAR_MONTH;
 }
 
-/**
- * The `date` to store. A repeat never falls before `date`, so when the year is unknown a future
- * placeholder moves to a past year.
- */
-export function resolveStartDate(day: DatedDay, today: IsoDate): IsoDate {
+/** The `date` to store. A repeat never falls before it, so a yearless Day starts long ago. */
+export function resolveStartDate(day: DatedDay): IsoDate {
   // A custom rule takes its weekday and its first period from the date as it is.
-  if (day.yearKnown || day.date <= today || isCustomRepeat(day)) return day.date;
-  const anchor = lunarAnchor(day);
-  if (anchor) {
-    const lunarToday = toLunar(today);
-    return (lunarToday && fromLunar({ ...anchor, year: lunarToday.year - 1 })) ?? day.date;
-  }
-  const monthAndDay = day.date.slice(5);
-  let year = dateParts(today).year - 1;
-  // 29 February needs a leap year.
-  while (monthAndDay === '02-29' && !isIsoDate(`${year}-02-29`)) year--;
-  return `${year}-${monthAndDay}`;
+  if (day.yearKnown || isCustomRepeat(day)) return day.date;
+  return buildYearFields(day, PLACEHOLDER_YEAR).date ?? day.date;
 }

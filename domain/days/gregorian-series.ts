@@ -58,7 +58,7 @@ export function findLastWeekday(month: IsoDate, anchor: IsoDate): IsoDate {
 }
 
 /** The occurrence in the month of `sameDate`, which is the anchor's day number in that month. */
-function applyAnchor({ date, repeatOn }: DaySchedule, sameDate: IsoDate): IsoDate | null {
+export function applyAnchor({ date, repeatOn }: DaySchedule, sameDate: IsoDate): IsoDate | null {
   switch (repeatOn) {
     case 'date':
       return sameDate;

@@ -29,6 +29,9 @@ export const SCHEDULE_FIELD_NAMES = [
   'weekendShift',
 ] as const;
 
+/** The year in which a Day with no known year starts. A leap year, so that 29 February is valid. */
+export const PLACEHOLDER_YEAR = 2000;
+
 export type Frequency = Exclude<Day['repeat'], 'none'>;
 
 export const DEFAULT_REPEAT_OPTIONS: RepeatOptions = {

@@ -1,14 +1,8 @@
 import { DAYS_PER_WEEK } from '@/constants/time';
 import { computeEaster } from '@/domain/calendar/easter';
-import {
-  addDays,
-  clampedDate,
-  dateParts,
-  getIsoWeekday,
-  type IsoDate,
-} from '@/domain/calendar/iso-date';
+import { addDays, clampedDate, getIsoWeekday, type IsoDate } from '@/domain/calendar/iso-date';
 import { countDay, type DayCount } from '@/domain/days/count';
-import { DEFAULT_REPEAT_OPTIONS, type DaySchedule } from '@/domain/days/schedule';
+import { DEFAULT_REPEAT_OPTIONS, PLACEHOLDER_YEAR, type DaySchedule } from '@/domain/days/schedule';
 import { fromLunar, toLunar } from '@/domain/lunar/lunar-date';
 import { findSolarTermDate, findSolarTermOn } from '@/domain/lunar/solar-terms';
 
@@ -39,8 +33,8 @@ function findDateInYear(rule: HolidayRule, year: number): IsoDate | null {
   }
 }
 
-function buildSchedule(rule: HolidayRule, firstYear: number): DaySchedule | null {
-  const date = findDateInYear(rule, firstYear);
+function buildSchedule(rule: HolidayRule): DaySchedule | null {
+  const date = findDateInYear(rule, PLACEHOLDER_YEAR);
   if (date === null) return null;
   const isLunar = rule.type === 'lunar';
   return {
@@ -55,14 +49,14 @@ function buildSchedule(rule: HolidayRule, firstYear: number): DaySchedule | null
   };
 }
 
-/** Soonest first. Like any Day without a known year, each schedule starts in the previous year. */
+/** Soonest first. */
 export function listUpcomingHolidays(
   holidays: readonly Holiday[],
   today: IsoDate,
 ): UpcomingHoliday[] {
   return holidays
     .flatMap((holiday) => {
-      const schedule = buildSchedule(HOLIDAY_RULES[holiday], dateParts(today).year - 1);
+      const schedule = buildSchedule(HOLIDAY_RULES[holiday]);
       return schedule ? [{ holiday, schedule, count: countDay(schedule, today) }] : [];
     })
     .filter(({ count }) => count.direction !== 'since')

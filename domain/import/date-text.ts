@@ -1,7 +1,6 @@
 import { readWrittenDate } from '@/domain/calendar/written-date';
 import type { IsoDate } from '@/domain/calendar/iso-date';
-
-import { PLACEHOLDER_YEAR } from './day-candidate';
+import { PLACEHOLDER_YEAR } from '@/domain/days/schedule';
 import { ImportError } from './errors';
 
 const MAX_DATE_TEXT_LENGTH = 80;

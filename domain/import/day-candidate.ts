@@ -1,15 +1,12 @@
 import type { IsoDate } from '@/domain/calendar/iso-date';
 import { resolveStartDate } from '@/domain/days/edit-date';
 import { getOccasionDefaults } from '@/domain/days/occasion-defaults';
-import { DEFAULT_REPEAT_OPTIONS } from '@/domain/days/schedule';
+import { DEFAULT_REPEAT_OPTIONS, PLACEHOLDER_YEAR } from '@/domain/days/schedule';
 import { fromLunar, toLunar, type LunarDate } from '@/domain/lunar/lunar-date';
 import type { Day } from '@/domain/records/kinds';
 
 import { ImportError } from './errors';
 import type { DayCandidate, ImportedSchedule } from './types';
-
-/** Stored for a date with no known year. It is a leap year, so 29 February is valid. */
-export const PLACEHOLDER_YEAR = 2000;
 
 /** Apple's applications write this year when the real one is unknown. */
 const APPLE_UNKNOWN_YEAR = '1604';
@@ -100,5 +97,5 @@ export function discardFutureYear(day: DayCandidate, today: IsoDate): DayCandida
   if (exportedId || schedule.repeat !== 'yearly') return day;
   if (getOccasionDefaults({ occasion, date: schedule.date }, today).yearKnown) return day;
   const yearless = { ...schedule, yearKnown: false };
-  return { ...day, schedule: { ...yearless, date: resolveStartDate(yearless, today) } };
+  return { ...day, schedule: { ...yearless, date: resolveStartDate(yearless) } };
 }

@@ -1,5 +1,6 @@
 import { isIsoDate } from '@/domain/calendar/iso-date';
 import { FIRST_LUNAR_YEAR, toLunar } from '@/domain/lunar/lunar-date';
+import { PLACEHOLDER_YEAR } from '@/domain/days/schedule';
 
 import { buildContactDay, listUndatedContactNotices } from './contact-day';
 import {
@@ -7,7 +8,6 @@ import {
   buildSchedule,
   buildYearlessLunarSchedule,
   buildYearlessSchedule,
-  PLACEHOLDER_YEAR,
 } from './day-candidate';
 import { ImportError, parseOrSkip } from './errors';
 import type { ImportedSchedule, ParseContext, ParserOutput } from './types';

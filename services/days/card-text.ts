@@ -8,7 +8,7 @@ import type { DateStyle } from '@/services/language/format';
 import { countText } from '@/services/language/wording';
 
 import { describeCount, formatInfantAge, formatMilestone } from './occasion-wording';
-import { formatLunarDate } from './wording';
+import { formatLunarCaption } from './wording';
 
 const DAYS_PER_YEAR = 365;
 const WORD_JOINER = '\u2060';
@@ -60,9 +60,7 @@ export function describeDay(
   const { t, format } = language;
   const dateText = format.date(count.target, chooseDateStyle(day, count));
   const lunarDate = getLunarDateAt(day, count.target);
-  const lunarText =
-    lunarDate &&
-    t('days.card.lunarLine', { date: formatLunarDate(language, lunarDate).toLowerCase() });
+  const lunarText = lunarDate && formatLunarCaption(language, lunarDate);
   const infantAge = formatInfantAge(language, day, today);
   const { label } = describeCount(language, day, count, today);
   const occasionText = label === infantAge ? null : label;

@@ -20,11 +20,14 @@ export function saveDay(
   return saveItem(core, {
     ...edit,
     kind: 'day',
-    finish: async (day, tx, isNew) => ({
-      ...day,
-      date: resolveStartDate(day, core.time.today()),
-      sortIndex: isNew ? (await readFirstSortIndex(tx)) - SORT_GAP : day.sortIndex,
-    }),
+    async finish(day, tx, isNew) {
+      const isDateEdited = day.date !== edit.opened.date || day.yearKnown !== edit.opened.yearKnown;
+      return {
+        ...day,
+        date: isNew || isDateEdited ? resolveStartDate(day) : day.date,
+        sortIndex: isNew ? (await readFirstSortIndex(tx)) - SORT_GAP : day.sortIndex,
+      };
+    },
   });
 }
 

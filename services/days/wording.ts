@@ -1,4 +1,6 @@
+import type { IsoDate } from '@/domain/calendar/iso-date';
 import type { DatedDay } from '@/domain/days/anniversary';
+import { getIntendedDate } from '@/domain/days/edit-date';
 import { lunarAnchor } from '@/domain/days/occurrences';
 import type { LunarDate } from '@/domain/lunar/lunar-date';
 import { lunarDayName, lunarMonthName } from '@/domain/lunar/names';
@@ -28,10 +30,21 @@ export function formatLunarDate(language: Language, lunarDate: Omit<LunarDate, '
   });
 }
 
+/** "Lunar month 1, day 1", or 农历正月初一. */
+export function formatLunarCaption(language: Language, lunarDate: Omit<LunarDate, 'year'>): string {
+  return language.t('days.card.lunar', {
+    date: formatLunarDate(language, lunarDate).toLowerCase(),
+  });
+}
+
 /** A Day's own date, with its lunar date if it has one, and without the year if that is unknown. */
-export function formatDayDate(language: Language, day: DatedDay): string {
+export function formatDayDate(language: Language, day: DatedDay, today: IsoDate): string {
   const anchor = lunarAnchor(day);
-  if (!anchor) return language.format.date(day.date, day.yearKnown ? 'full' : 'longMonthAndDay');
+  if (!anchor) {
+    // A rule such as Easter has another month and day in the placeholder year.
+    const date = day.repeatOn === 'date' ? day.date : getIntendedDate(day, today);
+    return language.format.date(date, day.yearKnown ? 'full' : 'longMonthAndDay');
+  }
   const lunarText = formatLunarDate(language, anchor);
   return day.yearKnown ? `${lunarText} · ${language.format.date(day.date, 'medium')}` : lunarText;
 }

@@ -47,7 +47,6 @@ export async function addHolidays(
       title: t(`holidays.names.${holiday}`),
       occasion: 'holiday',
       yearKnown: false,
-      categoryId,
     }),
   );
   const ids = newDays.map(({ id }) => id);
@@ -55,13 +54,15 @@ export async function addHolidays(
   const saveDays = () =>
     core.library.write(async (tx) => {
       const storedDays = await tx.getMany('day', ids);
+      const days = newDays.map((day) => storedDays.get(day.id) ?? day);
       const firstSortIndex = await readFirstSortIndex(tx);
       await tx.saveAll(
         'day',
-        newDays.map((day, index) => ({
-          ...(storedDays.get(day.id) ?? day),
+        days.map((day, index) => ({
+          ...day,
           ...ACTIVE,
-          sortIndex: firstSortIndex - (newDays.length - index) * SORT_GAP,
+          categoryId: categoryId ?? day.categoryId,
+          sortIndex: firstSortIndex - (days.length - index) * SORT_GAP,
         })),
       );
     });

@@ -3,7 +3,7 @@ import type { IsoDate } from '@/domain/calendar/iso-date';
 import { listFestivalsOn } from '@/domain/holidays/schedule';
 import { toLunar } from '@/domain/lunar/lunar-date';
 import { lunarCellName } from '@/domain/lunar/names';
-import { formatLunarDate } from '@/services/days/wording';
+import { formatLunarCaption } from '@/services/days/wording';
 import type { Language } from '@/services/language';
 
 /** Printed calendars abbreviate a festival to this many characters: 中秋 for 中秋节. */
@@ -28,7 +28,7 @@ export function describeLunarDate(language: Language, date: IsoDate): LunarDateT
       : lunarCellName(lunarDate),
     isFestival: festivals.length > 0,
     descriptions: [
-      language.t('days.card.lunar', { date: formatLunarDate(language, lunarDate) }),
+      formatLunarCaption(language, lunarDate),
       ...festivals.map((holiday) => language.t(`holidays.names.${holiday}`)),
     ],
   };

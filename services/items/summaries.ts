@@ -14,6 +14,8 @@ export interface ItemSummary extends ItemRef {
   readonly title: string;
   readonly date: IsoDate;
   readonly yearKnown: boolean;
+  /** True for a Day whose Gregorian month and day differ from year to year, such as Easter. */
+  readonly isMovable: boolean;
   readonly photoId: string | null;
   readonly icon: string | null;
   /** The instant at which the item was archived or trashed. */
@@ -22,17 +24,19 @@ export interface ItemSummary extends ItemRef {
   readonly copyOf: string | null;
 }
 
-type SummaryRow = Omit<ItemSummary, 'yearKnown'> & { readonly yearKnown: number };
+type FlagName = 'yearKnown' | 'isMovable';
+type SummaryRow = Omit<ItemSummary, FlagName> & Readonly<Record<FlagName, number>>;
 
 /** The SQL expression for `movedAt`. */
 export const MOVED_AT = 'coalesce(trashedAt, stateAt)';
 
-// Each lists title, date, yearKnown, photoId and icon. The first names the union's columns.
+// The first entry names the union's columns, and the others list them in the same order.
 const SUMMARY_COLUMNS: Record<ItemKind, string> = {
-  day: 'title, date, yearKnown, coverImageId AS photoId, NULL AS icon',
-  moment: 'title, targetAt, 1, NULL, NULL',
-  entry: `substr(text, 1, ${EXCERPT_LENGTH}), date, 1, photoIds ->> 0, NULL`,
-  goal: 'title, startDate, 1, NULL, icon',
+  day: `title, date, yearKnown, isLunar OR repeatOn != 'date' AS isMovable,
+    coverImageId AS photoId, NULL AS icon`,
+  moment: 'title, targetAt, 1, 0, NULL, NULL',
+  entry: `substr(text, 1, ${EXCERPT_LENGTH}), date, 1, 0, photoIds ->> 0, NULL`,
+  goal: 'title, startDate, 1, 0, NULL, icon',
 };
 
 /** Items of every kind that match the SQL `condition`, most recently moved first. */
@@ -56,6 +60,7 @@ export async function selectSummaries(
     title: getFirstLine(row.title),
     date: row.kind === 'moment' ? localTime(Date.parse(row.date), zone).date : row.date,
     yearKnown: row.yearKnown === 1,
+    isMovable: row.isMovable === 1,
   }));
 }
 

@@ -1,7 +1,7 @@
 import { cpSync, readFileSync } from 'node:fs';
 
 import { countDay } from '@/domain/days/count';
-import { buildDateFields, isEndOfShortLunarMonth } from '@/domain/days/edit-date';
+import { buildDateFields, buildYearFields, isEndOfShortLunarMonth } from '@/domain/days/edit-date';
 import { DEFAULT_DAY } from '@/domain/records/defaults';
 import { saveDay, setDayPinned } from '@/services/days/save';
 import { createPhone } from '@/test/support/phone';
@@ -59,6 +59,24 @@ describe('dates', () => {
     const day = await saveAndRead({ date: '2028-02-29', repeat: 'yearly', yearKnown: false });
     expect(countDay(day, TODAY).target).toBe('2027-02-28');
     expect(countDay(day, '2027-03-01').target).toBe('2028-02-29');
+  });
+
+  test('a new yearless Day also occurs in earlier years', async () => {
+    const day = await saveAndRead({ date: '2027-01-03', repeat: 'yearly', yearKnown: false });
+    expect(countDay(day, '2015-01-01').target).toBe('2015-01-03');
+  });
+
+  test("editing a yearless Day's title leaves its stored date unchanged", async () => {
+    const device = await createPhone();
+    await device.seed({ days: [{ ...NEW_DAY, repeat: 'yearly', yearKnown: false }] });
+    const opened = await device.library.get('day', NEW_DAY.id);
+    await saveDay(device, { opened, edited: { title: 'Renamed' } });
+    expect(await device.library.get('day', NEW_DAY.id)).toMatchObject({ date: TODAY });
+  });
+
+  test('adding a year keeps the 2nd Sunday of May on a Sunday', () => {
+    const day = { ...NEW_DAY, date: '2027-05-09', repeat: 'yearly', repeatOn: 'weekday' } as const;
+    expect(buildYearFields(day, 2019).date).toBe('2019-05-12');
   });
 
   test('a lunar date of an unknown year occurs before the year it was picked in', async () => {

@@ -1,3 +1,5 @@
+import { holidays as english } from '@/constants/strings/en/holidays';
+import { holidays as chinese } from '@/constants/strings/zh/holidays';
 import { listNextOccurrences } from '@/domain/days/occurrences';
 import { listPopularHolidays } from '@/domain/holidays/regions';
 import { listFestivalsOn, listUpcomingHolidays } from '@/domain/holidays/schedule';
@@ -40,4 +42,9 @@ test.each([
 ])('in %s-%s on %s, the next popular holidays are %j', (languageCode, region, today, expected) => {
   const upcoming = listUpcomingHolidays(listPopularHolidays({ languageCode, region }), today);
   expect(upcoming.slice(0, 2).map(({ holiday }) => holiday)).toEqual(expected);
+});
+
+test.each([english, chinese])('no two entries of $title share a name', ({ names }) => {
+  const titles = Object.values(names);
+  expect(titles).toEqual([...new Set(titles)]);
 });

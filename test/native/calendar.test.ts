@@ -40,5 +40,5 @@ test('the owner of a lunar Day sees the name of the selected festival', async ()
   const app = await launchApp('ios', 'calendar', { seed: { days } });
   app.tap(/^Friday,? 15 January 2027/);
 
-  expect(app).toShow('lunar Month 12, day 8 · Laba Festival');
+  expect(app).toShow('Lunar month 12, day 8 · Laba Festival');
 });

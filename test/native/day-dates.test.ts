@@ -61,6 +61,21 @@ test('a yearless Day set to None counts to its next date', async () => {
   expect(app).toShow(/^Mum, 164 days left, Sunday,? 20 June 2027$/);
 });
 
+test("a yearless Day's weekday rule takes the weekday of its next date", async () => {
+  const app = await editDay({ ...YEARLESS, date: '2000-05-09' });
+  for (const label of ['Custom', /^On, /, 'the 2nd Sunday of May']) app.tap(label);
+
+  expect(app).toShow('Next: 9 May 2027 · 14 May 2028 · 13 May 2029');
+});
+
+test("a yearless Day's interval counts from its next date", async () => {
+  const app = await editDay({ ...YEARLESS, date: '2000-05-09' });
+  for (const label of ['Custom', 'Every, 1 year']) app.tap(label);
+  app.type('Number of years', '2');
+
+  expect(app).toShow('Next: 9 May 2027 · 9 May 2029 · 9 May 2031');
+});
+
 test('"I know the year" stores no year until one is picked', async () => {
   const app = await editDay({ ...YEARLESS, date: '2000-06-20' });
   app.tap(/^I know the year/);

@@ -51,6 +51,14 @@ test('choosing a preset clears a custom rule', async () => {
   expect(app).toShow('Next: 14 Jan, 14 Feb, 14 Mar');
 });
 
+test('a custom repeat that the lunar switch cleared is shown as None', async () => {
+  const app = await startCustomRepeat('android', '2027-01-14');
+  app.tap('Lunar date');
+  app.tap('Lunar date');
+
+  expect(app.getState('None').checked).toBe(true);
+});
+
 describeEachPlatform((platform) => {
   test('a fortnightly Day survives a relaunch', async () => {
     const app = await startCustomRepeat(platform, '2027-01-05');

@@ -6,7 +6,7 @@ describeEachPlatform((platform) => {
   test('holidays checked in several groups are added together', async () => {
     const app = await launchApp(platform, 'days');
     app.tap('More holidays');
-    app.tap(/^Mother's Day, .*UK, Ireland/);
+    app.tap(/^Mothering Sunday, .*UK, Ireland/);
     app.tap('Chinese');
     app.tap(/^Spring Festival, /);
     app.tap('Solar terms');
@@ -14,7 +14,7 @@ describeEachPlatform((platform) => {
     app.tap('Add 3');
 
     expect(app).toShow(/^Spring Festival, 30 days left/);
-    expect(app).toShow(/^Mother's Day, 59 days left/);
+    expect(app).toShow(/^Mothering Sunday, 59 days left/);
     expect(app).toShow(/^Qingming, 88 days left/);
   });
 
@@ -42,14 +42,24 @@ test('an added holiday cannot be added again', async () => {
 
 test('a holiday keeps its rule after an edit', async () => {
   const app = await launchApp('ios', 'days');
-  app.tap(/^Mother's Day/);
-  app.longPress(/^Mother's Day/);
+  app.tap(/^Mothering Sunday/);
+  app.longPress(/^Mothering Sunday/);
   app.tap('Edit');
   app.type('Title', 'Call Mum');
   app.tap('Save');
   app.skipTo('2028-03-16T12:00:00Z');
 
   expect(app).toShow(/^Call Mum, 10 days left/);
+});
+
+test("a holiday's editor shows its next date, not that of the placeholder year", async () => {
+  const app = await launchApp('ios', 'days');
+  app.tap(/^Mothering Sunday/);
+  app.longPress(/^Mothering Sunday/);
+  app.tap('Edit');
+  app.tap('Date, 7 March');
+
+  expect(app).toShow(/^Sunday,? 7 March 2027/);
 });
 
 test('the list does not reveal a holiday in the locked Archive', async () => {
@@ -71,4 +81,16 @@ test('"My birthday" needs only a date', async () => {
   app.tap('Save');
 
   expect(app).toShow(/^My birthday, 10 days left, .*turns\s37/);
+});
+
+test("the Archive does not give a movable holiday the placeholder year's date", async () => {
+  const holiday = { repeat: 'yearly', yearKnown: false, state: 'archived' };
+  const days = [
+    { ...holiday, title: 'Easter', date: '2000-04-23', repeatOn: 'easter' },
+    { ...holiday, title: 'Christmas', date: '2000-12-25' },
+  ];
+  const app = await launchApp('ios', 'archive', { seed: { days } });
+
+  expect(app).toShow('Easter, Day');
+  expect(app).toShow('Christmas, Day · 25 Dec');
 });

@@ -18,6 +18,8 @@ interface Props extends YearlessProps {
   readonly value: IsoDate;
   /** Replaces the formatted date at the right of the row. */
   readonly valueText?: string;
+  /** The date that stands for `value` in the calendar, when `value` has a placeholder year. */
+  readonly calendarDate?: IsoDate;
   readonly placeholder?: string;
   readonly showLunar?: boolean;
   readonly startsOpen?: boolean;
@@ -33,6 +35,7 @@ export default function DateField({
   label,
   value,
   valueText,
+  calendarDate = value,
   placeholder,
   showLunar,
   startsOpen = false,
@@ -44,16 +47,16 @@ export default function DateField({
   const { t, format } = useLanguage();
   const today = useToday();
   const [isExpanded, setExpanded] = useState(startsOpen);
-  const [visibleMonth, setVisibleMonth] = useState(value || today);
-  const [previousValue, setPreviousValue] = useState(value);
-  if (value !== previousValue) {
-    setPreviousValue(value);
-    if (value) setVisibleMonth(value);
+  const [visibleMonth, setVisibleMonth] = useState(calendarDate || today);
+  const [previousDate, setPreviousDate] = useState(calendarDate);
+  if (calendarDate !== previousDate) {
+    setPreviousDate(calendarDate);
+    if (calendarDate) setVisibleMonth(calendarDate);
   }
 
   function pickDate(date: IsoDate) {
     Keyboard.dismiss();
-    onChange(date);
+    onChange(date === calendarDate ? value : date);
     if (closesOnPick) setExpanded(false);
   }
 
@@ -75,7 +78,7 @@ export default function DateField({
             drawDay={(date) => (
               <DayCell
                 date={date}
-                filled={date === value}
+                filled={date === calendarDate}
                 showLunar={showLunar}
                 onPress={pickDate}
               />

@@ -11,8 +11,7 @@ export const days = {
     filteredMessage: 'Tap + to add one, or choose All to see every day.',
   },
   card: {
-    lunar: 'lunar {{date}}',
-    lunarLine: 'Lunar {{date}}',
+    lunar: 'Lunar {{date}}',
     milestone: '{{milestone}} on {{date}}',
     milestoneToday: '{{milestone}} today',
     elapsedAndMilestone: '{{elapsed}} · {{amount, number}} on {{date}}',

@@ -15,7 +15,6 @@ export const days: Translation<typeof english> = {
   },
   card: {
     lunar: '农历{{date}}',
-    lunarLine: '农历{{date}}',
     milestone: '{{date}}满 {{milestone}}',
     milestoneToday: '今天满 {{milestone}}',
     elapsedAndMilestone: '{{elapsed}} · {{date}}满 {{amount, number}} 天',

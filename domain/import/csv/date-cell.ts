@@ -1,7 +1,7 @@
 import { readWrittenDate, type WrittenDate } from '@/domain/calendar/written-date';
 import { toAsciiDigits } from '@/domain/digits';
 import { removeTimeSuffix } from '@/domain/import/date-text';
-import { PLACEHOLDER_YEAR } from '@/domain/import/day-candidate';
+import { PLACEHOLDER_YEAR } from '@/domain/days/schedule';
 
 const DIRECTION_MARK = /[\u061c\u200e\u200f]/g;
 const HIJRI_YEAR = /\b1[34]\d\d\b/;
