@@ -58,6 +58,8 @@ function mergeEqualNeighbours(schedules: readonly Schedule[]): Schedule[] {
 /** Makes `rule` govern `from` and every later day. */
 function appendRule({ schedules }: Scheduled, rule: ScheduleRule, from: IsoDate): Schedule[] {
   const earlier = schedules.filter((schedule) => schedule.from < from);
+  // The first schedule governs the days before its own `from`, which can hold check-ins.
+  if (earlier.length === 0) earlier.push({ ...schedules[0]!, from: addDays(from, -1) });
   return mergeEqualNeighbours([...earlier, { ...rule, from }]);
 }
 
@@ -68,11 +70,9 @@ export function isPaused({ schedules }: Scheduled): boolean {
 export function pauseSchedules(goal: Scheduled, today: IsoDate): Schedule[] {
   const last = goal.schedules.at(-1)!;
   if (last.kind === 'paused') return goal.schedules;
-  const pause = createPause(last);
-  if (last.from < today) return appendRule(goal, pause, today);
-  // The rule must stay in the list for resuming. The first schedule's `from` governs nothing.
-  if (goal.schedules.length > 1) return appendRule(goal, pause, addDays(last.from, 1));
-  return appendRule({ schedules: [{ ...last, from: addDays(today, -1) }] }, pause, today);
+  // A pause from today would replace a rule that was appended today, which resuming needs.
+  const isRuleNew = goal.schedules.length > 1 && last.from >= today;
+  return appendRule(goal, createPause(last), isRuleNew ? addDays(last.from, 1) : today);
 }
 
 export function resumeSchedules(goal: Scheduled, today: IsoDate): Schedule[] {

@@ -90,6 +90,13 @@ describe('schedule changes', () => {
     expect(resumeSchedules(paused, '2027-03-01').at(-1)).toMatchObject(WEEKLY);
   });
 
+  test('a change from the day of creation keeps the rule of earlier days', () => {
+    expect(changeRule(goal, DAILY, 'fromToday', MONDAY)).toEqual([
+      { ...GYM, from: '2027-01-31' },
+      { ...DAILY, from: MONDAY },
+    ]);
+  });
+
   test('a change to all history keeps pauses', () => {
     expect(changeRule(pausedGoal, { ...DAILY, target: 2 }, 'allHistory', '2027-02-20')).toEqual([
       { kind: 'daily', target: 2, from: MONDAY },
