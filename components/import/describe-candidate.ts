@@ -1,6 +1,7 @@
 import type { IsoDate } from '@/domain/calendar/iso-date';
 import { localTime, type Zone } from '@/domain/calendar/local-time';
-import type { Candidate, DayCandidate } from '@/domain/import/types';
+import { getCheckInValue, meetsTarget } from '@/domain/goals/check-in-value';
+import type { Candidate, DayCandidate, GoalCandidate } from '@/domain/import/types';
 import { getFirstLine } from '@/domain/text';
 import { formatRepeat } from '@/services/days/repeat-wording';
 import { formatDayDate } from '@/services/days/wording';
@@ -23,6 +24,15 @@ function listDayDetails(
   return categoryName ? [...details, categoryName] : details;
 }
 
+/** Counts completed days, as the Goal's detail will. */
+function listGoalDetails(language: Language, { checkIns, rule, isArchived }: GoalCandidate) {
+  const { t } = language;
+  const completed = checkIns.filter((checkIn) => meetsTarget(getCheckInValue(checkIn), rule));
+  const details = [t('importing.completedDays', { count: completed.length })];
+  if (rule.kind !== 'daily') details.push(formatRule(language, rule));
+  return isArchived ? [...details, t('importing.archived')] : details;
+}
+
 /** Returns the title and detail texts of a preview row. */
 export function describeCandidate(
   language: Language,
@@ -38,12 +48,8 @@ export function describeCandidate(
       const { date, time } = localTime(Date.parse(candidate.targetAt), zone);
       return { title: candidate.title, details: [format.date(date, 'medium'), format.time(time)] };
     }
-    case 'goal': {
-      const details = [t('importing.added.checkIn', { count: candidate.checkIns.length })];
-      if (candidate.rule.kind !== 'daily') details.push(formatRule(language, candidate.rule));
-      if (candidate.isArchived) details.push(t('importing.archived'));
-      return { title: candidate.title, details };
-    }
+    case 'goal':
+      return { title: candidate.title, details: listGoalDetails(language, candidate) };
     case 'entry': {
       const photoCount = candidate.photoPaths.length;
       const details = [format.date(candidate.date, 'medium')];

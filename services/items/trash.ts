@@ -1,10 +1,12 @@
+import { isCompletedOn } from '@/domain/goals/requirement';
 import { itemPath } from '@/domain/links';
 import { photoIdsOf } from '@/domain/records/items';
-import { ITEM_KINDS, type Item, type ItemRef } from '@/domain/records/kinds';
+import { ITEM_KINDS, type Goal, type Item, type ItemRef } from '@/domain/records/kinds';
 import { countRemainingDays, isExpiryConfirmed } from '@/domain/trash-retention';
 import type { Core } from '@/services/core';
+import { readGoalHistory } from '@/services/goals/history';
 import { getReadOnlyCondition } from '@/services/library/read-only';
-import { IN_LIST } from '@/services/library/reader';
+import { IN_LIST, type Reader } from '@/services/library/reader';
 import { BELONGS_TO_ARCHIVE } from '@/services/library/tables';
 import { removeOrphanFiles } from '@/services/photos/orphans';
 
@@ -84,9 +86,14 @@ export function readTrashedContent(
         aspectRatio: photo ? photo.width / photo.height : DEFAULT_ASPECT_RATIO,
       };
     });
-    const checkInCount = await reader.count('checkIn', 'WHERE goalId = ? AND NOT isSkipped', [id]);
+    const checkInCount = 'schedules' in item ? await countCompletedDays(reader, item) : 0;
     return { text: getBodyText(item).trimEnd(), photos, checkInCount };
   });
+}
+
+async function countCompletedDays(reader: Reader, goal: Goal): Promise<number> {
+  const history = await readGoalHistory(reader, goal);
+  return [...history.values.keys()].filter((ordinal) => isCompletedOn(history, ordinal)).length;
 }
 
 /** Erases those of `refs` that are still in the Trash, and deletes the photos that only they used. */

@@ -11,6 +11,7 @@ import {
 import { readGoalHistory, readRecentHistories } from '@/services/goals/history';
 import { searchNotes } from '@/services/goals/notes';
 import { moveItem } from '@/services/items/move';
+import { readTrashedContent } from '@/services/items/trash';
 import { createSeededPhone } from '@/test/support/phone';
 
 import { createPhoneWithGoal, GOAL_ID } from './support';
@@ -110,4 +111,15 @@ test('a recent history gives the same summaries as the whole history', async () 
     }),
     { numRuns: 40 },
   );
+});
+
+test('the Trash counts only completed days as check-ins', async () => {
+  const phone = await createPhoneWithTarget(8);
+  const goalRef = { kind: 'goal', id: GOAL_ID } as const;
+  await saveCheckIn(phone, GOAL_ID, TODAY, { value: 8 });
+  await saveCheckIn(phone, GOAL_ID, YESTERDAY, { value: 3 });
+  await saveCheckIn(phone, GOAL_ID, '2027-01-05', { note: 'Fever' });
+  await moveItem(phone, goalRef, 'trash');
+
+  expect(await readTrashedContent(phone, goalRef)).toMatchObject({ checkInCount: 1 });
 });

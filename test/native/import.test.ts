@@ -62,6 +62,13 @@ test('a Loop export becomes a Goal with its streak', async () => {
   expect(app).toShow(/^Stretch, 2 day streak/);
 });
 
+test("a Loop preview's check-ins omit skipped days", async () => {
+  const app = await launchApp('android', 'import');
+  pickImportFile(app, await buildZip(LOOP_FILES));
+
+  expect(app).toShow(/^Stretch, .*2 check-ins/);
+});
+
 test("Day One's zip adds the photos that its JSON alone lacked", async () => {
   const journal = buildJournal({ text: 'At the lake', photos: [{ md5: 'aa' }] });
   const app = await importFile(journal);

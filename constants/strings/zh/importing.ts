@@ -52,6 +52,7 @@ export const importing: Translation<typeof english> = {
   },
   until: '至 {{date}}',
   archived: '将放入归档',
+  completedDays_other: '{{count, number}} 次打卡',
   doneTitle: '导入完成',
   undone: '已撤销导入',
   added: {
@@ -62,7 +63,7 @@ export const importing: Translation<typeof english> = {
     moment_other: '{{count, number}} 个时刻',
     entry_other: '{{count, number}} 条回忆',
     goal_other: '{{count, number}} 个目标',
-    checkIn_other: '{{count, number}} 次打卡',
+    checkIn_other: '{{count, number}} 天的记录',
   },
   unreadablePhotos_other: '有 {{count, number}} 张照片无法读取，未导入。',
   occasions: {
