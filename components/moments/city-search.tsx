@@ -6,6 +6,7 @@ import Row from '@/components/ui/list/row';
 import Lines from '@/components/ui/page/lines';
 import { getZoneCityName, searchCities, type City } from '@/domain/moments/cities';
 import { useLanguage } from '@/hooks/use-language';
+import { formatZoneName } from '@/services/moments/schedule-wording';
 
 const RESULT_LIMIT = 8;
 
@@ -15,14 +16,15 @@ interface Props {
 }
 
 export default function CitySearch({ onSelect }: Props) {
-  const { t, code } = useLanguage();
+  const language = useLanguage();
+  const { t, code } = language;
   const [query, setQuery] = useState('');
   const hasQuery = query.trim() !== '';
   const cities = searchCities(query, code, RESULT_LIMIT);
 
   function formatHint({ name, region, timeZone }: City): string {
-    const city = getZoneCityName(timeZone, code);
-    return city === name ? region : `${region} · ${t('moments.zone.cityTime', { city })}`;
+    const isMainCity = getZoneCityName(timeZone, code) === name;
+    return isMainCity ? region : `${region} · ${formatZoneName(language, timeZone)}`;
   }
 
   return (

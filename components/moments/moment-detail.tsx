@@ -12,7 +12,6 @@ import ItemGate from '@/components/ui/screen/item-gate';
 import Wrap from '@/components/ui/wrap';
 import { SPACE } from '@/constants/tokens';
 import { localTime } from '@/domain/calendar/local-time';
-import { getZoneCityName } from '@/domain/moments/cities';
 import { soundOf } from '@/domain/moments/countdown';
 import { resolveTargetZone } from '@/domain/moments/target-zone';
 import type { Moment } from '@/domain/records/kinds';
@@ -21,7 +20,7 @@ import { usePlanContext } from '@/hooks/reminders/use-reminder-status';
 import { useLanguage } from '@/hooks/use-language';
 import { useTheme } from '@/hooks/use-theme';
 import { useZone } from '@/hooks/use-today';
-import { describeReminders } from '@/services/moments/schedule-wording';
+import { describeReminders, formatZoneName } from '@/services/moments/schedule-wording';
 
 import CountdownRing from './countdown-ring';
 import DeviceTimeRow from './device-time-row';
@@ -74,10 +73,7 @@ function MomentPage({ moment }: { readonly moment: Moment }) {
       <Row label={t('moments.time')} value={format.time(time)} />
       {moment.timeZone && zone !== deviceZone && (
         <>
-          <Row
-            label={t('moments.zone.title')}
-            value={getZoneCityName(moment.timeZone, language.code)}
-          />
+          <Row label={t('moments.zone.title')} value={formatZoneName(language, moment.timeZone)} />
           <DeviceTimeRow instant={target} />
         </>
       )}

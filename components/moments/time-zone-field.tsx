@@ -6,8 +6,8 @@ import Icon from '@/components/ui/icon';
 import Row from '@/components/ui/list/row';
 import { SIZE } from '@/constants/tokens';
 import { findNamedZone } from '@/domain/calendar/named-zone';
-import { getZoneCityName } from '@/domain/moments/cities';
 import { useLanguage } from '@/hooks/use-language';
+import { formatZoneName } from '@/services/moments/schedule-wording';
 
 import CitySearch from './city-search';
 
@@ -18,7 +18,8 @@ interface Props {
 }
 
 export default function TimeZoneField({ value, onChange }: Props) {
-  const { t, code } = useLanguage();
+  const language = useLanguage();
+  const { t } = language;
   const [isDialogOpen, setDialogOpen] = useState(false);
   const closeDialog = () => setDialogOpen(false);
 
@@ -32,7 +33,7 @@ export default function TimeZoneField({ value, onChange }: Props) {
       <Row
         label={t('moments.zone.title')}
         value={
-          value && findNamedZone(value) ? getZoneCityName(value, code) : t('moments.zone.device')
+          value && findNamedZone(value) ? formatZoneName(language, value) : t('moments.zone.device')
         }
         end={<Icon name="chevron-right" size={SIZE.smallIcon} tone="muted" />}
         onPress={() => setDialogOpen(true)}

@@ -13,10 +13,15 @@ export interface City {
   readonly region: string;
 }
 
+/** English names of the cities that people name a zone after, where its IANA name has another. */
+const MAIN_CITIES = ['Beijing'];
+
 /** "Tokyo" for `Asia/Tokyo`. */
 export function getZoneCityName(timeZone: string, language: CityLanguage): string {
-  const name = TIME_ZONES.find(({ ids }) => ids.includes(timeZone))?.[language][1];
-  return name ?? timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+  const zone = TIME_ZONES.find(({ ids }) => ids.includes(timeZone));
+  if (!zone) return timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+  const mainCityIndex = zone.en.findIndex((name) => MAIN_CITIES.includes(name));
+  return zone[language][mainCityIndex === -1 ? 1 : mainCityIndex]!;
 }
 
 function foldName(name = ''): string {

@@ -31,7 +31,13 @@ function formatSecondTime(
     : formatRelativeTarget(language, time, today);
 }
 
-/** "Tomorrow 05:30", or "Tue 12 Jan 10:00 in Tokyo · 01:00 here". */
+/** "Tokyo time". Only the zone is stored, so a bare city could differ from the one chosen. */
+export function formatZoneName({ t, code }: Language, timeZone: string): string {
+  if (timeZone === 'UTC') return timeZone;
+  return t('moments.zone.cityTime', { city: getZoneCityName(timeZone, code) });
+}
+
+/** "Tomorrow 05:30", or "Tue 12 Jan 10:00 Tokyo time · 01:00 here". */
 export function formatZonedTarget(
   language: Language,
   { targetAt, timeZone }: MomentSummary,
@@ -46,7 +52,7 @@ export function formatZonedTarget(
   }
   const zoneTime = localTime(target, zone);
   return language.t('moments.zone.bothTimes', {
-    city: getZoneCityName(timeZone, language.code),
+    zone: formatZoneName(language, timeZone),
     zoneTime: formatRelativeTarget(language, zoneTime, today),
     deviceTime: formatSecondTime(language, deviceTime, zoneTime.date, today),
   });

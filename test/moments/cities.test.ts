@@ -21,6 +21,7 @@ test.each(['', ' ', 'Atlantis', '('])('"%s" finds no city', (query) => {
 test.each([
   ['Asia/Calcutta', '加尔各答'],
   ['Asia/Kolkata', '加尔各答'],
+  ['Asia/Shanghai', '北京'],
   ['America/New_City', 'New City'],
 ])('%s is named %s in Chinese', (timeZone, name) => {
   expect(getZoneCityName(timeZone, 'zh')).toBe(name);

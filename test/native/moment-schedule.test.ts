@@ -39,7 +39,7 @@ describeEachPlatform((platform) => {
     expect(app).toShow(/^Your time, Tue,? 12 Jan 01:00$/);
     saveAndReturnToList(app);
 
-    expect(app).toShow(/12 Jan 10:00 in Tokyo · 01:00 here$/);
+    expect(app).toShow(/12 Jan 10:00 Tokyo time · 01:00 here$/);
     expect(app.device.notifications.listPending()).toMatchObject([
       { at: '2027-01-12T01:00:00.000Z' },
     ]);
@@ -49,6 +49,15 @@ describeEachPlatform((platform) => {
 test('a row shows the time to which Do Not Disturb moves its reminder', async () => {
   const app = await launchApp('ios', 'moments', { settings, seed: { moments: [FLIGHT] } });
   expect(app).toShow(/^Tomorrow 05:30 · rings\sat\s07:00$/);
+});
+
+test('choosing Beijing names the zone after Beijing', async () => {
+  const app = await openEditor('ios', FLIGHT);
+  app.tap('Time zone, Where I am');
+  app.type('City or country', 'beijing');
+  app.tap('Beijing, China');
+
+  expect(app).toShow('Time zone, Beijing time');
 });
 
 test('a fourth early alert is refused', async () => {
