@@ -37,7 +37,6 @@ export const LINKS: LinkingOptions<RootRoutes> = {
       NewGoal: 'goals/new',
       EditGoal: 'goals/:id/edit',
       EditCheckIn: 'goals/:id/days/:day',
-      GoalOrder: 'goals/order',
       PhotoViewer: { path: 'entries/:id/photos/:index', parse: { index: Number } },
       Categories: 'categories',
       Calculator: 'calculator',

@@ -13,7 +13,6 @@ import EditGoalScreen from '@/app/screens/edit-goal-screen';
 import EditMomentScreen from '@/app/screens/edit-moment-screen';
 import FromPhotosScreen from '@/app/screens/from-photos-screen';
 import HolidaysScreen from '@/app/screens/holidays-screen';
-import GoalOrderScreen from '@/app/screens/goal-order-screen';
 import ImportScreen from '@/app/screens/import-screen';
 import ItemScreen from '@/app/screens/item-screen';
 import LicencesScreen from '@/app/screens/licences-screen';
@@ -67,7 +66,6 @@ export default function RootStack() {
           <Stack.Screen name="NewGoal" getComponent={() => NewGoalScreen} />
           <Stack.Screen name="EditGoal" getComponent={() => EditGoalScreen} />
           <Stack.Screen name="EditCheckIn" getComponent={() => EditCheckInScreen} />
-          <Stack.Screen name="GoalOrder" getComponent={() => GoalOrderScreen} />
           <Stack.Screen name="Studio" getComponent={() => StudioScreen} />
           <Stack.Screen name="Calculator" getComponent={() => CalculatorScreen} />
           <Stack.Screen name="Calendar" getComponent={() => CalendarScreen} />

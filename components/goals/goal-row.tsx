@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import AccentScope from '@/components/ui/accent-scope';
 import { GOAL_RING_SIZE } from '@/components/ui/goal/goal-ring';
 import GoalRingButton from '@/components/ui/goal/goal-ring-button';
+import DragHandle, { DRAG_HANDLE_INSET } from '@/components/ui/list/drag-handle';
 import ItemSwipeRow from '@/components/ui/list/item-swipe-row';
 import BigNumber from '@/components/ui/page/big-number';
 import Page from '@/components/ui/page/page';
@@ -10,12 +11,15 @@ import Text from '@/components/ui/text';
 import { SIZE, SPACE } from '@/constants/tokens';
 import type { GoalHistory } from '@/domain/goals/history';
 import { listRecentStatuses, summarizeGoal } from '@/domain/goals/summary';
+import { useMoveActions, type Neighbours } from '@/hooks/days/use-move-actions';
 import { useOptimisticHistory } from '@/hooks/goals/use-check-ins';
 import { useIsCompactLayout } from '@/hooks/goals/use-is-compact-layout';
 import type { RecentDay } from '@/hooks/goals/use-recent-days';
+import { useAction } from '@/hooks/use-action';
 import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import { useLanguage } from '@/hooks/use-language';
 import { useToday } from '@/hooks/use-today';
+import { reorderGoal } from '@/services/goals/save';
 import { formatGoalStatus, formatStreak, getStreakCaption } from '@/services/goals/wording';
 
 import RecentDots from './recent-dots';
@@ -23,7 +27,7 @@ import type { GoalMenuBuilder } from './use-goal-menu-builder';
 
 const CHECK_COLUMN_WIDTH = GOAL_RING_SIZE + SPACE.md;
 
-interface Props {
+interface Props extends Neighbours {
   readonly history: GoalHistory;
   readonly recentDays: readonly RecentDay[];
   readonly buildMenu: GoalMenuBuilder;
@@ -35,6 +39,8 @@ export default function GoalRow({
   history: storedHistory,
   recentDays,
   buildMenu,
+  previousId,
+  nextId,
   onSkippedTap,
 }: Props) {
   const history = useOptimisticHistory(storedHistory);
@@ -44,6 +50,10 @@ export default function GoalRow({
   const today = useToday();
   const isCompact = useIsCompactLayout(goal.title);
   const isTitleAbove = useIsNarrowLayout();
+  const runAction = useAction();
+  const moveActions = useMoveActions({ previousId, nextId }, (targetId) =>
+    runAction((services) => reorderGoal(services, goal.id, targetId), 'tap'),
+  );
 
   const summary = summarizeGoal(history, today);
   const menuActions = buildMenu(history, summary);
@@ -66,13 +76,16 @@ export default function GoalRow({
       id={goal.id}
       title={goal.title}
       label={label}
-      moreActions={menuActions}
+      moreActions={[...menuActions, ...moveActions]}
       controls={
-        <GoalRingButton
-          summary={summary}
-          onTap={summary.value === 'skipped' ? () => onSkippedTap(goal.id) : undefined}
-          style={[styles.checkButton, isTitleAbove ? styles.belowTitle : styles.fullHeight]}
-        />
+        <>
+          <GoalRingButton
+            summary={summary}
+            onTap={summary.value === 'skipped' ? () => onSkippedTap(goal.id) : undefined}
+            style={[styles.checkButton, isTitleAbove ? styles.belowTitle : styles.fullHeight]}
+          />
+          <DragHandle />
+        </>
       }
     >
       <AccentScope color={goal.color}>
@@ -112,6 +125,7 @@ const styles = StyleSheet.create({
     gap: SPACE.sm,
     paddingVertical: SPACE.md,
     paddingLeft: SPACE.lg + CHECK_COLUMN_WIDTH,
+    paddingRight: DRAG_HANDLE_INSET,
   },
   summary: { flex: 1, gap: SPACE.xs },
   titleAbove: { marginLeft: -CHECK_COLUMN_WIDTH },

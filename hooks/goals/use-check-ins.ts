@@ -37,7 +37,7 @@ export function useSubmitCheckIn() {
     );
 }
 
-/** Sets a day's value, and offers Undo if that replaces an amount, which a toggle cannot restore. */
+/** Sets a day's value, and offers Undo for a replaced amount or skip, which a toggle cannot restore. */
 export function useReplaceValue() {
   const services = useServices();
   const submitCheckIn = useSubmitCheckIn();
@@ -48,17 +48,18 @@ export function useReplaceValue() {
   ): Promise<void> {
     const previous = values.get(dayOrdinal(day));
     const isSaved = await submitCheckIn({ goalId: goal.id, day, value });
-    if (!isSaved || typeof previous !== 'number' || previous === 0) return;
+    if (!isSaved || !previous || previous === 'done') return;
     const { t, format } = services.language();
-    const restoreAmount = () => submitCheckIn({ goalId: goal.id, day, value: previous });
+    const date = format.date(day, 'shortMonthAndDay');
+    const restoreValue = () => submitCheckIn({ goalId: goal.id, day, value: previous });
     noticeStore(services)
       .getState()
       .show({
-        message: t('goals.amountReplaced', {
-          date: format.date(day, 'shortMonthAndDay'),
-          amount: format.number(previous),
-        }),
-        action: { label: t('common.undo'), onPress: restoreAmount },
+        message:
+          previous === 'skipped'
+            ? t('goals.skipReplaced', { date })
+            : t('goals.amountReplaced', { date, amount: format.number(previous) }),
+        action: { label: t('common.undo'), onPress: restoreValue },
       });
   };
 }

@@ -2,9 +2,9 @@ import { useColumnWidth } from '@/hooks/navigation/use-split-pane';
 import { useLongestWordWidth } from '@/hooks/use-longest-word-width';
 import { useTextScale } from '@/hooks/use-text-scale';
 
-/** A row's margins, padding and check button. */
-const FIXED_CONTENT_WIDTH = 136;
-const DOTS_WIDTH = 134;
+/** A row's margins, padding, check button and drag handle. */
+const FIXED_CONTENT_WIDTH = 150;
+const DOTS_WIDTH = 122;
 /** The streak caption at a text scale of 1. */
 const STREAK_COLUMN_WIDTH = 86;
 

@@ -33,7 +33,6 @@ export type RootRoutes = {
   NewGoal: undefined;
   EditGoal: ById;
   EditCheckIn: ById & { day: string };
-  GoalOrder: undefined;
   PhotoViewer: ById & { index: number };
   Studio: ItemRef;
   Categories: undefined;

@@ -25,6 +25,11 @@ const GYM_DAYS = listDays('2027-01-06', 210).filter((day) =>
 const hasConfetti = (app) =>
   app.listVisibleNodes().some(({ props }) => props.testID === 'confetti');
 
+function listTitlesFromTop(app, titles) {
+  const getTop = (title) => app.getBounds(new RegExp(`^${title}, `)).y;
+  return [...titles].sort((first, second) => getTop(first) - getTop(second));
+}
+
 describeEachPlatform((platform) => {
   test('gym: choosing weekdays for all history makes seven months one streak', async () => {
     const seed = buildSeed('Gym', { kind: 'daily' }, GYM_DAYS);
@@ -61,6 +66,14 @@ describeEachPlatform((platform) => {
     expect(app).toShow(/^Water, 1 day streak.*8\.5 of 8 glasses/);
   });
 
+  test('dragging a Goal changes the order of the list', async () => {
+    const goals = ['Read', 'Run', 'Swim'].map((title, sortIndex) => ({ title, sortIndex }));
+    const app = await launchApp(platform, 'goals', { seed: { goals } });
+    app.drag({ testID: 'drag-handle' }, { y: 100, holdMs: 100 });
+
+    expect(listTitlesFromTop(app, ['Read', 'Run', 'Swim'])).toEqual(['Run', 'Read', 'Swim']);
+  });
+
   test('sick week: a pause keeps the streak and sends no reminder', async () => {
     const seed = buildDailySeed(listDays('2027-01-06', 210), { reminderTime: '21:00' });
     const app = await launchApp(platform, 'goals/goal', { seed });
@@ -93,6 +106,15 @@ test('cancelling the question about history keeps the editor open', async () => 
 
   for (const label of ['Save', /^From today/]) app.tap(label);
   expect(app).toShow('4 times a week');
+});
+
+test('"From today" keeps the backfilled streak of a Goal created today', async () => {
+  const seed = buildSeed('Gym', GYM_RULE, GYM_DAYS.slice(-3));
+  seed.goals[0].schedules[0].from = '2027-01-07';
+  const app = await launchApp('android', 'goals/goal', { seed });
+  for (const label of ['Edit', 'Every day', 'Save', /^From today/]) app.tap(label);
+
+  expect(app).toShow('3 best streak');
 });
 
 test('a check-in after midnight can be counted for yesterday', async () => {
@@ -147,6 +169,18 @@ test('Undo restores an amount that a tap in the heatmap cleared', async () => {
   expect(app).toShow(/6 January 2027, 12\.5 of 8/);
 });
 
+test('Undo restores a skip that a tap in the heatmap replaced', async () => {
+  const seed = {
+    ...buildDailySeed(['2027-01-06']),
+    checkIns: [{ goalId: 'goal', day: '2027-01-06', isSkipped: true }],
+  };
+  const app = await launchApp('android', 'goals/goal', { seed });
+  app.tap(/, 6 January 2027/);
+  app.tap('Undo');
+
+  expect(app).toShow(/6 January 2027, Skipped/);
+});
+
 test('a Goal that starts next month cannot be checked yet', async () => {
   const seed = buildDailySeed([], { startDate: '2027-02-01' });
   const app = await launchApp('android', 'goals', { seed });
@@ -154,14 +188,26 @@ test('a Goal that starts next month cannot be checked yet', async () => {
   expect(app.getState('Check in: Read').disabled).toBe(true);
 });
 
-test('dragging a Goal changes the order of the list', async () => {
-  const goals = ['Read', 'Run', 'Swim'].map((title, sortIndex) => ({ title, sortIndex }));
+test('a Goal dragged past "Not due today" becomes the last due Goal', async () => {
+  const schedules = [{ ...GYM_RULE, from: '2027-01-01' }];
+  const goals = [
+    { title: 'Gym', sortIndex: 0, schedules },
+    { title: 'Read', sortIndex: 1 },
+    { title: 'Run', sortIndex: 2 },
+  ];
   const app = await launchApp('android', 'goals', { seed: { goals } });
-  app.tap('Reorder goals');
-  app.drag({ testID: 'drag-handle' }, { y: 80, holdMs: 100 });
-  app.goBack();
+  app.drag({ testID: 'drag-handle' }, { y: 300, holdMs: 100 });
 
-  expect(app.getBounds(/^Run, /).y).toBeLessThan(app.getBounds(/^Read, /).y);
+  expect(listTitlesFromTop(app, ['Gym', 'Read', 'Run'])).toEqual(['Run', 'Read', 'Gym']);
+});
+
+test("the row's menu moves a Goal without a drag", async () => {
+  const goals = ['Read', 'Run'].map((title, sortIndex) => ({ title, sortIndex }));
+  const app = await launchApp('android', 'goals', { seed: { goals } });
+  app.longPress(/^Read, /);
+  app.tap('Move down');
+
+  expect(listTitlesFromTop(app, ['Read', 'Run'])).toEqual(['Run', 'Read']);
 });
 
 test("only the day's last check-in is celebrated", async () => {

@@ -36,7 +36,6 @@ const SCREENS = {
   NewGoal: ['goals/new', 'New goal'],
   EditGoal: ['goals/read/edit', 'Edit goal'],
   EditCheckIn: ['goals/read/days/2027-01-06', 'Not done'],
-  GoalOrder: ['goals/order', 'Move up: Read'],
   PhotoViewer: ['entries/picnic/photos/1', '2 of 2'],
   Categories: ['categories', 'Family'],
   Calculator: ['calculator', 'Between two dates'],

@@ -116,7 +116,6 @@ export const SCREENS: readonly Screen[] = [
   { name: 'goal-edit-amount', path: '/goals/run/edit' },
   { name: 'goal-day', path: '/goals/read/days/2027-01-06' },
   { name: 'goal-day-amount', path: '/goals/run/days/2027-01-06' },
-  { name: 'goal-order', path: '/goals/order' },
   { name: 'studio', path: '/studio/day/trip' },
   { name: 'calendar', path: '/calendar' },
   { name: 'calendar-month-jump', path: '/calendar', steps: [press(/choose a year and month/)] },

@@ -1,9 +1,9 @@
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/tokens';
-import { useIsScreenVisible } from '@/hooks/navigation/use-split-pane';
+import { useAddedItem } from '@/hooks/use-added-item';
 
 import { ADD_BUTTON_ROOM } from './add-button';
 import SwipeList from './swipe-list';
@@ -26,25 +26,15 @@ function Separator() {
 /** A virtualized list of pages that leaves space for the add button and scrolls to a new key. */
 export default function PageList<Item>({ items, getKey, renderItem, header }: Props<Item>) {
   const listRef = useRef<FlashListRef<Item>>(null);
-  const previousItemsRef = useRef(items);
-  const isVisible = useIsScreenVisible();
 
-  useEffect(() => {
+  useAddedItem(items, getKey, (index) => {
     const list = listRef.current;
-    if (!isVisible || !list) return;
-    const previousItems = previousItemsRef.current;
-    previousItemsRef.current = items;
-    const addedCount = items.length - previousItems.length;
-    if (items === previousItems || addedCount < 0 || addedCount > 1) return;
-
-    const previousKeys = new Set(previousItems.map(getKey));
-    const index = items.findIndex((item) => !previousKeys.has(getKey(item)));
-    if (index === -1) return;
+    if (!list) return;
     const { startIndex, endIndex } = list.computeVisibleIndices();
     if (index <= startIndex || index >= endIndex) {
       void list.scrollToIndex({ index, viewPosition: 0.5 });
     }
-  }, [items, getKey, isVisible]);
+  });
 
   return (
     <SwipeList

@@ -1,5 +1,0 @@
-import GoalOrder from '@/components/goals/goal-order';
-
-export default function GoalOrderScreen() {
-  return <GoalOrder />;
-}
