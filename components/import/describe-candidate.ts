@@ -18,6 +18,7 @@ function listDayDetails(
   const { t, format } = language;
   const details = [formatDayDate(language, schedule, today)];
   if (schedule.repeat !== 'none') details.push(formatRepeat(language, schedule));
+  if (schedule.weekendShift) details.push(t(`importing.weekendShift.${schedule.weekendShift}`));
   if (schedule.repeatUntil) {
     details.push(t('importing.until', { date: format.date(schedule.repeatUntil, 'medium') }));
   }

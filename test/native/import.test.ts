@@ -106,6 +106,14 @@ test('a calendar of birthdays gives no age to an anniversary or an unknown year'
   expect(app).not.toShow(/turns/);
 });
 
+test("the preview of a month's last working day says that it moves off weekends", async () => {
+  const rule = 'RRULE:FREQ=MONTHLY;BYDAY=MO,TU,WE,TH,FR;BYSETPOS=-1';
+  const app = await launchApp('android', 'import');
+  pickImportFile(app, buildCalendar(buildEvent('SUMMARY:Payday', 'DTSTART:20270129', rule)));
+
+  expect(app).toShow(/^Payday, .*the last day, Weekends move to Friday/);
+});
+
 test('text that is not UTF-8 gets a message that says so', async () => {
   const app = await launchApp('android', 'import');
   pickImportFile(app, Buffer.from('title,date\nCafé,2027-01-17', 'latin1'));

@@ -49,6 +49,7 @@ export const importing = {
     matching: 'Already here',
     deleted: 'Deleted earlier',
   },
+  weekendShift: { before: 'Weekends move to Friday', after: 'Weekends move to Monday' },
   until: 'Until {{date}}',
   archived: 'Goes to the Archive',
   completedDays_one: '{{count, number}} check-in',

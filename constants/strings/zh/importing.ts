@@ -50,6 +50,7 @@ export const importing: Translation<typeof english> = {
     matching: '已存在',
     deleted: '之前已删除',
   },
+  weekendShift: { before: '遇周末提前到周五', after: '遇周末顺延到周一' },
   until: '至 {{date}}',
   archived: '将放入归档',
   completedDays_other: '{{count, number}} 次打卡',
