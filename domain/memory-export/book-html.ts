@@ -3,8 +3,8 @@ import escapeHtml from 'lodash/escape';
 import { buildBookStyle, type BookTheme } from './book-style';
 
 const MAX_PHOTOS_PER_ROW = 3;
-/** As a percentage of the text's width. */
-const MAX_ROW_HEIGHT_PERCENT = 75;
+/** As a percentage of the text's width. Two rows, with their headings and short texts, fit a page. */
+const MAX_ROW_HEIGHT_PERCENT = 54;
 /** A photo outside these is cropped. */
 const MIN_ASPECT_RATIO = 0.45;
 const MAX_ASPECT_RATIO = 3;

@@ -25,3 +25,18 @@ test('every photo of the book decodes, and nothing exceeds the page width', asyn
     0,
   );
 });
+
+test('a page holds two short memories with a photo each', async ({ app, page, context }) => {
+  const entries = photoIds
+    .slice(0, 4)
+    .map((id) => ({ date: '2026-06-01', text: 'Picnic', photoIds: [id] }));
+  await app.open('/export', { seed: { ...seed, entries } });
+  await app.button('Save PDF').click();
+  const html = await page.locator('#print-frame').getAttribute('srcdoc');
+  const bookPage = await context.newPage();
+  await bookPage.setContent(html);
+  const pdf = await bookPage.pdf({ preferCSSPageSize: true });
+
+  // The cover, and two pages of memories.
+  expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(3);
+});
