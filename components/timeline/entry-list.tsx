@@ -55,11 +55,13 @@ interface Props {
   readonly onEndReached: () => void;
   /** Called for a date outside `entries`. */
   readonly onJump: (date: IsoDate) => void;
+  /** Receives undefined while the list is at its initial position, the newest entry. */
+  readonly onTopDateChange: (date: IsoDate | undefined) => void;
 }
 
 export default function EntryList(props: Props) {
   const { timeline, entries, isPhotoGrid, isJumpResult } = props;
-  const { onStartReached, onEndReached, onJump } = props;
+  const { onStartReached, onEndReached, onJump, onTopDateChange } = props;
   const { height: windowHeight } = useWindowDimensions();
   const services = useServices();
   const listRef = useRef<FlashListRef<ListRow>>(null);
@@ -74,6 +76,9 @@ export default function EntryList(props: Props) {
   useEffect(() => {
     if (topIndex >= 0 && topIndex < PREFETCH_ROW_COUNT) onStartReached();
   }, [topIndex, onStartReached]);
+
+  const scrolledDate = topIndex > 0 || isJumpResult ? topDate : undefined;
+  useEffect(() => onTopDateChange(scrolledDate), [scrolledDate, onTopDateChange]);
 
   // A list that fits its viewport emits no scroll event to correct the offset that FlashList assumes.
   function isScrollable() {

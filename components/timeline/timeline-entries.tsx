@@ -14,6 +14,7 @@ interface Props {
   readonly startDate: IsoDate | undefined;
   readonly emptyState: ReactNode;
   readonly onJump: (date: IsoDate) => void;
+  readonly onTopDateChange: (date: IsoDate | undefined) => void;
 }
 
 /** Loads a timeline's entries from `startDate`. Remount it to change that or `isPhotoGrid`. */

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import Button from '@/components/ui/button';
@@ -11,7 +12,7 @@ import Screen from '@/components/ui/screen/screen';
 import SearchButton from '@/components/ui/screen/search-button';
 import TopBar from '@/components/ui/screen/top-bar';
 import { SPACE } from '@/constants/tokens';
-import type { IsoDate } from '@/domain/calendar/iso-date';
+import { monthEnd, type IsoDate } from '@/domain/calendar/iso-date';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
 import { useTimelines } from '@/hooks/timeline/use-timelines';
 import { useLanguage } from '@/hooks/use-language';
@@ -30,7 +31,19 @@ export default function TimelineView({ id }: { readonly id: string }) {
   const [isPhotoGrid, setPhotoGrid] = useRetainedState('isPhotoGrid', false);
   const [jump, setJump] = useRetainedState<{ date?: IsoDate; count: number }>('jump', { count: 0 });
   const [isMenuOpen, setMenuOpen] = useRetainedState('isMenuOpen', false);
+  const topDateRef = useRef<IsoDate>(undefined);
   const timeline = timelines.data?.find((candidate) => candidate.id === id);
+
+  const jumpToDate = (date: IsoDate | undefined) => setJump({ date, count: jump.count + 1 });
+
+  function recordTopDate(date: IsoDate | undefined) {
+    topDateRef.current = date;
+  }
+
+  function togglePhotoGrid() {
+    setPhotoGrid(!isPhotoGrid);
+    jumpToDate(topDateRef.current && monthEnd(topDateRef.current));
+  }
 
   if (!timeline) {
     return (
@@ -80,7 +93,7 @@ export default function TimelineView({ id }: { readonly id: string }) {
             <IconButton
               icon={isPhotoGrid ? 'view-agenda-outline' : 'view-grid-outline'}
               label={t(isPhotoGrid ? 'timeline.showList' : 'timeline.showPhotoGrid')}
-              onPress={() => setPhotoGrid(!isPhotoGrid)}
+              onPress={togglePhotoGrid}
             />
             {!timeline.isDefault && (
               <IconButton
@@ -103,7 +116,8 @@ export default function TimelineView({ id }: { readonly id: string }) {
         isPhotoGrid={isPhotoGrid}
         startDate={jump.date}
         emptyState={emptyState}
-        onJump={(date) => setJump({ date, count: jump.count + 1 })}
+        onJump={jumpToDate}
+        onTopDateChange={recordTopDate}
       />
       {!timeline.isReadOnly && (
         <AddButton

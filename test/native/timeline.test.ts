@@ -60,6 +60,16 @@ test('after a jump, scrolling pages back to the newest entry', async () => {
   expect(app.isInViewport(/, Entry 0$/)).toBe(true);
 });
 
+test('switching to the photo grid and back keeps the month', async () => {
+  const entries = ENTRIES.map((entry) => ({ ...entry, photoIds: ['lake'] }));
+  const seed = { photos: [{ id: 'lake' }], entries };
+  const app = await launchApp('android', DEFAULT_TIMELINE_LINK, { seed });
+  for (const label of [YEAR_BUTTON, '2026', 'Nov']) app.tap(label);
+  for (const label of ['Show as photos', 'Show as a list']) app.tap(label);
+
+  expect(app.isInViewport(/, Entry 13\b/)).toBe(true);
+});
+
 test('a timeline too short to scroll keeps the year of its top entry', async () => {
   const app = await launchTimeline(ENTRIES.slice(-2));
   for (const label of [YEAR_BUTTON, '2019']) app.tap(label);
