@@ -39,6 +39,7 @@ export function createWidgetHost(keyValue: KeyValue): WidgetHost {
       if (instances.length === 0) return null;
       return {
         lookahead: 0,
+        rowLimit: 12,
         selectedIds: instances.flatMap(({ selectedId }) => selectedId ?? []),
         needsChoices: false,
       };

@@ -136,6 +136,8 @@ export interface WidgetTimeline {
 export interface FeedRequest {
   /** How many midnights, and at most how many Moment targets, get an entry in advance. */
   readonly lookahead: number;
+  /** The rows of the host's tallest list. */
+  readonly rowLimit: number;
   /** Items to include even if they rank beyond the item limit. */
   readonly selectedIds: readonly string[];
   /** True if an item can be selected without the app running. */
@@ -143,7 +145,12 @@ export interface FeedRequest {
 }
 
 /** WidgetKit cannot start the app, so iOS stores its future entries. */
-export const IOS_FEED_REQUEST: FeedRequest = { lookahead: 60, selectedIds: [], needsChoices: true };
+export const IOS_FEED_REQUEST: FeedRequest = {
+  lookahead: 60,
+  rowLimit: 6,
+  selectedIds: [],
+  needsChoices: true,
+};
 
 /** The key-value key that holds the id of the item selected for an Android widget. */
 export function getSelectionKey(widgetId: number): string {

@@ -20,8 +20,7 @@ import { memoizeLanguage } from './memoized-language';
 import { readFeedRecords, type FeedRecords } from './records';
 import { buildResources } from './resources';
 
-/** The rows of the tallest widget. Goals have no choice states, so their entries hold more. */
-const ITEM_LIMIT = 12;
+/** Goals have no choice states, so their entries hold more than a widget shows. */
 const GOAL_LIMIT = 50;
 const ENTRIES_PER_TASK = 3;
 const CHOICES_PER_TASK = 15;
@@ -35,10 +34,10 @@ async function yieldIfActive({ ports }: Core) {
 function listCoverIds(
   records: FeedRecords,
   today: IsoDate,
-  { lookahead, selectedIds }: FeedRequest,
+  { lookahead, rowLimit, selectedIds }: FeedRequest,
 ) {
   const pinnedCount = records.days.filter(({ pinned }) => pinned).length;
-  const limit = lookahead > 0 ? Infinity : pinnedCount + ITEM_LIMIT;
+  const limit = lookahead > 0 ? Infinity : pinnedCount + rowLimit;
   const shownDays = records
     .rankDays(today)
     .filter(({ day }, index) => index < limit || selectedIds.includes(day.id));
@@ -51,7 +50,7 @@ export async function buildTimeline(
   name: WidgetName,
   request: FeedRequest,
 ): Promise<WidgetTimeline> {
-  const { lookahead, selectedIds, needsChoices } = request;
+  const { lookahead, rowLimit, selectedIds, needsChoices } = request;
   const { zone } = core.time;
   const now = core.time.now();
   const records = await readFeedRecords(core, name);
@@ -63,7 +62,7 @@ export async function buildTimeline(
   const language = memoizeLanguage(core.language());
   const targets = records.moments.map(({ targetAt }) => Date.parse(targetAt));
   const { changeTimes, expiresAt } = buildSchedule({ now, zone, targets, lookahead });
-  const itemLimit = name === 'GoalsWidget' ? GOAL_LIMIT : ITEM_LIMIT;
+  const itemLimit = name === 'GoalsWidget' ? GOAL_LIMIT : rowLimit;
 
   function createContext(startsAt: number): ListContext {
     return {
@@ -74,6 +73,7 @@ export async function buildTimeline(
       now: startsAt,
       today: localTime(startsAt, zone).date,
       isFallback: startsAt === expiresAt,
+      rowLimit,
       isIncluded: (id, index) => index < itemLimit || selectedIds.includes(id),
     };
   }
@@ -129,6 +129,7 @@ export async function buildFullSnapshot(core: Core, name: WidgetName): Promise<W
     now: core.time.now(),
     today: core.time.today(),
     isFallback: false,
+    rowLimit: Infinity,
     isIncluded: () => true,
   };
   return LIST_BUILDERS[name](records, context).items;

@@ -7,13 +7,11 @@ import { formatAmount } from '@/services/goals/wording';
 import { buildDayItem, buildGoalItem, buildMomentItem, type EntryContext } from './items';
 import type { FeedRecords } from './records';
 
-/** The overview has no item selection, so it needs only the rows of the tallest widget. */
-const OVERVIEW_ITEM_LIMIT = 12;
-
 /** Goals can be due every day, so any beyond this count go last instead of displacing every Day. */
 const OVERVIEW_LEADING_GOAL_COUNT = 2;
 
 export interface ListContext extends EntryContext {
+  readonly rowLimit: number;
   /** Whether the item with `id`, at `index` in the ranking, belongs in the snapshot. */
   isIncluded(id: string, index: number): boolean;
 }
@@ -71,7 +69,7 @@ function buildGoalList(records: FeedRecords, context: ListContext): WidgetList {
 
 /** In chronological order. A Day is due at the start of its date, and a Goal at the end of today. */
 function buildOverviewList(records: FeedRecords, context: ListContext): WidgetList {
-  const { language, today, zone } = context;
+  const { language, today, zone, rowLimit } = context;
   const days = records.rankDays(today).filter(({ isPast }) => !isPast);
   const moments = filterUpcomingMoments(records.moments, context);
   const goals = summarizeGoals(records, context).filter(({ isDue }) => isDue);
@@ -79,15 +77,15 @@ function buildOverviewList(records: FeedRecords, context: ListContext): WidgetLi
   const pinnedCount = days.filter(({ day }) => day.pinned).length;
   const endOfToday = instantAt(today, '23:59:59', zone);
   const candidates = [
-    ...days.slice(0, pinnedCount + OVERVIEW_ITEM_LIMIT).map((dayTarget) => ({
+    ...days.slice(0, pinnedCount + rowLimit).map((dayTarget) => ({
       dueAt: instantAt(dayTarget.target, '00:00', zone),
       buildItem: () => buildDayItem(dayTarget, context),
     })),
-    ...moments.slice(0, OVERVIEW_ITEM_LIMIT).map((moment) => ({
+    ...moments.slice(0, rowLimit).map((moment) => ({
       dueAt: Date.parse(moment.targetAt),
       buildItem: () => buildMomentItem(moment, context),
     })),
-    ...goals.slice(0, OVERVIEW_ITEM_LIMIT).map((goalSummary, index) => ({
+    ...goals.slice(0, rowLimit).map((goalSummary, index) => ({
       dueAt: index < OVERVIEW_LEADING_GOAL_COUNT ? endOfToday : Number.MAX_SAFE_INTEGER,
       buildItem: () => ({
         ...buildGoalItem(goalSummary, context),
@@ -102,7 +100,7 @@ function buildOverviewList(records: FeedRecords, context: ListContext): WidgetLi
     totalCount: days.length + moments.length + goals.length,
     items: candidates
       .sort((first, second) => first.dueAt - second.dueAt)
-      .slice(0, OVERVIEW_ITEM_LIMIT)
+      .slice(0, rowLimit)
       .map(({ buildItem }) => buildItem()),
   };
 }

@@ -101,7 +101,7 @@ describe('with the app closed', () => {
       const [history] = await readActiveHistories(library, today);
       return [
         ...entries
-          .slice(0, 12)
+          .slice(0, 6)
           .map(({ day }) => [day.id, countText(language(), countDay(day, today))]),
         ['read', formatStreak(language(), summarizeGoal(history, today))],
       ];
@@ -137,9 +137,9 @@ describe('with the app closed', () => {
 });
 
 describe('the snapshot', () => {
-  test('holds at most 12 items', async () => {
+  test('holds only the 6 rows of a large iOS widget', async () => {
     const { entries } = await buildIosTimeline('DaysWidget', { days: createDays(25) });
-    expect(entries[0].content.items).toHaveLength(12);
+    expect(entries[0].content.items).toHaveLength(6);
   });
 
   test('counts the omitted items in the total', async () => {
