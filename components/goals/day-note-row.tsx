@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import LinkedText from '@/components/ui/page/linked-text';
 import Ruled from '@/components/ui/page/ruled';
 import Text from '@/components/ui/text';
 import Touch from '@/components/ui/touch';
@@ -24,7 +25,7 @@ export default function DayNoteRow({ dayNote: { day, note }, onOpen }: Props) {
           {format.date(day, 'shortMonthAndDay')}
         </Text>
         <Text numberOfLines={MAX_LINE_COUNT} style={styles.note}>
-          {note}
+          <LinkedText text={note} />
         </Text>
       </Touch>
     </Ruled>

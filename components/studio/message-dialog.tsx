@@ -1,10 +1,8 @@
 import { useEffect, useState } from 'react';
 import { Controller } from 'react-hook-form';
 
-import Button from '@/components/ui/button';
 import Dialog from '@/components/ui/dialog/dialog';
-import DialogActions from '@/components/ui/dialog/dialog-actions';
-import FieldError from '@/components/ui/form/field-error';
+import FormActions from '@/components/ui/dialog/form-actions';
 import TextField from '@/components/ui/form/text-field';
 import { buildMessageFormSchema } from '@/domain/cards/message-form';
 import type { ItemRef } from '@/domain/records/kinds';
@@ -64,11 +62,7 @@ function MessageForm({ itemRef, savedMessage, onDismiss, onDirtyChange }: FormPr
           />
         )}
       />
-      <FieldError message={failure} />
-      <DialogActions>
-        <Button look="quiet" label={t('common.cancel')} onPress={onDismiss} />
-        <Button label={t('common.save')} onPress={submitForm} />
-      </DialogActions>
+      <FormActions failure={failure} onCancel={onDismiss} onSave={submitForm} />
     </>
   );
 }

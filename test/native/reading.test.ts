@@ -64,6 +64,16 @@ describeEachPlatform((platform) => {
     expect(app).toShow('First snow');
   });
 
+  test("a web address in a Goal's note opens in the browser", async () => {
+    const checkIns = [{ goalId: 'run', day: '2027-01-06', note: 'https://example.com/route' }];
+    const app = await launchApp(platform, 'goals/run', {
+      seed: { goals: [{ id: 'run', title: 'Run' }], checkIns },
+    });
+    app.tapLink('https://example.com/route');
+
+    expect(app.device.linking.openedTargets).toEqual(['https://example.com/route']);
+  });
+
   test('a web address opens in the browser', async () => {
     const app = await launchApp(platform, 'entries/recipe', { seed });
     app.tapLink('https://example.com/soup');

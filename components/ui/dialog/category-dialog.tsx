@@ -1,8 +1,6 @@
 import { useEffect, useState } from 'react';
 import { Controller } from 'react-hook-form';
 
-import Button from '@/components/ui/button';
-import FieldError from '@/components/ui/form/field-error';
 import FormTitle from '@/components/ui/form/form-title';
 import Swatches from '@/components/ui/form/swatches';
 import { ACCENTS } from '@/constants/tokens';
@@ -18,7 +16,7 @@ import { describeError } from '@/services/errors';
 import { playCue } from '@/services/feedback';
 
 import Dialog from './dialog';
-import DialogActions from './dialog-actions';
+import FormActions from './form-actions';
 
 interface Props {
   /** Omit it to create a category. */
@@ -78,11 +76,7 @@ function CategoryForm({ category, onSaved, onDismiss, onDirtyChange }: FormProps
           />
         )}
       />
-      <FieldError message={failure} />
-      <DialogActions>
-        <Button look="quiet" label={t('common.cancel')} onPress={onDismiss} />
-        <Button label={t('common.save')} onPress={submitForm} />
-      </DialogActions>
+      <FormActions failure={failure} onCancel={onDismiss} onSave={submitForm} />
     </>
   );
 }

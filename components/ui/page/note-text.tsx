@@ -1,8 +1,7 @@
 import Text from '@/components/ui/text';
-import { splitWebAddresses } from '@/domain/web-addresses';
 
+import LinkedText from './linked-text';
 import RuledPaper from './ruled-paper';
-import WebLink from './web-link';
 
 interface Props {
   /** Cuts the text to an excerpt. An excerpt has no links, since a tap opens its item. */
@@ -10,24 +9,12 @@ interface Props {
   readonly children: string;
 }
 
-function renderWithLinks(note: string) {
-  return splitWebAddresses(note).map(({ text, url }, index) =>
-    url ? (
-      <WebLink key={index} url={url}>
-        {text}
-      </WebLink>
-    ) : (
-      text
-    ),
-  );
-}
-
 /** The owner's own words: italic, on ruled lines. */
 export default function NoteText({ lines, children }: Props) {
   return (
     <RuledPaper>
       <Text variant="note" numberOfLines={lines} selectable={!lines}>
-        {lines ? children : renderWithLinks(children)}
+        {lines ? children : <LinkedText text={children} />}
       </Text>
     </RuledPaper>
   );
