@@ -22,7 +22,7 @@ function patchCardStyle(card: LoadedCard, { records }: ChangeSet): LoadedCard | 
 
 export const CARD_QUERY: Query<LoadedCard, [ItemRef]> = {
   kinds: [...ITEM_KINDS, 'cardStyle', 'checkIn', 'photo'],
-  events: ['time'],
+  events: ['time', 'language'],
   read: async (services, itemRef) => ({
     ...(await readCard(services, itemRef)),
     itemId: itemRef.id,

@@ -18,7 +18,7 @@ export interface Query<Data, Args extends unknown[] = []> {
   /** A change to any of these reads again. */
   readonly kinds: readonly Kind[];
   /** So does any of these events. */
-  readonly events?: readonly ('time' | 'lock' | 'pack' | 'reminders' | 'sync')[];
+  readonly events?: readonly ('time' | 'language' | 'lock' | 'pack' | 'reminders' | 'sync')[];
   read(services: Services, ...args: Args): Promise<Data>;
   /** Applies a change without reading again, or returns undefined when it cannot. */
   patch?(data: Data, changes: ChangeSet): Data | undefined;

@@ -36,6 +36,15 @@ describeEachPlatform((platform) => {
     expect(app).toShow(/^Card preview: Mum turns 65, 12 days left.*, See you there$/);
   });
 
+  test('the preview follows a change of the system language', async () => {
+    const app = await launchApp(platform, 'studio/day/mum', { seed: { days } });
+    app.leave();
+    app.device.system.locale = { languageTag: 'zh-CN', regionCode: 'CN' };
+    app.open();
+
+    expect(app).toShow(/Mum 65 ?岁/);
+  });
+
   test('a message over the limit is refused', async () => {
     const app = await launchApp(platform, 'studio/day/mum', { seed: { days } });
     app.tap('Add your own line');
