@@ -45,6 +45,7 @@ export default function DayPage({ day }: { readonly day: Day }) {
     t('days.card.milestoneToday', { milestone: formatMilestone(language, day, milestone) });
   const caption = [categoryName, milestoneText ?? occasionText].filter(Boolean).join(' · ');
   const hasBanner = day.coverImageId !== null || celebratedArrival !== null;
+  const hasWeekRows = count.direction === 'left' && day.occasion !== 'memorial';
   return (
     <Page spine={color} style={[styles.page, hasBanner && styles.withoutSpine]}>
       {hasBanner ? (
@@ -66,7 +67,7 @@ export default function DayPage({ day }: { readonly day: Day }) {
       {arrival && <MemoryOffer arrival={arrival} />}
       {count.direction !== 'today' && <BreakdownFigures from={today} to={count.target} />}
       <OccurrenceRows day={day} count={count} />
-      {count.direction === 'left' && <WeekRows from={today} to={count.target} />}
+      {hasWeekRows && <WeekRows from={today} to={count.target} />}
       <DayReminderRow day={day} />
       <RestartRows day={day} />
       {day.date <= today && <MilestoneRows day={day} />}

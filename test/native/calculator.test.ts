@@ -55,3 +55,13 @@ test("a future Day's detail gives its weeks and working days", async () => {
   expect(app).toShow('In weeks, 1 week 3 days');
   expect(app).toShow(/^Working days, 6,/);
 });
+
+test("a memorial's detail omits weeks and working days", async () => {
+  const days = [
+    { id: 'gran', title: 'Gran', date: '2015-01-17', repeat: 'yearly', occasion: 'memorial' },
+  ];
+  const app = await launchApp('android', 'days/gran', { seed: { days } });
+
+  expect(app).toShow('Total, 10 days');
+  expect(app).not.toShow(/^(In weeks|Working days)/);
+});
