@@ -1,6 +1,8 @@
 import { addDays, type IsoDate } from '@/domain/calendar/iso-date';
+import { isMourningHoliday } from '@/domain/holidays/schedule';
 import type { Day, Entry } from '@/domain/records/kinds';
 
+import { listMemoryDates } from './memory-dates';
 import { nextMilestones, type Milestone } from './milestones';
 import type { OccasionDay } from './occasion-age';
 import { listOccurrences } from './occurrences';
@@ -60,17 +62,21 @@ export function isCelebratedOn(arrival: DayArrival, today: IsoDate): boolean {
     case 'event':
     case 'birthday':
     case 'anniversary':
-    case 'holiday':
       return true;
+    case 'holiday':
+      return !isMourningHoliday(arrival.day);
     case 'memorial':
     case 'deadline':
       return false;
   }
 }
 
-/** True if an entry is linked to the Day since its arrival, or has that date and no link. */
+/**
+ * True if an entry is linked to the Day since its arrival, or has that date and no link. An
+ * unlinked entry counts only where Through the years lists it, which excludes a round day count.
+ */
 export function hasMemory({ day, date }: DayArrival, entries: readonly EntryLink[]): boolean {
-  return entries.some((entry) =>
-    entry.dayId === null ? entry.date === date : entry.dayId === day.id && entry.date >= date,
-  );
+  if (entries.some((entry) => entry.dayId === day.id && entry.date >= date)) return true;
+  const hasUnlinkedEntry = entries.some((entry) => entry.dayId === null && entry.date === date);
+  return hasUnlinkedEntry && listMemoryDates(day, date, date).includes(date);
 }

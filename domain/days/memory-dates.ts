@@ -1,4 +1,5 @@
 import {
+  addDays,
   clampedDate,
   dateParts,
   daysBetween,
@@ -45,7 +46,15 @@ export function listMemoryDates(day: OccasionDay, first: IsoDate, last: IsoDate)
   ];
 }
 
+/** Searches back only as far as the next occurrence is ahead, since a daily repeat has many. */
+function findNearestFrequentOccurrence(day: OccasionDay, date: IsoDate): IsoDate {
+  const { target, days } = countDay(day, date);
+  if (date < day.date) return target;
+  return listOccurrences(day, addDays(date, -days), date).at(-1) ?? target;
+}
+
 function findNearestOccurrence(day: OccasionDay, date: IsoDate): IsoDate {
+  if (repeatsWithinYear(day)) return findNearestFrequentOccurrence(day, date);
   const { year } = dateParts(date);
   const first = clampedDate(Math.max(year - 1, 1), 1, 1);
   const last = clampedDate(Math.min(year + 1, dateParts(LAST_DATE).year), 12, 31);
@@ -60,7 +69,8 @@ function findNearestOccurrence(day: OccasionDay, date: IsoDate): IsoDate {
 export function computeMemoryCount(day: Day, date: IsoDate): MemoryCount | null {
   const run = listEarlierRuns(day).find(({ start, end }) => start <= date && date < end);
   const elapsedDays = daysBetween(run?.start ?? day.date, date);
-  if (countsFromStart(day) && elapsedDays >= 0) {
+  const isFrequentEvent = day.occasion === 'event' && repeatsWithinYear(day);
+  if (countsFromStart(day) && !isFrequentEvent && elapsedDays >= 0) {
     return elapsedDays === 0 ? null : { type: 'elapsed', days: elapsedDays };
   }
   const offset = daysBetween(findNearestOccurrence(day, date), date);

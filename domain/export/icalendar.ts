@@ -85,7 +85,10 @@ function buildDayFieldsProperty(day: Day): JcalProperty {
   return buildTextProperty(EXTENSION_PROPERTIES.dayFields, JSON.stringify(day, changedFields));
 }
 
-/** Returns one VEVENT for `day`, or one per occurrence when it has no portable rule. */
+/**
+ * Returns one VEVENT for `day`, or one per occurrence when it has no portable rule. RDATE is not
+ * portable: Outlook rejects it without an RRULE (MS-OXCICAL 2.1.3.1.1.20.18), and others ignore it.
+ */
 export function serializeDay(day: Day, context: ExportContext): string {
   const properties = [buildDayFieldsProperty(day)];
   const categoryName = context.categoryNameById?.get(day.categoryId);

@@ -73,6 +73,12 @@ export const HOLIDAY_RULES: Readonly<Record<Holiday, HolidayRule>> = {
 export const HOLIDAYS = Object.keys(HOLIDAY_RULES) as Holiday[];
 export const LUNAR_FESTIVALS = Object.keys(CHINESE_FESTIVALS) as Holiday[];
 
+export const MOURNING_HOLIDAYS: readonly Holiday[] = [
+  'pureBrightness',
+  'ghostFestival',
+  'goodFriday',
+];
+
 export const HOLIDAY_GROUPS = ['chinese', 'world', 'solarTerms'] as const;
 export type HolidayGroup = (typeof HOLIDAY_GROUPS)[number];
 

@@ -6,7 +6,13 @@ import { DEFAULT_REPEAT_OPTIONS, PLACEHOLDER_YEAR, type DaySchedule } from '@/do
 import { fromLunar, toLunar } from '@/domain/lunar/lunar-date';
 import { findSolarTermDate, findSolarTermOn } from '@/domain/lunar/solar-terms';
 
-import { HOLIDAY_RULES, LUNAR_FESTIVALS, type Holiday, type HolidayRule } from './catalogue';
+import {
+  HOLIDAY_RULES,
+  LUNAR_FESTIVALS,
+  MOURNING_HOLIDAYS,
+  type Holiday,
+  type HolidayRule,
+} from './catalogue';
 
 export interface UpcomingHoliday {
   readonly holiday: Holiday;
@@ -47,6 +53,16 @@ function buildSchedule(rule: HolidayRule): DaySchedule | null {
     lunarDay: isLunar ? rule.day : null,
     lunarLeap: false,
   };
+}
+
+/** Compares schedules, since a holiday's title can be edited. */
+export function isMourningHoliday({ date, repeatOn, isLunar }: DaySchedule): boolean {
+  return MOURNING_HOLIDAYS.some((holiday) => {
+    const schedule = buildSchedule(HOLIDAY_RULES[holiday]);
+    return (
+      schedule?.date === date && schedule.repeatOn === repeatOn && schedule.isLunar === isLunar
+    );
+  });
 }
 
 /** Soonest first. */

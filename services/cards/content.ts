@@ -37,8 +37,8 @@ export interface CardContent {
 
 function buildDayContent(language: Language, day: Day, today: IsoDate): CardContent {
   const count = countDay(day, today);
-  const { label, headline } = describeCount(language, day, count, today);
-  const hasSeparateLabel = label !== null && headline !== `${day.title} ${label}`;
+  const { label, headline, isSentence } = describeCount(language, day, count, today);
+  const hasSeparateLabel = label !== null && !isSentence;
   const { value, caption } = countParts(language, count);
   // Under the name of someone who has died, "days left" reads as time left to live.
   const isUpcomingMemorial = day.occasion === 'memorial' && count.direction === 'left';

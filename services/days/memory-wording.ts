@@ -4,7 +4,12 @@ import { computeMemoryCount } from '@/domain/days/memory-dates';
 import type { Day } from '@/domain/records/kinds';
 import type { Language } from '@/services/language';
 
-import { describeOccasion, formatMilestone, type OccasionText } from './occasion-wording';
+import {
+  describeOccasion,
+  formatMilestone,
+  joinTitleAndLabel,
+  type OccasionText,
+} from './occasion-wording';
 
 /** The age or count of `day` on an entry's `date`, such as "Mia was born · 11 weeks 3 days". */
 export function describeLinkedDay(
@@ -17,13 +22,12 @@ export function describeLinkedDay(
   const count = occasionText.label === null ? computeMemoryCount(day, date) : null;
   if (!count) return occasionText;
   const key = count.type === 'elapsed' ? 'count.days' : (`today.link.${count.type}` as const);
-  const label = language.t(key, { count: count.days });
-  return { label, headline: `${day.title} · ${label}` };
+  return joinTitleAndLabel(day.title, language.t(key, { count: count.days }));
 }
 
 /** "Mum turns 65" or "Together · 1,000 days". */
 export function formatArrival(language: Language, { day, date, milestone }: DayArrival): string {
   return milestone?.unit === 'days'
-    ? `${day.title} · ${formatMilestone(language, day, milestone)}`
+    ? joinTitleAndLabel(day.title, formatMilestone(language, day, milestone)).headline
     : describeOccasion(language, day, date, date).headline;
 }

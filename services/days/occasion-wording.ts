@@ -10,6 +10,8 @@ export interface OccasionText {
   readonly label: string | null;
   /** "Mum turns 65" or "Wedding · 8th anniversary". The title alone when `label` is null. */
   readonly headline: string;
+  /** Whether the title is the subject of `label`, so that they cannot be shown apart. */
+  readonly isSentence: boolean;
 }
 
 type TitledDay = OccasionDay & Pick<Day, 'title'>;
@@ -73,6 +75,10 @@ function formatAge(
   }
 }
 
+export function joinTitleAndLabel(title: string, label: string): OccasionText {
+  return { label, headline: `${title} · ${label}`, isSentence: false };
+}
+
 /** What the Day's occasion says on `date`. `today` decides the tense. */
 export function describeOccasion(
   language: Language,
@@ -82,11 +88,13 @@ export function describeOccasion(
 ): OccasionText {
   const { title, occasion } = day;
   const age = computeOccasionAge(day, date);
-  if (!age) return { label: null, headline: title };
+  if (!age) return { label: null, headline: title, isSentence: false };
   const label = formatAge(language, occasion, age, date < today);
   const isSentence =
     occasion === 'birthday' && age.type === 'anniversary' && !BIRTH_WORDS.test(title);
-  return { label, headline: isSentence ? `${title} ${label}` : `${title} · ${label}` };
+  return isSentence
+    ? { label, headline: `${title} ${label}`, isSentence }
+    : joinTitleAndLabel(title, label);
 }
 
 /** The text that goes with `count`: for its target, or for today when it counts up. */

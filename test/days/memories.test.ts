@@ -1,5 +1,6 @@
 import { canOfferMemory, findDayArrival, hasMemory, isCelebratedOn } from '@/domain/days/arrival';
 import { computeMemoryCount, listMemoryDates } from '@/domain/days/memory-dates';
+import { listUpcomingHolidays } from '@/domain/holidays/schedule';
 import { DEFAULT_DAY } from '@/domain/records/defaults';
 import { readDayMemories } from '@/services/days/memories';
 import { createSeededPhone } from '@/test/support/phone';
@@ -34,6 +35,26 @@ describe('an arrival', () => {
       isCelebrated,
       isOffered,
     ]);
+  });
+
+  test.each([
+    ['an occurrence', true, { date: '2020-01-07', repeat: 'yearly' }],
+    ['day 100', false, { date: '2026-09-29' }],
+  ])('on %s takes an unlinked entry of that date as its memory: %s', (_name, expected, fields) => {
+    const arrival = findDayArrival(buildDay(fields), TODAY);
+    expect(hasMemory(arrival, [{ date: TODAY, dayId: null }])).toBe(expected);
+  });
+
+  test.each([
+    ['pureBrightness', false],
+    ['ghostFestival', false],
+    ['goodFriday', false],
+    ['easter', true],
+    ['springFestival', true],
+  ] as const)('of the holiday %s is celebrated: %s', (holiday, expected) => {
+    const [{ schedule, count }] = listUpcomingHolidays([holiday], TODAY);
+    const arrival = findDayArrival(buildDay({ ...HOLIDAY, ...schedule }), count.target);
+    expect(isCelebratedOn(arrival, count.target)).toBe(expected);
   });
 
   test("does not take another Day's memory as its own", () => {
@@ -98,6 +119,17 @@ test.each([
     { date: '2027-02-01', previousStarts: ['2027-01-02'] },
     { type: 'elapsed', days: 5 },
   ],
+  [
+    'the day after a monthly deadline',
+    { occasion: 'deadline', repeat: 'monthly', date: '2026-01-06' },
+    { type: 'after', days: 1 },
+  ],
+  [
+    'the eve of a weekly event',
+    { repeat: 'weekly', date: '2027-01-01' },
+    { type: 'before', days: 1 },
+  ],
+  ['an occurrence of a monthly event', { repeat: 'monthly', date: '2026-01-07' }, null],
   ['the date itself', {}, null],
 ])("a linked memory's count for %s", (_name, fields, expected) => {
   expect(computeMemoryCount(buildDay(fields), TODAY)).toEqual(expected);

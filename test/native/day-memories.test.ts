@@ -33,6 +33,30 @@ describe('the day arrives', () => {
     expect(app.findAll(CONFETTI)).toHaveLength(0);
   });
 
+  test('Qingming has no confetti', async () => {
+    const qingming = {
+      title: 'Qingming',
+      date: '2000-04-04',
+      occasion: 'holiday',
+      repeat: 'yearly',
+      repeatOn: 'solarTerm',
+    };
+    const app = await launchApp('android', 'days', {
+      seed: { days: [qingming] },
+      now: '2027-04-05T12:00:00Z',
+    });
+    app.tap('Today: Qingming');
+
+    expect(app).toShow('Total, Today');
+    expect(app.findAll(CONFETTI)).toHaveLength(0);
+  });
+
+  test("day 100 is still offered after that date's unlinked entry", async () => {
+    const seed = { days: [{ ...mia, date: '2026-09-29' }], entries: [{ ...laugh, dayId: null }] };
+
+    expect(await launchApp('android', 'days/mia', { seed })).toShow(OFFER);
+  });
+
   test('a monthly Day has no offer', async () => {
     const app = await openMum({ repeat: 'monthly' });
 
@@ -48,6 +72,13 @@ describe('a linked memory', () => {
     for (const label of ['Link to a day, None', /^Mia was born, /, 'Save']) app.tap(label);
 
     expect(app).toShow(MIA_LINK);
+  });
+
+  test('counts from the nearest occurrence of a monthly Day', async () => {
+    const days = [{ id: 'club', title: 'Book club', date: '2026-01-06', repeat: 'monthly' }];
+    const seed = { days, entries: [{ ...laugh, dayId: 'club' }] };
+
+    expect(await launchApp('android', 'entries/laugh', { seed })).toShow('Book club · 1 day after');
   });
 
   test('keeps its link in a draft', async () => {
