@@ -5,8 +5,8 @@ import { touchStore } from '@/stores/touch-store';
 import { useServices } from './use-services';
 
 /** Returns `acceptPress` of `touchStore` for the calling component. `Touch` applies it already. */
-export function usePressGuard(): () => boolean {
+export function usePressGuard({ isRepeatable = true } = {}): () => boolean {
   const services = useServices();
   const controlId = useId();
-  return () => touchStore(services).getState().acceptPress(controlId);
+  return () => touchStore(services).getState().acceptPress(controlId, isRepeatable);
 }

@@ -28,29 +28,38 @@ interface TouchTracker {
   reportTouchStart(touch: TouchStart): void;
   reportLongPressEnd(): void;
   /**
-   * Returns false when `controlId` appeared under the finger during a double tap or a long press.
-   * A control may always be pressed twice.
+   * Returns false for the release of a long press and for the second tap of a double tap, unless
+   * `isRepeatable` is true and `controlId` took the first tap too.
    */
-  acceptPress(controlId: string): boolean;
+  acceptPress(controlId: string, isRepeatable: boolean): boolean;
 }
 
 export const touchStore = defineStore<TouchTracker>(({ ports: { clock } }) => {
   let lastTouch: TouchStart | undefined;
   let lastPress: { readonly controlId: string; readonly touch?: TouchStart } | undefined;
-  let rejectUntil = 0;
+  let rejection: { readonly from: number; readonly until: number } | undefined;
+
+  function rejectNextPressWithin(durationMs: number) {
+    const now = clock.now();
+    rejection = { from: now, until: now + durationMs };
+  }
 
   return {
     getLastTouch: () => lastTouch,
     reportTouchStart({ pageX, pageY, timestamp }) {
       lastTouch = { pageX, pageY, timestamp };
       const isSecondTap = lastPress?.touch && isDoubleTap(lastPress.touch, lastTouch);
-      rejectUntil = isSecondTap ? clock.now() + MAX_TAP_DURATION_MS : 0;
+      if (isSecondTap) rejectNextPressWithin(MAX_TAP_DURATION_MS);
+      else rejection = undefined;
     },
-    reportLongPressEnd() {
-      rejectUntil = clock.now() + LONG_PRESS_RELEASE_MS;
-    },
-    acceptPress(controlId) {
-      if (clock.now() < rejectUntil && controlId !== lastPress?.controlId) return false;
+    reportLongPressEnd: () => rejectNextPressWithin(LONG_PRESS_RELEASE_MS),
+    acceptPress(controlId, isRepeatable) {
+      const now = clock.now();
+      const isRejected = rejection !== undefined && now >= rejection.from && now < rejection.until;
+      // TalkBack and keyboards press without a touch, so no touch start would clear it for them.
+      rejection = undefined;
+      const isAllowedRepeat = isRepeatable && controlId === lastPress?.controlId;
+      if (isRejected && !isAllowedRepeat) return false;
       lastPress = { controlId, touch: lastTouch };
       return true;
     },

@@ -31,6 +31,7 @@ export default function QuickTimers() {
       {TIMER_MINUTES.map((minutes, index) => (
         <Chip
           key={minutes}
+          isRepeatable={false}
           icon={index === 0 ? 'timer-outline' : undefined}
           label={t('moments.timer.length', { minutes })}
           aria-label={t('moments.timer.start', { minutes })}

@@ -16,6 +16,8 @@ export default function TimerButton({ timer: { id, title }, action }: Props) {
   const updateTimer = action === 'restart' ? restartTimer : extendTimer;
   return (
     <Chip
+      // A new instance, so that a double tap on Restart does not also add a minute.
+      key={action}
       icon={action === 'restart' ? 'restart' : undefined}
       label={label}
       aria-label={t('moments.timer.actionLabel', { action: label, title })}

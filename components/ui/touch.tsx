@@ -15,15 +15,18 @@ import { touchStore } from '@/stores/touch-store';
 
 export interface TouchProps extends Omit<PressableProps, 'style'> {
   readonly style?: StyleProp<ViewStyle>;
+  /** Whether a double tap counts as two presses. Defaults to true. */
+  readonly isRepeatable?: boolean;
 }
 
 /**
  * Anything that can be tapped: a button unless told otherwise, which dims while pressed. It ignores
  * the second half of a double tap on another instance, so give it a `key` if its item can change.
  */
-export default function Touch({ style, onPress, onLongPress, onPressOut, ...rest }: TouchProps) {
+export default function Touch(props: TouchProps) {
+  const { style, isRepeatable, onPress, onLongPress, onPressOut, ...rest } = props;
   const services = useServices();
-  const acceptPress = usePressGuard();
+  const acceptPress = usePressGuard({ isRepeatable });
   const isLongPressRef = useRef(false);
 
   function handlePress(event: GestureResponderEvent) {

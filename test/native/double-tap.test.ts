@@ -103,3 +103,83 @@ test('immediate taps on neighbouring controls all count', async () => {
 
   expect(labels.map((label) => app.getState(label).checked)).toEqual([true, true]);
 });
+
+test('a double tap starts one timer', async () => {
+  const app = await launchApp('ios', 'moments');
+  app.doubleTap('Start a 3 min timer');
+
+  expect(countActive(app, 'moments')).toBe(1);
+});
+
+test('two separate taps start two timers', async () => {
+  const app = await launchApp('ios', 'moments');
+  app.tap('Start a 3 min timer');
+  app.tap('Start a 3 min timer');
+
+  expect(countActive(app, 'moments')).toBe(2);
+});
+
+test('a double tap on Restart does not press the "+1 min" that replaces it', async () => {
+  const timer = { title: 'Tea', targetAt: '2027-01-07T12:00:10.000Z', timerSeconds: 180 };
+  const app = await launchApp('ios', 'moments', { seed: { moments: [timer] } });
+  app.waitUntil('2027-01-07T12:00:11.000Z');
+  app.doubleTap('Restart: Tea');
+
+  expect(app).toShow(/^Tea, 2 minutes left/);
+});
+
+describe('while selected Days are being written', () => {
+  async function launchWithTripSelected() {
+    const app = await launchApp('ios', 'days', { seed: { days } });
+    app.longPress(/^Trip, /);
+    app.tap('Select');
+    return app;
+  }
+
+  function tapTwiceDuringWrite(app, label) {
+    app.device.sqlite.latencyMs = 200;
+    app.doubleTap(label, { intervalMs: 500 });
+    app.device.sqlite.latencyMs = 0;
+    app.wait(1000);
+  }
+
+  test('a second tap on Delete keeps the Undo of the first', async () => {
+    const app = await launchWithTripSelected();
+    tapTwiceDuringWrite(app, 'Delete');
+    app.tap('Undo');
+
+    expect(countActive(app, 'days')).toBe(2);
+  });
+
+  test('a second tap on an occasion keeps the Undo of the first', async () => {
+    const app = await launchWithTripSelected();
+    app.tap('Occasion');
+    tapTwiceDuringWrite(app, 'Birthday');
+    app.tap('Undo');
+
+    expect(app.device.sqlite.query("SELECT id FROM days WHERE occasion = 'birthday'")).toEqual([]);
+  });
+});
+
+describe('a TalkBack or keyboard click', () => {
+  test('is accepted straight after a rejected tap', async () => {
+    const seed = { days: days.map((day) => ({ ...day, ...TRASHED })) };
+    const app = await launchApp('android', 'trash', { seed });
+    const point = app.reveal('Restore');
+    app.touchAt(point);
+    app.wait(140);
+    app.touchAt(point);
+    app.click('Restore');
+
+    expect(countActive(app, 'days')).toBe(2);
+  });
+
+  test('is accepted after a long press and a backward clock change', async () => {
+    const app = await launchApp('android', 'days', { seed: { days } });
+    app.longPress(/^Trip, /);
+    app.device.loop.rewindTo(Date.parse('2027-01-07T11:00:00Z'));
+    app.click('Delete');
+
+    expect(countActive(app, 'days')).toBe(1);
+  });
+});

@@ -2,11 +2,11 @@ import { StyleSheet, View } from 'react-native';
 
 import Icon, { type IconName } from '@/components/ui/icon';
 import Text from '@/components/ui/text';
-import Touch from '@/components/ui/touch';
+import Touch, { type TouchProps } from '@/components/ui/touch';
 import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
 import { useTheme } from '@/hooks/use-theme';
 
-interface Props {
+interface Props extends Pick<TouchProps, 'isRepeatable'> {
   readonly label: string;
   /** The accessible name, where `label` alone is ambiguous. */
   readonly 'aria-label'?: string;

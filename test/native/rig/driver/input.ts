@@ -93,6 +93,12 @@ export function createInput(device, queries, settle) {
     },
     tap,
 
+    /** Activates a control without a touch, as TalkBack and a keyboard do on Android. */
+    click(label) {
+      getViews().dispatchEvent(queries.find(label, { role: 'button' }), 'topClick', {});
+      settle();
+    },
+
     /** Taps a link inside a paragraph. Text has no layout here, so there is no hit test. */
     tapLink(text) {
       const isLink = (node) =>
