@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { AccessibilityInfo } from 'react-native';
 
 import { createApp } from '@/app/app';
 import { createServices } from '@/services';
@@ -22,6 +23,8 @@ installFontScale();
 installKeyboardHandling();
 installMoveLayoutEvents();
 suppressClickAfterSwipe();
+// A browser cannot detect a screen reader, and react-native-web always reports one.
+AccessibilityInfo.isScreenReaderEnabled = () => Promise.resolve(false);
 // Shadows the setter, with which React Navigation would title the tab with a route name.
 Object.defineProperty(document, 'title', { value: document.title, writable: true });
 registerRootComponent(createApp({ services, TimePicker }));

@@ -4,15 +4,19 @@ import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 import { SIZE } from '@/constants/tokens';
 import { addButtonStore } from '@/stores/add-button-store';
+import { screenReaderStore } from '@/stores/screen-reader-store';
 
 import { useAppStore } from './use-services';
 
 /** A finger emits scroll events faster than this. A jump to a saved item emits only one. */
 const MAX_EVENT_INTERVAL_MS = 100;
 
+/** Always false with a screen reader, which scrolls as its focus moves and skips a hidden view. */
 export function useIsAddButtonHidden(): boolean {
   const { key } = useRoute();
-  return useAppStore(addButtonStore, (state) => state.hiddenRouteKey === key);
+  const isScreenReaderEnabled = useAppStore(screenReaderStore, (state) => state.isEnabled);
+  const isHidden = useAppStore(addButtonStore, (state) => state.hiddenRouteKey === key);
+  return isHidden && !isScreenReaderEnabled;
 }
 
 /**

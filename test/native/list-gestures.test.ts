@@ -1,14 +1,17 @@
-import { describeEachPlatform, launchApp } from './rig';
+import { describeEachPlatform, installApp, launchApp } from './rig';
 
 const HANDLE = { testID: 'drag-handle' };
 
-function launchWithDays(platform, count) {
-  const days = Array.from({ length: count }, (_, index) => ({
+function buildDays(count) {
+  return Array.from({ length: count }, (_, index) => ({
     title: `Day ${index}`,
     date: '2027-02-01',
     sortIndex: index,
   }));
-  return launchApp(platform, 'days', { seed: { days } });
+}
+
+function launchWithDays(platform, count) {
+  return launchApp(platform, 'days', { seed: { days: buildDays(count) } });
 }
 
 const readOrder = (app) =>
@@ -77,4 +80,15 @@ test.each([
 
   app.scrollBy(distance, 10);
   expect(app).toShow('Add a day');
+});
+
+describeEachPlatform((platform) => {
+  test('the add button stays while a screen reader scrolls', async () => {
+    const app = await installApp(platform, { seed: { days: buildDays(14) } });
+    app.device.accessibility.isScreenReaderEnabled = true;
+    app.open('days');
+    app.scrollBy(200, 10);
+
+    expect(app).toShow('Add a day');
+  });
 });
