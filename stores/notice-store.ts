@@ -16,8 +16,11 @@ interface Notices {
   readonly notice: Notice | null;
   /** Tells two notices with the same words apart. */
   readonly shown: number;
+  readonly hiddenNotice: Notice | null;
   show(notice: Notice): void;
   dismiss(notice: Notice): void;
+  /** Hides the current notice if it has an action, and returns a function that reveals it. */
+  hideActionNotice(): (() => void) | undefined;
 }
 
 export const noticeStore = defineStore<Notices>(({ events, language }, set, get) => {
@@ -31,7 +34,14 @@ export const noticeStore = defineStore<Notices>(({ events, language }, set, get)
   return {
     notice: null,
     shown: 0,
+    hiddenNotice: null,
     show,
     dismiss: (notice) => get().notice === notice && set({ notice: null }),
+    hideActionNotice() {
+      const { notice, hiddenNotice } = get();
+      if (!notice?.action || notice === hiddenNotice) return undefined;
+      set({ hiddenNotice: notice });
+      return () => set({ hiddenNotice: null });
+    },
   };
 });

@@ -23,6 +23,29 @@ test('a notice does not name an item that Archive Lock protects', async () => {
   expect(app).not.toShow(/Trip/);
 });
 
+describe('an Undo from before a dialog', () => {
+  async function openDialogAfterDelete() {
+    const app = await launchApp('android', 'entries/picnic', { seed });
+    app.tap('Delete');
+    app.open('timeline');
+    app.tap('New timeline');
+    return app;
+  }
+
+  test('is hidden while the dialog is open', async () => {
+    const app = await openDialogAfterDelete();
+
+    expect(app).not.toShow('Undo');
+  });
+
+  test('returns when the dialog closes', async () => {
+    const app = await openDialogAfterDelete();
+    app.goBack();
+
+    expect(app).toShow('Undo');
+  });
+});
+
 test('the notice about More leaves that row uncovered', async () => {
   const app = await launchApp('android', 'settings');
   app.tap(/^Minimal/);

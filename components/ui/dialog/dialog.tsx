@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
@@ -10,7 +10,9 @@ import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
 import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import { useLanguage } from '@/hooks/use-language';
 import { usePressGuard } from '@/hooks/use-press-guard';
+import { useAppStore } from '@/hooks/use-services';
 import { useTheme } from '@/hooks/use-theme';
+import { noticeStore } from '@/stores/notice-store';
 
 import { useDialogRegistration } from './dialog-host';
 
@@ -34,6 +36,10 @@ export default function Dialog({ title, onDismiss, children }: Props) {
   const scrollRef = useRef<ScrollView>(null);
   const acceptPress = usePressGuard();
   useDialogRegistration();
+
+  // Notices are drawn above dialogs, so an earlier one could put its Undo over a button.
+  const hideActionNotice = useAppStore(noticeStore, (state) => state.hideActionNotice);
+  useEffect(() => hideActionNotice(), [hideActionNotice]);
 
   // In points, because on iOS Paper splits relative sizes between two nested views.
   const marginBottom = Math.max(insets.bottom, keyboardHeight);

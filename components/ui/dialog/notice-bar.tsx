@@ -40,6 +40,7 @@ function useNoticePosition({ isAtTop }: Notice) {
 function NoticeSnackbar({ notice }: { readonly notice: Notice }) {
   const { subject, message, action } = notice;
   const dismiss = useAppStore(noticeStore, (state) => state.dismiss);
+  const isHidden = useAppStore(noticeStore, (state) => state.hiddenNotice === notice);
   const { inversePrimary } = usePaperTheme().colors;
   const position = useNoticePosition(notice);
   const acceptPress = usePressGuard();
@@ -56,7 +57,7 @@ function NoticeSnackbar({ notice }: { readonly notice: Notice }) {
       testID="notice"
       duration={SHOWN_FOR_MS}
       onDismiss={() => dismiss(notice)}
-      wrapperStyle={[styles.place, position]}
+      wrapperStyle={[styles.place, position, isHidden && styles.hidden]}
       style={styles.bar}
     >
       <View style={styles.content}>
@@ -104,6 +105,7 @@ export default function NoticeBar() {
 
 const styles = StyleSheet.create({
   place: { maxWidth: SIZE.column, alignSelf: 'center' },
+  hidden: { display: 'none' },
   bar: { borderRadius: RADIUS.page, marginHorizontal: SPACE.lg },
   content: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   texts: { flex: 1 },
