@@ -28,6 +28,6 @@ export const EXPORTABLE_TIMELINES_QUERY: Query<ExportableTimeline[]> = {
 };
 
 export const BOOK_SUMMARY_QUERY: Query<BookSummary, [timelineId: string, year: string]> = {
-  kinds: ['entry'],
+  kinds: ['entry', 'timeline'],
   read: readBookSummary,
 };

@@ -1,6 +1,6 @@
+import { useUndoNotice } from '@/hooks/items/use-undo-notice';
 import { useAction } from '@/hooks/use-action';
 import { useLanguage } from '@/hooks/use-language';
-import { useNotice } from '@/hooks/use-notice';
 import { playCue } from '@/services/feedback';
 import { deleteTimeline, type EntryDisposition } from '@/services/timeline/delete-timeline';
 import type { TimelineInfo } from '@/stores/timelines-store';
@@ -9,19 +9,13 @@ import type { TimelineInfo } from '@/stores/timelines-store';
 export function useDeleteTimeline({ id, name }: TimelineInfo, onDeleted?: () => void) {
   const { t } = useLanguage();
   const runAction = useAction();
-  const showNotice = useNotice();
+  const showUndoNotice = useUndoNotice();
   return (disposition: EntryDisposition) =>
     runAction(async (services) => {
       const undo = await deleteTimeline(services, id, disposition);
       if (!undo) return;
-      const undoDeletion = async () => {
-        if (await undo()) playCue(services, 'undo');
-      };
       playCue(services, 'remove');
-      showNotice({
-        message: t(`timeline.deleted.${disposition}`, { name }),
-        action: { label: t('common.undo'), onPress: () => runAction(undoDeletion) },
-      });
+      showUndoNotice(t(`timeline.deleted.${disposition}`, { name }), undo);
       onDeleted?.();
     });
 }

@@ -2,14 +2,12 @@ import { chunks } from '@/domain/chunks';
 import type { Move } from '@/domain/records/items';
 import type { Core } from '@/services/core';
 import { AppError } from '@/services/errors';
+import type { Undo } from '@/services/items/update';
 import type { Transaction } from '@/services/library/transaction';
 import { yieldToScreen } from '@/services/time';
 
 /** What happens to the entries of a deleted timeline. */
 export type EntryDisposition = 'trash' | 'moveToDefault';
-
-/** Resolves to false when the user cancels the Archive Lock prompt. */
-type Undo = () => Promise<boolean>;
 
 const MOVE_BATCH_SIZE = 100;
 

@@ -5,6 +5,9 @@ import { createBlankEntry } from '@/services/timeline/entries';
 import { listEntriesOnThisDay } from '@/services/timeline/on-this-day';
 import { readTimelineSummaries } from '@/services/timeline/summaries';
 import { saveTimeline } from '@/services/timeline/timelines';
+import { BOOK_SUMMARY_QUERY } from '@/stores/memory-export-queries';
+import { followQuery } from '@/stores/query';
+import { exportToFile, importFile } from '@/test/backup/support';
 import { createPhone } from '@/test/support/phone';
 import { shelvedItems } from '@/test/support/shelved-items';
 
@@ -22,7 +25,8 @@ beforeEach(async () => {
 });
 
 const getEntry = (id) => device.library.get('entry', id);
-const countEntries = async (id) => (await readTimelineSummaries(device)).get(id).entryCount;
+const countEntries = async (id, core = device) =>
+  (await readTimelineSummaries(core)).get(id).entryCount;
 
 describe('the Default Timeline', () => {
   test('cannot be renamed', async () => {
@@ -68,6 +72,44 @@ describe('deleting a timeline', () => {
       ]);
     },
   );
+
+  test('another device lists moved entries in the Default Timeline', async () => {
+    const otherDevice = await createPhone();
+    device.ports.syncStore.signIn();
+    otherDevice.ports.syncStore.signIn(device.ports.syncStore.cloud);
+    for (const { sync } of [device, otherDevice]) await sync.syncNow();
+    await deleteTimeline(device, 'travel', 'moveToDefault');
+    for (const { sync } of [device, otherDevice]) await sync.syncNow();
+
+    expect(await countEntries(DEFAULT_TIMELINE_ID, otherDevice)).toBe(1);
+  });
+
+  test('a later backup restores moved entries into the Default Timeline', async () => {
+    await deleteTimeline(device, 'travel', 'moveToDefault');
+    const newDevice = await createPhone();
+    await importFile(newDevice, await exportToFile(device));
+
+    expect(await countEntries(DEFAULT_TIMELINE_ID, newDevice)).toBe(1);
+  });
+
+  test('an earlier backup restores the timeline with its entries', async () => {
+    const backupPath = await exportToFile(device);
+    await deleteTimeline(device, 'travel', 'moveToDefault');
+    await importFile(device, backupPath);
+
+    expect([await countEntries('travel'), await countEntries(DEFAULT_TIMELINE_ID)]).toEqual([1, 0]);
+  });
+
+  test("moved entries refresh the summary of the Default Timeline's year book", async () => {
+    const read = jest.fn(BOOK_SUMMARY_QUERY.read);
+    const query = { ...BOOK_SUMMARY_QUERY, read };
+    const unsubscribe = followQuery(device, query, [DEFAULT_TIMELINE_ID, '2026'], jest.fn());
+    const initialSummary = await read.mock.results[0].value;
+    await deleteTimeline(device, 'travel', 'moveToDefault');
+    unsubscribe();
+
+    expect(await read.mock.results.at(-1).value).not.toEqual(initialSummary);
+  });
 
   test('Undo leaves an entry that was already in the Trash', async () => {
     await moveItem(device, { kind: 'entry', id: 'kyoto' }, 'trash');
