@@ -4,6 +4,7 @@ import { setCheckIn } from '@/services/goals/check-ins';
 import { saveGoal } from '@/services/goals/save';
 import { goalListStore } from '@/stores/goal-queries';
 import { pendingCheckInStore } from '@/stores/pending-check-in-store';
+import { createPhone } from '@/test/support/phone';
 import { shelvedItems } from '@/test/support/shelved-items';
 
 import { createPhoneWithGoal, GOAL_ID, listConsecutiveDays } from './support';
@@ -23,6 +24,18 @@ test('a new Goal is appended to the list', async () => {
   const phone = await createPhoneWithGoal();
   await saveGoal(phone, { ...getGoalDefaults(TODAY), id: 'a', title: '' }, { title: 'Run' });
   expect(await readTitles(phone)).toEqual(['Read', 'Run']);
+});
+
+test('an empty list is loading while arriving Goals are read', async () => {
+  const phone = await createPhone();
+  await readGoalList(phone);
+  const statuses = [];
+  goalListStore(phone).subscribe(({ status }) => statuses.push(status));
+
+  await phone.seed({ goals: [{ title: 'Read' }, { title: 'Run' }] });
+  await readGoalList(phone);
+
+  expect(statuses).toEqual(['loading', 'ready']);
 });
 
 test('the list excludes archived and trashed Goals', async () => {

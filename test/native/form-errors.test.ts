@@ -36,6 +36,16 @@ describeEachPlatform((platform) => {
     expect(y + height).toBeLessThan(app.device.keyboard.getTop());
   });
 
+  test('Continue scrolls to the error of a backup password', async () => {
+    const app = await launchApp(platform, 'backup', { window: { ...SMALL_WINDOW, fontScale: 2 } });
+    app.tap('Protect with a password');
+    app.tap('Export Backup');
+    app.type('Password', 'short');
+    app.tap('Continue');
+
+    expect(app.isInViewport('Use at least 8 characters')).toBe(true);
+  });
+
   test('Save in a dialog scrolls to its error', async () => {
     const app = await launchApp(platform, 'timeline', {
       window: { ...SMALL_WINDOW, fontScale: 2 },
