@@ -63,6 +63,7 @@ function buildIosWidget({ name, label, description, hasSmallSize, lockScreenFami
       supportedFamilies: ['systemSmall', 'systemMedium', 'systemLarge', ...lockScreenFamilies],
       configuration: {
         title: label.en,
+        // Holds an item's id. Renaming it would reset the widgets configured in version 1.0.
         parameters: { titleQuery: { title: TITLE_QUERY_LABEL.en, type: 'string', default: '' } },
       },
     },

@@ -24,7 +24,11 @@ export function createWidgetHost(keyValue: KeyValue): WidgetHost {
       const taps = storedTaps.filter(({ id }) => !returnedTapIds.has(id));
       // A timeline is the only value that expo-widgets stores. WidgetSupport.swift reads this one.
       createWidget<object>(`${name}Choices`, renderIosWidget).updateSnapshot({
-        choices: choices.map((choice) => ({ label: choice.label, json: JSON.stringify(choice) })),
+        choices: choices.map((choice) => ({
+          id: choice.id,
+          label: choice.label,
+          json: JSON.stringify(choice),
+        })),
       });
       createWidget(name, renderIosWidget).updateTimeline(
         [...entries, fallback].map(({ startsAt, content }, index) => ({

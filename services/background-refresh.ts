@@ -5,6 +5,7 @@ async function refreshRemindersAndWidgets({ reminders, widgets }: Services): Pro
   // Applies the pending taps, which can cancel a reminder.
   await widgets.refresh('GoalsWidget');
   await reminders.refresh();
+  await widgets.refreshLiveActivity();
   await Promise.all(WIDGET_NAMES.filter((name) => name !== 'GoalsWidget').map(widgets.refresh));
 }
 

@@ -26,8 +26,13 @@ function listConfigurableWidgetPatches(name) {
     [
       '// AppIntent',
       `struct ${name}Options: DynamicOptionsProvider {
-  func results() async throws -> [String] {
-    readChoices("${name}").compactMap { $0["label"] }
+  func results() async throws -> IntentItemCollection<String> {
+    let items = readChoices("${name}").map { choice -> IntentItem<String> in
+      // Interpolated, so that a title is never read as a localization key or a format string.
+      let label = choice["label"] ?? ""
+      return IntentItem(choice["id"] ?? "", title: "\\(label)")
+    }
+    return IntentItemCollection(sections: [IntentItemSection(items: items)])
   }
 }
 

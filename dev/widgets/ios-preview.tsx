@@ -47,7 +47,7 @@ export default function IosPreview({ content, family, scheme, choice, now, onChe
     date: new Date(now),
     widgetFamily: family,
     colorScheme: scheme,
-    configuration: { titleQuery: choice?.label, choiceJson: JSON.stringify(choice) },
+    configuration: { titleQuery: choice?.id, choiceJson: JSON.stringify(choice) },
   };
   return (
     <NowContext value={now}>

@@ -42,8 +42,8 @@ export default function WidgetGroup({
   ...display
 }: Props) {
   const { entries, fallback, choices } = timeline;
-  const [choiceLabel, setChoiceLabel] = useState('');
-  const choice = choices.find(({ label }) => label === choiceLabel);
+  const [choiceId, setChoiceId] = useState('');
+  const choice = choices.find(({ id }) => id === choiceId);
   const { content } =
     [...entries, fallback].findLast(({ startsAt }) => startsAt <= display.now) ?? entries[0];
   const { title } = content.labels;
@@ -58,10 +58,12 @@ export default function WidgetGroup({
         {hasSmallSize && (
           <select
             aria-label={`Edit ${title} widget`}
-            onChange={({ target }) => setChoiceLabel(target.value)}
+            onChange={({ target }) => setChoiceId(target.value)}
           >
-            {choices.map(({ label }) => (
-              <option key={label}>{label}</option>
+            {choices.map(({ id, label }) => (
+              <option key={id} value={id}>
+                {label}
+              </option>
             ))}
           </select>
         )}

@@ -45,6 +45,8 @@ export interface WidgetItem {
   readonly todayStyle?: 'confetti' | 'plain';
   /** Goals only. */
   readonly isChecked?: boolean;
+  /** Goals that have not started only: the ring is not a button. */
+  readonly isDisabled?: boolean;
   /** Goals with a target only. */
   readonly quantity?: { readonly amount: number; readonly target: number };
   /** Upcoming Moments only: the format of the live countdown on iOS. */
@@ -95,17 +97,24 @@ export type WidgetContent = WidgetResources &
     readonly today?: IsoDate;
   };
 
+/** The fields of an item that do not depend on the time. */
+type IdentityField = 'id' | 'kind' | 'icon' | 'symbol' | 'color' | 'cover';
+
 /** An option of the list in Edit Widget on iOS. */
 export interface WidgetChoice {
-  /** The item's id. The automatic selection has none. */
-  readonly id?: string;
-  /** What iOS shows and stores for the selection. */
+  /** What iOS stores for the selection: the item's id, unless `isAutomatic`. */
+  readonly id: string;
   readonly label: string;
+  readonly isAutomatic?: boolean;
+  readonly identity?: Pick<WidgetItem, IdentityField>;
   /**
-   * The item from each instant at which its wording changes, for the entries that omit it. Between
+   * The wording from each instant at which it changes, for the entries that omit the item. Between
    * two instants only a Day's number changes, which the layout substitutes.
    */
-  readonly states: readonly { readonly startsAt: number; readonly item: WidgetItem }[];
+  readonly states: readonly {
+    readonly startsAt: number;
+    readonly wording: Omit<WidgetItem, IdentityField>;
+  }[];
 }
 
 export type CheckInRequest = {
@@ -117,7 +126,11 @@ export type CheckInRequest = {
 };
 
 /** A tap that the iOS extension stored while the app was not running. */
-export type PendingTap = CheckInRequest & { readonly id: string };
+export type PendingTap = CheckInRequest & {
+  readonly id: string;
+  /** Epoch milliseconds. */
+  readonly tappedAt: number;
+};
 
 export interface WidgetEntry {
   /** Epoch milliseconds. The entry is valid until the next one starts. */

@@ -23,3 +23,12 @@ export function findActivityMoment(moments: readonly MomentSummary[], now: numbe
     return remainingMs > 0 && remainingMs <= MAX_DURATION_MS;
   });
 }
+
+/** Returns the next instant at which `findActivityMoment` can change its result, or Infinity. */
+export function findNextActivityChange(moments: readonly MomentSummary[], now: number): number {
+  return moments
+    .map(({ targetAt }) => Date.parse(targetAt))
+    .flatMap((target) => [target - MAX_DURATION_MS, target])
+    .filter((instant) => instant > now)
+    .reduce((earliest, instant) => Math.min(earliest, instant), Infinity);
+}

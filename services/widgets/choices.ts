@@ -2,8 +2,11 @@ import { addDays, daysBetween, type IsoDate } from '@/domain/calendar/iso-date';
 import { localTime } from '@/domain/calendar/local-time';
 import { countDay } from '@/domain/days/count';
 import type { DaySummary } from '@/domain/days/list';
+import { computeOccasionAge } from '@/domain/days/occasion-age';
+import { nextOccurrence } from '@/domain/days/occurrences';
+import { toYearlySchedule } from '@/domain/days/anniversary';
 import type { MomentSummary } from '@/domain/moments/list-order';
-import type { WidgetChoice } from '@/domain/widgets/feed';
+import type { WidgetChoice, WidgetItem } from '@/domain/widgets/feed';
 
 import { buildDayItem, buildMomentItem, type EntryContext } from './items';
 import type { FeedRecords } from './records';
@@ -11,19 +14,33 @@ import type { FeedRecords } from './records';
 /** From this distance to a target, the wording differs only in its number. */
 const STABLE_WORDING_DAYS = 2;
 
+const AUTOMATIC_CHOICE_ID = 'automatic';
+
+interface ItemState {
+  readonly startsAt: number;
+  readonly item: WidgetItem;
+}
+
+/** Returns the first date on which more than the number may differ from `today`. */
+function findNextWordingChange(day: DaySummary, target: IsoDate, today: IsoDate) {
+  if (daysBetween(target, today) < STABLE_WORDING_DAYS) return addDays(target, -1);
+  const tomorrow = addDays(today, 1);
+  const age = computeOccasionAge(day, today);
+  // An anniversary and an infant's age are both valid for one day.
+  if (age && age.type !== 'years') return tomorrow;
+  return nextOccurrence(toYearlySchedule(day), tomorrow);
+}
+
 /** `contexts` has one element for each entry of the timeline, and ends with the fallback. */
 function buildDayStates(day: DaySummary, contexts: readonly EntryContext[]) {
-  const states = [];
+  const states: ItemState[] = [];
   let nextChange: IsoDate | null = '';
   for (const context of contexts) {
     const { today, isFallback } = context;
     if (!isFallback && (nextChange === null || today < nextChange)) continue;
     const { target } = countDay(day, today);
-    const item = buildDayItem({ day, target }, context);
-    // The headline of a count-up has an age, which would go out of date.
-    const title = target < today ? day.title : item.title;
-    states.push({ startsAt: context.now, item: { ...item, title } });
-    nextChange = daysBetween(target, today) >= STABLE_WORDING_DAYS ? null : addDays(target, -1);
+    states.push({ startsAt: context.now, item: buildDayItem({ day, target }, context) });
+    nextChange = findNextWordingChange(day, target, today);
   }
   return states;
 }
@@ -44,6 +61,20 @@ function buildMomentStates(
     .filter(
       ({ item }, index, states) => JSON.stringify(item) !== JSON.stringify(states[index - 1]?.item),
     );
+}
+
+function splitItem({ id, kind, icon, symbol, color, cover, ...wording }: WidgetItem) {
+  return { identity: { id, kind, icon, symbol, color, cover }, wording };
+}
+
+/** Stores the fields that all states share only once. */
+function buildChoice(id: string, label: string, states: readonly ItemState[]): WidgetChoice {
+  return {
+    id,
+    label,
+    identity: states[0] && splitItem(states[0].item).identity,
+    states: states.map(({ startsAt, item }) => ({ startsAt, wording: splitItem(item).wording })),
+  };
 }
 
 /** Returns a function for each item in `records` that builds its choice, so that callers can batch. */
@@ -75,7 +106,12 @@ export function listChoiceBuilders(
       buildStates: () => [],
     })),
   ];
-  const automatic = { label: language.t('widgets.picker.automatic'), states: [] };
+  const automatic = {
+    id: AUTOMATIC_CHOICE_ID,
+    label: language.t('widgets.picker.automatic'),
+    isAutomatic: true,
+    states: [],
+  };
   const usedLabels = new Set([automatic.label]);
   const builders = sources.map(({ record: { id, title }, date, buildStates }) => {
     let label = usedLabels.has(title)
@@ -83,7 +119,7 @@ export function listChoiceBuilders(
       : title;
     for (let suffix = 2; usedLabels.has(label); suffix++) label = `${title} (${suffix})`;
     usedLabels.add(label);
-    return () => ({ id, label, states: buildStates() });
+    return () => buildChoice(id, label, buildStates());
   });
   return [() => automatic, ...builders];
 }

@@ -25,6 +25,10 @@ function readActivePhotos({ library }: Core) {
   return library.all<{ id: string; width: number; height: number }>(ACTIVE_COVERS_QUERY);
 }
 
+export async function readActiveCoverIds(core: Core): Promise<string[]> {
+  return (await readActivePhotos(core)).map(({ id }) => id);
+}
+
 async function ensureCopy({ ports }: Core, source: FilePath, photoId: string, size: CopySize) {
   const { files, pictures } = ports;
   const path = getCopyPath(photoId, size);
@@ -58,7 +62,7 @@ export async function removeUnusedCovers(core: Core): Promise<void> {
   if (fileNames.length === 0) return;
   await core.open();
   const usedPaths = new Set(
-    (await readActivePhotos(core)).flatMap(({ id }) => [
+    (await readActiveCoverIds(core)).flatMap((id) => [
       getCopyPath(id, 'cover'),
       getCopyPath(id, 'thumbnail'),
     ]),

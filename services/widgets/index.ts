@@ -5,9 +5,9 @@ import { stopAll } from '@/services/events';
 import type { Stop } from '@/services/ports/clock';
 import { createQueue } from '@/services/queue';
 
-import { removeUnusedCovers } from './covers';
+import { readActiveCoverIds, removeUnusedCovers } from './covers';
 import { buildTimeline } from './feed';
-import { updateLiveActivity } from './live-activity';
+import { createLiveActivityTask } from './live-activity';
 import { SOURCE_KINDS } from './records';
 import { applyPendingTaps } from './taps';
 
@@ -19,25 +19,32 @@ export interface Widgets {
   start(): Stop;
   /** Republishes `name` immediately, also without `start`. A failure is emitted as a `problem`. */
   refresh(name: WidgetName): Promise<void>;
+  /** Like `refresh`, for the Live Activity. */
+  refreshLiveActivity(): Promise<void>;
 }
 
 export function createWidgets(core: Core): Widgets {
   const { widgetHost } = core.ports;
   // Concurrent builds would run their batches within the same frame.
   const enqueue = createQueue();
+  let coverIds: readonly string[] = [];
 
   async function updateWidget(name: WidgetName) {
     if (name === 'DaysWidget') await removeUnusedCovers(core);
     const request = await widgetHost.getFeedRequest(name);
     if (!request) return;
     await core.open();
-    if (name === 'GoalsWidget') await applyPendingTaps(core);
+    if (SOURCE_KINDS[name].includes('day')) coverIds = await readActiveCoverIds(core);
     await widgetHost.publishTimeline(name, await buildTimeline(core, name, request));
   }
 
   function createRefreshTask(name: WidgetName): Duty {
     return createDuty(core, {
-      work: () => enqueue(() => updateWidget(name)),
+      async work() {
+        // Not queued behind the builds: a Goal that still looked open would be tapped again.
+        if (name === 'GoalsWidget') await applyPendingTaps(core);
+        await enqueue(() => updateWidget(name));
+      },
       kinds: SOURCE_KINDS[name],
       settings: ['accent'],
       delayMs: REFRESH_DELAY_MS,
@@ -49,18 +56,23 @@ export function createWidgets(core: Core): Widgets {
     WIDGET_NAMES.map((name) => [name, createRefreshTask(name)]),
   ) as Record<WidgetName, Duty>;
 
-  const liveActivityTask = createDuty(core, {
-    // Not queued behind the timelines, because it can start only while the app is in the foreground.
-    work: () => updateLiveActivity(core),
-    kinds: ['moment'],
-    settings: ['accent'],
-    delayMs: REFRESH_DELAY_MS,
-    failure: 'widgets.updateFailed',
-  });
+  // Not queued behind the builds, because it can start only while the app is in the foreground.
+  const liveActivityTask = createLiveActivityTask(core, REFRESH_DELAY_MS);
+
+  function handlePhotoArrival(photoId: string) {
+    if (!coverIds.includes(photoId)) return;
+    refreshTasks.DaysWidget.request();
+    refreshTasks.OverviewWidget.request();
+  }
 
   return {
     start: () =>
-      stopAll(liveActivityTask.start(), ...WIDGET_NAMES.map((name) => refreshTasks[name].start())),
+      stopAll(
+        liveActivityTask.start(),
+        ...WIDGET_NAMES.map((name) => refreshTasks[name].start()),
+        core.events.on('photoArrived', handlePhotoArrival),
+      ),
     refresh: (name) => refreshTasks[name].runNow(),
+    refreshLiveActivity: liveActivityTask.runNow,
   };
 }

@@ -10,7 +10,12 @@ import type { MomentSummary } from '@/domain/moments/list-order';
 import type { DayTarget } from '@/domain/widgets/day-ranking';
 import type { WidgetCover, WidgetItem } from '@/domain/widgets/feed';
 import { describeCount } from '@/services/days/occasion-wording';
-import { formatAmount, formatStreak, getStreakCaption } from '@/services/goals/wording';
+import {
+  formatAmount,
+  formatGoalStatus,
+  formatStreak,
+  getStreakCaption,
+} from '@/services/goals/wording';
 import type { Language } from '@/services/language';
 import { countParts, countText } from '@/services/language/wording';
 import { formatRelativeDate } from '@/services/moments/format';
@@ -119,5 +124,6 @@ export function buildGoalItem(summary: GoalSummary, { language }: EntryContext):
     isChecked: summary.isCompleted,
     ...getAppearance(goal.icon, goal.color),
     ...(target !== undefined && { quantity: { amount, target } }),
+    ...(!summary.isStarted && { isDisabled: true, valueText: formatGoalStatus(language, summary) }),
   };
 }

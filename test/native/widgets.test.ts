@@ -36,7 +36,9 @@ test('a tap that the iOS extension stored appears in the Goals list', async () =
   const app = await launchApp('ios', 'goals', { seed: { goals: [{ id: 'read', title: 'Read' }] } });
   app.leave();
   const [entry] = app.device.widgets.timelines.get('GoalsWidget');
-  entry.props.taps = [{ id: '1:0', goalId: 'read', day: '2027-01-07', isChecked: true }];
+  entry.props.taps = [
+    { id: '1:0', tappedAt: entry.timestamp, goalId: 'read', day: '2027-01-07', isChecked: true },
+  ];
   app.open();
   app.wait(2000);
   expect(app.getState('Check in: Read').checked).toBe(true);
@@ -86,6 +88,13 @@ describe('the Live Activity', () => {
 
   test('does not start for a later Moment', async () => {
     expect(listUrls(await launchWithMoment('2027-01-07T21:00:00.000Z'))).toEqual([]);
+  });
+
+  test('starts when a Moment enters its last eight hours while the app is open', async () => {
+    const app = await launchWithMoment('2027-01-07T20:01:00.000Z');
+    expect(listUrls(app)).toEqual([]);
+    app.wait(62_000);
+    expect(listUrls(app)).toEqual(['countdownmemory://moments/tea']);
   });
 
   test('ends when its Moment is deleted', async () => {

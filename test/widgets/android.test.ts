@@ -122,6 +122,12 @@ describe('layout', () => {
     expect(JSON.stringify(drawing)).toContain(ACCENTS[0][scheme]);
   });
 
+  test('a Goal has no check button before its start date', async () => {
+    await addWidget('GoalsWidget', 'medium', { goals: [{ ...READ, startDate: '2027-01-08' }] });
+    expect(getTexts()).toContain('Read');
+    expect(getCheckButton()).toBeUndefined();
+  });
+
   test('a small widget opens its item', async () => {
     await addWidget('DaysWidget', 'small', ONE_OF_EACH);
     expect(listUris()).toEqual(['countdownmemory://days/trip']);

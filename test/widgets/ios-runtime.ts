@@ -56,7 +56,8 @@ export async function loadIosRuntime() {
       context.__expoWidgetLayout = runInContext(`(${layout})`, context);
       return context.__expoWidgetRender(props, environment);
     },
-    pressButton(layout, props, environment) {
+    pressButton(layout, props, environment, now) {
+      runInContext(`Date.now = () => ${now}`, context);
       context.__expoWidgetLayout = runInContext(`(${layout})`, context);
       return context.__expoWidgetHandlePress(props, environment);
     },

@@ -2,9 +2,11 @@ import { readFileSync } from 'node:fs';
 
 import { ACCENTS, PALETTES } from '@/constants/tokens';
 import widgetConfig from '@/config/widgets';
+import { loadSample } from '@/dev/sample/load';
 import { addDays } from '@/domain/calendar/iso-date';
 import { countDay } from '@/domain/days/count';
 import { createWidgetHost } from '@/lib/widget-host.ios';
+import { describeCount } from '@/services/days/occasion-wording';
 import { moveItem } from '@/services/items/move';
 import { countText } from '@/services/language/wording';
 import { applyPendingTaps } from '@/services/widgets/taps';
@@ -82,17 +84,18 @@ function renderWidget(
 }
 
 function findChoiceJson(name, titleQuery) {
-  return (
-    mockStorage.get(`${name}Choices`).choices.find(({ label }) => label === titleQuery)?.json ?? ''
-  );
+  return mockStorage.get(`${name}Choices`).choices.find(({ id }) => id === titleQuery)?.json ?? '';
 }
 
 /** `WidgetUserInteraction.perform` in expo-widgets. */
-function tapRing(goalId, now = NOW) {
+function tapRing(goalId, now = NOW, entryIndex = null) {
   const { layout, entries } = mockStorage.get('GoalsWidget');
-  const entry = entries.findLast(({ date }) => date <= new Date(now));
+  const entry = entries[entryIndex] ?? entries.findLast(({ date }) => date <= new Date(now));
   const environment = { widgetFamily: 'systemMedium', timestamp: +entry.date, target: goalId };
-  entry.props = { ...entry.props, ...runtime.pressButton(layout, entry.props, environment) };
+  entry.props = {
+    ...entry.props,
+    ...runtime.pressButton(layout, entry.props, environment, Date.parse(now)),
+  };
 }
 
 function listWidgetUrls(tree) {
@@ -195,9 +198,9 @@ describe('with 25 Days', () => {
 
   test.each([
     ['', 'Day 1'],
-    ['Automatic', 'Day 1'],
-    ['Day 25', 'Day 25'],
-    ['Deleted', 'Not found. Choose an item in Edit Widget.'],
+    ['automatic', 'Day 1'],
+    ['day-25', 'Day 25'],
+    ['deleted', 'Not found. Choose an item in Edit Widget.'],
   ])('the selection "%s" shows "%s"', (titleQuery, expected) => {
     expect(listTexts(renderWidget('DaysWidget', 'systemSmall', { titleQuery })).at(-1)).toBe(
       expected,
@@ -223,24 +226,44 @@ describe('Edit Widget', () => {
     ]);
   });
 
+  test('a selection survives a rename', async () => {
+    await publishRecords({ days: [...createDays(1), TRIP] });
+    const { choices } = mockStorage.get('DaysWidgetChoices');
+    const titleQuery = choices.find(({ label }) => label === 'Day 1').id;
+    await publishRecords({ days: [{ ...createDays(1)[0], title: 'Renamed' }, TRIP] });
+    expect(listTexts(renderWidget('DaysWidget', 'systemSmall', { titleQuery }))).toContain(
+      'Renamed',
+    );
+  });
+
   test.each([
-    ['2027-01-17', 'none'],
-    ['2024-05-01', 'none'],
-    ['2027-01-07', 'weekly'],
-    ['2020-01-31', 'monthly'],
+    ['event', '2027-01-17', 'none'],
+    ['event', '2024-05-01', 'none'],
+    ['event', '2027-01-07', 'weekly'],
+    ['event', '2020-01-31', 'monthly'],
+    ['birthday', '2026-10-20', 'none'],
+    ['birthday', '1990-02-01', 'none'],
+    ['birthday', '1962-02-01', 'yearly'],
+    ['anniversary', '2019-02-01', 'none'],
   ])(
-    'an unlisted Day on %s with repeat %s has the right count for 60 days',
-    async (date, repeat) => {
+    'an unlisted %s on %s with repeat %s has the right wording for 60 days',
+    async (occasion, date, repeat) => {
       const pinnedDays = createDays(12).map((day) => ({ ...day, pinned: true }));
-      const device = await publishRecords({ days: [...pinnedDays, { ...TRIP, date, repeat }] });
+      const device = await publishRecords({
+        days: [...pinnedDays, { ...TRIP, occasion, date, repeat }],
+      });
       const day = await device.library.get('day', TRIP.id);
       for (let offset = 0; offset <= 60; offset++) {
         const today = addDays('2027-01-07', offset);
         const tree = renderWidget('DaysWidget', 'accessoryRectangular', {
           now: `${today}T12:00Z`,
-          titleQuery: 'Trip',
+          titleQuery: TRIP.id,
         });
-        expect(listTexts(tree)[1]).toBe(countText(device.language(), countDay(day, today)));
+        const count = countDay(day, today);
+        expect(listTexts(tree)).toEqual([
+          describeCount(device.language(), day, count, today).headline,
+          countText(device.language(), count),
+        ]);
       }
     },
   );
@@ -266,6 +289,32 @@ describe('a tap on a ring', () => {
       { day: '2027-01-07' },
       { day: '2027-01-09' },
     ]);
+  });
+
+  test('applies to the day on which it was made if it reaches a later entry', async () => {
+    const device = await publishRecords({ goals: [READ] });
+    tapRing('read', NOW, 3);
+    device.ports.clock.set('2027-01-12T08:00Z');
+    await device.widgets.refresh('GoalsWidget');
+    expect(await listCheckIns(device)).toMatchObject([{ day: '2027-01-07' }]);
+  });
+
+  test('is kept if it is stored before a tap that was already applied', async () => {
+    const device = await publishRecords({ goals: [WATER] });
+    tapRing('water', NOW, 3);
+    await applyPendingTaps(device);
+    tapRing('water', '2027-01-07T12:01Z');
+    await device.widgets.refresh('GoalsWidget');
+    expect(await listCheckIns(device)).toMatchObject([{ amount: 2 }]);
+  });
+
+  test('does not wait for the build of another widget', async () => {
+    const device = await publishRecords({ goals: [READ] });
+    jest.spyOn(device.ports.widgetHost, 'publishTimeline').mockReturnValue(new Promise(() => {}));
+    tapRing('read');
+    void refreshAllWidgets(device);
+    await new Promise((resolve) => device.events.on('changed', resolve));
+    expect(await listCheckIns(device)).toHaveLength(1);
   });
 
   test('is undone by a second tap', async () => {
@@ -304,6 +353,33 @@ describe('a tap on a ring', () => {
     await device.widgets.refresh('GoalsWidget');
     expect(await listCheckIns(device)).toEqual([]);
   });
+});
+
+test('a birthday has the wording and symbol of its occasion', async () => {
+  await publishRecords({
+    days: [{ title: 'Mum', date: '1962-01-07', repeat: 'yearly', occasion: 'birthday' }],
+  });
+  const tree = renderWidget('DaysWidget', 'systemSmall');
+  expect(listTexts(tree)).toEqual(['Today', 'Mum turns 65']);
+  expect(JSON.stringify(tree)).toContain('birthday.cake');
+});
+
+test('the feed of the ten-year sample is under 1,000 kB', async () => {
+  const device = await createSeededPhone({});
+  device.ports.lifecycle.become('background');
+  await loadSample(device, 'ten years');
+  await refreshAllWidgets(device);
+  const { timelines } = device.ports.widgetHost;
+  expect(Object.keys(timelines)).toHaveLength(4);
+  expect(Buffer.byteLength(JSON.stringify(timelines))).toBeLessThan(1_000_000);
+}, 60_000);
+
+test('a Goal has no check button before its start date', async () => {
+  await publishRecords({ goals: [{ ...READ, startDate: '2027-01-08' }] });
+  const listTypes = (now) =>
+    listNodes(renderWidget('GoalsWidget', 'systemSmall', { now })).map(({ type }) => type);
+  expect(listTypes(NOW)).not.toContain('Button');
+  expect(listTypes('2027-01-08T12:00Z')).toContain('Button');
 });
 
 test("a Day without a cover takes its category's colour", async () => {

@@ -42,7 +42,9 @@ export function getItemLinkProps(content: WidgetContent, item: WidgetItem): Clic
   );
 }
 
-export function getCheckInProps({ labels }: WidgetContent, goal: WidgetItem): ClickActionProps {
+export function getCheckInProps(content: WidgetContent, goal: WidgetItem): ClickActionProps {
+  if (goal.isDisabled) return getItemLinkProps(content, goal);
+  const { labels } = content;
   const request: CheckInRequest = {
     goalId: goal.id,
     day: goal.targetISO,

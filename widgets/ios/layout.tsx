@@ -122,9 +122,9 @@ export function renderIosWidget(
 
   function resolveChoiceState(choice: WidgetChoice) {
     const state = choice.states.filter(({ startsAt }) => startsAt <= context.date.getTime()).pop();
-    if (!state || state.item.kind !== 'day' || state.item.todayStyle || !content.today)
-      return state?.item;
-    const { item } = state;
+    if (!state || !choice.identity) return undefined;
+    const item: WidgetItem = Object.assign({}, choice.identity, state.wording);
+    if (item.kind !== 'day' || item.todayStyle || !content.today) return item;
     const dayMs = 86400000;
     const figure = formatNumber(
       Math.abs(Date.parse(item.targetISO) - Date.parse(content.today)) / dayMs,
@@ -139,7 +139,7 @@ export function renderIosWidget(
     const choiceJson = context.configuration?.choiceJson;
     if (!choiceJson) return context.configuration?.titleQuery?.trim() ? undefined : items[0];
     const choice: WidgetChoice = JSON.parse(choiceJson);
-    if (!choice.id) return items[0];
+    if (choice.isAutomatic) return items[0];
     return items.find((item) => item.id === choice.id) ?? resolveChoiceState(choice);
   }
 
@@ -315,9 +315,11 @@ export function renderIosWidget(
       </ZStack>
     );
     // The fallback entry has no date to which a tap could belong.
-    if (!content.today) return ring;
+    if (!content.today || goal.isDisabled) return ring;
+    const tappedAt = Date.now();
     const tap = {
-      id: Date.now() + ':' + taps.length,
+      id: tappedAt + ':' + taps.length,
+      tappedAt,
       goalId: goal.id,
       day: content.today,
       isChecked: !goal.isChecked,

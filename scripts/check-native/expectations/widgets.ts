@@ -68,6 +68,7 @@ function expectIosPatches({ read }: NativeProjects): void {
     assert.match(source, /FirstLaunchView\(\)/);
     if (name === 'OverviewWidget') continue;
     assert.match(source, new RegExp(`optionsProvider: ${name}Options`));
+    assert.match(source, /IntentItem\(choice\["id"\]/);
     assert.match(source, /"choiceJson": findChoiceJson/);
   }
 }
