@@ -2,6 +2,7 @@ import { useRef } from 'react';
 
 import type { Cue } from '@/constants/sounds';
 import type { Day } from '@/domain/records/kinds';
+import { useMoveItem } from '@/hooks/items/use-move-item';
 import { useUndoNotice } from '@/hooks/items/use-undo-notice';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
 import { useSplitPane } from '@/hooks/navigation/use-split-pane';
@@ -18,6 +19,7 @@ export function useSelectionActions(ids: readonly string[]) {
   const { t } = useLanguage();
   const navigator = useNavigator();
   const runAction = useAction();
+  const moveItem = useMoveItem();
   const showUndoNotice = useUndoNotice();
   const openDayId = useSplitPane()?.selectedId;
   const endSelection = useAppStore(daySelectionStore, (state) => state.endSelection);
@@ -44,9 +46,14 @@ export function useSelectionActions(ids: readonly string[]) {
     );
   }
 
-  function moveDays(move: 'archive' | 'trash') {
+  async function moveDays(move: 'archive' | 'trash') {
     // In the split layout, the list's route is unfocused while a detail route is open beside it.
     if (openDayId && ids.includes(openDayId) && !navigator.isFocused()) navigator.goBack();
+    if (count === 1) {
+      // Its notice names the Day.
+      if (await moveItem({ kind: 'day', id: ids[0]! }, move)) endSelection();
+      return;
+    }
     return runWrite(
       (services) => moveItems(services, 'day', ids, move),
       t(`selection.done.${move}`, { count }),

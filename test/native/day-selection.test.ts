@@ -78,7 +78,7 @@ test('a selected Day that the filter hides is left unchanged', async () => {
   const app = await launchWithParentsSelected('ios');
   app.tap('Family');
   app.tap('Archive');
-  expect(app).toShow('1 day moved to the Archive');
+  expect(app).toShow(/“Mum”/);
 
   app.relaunch('days');
   expect(app).toShow(/^Dad, /);
