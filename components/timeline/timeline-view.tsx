@@ -15,6 +15,7 @@ import { SPACE } from '@/constants/tokens';
 import { monthEnd, type IsoDate } from '@/domain/calendar/iso-date';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
 import { useTimelines } from '@/hooks/timeline/use-timelines';
+import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import { useLanguage } from '@/hooks/use-language';
 import { useRetainedState } from '@/hooks/use-retained-state';
 import { getTimelineName } from '@/services/timeline/timelines';
@@ -30,6 +31,7 @@ export default function TimelineView({ id }: { readonly id: string }) {
   const timelines = useTimelines();
   const [isPhotoGrid, setPhotoGrid] = useRetainedState('isPhotoGrid', false);
   const [jump, setJump] = useRetainedState<{ date?: IsoDate; count: number }>('jump', { count: 0 });
+  const isNarrowLayout = useIsNarrowLayout();
   const [isMenuOpen, setMenuOpen] = useRetainedState('isMenuOpen', false);
   const topDateRef = useRef<IsoDate>(undefined);
   const timeline = timelines.data?.find((candidate) => candidate.id === id);
@@ -89,7 +91,8 @@ export default function TimelineView({ id }: { readonly id: string }) {
         title={getTimelineName(language, timeline)}
         actions={
           <>
-            <SearchButton />
+            {/* A third button would leave large text no room. Search is also on the tab. */}
+            {(timeline.isDefault || !isNarrowLayout) && <SearchButton />}
             <IconButton
               icon={isPhotoGrid ? 'view-agenda-outline' : 'view-grid-outline'}
               label={t(isPhotoGrid ? 'timeline.showList' : 'timeline.showPhotoGrid')}

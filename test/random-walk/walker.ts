@@ -8,6 +8,8 @@ import { DOCUMENT_FILES, IMAGE_FILES, LINK_PATHS, TYPED_TEXTS } from './inputs';
 const CANDIDATE_COUNT = 4;
 const LONG_PRESS_MS = 700;
 const LONG_PRESS_PROBABILITY = 0.03;
+const DOUBLE_TAP_PROBABILITY = 0.05;
+const DOUBLE_TAP_INTERVAL_MS = 150;
 const DEVICE_EVENT_PROBABILITY = 0.05;
 const RENDER_DELAY_MS = 50;
 
@@ -70,6 +72,13 @@ export function createWalker({ app, page, seed }: { app; page: Page; seed: strin
     actionLog.push(`${getScreenName()}: ${delay ? 'long-press' : 'tap'} "${control.label}"`);
     await page.mouse.click(point.x, point.y, { delay });
     if (control.isTextField) await replaceText(pickOne(TYPED_TEXTS));
+    else if (nextBoolean(DOUBLE_TAP_PROBABILITY)) await tapAgain(point);
+  }
+
+  async function tapAgain({ x, y }) {
+    actionLog.push('tap again');
+    await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+    await page.mouse.click(x, y);
   }
 
   async function replaceText(text) {

@@ -66,7 +66,10 @@ export async function openScreen(page: Page, { path, settings, steps = [] }: Scr
   await page.keyboard.press('Escape');
   await page.evaluate(openPath, { path, settings: { ...BASE_SETTINGS, ...settings } });
   await page.evaluate(waitUntilStable);
-  for (const step of steps) {
+  // The previous screen's steps can leave unsaved edits, which hold back the navigation.
+  const discardButton = page.locator('[role=dialog] [aria-label=Discard]');
+  const discardSteps = (await discardButton.isVisible()) ? [() => discardButton.click()] : [];
+  for (const step of [...discardSteps, ...steps]) {
     await step(page);
     await page.evaluate(waitUntilStable);
   }
