@@ -13,12 +13,23 @@ import { renderAndroidWidget } from '@/widgets/android/layout';
 
 const RETRY_DELAY_MS = 30 * MINUTE_MS;
 
-/** `drawError` is added by config/plugins/with-android-widget-patches.js. */
-type PatchedWidgetInfo = WidgetInfo & { readonly drawError?: string | null };
+/** config/plugins/with-android-widget-patches.js adds these fields. */
+type PatchedWidgetInfo = WidgetInfo & {
+  readonly landscapeWidth: number;
+  readonly landscapeHeight: number;
+  readonly drawError: string | null;
+};
+
+function getSizes({ width, height, landscapeWidth, landscapeHeight }: PatchedWidgetInfo) {
+  return {
+    portrait: { width, height },
+    landscape: { width: landscapeWidth, height: landscapeHeight },
+  };
+}
 
 /** Native calls run in order, so the result covers every drawing that was requested before. */
 async function assertDrawn(name: WidgetName): Promise<void> {
-  const instances: PatchedWidgetInfo[] = await getWidgetInfo(name);
+  const instances = (await getWidgetInfo(name)) as PatchedWidgetInfo[];
   const failed = instances.find(({ drawError }) => drawError);
   if (failed) throw new Error(`Drawing ${name} ${failed.widgetId} failed: ${failed.drawError}`);
 }
@@ -40,6 +51,7 @@ export function createWidgetHost(keyValue: KeyValue): WidgetHost {
       return {
         lookahead: 0,
         rowLimit: 12,
+        goalLimit: 50,
         selectedIds: instances.flatMap(({ selectedId }) => selectedId ?? []),
         needsChoices: false,
       };
@@ -52,7 +64,8 @@ export function createWidgetHost(keyValue: KeyValue): WidgetHost {
         await requestWidgetUpdateById({
           widgetName: name,
           widgetId,
-          renderWidget: (size) => renderAndroidWidget(content, size, selectedId),
+          renderWidget: (info) =>
+            renderAndroidWidget(content, getSizes(info as PatchedWidgetInfo), selectedId),
         });
       }
       await assertDrawn(name);

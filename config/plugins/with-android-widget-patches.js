@@ -39,11 +39,47 @@ import android.content.pm.ResolveInfo;`,
     // A bitmap that cannot be written is a drawing error.
     [/e\.printStackTrace\(\);(?=\s+} finally)/, 'throw new IllegalStateException(e);'],
   ],
-  'RNWidgetUtil.java': [
-    // A phone's home screen stays in portrait while the app is in landscape.
+  'RNWidget.java': [
+    // The launcher selects one of two drawings by its own orientation. `renderAndroidWidget` in
+    // widgets/android/layout.tsx passes them as the root's children: portrait, then landscape.
     [
-      /== ORIENTATION_PORTRAIT/g,
-      '$& || context.getResources().getConfiguration().smallestScreenWidthDp < 600',
+      /public void drawWidget\(int widgetId\)[^]*?config\.getMap\("dark"\);/,
+      `private boolean isPortrait = true;
+
+    public void drawWidget(int widgetId) throws Exception {
+        RemoteViews portrait = drawOrientation(widgetId, true);
+        RemoteViews landscape = drawOrientation(widgetId, false);
+        AppWidgetManager.getInstance(appContext).updateAppWidget(widgetId, new RemoteViews(landscape, portrait));
+    }
+
+    private RemoteViews drawOrientation(int widgetId, boolean isPortrait) throws Exception {
+        this.isPortrait = isPortrait;
+        int childIndex = isPortrait ? 0 : 1;
+        ReadableMap light = config.getMap("light").getArray("children").getMap(childIndex);
+        ReadableMap dark = config.getMap("dark").getArray("children").getMap(childIndex);`,
+    ],
+    [
+      /AppWidgetManager\.getInstance\(appContext\)\s+\.updateAppWidget\(widgetId, remoteWidgetView\);/,
+      'return remoteWidgetView;',
+    ],
+    [/(getWidget(?:Width|Height)\(appContext, widgetId)\)/g, '$1, isPortrait)'],
+    ['mode + ".png"', 'mode + (isPortrait ? "" : "_landscape") + ".png"'],
+  ],
+  'RNWidgetUtil.java': [
+    // The orientation becomes a parameter that defaults to portrait, whatever the app's own is.
+    [
+      /(public static int (\w+)\(Context context, int widgetId)\) {\s+boolean isPortrait = .*/g,
+      `$1) {
+        return $2(context, widgetId, true);
+    }
+
+    $1, boolean isPortrait) {`,
+    ],
+    [
+      'widgetMap.putInt("width", getWidgetWidth(context, id));',
+      `$&
+            widgetMap.putInt("landscapeWidth", getWidgetWidth(context, id, false));
+            widgetMap.putInt("landscapeHeight", getWidgetHeight(context, id, false));`,
     ],
     // Some launchers report no size. The declared minimum applies then.
     [

@@ -1,10 +1,26 @@
-// Connects the Swift that expo-widgets generates to widgets/ios/WidgetSupport.swift.
-const { appendFileSync, readFileSync } = require('node:fs');
-const { join } = require('node:path');
+// Connects the Swift that expo-widgets generates to widgets/ios/WidgetSupport.swift, and has Xcode
+// compile a patched copy of one library source, so node_modules stays unchanged.
+const { appendFileSync, cpSync, readFileSync } = require('node:fs');
+const { dirname, join } = require('node:path');
 
-const { withXcodeProject } = require('expo/config-plugins');
+const { withPodfile, withXcodeProject } = require('expo/config-plugins');
 
 const patchFile = require('./patch-file');
+
+const FACTORY_FILE = 'LiveActivityFactory.swift';
+const FACTORY_COPY = `patched/expo-widgets/${FACTORY_FILE}`;
+
+// An ended Live Activity stays on the lock screen. getInstances must list it for us to dismiss it.
+const FACTORY_PATCHES = [
+  [/\/\/ A stale activity is still visible.*/, '// Stale and ended activities are still visible.'],
+  ['$0.activityState == .stale', '$& || $$0.activityState == .ended'],
+];
+
+const SOURCE_OVERRIDE = `
+    factory_file = installer.pods_project.pod_group('ExpoWidgets').recursive_children
+      .find { |file| file.display_name == '${FACTORY_FILE}' }
+    factory_file.source_tree = 'SOURCE_ROOT' # ios/Pods
+    factory_file.path = '../${FACTORY_COPY}'`;
 
 const STATIC_WIDGET_PATCHES = [
   ['WidgetsTimelineProvider(name: name)', 'CurrentEntriesProvider(base: $&)'],
@@ -57,7 +73,22 @@ function patchSources(config, widgets) {
   return config;
 }
 
+function overrideActivityFactory(config) {
+  const libraryRoot = dirname(require.resolve('expo-widgets/package.json'));
+  const copyPath = join(config.modRequest.platformProjectRoot, FACTORY_COPY);
+  cpSync(join(libraryRoot, 'ios', FACTORY_FILE), copyPath);
+  patchFile(copyPath, FACTORY_PATCHES);
+  const { contents } = config.modResults;
+  if (contents.includes(SOURCE_OVERRIDE)) return config;
+  config.modResults.contents = contents.replace(
+    'post_install do |installer|',
+    `$&${SOURCE_OVERRIDE}`,
+  );
+  return config;
+}
+
 // Each prebuild regenerates the sources in a dangerous mod, which runs before this one.
 module.exports = function withIosWidgetPatches(config, { widgets }) {
-  return withXcodeProject(config, (modConfig) => patchSources(modConfig, widgets));
+  const withFactory = withPodfile(config, overrideActivityFactory);
+  return withXcodeProject(withFactory, (modConfig) => patchSources(modConfig, widgets));
 };

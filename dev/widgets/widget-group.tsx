@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { Scheme } from '@/constants/tokens';
 import type { PublishedWidget } from '@/dev/stand-ins/widget-host';
 import type { CheckInRequest } from '@/domain/widgets/feed';
-import { renderAndroidWidget } from '@/widgets/android/layout';
+import { renderPage } from '@/widgets/android/layout';
 
 import AndroidPreview from './android-preview';
 import IosPreview from './ios-preview';
@@ -99,7 +99,16 @@ export default function WidgetGroup({
             style={size}
           >
             <AndroidPreview
-              element={renderAndroidWidget(content, size, selectedId)[display.scheme]}
+              element={renderPage(
+                {
+                  content,
+                  size,
+                  scheme: display.scheme,
+                  palette: content.palettes[display.scheme],
+                },
+                selectedId,
+                size.width,
+              )}
               onCheckIn={onCheckIn}
             />
           </figure>

@@ -109,7 +109,7 @@ export interface WidgetChoice {
   readonly identity?: Pick<WidgetItem, IdentityField>;
   /**
    * The wording from each instant at which it changes, for the entries that omit the item. Between
-   * two instants only a Day's number changes, which the layout substitutes.
+   * two instants only a Day's number or a Goal's date changes, which the layout substitutes.
    */
   readonly states: readonly {
     readonly startsAt: number;
@@ -151,6 +151,8 @@ export interface FeedRequest {
   readonly lookahead: number;
   /** The rows of the host's tallest list. */
   readonly rowLimit: number;
+  /** The cells of the host's largest grid of Goals. */
+  readonly goalLimit: number;
   /** Items to include even if they rank beyond the item limit. */
   readonly selectedIds: readonly string[];
   /** True if an item can be selected without the app running. */
@@ -161,6 +163,7 @@ export interface FeedRequest {
 export const IOS_FEED_REQUEST: FeedRequest = {
   lookahead: 60,
   rowLimit: 6,
+  goalLimit: 12,
   selectedIds: [],
   needsChoices: true,
 };

@@ -35,7 +35,7 @@ export async function prebuildProjects() {
   );
 
   return {
-    /** Paths start with `ios/` or `android/`. */
+    /** Paths are relative to the project root. */
     read,
     readPlist,
     has: (path: string) => existsSync(`${COPY}/${path}`),

@@ -5,10 +5,12 @@ import type { DaySummary } from '@/domain/days/list';
 import { computeOccasionAge } from '@/domain/days/occasion-age';
 import { nextOccurrence } from '@/domain/days/occurrences';
 import { toYearlySchedule } from '@/domain/days/anniversary';
+import type { GoalHistory } from '@/domain/goals/history';
+import { summarizeGoal } from '@/domain/goals/summary';
 import type { MomentSummary } from '@/domain/moments/list-order';
-import type { WidgetChoice, WidgetItem } from '@/domain/widgets/feed';
+import type { WidgetChoice, WidgetEntry, WidgetItem } from '@/domain/widgets/feed';
 
-import { buildDayItem, buildMomentItem, type EntryContext } from './items';
+import { buildDayItem, buildGoalItem, buildMomentItem, type EntryContext } from './items';
 import type { FeedRecords } from './records';
 
 /** From this distance to a target, the wording differs only in its number. */
@@ -63,6 +65,22 @@ function buildMomentStates(
     );
 }
 
+function buildGoalStates(history: GoalHistory, contexts: readonly EntryContext[]) {
+  const states: ItemState[] = [];
+  let previousJson = '';
+  for (const context of contexts) {
+    const item = buildGoalItem(summarizeGoal(history, context.today), context);
+    const json = JSON.stringify({ ...item, targetISO: undefined });
+    if (context.isFallback || json !== previousJson) states.push({ startsAt: context.now, item });
+    previousJson = json;
+  }
+  return states;
+}
+
+function isInEveryEntry(id: string, entries: readonly WidgetEntry[]): boolean {
+  return entries.every(({ content }) => content.items.some((item) => item.id === id));
+}
+
 function splitItem({ id, kind, icon, symbol, color, cover, ...wording }: WidgetItem) {
   return { identity: { id, kind, icon, symbol, color, cover }, wording };
 }
@@ -81,6 +99,7 @@ function buildChoice(id: string, label: string, states: readonly ItemState[]): W
 export function listChoiceBuilders(
   { days, moments, goalHistories }: FeedRecords,
   contexts: readonly [EntryContext, ...EntryContext[]],
+  entries: readonly WidgetEntry[],
 ): (() => WidgetChoice)[] {
   const [{ language, zone }] = contexts;
   const sources = [
@@ -99,11 +118,11 @@ export function listChoiceBuilders(
         };
       })
       .reverse(),
-    // A Goal changes daily, so the entries hold it.
-    ...goalHistories.map(({ goal }) => ({
-      record: goal,
-      date: goal.startDate,
-      buildStates: () => [],
+    ...goalHistories.map((history) => ({
+      record: history.goal,
+      date: history.goal.startDate,
+      buildStates: () =>
+        isInEveryEntry(history.goal.id, entries) ? [] : buildGoalStates(history, contexts),
     })),
   ];
   const automatic = {

@@ -20,10 +20,10 @@ import { memoizeLanguage } from './memoized-language';
 import { readFeedRecords, type FeedRecords } from './records';
 import { buildResources } from './resources';
 
-/** Goals have no choice states, so their entries hold more than a widget shows. */
-const GOAL_LIMIT = 50;
 const ENTRIES_PER_TASK = 3;
 const CHOICES_PER_TASK = 15;
+/** A Goal's choice computes a summary for every entry. */
+const GOAL_CHOICES_PER_TASK = 1;
 
 async function yieldIfActive({ ports }: Core) {
   // In the background nothing paints.
@@ -50,7 +50,7 @@ export async function buildTimeline(
   name: WidgetName,
   request: FeedRequest,
 ): Promise<WidgetTimeline> {
-  const { lookahead, rowLimit, selectedIds, needsChoices } = request;
+  const { lookahead, rowLimit, goalLimit, selectedIds, needsChoices } = request;
   const { zone } = core.time;
   const now = core.time.now();
   const records = await readFeedRecords(core, name);
@@ -62,7 +62,7 @@ export async function buildTimeline(
   const language = memoizeLanguage(core.language());
   const targets = records.moments.map(({ targetAt }) => Date.parse(targetAt));
   const { changeTimes, expiresAt } = buildSchedule({ now, zone, targets, lookahead });
-  const itemLimit = name === 'GoalsWidget' ? GOAL_LIMIT : rowLimit;
+  const itemLimit = name === 'GoalsWidget' ? goalLimit : rowLimit;
 
   function createContext(startsAt: number): ListContext {
     return {
@@ -103,19 +103,22 @@ export async function buildTimeline(
     }
   }
 
+  const fallback = buildEntry(fallbackContext);
+
   const choices: WidgetChoice[] = [];
   if (needsChoices && name !== 'OverviewWidget') {
-    const builders = listChoiceBuilders(records, [
-      currentContext,
-      ...laterContexts,
-      fallbackContext,
-    ]);
-    for (const batch of chunks(builders, CHOICES_PER_TASK)) {
+    const builders = listChoiceBuilders(
+      records,
+      [currentContext, ...laterContexts, fallbackContext],
+      [...entries, fallback],
+    );
+    const batchSize = name === 'GoalsWidget' ? GOAL_CHOICES_PER_TASK : CHOICES_PER_TASK;
+    for (const batch of chunks(builders, batchSize)) {
       await yieldIfActive(core);
       choices.push(...batch.map((buildChoice) => buildChoice()));
     }
   }
-  return { entries, fallback: buildEntry(fallbackContext), choices };
+  return { entries, fallback, choices };
 }
 
 /** Builds the current snapshot of `name` without the item limit. */

@@ -103,6 +103,14 @@ describe('the Live Activity', () => {
     expect(listUrls(app)).toEqual([]);
   });
 
+  test('is dismissed after iOS has ended it, when its Moment is deleted', async () => {
+    const app = await launchWithMoment();
+    const [activity] = app.device.widgets.activities;
+    activity.isEnded = true;
+    deleteRow(app, /^Tea, /);
+    expect(listUrls(app)).toEqual([]);
+  });
+
   test('does not restart after the user dismissed it', async () => {
     const app = await launchWithMoment();
     app.device.widgets.activities.clear();

@@ -10,7 +10,13 @@ import { registerAndroidWidgets } from '@/widgets/android/register';
 
 import { createDays, listNodes, listTexts, ONE_OF_EACH, READ, READ_STREAK, WATER } from './support';
 
-const mockLauncher = { instance: null, drawing: null, alarms: {}, runTask: null };
+const mockLauncher = {
+  instance: null,
+  drawing: null,
+  landscapeDrawing: null,
+  alarms: {},
+  runTask: null,
+};
 
 jest.mock('react-native', () => ({
   Platform: { OS: 'android' },
@@ -23,7 +29,11 @@ jest.mock('react-native', () => ({
     AndroidWidget: {
       getWidgetInfo: async (name) =>
         [mockLauncher.instance].filter(({ widgetName }) => widgetName === name),
-      drawWidgetById: (drawing) => (mockLauncher.drawing = drawing),
+      // Our patched `RNWidget.drawWidget`.
+      drawWidgetById({ light, dark }) {
+        mockLauncher.drawing = { light: light.children[0], dark: dark.children[0] };
+        mockLauncher.landscapeDrawing = { light: light.children[1], dark: dark.children[1] };
+      },
     },
   },
 }));
@@ -54,7 +64,14 @@ async function addWidget(widgetName, size, records, options = {}) {
   const keyValue = createTestKeyValue();
   const ports = { keyValue, widgetHost: createWidgetHost(keyValue) };
   const device = await createSeededPhone(records, { ...options, ports });
-  const instance = { widgetName, widgetId: WIDGET_ID, ...SIZES[size] };
+  const { width: landscapeWidth, height: landscapeHeight } = SIZES.landscape;
+  const instance = {
+    widgetName,
+    widgetId: WIDGET_ID,
+    ...SIZES[size],
+    landscapeWidth,
+    landscapeHeight,
+  };
   Object.assign(mockLauncher, { instance, drawing: null, alarms: {} });
   registerAndroidWidgets({ services: device });
   await sendAction('WIDGET_ADDED');
@@ -289,5 +306,22 @@ describe('check-in', () => {
     await moveItem(device, { kind: 'goal', id: 'read' }, 'trash');
     await tapButton(getCheckButton());
     expect(await listCheckedDays(device)).toEqual([]);
+  });
+});
+
+describe.each(['light', 'dark'])('the %s landscape drawing', (scheme) => {
+  const listTitles = (drawing) => listTexts(drawing[scheme]).filter((text) => /^Day \d/.test(text));
+
+  test('has only the rows that fit the landscape height', async () => {
+    await addWidget('DaysWidget', 'large', { days: createDays(5) });
+    expect(listTitles(mockLauncher.drawing)).toHaveLength(5);
+    expect(listTitles(mockLauncher.landscapeDrawing)).toEqual(['Day 1']);
+  });
+
+  test("keeps a small widget's selected item at the width of a list", async () => {
+    const device = await addWidget('DaysWidget', 'small', { days: createDays(5) });
+    await saveSelection(device, WIDGET_ID, 'day-3');
+    await sendAction('WIDGET_UPDATE');
+    expect(listTitles(mockLauncher.landscapeDrawing)).toEqual(['Day 3']);
   });
 });

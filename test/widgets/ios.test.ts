@@ -88,10 +88,15 @@ function findChoiceJson(name, titleQuery) {
 }
 
 /** `WidgetUserInteraction.perform` in expo-widgets. */
-function tapRing(goalId, now = NOW, entryIndex = null) {
+function tapRing(goalId, now = NOW, entryIndex = null, overrides = {}) {
   const { layout, entries } = mockStorage.get('GoalsWidget');
   const entry = entries[entryIndex] ?? entries.findLast(({ date }) => date <= new Date(now));
-  const environment = { widgetFamily: 'systemMedium', timestamp: +entry.date, target: goalId };
+  const environment = {
+    widgetFamily: 'systemMedium',
+    timestamp: +entry.date,
+    target: goalId,
+    ...overrides,
+  };
   entry.props = {
     ...entry.props,
     ...runtime.pressButton(layout, entry.props, environment, Date.parse(now)),
@@ -267,6 +272,57 @@ describe('Edit Widget', () => {
       }
     },
   );
+});
+
+describe('a Goal that ranks after 60 others', () => {
+  const otherGoals = Array.from({ length: 60 }, (_, index) => ({
+    ...READ,
+    id: `goal-${index}`,
+    title: `Goal ${index}`,
+  }));
+  const listGoalTexts = (titleQuery, now) =>
+    listTexts(renderWidget('GoalsWidget', 'systemSmall', { titleQuery, now }));
+
+  async function publishAfterOtherGoals(records) {
+    const device = await publishRecords({ ...records, goals: [...otherGoals, ...records.goals] });
+    const { items } = mockStorage.get('GoalsWidget').entries[0].props.content;
+    expect(items.map(({ id }) => id)).not.toContain(records.goals[0].id);
+    return device;
+  }
+
+  test.each([
+    ['a streak', READ_STREAK],
+    ['a target', { goals: [WATER] }],
+    ['a future start', { goals: [{ ...READ, startDate: '2027-01-20' }] }],
+  ])('with %s reads the same as a listed Goal on every day', async (_, records) => {
+    const listDailyTexts = () =>
+      Array.from({ length: 63 }, (_day, offset) =>
+        listGoalTexts(records.goals[0].id, `${addDays('2027-01-07', offset)}T12:00Z`),
+      );
+    await publishRecords(records);
+    const expectedTexts = listDailyTexts();
+    await publishAfterOtherGoals(records);
+    expect(listDailyTexts()).toEqual(expectedTexts);
+  });
+
+  test('shows and saves a tap on a later day', async () => {
+    const device = await publishAfterOtherGoals({ goals: [WATER] });
+    const now = '2027-01-12T08:00Z';
+    const configuration = { choiceJson: findChoiceJson('GoalsWidget', 'water') };
+    tapRing('water', now, null, { widgetFamily: 'systemSmall', configuration });
+    expect(listGoalTexts('water', now)).toContain('1/8');
+    device.ports.clock.set('2027-01-14T08:00Z');
+    await device.widgets.refresh('GoalsWidget');
+    expect(await device.library.select('checkIn')).toMatchObject([{ day: '2027-01-12' }]);
+  });
+
+  test('adds less than 2 kB to the feed', async () => {
+    const measureFeed = () => JSON.stringify([...mockStorage.values()]).length;
+    await publishRecords({ goals: otherGoals });
+    const sizeBefore = measureFeed();
+    await publishAfterOtherGoals(READ_STREAK);
+    expect(measureFeed() - sizeBefore).toBeLessThan(2000);
+  });
 });
 
 describe('a tap on a ring', () => {

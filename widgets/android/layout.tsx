@@ -2,10 +2,15 @@
 'use no memo';
 
 import type { PropsWithChildren } from 'react';
-import { FlexWidget, TextWidget, type ClickActionProps } from 'react-native-android-widget';
+import {
+  FlexWidget,
+  OverlapWidget,
+  TextWidget,
+  type ClickActionProps,
+} from 'react-native-android-widget';
 
 import type { IconName } from '@/components/ui/icon';
-import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
+import { RADIUS, SIZE, SPACE, type Scheme } from '@/constants/tokens';
 import type { WidgetContent, WidgetPalette } from '@/domain/widgets/feed';
 
 import GoalGrid from './goal-grid';
@@ -65,15 +70,16 @@ function MessagePage({ palette, icon, text, url }: MessageProps) {
   );
 }
 
-function renderPage(props: LayoutProps, selectedId: string | null) {
-  const { content, palette, size } = props;
+/** `portraitWidth` selects between one item and a list, so that rotation never switches them. */
+export function renderPage(props: LayoutProps, selectedId: string | null, portraitWidth: number) {
+  const { content, palette } = props;
   const { items, labels, listUrl } = content;
   if (items.length === 0) {
     return (
       <MessagePage palette={palette} icon="plus-circle" text={labels.empty} url={content.addUrl} />
     );
   }
-  if (size.width >= MIN_LIST_WIDTH || content.name === 'OverviewWidget') {
+  if (portraitWidth >= MIN_LIST_WIDTH || content.name === 'OverviewWidget') {
     return (
       <WidgetPage
         palette={palette}
@@ -105,17 +111,23 @@ function renderPage(props: LayoutProps, selectedId: string | null) {
   );
 }
 
-/** Renders both schemes, so that the launcher can switch between them without the app. */
+/**
+ * Renders both schemes in both orientations, so that the launcher can switch without the app.
+ * config/plugins/with-android-widget-patches.js draws each child of a root to its own bitmap.
+ */
 export function renderAndroidWidget(
   content: WidgetContent,
-  size: WidgetSize,
+  { portrait, landscape }: Readonly<Record<'portrait' | 'landscape', WidgetSize>>,
   selectedId: string | null,
 ) {
-  return {
-    light: renderPage(
-      { content, size, scheme: 'light', palette: content.palettes.light },
-      selectedId,
-    ),
-    dark: renderPage({ content, size, scheme: 'dark', palette: content.palettes.dark }, selectedId),
-  };
+  function renderScheme(scheme: Scheme) {
+    const props = { content, scheme, palette: content.palettes[scheme] };
+    return (
+      <OverlapWidget>
+        {renderPage({ ...props, size: portrait }, selectedId, portrait.width)}
+        {renderPage({ ...props, size: landscape }, selectedId, portrait.width)}
+      </OverlapWidget>
+    );
+  }
+  return { light: renderScheme('light'), dark: renderScheme('dark') };
 }

@@ -124,6 +124,8 @@ export function renderIosWidget(
     const state = choice.states.filter(({ startsAt }) => startsAt <= context.date.getTime()).pop();
     if (!state || !choice.identity) return undefined;
     const item: WidgetItem = Object.assign({}, choice.identity, state.wording);
+    if (item.kind === 'goal')
+      return applyTaps(Object.assign({}, item, { targetISO: content.today ?? item.targetISO }));
     if (item.kind !== 'day' || item.todayStyle || !content.today) return item;
     const dayMs = 86400000;
     const figure = formatNumber(

@@ -73,6 +73,16 @@ function expectIosPatches({ read }: NativeProjects): void {
   }
 }
 
+function expectLiveActivityPatch({ read }: NativeProjects): void {
+  const factorySource = read('ios/patched/expo-widgets/LiveActivityFactory.swift');
+  assert.match(factorySource, /== \.stale \|\| \$0\.activityState == \.ended }/);
+  assert.match(read('ios/Podfile'), /factory_file\.path = '\.\.\/patched\/expo-widgets\//);
+  assert.match(read('ios/Podfile'), /expo_widgets_post_install\(installer\)/);
+  // A precompiled framework would not contain the patch.
+  const { autolinking } = JSON.parse(read('package.json')).expo;
+  assert.ok(autolinking.ios.buildFromSource.includes('expo-widgets'));
+}
+
 function expectAndroidPatches({ read }: NativeProjects): void {
   const readClass = (name: string) =>
     read(`android/patched/react-native-android-widget/com/reactnativeandroidwidget/${name}.java`);
@@ -80,7 +90,11 @@ function expectAndroidPatches({ read }: NativeProjects): void {
   assert.match(read(`${ANDROID_MAIN}/AndroidManifest.xml`), /category\.HOME/);
   assert.match(readClass('RNWidgetImageProvider'), /if \(!isLauncher && !isSystemHost\)/);
   assert.match(readClass('RNWidgetImageProvider'), /throw new IllegalStateException/);
-  assert.equal(readClass('RNWidgetUtil').match(/smallestScreenWidthDp < 600/g)?.length, 2);
+  assert.match(readClass('RNWidget'), /new RemoteViews\(landscape, portrait\)/);
+  assert.match(readClass('RNWidget'), /isPortrait \? "" : "_landscape"/);
+  assert.doesNotMatch(readClass('RNWidget'), /getWidget(Width|Height)\(appContext, widgetId\)/);
+  assert.doesNotMatch(readClass('RNWidgetUtil'), /getConfiguration\(\)\.orientation/);
+  assert.match(readClass('RNWidgetUtil'), /"landscapeWidth".*\s.*"landscapeHeight"/);
   assert.match(readClass('RNWidgetUtil'), /info\.minWidth : info\.minHeight/);
   assert.match(readClass('RNWidgetUtil'), /putString\("drawError"/);
   assert.match(readClass('AndroidWidgetModule'), /drawErrors\.put/);
@@ -89,6 +103,7 @@ function expectAndroidPatches({ read }: NativeProjects): void {
 export function expectWidgets(projects: NativeProjects): void {
   expectIosWidgets(projects);
   expectIosPatches(projects);
+  expectLiveActivityPatch(projects);
   expectAndroidWidgets(projects);
   expectAndroidPatches(projects);
 }

@@ -25,10 +25,12 @@ export function createWidgetsDouble(device) {
     device.runtime.callJavaScriptModule('AppRegistry', 'startHeadlessTask', ...args);
   }
 
-  /** `LiveActivityFactory.swift` and `LiveActivity.swift`. */
+  /** `LiveActivity.swift`, and our patched `LiveActivityFactory.swift`, which lists ended ones. */
   function defineActivityFactory(runtime) {
     const asyncFunctions = {
-      update: (activity, props, staleDate) => void Object.assign(activity, { props, staleDate }),
+      update(activity, props, staleDate) {
+        if (!activity.isEnded) Object.assign(activity, { props, staleDate });
+      },
       end: (activity) => void widgets.activities.delete(activity),
     };
     const wrapActivity = (activity) =>
@@ -44,7 +46,7 @@ export function createWidgetsDouble(device) {
               'Live Activities are not supported on this device',
             );
           }
-          const activity = { props, url, staleDate };
+          const activity = { props, url, staleDate, isEnded: false };
           widgets.activities.add(activity);
           return wrapActivity(activity);
         },
@@ -56,7 +58,7 @@ export function createWidgetsDouble(device) {
     /** iOS: the stored timeline entries, by widget name. */
     timelines: new Map(),
     /** iOS: the Live Activities on screen. */
-    activities: new Set<{ props: string; url: string; staleDate: number }>(),
+    activities: new Set<{ props: string; url: string; staleDate: number; isEnded: boolean }>(),
     areActivitiesEnabled: true,
     /** Android: the last drawn view tree, by widget id. */
     drawings: new Map(),
@@ -67,7 +69,8 @@ export function createWidgetsDouble(device) {
     add(widgetName, { width = 320, height = 160 } = {}) {
       const widgetId = instances.size + 1;
       const screenInfo = { screenWidthDp: 390, screenHeightDp: 844, density: 3, densityDpi: 480 };
-      instances.set(widgetId, { widgetName, widgetId, width, height, screenInfo });
+      const sizes = { width, height, landscapeWidth: width * 2, landscapeHeight: 117 };
+      instances.set(widgetId, { widgetName, widgetId, ...sizes, screenInfo });
       runHeadlessTask(widgetId, { widgetAction: 'WIDGET_ADDED' });
       return widgetId;
     },
