@@ -44,7 +44,7 @@ test('a future calendar event becomes a Moment', async () => {
   const app = await importFile(buildCalendar(event));
   openTab(app, 'Moments');
 
-  expect(app).toShow(/^Concert, .*9 Jan 20:00 in Paris · 19:00 here$/);
+  expect(app).toShow(/^Concert, .*9 Jan 20:00 Paris time · 19:00 here$/);
 });
 
 test('an ambiguous CSV date is imported as answered', async () => {
