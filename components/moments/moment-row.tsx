@@ -47,7 +47,6 @@ export default function MomentRow({ moment, isPast }: Props) {
 
   const color = isReached ? colors.muted : colors.accent;
   const isTimer = moment.timerSeconds !== null;
-  const timerAction = isReached ? 'restart' : 'extend';
   // The button is drawn over the page, which leaves space for it beside or below the text.
   const besideButton = isTimer && !isNarrowLayout && { paddingRight: BUTTON_WIDTH * textScale };
   const aboveButton = isTimer && isNarrowLayout && { paddingBottom: SIZE.touch * textScale };
@@ -61,7 +60,7 @@ export default function MomentRow({ moment, isPast }: Props) {
       controls={
         isTimer && (
           <View style={[styles.button, isPast && styles.pastButton]}>
-            <TimerButton key={`${id} ${timerAction}`} timer={moment} action={timerAction} />
+            <TimerButton key={id} timer={moment} action={isReached ? 'restart' : 'extend'} />
           </View>
         )
       }

@@ -2,32 +2,17 @@ import { MINUTE_MS, SECOND_MS } from '@/constants/time';
 import { floorInstant, isoInstant } from '@/domain/calendar/local-time';
 import { DEFAULT_MOMENT } from '@/domain/records/defaults';
 import type { Core } from '@/services/core';
-import type { Reader } from '@/services/library/reader';
 
 function buildInterval(now: number, durationMs: number) {
   const start = floorInstant(now, SECOND_MS);
   return { startedAt: isoInstant(start), targetAt: isoInstant(start + durationMs) };
 }
 
-/** `startedAt` has whole seconds, so this covers the current second and the one before it. */
-async function wasJustStarted(reader: Reader, timerSeconds: number, now: number): Promise<boolean> {
-  const count = await reader.count(
-    'moment',
-    "WHERE state = 'active' AND timerSeconds = ? AND startedAt BETWEEN ? AND ?",
-    [timerSeconds, isoInstant(floorInstant(now, SECOND_MS) - SECOND_MS), isoInstant(now)],
-  );
-  return count > 0;
-}
-
-/**
- * Restarts the last reached timer of this length, or creates a timer if there is none. The second
- * half of a double tap does nothing.
- */
+/** Restarts the last reached timer of this length, or creates a timer if there is none. */
 export function startTimer(core: Core, minutes: number): Promise<void> {
   const timerSeconds = (minutes * MINUTE_MS) / SECOND_MS;
   return core.library.write(async (tx) => {
     const now = core.time.now();
-    if (await wasJustStarted(tx, timerSeconds, now)) return;
     const [reachedTimer] = await tx.select(
       'moment',
       "WHERE state = 'active' AND timerSeconds = ? AND targetAt <= ? ORDER BY targetAt DESC LIMIT 1",
