@@ -64,6 +64,8 @@ import android.content.pm.ResolveInfo;`,
     ],
     [/(getWidget(?:Width|Height)\(appContext, widgetId)\)/g, '$1, isPortrait)'],
     ['mode + ".png"', 'mode + (isPortrait ? "" : "_landscape") + ".png"'],
+    // Two tap targets from one millisecond would share a request code, which cancels the first.
+    ['(int) System.currentTimeMillis()', '(int) System.nanoTime()'],
   ],
   'RNWidgetUtil.java': [
     // The orientation becomes a parameter that defaults to portrait, whatever the app's own is.

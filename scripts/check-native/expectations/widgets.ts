@@ -92,6 +92,7 @@ function expectAndroidPatches({ read }: NativeProjects): void {
   assert.match(readClass('RNWidgetImageProvider'), /throw new IllegalStateException/);
   assert.match(readClass('RNWidget'), /new RemoteViews\(landscape, portrait\)/);
   assert.match(readClass('RNWidget'), /isPortrait \? "" : "_landscape"/);
+  assert.doesNotMatch(readClass('RNWidget'), /currentTimeMillis/);
   assert.doesNotMatch(readClass('RNWidget'), /getWidget(Width|Height)\(appContext, widgetId\)/);
   assert.doesNotMatch(readClass('RNWidgetUtil'), /getConfiguration\(\)\.orientation/);
   assert.match(readClass('RNWidgetUtil'), /"landscapeWidth".*\s.*"landscapeHeight"/);
