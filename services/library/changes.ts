@@ -17,6 +17,18 @@ export function listsAllCheckIns({ records }: ChangeSet): boolean {
   return (records.checkIn?.size ?? 0) < MAX_LISTED_CHECK_INS;
 }
 
+export function recordChange<K extends Kind>(
+  changes: ChangeSet,
+  kind: K,
+  id: string,
+  record: RecordOf<K> | null,
+): void {
+  const recordsByKind: Partial<Record<Kind, Map<string, unknown>>> = changes.records;
+  const recordsById = (recordsByKind[kind] ??= new Map());
+  const isListed = kind !== 'checkIn' || listsAllCheckIns(changes) || recordsById.has(id);
+  if (isListed) recordsById.set(id, record);
+}
+
 export function touches(changes: ChangeSet, kinds: readonly Kind[]): boolean {
   return kinds.some((kind) => kind in changes.records);
 }

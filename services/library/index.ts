@@ -6,6 +6,7 @@ import { once } from '@/services/queue';
 import { journalArchivedItems } from '@/services/recovery/archive-journal';
 import { incrementPhotoRevision, savePhotoRevision } from '@/services/recovery/retained-photos';
 
+import { createChangePublisher, type CommitHandler } from './change-publisher';
 import type { ChangeSet, Origin } from './changes';
 import { createConnectionQueue } from './connection-queue';
 import { protectConflictCopies } from './copy-privacy';
@@ -13,6 +14,8 @@ import { DatabaseDamageError, isIntact, type Damage } from './damage';
 import { inTransaction } from './open';
 import { createReader, type Reader } from './reader';
 import { createTransaction, type Guard, type Transaction } from './transaction';
+
+export type WriteStep = <Result>(step: (tx: Transaction) => Promise<Result>) => Promise<Result>;
 
 /**
  * The owner's records. All access takes its turn in one queue, so inside `read` and `write` use
@@ -29,6 +32,15 @@ export interface Library extends Reader {
    */
   write<Result>(
     work: (tx: Transaction) => Promise<Result>,
+    origin?: Origin,
+    source?: EditSource,
+  ): Promise<Result>;
+  /**
+   * Bulk work as a series of short transactions, between which other access runs. Each step
+   * commits by itself, so it must leave valid data. One `changed` event follows, also on failure.
+   */
+  writeInSteps<Result>(
+    work: (writeStep: WriteStep) => Promise<Result>,
     origin?: Origin,
     source?: EditSource,
   ): Promise<Result>;
@@ -50,6 +62,31 @@ export function createLibrary(ports: Ports, events: Events): Library {
   let deviceId = once(() => loadDeviceId(ports));
   const guards: Guard[] = [];
   const read: Library['read'] = (work) => queue.run((sql) => work(createReader(sql.all)));
+  const publisher = createChangePublisher(events);
+
+  function commit<Result>(
+    work: (tx: Transaction) => Promise<Result>,
+    origin: Origin,
+    source: EditSource,
+    onCommit: CommitHandler,
+  ): Promise<Result> {
+    return queue.run(async (sql) => {
+      const author = { deviceId: await deviceId(), now: ports.clock.now(), source };
+      const changes: ChangeSet = { origin, records: {} };
+      const tx = createTransaction(sql, author, changes, guards);
+      let photoRevision: number | undefined;
+      const result = await inTransaction(sql, async () => {
+        const value = await work(tx);
+        await protectConflictCopies(tx, changes);
+        await journalArchivedItems(ports.keyValue, changes);
+        if (changes.records.photo) photoRevision = await incrementPhotoRevision(ports, tx);
+        return value;
+      });
+      if (photoRevision) await savePhotoRevision(ports, photoRevision);
+      onCommit(changes);
+      return result;
+    });
+  }
 
   return {
     ...createReader((query, params) => queue.run((sql) => sql.all(query, params))),
@@ -75,21 +112,10 @@ export function createLibrary(ports: Ports, events: Events): Library {
     addGuard: (guard) => guards.push(guard),
     read,
     write: (work, origin = 'owner', source = getDefaultSource(origin)) =>
-      queue.run(async (sql) => {
-        const author = { deviceId: await deviceId(), now: ports.clock.now(), source };
-        const changes: ChangeSet = { origin, records: {} };
-        const tx = createTransaction(sql, author, changes, guards);
-        let photoRevision: number | undefined;
-        const result = await inTransaction(sql, async () => {
-          const value = await work(tx);
-          await protectConflictCopies(tx, changes);
-          await journalArchivedItems(ports.keyValue, changes);
-          if (changes.records.photo) photoRevision = await incrementPhotoRevision(ports, tx);
-          return value;
-        });
-        if (photoRevision) await savePhotoRevision(ports, photoRevision);
-        if (Object.keys(changes.records).length > 0) events.emit('changed', changes);
-        return result;
-      }),
+      commit(work, origin, source, publisher.publish),
+    writeInSteps: (work, origin = 'owner', source = getDefaultSource(origin)) =>
+      publisher.publishMerged(origin, (onCommit) =>
+        work((step) => commit(step, origin, source, onCommit)),
+      ),
   };
 }

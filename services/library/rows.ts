@@ -3,7 +3,7 @@ import type { Kind, RecordOf } from '@/domain/records/kinds';
 import type { Tombstone } from '@/domain/records/stamps';
 import type { Connection } from '@/services/ports/database';
 
-import { listsAllCheckIns, type ChangeSet } from './changes';
+import { recordChange, type ChangeSet } from './changes';
 import { IN_LIST } from './reader';
 import { encodeRecords, TABLES, writeColumns } from './tables';
 
@@ -57,12 +57,6 @@ export function replaceTombstones(
 }
 
 export function createRowWriter(sql: Connection, changes: ChangeSet): RowWriter {
-  function recordChange<K extends Kind>(kind: K, id: string, record: RecordOf<K> | null) {
-    const recordsByKind: Partial<Record<Kind, Map<string, unknown>>> = changes.records;
-    const recordsById = (recordsByKind[kind] ??= new Map());
-    if (kind !== 'checkIn' || listsAllCheckIns(changes)) recordsById.set(id, record);
-  }
-
   const enqueue = (kind: Kind, ids: readonly string[]) =>
     sql.run('REPLACE INTO outbox (kind, id) SELECT ?, value FROM json_each(?)', [
       kind,
@@ -74,7 +68,7 @@ export function createRowWriter(sql: Connection, changes: ChangeSet): RowWriter 
 
   async function removeRows(kind: Kind, ids: readonly string[]) {
     await sql.run(`DELETE FROM ${TABLES[kind]} WHERE id ${IN_LIST}`, [JSON.stringify(ids)]);
-    for (const id of ids) recordChange(kind, id, null);
+    for (const id of ids) recordChange(changes, kind, id, null);
   }
 
   return {
@@ -84,7 +78,7 @@ export function createRowWriter(sql: Connection, changes: ChangeSet): RowWriter 
         await replaceRows(sql, kind, batch);
         await deleteByKind('tombstones', kind, ids);
         if (enqueueUpload) await enqueue(kind, ids);
-        for (const record of batch) recordChange(kind, record.id, record);
+        for (const record of batch) recordChange(changes, kind, record.id, record);
       }
     },
 
