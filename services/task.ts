@@ -1,3 +1,5 @@
+import { chunks } from '@/domain/chunks';
+
 import { yieldToScreen } from './time';
 
 const YIELD_INTERVAL_MS = 32;
@@ -62,4 +64,19 @@ export function createTask({ signal, onProgress }: TaskOptions = {}): Task {
   }
 
   return createScaledTask(0, 1);
+}
+
+/** Calls `processBatch` on `values`, `batchSize` at a time, and reports progress between batches. */
+export async function processInBatches<Value>(
+  values: readonly Value[],
+  batchSize: number,
+  task: Task,
+  processBatch: (batch: Value[]) => unknown,
+): Promise<void> {
+  const batches = chunks(values, batchSize);
+  for (const [index, batch] of batches.entries()) {
+    // Not after the last batch, where a cancellation would report finished work as cancelled.
+    await task.reportProgress(index / batches.length);
+    await processBatch(batch);
+  }
 }

@@ -18,6 +18,8 @@ export function createSqliteDouble({ disk, loop }) {
       return operation();
     } catch (error) {
       throw createCodedError('ERR_INTERNAL_SQLITE_ERROR', error.message);
+    } finally {
+      sqlite.afterStatement(sql);
     }
   }
 
@@ -84,6 +86,7 @@ export function createSqliteDouble({ disk, loop }) {
     latencyMs: 0,
     /** May throw, to make a statement fail. */
     beforeStatement: (_sql) => {},
+    afterStatement: (_sql) => {},
     /** Queries the library through the running app's connection. */
     query(sql, params = []) {
       const libraryPath = disk.toPath(sqlite.databaseUri);

@@ -5,7 +5,7 @@ export const DISABLED_METER = {
   getTaskTime: () => 0,
 };
 
-function getCpuTime() {
+export function getCpuTime() {
   const { user, system } = process.cpuUsage();
   return (user + system) / 1000;
 }
