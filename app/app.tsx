@@ -3,6 +3,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import AppLockGate from '@/components/lock/app-lock-gate';
+import BulkProgressDialog from '@/components/ui/dialog/bulk-progress-dialog';
 import DialogHost from '@/components/ui/dialog/dialog-host';
 import NoticeBar from '@/components/ui/dialog/notice-bar';
 import QuestionDialog from '@/components/ui/dialog/question-dialog';
@@ -28,6 +29,7 @@ export function createApp(handover: Handover) {
                   <DialogHost>
                     <Opening />
                     <QuestionDialog />
+                    <BulkProgressDialog />
                   </DialogHost>
                 </AppLockGate>
                 <NoticeBar />

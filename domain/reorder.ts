@@ -2,7 +2,8 @@ import { SORT_GAP, type Sortable } from './ordering';
 
 /**
  * The sort indexes to write so that the record at `fromIndex` of `sorted` moves to `toIndex`.
- * Only that record changes, unless no integer lies between its new neighbours.
+ * Only that record changes, unless no integer lies between its new neighbours: the fewest records
+ * before it are then lowered too. Writing only the first of the updates leaves the order unchanged.
  */
 export function planReorder(
   sorted: readonly Sortable[],
@@ -16,12 +17,20 @@ export function planReorder(
   const next = others[toIndex];
 
   if (!next) return [{ id: moved.id, sortIndex: (previous?.sortIndex ?? 0) + SORT_GAP }];
-  if (previous && next.sortIndex - previous.sortIndex > 1) {
-    return [{ id: moved.id, sortIndex: Math.floor((previous.sortIndex + next.sortIndex) / 2) }];
+
+  /** The step that fits the moved record, and those from `start` on, below `upperBound`. */
+  function getSpacing(start: number, upperBound: number): number {
+    const lowerBound = others[start - 1]?.sortIndex;
+    if (lowerBound === undefined) return SORT_GAP;
+    return Math.floor((upperBound - lowerBound) / (toIndex - start + 2));
   }
-  const leading = [...others.slice(0, toIndex), moved];
-  return leading.map(({ id }, index) => ({
+
+  let start = toIndex;
+  while (getSpacing(start, next.sortIndex) === 0) start--;
+  const spacing = getSpacing(start, next.sortIndex);
+  const renumbered = [...others.slice(start, toIndex), moved];
+  return renumbered.map(({ id }, index) => ({
     id,
-    sortIndex: next.sortIndex - (leading.length - index) * SORT_GAP,
+    sortIndex: next.sortIndex - (renumbered.length - index) * spacing,
   }));
 }

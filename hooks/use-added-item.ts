@@ -7,6 +7,7 @@ export function useAddedItem<Item>(
   items: readonly Item[],
   getKey: (item: Item) => string,
   onAdded: (index: number) => void,
+  { isPaged = false } = {},
 ): void {
   const previousItemsRef = useRef(items);
   const isVisible = useIsScreenVisible();
@@ -15,8 +16,10 @@ export function useAddedItem<Item>(
     const addedCount = items.length - previousItems.length;
     if (items === previousItems || addedCount < 0 || addedCount > 1) return;
     const previousKeys = new Set(previousItems.map(getKey));
-    const index = items.findIndex((item) => !previousKeys.has(getKey(item)));
-    if (index !== -1) onAdded(index);
+    const isNew = (item: Item) => !previousKeys.has(getKey(item));
+    const index = items.findIndex(isNew);
+    // New rows at the end of a paged list were loaded, not added.
+    if (index !== -1 && !(isPaged && items.slice(index).every(isNew))) onAdded(index);
   });
 
   useEffect(() => {

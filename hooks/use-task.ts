@@ -1,14 +1,7 @@
-import { CancellationError, createTask, type Task } from '@/services/task';
+import { CancellationError, createTask, type Task, type TaskProgress } from '@/services/task';
 
 import { useRetainedRef, useRetainedState } from './use-retained-state';
 import { useServices } from './use-services';
-
-export interface TaskProgress {
-  readonly title: string;
-  readonly percent: number;
-  readonly isCancelling: boolean;
-  readonly onCancel: () => void;
-}
 
 type TaskResult<Value> =
   | { readonly status: 'completed'; readonly value: Value }

@@ -34,6 +34,8 @@ type EventMap = {
   sync: undefined;
   /** The pending reminders or the notification permission may have changed. */
   reminders: undefined;
+  /** Items in the Trash expired, or are back because the date was corrected. */
+  trashExpiry: undefined;
   /** The database is damaged or missing. */
   damaged: undefined;
   /** The database works again, and any record may have changed. */
@@ -55,6 +57,7 @@ export interface Events {
       | 'foreground'
       | 'sync'
       | 'reminders'
+      | 'trashExpiry'
       | 'damaged'
       | 'recovered',
   ): void;

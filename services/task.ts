@@ -18,6 +18,14 @@ export interface Task {
   createStep(index: number, count: number): Task;
 }
 
+export interface TaskProgress {
+  readonly title: string;
+  readonly percent: number;
+  readonly isCancelling: boolean;
+  /** Absent when the task cannot be cancelled. */
+  readonly onCancel?: () => void;
+}
+
 interface TaskOptions {
   readonly signal?: AbortSignal;
   /** Called each time the whole percentage increases. */

@@ -1,10 +1,13 @@
 import type { Kind } from '@/domain/records/kinds';
 import type { Services } from '@/services';
 import { stopAll } from '@/services/events';
-import { touches, type ChangeSet } from '@/services/library/changes';
+import { countChanges, touches, type ChangeSet } from '@/services/library/changes';
 import type { Stop } from '@/services/ports/clock';
 
 import { defineStore, type StoreOf } from './define-store';
+
+/** Every query patches within one task, so a larger change is read again instead. */
+const MAX_PATCHED_RECORDS = 200;
 
 export type Loadable<Data> =
   | { readonly status: 'loading'; readonly data?: undefined }
@@ -18,7 +21,9 @@ export interface Query<Data, Args extends unknown[] = []> {
   /** A change to any of these reads again. */
   readonly kinds: readonly Kind[];
   /** So does any of these events. */
-  readonly events?: readonly ('time' | 'language' | 'lock' | 'pack' | 'reminders' | 'sync')[];
+  readonly events?: readonly (
+    'time' | 'language' | 'lock' | 'pack' | 'reminders' | 'sync' | 'trashExpiry'
+  )[];
   read(services: Services, ...args: Args): Promise<Data>;
   /** Applies a change without reading again, or returns undefined when it cannot. */
   patch?(data: Data, changes: ChangeSet): Data | undefined;
@@ -55,7 +60,8 @@ export function followQuery<Data, Args extends unknown[]>(
 
   function follow(changes: ChangeSet) {
     if (!touches(changes, query.kinds)) return;
-    const patched = settled && query.patch?.(settled.data, changes);
+    const isSmall = countChanges(changes, query.kinds) <= MAX_PATCHED_RECORDS;
+    const patched = isSmall && settled ? query.patch?.(settled.data, changes) : undefined;
     if (patched !== undefined) return show(patched);
     if (isShowingEmpty) publish(LOADING);
     read();

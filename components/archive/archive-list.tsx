@@ -1,22 +1,19 @@
-import { useState } from 'react';
-
 import EmptyState from '@/components/ui/list/empty-state';
 import PageList from '@/components/ui/list/page-list';
 import { itemPath } from '@/domain/links';
-import { ITEM_KINDS } from '@/domain/records/kinds';
 import { useLanguage } from '@/hooks/use-language';
-import type { ItemSummary } from '@/services/items/summaries';
+import type { ArchiveContents, ArchiveFilter } from '@/services/items/archive';
 
 import ArchiveRow from './archive-row';
-import KindFilter, { type KindFilterValue } from './kind-filter';
+import KindFilter from './kind-filter';
 
-interface Props {
-  readonly items: readonly ItemSummary[];
+interface Props extends ArchiveContents {
+  readonly onFilterChange: (filter: ArchiveFilter) => void;
+  readonly onEndReached: () => void;
 }
 
-export default function ArchiveList({ items }: Props) {
+export default function ArchiveList({ items, kinds, filter, onFilterChange, onEndReached }: Props) {
   const { t } = useLanguage();
-  const [selectedFilter, setSelectedFilter] = useState<KindFilterValue>('all');
 
   if (items.length === 0) {
     return (
@@ -28,17 +25,16 @@ export default function ArchiveList({ items }: Props) {
     );
   }
 
-  const presentKinds = ITEM_KINDS.filter((kind) => items.some((item) => item.kind === kind));
-  const filter = presentKinds.find((kind) => kind === selectedFilter) ?? 'all';
   return (
     <PageList
       getKey={itemPath}
-      items={filter === 'all' ? items : items.filter(({ kind }) => kind === filter)}
+      items={items}
+      onEndReached={onEndReached}
       // The key stops a recycled row from inheriting another item's swipe state.
       renderItem={({ item }) => <ArchiveRow key={item.id} item={item} />}
       header={
-        presentKinds.length > 1 ? (
-          <KindFilter kinds={presentKinds} value={filter} onChange={setSelectedFilter} />
+        kinds.length > 1 ? (
+          <KindFilter kinds={kinds} value={filter} onChange={onFilterChange} />
         ) : undefined
       }
     />

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import Icon from '@/components/ui/icon';
@@ -18,6 +18,7 @@ import { useUnlock } from '@/hooks/lock/use-unlock';
 import { useLanguage } from '@/hooks/use-language';
 import { useSetting } from '@/hooks/use-setting';
 import { useTheme } from '@/hooks/use-theme';
+import type { ArchiveFilter } from '@/services/items/archive';
 
 import ArchiveList from './archive-list';
 
@@ -26,7 +27,8 @@ export default function ArchivePage() {
   const { colors } = useTheme();
   const isLocked = useIsLocked();
   const isPasscodeMissing = useIsPasscodeMissing(useSetting('archiveLock'));
-  const archive = useArchive();
+  const [filter, setFilter] = useState<ArchiveFilter>('all');
+  const { result: archive, loadMore } = useArchive(filter);
   useLockSession();
   useRelockOnUnmount();
 
@@ -51,7 +53,17 @@ export default function ArchivePage() {
         <LockedState title={t('lock.archiveLocked')} />
       ) : (
         <Loaded from={archive}>
-          {(items) => (items === 'locked' ? <Loading /> : <ArchiveList items={items} />)}
+          {(contents) =>
+            contents === 'locked' ? (
+              <Loading />
+            ) : (
+              <ArchiveList
+                {...contents}
+                onFilterChange={setFilter}
+                onEndReached={() => loadMore(contents)}
+              />
+            )
+          }
         </Loaded>
       )}
     </Screen>

@@ -5,18 +5,17 @@ import Chip from '@/components/ui/form/chip';
 import { SPACE } from '@/constants/tokens';
 import type { ItemKind } from '@/domain/records/kinds';
 import { useLanguage } from '@/hooks/use-language';
-
-export type KindFilterValue = ItemKind | 'all';
+import type { ArchiveFilter } from '@/services/items/archive';
 
 interface Props {
   readonly kinds: readonly ItemKind[];
-  readonly value: KindFilterValue;
-  readonly onChange: (value: KindFilterValue) => void;
+  readonly value: ArchiveFilter;
+  readonly onChange: (value: ArchiveFilter) => void;
 }
 
 export default function KindFilter({ kinds, value, onChange }: Props) {
   const { t } = useLanguage();
-  const options: KindFilterValue[] = ['all', ...kinds];
+  const options: ArchiveFilter[] = ['all', ...kinds];
   return (
     <ScrollView
       horizontal

@@ -10,7 +10,7 @@ import { SIZE, SPACE } from '@/constants/tokens';
 import type { Category } from '@/domain/records/kinds';
 import { useCategory } from '@/hooks/days/use-categories';
 import { useMoveActions, type Neighbours } from '@/hooks/days/use-move-actions';
-import { useAction } from '@/hooks/use-action';
+import { useBulkAction } from '@/hooks/use-bulk-action';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import { useLanguage } from '@/hooks/use-language';
@@ -28,7 +28,7 @@ export default function CategoryRow({ category, previousId, nextId, onEdit, onMo
   const { color } = useCategory(id);
   const isNarrowLayout = useIsNarrowLayout();
   const confirm = useConfirm();
-  const runAction = useAction();
+  const runBulkAction = useBulkAction();
   const moveActions = useMoveActions({ previousId, nextId }, onMove);
 
   async function confirmDeletion() {
@@ -38,7 +38,11 @@ export default function CategoryRow({ category, previousId, nextId, onEdit, onMo
       confirmLabel: t('common.delete'),
       destructive: true,
     });
-    if (isConfirmed) await runAction((services) => deleteCategory(services, id), 'remove');
+    if (!isConfirmed) return;
+    await runBulkAction((services, task) => deleteCategory(services, id, task), {
+      title: t('common.deleting'),
+      cue: 'remove',
+    });
   }
 
   return (

@@ -9,15 +9,16 @@ import ReminderNotice from '@/components/ui/form/reminder-notice';
 import Text from '@/components/ui/text';
 import Wrap from '@/components/ui/wrap';
 import { DEFAULT_DAY } from '@/domain/records/defaults';
-import { OCCASIONS, type Day } from '@/domain/records/kinds';
+import { OCCASIONS } from '@/domain/records/kinds';
 import { useLanguage } from '@/hooks/use-language';
+import type { Patch } from '@/services/library/patch';
 import { useSetting } from '@/hooks/use-setting';
 
 import CategoryChips from './category-chips';
 import ReminderOffsetPicker, { type ReminderOffsets } from './reminder-offset-picker';
 
 interface Props {
-  readonly onApply: (changes: Partial<Day>) => void;
+  readonly onApply: (patch: Patch) => void;
   readonly onDismiss: () => void;
 }
 

@@ -8,6 +8,7 @@ import { RADIUS, SHADOW, SIZE, SPACE } from '@/constants/tokens';
 import { useDaySelection } from '@/hooks/days/use-day-selection';
 import { useSelectionActions } from '@/hooks/days/use-selection-actions';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
+import { useIsBulkProgressShown } from '@/hooks/use-bulk-action';
 import { useLanguage } from '@/hooks/use-language';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -28,6 +29,7 @@ export default function SelectionToolbar() {
   const bottom = useBottomInset() + SPACE.sm;
   const { selectedIds } = useDaySelection();
   const { editDays, moveDays } = useSelectionActions(selectedIds);
+  const isProgressShown = useIsBulkProgressShown();
   const [editedField, setEditedField] = useState<BulkEditField | null>(null);
 
   function startAction(name: (typeof ACTIONS)[number]['name']) {
@@ -54,7 +56,7 @@ export default function SelectionToolbar() {
           </Touch>
         );
       })}
-      {editedField && (
+      {editedField && !isProgressShown && (
         <BulkEditDialog
           field={editedField}
           onApply={editDays}

@@ -6,6 +6,7 @@ import Row from '@/components/ui/list/row';
 import Lines from '@/components/ui/page/lines';
 import Text from '@/components/ui/text';
 import { useDeleteTimeline } from '@/hooks/timeline/use-delete-timeline';
+import { useIsBulkProgressShown } from '@/hooks/use-bulk-action';
 import { useLanguage } from '@/hooks/use-language';
 import { useQuery } from '@/hooks/use-query';
 import { useRetainedState } from '@/hooks/use-retained-state';
@@ -30,6 +31,7 @@ export default function TimelineMenu({ timeline, onClose, onDeleted }: Props) {
   const archivedCount = useQuery(ARCHIVED_COUNT_QUERY, timeline.id).data ?? 0;
   const [step, setStep] = useRetainedState<'menu' | 'edit' | 'delete'>('menuStep', 'menu');
   const [isDeleting, setDeleting] = useState(false);
+  const isProgressShown = useIsBulkProgressShown();
   const name = getTimelineName(language, timeline);
 
   async function confirmDelete(disposition: EntryDisposition) {
@@ -38,6 +40,7 @@ export default function TimelineMenu({ timeline, onClose, onDeleted }: Props) {
     onClose();
   }
 
+  if (isProgressShown) return null;
   if (step === 'edit') return <TimelineDialog timeline={timeline} onClose={onClose} />;
 
   return (

@@ -16,7 +16,11 @@ import type { TrashContents, TrashedItem } from '@/services/items/trash';
 import TrashRow from './trash-row';
 import TrashedItemDialog from './trashed-item-dialog';
 
-export default function TrashList({ items, lockedCount }: TrashContents) {
+interface Props extends TrashContents {
+  readonly onEndReached: () => void;
+}
+
+export default function TrashList({ items, lockedCount, onEndReached }: Props) {
   const { t } = useLanguage();
   const unlock = useUnlock();
   const [openPath, setOpenPath] = useState<string>();
@@ -34,6 +38,7 @@ export default function TrashList({ items, lockedCount }: TrashContents) {
       <PageList
         getKey={itemPath}
         items={items}
+        onEndReached={onEndReached}
         renderItem={({ item }) => <TrashRow item={item} onOpen={openItem} />}
         header={
           <View style={styles.header}>

@@ -14,7 +14,7 @@ import TrashList from './trash-list';
 
 export default function TrashPage() {
   const { t } = useLanguage();
-  const trash = useTrash();
+  const { result: trash, loadMore } = useTrash();
   const { emptyTrash, isDeleting } = useDeleteForever();
   useLockSession();
   useRelockOnUnmount();
@@ -38,7 +38,9 @@ export default function TrashPage() {
           )
         }
       />
-      <Loaded from={trash}>{(contents) => <TrashList {...contents} />}</Loaded>
+      <Loaded from={trash}>
+        {(contents) => <TrashList {...contents} onEndReached={() => loadMore(contents)} />}
+      </Loaded>
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { isSameJson } from '@/domain/canonical-json';
 export type Fields = Readonly<Record<string, unknown>>;
 
 /** These describe the edits to a record, and belong to no group. */
-const METADATA_FIELDS = ['updatedAt', 'updatedBy', 'history'];
+export const METADATA_FIELDS = ['updatedAt', 'updatedBy', 'history'];
 
 /** Fields that only make sense together share a stamp. Every other field is a group of its own. */
 const LINKED_FIELDS = {

@@ -1,6 +1,6 @@
 import { isoInstant } from '@/domain/calendar/local-time';
 
-import { listChangedGroups } from './field-groups';
+import { listChangedGroups, type Fields } from './field-groups';
 import {
   createHistory,
   getHistory,
@@ -71,23 +71,23 @@ export function stampNewRecord<K extends Kind>(
   ) as RecordOf<K>;
 }
 
-/** Stamps the field groups in which `record` differs from `stored`. */
+/** Applies `changes` to `stored`, and stamps the field groups in which they differ. */
 export function stampEditedRecord<K extends Kind>(
-  record: Unstamped<K>,
+  changes: Fields,
   stored: RecordOf<K>,
   author: Author,
 ): RecordOf<K> {
-  const fields: Unstamped<Kind> = record;
-  if (!isItem(fields)) {
+  const previous: RecordOf<Kind> = stored;
+  if (!isItem(previous)) {
     // A tombstone competes with the `state` stamp, so a later edit outlives a concurrent deletion.
-    const groups = ['state', ...listChangedGroups(stored, fields)];
-    return { ...stored, ...fields, ...stampGroups(stored, groups, author) };
+    const groups = ['state', ...listChangedGroups(stored, changes)];
+    return { ...stored, ...changes, ...stampGroups(stored, groups, author) };
   }
   const { stateAt } = stored as Item;
-  const groups = listChangedGroups(stored, { ...fields, stateAt });
+  const groups = listChangedGroups(stored, { ...changes, stateAt });
   return {
     ...stored,
-    ...fields,
+    ...changes,
     ...stampGroups(stored, groups, author),
     stateAt: groups.includes('state') ? isoInstant(author.now) : stateAt,
   };

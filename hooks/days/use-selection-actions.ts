@@ -1,24 +1,24 @@
 import { useRef } from 'react';
 
-import type { Cue } from '@/constants/sounds';
-import type { Day } from '@/domain/records/kinds';
 import { useMoveItem } from '@/hooks/items/use-move-item';
 import { useUndoNotice } from '@/hooks/items/use-undo-notice';
 import { useNavigator } from '@/hooks/navigation/use-navigator';
 import { useSplitPane } from '@/hooks/navigation/use-split-pane';
-import { useAction } from '@/hooks/use-action';
+import { useBulkAction } from '@/hooks/use-bulk-action';
 import { useLanguage } from '@/hooks/use-language';
 import { useAppStore } from '@/hooks/use-services';
 import type { Services } from '@/services';
 import { moveItems } from '@/services/items/move';
 import { updateItems, type Undo } from '@/services/items/update';
+import type { Patch } from '@/services/library/patch';
+import type { Task } from '@/services/task';
 import { daySelectionStore } from '@/stores/day-selection-store';
 
 /** Actions on the Days in `ids`. Each ends selection mode when it succeeds, and offers one Undo. */
 export function useSelectionActions(ids: readonly string[]) {
   const { t } = useLanguage();
   const navigator = useNavigator();
-  const runAction = useAction();
+  const runBulkAction = useBulkAction();
   const moveItem = useMoveItem();
   const showUndoNotice = useUndoNotice();
   const openDayId = useSplitPane()?.selectedId;
@@ -26,23 +26,27 @@ export function useSelectionActions(ids: readonly string[]) {
   const isWritingRef = useRef(false);
   const count = ids.length;
 
-  async function runWrite(write: (services: Services) => Promise<Undo>, message: string, cue: Cue) {
+  async function runWrite(
+    action: 'edit' | 'archive' | 'trash',
+    write: (services: Services, task: Task) => Promise<Undo>,
+  ) {
     // A repeated write changes nothing, and its Undo would replace that of the first.
     if (isWritingRef.current) return;
     isWritingRef.current = true;
-    await runAction(async (services) => {
-      const undo = await write(services);
-      endSelection();
-      showUndoNotice(message, undo);
-    }, cue);
+    await runBulkAction(
+      async (services, task) => {
+        const undo = await write(services, task);
+        endSelection();
+        showUndoNotice(t(`selection.done.${action}`, { count }), undo);
+      },
+      { title: t(`selection.progress.${action}`), cue: action === 'edit' ? 'save' : 'remove' },
+    );
     isWritingRef.current = false;
   }
 
-  function editDays(changes: Partial<Day>) {
-    return runWrite(
-      (services) => updateItems(services, { kind: 'day', ids, getChanges: () => changes }),
-      t('selection.done.edit', { count }),
-      'save',
+  function editDays(patch: Patch) {
+    return runWrite('edit', (services, task) =>
+      updateItems(services, { kind: 'day', ids, getPatch: () => patch }, task),
     );
   }
 
@@ -54,11 +58,7 @@ export function useSelectionActions(ids: readonly string[]) {
       if (await moveItem({ kind: 'day', id: ids[0]! }, move)) endSelection();
       return;
     }
-    return runWrite(
-      (services) => moveItems(services, 'day', ids, move),
-      t(`selection.done.${move}`, { count }),
-      'remove',
-    );
+    return runWrite(move, (services, task) => moveItems(services, 'day', ids, move, task));
   }
 
   return { editDays, moveDays };

@@ -1,5 +1,5 @@
 import { useUndoNotice } from '@/hooks/items/use-undo-notice';
-import { useAction } from '@/hooks/use-action';
+import { useBulkAction } from '@/hooks/use-bulk-action';
 import { useLanguage } from '@/hooks/use-language';
 import { playCue } from '@/services/feedback';
 import { deleteTimeline, type EntryDisposition } from '@/services/timeline/delete-timeline';
@@ -8,14 +8,17 @@ import type { TimelineInfo } from '@/stores/timelines-store';
 /** Returns a function that deletes the timeline and offers Undo. */
 export function useDeleteTimeline({ id, name }: TimelineInfo, onDeleted?: () => void) {
   const { t } = useLanguage();
-  const runAction = useAction();
+  const runBulkAction = useBulkAction();
   const showUndoNotice = useUndoNotice();
   return (disposition: EntryDisposition) =>
-    runAction(async (services) => {
-      const undo = await deleteTimeline(services, id, disposition);
-      if (!undo) return;
-      playCue(services, 'remove');
-      showUndoNotice(t(`timeline.deleted.${disposition}`, { name }), undo);
-      onDeleted?.();
-    });
+    runBulkAction(
+      async (services, task) => {
+        const undo = await deleteTimeline(services, id, disposition, task);
+        if (!undo) return;
+        playCue(services, 'remove');
+        showUndoNotice(t(`timeline.deleted.${disposition}`, { name }), undo);
+        onDeleted?.();
+      },
+      { title: t('common.deleting') },
+    );
 }

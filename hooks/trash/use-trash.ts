@@ -1,11 +1,10 @@
 import type { ItemRef } from '@/domain/records/kinds';
-import { useIsLocked } from '@/hooks/lock/use-is-locked';
+import { useSummaryPages } from '@/hooks/items/use-summary-pages';
 import { useQuery } from '@/hooks/use-query';
 import { TRASH_COUNT_QUERY, TRASH_QUERY, TRASHED_CONTENT_QUERY } from '@/stores/item-queries';
 
 export function useTrash() {
-  // As part of the query's key, a relock discards the loaded rows at once.
-  return useQuery(TRASH_QUERY, useIsLocked());
+  return useSummaryPages(TRASH_QUERY);
 }
 
 export function useTrashCount(): number | undefined {

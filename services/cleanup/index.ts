@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@/constants/time';
 import type { Services } from '@/services';
-import { expireTrash, purgeTrash } from '@/services/items/trash';
+import { purgeTrash } from '@/services/items/trash';
+import { expireTrash } from '@/services/items/trash-periods';
 import type { Stop } from '@/services/ports/clock';
 import type { Files } from '@/services/ports/files';
 
@@ -17,10 +18,10 @@ async function clearScratchDirectory(files: Files): Promise<void> {
 /** Purges expired Trash, then deletes the photo records and files that nothing refers to. */
 export async function removeExpiredData(services: Services): Promise<void> {
   const pullResult = await services.sync.pullNow();
-  await expireTrash(services);
+  const periods = await expireTrash(services);
   // The cloud may hold a restore of an expired item, or an item that references an orphan file.
   if (pullResult === 'failed') return;
-  await purgeTrash(services);
+  await purgeTrash(services, periods);
   await sweepPhotoRecords(services);
   await sweepPhotoFiles(services);
 }

@@ -1,7 +1,9 @@
 import type { Category } from '@/domain/records/kinds';
 import type { Core } from '@/services/core';
+import { eraseContainer } from '@/services/items/erase-container';
 import type { Reader } from '@/services/library/reader';
 import { readNextSortIndex } from '@/services/library/sort-index';
+import { createTask } from '@/services/task';
 
 export function readCategories(reader: Reader): Promise<Category[]> {
   return reader.select('category', 'ORDER BY sortIndex, id');
@@ -20,13 +22,17 @@ export function saveCategory(
 }
 
 /** Deletes a category and moves its Days to Uncategorised. */
-export function deleteCategory({ library }: Core, id: string): Promise<void> {
-  return library.write(async (tx) => {
-    const days = await tx.select('day', 'WHERE categoryId = ?', [id]);
-    await tx.saveAll(
-      'day',
-      days.map((day) => ({ ...day, categoryId: null })),
-    );
-    await tx.erase('category', [id]);
-  });
+export async function deleteCategory(core: Core, id: string, task = createTask()): Promise<void> {
+  await eraseContainer(
+    core,
+    {
+      kind: 'category',
+      id,
+      itemKind: 'day',
+      itemCondition: 'categoryId = ?',
+      getRemovalPatch: () => ({ categoryId: null }),
+      getReversePatch: ({ categoryId }) => ({ categoryId: categoryId ?? id }),
+    },
+    task,
+  );
 }

@@ -1,6 +1,6 @@
 import { photoIdsOf } from '@/domain/records/items';
 import { ITEM_KINDS, type Item, type ItemKind } from '@/domain/records/kinds';
-import { IN_LIST } from '@/services/library/reader';
+import { IN_LIST, selectValues } from '@/services/library/reader';
 import { TABLES } from '@/services/library/tables';
 import type { Transaction } from '@/services/library/transaction';
 import { filterUnreferencedPhotos } from '@/services/photos/orphans';
@@ -25,10 +25,8 @@ export async function findErasedItemIds<Id extends string | null | undefined>(
 /** Removes the check-ins and card styles of `itemIds` locally, without tombstones. */
 export async function dropChildRecords(tx: Transaction, itemIds: readonly string[]): Promise<void> {
   for (const { kind, itemIdColumn } of CHILD_KINDS) {
-    const query = `SELECT id FROM ${TABLES[kind]} WHERE ${itemIdColumn} ${IN_LIST}`;
-    const rows = await tx.all<{ id: string }>(query, [JSON.stringify(itemIds)]);
-    const childIds = rows.map(({ id }) => id);
-    await tx.drop(kind, childIds);
+    const source = `${TABLES[kind]} WHERE ${itemIdColumn} ${IN_LIST}`;
+    await tx.drop(kind, await selectValues(tx, 'id', source, [JSON.stringify(itemIds)]));
   }
 }
 

@@ -2,7 +2,9 @@ import { placementAfter, type Move } from '@/domain/records/items';
 import type { ItemKind, ItemRef, RecordOf } from '@/domain/records/kinds';
 import type { Core } from '@/services/core';
 import { AppError } from '@/services/errors';
+import type { GetPatch } from '@/services/library/patch';
 import type { Reader } from '@/services/library/reader';
+import type { Task } from '@/services/task';
 
 import { updateItems, type Undo } from './update';
 
@@ -15,20 +17,21 @@ export async function requireItem<K extends ItemKind>(
   return item;
 }
 
-/** Archives, unarchives, trashes or restores items of one kind in one write. */
+export function createMovePatch(move: Move): GetPatch<ItemKind> {
+  return (item, now) => placementAfter(item, move, now);
+}
+
+/** Archives, unarchives, trashes or restores items of one kind. */
 export function moveItems(
   core: Core,
   kind: ItemKind,
   ids: readonly string[],
   move: Move,
+  task?: Task,
 ): Promise<Undo> {
-  return updateItems(core, {
-    kind,
-    ids,
-    getChanges: (item, now) => placementAfter(item, move, now),
-    // The user has just seen the items that they archive. Every other Undo is an ordinary edit.
-    undoGrant: move === 'archive' ? core.lock.createGrant() : undefined,
-  });
+  // The user has just seen the items that they archive. Every other Undo is an ordinary edit.
+  const undoGrant = move === 'archive' ? core.lock.createGrant() : undefined;
+  return updateItems(core, { kind, ids, getPatch: createMovePatch(move), undoGrant }, task);
 }
 
 export function moveItem(core: Core, { kind, id }: ItemRef, move: Move): Promise<Undo> {

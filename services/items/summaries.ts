@@ -3,10 +3,12 @@ import { localTime, type Zone } from '@/domain/calendar/local-time';
 import { ITEM_KINDS, type Item, type ItemKind, type ItemRef } from '@/domain/records/kinds';
 import { getFirstLine } from '@/domain/text';
 import type { ChangeSet } from '@/services/library/changes';
-import type { Reader } from '@/services/library/reader';
+import { selectValues, type Reader } from '@/services/library/reader';
 import { TABLES } from '@/services/library/tables';
 
 const EXCERPT_LENGTH = 120;
+const ROWS_PER_QUERY = 500;
+const NO_LIMIT = -1;
 
 /** The fields that a list of mixed kinds displays. */
 export interface ItemSummary extends ItemRef {
@@ -24,6 +26,12 @@ export interface ItemSummary extends ItemRef {
   readonly copyOf: string | null;
 }
 
+/** The first rows of a list. */
+export interface SummaryPage<Summary = ItemSummary> {
+  readonly items: readonly Summary[];
+  readonly hasMore: boolean;
+}
+
 type FlagName = 'yearKnown' | 'isMovable';
 type SummaryRow = Omit<ItemSummary, FlagName> & Readonly<Record<FlagName, number>>;
 
@@ -34,10 +42,32 @@ export const MOVED_AT = 'coalesce(trashedAt, stateAt)';
 const SUMMARY_COLUMNS: Record<ItemKind, string> = {
   day: `title, date, yearKnown, isLunar OR repeatOn != 'date' AS isMovable,
     coverImageId AS photoId, NULL AS icon`,
-  moment: 'title, targetAt, 1, 0, NULL, NULL',
+  moment: 'title, targetAt AS date, 1, 0, NULL, NULL',
   entry: `substr(text, 1, ${EXCERPT_LENGTH}), date, 1, 0, photoIds ->> 0, NULL`,
-  goal: 'title, startDate, 1, 0, NULL, icon',
+  goal: 'title, startDate AS date, 1, 0, NULL, icon',
 };
+
+function selectRows(reader: Reader, condition: string, params: readonly string[], limit: number) {
+  const selects = ITEM_KINDS.map(
+    (kind) =>
+      `SELECT '${kind}' AS kind, id, copyOf, ${MOVED_AT} AS movedAt, ${SUMMARY_COLUMNS[kind]}
+       FROM ${TABLES[kind]} WHERE ${condition}`,
+  );
+  return reader.all<SummaryRow>(
+    `${selects.join(' UNION ALL ')} ORDER BY movedAt DESC, date DESC, id DESC LIMIT ?`,
+    [...ITEM_KINDS.flatMap(() => params), limit],
+  );
+}
+
+function toSummary(row: SummaryRow, zone: Zone): ItemSummary {
+  return {
+    ...row,
+    title: getFirstLine(row.title),
+    date: row.kind === 'moment' ? localTime(Date.parse(row.date), zone).date : row.date,
+    yearKnown: row.yearKnown === 1,
+    isMovable: row.isMovable === 1,
+  };
+}
 
 /** Items of every kind that match the SQL `condition`, most recently moved first. */
 export async function selectSummaries(
@@ -46,22 +76,52 @@ export async function selectSummaries(
   zone: Zone,
   params: readonly string[] = [],
 ): Promise<ItemSummary[]> {
-  const selects = ITEM_KINDS.map(
-    (kind) =>
-      `SELECT '${kind}' AS kind, id, copyOf, ${MOVED_AT} AS movedAt, ${SUMMARY_COLUMNS[kind]}
-       FROM ${TABLES[kind]} WHERE ${condition}`,
-  );
-  const rows = await reader.all<SummaryRow>(
-    `${selects.join(' UNION ALL ')} ORDER BY movedAt DESC, date DESC, id`,
-    ITEM_KINDS.flatMap(() => params),
-  );
-  return rows.map((row) => ({
-    ...row,
-    title: getFirstLine(row.title),
-    date: row.kind === 'moment' ? localTime(Date.parse(row.date), zone).date : row.date,
-    yearKnown: row.yearKnown === 1,
-    isMovable: row.isMovable === 1,
-  }));
+  const rows = await selectRows(reader, condition, params, NO_LIMIT);
+  return rows.map((row) => toSummary(row, zone));
+}
+
+function selectRowsAfter(
+  reader: Reader,
+  condition: string,
+  lastRow: SummaryRow | undefined,
+  limit: number,
+) {
+  if (!lastRow) return selectRows(reader, condition, [], limit);
+  const { movedAt, date, id } = lastRow;
+  // SQLite seeks an index on an expression for the first comparison, but not for a row value.
+  const isAfter = 'movedAt <= ? AND (movedAt, date, id) < (?, ?, ?)';
+  return selectRows(reader, `${condition} AND ${isAfter}`, [movedAt, movedAt, date, id], limit);
+}
+
+/** The first `limit` of `selectSummaries`, read in several queries if they are many. */
+export async function selectSummaryPage(
+  reader: Reader,
+  condition: string,
+  zone: Zone,
+  limit: number,
+): Promise<SummaryPage> {
+  const items: ItemSummary[] = [];
+  let rows: SummaryRow[] = [];
+  do {
+    const count = Math.min(ROWS_PER_QUERY, limit + 1 - items.length);
+    rows = await selectRowsAfter(reader, condition, rows.at(-1), count);
+    items.push(...rows.map((row) => toSummary(row, zone)));
+  } while (rows.length === ROWS_PER_QUERY);
+  return { items: items.slice(0, limit), hasMore: items.length > limit };
+}
+
+/** The items of every kind that match the SQL `condition`, grouped by kind. */
+export async function selectItemRefs(
+  reader: Reader,
+  condition: string,
+  params?: readonly string[],
+): Promise<ItemRef[]> {
+  let refs: ItemRef[] = [];
+  for (const kind of ITEM_KINDS) {
+    const ids = await selectValues(reader, 'id', `${TABLES[kind]} WHERE ${condition}`, params);
+    refs = refs.concat(ids.map((id) => ({ kind, id })));
+  }
+  return refs;
 }
 
 /** Counts the items of every kind that match the SQL `condition`. */

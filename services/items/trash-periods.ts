@@ -1,7 +1,8 @@
 // How long each item has been in the Trash. None of it syncs, so a wrong clock affects one device.
-import { ITEM_KINDS, type ItemKind, type ItemRef } from '@/domain/records/kinds';
+import { ITEM_KINDS } from '@/domain/records/kinds';
 import { parseStoredTime } from '@/domain/stored-value';
 import { countRemainingDays, isBackdated, type TrashPeriod } from '@/domain/trash-retention';
+import type { Core } from '@/services/core';
 import type { Reader } from '@/services/library/reader';
 import { advanceRetentionClock } from '@/services/library/retention-clock';
 import { TABLES } from '@/services/library/tables';
@@ -12,15 +13,19 @@ import { MOVED_AT } from './summaries';
 /** The latest time at which this device knew of every item in the Trash. */
 const CHECKED_AT_KEY = 'trash.checkedAt';
 
-/** The SQL condition for a trashed item that has not expired. */
-export const IS_IN_TRASH = `(state = 'trashed' AND NOT EXISTS (
-  SELECT 1 FROM trash_periods WHERE itemId = id AND movedAt = ${MOVED_AT} AND isExpired))`;
+export const PERIODS_PER_STEP = 500;
+const AFTER_ALL_INSTANTS = '~';
 
-export interface ItemTrashPeriod extends TrashPeriod, ItemRef {
+/** The SQL condition for a trashed item that has not expired. */
+export const IS_IN_TRASH = `(state = 'trashed'
+  AND ${MOVED_AT} NOT IN (SELECT movedAt FROM trash_periods WHERE isExpired))`;
+
+/** Shared by the items that were trashed at the same instant. */
+interface StoredTrashPeriod extends TrashPeriod {
   readonly isExpired: boolean;
 }
 
-interface PeriodRow extends Pick<ItemTrashPeriod, 'id' | 'trashedAt' | 'countedMs'> {
+interface PeriodRow extends Pick<TrashPeriod, 'trashedAt' | 'countedMs'> {
   readonly isBackdated: number | null;
   readonly isExpired: number | null;
 }
@@ -29,25 +34,40 @@ async function readCheckedAt(reader: Reader): Promise<number> {
   return parseStoredTime(await reader.meta(CHECKED_AT_KEY)) ?? 0;
 }
 
-/** The period of every trashed item of `kind`, expired ones included. */
-export async function readTrashPeriods(reader: Reader, kind: ItemKind): Promise<ItemTrashPeriod[]> {
+/** The period of each of `instants`. One that is not stored yet starts now. */
+export async function readTrashPeriods(
+  reader: Reader,
+  instants: readonly string[],
+): Promise<StoredTrashPeriod[]> {
+  if (instants.length === 0) return [];
   const rows = await reader.all<PeriodRow>(
-    `SELECT id, ${MOVED_AT} AS trashedAt, isBackdated, isExpired,
+    `SELECT value AS trashedAt, isBackdated, isExpired,
        coalesce(max(0, elapsedMs - startedAtMs), 0) AS countedMs
-     FROM ${TABLES[kind]}
-     LEFT JOIN trash_periods ON itemKind = ? AND itemId = id AND movedAt = ${MOVED_AT}
-     LEFT JOIN retention_clocks ON name = 'trash'
-     WHERE state = 'trashed'`,
-    [kind],
+     FROM json_each(?)
+     LEFT JOIN trash_periods ON movedAt = value
+     LEFT JOIN retention_clocks ON name = 'trash'`,
+    [JSON.stringify(instants)],
   );
-  if (rows.length === 0) return [];
   const checkedAt = await readCheckedAt(reader);
   return rows.map((row) => ({
     ...row,
-    kind,
     isBackdated: Boolean(row.isBackdated ?? isBackdated(row.trashedAt, checkedAt)),
     isExpired: Boolean(row.isExpired),
   }));
+}
+
+/** The next periods of trashed items, expired ones included, in order of `trashedAt`. */
+async function readNextPeriods(reader: Reader, afterInstant: string) {
+  const selects = ITEM_KINDS.map(
+    (kind) => `SELECT DISTINCT ${MOVED_AT} AS movedAt FROM ${TABLES[kind]}
+      WHERE state = 'trashed' AND movedAt > ?1`,
+  );
+  const rows = await reader.all<{ movedAt: string }>(
+    `${selects.join(' UNION ')} ORDER BY movedAt LIMIT ${PERIODS_PER_STEP}`,
+    [afterInstant],
+  );
+  const instants = rows.map(({ movedAt }) => movedAt);
+  return readTrashPeriods(reader, instants);
 }
 
 export async function recordTrashCheck(tx: Transaction): Promise<void> {
@@ -60,27 +80,45 @@ export function clearTrashCheck(tx: Transaction): Promise<void> {
   return tx.setMeta(CHECKED_AT_KEY, null);
 }
 
-/** Hides expired items without erasing them, and shows them again if the date is corrected. */
-export async function updateTrashPeriods(tx: Transaction): Promise<void> {
+/** Stores the periods that follow `afterInstant`, and removes those among them that have no item. */
+async function updateNextPeriods(tx: Transaction, afterInstant: string) {
   const { elapsedMs } = await advanceRetentionClock(tx, 'trash');
-  const hasExpired = (period: TrashPeriod) => countRemainingDays(period, tx.author.now) === 0;
-  const periods: ItemTrashPeriod[] = [];
-  for (const kind of ITEM_KINDS) {
-    const stored = await readTrashPeriods(tx, kind);
-    for (const period of stored) periods.push({ ...period, isExpired: hasExpired(period) });
-    const changedIds = stored
-      .filter((period) => period.isExpired !== hasExpired(period))
-      .map(({ id }) => id);
-    if (changedIds.length === 0) continue;
-    // Rewritten unchanged, so that the `changed` event refreshes the queries that show them.
-    const items = await tx.getMany(kind, changedIds);
-    await tx.writeRecords(kind, [...items.values()], { enqueueUpload: false });
-  }
-  await tx.run('DELETE FROM trash_periods');
+  const stored = await readNextPeriods(tx, afterInstant);
+  const periods = stored.map((period) => ({
+    ...period,
+    isExpired: countRemainingDays(period, tx.author.now) === 0,
+  }));
+  // Null in the last step.
+  const lastInstant = periods[PERIODS_PER_STEP - 1]?.trashedAt ?? null;
+  await tx.run('DELETE FROM trash_periods WHERE movedAt > ? AND movedAt <= ?', [
+    afterInstant,
+    lastInstant ?? AFTER_ALL_INSTANTS,
+  ]);
   await tx.run(
-    `INSERT INTO trash_periods (itemKind, itemId, movedAt, startedAtMs, isBackdated, isExpired)
-     SELECT value ->> 'kind', value ->> 'id', value ->> 'trashedAt', ? - (value ->> 'countedMs'),
+    `INSERT INTO trash_periods (movedAt, startedAtMs, isBackdated, isExpired)
+     SELECT value ->> 'trashedAt', ? - (value ->> 'countedMs'),
        value ->> 'isBackdated', value ->> 'isExpired' FROM json_each(?)`,
     [elapsedMs, JSON.stringify(periods)],
   );
+  const hasChanged = periods.some(({ isExpired }, index) => isExpired !== stored[index]!.isExpired);
+  return { periods, lastInstant, hasChanged };
+}
+
+/**
+ * Hides expired items without erasing them, and shows them again if the date is corrected. Returns
+ * the period of every trashed item.
+ */
+export async function expireTrash({ library, events }: Core): Promise<TrashPeriod[]> {
+  const allPeriods: TrashPeriod[] = [];
+  let hasAnyChanged = false;
+  let cursor: string | null = '';
+  while (cursor !== null) {
+    const afterInstant: string = cursor;
+    const step = await library.write((tx) => updateNextPeriods(tx, afterInstant), 'upkeep');
+    allPeriods.push(...step.periods);
+    hasAnyChanged ||= step.hasChanged;
+    cursor = step.lastInstant;
+  }
+  if (hasAnyChanged) events.emit('trashExpiry');
+  return allPeriods;
 }

@@ -1,23 +1,30 @@
+import { chunks } from '@/domain/chunks';
 import { isCompletedOn } from '@/domain/goals/requirement';
-import { itemPath } from '@/domain/links';
 import { photoIdsOf } from '@/domain/records/items';
-import { ITEM_KINDS, type Goal, type Item, type ItemRef } from '@/domain/records/kinds';
-import { countRemainingDays, isExpiryConfirmed } from '@/domain/trash-retention';
+import { type Goal, type Item, type ItemKind, type ItemRef } from '@/domain/records/kinds';
+import { countRemainingDays, isExpiryConfirmed, type TrashPeriod } from '@/domain/trash-retention';
 import type { Core } from '@/services/core';
 import { readGoalHistory } from '@/services/goals/history';
 import { getReadOnlyCondition } from '@/services/library/read-only';
 import { IN_LIST, type Reader } from '@/services/library/reader';
-import { BELONGS_TO_ARCHIVE } from '@/services/library/tables';
 import { removeOrphanFiles } from '@/services/photos/orphans';
+import { createTask } from '@/services/task';
+import { yieldToScreen } from '@/services/time';
 
+import { runBulkWrite, STEP_SIZE } from './bulk-write';
 import { eraseItems } from './erase';
-import { countItems, selectSummaries, type ItemSummary } from './summaries';
 import {
-  IS_IN_TRASH,
-  readTrashPeriods,
-  recordTrashCheck,
-  updateTrashPeriods,
-} from './trash-periods';
+  countItems,
+  MOVED_AT,
+  selectItemRefs,
+  selectSummaryPage,
+  type ItemSummary,
+  type SummaryPage,
+} from './summaries';
+import { IS_IN_TRASH, PERIODS_PER_STEP, readTrashPeriods, recordTrashCheck } from './trash-periods';
+
+const IS_TRASHED_FROM_ARCHIVE = `trashedFrom IS 'archived' AND ${IS_IN_TRASH}`;
+const IS_TRASHED_FROM_LIST = `trashedFrom IS NOT 'archived' AND ${IS_IN_TRASH}`;
 
 /** For a photo whose record has not arrived. */
 const DEFAULT_ASPECT_RATIO = 4 / 3;
@@ -26,8 +33,7 @@ export interface TrashedItem extends ItemSummary {
   readonly remainingDays: number;
 }
 
-export interface TrashContents {
-  readonly items: readonly TrashedItem[];
+export interface TrashContents extends SummaryPage<TrashedItem> {
   /** Items deleted from the Archive, which `items` omits while it is locked. */
   readonly lockedCount: number;
 }
@@ -43,26 +49,34 @@ export function countTrash({ library }: Core): Promise<number> {
   return countItems(library, IS_IN_TRASH);
 }
 
-export function listTrash({ library, lock, time }: Core): Promise<TrashContents> {
-  return library.read(async (reader) => {
-    const condition = lock.isLocked()
-      ? `${IS_IN_TRASH} AND NOT ${BELONGS_TO_ARCHIVE}`
-      : IS_IN_TRASH;
-    const summaries = await selectSummaries(reader, condition, time.zone);
-    const remainingDaysByPath = new Map<string, number>();
-    for (const kind of new Set(summaries.map((summary) => summary.kind))) {
-      for (const period of await readTrashPeriods(reader, kind)) {
-        remainingDaysByPath.set(itemPath(period), countRemainingDays(period, time.now()));
-      }
+export async function listTrash(
+  { library, lock, time }: Core,
+  limit = Infinity,
+): Promise<TrashContents> {
+  const isLocked = lock.isLocked();
+  const condition = isLocked ? IS_TRASHED_FROM_LIST : IS_IN_TRASH;
+  const { items, hasMore } = await selectSummaryPage(library, condition, time.zone, limit);
+  const instants = [...new Set(items.map(({ movedAt }) => movedAt))];
+  const remainingDays = new Map<string, number>();
+  for (const batch of chunks(instants, PERIODS_PER_STEP)) {
+    for (const period of await readTrashPeriods(library, batch)) {
+      remainingDays.set(period.trashedAt, countRemainingDays(period, time.now()));
     }
-    return {
-      items: summaries.map((summary) => ({
-        ...summary,
-        remainingDays: remainingDaysByPath.get(itemPath(summary))!,
-      })),
-      lockedCount: (await countItems(reader, IS_IN_TRASH)) - summaries.length,
-    };
-  });
+  }
+  return {
+    items: items.map((item) => ({ ...item, remainingDays: remainingDays.get(item.movedAt)! })),
+    hasMore,
+    lockedCount: isLocked ? await countItems(library, IS_TRASHED_FROM_ARCHIVE) : 0,
+  };
+}
+
+/**
+ * Every item in the Trash that is not locked. Those from the Archive come first, so that after a
+ * relock `deleteForever` is refused before it erases anything.
+ */
+export async function listTrashRefs({ library, lock }: Core): Promise<ItemRef[]> {
+  const archiveRefs = lock.isLocked() ? [] : await selectItemRefs(library, IS_TRASHED_FROM_ARCHIVE);
+  return archiveRefs.concat(await selectItemRefs(library, IS_TRASHED_FROM_LIST));
 }
 
 function getBodyText(item: Item): string {
@@ -96,38 +110,65 @@ async function countCompletedDays(reader: Reader, goal: Goal): Promise<number> {
   return [...history.values.keys()].filter((ordinal) => isCompletedOn(history, ordinal)).length;
 }
 
-/** Erases those of `refs` that are still in the Trash, and deletes the photos that only they used. */
-export async function deleteForever(core: Core, refs: readonly ItemRef[]): Promise<void> {
-  const photoIds = await core.library.write(async (tx) => {
-    const erasedByKind: Item[][] = [];
-    for (const kind of ITEM_KINDS) {
-      const ids = refs.filter((ref) => ref.kind === kind).map(({ id }) => id);
-      if (ids.length === 0) continue;
-      const storedItems = [...(await tx.getMany(kind, ids)).values()];
-      const items = storedItems.filter(({ state }) => state === 'trashed');
-      await eraseItems(tx, kind, items);
-      erasedByKind.push(items);
-    }
-    return erasedByKind.flat().flatMap(photoIdsOf);
-  });
-  await removeOrphanFiles(core, photoIds);
+/** The ids that each step erases. A Goal has a step to itself, because of its check-ins. */
+function splitIntoSteps(refs: readonly ItemRef[]) {
+  const steps: { kind: ItemKind; ids: string[] }[] = [];
+  for (const { kind, id } of refs) {
+    const step = steps.at(-1);
+    if (step?.kind === kind && kind !== 'goal' && step.ids.length < STEP_SIZE) step.ids.push(id);
+    else steps.push({ kind, ids: [id] });
+  }
+  return steps;
 }
 
-export function expireTrash({ library }: Core): Promise<void> {
-  return library.write(updateTrashPeriods, 'upkeep');
+/**
+ * Erases those of `refs` that are still in the Trash, and deletes the photos that only they used. A
+ * failure or a cancellation leaves the remaining items in the Trash.
+ */
+export function deleteForever(
+  core: Core,
+  refs: readonly ItemRef[],
+  task = createTask(),
+): Promise<void> {
+  return runBulkWrite(core, async (writeStep) => {
+    const steps = splitIntoSteps(refs);
+    for (const [index, { kind, ids }] of steps.entries()) {
+      await task.reportProgress(index / steps.length);
+      const erasedItems = await writeStep(async (tx) => {
+        const storedItems = [...(await tx.getMany(kind, ids)).values()];
+        const items = storedItems.filter(({ state }) => state === 'trashed');
+        await eraseItems(tx, kind, items);
+        return items;
+      });
+      await removeOrphanFiles(core, erasedItems.flatMap(photoIdsOf));
+    }
+  });
 }
 
 /** Erases the items whose expiry later launches have confirmed, locked ones included. */
-export function purgeTrash({ library }: Core): Promise<void> {
-  return library.write(async (tx) => {
-    for (const kind of ITEM_KINDS) {
-      const ids = (await readTrashPeriods(tx, kind))
-        .filter((period) => isExpiryConfirmed(period, tx.author.now))
-        .map(({ id }) => id);
-      if (ids.length === 0) continue;
-      const clause = `WHERE id ${IN_LIST} AND NOT ${getReadOnlyCondition(kind)}`;
-      await eraseItems(tx, kind, await tx.select(kind, clause, [JSON.stringify(ids)]));
+export function purgeTrash(
+  { library, time }: Core,
+  periods: readonly TrashPeriod[],
+): Promise<void> {
+  const now = time.now();
+  const instants = periods
+    .filter((period) => isExpiryConfirmed(period, now))
+    .map(({ trashedAt }) => trashedAt);
+
+  return library.writeInSteps(async (writeStep) => {
+    for (const batch of chunks(instants, PERIODS_PER_STEP)) {
+      const instantsJson = JSON.stringify(batch);
+      const isDue = `state = 'trashed' AND ${MOVED_AT} ${IN_LIST}`;
+      const refs = await selectItemRefs(library, isDue, [instantsJson]);
+      for (const { kind, ids } of splitIntoSteps(refs)) {
+        // The unary plus makes SQLite look up each id, instead of scanning the Trash.
+        const clause = `WHERE id ${IN_LIST} AND +(${isDue}) AND NOT ${getReadOnlyCondition(kind)}`;
+        await writeStep(async (tx) =>
+          eraseItems(tx, kind, await tx.select(kind, clause, [JSON.stringify(ids), instantsJson])),
+        );
+        await yieldToScreen();
+      }
     }
-    await recordTrashCheck(tx);
+    await writeStep(recordTrashCheck);
   }, 'upkeep');
 }

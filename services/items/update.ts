@@ -1,56 +1,112 @@
-import { isoInstant } from '@/domain/calendar/local-time';
-import type { ItemKind, RecordOf } from '@/domain/records/kinds';
+import { chunks } from '@/domain/chunks';
+import type { Fields } from '@/domain/records/field-groups';
+import type { ItemKind } from '@/domain/records/kinds';
 import type { Core } from '@/services/core';
 import { AppError } from '@/services/errors';
-import type { Reader } from '@/services/library/reader';
+import type { GetPatch, Patch } from '@/services/library/patch';
+import { IN_LIST } from '@/services/library/reader';
+import { BELONGS_TO_ARCHIVE, TABLES } from '@/services/library/tables';
+import type { Transaction } from '@/services/library/transaction';
 import type { AccessGrant } from '@/services/lock/session';
+import { createTask, processInBatches, type Task } from '@/services/task';
+
+import { authenticateBulkWrite, runBulkWrite, STEP_SIZE } from './bulk-write';
+
+const LOOKUP_BATCH_SIZE = 2000;
 
 /** False when the user cancels the Archive Lock prompt. */
-export type Undo = () => Promise<boolean>;
+export type Undo = (task?: Task) => Promise<boolean>;
 
-interface ItemsUpdate<K extends ItemKind> {
+interface ItemsPatch<K extends ItemKind> {
   readonly kind: K;
   readonly ids: readonly string[];
-  readonly getChanges: (item: RecordOf<K>, now: string) => Partial<RecordOf<K>>;
-  /** Lets the Undo pass Archive Lock without a prompt. */
-  readonly undoGrant?: AccessGrant;
+  readonly getPatch: GetPatch<K>;
 }
 
-/** Skips the ids that have been erased, and throws if all of them have. */
-async function readExistingItems<K extends ItemKind>(
-  reader: Reader,
-  kind: K,
-  ids: readonly string[],
-): Promise<RecordOf<K>[]> {
-  const items = await reader.getMany(kind, ids);
-  if (items.size === 0) throw new AppError('errors.itemGone');
-  return [...items.values()];
+interface UndoOptions {
+  /** Passes Archive Lock without a prompt. */
+  readonly grant?: AccessGrant;
+  /** Runs before any item is patched. */
+  readonly firstStep?: (tx: Transaction) => Promise<void>;
 }
 
-/** Changes several items in one write. Its Undo restores only the fields that were changed. */
+async function hasArchivedItem({ library }: Core, kind: ItemKind, ids: readonly string[]) {
+  // CROSS JOIN makes SQLite look up each id, instead of scanning the Archive and the Trash.
+  const query = `SELECT 1 FROM json_each(?) CROSS JOIN ${TABLES[kind]} AS item
+    WHERE item.id = value AND ${BELONGS_TO_ARCHIVE} LIMIT 1`;
+  for (const batch of chunks(ids, LOOKUP_BATCH_SIZE)) {
+    if ((await library.all(query, [JSON.stringify(batch)])).length > 0) return true;
+  }
+  return false;
+}
+
+/** An Undo that patches items. If Archive Lock protects one, it prompts before it writes. */
+export function createUndo<K extends ItemKind>(
+  core: Core,
+  { kind, ids, getPatch }: ItemsPatch<K>,
+  { grant, firstStep }: UndoOptions,
+): Undo {
+  return async (task = createTask()) => {
+    const isProtected = core.lock.isLocked() && (await hasArchivedItem(core, kind, ids));
+    if (isProtected && !(await authenticateBulkWrite(core, grant))) return false;
+    await runBulkWrite(
+      core,
+      async (writeStep) => {
+        if (firstStep) await writeStep(firstStep);
+        await processInBatches(ids, STEP_SIZE, task, (batch) =>
+          writeStep((tx) => tx.patchAll(kind, batch, getPatch)),
+        );
+      },
+      { origin: 'undo', isAuthenticated: isProtected },
+    );
+    return true;
+  };
+}
+
+/**
+ * Patches items, skipping the erased ones, and throws if all of them are erased. A failure or a
+ * cancellation reverts the finished steps. Its Undo restores only the patched fields.
+ */
 export async function updateItems<K extends ItemKind>(
-  { library, lock }: Core,
-  { kind, ids, getChanges, undoGrant }: ItemsUpdate<K>,
+  core: Core,
+  { kind, ids, getPatch, undoGrant }: ItemsPatch<K> & { readonly undoGrant?: AccessGrant },
+  task = createTask(),
 ): Promise<Undo> {
-  const previousFieldsById = new Map<string, object>();
-  await library.write(async (tx) => {
-    const updatedItems: RecordOf<K>[] = [];
-    for (const item of await readExistingItems(tx, kind, ids)) {
-      const changes = getChanges(item, isoInstant(tx.author.now));
-      const previousFields = Object.entries(item).filter(([name]) => name in changes);
-      previousFieldsById.set(item.id, Object.fromEntries(previousFields));
-      updatedItems.push({ ...item, ...changes });
-    }
-    await tx.saveAll(kind, updatedItems);
-  });
+  const reversePatches = new Map<string, Patch>();
+  const committedIds: string[] = [];
 
-  const restoreFields = () =>
-    library.write(async (tx) => {
-      const items = await readExistingItems(tx, kind, [...previousFieldsById.keys()]);
-      await tx.saveAll(
-        kind,
-        items.map((item) => ({ ...item, ...previousFieldsById.get(item.id) })),
-      );
-    }, 'undo');
-  return async () => (await lock.authenticateOnRefusal(restoreFields, undoGrant)) !== 'cancelled';
+  const getReversiblePatch: GetPatch<K> = (item, now) => {
+    const patch = getPatch(item, now);
+    const fields: Fields = item;
+    const previousFields = Object.keys(patch).map((name) => [name, fields[name]]);
+    reversePatches.set(item.id, Object.fromEntries(previousFields));
+    return patch;
+  };
+  const revert = createUndo(
+    core,
+    { kind, ids: committedIds, getPatch: ({ id }) => reversePatches.get(id)! },
+    { grant: undoGrant },
+  );
+
+  try {
+    await runBulkWrite(core, (writeStep) =>
+      processInBatches(ids, STEP_SIZE, task, async (batch) => {
+        await writeStep((tx) => tx.patchAll(kind, batch, getReversiblePatch));
+        committedIds.push(...batch.filter((id) => reversePatches.has(id)));
+      }),
+    );
+  } catch (error) {
+    await revert();
+    throw error;
+  }
+  if (committedIds.length === 0) throw new AppError('errors.itemGone');
+
+  return async (undoTask) => {
+    const [storedCount, isUndone] = await Promise.all([
+      core.library.count(kind, `WHERE id ${IN_LIST}`, [JSON.stringify(committedIds)]),
+      revert(undoTask),
+    ]);
+    if (storedCount === 0) throw new AppError('errors.itemGone');
+    return isUndone;
+  };
 }

@@ -1,7 +1,10 @@
 import type { Kind, RecordOf } from '@/domain/records/kinds';
 
-/** Who caused a write. Guards check every origin except `sync` and `upkeep`. */
-export type Origin = 'owner' | 'undo' | 'import' | 'sync' | 'upkeep';
+/**
+ * Who caused a write. Guards check every origin except `sync` and `upkeep`. `cascade` is the
+ * owner's deletion of a timeline or category, with its effects on the items in it.
+ */
+export type Origin = 'owner' | 'cascade' | 'undo' | 'import' | 'sync' | 'upkeep';
 
 export interface ChangeSet {
   readonly origin: Origin;
@@ -31,4 +34,8 @@ export function recordChange<K extends Kind>(
 
 export function touches(changes: ChangeSet, kinds: readonly Kind[]): boolean {
   return kinds.some((kind) => kind in changes.records);
+}
+
+export function countChanges({ records }: ChangeSet, kinds: readonly Kind[]): number {
+  return kinds.reduce((total, kind) => total + (records[kind]?.size ?? 0), 0);
 }

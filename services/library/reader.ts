@@ -29,6 +29,18 @@ export function decodeTombstone({ details, ...columns }: TombstoneRow): Tombston
   return { ...columns, ...JSON.parse(details) };
 }
 
+/** Selects `expression` from `source` as one JSON array, which is several times faster than rows. */
+export async function selectValues<Value = string>(
+  reader: Reader,
+  expression: string,
+  source: string,
+  params?: Params,
+): Promise<Value[]> {
+  const query = `SELECT json_group_array(${expression}) AS json FROM ${source}`;
+  const [row] = await reader.all<{ json: string }>(query, params);
+  return JSON.parse(row!.json);
+}
+
 export function createReader(all: Connection['all']): Reader {
   const select: Reader['select'] = async (kind, clause = '', params) =>
     decodeRows(

@@ -1,4 +1,5 @@
 import { chunks } from '@/domain/chunks';
+import type { Fields } from '@/domain/records/field-groups';
 import type { Kind, RecordOf } from '@/domain/records/kinds';
 import type { Tombstone } from '@/domain/records/stamps';
 import type { Connection } from '@/services/ports/database';
@@ -20,6 +21,12 @@ export interface RowWriter {
     kind: K,
     records: readonly RecordOf<K>[],
     options: WriteOptions,
+  ): Promise<void>;
+  /** Stores only `columns` of `records`, which must exist, and queues them for upload. */
+  writeFields<K extends Kind>(
+    kind: K,
+    records: readonly RecordOf<K>[],
+    columns: readonly string[],
   ): Promise<void>;
   writeTombstones(
     kind: Kind,
@@ -78,6 +85,21 @@ export function createRowWriter(sql: Connection, changes: ChangeSet): RowWriter 
         await replaceRows(sql, kind, batch);
         await deleteByKind('tombstones', kind, ids);
         if (enqueueUpload) await enqueue(kind, ids);
+        for (const record of batch) recordChange(changes, kind, record.id, record);
+      }
+    },
+
+    async writeFields(kind, records, columns) {
+      const table = TABLES[kind];
+      const assignments = columns.map((name, index) => `${name} = value ->> ${index + 1}`);
+      const toRow = (record: Fields) => [record.id, ...columns.map((name) => record[name])];
+      for (const batch of chunks(records, BATCH_SIZE)) {
+        const ids = batch.map(({ id }) => id);
+        await sql.run(
+          `UPDATE ${table} SET ${assignments.join()} FROM json_each(?) WHERE ${table}.id = value ->> 0`,
+          [JSON.stringify(batch.map(toRow))],
+        );
+        await enqueue(kind, ids);
         for (const record of batch) recordChange(changes, kind, record.id, record);
       }
     },

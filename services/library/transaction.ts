@@ -1,13 +1,7 @@
 import { isoInstant } from '@/domain/calendar/local-time';
 import { chunks } from '@/domain/chunks';
-import { placementAfter, type Move } from '@/domain/records/items';
-import {
-  isItemKind,
-  type ItemKind,
-  type Kind,
-  type RecordOf,
-  type Unstamped,
-} from '@/domain/records/kinds';
+import { METADATA_FIELDS } from '@/domain/records/field-groups';
+import { isItemKind, type Kind, type RecordOf, type Unstamped } from '@/domain/records/kinds';
 import { SCHEMAS } from '@/domain/records/schemas';
 import {
   createTombstone,
@@ -22,6 +16,7 @@ import type { Connection } from '@/services/ports/database';
 
 import type { ChangeSet, Origin } from './changes';
 import { readCheckInsSeen } from './check-ins-seen';
+import { validatePatches, type GetPatch, type Patch } from './patch';
 import { hasReadOnlyRecord } from './read-only';
 import { createReader, type Reader } from './reader';
 import { createRowWriter, type RowWriter } from './rows';
@@ -42,8 +37,8 @@ export interface Transaction extends Reader, RowWriter {
   /** Stamps, checks, stores and queues for sync. */
   save<K extends Kind>(kind: K, record: Unstamped<K>): Promise<void>;
   saveAll<K extends Kind>(kind: K, records: readonly Unstamped<K>[]): Promise<void>;
-  /** Like `saveAll`, but changes only the placement, so it skips validation. Ignores absent ids. */
-  moveItems(kind: ItemKind, ids: readonly string[], move: Move): Promise<void>;
+  /** Like `saveAll`, but validates and writes only the patched fields. Ignores absent ids. */
+  patchAll<K extends Kind>(kind: K, ids: readonly string[], getPatch: GetPatch<K>): Promise<void>;
   /** Deletes for good, leaving tombstones. Ids that are not here are passed over. */
   erase(kind: Kind, ids: readonly string[]): Promise<void>;
   setMeta(key: string, value: string | null): Promise<void>;
@@ -94,6 +89,24 @@ export function createTransaction(
     }
   }
 
+  async function patchAll<K extends Kind>(kind: K, ids: readonly string[], getPatch: GetPatch<K>) {
+    await assertWritable(kind, ids);
+    const now = isoInstant(author.now);
+    const patches: Patch[] = [];
+    const stamped: RecordOf<K>[] = [];
+    for (const before of (await reader.getMany(kind, ids)).values()) {
+      const patch = getPatch(before, now);
+      const after = stampEditedRecord(patch, before, author);
+      await permit(kind, before, after);
+      patches.push(patch);
+      stamped.push(after);
+    }
+    validatePatches(kind, patches);
+    const columns = new Set([...METADATA_FIELDS, ...patches.flatMap(Object.keys)]);
+    if (isItemKind(kind)) columns.add('stateAt');
+    await rows.writeFields(kind, stamped, [...columns]);
+  }
+
   return {
     ...reader,
     ...rows,
@@ -101,21 +114,7 @@ export function createTransaction(
     saveAll,
     run: sql.run,
     save: (kind, record) => saveAll(kind, [record]),
-    async moveItems(kind, ids, move) {
-      await assertWritable(kind, ids);
-      const now = isoInstant(author.now);
-      const movedItems: RecordOf<ItemKind>[] = [];
-      for (const item of (await reader.getMany(kind, ids)).values()) {
-        const moved = stampEditedRecord<ItemKind>(
-          { ...item, ...placementAfter(item, move, now) },
-          item,
-          author,
-        );
-        await permit(kind, item, moved);
-        movedItems.push(moved);
-      }
-      await rows.writeRecords(kind, movedItems, { enqueueUpload: true });
-    },
+    patchAll,
     async drop(kind, ids) {
       // Other kinds are dropped only once nothing refers to them.
       if (isItemKind(kind)) {

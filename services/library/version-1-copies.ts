@@ -1,6 +1,7 @@
 // Version 1 did not store the original of a conflict copy, but derived the copy's id from it.
 import { placeInArchive } from '@/domain/records/items';
 import { ITEM_KINDS, type Item, type ItemKind } from '@/domain/records/kinds';
+import { WRITERS } from '@/domain/records/version-1';
 import { findVersion1OriginalId, isVersion1Copy } from '@/domain/sync/conflict-copy';
 import type { Connection } from '@/services/ports/database';
 
@@ -26,7 +27,9 @@ export async function resolveVersion1Copies(
   kind: ItemKind,
   changedIds?: readonly string[],
 ): Promise<Item[]> {
-  const clause = `WHERE state = 'trashed' AND copyOf IS NULL AND stateAt != trashedAt`;
+  // Matches a partial index, so that a write does not scan the Trash.
+  const clause = `WHERE state = 'trashed' AND copyOf IS NULL AND stateAt != trashedAt
+    AND instr(history, '${WRITERS.state}')`;
   const linkedCopies: Item[] = [];
   for (const copy of (await reader.select(kind, clause)).filter(isVersion1Copy)) {
     const ids =

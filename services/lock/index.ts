@@ -22,6 +22,8 @@ export interface ArchiveLock {
   relock(): void;
   /** Runs `job` past the write guard, given a valid `grant` or authentication. Screens stay locked. */
   runAuthenticated: JobRunner;
+  /** Runs `job`, part of one transaction, past the write guard. The user must have had access. */
+  bypassGuard<Result>(job: () => Promise<Result>): Promise<Result>;
   /** Runs `job`, which must be one write. If the guard refuses it, retries with `runAuthenticated`. */
   authenticateOnRefusal: JobRunner;
   /** Call only while the user has access to what the grant will be used for. */
@@ -60,14 +62,18 @@ export function createArchiveLock(core: Omit<Core, 'lock'>, security: DeviceSecu
     return pendingPrompt;
   }
 
-  const runAuthenticated: JobRunner = async (job, grant) => {
-    if (!grant?.isValid() && !(await authenticateIfLocked())) return 'cancelled';
+  async function bypassGuard<Result>(job: () => Promise<Result>): Promise<Result> {
     authenticatedJobCount++;
     try {
       return await job();
     } finally {
       authenticatedJobCount--;
     }
+  }
+
+  const runAuthenticated: JobRunner = async (job, grant) => {
+    if (!grant?.isValid() && !(await authenticateIfLocked())) return 'cancelled';
+    return bypassGuard(job);
   };
 
   core.events.on('lock', () => {
@@ -85,6 +91,7 @@ export function createArchiveLock(core: Omit<Core, 'lock'>, security: DeviceSecu
     isLocked,
     hides: (item) => isLocked() && belongsToArchive(item),
     runAuthenticated,
+    bypassGuard,
     createGrant: session.createGrant,
     relock: session.close,
     retainSession: session.retain,

@@ -9,11 +9,13 @@ const isRestore = (before: Entry | undefined, after: Entry) =>
 /** Protects the Default Timeline, and makes the other timelines read-only without the pack. */
 export function createPackGuard(isPackOwned: () => Promise<boolean>): Guard {
   return async (edit, reader, origin) => {
-    if (origin !== 'owner') return;
+    if (origin !== 'owner' && origin !== 'cascade') return;
     if (edit.kind === 'timeline') {
       if (edit.before?.id === DEFAULT_TIMELINE_ID) throw new AppError('timeline.defaultIsFixed');
       if (edit.after && !(await isPackOwned())) throw new AppError('pack.required');
     }
+    // A read-only timeline can be deleted together with its entries.
+    if (origin === 'cascade') return;
     // Erasing and restoring stay allowed: a refused restore would end in the 30-day purge.
     if (edit.kind === 'entry' && edit.after && !isRestore(edit.before, edit.after)) {
       const extraTimelineIds = [edit.before ?? edit.after, edit.after]

@@ -6,7 +6,7 @@ import { yieldToScreen } from '@/services/time';
 
 import { photoPath } from './paths';
 
-const REMOVAL_BATCH_SIZE = 100;
+const REMOVAL_BATCH_SIZE = 50;
 
 const GIVEN_IDS = 'SELECT value AS id FROM json_each(?)';
 const RECORDED_IDS = 'SELECT id FROM photos';
@@ -43,11 +43,10 @@ export async function removeOrphanFiles(core: Core, photoIds: readonly string[])
   for (const batch of chunks(candidateIds, REMOVAL_BATCH_SIZE)) {
     // Inside the queue, no write can add a reference between the check and the removal.
     await library.read(async (reader) => {
-      for (const id of await selectIds(reader, orphanQuery, batch)) {
-        for (const size of ['full', 'thumbnail'] as const) {
-          if (!photos.isHeld(id)) await ports.files.remove(photoPath(id, size));
-        }
-      }
+      const paths = (await selectIds(reader, orphanQuery, batch))
+        .filter((id) => !photos.isHeld(id))
+        .flatMap((id) => [photoPath(id, 'full'), photoPath(id, 'thumbnail')]);
+      await Promise.all(paths.map((path) => ports.files.remove(path)));
     });
     await yieldToScreen();
   }

@@ -62,5 +62,5 @@ export async function takeSnapshot(core: Core): Promise<void> {
   } finally {
     await database.remove('unverified');
   }
-  await library.read((reader) => pruneArchiveJournal(keyValue, reader));
+  await pruneArchiveJournal(keyValue, library);
 }

@@ -1,33 +1,24 @@
-import { chunks } from '@/domain/chunks';
-import type { Move } from '@/domain/records/items';
+import { DEFAULT_TIMELINE_ID } from '@/domain/records/ids';
 import type { Core } from '@/services/core';
 import { AppError } from '@/services/errors';
-import type { Undo } from '@/services/items/update';
-import type { Transaction } from '@/services/library/transaction';
-import { yieldToScreen } from '@/services/time';
+import { authenticateBulkWrite } from '@/services/items/bulk-write';
+import { eraseContainer } from '@/services/items/erase-container';
+import { createMovePatch } from '@/services/items/move';
+import { createUndo, type Undo } from '@/services/items/update';
+import { isArchiveEdit } from '@/services/lock/guard';
+import { createTask } from '@/services/task';
 
 /** What happens to the entries of a deleted timeline. */
 export type EntryDisposition = 'trash' | 'moveToDefault';
 
-const MOVE_BATCH_SIZE = 100;
+/** The SQL condition for the entries that go to the Trash. */
+const TRASH_CONDITIONS: Record<EntryDisposition, string> = {
+  trash: `state IN ('active', 'archived')`,
+  moveToDefault: 'FALSE',
+};
 
 export function countArchivedEntries({ library }: Core, timelineId: string): Promise<number> {
   return library.count('entry', `WHERE state = 'archived' AND timelineId = ?`, [timelineId]);
-}
-
-async function listUntrashedEntryIds(tx: Transaction, timelineId: string): Promise<string[]> {
-  const rows = await tx.all<{ id: string }>(
-    `SELECT id FROM entries WHERE state IN ('active', 'archived') AND timelineId = ?`,
-    [timelineId],
-  );
-  return rows.map(({ id }) => id);
-}
-
-async function moveEntries(tx: Transaction, ids: readonly string[], move: Move): Promise<void> {
-  for (const batch of chunks(ids, MOVE_BATCH_SIZE)) {
-    await tx.moveItems('entry', batch, move);
-    await yieldToScreen();
-  }
 }
 
 /**
@@ -35,27 +26,37 @@ async function moveEntries(tx: Transaction, ids: readonly string[], move: Move):
  * Returns null, changing nothing, when the user cancels the Archive Lock prompt.
  */
 export async function deleteTimeline(
-  { library, lock }: Core,
+  core: Core,
   id: string,
   disposition: EntryDisposition,
+  task = createTask(),
 ): Promise<Undo | null> {
-  const deletion = await lock.authenticateOnRefusal(() =>
-    library.write(async (tx) => {
-      const timeline = await tx.get('timeline', id);
-      if (!timeline) throw new AppError('errors.itemGone');
-      // Erased first, so that the pack guard no longer treats its entries as read-only.
-      await tx.erase('timeline', [id]);
-      const trashedIds = disposition === 'trash' ? await listUntrashedEntryIds(tx, id) : [];
-      await moveEntries(tx, trashedIds, 'trash');
-      return { timeline, trashedIds };
-    }),
-  );
-  if (deletion === 'cancelled') return null;
+  const { library, lock } = core;
+  // The guards would refuse only the last step, so their conditions are checked before the first.
+  if (id === DEFAULT_TIMELINE_ID) throw new AppError('timeline.defaultIsFixed');
+  const timeline = await library.get('timeline', id);
+  if (!timeline) throw new AppError('errors.itemGone');
+  const isProtected =
+    lock.isLocked() && (await isArchiveEdit({ kind: 'timeline', before: timeline }, library));
+  if (isProtected && !(await authenticateBulkWrite(core))) return null;
 
-  const restoreTimeline = () =>
-    library.write(async (tx) => {
-      await tx.save('timeline', deletion.timeline);
-      await moveEntries(tx, deletion.trashedIds, 'restore');
-    }, 'undo');
-  return async () => (await lock.authenticateOnRefusal(restoreTimeline)) !== 'cancelled';
+  const getRestorePatch = createMovePatch('restore');
+  const trashedIds = await eraseContainer(
+    core,
+    {
+      kind: 'timeline',
+      id,
+      itemKind: 'entry',
+      itemCondition: `${TRASH_CONDITIONS[disposition]} AND timelineId = ?`,
+      getRemovalPatch: createMovePatch('trash'),
+      getReversePatch: getRestorePatch,
+    },
+    task,
+    { isAuthenticated: isProtected },
+  );
+  return createUndo(
+    core,
+    { kind: 'entry', ids: trashedIds, getPatch: getRestorePatch },
+    { firstStep: (tx) => tx.save('timeline', timeline) },
+  );
 }

@@ -3,6 +3,7 @@ import { computeMemoryCount, listMemoryDates } from '@/domain/days/memory-dates'
 import { listUpcomingHolidays } from '@/domain/holidays/schedule';
 import { DEFAULT_DAY } from '@/domain/records/defaults';
 import { readDayMemories } from '@/services/days/memories';
+import { createMovePatch } from '@/services/items/move';
 import { createSeededPhone } from '@/test/support/phone';
 
 import { TODAY } from './support';
@@ -154,8 +155,8 @@ describe('readDayMemories', () => {
   test('neither lists nor counts archived and trashed entries', async () => {
     const device = await createSeededPhone(seed);
     await device.library.write(async (tx) => {
-      await tx.moveItems('entry', ['linked'], 'archive');
-      await tx.moveItems('entry', ['dated'], 'trash');
+      await tx.patchAll('entry', ['linked'], createMovePatch('archive'));
+      await tx.patchAll('entry', ['dated'], createMovePatch('trash'));
     });
     expect(await readDayMemories(device, 'mum', 1)).toMatchObject({
       entries: [{ id: 'both' }],

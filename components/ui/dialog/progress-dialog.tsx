@@ -2,13 +2,13 @@ import Button from '@/components/ui/button';
 import ProgressLine from '@/components/ui/progress-line';
 import Text from '@/components/ui/text';
 import { useLanguage } from '@/hooks/use-language';
-import type { TaskProgress } from '@/hooks/use-task';
+import type { TaskProgress } from '@/services/task';
 
 import Dialog from './dialog';
 import DialogActions from './dialog-actions';
 
 interface Props {
-  /** From `useTask`; null hides the dialog. */
+  /** Null hides the dialog. */
   readonly progress: TaskProgress | null;
 }
 
@@ -28,9 +28,11 @@ export default function ProgressDialog({ progress }: Props) {
       <Text variant="small" tone="muted">
         {t('backup.progress.keepOpen')}
       </Text>
-      <DialogActions>
-        <Button look="quiet" label={t('common.cancel')} busy={isCancelling} onPress={onCancel} />
-      </DialogActions>
+      {onCancel && (
+        <DialogActions>
+          <Button look="quiet" label={t('common.cancel')} busy={isCancelling} onPress={onCancel} />
+        </DialogActions>
+      )}
     </Dialog>
   );
 }

@@ -17,6 +17,8 @@ interface Props<Item> {
   readonly renderItem: ListRenderItem<Item>;
   /** Scrolls with the items. */
   readonly header?: ReactElement;
+  /** For a list that loads its rows in pages. */
+  readonly onEndReached?: () => void;
 }
 
 function Separator() {
@@ -24,17 +26,28 @@ function Separator() {
 }
 
 /** A virtualized list of pages that leaves space for the add button and scrolls to a new key. */
-export default function PageList<Item>({ items, getKey, renderItem, header }: Props<Item>) {
+export default function PageList<Item>({
+  items,
+  getKey,
+  renderItem,
+  header,
+  onEndReached,
+}: Props<Item>) {
   const listRef = useRef<FlashListRef<Item>>(null);
 
-  useAddedItem(items, getKey, (index) => {
-    const list = listRef.current;
-    if (!list) return;
-    const { startIndex, endIndex } = list.computeVisibleIndices();
-    if (index <= startIndex || index >= endIndex) {
-      void list.scrollToIndex({ index, viewPosition: 0.5 });
-    }
-  });
+  useAddedItem(
+    items,
+    getKey,
+    (index) => {
+      const list = listRef.current;
+      if (!list) return;
+      const { startIndex, endIndex } = list.computeVisibleIndices();
+      if (index <= startIndex || index >= endIndex) {
+        void list.scrollToIndex({ index, viewPosition: 0.5 });
+      }
+    },
+    { isPaged: onEndReached !== undefined },
+  );
 
   return (
     <SwipeList
@@ -42,6 +55,8 @@ export default function PageList<Item>({ items, getKey, renderItem, header }: Pr
       data={items}
       keyExtractor={getKey}
       renderItem={renderItem}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
       ListHeaderComponent={header}
       ItemSeparatorComponent={Separator}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}

@@ -6,6 +6,11 @@ export const selection = {
   end: 'Stop selecting',
   count: '{{count, number}} selected',
   remindersHint: 'These replace the reminders of every selected day. Choose none to turn them off.',
+  progress: {
+    edit: 'Changing days…',
+    archive: 'Moving to the Archive…',
+    trash: 'Moving to the Trash…',
+  },
   done: {
     edit_one: '{{count, number}} day changed',
     edit_other: '{{count, number}} days changed',

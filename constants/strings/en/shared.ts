@@ -26,6 +26,8 @@ export const shared = {
     retry: 'Retry',
     save: 'Save',
     undo: 'Undo',
+    undoing: 'Undoing…',
+    deleting: 'Deleting…',
     defaultTimeline: 'Default Timeline',
   },
   kinds: { day: 'Day', moment: 'Moment', entry: 'Memory', goal: 'Goal' },

@@ -9,6 +9,7 @@ export const selection: Translation<typeof english> = {
   end: '退出多选',
   count: '已选 {{count, number}} 个',
   remindersHint: '将替换所有已选日子的提醒。全部不选即可关闭提醒。',
+  progress: { edit: '正在修改…', archive: '正在归档…', trash: '正在移到回收站…' },
   done: {
     edit_other: '已修改 {{count, number}} 个日子',
     archive_other: '已归档 {{count, number}} 个日子',

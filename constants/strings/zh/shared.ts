@@ -29,6 +29,8 @@ export const shared: Translation<typeof english> = {
     retry: '重试',
     save: '保存',
     undo: '撤销',
+    undoing: '正在撤销…',
+    deleting: '正在删除…',
     defaultTimeline: '默认时间线',
   },
   kinds: { day: '日子', moment: '时刻', entry: '回忆', goal: '目标' },

@@ -1,6 +1,8 @@
 // A row with a non-null `extra` goes through `upgradeRecord` afterwards, which fills the new columns.
 
-const migrateItems = (table: string) => `
+const DATE_COLUMNS = { days: 'date', moments: 'targetAt', entries: 'date', goals: 'startDate' };
+
+const migrateItems = ([table, dateColumn]: [string, string]) => `
 UPDATE ${table} SET extra = json_set(coalesce(extra, '{}'),
   '$.contentSeen', json(contentSeen), '$.detailsStamp', detailsStamp);
 ALTER TABLE ${table} DROP COLUMN stateBy;
@@ -8,14 +10,19 @@ ALTER TABLE ${table} DROP COLUMN contentSeen;
 ALTER TABLE ${table} DROP COLUMN detailsStamp;
 ALTER TABLE ${table} ADD COLUMN history TEXT;
 ALTER TABLE ${table} ADD COLUMN copyOf TEXT;
-CREATE INDEX ${table}_by_original ON ${table} (copyOf) WHERE copyOf IS NOT NULL;`;
+CREATE INDEX ${table}_by_original ON ${table} (copyOf) WHERE copyOf IS NOT NULL;
+CREATE INDEX ${table}_by_move ON ${table}
+  (state, coalesce(trashedAt, stateAt), ${dateColumn}, id, trashedFrom)
+  WHERE state = 'archived' OR state = 'trashed';
+CREATE INDEX ${table}_version_1_copies ON ${table} (state, copyOf)
+  WHERE state = 'trashed' AND stateAt != trashedAt AND instr(history, 'v1:state');`;
 
 const migrateEditableRecords = (table: string) => `
 UPDATE ${table} SET extra = coalesce(extra, '{}');
 ALTER TABLE ${table} ADD COLUMN history TEXT;`;
 
 export const VERSION_2 = `
-${['days', 'moments', 'entries', 'goals'].map(migrateItems).join('')}
+${Object.entries(DATE_COLUMNS).map(migrateItems).join('')}
 ${['categories', 'timelines', 'card_styles'].map(migrateEditableRecords).join('')}
 
 ALTER TABLE photos ADD COLUMN history TEXT;
@@ -75,10 +82,10 @@ CREATE TABLE retention_clocks (
   name TEXT PRIMARY KEY NOT NULL, elapsedMs INTEGER NOT NULL,
   lastReading INTEGER NOT NULL, highestReading INTEGER NOT NULL) WITHOUT ROWID;
 
+-- The items that one write trashed have the same "movedAt", and share a period.
 CREATE TABLE trash_periods (
-  itemKind TEXT NOT NULL, itemId TEXT NOT NULL, movedAt TEXT NOT NULL, startedAtMs INTEGER NOT NULL,
-  isBackdated INTEGER NOT NULL, isExpired INTEGER NOT NULL,
-  PRIMARY KEY (itemId, itemKind)) WITHOUT ROWID;
+  movedAt TEXT PRIMARY KEY NOT NULL, startedAtMs INTEGER NOT NULL,
+  isBackdated INTEGER NOT NULL, isExpired INTEGER NOT NULL) WITHOUT ROWID;
 
 -- The category into which each duplicate was merged, for Days that arrive afterwards.
 CREATE TABLE category_redirects (

@@ -6,7 +6,8 @@ import { mergeRecords } from '@/services/backup/merge-records';
 import { removeExpiredData } from '@/services/cleanup';
 import { setCheckIn } from '@/services/goals/check-ins';
 import { moveItem } from '@/services/items/move';
-import { deleteForever, expireTrash } from '@/services/items/trash';
+import { deleteForever } from '@/services/items/trash';
+import { expireTrash } from '@/services/items/trash-periods';
 import { photoPath } from '@/services/photos/paths';
 import { createTask } from '@/services/task';
 
