@@ -17,6 +17,8 @@ import {
 } from './words';
 
 const TEN_YEARS = 3650;
+/** The oldest entries are linked to the birthday, so that it has memories at every size. */
+const LINKED_ENTRY_COUNT = 5;
 const FIRST_MOMENTS_HOURS = [0.4, 15.3, 228.7, -2.7];
 
 function sampleId(kind: Kind, index: number): string {
@@ -112,6 +114,7 @@ export function generateSample(size: SampleSize, today: IsoDate, now: number): S
     date: addDays(today, -Math.floor(index * Math.min(73, TEN_YEARS / count.entries))),
     text: times(1 + roll(6), (nth) => cycle(SENTENCES, index + nth * 4)).join(' '),
     photoIds: unusedPhotos.splice(0, cycle([4, 2, 0, 1, 0, 0, 1, 0], index)),
+    dayId: index >= count.entries - LINKED_ENTRY_COUNT ? sampleId('day', 1) : null,
   }));
 
   const categories = CATEGORY_NAMES.map((name, index) => ({

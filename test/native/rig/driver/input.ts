@@ -81,7 +81,19 @@ export function createInput(device, queries, settle) {
     settle();
   }
 
+  /** Focuses a text field. Returns a function that replaces its text. */
+  function prepareTyping(label, text) {
+    tap(label, { filter: isTextInput });
+    const input = queries.find(label, { filter: isTextInput });
+    return () =>
+      getViews().dispatchEvent(input, 'topChange', {
+        text: text.slice(0, input.props.maxLength ?? Infinity),
+        eventCount: (input.props.mostRecentEventCount ?? 0) + 1,
+      });
+  }
+
   return {
+    prepareTyping,
     reveal,
     touchAt,
     /** Puts a finger down for the length of a tap. Returns a function that lifts it. */
@@ -167,13 +179,8 @@ export function createInput(device, queries, settle) {
 
     /** Focuses a text field and replaces its text, up to its `maxLength`. */
     type(label, text) {
-      tap(label, { filter: isTextInput });
-      const input = queries.find(label, { filter: isTextInput });
-      const eventCount = (input.props.mostRecentEventCount ?? 0) + 1;
-      getViews().dispatchEvent(input, 'topChange', {
-        text: text.slice(0, input.props.maxLength ?? Infinity),
-        eventCount,
-      });
+      const sendText = prepareTyping(label, text);
+      sendText();
       settle();
     },
 
