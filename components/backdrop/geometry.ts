@@ -27,3 +27,8 @@ export function scatterPoints(count: number, startIndex: number) {
     weight: getHaltonValue(startIndex + offset, 7),
   }));
 }
+
+/** Any prefix of scattered points is evenly spread too. */
+export function samplePoints<Point>(points: readonly Point[], density: number): Point[] {
+  return points.slice(0, Math.ceil(points.length * density));
+}

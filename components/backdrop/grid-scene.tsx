@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SIZE } from '@/constants/tokens';
 
-import { scatterPoints } from './geometry';
+import { samplePoints, scatterPoints } from './geometry';
 import LoopingLayer from './looping-layer';
 import type { SceneProps } from './scene-props';
 
@@ -12,7 +12,14 @@ const FILLED_CELLS = scatterPoints(10, 23);
 const CELL_FADE = { from: { opacity: 1 }, to: { opacity: 0 } };
 
 /** Graph paper, or a blueprint in the dark scheme, on which a few cells fade in and out. */
-export default function GridScene({ width, height, scale, colors, playState }: SceneProps) {
+export default function GridScene({
+  width,
+  height,
+  scale,
+  density,
+  colors,
+  playState,
+}: SceneProps) {
   const cellSize = Math.round(CELL_SIZE * scale);
   const snapToGrid = (offset: number) => offset - (offset % cellSize);
   const listLines = (length: number) =>
@@ -22,7 +29,7 @@ export default function GridScene({ width, height, scale, colors, playState }: S
     }));
   return (
     <>
-      {FILLED_CELLS.map(({ x, y, weight }) => (
+      {samplePoints(FILLED_CELLS, density).map(({ x, y, weight }) => (
         <LoopingLayer
           key={x}
           playState={playState}

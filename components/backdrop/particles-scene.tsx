@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS } from '@/constants/tokens';
 
-import { getCircleStyle, scatterPoints } from './geometry';
+import { getCircleStyle, samplePoints, scatterPoints } from './geometry';
 import LoopingLayer from './looping-layer';
 import type { SceneProps } from './scene-props';
 
@@ -24,7 +24,14 @@ const LAYERS = [
 ] as const;
 
 /** Rising specks: pollen in the light scheme, fireflies in the dark one. */
-export default function ParticlesScene({ width, height, scale, colors, playState }: SceneProps) {
+export default function ParticlesScene({
+  width,
+  height,
+  scale,
+  density,
+  colors,
+  playState,
+}: SceneProps) {
   return LAYERS.map(({ color, radius, hasHalo, duration, points }) => (
     <LoopingLayer
       key={color}
@@ -41,8 +48,9 @@ export default function ParticlesScene({ width, height, scale, colors, playState
       }}
     >
       {/* The points repeat one screen lower, so the last frame equals the first. */}
-      {[...points, ...points.map((point) => ({ ...point, y: point.y + 1 }))].map(
-        ({ x, y, weight }) => (
+      {samplePoints(points, density)
+        .flatMap((point) => [point, { ...point, y: point.y + 1 }])
+        .map(({ x, y, weight }) => (
           <View
             key={y}
             style={[
@@ -54,8 +62,7 @@ export default function ParticlesScene({ width, height, scale, colors, playState
               <View style={[styles.core, { backgroundColor: colors[color] + CORE_ALPHA }]} />
             )}
           </View>
-        ),
-      )}
+        ))}
     </LoopingLayer>
   ));
 }

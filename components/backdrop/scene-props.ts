@@ -8,6 +8,8 @@ export interface SceneProps {
   readonly height: number;
   /** The factor for shape sizes: 1 on a typical phone screen. */
   readonly scale: number;
+  /** The fraction of its scattered shapes that the scene draws. */
+  readonly density: number;
   readonly colors: BackdropColors;
   readonly playState: PlayState;
 }

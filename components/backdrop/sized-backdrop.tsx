@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
 import { BACKDROP_COLORS } from '@/constants/backdrops';
-import type { Scheme } from '@/constants/tokens';
+import { SIZE, type Scheme } from '@/constants/tokens';
 import type { Settings } from '@/domain/settings';
 
 import CirclesScene from './circles-scene';
@@ -17,6 +17,8 @@ import SundialScene from './sundial-scene';
 const REFERENCE_AREA = 390 * 844;
 /** Keeps shapes recognizable in a thumbnail. */
 const MIN_SCALE = 0.36;
+/** A swatch has no space for all of a scene's stars or particles. */
+const SWATCH_DENSITY = 0.2;
 
 interface Props {
   readonly background: Settings['background'];
@@ -36,7 +38,8 @@ export default function SizedBackdrop({
 }: Props) {
   const colors = BACKDROP_COLORS[background][scheme];
   const scale = Math.max(MIN_SCALE, Math.sqrt((width * height) / REFERENCE_AREA));
-  const sceneProps = { width, height, scale, colors, playState };
+  const density = width <= SIZE.touch ? SWATCH_DENSITY : 1;
+  const sceneProps = { width, height, scale, density, colors, playState };
   // A lookup table of components would evaluate all six modules, and the SVG library, at launch.
   return (
     <View aria-hidden style={styles.backdrop}>

@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { getCircleStyle, scatterPoints } from './geometry';
+import { getCircleStyle, samplePoints, scatterPoints } from './geometry';
 import LoopingLayer from './looping-layer';
 import type { SceneProps } from './scene-props';
 
@@ -17,14 +17,21 @@ const TWINKLE = {
 };
 
 /** A crescent moon, twinkling stars and an occasional meteor. */
-export default function StarryScene({ width, height, scale, colors, playState }: SceneProps) {
+export default function StarryScene({
+  width,
+  height,
+  scale,
+  density,
+  colors,
+  playState,
+}: SceneProps) {
   const getMeteorFrame = (opacity: number, distance: number) => ({
     opacity,
     transform: [{ rotate: '62deg' }, { translateY: distance * scale }],
   });
   return (
     <>
-      {FIXED_STARS.map(({ x, y, weight }) => (
+      {samplePoints(FIXED_STARS, density).map(({ x, y, weight }) => (
         <View
           key={x}
           style={{
@@ -39,7 +46,7 @@ export default function StarryScene({ width, height, scale, colors, playState }:
           <Path d={MOON_PATH} fill={colors.tertiary} />
         </Svg>
       </View>
-      {TWINKLING_STARS.map(({ x, y, weight }) => (
+      {samplePoints(TWINKLING_STARS, density).map(({ x, y, weight }) => (
         <LoopingLayer
           key={x}
           playState={playState}
