@@ -1,19 +1,25 @@
-import { dateOfOrdinal, dateParts, monthEnd, type IsoDate } from '@/domain/calendar/iso-date';
+import {
+  dateOfOrdinal,
+  dateParts,
+  dayOrdinal,
+  monthEnd,
+  type IsoDate,
+} from '@/domain/calendar/iso-date';
 import { instantAt, isoInstant, localTime } from '@/domain/calendar/local-time';
 import { DAY_MS } from '@/constants/time';
 import { countDay } from '@/domain/days/count';
-import { listOccurrences } from '@/domain/days/occurrences';
 import { isCompletedOn } from '@/domain/goals/requirement';
 import type { KindedItem, Moment } from '@/domain/records/kinds';
 
 import type { Core } from './core';
+import { readOccurrences } from './days/list';
 import { readHistories } from './goals/history';
 import { readActiveGoals } from './goals/summaries';
 
 const ACTIVE = "WHERE state = 'active'";
 const OF_ACTIVE_GOALS = `FROM check_ins WHERE goalId IN (SELECT id FROM goals ${ACTIVE})`;
 
-type ItemsByDate = Readonly<Partial<Record<IsoDate, readonly KindedItem[]>>>;
+export type ItemsByDate = Readonly<Partial<Record<IsoDate, readonly KindedItem[]>>>;
 
 function dateOfMoment({ time }: Core, { targetAt }: Moment): IsoDate {
   return localTime(Date.parse(targetAt), time.zone).date;
@@ -27,16 +33,18 @@ export function readMonthItems(core: Core, first: IsoDate): Promise<ItemsByDate>
   const place = (date: IsoDate, item: KindedItem) => (byDate[date] ??= []).push(item);
 
   return core.library.read(async (reader) => {
-    for (const item of await reader.select(
+    const occurrences = await readOccurrences(reader, first, last);
+    const days = await reader.getMany(
       'day',
-      `${ACTIVE} ORDER BY pinned DESC, sortIndex, id`,
-    )) {
-      for (const date of listOccurrences(item, first, last)) place(date, { kind: 'day', item });
+      occurrences.map(({ day }) => day.id),
+    );
+    for (const { day, dates } of occurrences) {
+      for (const date of dates) place(date, { kind: 'day', item: days.get(day.id)! });
     }
     for (const item of await reader.select(
       'moment',
-      `${ACTIVE} AND targetAt > ? ORDER BY targetAt`,
-      [dayBefore],
+      `${ACTIVE} AND targetAt > ? AND date(targetAt, '-1 day') <= ? ORDER BY targetAt`,
+      [dayBefore, last],
     )) {
       const date = dateOfMoment(core, item);
       if (date >= first && date <= last) place(date, { kind: 'moment', item });
@@ -47,10 +55,11 @@ export function readMonthItems(core: Core, first: IsoDate): Promise<ItemsByDate>
     ])) {
       place(item.date, { kind: 'entry', item });
     }
-    for (const history of await readHistories(reader, await readActiveGoals(reader), first, last)) {
-      for (const ordinal of history.values.keys()) {
-        if (!isCompletedOn(history, ordinal)) continue;
-        place(dateOfOrdinal(ordinal), { kind: 'goal', item: history.goal });
+    const histories = await readHistories(reader, await readActiveGoals(reader), first, last);
+    for (let ordinal = dayOrdinal(first); ordinal <= dayOrdinal(last); ordinal++) {
+      const date = dateOfOrdinal(ordinal);
+      for (const history of histories) {
+        if (isCompletedOn(history, ordinal)) place(date, { kind: 'goal', item: history.goal });
       }
     }
     return byDate;

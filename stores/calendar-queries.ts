@@ -1,6 +1,7 @@
-import { listOccurrencesInYear, type DayOccurrences } from '@/domain/days/year-overview';
+import { clampedDate } from '@/domain/calendar/iso-date';
+import type { DayOccurrences } from '@/domain/days/year-overview';
 import { ITEM_KINDS } from '@/domain/records/kinds';
-import { readSortedDays } from '@/services/days/list';
+import { readOccurrences } from '@/services/days/list';
 import { readMonthItems, readYearsWithItems } from '@/services/month-items';
 
 import type { Query } from './query';
@@ -11,13 +12,8 @@ export const YEARS_QUERY = { ...QUERY_TRIGGERS, read: readYearsWithItems };
 
 export const YEAR_OCCURRENCES_QUERY: Query<DayOccurrences[], [year: number]> = {
   kinds: ['day'],
-  async read({ library, time }, year) {
-    const { entries } = await readSortedDays(library, { sort: 'own', today: time.today() });
-    return listOccurrencesInYear(
-      entries.map(({ day }) => day),
-      year,
-    );
-  },
+  read: ({ library }, year) =>
+    readOccurrences(library, clampedDate(year, 1, 1), clampedDate(year, 12, 31)),
 };
 
 export const HAS_LUNAR_DAY_QUERY: Query<boolean> = {

@@ -13,10 +13,12 @@ import { itemTitle } from '@/services/language/wording';
 
 import KindMarker from './kind-marker';
 
-export default function CalendarItemRow({
-  date,
-  ...kindedItem
-}: KindedItem & { readonly date: IsoDate }) {
+interface Props {
+  readonly kindedItem: KindedItem;
+  readonly date: IsoDate;
+}
+
+export default function CalendarItemRow({ kindedItem, date }: Props) {
   const language = useLanguage();
   const openItem = useOpenItem();
   const summary = useItemSummary(kindedItem, date);

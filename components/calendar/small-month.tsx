@@ -9,15 +9,24 @@ import { useLanguage } from '@/hooks/use-language';
 import { useTheme } from '@/hooks/use-theme';
 import { useToday } from '@/hooks/use-today';
 
+import MonthMarks from './month-marks';
 import WeekdayColumn, { type WeekdayColumnProps } from './weekday-column';
 
 interface Props extends Pick<WeekdayColumnProps, 'marks' | 'variant'> {
   readonly firstDate: IsoDate;
+  readonly weekdayInitials: readonly string[];
   readonly isSelected: boolean;
   readonly onPress: () => void;
 }
 
-export default function SmallMonth({ firstDate, marks, variant, isSelected, onPress }: Props) {
+export default function SmallMonth({
+  firstDate,
+  weekdayInitials,
+  marks,
+  variant,
+  isSelected,
+  onPress,
+}: Props) {
   const { t, format } = useLanguage();
   const { colors } = useTheme();
   const isCurrentMonth = monthStart(useToday()) === firstDate;
@@ -41,8 +50,15 @@ export default function SmallMonth({ firstDate, marks, variant, isSelected, onPr
         {name}
       </Text>
       <View aria-hidden style={styles.columns}>
+        <MonthMarks columns={columns} marks={marks} variant={variant} />
         {columns.map((dates, index) => (
-          <WeekdayColumn key={index} dates={dates} marks={marks} variant={variant} />
+          <WeekdayColumn
+            key={index}
+            initial={weekdayInitials[index]!}
+            dates={dates}
+            marks={marks}
+            variant={variant}
+          />
         ))}
       </View>
     </Touch>

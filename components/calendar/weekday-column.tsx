@@ -1,87 +1,49 @@
-import { Text as NativeText, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { Text as NativeText, StyleSheet } from 'react-native';
 
 import Text from '@/components/ui/text';
-import { accentOf } from '@/constants/theme';
-import { RADIUS, SIZE, SMALL_MONTH_TYPE, SPACE } from '@/constants/tokens';
+import { SMALL_MONTH_TYPE } from '@/constants/tokens';
 import { dateParts, type IsoDate } from '@/domain/calendar/iso-date';
 import type { DateMark } from '@/domain/days/year-overview';
-import { useCategories } from '@/hooks/days/use-categories';
-import { useLanguage } from '@/hooks/use-language';
 import { useTheme } from '@/hooks/use-theme';
-import { useToday } from '@/hooks/use-today';
 
 export interface WeekdayColumnProps {
+  readonly initial: string;
   readonly dates: readonly (IsoDate | null)[];
   readonly marks: ReadonlyMap<IsoDate, DateMark>;
   readonly variant: keyof typeof SMALL_MONTH_TYPE;
 }
 
-/** One multiline text over its marks, so that a year mounts 84 text views instead of 449. */
-export default function WeekdayColumn({ dates, marks, variant }: WeekdayColumnProps) {
-  const { format } = useLanguage();
-  const { colors, scheme } = useTheme();
-  const categories = useCategories().data;
-  const today = useToday();
-  const type = SMALL_MONTH_TYPE[variant];
-  const lastDate = dates.at(-1);
+/** One multiline text, so that a year mounts 84 text views instead of 449. */
+export default function WeekdayColumn({ initial, dates, marks, variant }: WeekdayColumnProps) {
+  const { colors } = useTheme();
 
-  function getMarkColor(mark: DateMark) {
-    if (mark.isFrequent) return colors.wash;
-    const category = categories?.find(({ id }) => id === mark.categoryId);
-    return category ? accentOf(category.color)[scheme] : colors.accent;
-  }
-
-  /** Centred on the line of `dates[index]`. The weekday's initial takes the first line. */
-  function getFrame(index: number, size: number) {
-    return { top: (index + 1.5) * type.lineHeight - size / 2, width: size, height: size };
-  }
-
-  function renderMark(date: IsoDate | null, index: number) {
+  // Each string becomes a native node, so adjacent plain lines are joined.
+  const spans: ReactNode[] = [];
+  let plainLines = '';
+  for (const date of dates) {
+    const line = date ? `\n${dateParts(date).day}` : '\n';
     const mark = date && marks.get(date);
-    if (!mark) return null;
-    const frame = getFrame(index, type.lineHeight - SPACE.xxs);
-    return (
-      <View key={date} style={[styles.mark, frame, { backgroundColor: getMarkColor(mark) }]} />
-    );
-  }
-
-  function renderLine(date: IsoDate | null) {
-    if (!date) return '\n';
-    const line = `\n${dateParts(date).day}`;
-    const mark = marks.get(date);
-    if (!mark || mark.isFrequent) return line;
-    return (
-      <NativeText key={date} style={{ color: colors.onAccent }}>
+    if (!mark || mark.isFrequent) {
+      plainLines += line;
+      continue;
+    }
+    spans.push(
+      plainLines,
+      <NativeText key={spans.length} style={{ color: colors.onAccent }}>
         {line}
-      </NativeText>
+      </NativeText>,
     );
+    plainLines = '';
   }
 
   return (
-    <View style={styles.column}>
-      {dates.map(renderMark)}
-      {dates.includes(today) && (
-        <View
-          style={[
-            styles.today,
-            getFrame(dates.indexOf(today), type.lineHeight),
-            { borderColor: colors.accent },
-          ]}
-        />
-      )}
-      <Text centered style={[styles.lines, type]}>
-        <NativeText style={{ color: colors.muted }}>
-          {lastDate && format.date(lastDate, 'weekdayInitial')}
-        </NativeText>
-        {dates.map(renderLine)}
-      </Text>
-    </View>
+    <Text centered style={[styles.column, SMALL_MONTH_TYPE[variant]]}>
+      <NativeText style={{ color: colors.muted }}>{initial}</NativeText>
+      {spans}
+      {plainLines}
+    </Text>
   );
 }
 
-const styles = StyleSheet.create({
-  column: { flex: 1, alignItems: 'center' },
-  lines: { alignSelf: 'stretch' },
-  mark: { position: 'absolute', borderRadius: RADIUS.round },
-  today: { position: 'absolute', borderRadius: SPACE.xs, borderWidth: SIZE.line },
-});
+const styles = StyleSheet.create({ column: { flex: 1 } });

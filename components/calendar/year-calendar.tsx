@@ -9,6 +9,7 @@ import { buildDateMarks } from '@/domain/days/year-overview';
 import { useIsWideWindow } from '@/hooks/navigation/use-split-pane';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useLanguage } from '@/hooks/use-language';
+import { useLastLoaded, useLoadedSelection } from '@/hooks/use-last-loaded';
 import { usePageMargin } from '@/hooks/use-page-margin';
 import { useQuery } from '@/hooks/use-query';
 import { useRetainedState } from '@/hooks/use-retained-state';
@@ -30,10 +31,12 @@ export default function YearCalendar({ selectedDate, onDateChange, onModeChange 
     paddingHorizontal: usePageMargin(),
     paddingBottom: useBottomInset() + SPACE.xl,
   };
-  const { year, month } = dateParts(selectedDate);
+  const result = useQuery(YEAR_OCCURRENCES_QUERY, dateParts(selectedDate).year);
+  // A year stays until the next one is read, so that each is rendered once, with its marks.
+  const occurrences = useLastLoaded(result);
+  const { year, month } = dateParts(useLoadedSelection(selectedDate, result));
   const [isMonthSelected, setMonthSelected] = useRetainedState('isMonthSelected', false);
   const selectedMonth = isMonthSelected ? month : null;
-  const occurrences = useQuery(YEAR_OCCURRENCES_QUERY, year);
 
   function moveToMonth(nextYear: number, nextMonth: number) {
     const firstDate = clampedDate(nextYear, nextMonth, 1);
@@ -48,13 +51,15 @@ export default function YearCalendar({ selectedDate, onDateChange, onModeChange 
   const overview = (
     <View style={styles.overview}>
       <ModeChips mode="year" onChange={onModeChange} />
-      <YearPage
-        year={year}
-        marks={buildDateMarks(occurrences.data ?? [])}
-        selectedMonth={selectedMonth}
-        onYearChange={(nextYear) => moveToMonth(nextYear, month)}
-        onMonthPress={toggleMonth}
-      />
+      {occurrences.data && (
+        <YearPage
+          year={year}
+          marks={buildDateMarks(occurrences.data)}
+          selectedMonth={selectedMonth}
+          onYearChange={(nextYear) => moveToMonth(nextYear, month)}
+          onMonthPress={toggleMonth}
+        />
+      )}
     </View>
   );
 

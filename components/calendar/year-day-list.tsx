@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import Button from '@/components/ui/button';
@@ -49,6 +49,10 @@ export default function YearDayList({
   const firstDate = clampedDate(year, month ?? 1, 1);
   const period = month === null ? t('calendar.year', { year }) : format.date(firstDate, 'month');
   const listRef = useRef<FlashListRef<OverviewRow>>(null);
+  const rows = occurrences.data && listOverviewRows(occurrences.data, month);
+  const deferredRows = useDeferredValue(rows);
+  // Twelve months fill a phone's screen, so the rows under them can follow in a later pass.
+  const listedRows = header && month === null ? deferredRows : rows;
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -57,7 +61,7 @@ export default function YearDayList({
   return (
     <FlashList
       ref={listRef}
-      data={listOverviewRows(occurrences.data ?? [], month)}
+      data={listedRows}
       keyExtractor={getRowKey}
       renderItem={renderRow}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
@@ -65,29 +69,33 @@ export default function YearDayList({
       ListHeaderComponent={
         <>
           {header}
-          <View style={styles.heading}>
-            <Text variant="heading" role="heading">
-              {t('calendar.daysIn', { period })}
-            </Text>
-            {month !== null && (
-              <Button look="quiet" label={t('calendar.wholeYear')} onPress={onShowWholeYear} />
-            )}
-          </View>
+          {rows && (
+            <View style={styles.heading}>
+              <Text variant="heading" role="heading">
+                {t('calendar.daysIn', { period })}
+              </Text>
+              {month !== null && (
+                <Button look="quiet" label={t('calendar.wholeYear')} onPress={onShowWholeYear} />
+              )}
+            </View>
+          )}
         </>
       }
       ListEmptyComponent={
         <Loaded from={occurrences}>
-          {() => (
-            <Section>
-              <Row tone="muted" label={t('calendar.noDays')} />
-              <Row
-                icon="plus"
-                tone="accent"
-                label={t('calendar.addDay')}
-                onPress={() => navigator.navigate('NewDay', { date: firstDate })}
-              />
-            </Section>
-          )}
+          {() =>
+            listedRows && (
+              <Section>
+                <Row tone="muted" label={t('calendar.noDays')} />
+                <Row
+                  icon="plus"
+                  tone="accent"
+                  label={t('calendar.addDay')}
+                  onPress={() => navigator.navigate('NewDay', { date: firstDate })}
+                />
+              </Section>
+            )
+          }
         </Loaded>
       }
     />

@@ -19,6 +19,7 @@ import { useIsWideWindow } from '@/hooks/navigation/use-split-pane';
 import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import { useLanguage } from '@/hooks/use-language';
 import { useYearsWithItems } from '@/hooks/use-month-items';
+import { useWeekdayInitials } from '@/hooks/use-weekday-initials';
 
 import SmallMonth from './small-month';
 
@@ -47,6 +48,7 @@ export default function YearPage({
   onMonthPress,
 }: Props) {
   const { t } = useLanguage();
+  const weekdayInitials = useWeekdayInitials();
   const isWideWindow = useIsWideWindow();
   const paneWidth = Math.min(useWindowDimensions().width / (isWideWindow ? 2 : 1), SIZE.column);
   const columnCount = useIsNarrowLayout() || paneWidth < MIN_WIDTH_FOR_THREE.compact ? 2 : 3;
@@ -91,6 +93,7 @@ export default function YearPage({
               <SmallMonth
                 key={month}
                 firstDate={clampedDate(year, month, 1)}
+                weekdayInitials={weekdayInitials}
                 marks={marks}
                 variant={variant}
                 isSelected={month === selectedMonth}

@@ -2,32 +2,23 @@ import { StyleSheet, View } from 'react-native';
 
 import Button from '@/components/ui/button';
 import ChoiceChips from '@/components/ui/form/choice-chips';
-import Section from '@/components/ui/list/section';
 import Loaded from '@/components/ui/screen/loaded';
 import ScrollScreen from '@/components/ui/screen/scroll-screen';
 import { SPACE } from '@/constants/tokens';
-import {
-  HOLIDAY_GROUPS,
-  HOLIDAYS_BY_GROUP,
-  type Holiday,
-  type HolidayGroup,
-} from '@/domain/holidays/catalogue';
+import { HOLIDAY_GROUPS, type Holiday, type HolidayGroup } from '@/domain/holidays/catalogue';
 import { usesChineseCalendar } from '@/domain/holidays/regions';
-import { listUpcomingHolidays } from '@/domain/holidays/schedule';
 import { useAddHolidays } from '@/hooks/holidays/use-add-holidays';
 import { useAudience } from '@/hooks/holidays/use-audience';
 import { useLeaveGuard } from '@/hooks/navigation/use-leave-guard';
 import { useLanguage } from '@/hooks/use-language';
 import { useQuery } from '@/hooks/use-query';
 import { useRetainedState } from '@/hooks/use-retained-state';
-import { useToday } from '@/hooks/use-today';
 import { ADDED_HOLIDAYS_QUERY } from '@/stores/holiday-queries';
 
-import HolidayRow from './holiday-row';
+import HolidayList from './holiday-list';
 
 export default function HolidayPicker() {
   const { t } = useLanguage();
-  const today = useToday();
   const addHolidays = useAddHolidays();
   const addedHolidays = useQuery(ADDED_HOLIDAYS_QUERY);
   const initialGroup = usesChineseCalendar(useAudience()) ? 'chinese' : 'world';
@@ -70,18 +61,7 @@ export default function HolidayPicker() {
       />
       <Loaded from={addedHolidays}>
         {(added) => (
-          <Section>
-            {listUpcomingHolidays(HOLIDAYS_BY_GROUP[group], today).map(({ holiday, count }) => (
-              <HolidayRow
-                key={holiday}
-                holiday={holiday}
-                count={count}
-                isAdded={added.includes(holiday)}
-                isSelected={selection.includes(holiday)}
-                onToggle={toggleHoliday}
-              />
-            ))}
-          </Section>
+          <HolidayList group={group} added={added} selection={selection} onToggle={toggleHoliday} />
         )}
       </Loaded>
     </ScrollScreen>

@@ -1,7 +1,6 @@
-import { clampedDate, dateParts, daysBetween, type IsoDate } from '@/domain/calendar/iso-date';
+import { dateParts, daysBetween, type IsoDate } from '@/domain/calendar/iso-date';
 
 import type { DaySummary } from './list';
-import { listOccurrences } from './occurrences';
 
 export interface DayOccurrences {
   readonly day: DaySummary;
@@ -21,11 +20,6 @@ export interface DateMark {
 }
 
 const isFrequent = ({ repeat }: DaySummary) => repeat !== 'none' && repeat !== 'yearly';
-
-export function listOccurrencesInYear(days: readonly DaySummary[], year: number): DayOccurrences[] {
-  const [first, last] = [clampedDate(year, 1, 1), clampedDate(year, 12, 31)];
-  return days.map((day) => ({ day, dates: listOccurrences(day, first, last) }));
-}
 
 /** In date order, for `month` (1 to 12) or the whole year. A frequent repeat has one row. */
 export function listOverviewRows(

@@ -1,10 +1,13 @@
+import type { IsoDate } from '@/domain/calendar/iso-date';
 import { sortDays, type DayOrder, type DaySummary, type SortedDays } from '@/domain/days/list';
+import { listOccurrences } from '@/domain/days/occurrences';
+import type { DayOccurrences } from '@/domain/days/year-overview';
 import type { Reader } from '@/services/library/reader';
 
 const NO_LIMIT = -1;
 
 // One JSON value crosses from SQLite several times faster than thousands of row objects.
-const SUMMARIES_QUERY = `
+const SELECT_SUMMARIES = `
   SELECT json_group_array(json_object(
     'id', id, 'title', title, 'date', date, 'repeat', repeat, 'occasion', occasion,
     'repeatInterval', repeatInterval, 'repeatOn', repeatOn,
@@ -15,8 +18,21 @@ const SUMMARIES_QUERY = `
     'isLunar', json(iif(isLunar, 'true', 'false')),
     'lunarLeap', json(iif(lunarLeap, 'true', 'false')),
     'pinned', json(iif(pinned, 'true', 'false'))
-  )) AS summaries
-  FROM (SELECT * FROM days WHERE state = 'active' ORDER BY pinned DESC, sortIndex, id LIMIT ?)`;
+  )) AS summaries`;
+
+/** The active Days that meet `condition`, in the `own` order. The last parameter is the limit. */
+async function readSummaries(
+  reader: Reader,
+  condition: string,
+  params: (string | number)[],
+): Promise<DaySummary[]> {
+  const [row] = await reader.all<{ summaries: string }>(
+    `${SELECT_SUMMARIES} FROM (SELECT * FROM days WHERE state = 'active' AND (${condition})
+     ORDER BY pinned DESC, sortIndex, id LIMIT ?)`,
+    params,
+  );
+  return JSON.parse(row?.summaries ?? '[]') as DaySummary[];
+}
 
 /**
  * Reads the active Days in display order. `limit` applies to the `own` order only, because
@@ -28,7 +44,19 @@ export async function readSortedDays(
   limit = NO_LIMIT,
 ): Promise<SortedDays> {
   const rowLimit = order.sort === 'own' ? limit : NO_LIMIT;
-  const [row] = await reader.all<{ summaries: string }>(SUMMARIES_QUERY, [rowLimit]);
-  const days = JSON.parse(row?.summaries ?? '[]') as DaySummary[];
+  const days = await readSummaries(reader, 'TRUE', [rowLimit]);
   return { order, entries: sortDays(days, order), isComplete: days.length !== rowLimit };
+}
+
+/** The active Days that occur from `first` to `last`, in the `own` order, with their dates. */
+export async function readOccurrences(
+  reader: Reader,
+  first: IsoDate,
+  last: IsoDate,
+): Promise<DayOccurrences[]> {
+  const condition = "repeat != 'none' OR date BETWEEN ? AND ?";
+  const days = await readSummaries(reader, condition, [first, last, NO_LIMIT]);
+  return days
+    .map((day) => ({ day, dates: listOccurrences(day, first, last) }))
+    .filter(({ dates }) => dates.length > 0);
 }

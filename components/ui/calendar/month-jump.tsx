@@ -6,13 +6,13 @@ import { useLanguage } from '@/hooks/use-language';
 import OptionGrid from './option-grid';
 import YearGrid from './year-grid';
 
-interface Props {
+export interface MonthJumpProps {
   readonly month: IsoDate;
   readonly years?: readonly number[];
   readonly onPick: (month: IsoDate) => void;
 }
 
-export default function MonthJump({ month, years, onPick }: Props) {
+export default function MonthJump({ month, years, onPick }: MonthJumpProps) {
   const { t, format } = useLanguage();
   const [year, setYear] = useState<number>();
   if (year === undefined)

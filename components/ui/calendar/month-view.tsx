@@ -1,16 +1,16 @@
-import { createContext, use, useState, type ReactNode } from 'react';
+import { createContext, use, useState, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 
 import { PALETTES, SIZE, SPACE } from '@/constants/tokens';
-import { addDays, addMonths, monthStart, type IsoDate } from '@/domain/calendar/iso-date';
+import { addMonths, monthStart, type IsoDate } from '@/domain/calendar/iso-date';
 import { useLanguage } from '@/hooks/use-language';
+import { useWeekdayInitials } from '@/hooks/use-weekday-initials';
 
 import CellText from './cell-text';
-import MonthJump from './month-jump';
+import MonthJump, { type MonthJumpProps } from './month-jump';
 import PeriodBar from './period-bar';
 
-const A_SUNDAY: IsoDate = '2023-01-01';
 // The calendar library writes a year with as many digits as it has.
 const [FIRST_MONTH, LAST_MONTH] = ['1000-01-01', '9999-12-01'];
 
@@ -23,6 +23,8 @@ interface Props {
   readonly onMonthChange: (month: IsoDate) => void;
   /** The years to offer in the jump; 1900 to 2100 without it. */
   readonly years?: readonly number[];
+  /** Replaces `MonthJump`, to read the years only when it opens. */
+  readonly Jump?: ComponentType<MonthJumpProps>;
   /** Usually draws a `DayCell`. */
   readonly drawDay: DrawDay;
 }
@@ -35,13 +37,13 @@ function DaySlot({ date }: { readonly date?: DateData }) {
 }
 
 function Weekdays() {
-  const { format } = useLanguage();
+  const initials = useWeekdayInitials();
   return (
     <View aria-hidden style={styles.weekdays}>
-      {Array.from({ length: 7 }, (_, index) => (
+      {initials.map((initial, index) => (
         <View key={index} style={styles.grow}>
           <CellText variant="tiny" tone="muted">
-            {format.date(addDays(A_SUNDAY, format.firstWeekday + index), 'weekdayInitial')}
+            {initial}
           </CellText>
         </View>
       ))}
@@ -49,8 +51,30 @@ function Weekdays() {
   );
 }
 
+/** A separate component, so that a new `drawDay` does not make the library recompute every date. */
+function MonthGrid({ firstDate }: { readonly firstDate: IsoDate }) {
+  const { format } = useLanguage();
+  return (
+    <Calendar
+      current={firstDate}
+      firstDay={format.firstWeekday}
+      hideExtraDays
+      customHeader={Weekdays}
+      dayComponent={DaySlot}
+      theme={{ calendarBackground: PALETTES.light.clear, weekVerticalMargin: 0 }}
+      style={styles.grid}
+    />
+  );
+}
+
 /** A month's grid, with arrows and a jump to any year. */
-export default function MonthView({ month, onMonthChange, years, drawDay }: Props) {
+export default function MonthView({
+  month,
+  onMonthChange,
+  years,
+  Jump = MonthJump,
+  drawDay,
+}: Props) {
   const { t, format } = useLanguage();
   const [jumping, setJumping] = useState(false);
   const shown = month < FIRST_MONTH ? FIRST_MONTH : monthStart(month);
@@ -80,19 +104,10 @@ export default function MonthView({ month, onMonthChange, years, drawDay }: Prop
         }}
       />
       {jumping ? (
-        <MonthJump month={shown} years={years} onPick={jumpTo} />
+        <Jump month={shown} years={years} onPick={jumpTo} />
       ) : (
         <DrawDayContext value={drawDay}>
-          <Calendar
-            key={shown}
-            current={shown}
-            firstDay={format.firstWeekday}
-            hideExtraDays
-            customHeader={Weekdays}
-            dayComponent={DaySlot}
-            theme={{ calendarBackground: PALETTES.light.clear, weekVerticalMargin: 0 }}
-            style={styles.grid}
-          />
+          <MonthGrid key={shown} firstDate={shown} />
         </DrawDayContext>
       )}
     </View>
