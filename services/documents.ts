@@ -3,8 +3,6 @@ import type { DirectoryReference, DocumentReference } from './ports/documents';
 import type { ByteSource } from './ports/files';
 import type { Task } from './task';
 
-const DECODE_CHUNK_SIZE = 64 * 1024;
-
 export function pickDocument({ ports, lock }: Core): Promise<DocumentReference | null> {
   return lock.duringSystemPrompt(() => ports.documents.pick());
 }
@@ -59,21 +57,4 @@ export async function readDocument<Result>(
   } finally {
     closeDocument(core, source);
   }
-}
-
-/**
- * Strips a byte order mark, and throws a TypeError on invalid UTF-8. Decodes in chunks because
- * TextDecoder is implemented in JavaScript on phones.
- */
-export async function decodeUtf8(bytes: Uint8Array, task: Task): Promise<string> {
-  const decoder = new TextDecoder('utf-8', { fatal: true });
-  const parts: string[] = [];
-  for (let offset = 0; offset < bytes.length; offset += DECODE_CHUNK_SIZE) {
-    parts.push(
-      decoder.decode(bytes.subarray(offset, offset + DECODE_CHUNK_SIZE), { stream: true }),
-    );
-    await task.reportProgress(offset / bytes.length);
-  }
-  parts.push(decoder.decode());
-  return parts.join('');
 }

@@ -2,6 +2,8 @@
 // line, so the text is split into components here and each required line is parsed separately.
 import ICAL from 'ical.js';
 
+import { forEachIncrementally, type Incremental } from './incremental';
+
 export interface Property {
   /** Lower case, without the group prefix. */
   readonly name: string;
@@ -21,20 +23,33 @@ export interface Component {
 // With no value types declared, ical.js returns each value as written instead of converting it.
 const RAW_VALUE_DESIGN = { value: {}, param: {}, property: {}, propertyGroups: true };
 
-export function* splitComponents(lines: readonly string[], name: string): Generator<Component> {
+/** The lazy equivalent of `text.split('\n')`. */
+export function* splitLines(text: string): Generator<string> {
+  let start = 0;
+  for (let end = text.indexOf('\n'); end >= 0; end = text.indexOf('\n', start)) {
+    yield text.slice(start, end);
+    start = end + 1;
+  }
+  yield text.slice(start);
+}
+
+export function* splitComponents(lines: Iterable<string>, name: string): Incremental<Component[]> {
   const boundaryPattern = new RegExp(`^\\s*(?:(BEGIN)|END):${name}\\s*$`, 'i');
-  let componentLines: string[] | null = null;
-  for (const line of lines) {
+  const components: Component[] = [];
+  let openComponent: { lines: string[]; isComplete: boolean } | undefined;
+  yield* forEachIncrementally(lines, (line) => {
     const boundary = boundaryPattern.exec(line);
     if (!boundary) {
-      componentLines?.push(line);
-      continue;
+      openComponent?.lines.push(line);
+    } else if (boundary[1]) {
+      openComponent = { lines: [], isComplete: false };
+      components.push(openComponent);
+    } else if (openComponent) {
+      openComponent.isComplete = true;
+      openComponent = undefined;
     }
-    const isBegin = boundary[1] !== undefined;
-    if (componentLines) yield { lines: componentLines, isComplete: !isBegin };
-    componentLines = isBegin ? [] : null;
-  }
-  if (componentLines) yield { lines: componentLines, isComplete: false };
+  });
+  return components;
 }
 
 export function parseProperty(line: string): Property {

@@ -10,6 +10,12 @@ export class ImportError extends Error {
   }
 }
 
+export function createSkippedRecord(label: string, error: unknown): SkippedRecord {
+  const reason: ImportMessage =
+    error instanceof ImportError ? error.reason : { code: 'malformedRecord' };
+  return { kind: 'skipped', label, reason };
+}
+
 /** Runs `parseRecord` and converts its failure to a skipped record, so that parsing continues. */
 export function parseOrSkip<Result>(
   label: string,
@@ -18,8 +24,6 @@ export function parseOrSkip<Result>(
   try {
     return parseRecord();
   } catch (error) {
-    const reason: ImportMessage =
-      error instanceof ImportError ? error.reason : { code: 'malformedRecord' };
-    return { kind: 'skipped', label, reason };
+    return createSkippedRecord(label, error);
   }
 }

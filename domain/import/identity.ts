@@ -1,11 +1,11 @@
-import { v5 as createNameBasedUuid } from 'uuid';
+import { parse as parseUuid, v5 as createNameBasedUuid } from 'uuid';
 
 import type { DaySchedule } from '@/domain/days/occurrences';
 import type { ItemKind, KindedItem } from '@/domain/records/kinds';
 
 import type { Candidate, SourceIdentity } from './types';
 
-const ID_NAMESPACE = '6f1d7c0e-52a4-4c0b-9a57-3b1e8d64c2f9';
+const ID_NAMESPACE = parseUuid('6f1d7c0e-52a4-4c0b-9a57-3b1e8d64c2f9');
 const MAX_PART_SUFFIX = 0xffff;
 /** The length of a version 7 UUID's timestamp and version, as in `01234567-89ab-7`. */
 const TIMESTAMP_PREFIX_LENGTH = 15;
@@ -35,6 +35,11 @@ export function getPartId(itemId: string, partIndex: number): string {
 
 export function deriveItemId({ kind, sourceKey }: SourceIdentity): string {
   return getPartId(deriveId(`${kind}|${sourceKey.normalize('NFC').toLowerCase()}`), 0);
+}
+
+/** Whether `deriveItemId` can have returned `id`. */
+export function isDerivedItemId(id: string): boolean {
+  return id[TIMESTAMP_PREFIX_LENGTH - 1] === '5' && id === getPartId(id, 0);
 }
 
 /** The part of an id by which imports recognize an item. It excludes an entry's timestamp. */

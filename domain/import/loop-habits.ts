@@ -10,7 +10,8 @@ import { fitsLimit, truncateText, withoutNul } from '@/domain/text';
 import { findAmbiguousDate, inferDateOrder } from './csv/date-order';
 import { normalizeHeader, splitAtHeader } from './csv/header';
 import { isBlankRow } from './csv/rows';
-import { ImportError, parseOrSkip } from './errors';
+import { createSkippedRecord, ImportError } from './errors';
+import { forEachIncrementally, type Incremental } from './incremental';
 import { mapLoopFrequency, type LoopFrequency } from './loop-frequency';
 import { getCheckmarkValue, hasAmount, parseCheckmarkCode, type Checkmark } from './loop-values';
 import type { GoalCandidate, ImportMessage, ParseContext, ParserOutput } from './types';
@@ -23,38 +24,48 @@ const CHECKMARK_COLUMNS = ['date', 'value'];
 const LOOP_KEYWORD = /\b(YES_MANUAL|YES_AUTO|NumRepetitions|FrequencyNumerator)\b/;
 
 /** Returns null when no header row has all of `requiredColumns`. */
-function parseNamedRows(text: string, requiredColumns: readonly string[]): NamedCells[] | null {
-  const table = splitAtHeader(withoutNul(text), (row) =>
+function* parseNamedRows(
+  text: string,
+  requiredColumns: readonly string[],
+): Incremental<NamedCells[] | null> {
+  const table = yield* splitAtHeader(withoutNul(text), (row) =>
     requiredColumns.every((name) => row.map(normalizeHeader).includes(name)),
   );
   if (!table) return null;
   const columnNames = table.header.map(normalizeHeader);
-  return table.rows
-    .filter((row) => !isBlankRow(row))
-    .map((row) => Object.fromEntries(columnNames.map((name, index) => [name, row[index]?.trim()])));
+  const namedRows: NamedCells[] = [];
+  yield* forEachIncrementally(table.rows, (row) => {
+    if (isBlankRow(row)) return;
+    const cells = columnNames.map((name, index) => [name, row[index]?.trim()]);
+    namedRows.push(Object.fromEntries(cells));
+  });
+  return namedRows;
 }
 
 /** Returns one checkmark per day in ascending order, and the number of unreadable rows. */
-function parseCheckmarks(text: string) {
+function* parseCheckmarks(text: string) {
   // Before version 2.3.1, the file has no header.
   const impliedHeader = CHECKMARK_COLUMNS.join(/[,;\t]/.exec(text)?.[0]);
   const rows =
-    parseNamedRows(text, CHECKMARK_COLUMNS) ??
-    parseNamedRows(`${impliedHeader}\n${text}`, CHECKMARK_COLUMNS) ??
+    (yield* parseNamedRows(text, CHECKMARK_COLUMNS)) ??
+    (yield* parseNamedRows(`${impliedHeader}\n${text}`, CHECKMARK_COLUMNS)) ??
     [];
   const dateTexts = rows.map(({ date = '' }) => date);
-  const dateOrder = inferDateOrder(dateTexts);
-  const question = dateOrder ? undefined : findAmbiguousDate(dateTexts);
+  const dateOrder = yield* inferDateOrder(dateTexts);
+  const question = dateOrder ? undefined : yield* findAmbiguousDate(dateTexts);
   if (question) throw new ImportError('ambiguousDate', question.dateText);
 
-  const validRows = rows.flatMap(({ date = '', value = '', notes = '' }) => {
+  const checkmarkByDay = new Map<string, Checkmark>();
+  let invalidCount = 0;
+  yield* forEachIncrementally(rows, ({ date = '', value = '', notes = '' }) => {
     const day = readWrittenDate(date)?.[dateOrder ?? 'dayFirst'];
     const code = parseCheckmarkCode(value);
-    return day === undefined || code === undefined ? [] : [{ day, code, note: notes }];
+    if (day === undefined || code === undefined) invalidCount++;
+    else checkmarkByDay.set(day, { day, code, note: notes });
   });
-  const checkmarks = [...new Map(validRows.map((row) => [row.day, row])).values()];
+  const checkmarks = [...checkmarkByDay.values()];
   checkmarks.sort((first, second) => (first.day < second.day ? -1 : 1));
-  return { checkmarks, invalidCount: rows.length - validRows.length };
+  return { checkmarks, invalidCount };
 }
 
 /** Loop writes a large target with an exponent. Returns NaN for thousands separators. */
@@ -133,15 +144,15 @@ function limitText(text: string, limit: number): string | null {
   return (fitsLimit(text, limit) ? text : truncateText(text, limit - 1)) || null;
 }
 
-function parseHabit(
+function* parseHabit(
   habit: NamedCells,
   checkmarksText: string | undefined,
   weekStart: number,
-): Omit<GoalCandidate, 'sourceKey'> {
+): Incremental<Omit<GoalCandidate, 'sourceKey'>> {
   if (!habit.name) throw new ImportError('missingTitle');
   if (checkmarksText === undefined) throw new ImportError('missingCheckmarks');
 
-  const { checkmarks, invalidCount } = parseCheckmarks(checkmarksText);
+  const { checkmarks, invalidCount } = yield* parseCheckmarks(checkmarksText);
   const frequency = parseFrequency(habit);
   const { rule, isExact } = mapLoopFrequency(frequency, weekStart);
   const { days, target, warning } = convertHistory(habit, checkmarks, frequency);
@@ -186,7 +197,7 @@ export function* parseLoopHabits(
   checkmarksByPosition: ReadonlyMap<number, string>,
   { firstWeekday }: ParseContext,
 ): Generator<ParserOutput> {
-  const habits = parseNamedRows(habitsText, HABIT_COLUMNS);
+  const habits = yield* parseNamedRows(habitsText, HABIT_COLUMNS);
   if (!habits) throw new ImportError('unknownZip');
 
   // Positions change when habits are reordered, so the source key uses the name instead.
@@ -196,10 +207,12 @@ export function* parseLoopHabits(
     const nameCount = (countByName.get(label) ?? 0) + 1;
     countByName.set(label, nameCount);
     const checkmarksText = checkmarksByPosition.get(parseNumber(habit.position));
-    yield parseOrSkip(label, () => ({
-      ...parseHabit(habit, checkmarksText, getWeekStart(firstWeekday)),
-      sourceKey: `${label}|${nameCount}`,
-    }));
+    try {
+      const goal = yield* parseHabit(habit, checkmarksText, getWeekStart(firstWeekday));
+      yield { ...goal, sourceKey: `${label}|${nameCount}` };
+    } catch (error) {
+      yield createSkippedRecord(label, error);
+    }
   }
   yield { kind: 'notice', message: { code: 'streaksMayDiffer' } };
 }

@@ -6,6 +6,8 @@ import type { DaySchedule } from '@/domain/days/occurrences';
 import type { ScheduleRule } from '@/domain/goals/schedule';
 import type { CheckIn, Day, ItemKind } from '@/domain/records/kinds';
 
+import type { YIELD_POINT } from './incremental';
+
 export type OccasionType = keyof typeof importing.occasions;
 export type AttachmentType = keyof typeof importing.attachments;
 
@@ -99,13 +101,8 @@ export interface DateOrderQuestion {
   readonly yearKnown: boolean;
 }
 
-/** Stands for a record whose result comes later, so that the caller can report progress. */
-interface DeferredRecord {
-  readonly kind: 'deferred';
-}
-
 export type ParserOutput =
-  Candidate | SkippedRecord | DeferredRecord | FileNotice | DateOrderQuestion;
+  Candidate | SkippedRecord | FileNotice | DateOrderQuestion | typeof YIELD_POINT;
 
 export const DATE_CALENDARS = ['gregorian', 'lunar'] as const;
 

@@ -18,7 +18,6 @@ import type { Task } from '@/services/task';
 import { classifyCandidates, type PreviewItem } from './duplicates';
 import type { ImportFile } from './read-file';
 
-const PROGRESS_INTERVAL = 100;
 /** The record count is unknown while parsing. Progress reaches one half at this count. */
 const HALF_PROGRESS_RECORD_COUNT = 5000;
 const PARSING_PROGRESS_SHARE = 0.8;
@@ -89,11 +88,9 @@ export async function buildPreview(
   let checkInCount = 0;
 
   for (const output of file.parse(createParseContext(core, options))) {
-    if (++outputCount % PROGRESS_INTERVAL === 0) {
-      const fraction = outputCount / (outputCount + HALF_PROGRESS_RECORD_COUNT);
-      await task.reportProgress(fraction * PARSING_PROGRESS_SHARE);
-    }
-    if (output.kind === 'deferred') continue;
+    const fraction = ++outputCount / (outputCount + HALF_PROGRESS_RECORD_COUNT);
+    await task.reportProgress(fraction * PARSING_PROGRESS_SHARE);
+    if (output.kind === 'yieldPoint') continue;
     if (output.kind === 'question') return output;
     if (output.kind === 'notice') {
       noticeByKey.set(JSON.stringify(output.message), output.message);

@@ -2,12 +2,13 @@ import { ImportError } from '@/domain/import/errors';
 import { createLineUnfolder } from '@/domain/import/line-unfolder';
 import { assertTextSize, IMPORT_LIMITS } from '@/domain/import/size-limits';
 import type { ImportMessage } from '@/domain/import/types';
-import { decodeUtf8 } from '@/services/documents';
 import type { ByteSource } from '@/services/ports/files';
 import { CancellationError, type Task } from '@/services/task';
+import { yieldToScreen } from '@/services/time';
 
 const HEAD_SIZE = 1024;
-const CHUNK_SIZE = 256 * 1024;
+const CHUNK_SIZE = 128 * 1024;
+const DECODE_CHUNK_SIZE = 64 * 1024;
 /** Matches the start of a PDF, or a control character, as images and workbooks contain. */
 const BINARY_HEAD = /^%PDF|[\x01-\x08\x0e-\x19]/;
 /** The bytes of UTF-16 text outside ASCII also look like control characters. */
@@ -55,6 +56,31 @@ function readTextBytes(source: ReadableBytes, format: TextFormat, task: Task): P
   return source.read(0, source.size);
 }
 
+function normalizeLineBreaks(text: string): string {
+  return text.includes('\r') ? text.replace(/\r{1,2}\n|\r/g, '\n') : text;
+}
+
+/**
+ * Strips a byte order mark, and throws a TypeError on invalid UTF-8. Decodes in chunks because
+ * TextDecoder is implemented in JavaScript on phones.
+ */
+async function decodeText(bytes: Uint8Array, task: Task): Promise<string> {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  const parts: string[] = [];
+  let pendingReturns = '';
+  for (let offset = 0; offset < bytes.length; offset += DECODE_CHUNK_SIZE) {
+    const chunk = bytes.subarray(offset, offset + DECODE_CHUNK_SIZE);
+    const text = pendingReturns + decoder.decode(chunk, { stream: true });
+    // Their line feed may be in the next chunk.
+    pendingReturns = /\r*$/.exec(text.slice(-2))![0];
+    parts.push(normalizeLineBreaks(text.slice(0, text.length - pendingReturns.length)));
+    await task.reportProgress(offset / bytes.length);
+  }
+  parts.push(normalizeLineBreaks(pendingReturns + decoder.decode()));
+  await yieldToScreen();
+  return parts.join('');
+}
+
 /** `earlierByteCount` is the text already read from the same zip, which counts towards the limit. */
 export async function readTextFile(
   source: ReadableBytes,
@@ -68,10 +94,8 @@ export async function readTextFile(
   const bytes = await readTextBytes(source, format, task.createSubtask(0, 0.5));
   assertTextSize(earlierByteCount + bytes.length);
   try {
-    const text = await decodeUtf8(bytes, task.createSubtask(0.5, 1));
-    // JSON accepts any line break, and a copy of a large journal is costly.
-    const normalizedText = format === 'json' ? text : text.replace(/\r{1,2}\n|\r/g, '\n');
-    return { format, text: normalizedText, byteCount: bytes.length };
+    const text = await decodeText(bytes, task.createSubtask(0.5, 1));
+    return { format, text, byteCount: bytes.length };
   } catch (error) {
     if (error instanceof CancellationError) throw error;
     throw new ImportError(isBinary ? 'notText' : ENCODING_ERROR_BY_FORMAT[format]);

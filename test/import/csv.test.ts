@@ -198,3 +198,21 @@ describe("Birday's export", () => {
     ]);
   });
 });
+
+test('quoted line breaks survive in a file that is read in many parts', async () => {
+  const rows = Array.from({ length: 4500 }, (_, index) => `Day ${index},2027-01-17,"a\r\n\r\nb"`);
+  const content = ['title,date,note', ...rows].join('\r\n');
+
+  const { candidates } = await previewCsv(content);
+
+  expect(candidates.map(({ note }) => note)).toEqual(rows.map(() => 'a\n\nb'));
+});
+
+test('a CRLF across two decoded chunks is one line break', async () => {
+  const start = 'title,date,unused,note\r\nTrip,2027-01-17,';
+  const content = `${start.padEnd(64 * 1024 - ',"a\r'.length, 'x')},"a\r\nb"`;
+
+  const { candidates } = await previewCsv(content);
+
+  expect(candidates).toMatchObject([{ note: 'a\nb' }]);
+});

@@ -1,3 +1,5 @@
+import type { Incremental } from '@/domain/import/incremental';
+
 import { parseCsvRows, type CsvRow } from './rows';
 
 const DELIMITERS = [',', ';', '\t', '|', '，'];
@@ -21,18 +23,27 @@ export function normalizeHeader(cell: string): string {
     .replace(/[\s_\-.:*?"]/g, '');
 }
 
-/** Finds the delimiter and the header row, which may follow title rows. */
-export function splitAtHeader(
+function* findDelimiter(
   text: string,
   isHeaderRow: (row: CsvRow) => boolean,
-): HeaderAndRows | null {
+): Incremental<string | undefined> {
   const leadingText = text.split('\n', HEADER_SEARCH_LINE_COUNT).join('\n');
-  const delimiter = DELIMITERS.find((candidate) =>
-    parseCsvRows(leadingText, candidate).some(isHeaderRow),
-  );
+  for (const delimiter of DELIMITERS) {
+    const rows = yield* parseCsvRows(leadingText, delimiter);
+    if (rows.some(isHeaderRow)) return delimiter;
+  }
+  return undefined;
+}
+
+/** Finds the delimiter and the header row, which may follow title rows. */
+export function* splitAtHeader(
+  text: string,
+  isHeaderRow: (row: CsvRow) => boolean,
+): Incremental<HeaderAndRows | null> {
+  const delimiter = yield* findDelimiter(text, isHeaderRow);
   if (!delimiter) return null;
 
-  const rows = parseCsvRows(text, delimiter);
+  const rows = yield* parseCsvRows(text, delimiter);
   const headerIndex = rows.findIndex(isHeaderRow);
   const header = rows[headerIndex];
   if (!header) return null;

@@ -1,5 +1,6 @@
 import { buildDayCandidate, buildDayIdentity } from '@/domain/import/day-candidate';
 import { parseOrSkip } from '@/domain/import/errors';
+import { findIncrementally } from '@/domain/import/incremental';
 import type {
   DayCandidate,
   ImportMessage,
@@ -48,11 +49,11 @@ function parseRecordDate(
 
 /** Parses a spreadsheet of Days, or an export of the Birday app. */
 export function* parseCsv(text: string, context: ParseContext): Generator<ParserOutput> {
-  const table = parseCsvTable(text);
-  const records = listCsvRecords(table);
+  const table = yield* parseCsvTable(text);
+  const records = yield* listCsvRecords(table);
   const dateTexts = records.flatMap(({ dates }) => dates.map((date) => date.text));
-  const dateOrder = context.options.dateOrder ?? inferDateOrder(dateTexts);
-  const question = dateOrder ? undefined : findAmbiguousDate(dateTexts);
+  const dateOrder = context.options.dateOrder ?? (yield* inferDateOrder(dateTexts));
+  const question = dateOrder ? undefined : yield* findAmbiguousDate(dateTexts);
   if (question) {
     yield question;
     return;
@@ -71,10 +72,10 @@ export function* parseCsv(text: string, context: ParseContext): Generator<Parser
     }
   }
 
-  if (records.some((record) => isLunarRecord(table, record))) {
+  if (yield* findIncrementally(records, (record) => isLunarRecord(table, record))) {
     yield { kind: 'notice', message: { code: 'lunarRowsFound' } };
   }
-  const unusedColumns = listUnusedColumns(table);
+  const unusedColumns = yield* listUnusedColumns(table);
   if (unusedColumns.length > 0) {
     yield { kind: 'notice', message: { code: 'columnsOmitted', value: unusedColumns.join(', ') } };
   }

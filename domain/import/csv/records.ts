@@ -1,3 +1,5 @@
+import { forEachIncrementally, type Incremental } from '@/domain/import/incremental';
+
 import { readDateText, type DateColumn } from './date-columns';
 import { getPersonName } from './person-name';
 import { isBlankRow, type CsvRow } from './rows';
@@ -40,19 +42,19 @@ function buildRecord(table: CsvTable, row: CsvRow, rowNumber: number): CsvRecord
 }
 
 /** Omits blank rows and repeated header rows. */
-export function listCsvRecords(table: CsvTable): CsvRecord[] {
+export function* listCsvRecords(table: CsvTable): Incremental<CsvRecord[]> {
   const records: CsvRecord[] = [];
-  for (const [index, row] of table.rows.entries()) {
-    if (isBlankRow(row)) continue;
+  yield* forEachIncrementally(table.rows, (row, index) => {
+    if (isBlankRow(row)) return;
     const record = buildRecord(table, row, table.firstRowNumber + index);
     const hasOnlyWordsAsDates =
       record.dates.length > 0 && record.dates.every(({ text }) => !/\d/.test(text));
-    if (hasOnlyWordsAsDates && isHeaderRow(row)) continue;
+    if (hasOnlyWordsAsDates && isHeaderRow(row)) return;
 
     // Birday does not quote notes, so each further line of a note is a row with one cell.
     const isNoteContinuation = isBirdayTable(table) && isBlankRow(row.slice(1));
     const previous = isNoteContinuation ? records.pop() : undefined;
     records.push(previous ? { ...previous, note: `${previous.note}\n${row[0]}` } : record);
-  }
+  });
   return records;
 }

@@ -1,4 +1,5 @@
 import { ImportError } from '@/domain/import/errors';
+import { findIncrementally, type Incremental } from '@/domain/import/incremental';
 import { findOccasion } from '@/domain/import/occasions';
 
 import { findDateColumns, type DateColumn } from './date-columns';
@@ -48,14 +49,18 @@ export function isHeaderRow(row: CsvRow): boolean {
   return TITLE_COLUMNS.some((name) => columnIndexes.has(name)) && findDateColumns(row).length > 0;
 }
 
-export function parseCsvTable(text: string): CsvTable {
-  const table = splitAtHeader(text, isHeaderRow);
+export function* parseCsvTable(text: string): Incremental<CsvTable> {
+  const table = yield* splitAtHeader(text, isHeaderRow);
   if (!table) throw new ImportError('unknownFormat');
   const columnIndexes = findColumnIndexes(table.header);
   const csvTable = { ...table, columnIndexes, dateColumns: findDateColumns(table.header) };
+  if (!columnIndexes.has('occasion') || isBirdayTable(csvTable)) return csvTable;
+
   // A "Type" column can hold anything, and is then listed among the unused ones.
-  const namesOccasion = table.rows.some((row) => findOccasion(getCell(csvTable, row, 'occasion')));
-  if (!namesOccasion && !isBirdayTable(csvTable)) columnIndexes.delete('occasion');
+  const occasionRow = yield* findIncrementally(table.rows, (row) =>
+    findOccasion(getCell(csvTable, row, 'occasion')),
+  );
+  if (!occasionRow) columnIndexes.delete('occasion');
   return csvTable;
 }
 
@@ -69,18 +74,21 @@ export function isBirdayTable({ columnIndexes }: CsvTable): boolean {
 }
 
 /** Returns the headers of the columns that hold data but are not imported. */
-export function listUnusedColumns({
+export function* listUnusedColumns({
   header,
   columnIndexes,
   dateColumns,
   rows,
-}: CsvTable): string[] {
+}: CsvTable): Incremental<string[]> {
   const usedIndexes = new Set([
     ...columnIndexes.values(),
     ...dateColumns.flatMap(({ index, monthIndex, yearIndex }) => [index, monthIndex, yearIndex]),
   ]);
-  return header.flatMap((name, index) => {
-    const isUnused = !usedIndexes.has(index) && rows.some((row) => row[index]?.trim());
-    return isUnused ? [name.trim() || `#${index + 1}`] : [];
-  });
+  const unusedNames: string[] = [];
+  for (const [index, name] of header.entries()) {
+    if (usedIndexes.has(index)) continue;
+    const filledRow = yield* findIncrementally(rows, (row) => row[index]?.trim());
+    if (filledRow) unusedNames.push(name.trim() || `#${index + 1}`);
+  }
+  return unusedNames;
 }

@@ -3,7 +3,7 @@ import ICAL from 'ical.js';
 import { SECOND_MS } from '@/constants/time';
 import { instantAt, type LocalTime } from '@/domain/calendar/local-time';
 import { findNamedZone } from '@/domain/calendar/named-zone';
-import { splitComponents, unescapeText, type Component } from '@/domain/import/content-lines';
+import { unescapeText, type Component } from '@/domain/import/content-lines';
 
 /** Returns the instant of `wallClock` in the zone `zoneId`, or null when the zone is unknown. */
 export type InstantResolver = (wallClock: LocalTime, zoneId: string) => number | null;
@@ -30,9 +30,9 @@ function parseDefinition({ lines }: Component): ICAL.Timezone | null {
 }
 
 /** Resolves IANA names through the engine, and other names through the file's VTIMEZONEs. */
-export function createInstantResolver(fileLines: readonly string[]): InstantResolver {
+export function createInstantResolver(timeZones: readonly Component[]): InstantResolver {
   const definitions = new Map<string, Component>();
-  for (const component of splitComponents(fileLines, 'VTIMEZONE')) {
+  for (const component of timeZones) {
     const idLine = component.lines.find((line) => /^TZID:/i.test(line));
     if (idLine) definitions.set(unescapeText(idLine.slice('TZID:'.length)), component);
   }

@@ -10,6 +10,7 @@ import {
   type Property,
 } from '@/domain/import/content-lines';
 import { ImportError, parseOrSkip } from '@/domain/import/errors';
+import { YIELD_POINT } from '@/domain/import/incremental';
 import type { DayCandidate, ParseContext, ParserOutput } from '@/domain/import/types';
 
 import { parseContactDate } from './dates';
@@ -76,18 +77,18 @@ function parseOccasion(
 }
 
 export function* parseVCards(unfoldedText: string, context: ParseContext): Generator<ParserOutput> {
-  let cardCount = 0;
+  const cards = yield* splitComponents(splitVCardLines(unfoldedText), 'VCARD');
   let undatedCardCount = 0;
-  for (const card of splitComponents(splitVCardLines(unfoldedText), 'VCARD')) {
-    cardCount++;
+  for (const [index, card] of cards.entries()) {
     const dateLines = card.lines.filter(
       (line) => DATE_LINE.test(line) || ANDROID_EVENT_LINE.test(line),
     );
     if (dateLines.length === 0) {
       undatedCardCount++;
+      yield YIELD_POINT;
       continue;
     }
-    const nameOrSkipped = parseOrSkip(`#${cardCount}`, () => getContactName(card));
+    const nameOrSkipped = parseOrSkip(`#${index + 1}`, () => getContactName(card));
     if (typeof nameOrSkipped !== 'string') {
       yield nameOrSkipped;
       continue;
@@ -96,5 +97,5 @@ export function* parseVCards(unfoldedText: string, context: ParseContext): Gener
       yield parseOrSkip(nameOrSkipped, () => parseOccasion(line, card, nameOrSkipped, context));
     }
   }
-  yield* listUndatedContactNotices(undatedCardCount, cardCount);
+  yield* listUndatedContactNotices(undatedCardCount, cards.length);
 }

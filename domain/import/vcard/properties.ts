@@ -1,22 +1,28 @@
 // ical.js does not support two vCard 2.1 features: unnamed parameters and quoted-printable values.
-import { parseProperty, type Property } from '@/domain/import/content-lines';
+import { parseProperty, splitLines, type Property } from '@/domain/import/content-lines';
 import { ImportError } from '@/domain/import/errors';
 
 const QUOTED_PRINTABLE_LINE = /^[^:]*QUOTED-PRINTABLE/i;
 
 /** Also joins quoted-printable soft line breaks, which are marked by a trailing `=`. */
-export function splitVCardLines(unfoldedText: string): string[] {
-  const lines: string[] = [];
-  let isContinuation = false;
-  for (const line of unfoldedText.split('\n')) {
-    if (/^END:VCARD/i.test(line)) isContinuation = false;
+export function* splitVCardLines(unfoldedText: string): Generator<string> {
+  let unfinishedLine: string | undefined;
+  for (const line of splitLines(unfoldedText)) {
+    if (unfinishedLine !== undefined && /^END:VCARD/i.test(line)) {
+      yield unfinishedLine;
+      unfinishedLine = undefined;
+    }
     const hasSoftBreak: boolean =
-      line.trimEnd().endsWith('=') && (isContinuation || QUOTED_PRINTABLE_LINE.test(line));
-    const content = hasSoftBreak ? line.trimEnd().slice(0, -1) : line;
-    lines.push(isContinuation ? lines.pop() + content : content);
-    isContinuation = hasSoftBreak;
+      line.trimEnd().endsWith('=') &&
+      (unfinishedLine !== undefined || QUOTED_PRINTABLE_LINE.test(line));
+    if (hasSoftBreak) {
+      unfinishedLine = (unfinishedLine ?? '') + line.trimEnd().slice(0, -1);
+    } else {
+      yield (unfinishedLine ?? '') + line;
+      unfinishedLine = undefined;
+    }
   }
-  return lines;
+  if (unfinishedLine !== undefined) yield unfinishedLine;
 }
 
 function decodeQuotedPrintable(value: string): string {
