@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import type { DateOrderQuestion, ParseOptions } from '@/domain/import/types';
 import { useAction } from '@/hooks/use-action';
+import { useBulkAction } from '@/hooks/use-bulk-action';
 import { useLanguage } from '@/hooks/use-language';
 import { useNotice } from '@/hooks/use-notice';
 import { useRetainedRef, useRetainedState } from '@/hooks/use-retained-state';
@@ -14,6 +15,7 @@ import type { PreviewItem } from '@/services/import/duplicates';
 import { buildPreview, type ImportPreview } from '@/services/import/preview';
 import { readContacts, requestContactsAccess } from '@/services/import/read-contacts';
 import { readImportFile, type ImportFile } from '@/services/import/read-file';
+import { PartialImportError } from '@/services/import/rollback';
 import { undoImport } from '@/services/import/undo';
 import type { ByteSource } from '@/services/ports/files';
 import type { Task } from '@/services/task';
@@ -33,6 +35,7 @@ export function useImport(startsWithContacts: boolean) {
   const services = useServices();
   const { t } = useLanguage();
   const runAction = useAction();
+  const runBulkAction = useBulkAction();
   const showNotice = useNotice();
   const { progress, runTask } = useTask('import');
   const [state, setState] = useRetainedState<ImportState>('importState', { step: 'start' });
@@ -97,12 +100,17 @@ export function useImport(startsWithContacts: boolean) {
       setState({ step: 'committed', result: outcome.value });
     } else if (outcome.status === 'failed') {
       playCue(services, 'error');
-      services.events.emit('problem', { title: 'importing.importFailed', error: outcome.error });
+      const { error } = outcome;
+      const isPartial = error instanceof PartialImportError;
+      // The preview no longer describes the library.
+      if (isPartial) setState({ step: 'start' });
+      const title = isPartial ? 'importing.partlyImported' : 'importing.importFailed';
+      services.events.emit('problem', { title, error });
     }
   }
 
-  async function undoResult(result: ImportResult) {
-    if (!(await undoImport(services, result))) return;
+  async function undoResult(result: ImportResult, task: Task) {
+    if (!(await undoImport(services, result, task))) return;
     playCue(services, 'undo');
     showNotice({ message: t('importing.undone') });
     setState({ step: 'start' });
@@ -112,7 +120,11 @@ export function useImport(startsWithContacts: boolean) {
     state,
     progress,
     importItems,
-    undoResult: (result: ImportResult) => runAction(() => undoResult(result)),
+    undoResult: (result: ImportResult) =>
+      runBulkAction((_, task) => undoResult(result, task), {
+        title: t('common.undoing'),
+        isCancellable: false,
+      }),
     chooseFile: () => runAction(pickAndPreview),
     chooseContacts: () => runAction(previewContacts),
     applyOptions: (file: ImportFile, options: ParseOptions) =>

@@ -10,14 +10,19 @@ import type { Reader } from '@/services/library/reader';
 import type { Transaction } from '@/services/library/transaction';
 import { filterUnreferencedPhotos } from '@/services/photos/orphans';
 
-import { buildCheckIns, buildEntryParts, type RecordContext } from './records';
+import { buildEntryParts, type RecordContext } from './records';
 
-export interface Additions {
-  readonly checkIns: Unstamped<'checkIn'>[];
+interface PhotoAdditions {
   /** Stored entries, each with the photos that it gains. */
   readonly extendedEntries: Entry[];
+  /** The stored versions of `extendedEntries`. */
+  readonly replacedEntries: Entry[];
   /** New entries for the photos that the stored ones cannot hold. */
   readonly overflowEntries: Unstamped<'entry'>[];
+}
+
+function isEditable(lock: Core['lock'], item: Item): boolean {
+  return item.state !== 'trashed' && !lock.hides(item);
 }
 
 /** False once the entry has photos, or the owner has removed them. */
@@ -60,40 +65,45 @@ export async function countMissingRecords(
   return (await listMissingCheckIns(reader, item, candidate)).length;
 }
 
+export async function listAddableCheckIns(
+  reader: Reader,
+  lock: Core['lock'],
+  goalId: string,
+  candidate: GoalCandidate,
+): Promise<GoalCandidate['checkIns']> {
+  const goal = await reader.get('goal', goalId);
+  return goal && isEditable(lock, goal) ? listMissingCheckIns(reader, goal, candidate) : [];
+}
+
 /** Each of `items` pairs a candidate with the id of the stored item that it was imported as. */
-export async function buildAdditions(
+export async function buildPhotoAdditions(
   reader: Reader,
   lock: Core['lock'],
   items: readonly { id: string; candidate: Candidate }[],
   context: RecordContext,
-): Promise<Additions> {
-  const additions: Additions = { checkIns: [], extendedEntries: [], overflowEntries: [] };
-  const isEditable = (item: Item) => item.state !== 'trashed' && !lock.hides(item);
-
-  async function addCheckIns(goalId: string, candidate: GoalCandidate) {
-    const goal = await reader.get('goal', goalId);
-    if (!goal || !isEditable(goal)) return;
-    const checkIns = await listMissingCheckIns(reader, goal, candidate);
-    for (const checkIn of buildCheckIns(goalId, checkIns, context))
-      additions.checkIns.push(checkIn);
-  }
+): Promise<PhotoAdditions> {
+  const additions: PhotoAdditions = {
+    extendedEntries: [],
+    replacedEntries: [],
+    overflowEntries: [],
+  };
 
   async function addPhotos(entryId: string, candidate: EntryCandidate) {
     const firstPart = await reader.get('entry', entryId);
-    if (!firstPart || !isEditable(firstPart) || !acceptsPhotos(firstPart)) return;
+    if (!firstPart || !isEditable(lock, firstPart) || !acceptsPhotos(firstPart)) return;
     const { timelineId, date, state } = firstPart;
     for (const part of buildEntryParts(entryId, { ...candidate, text: '' }, context)) {
       const storedPart = await reader.get('entry', part.id);
       if (!storedPart) {
         additions.overflowEntries.push({ ...part, timelineId, date, state });
-      } else if (isEditable(storedPart) && acceptsPhotos(storedPart)) {
+      } else if (isEditable(lock, storedPart) && acceptsPhotos(storedPart)) {
         additions.extendedEntries.push({ ...storedPart, photoIds: part.photoIds });
+        additions.replacedEntries.push(storedPart);
       }
     }
   }
 
   for (const { id, candidate } of items) {
-    if (candidate.kind === 'goal') await addCheckIns(id, candidate);
     if (candidate.kind === 'entry') await addPhotos(id, candidate);
   }
   return additions;
@@ -104,12 +114,15 @@ export async function removeAddedPhotos(
   tx: Transaction,
   extendedEntries: readonly Entry[],
 ): Promise<void> {
-  for (const { id, photoIds: addedIds } of extendedEntries) {
-    const entry = await tx.get('entry', id);
-    if (!entry) continue;
+  const ids = extendedEntries.map(({ id }) => id);
+  const storedEntries = await tx.getMany('entry', ids);
+  const revertedEntries = extendedEntries.flatMap(({ id, photoIds: addedIds }) => {
+    const entry = storedEntries.get(id);
+    if (!entry) return [];
     const photoIds = entry.photoIds.filter((photoId) => !addedIds.includes(photoId));
-    await tx.save('entry', { ...entry, photoIds });
-  }
+    return photoIds.length < entry.photoIds.length ? { ...entry, photoIds } : [];
+  });
+  await tx.saveAll('entry', revertedEntries);
   const addedPhotoIds = extendedEntries.flatMap(({ photoIds }) => photoIds);
   await tx.drop('photo', await filterUnreferencedPhotos(tx, addedPhotoIds));
 }

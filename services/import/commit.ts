@@ -1,31 +1,27 @@
-import { chunks } from '@/domain/chunks';
-import { ITEM_KINDS, type Kind, type Unstamped } from '@/domain/records/kinds';
+import { ITEM_KINDS } from '@/domain/records/kinds';
 import type { Services } from '@/services';
+import type { WriteStep } from '@/services/library';
 import type { Reader } from '@/services/library/reader';
-import type { Transaction } from '@/services/library/transaction';
 import { removeOrphanFiles } from '@/services/photos/orphans';
+import type { Stop } from '@/services/ports/clock';
 import type { Task } from '@/services/task';
 
-import { buildAdditions, type Additions } from './additions';
 import type { PreviewItem } from './duplicates';
 import { getIndexKey, readItemIndex } from './item-index';
 import { copyPhotos, type PhotoCopy } from './photos';
 import type { ImportFile } from './read-file';
-import { buildRecords, IMPORTED_KINDS, type ImportRecords } from './records';
+import type { RecordContext } from './records';
+import { rollBackImport } from './rollback';
+import { runSteps } from './steps';
+import { createImportLog, planStoreSteps, type ImportLog } from './store-steps';
 
-const SAVE_BATCH_SIZE = 250;
 const PHOTO_PROGRESS_SHARE = 0.9;
 
-export interface ImportResult {
-  /** Every new record, including those among `additions`. */
-  readonly records: ImportRecords;
-  readonly additions: Additions;
+export interface ImportResult extends ImportLog {
   readonly unreadablePhotoCount: number;
   /** Ids that another device may hold too. Empty when the pull before the import succeeded. */
   readonly unverifiedIds: ReadonlySet<string>;
 }
-
-const isIncomplete = ({ status }: PreviewItem) => status === 'incomplete';
 
 function planPhotoCopies(services: Services, file: ImportFile, items: readonly PreviewItem[]) {
   const { source, zipEntries } = file;
@@ -39,99 +35,80 @@ function planPhotoCopies(services: Services, file: ImportFile, items: readonly P
 }
 
 /** Sync can store an item with the same derived id after the preview was built. */
-async function excludeStoredItems(reader: Reader, items: readonly PreviewItem[]) {
-  const index = await readItemIndex(reader);
-  return items.filter(({ id, contentId, candidate: { kind } }) =>
-    [id, contentId].every((ownId) => index.get(getIndexKey({ kind, id: ownId }))?.isErased ?? true),
-  );
+async function excludeStoredItems(reader: Reader, items: readonly PreviewItem[], task: Task) {
+  const candidates = items.map(({ candidate }) => candidate);
+  const index = await readItemIndex(reader, candidates, task);
+  return items.filter(({ id, contentId, status, candidate: { kind } }) => {
+    const isStored = (ownId: string) =>
+      index.get(getIndexKey({ kind, id: ownId }))?.isErased === false;
+    return status === 'incomplete' || !(isStored(id) || isStored(contentId));
+  });
 }
 
-/** The later parts of a split entry can still be stored, and edited, after the first is deleted. */
-async function excludeStoredEntryParts(reader: Reader, records: ImportRecords) {
-  const partIds = records.entry.map(({ id }) => id);
-  const storedParts = await reader.getMany('entry', partIds);
-  return { ...records, entry: records.entry.filter(({ id }) => !storedParts.has(id)) };
-}
-
-/** Adds the new records among `additions`, and omits the photos that no entry uses. */
-function combineRecords(records: ImportRecords, additions: Additions): ImportRecords {
-  const entry = [...records.entry, ...additions.overflowEntries];
-  const photoIds = new Set(
-    [...entry, ...additions.extendedEntries].flatMap((part) => part.photoIds),
-  );
-  const photo = records.photo.filter(({ id }) => photoIds.has(id));
-  return { ...records, entry, photo, checkIn: [...records.checkIn, ...additions.checkIns] };
-}
-
-/** Returns the ids without a tombstone, among the records that Undo would erase one by one. */
-async function findUnknownIds(
-  reader: Reader,
-  records: ImportRecords,
-  { checkIns }: Additions,
-): Promise<Set<string>> {
+/** Returns the ids that had no tombstone, among the records that Undo would erase one by one. */
+function findUnknownIds({ records, addedCheckIns, replacedTombstones }: ImportLog): Set<string> {
   const unknownIds = new Set<string>();
   for (const kind of [...ITEM_KINDS, 'category', 'timeline', 'checkIn'] as const) {
-    const ids = (kind === 'checkIn' ? checkIns : records[kind]).map(({ id }) => id);
-    const tombstones = await reader.tombstones(kind, ids);
-    for (const id of ids) if (!tombstones.has(id)) unknownIds.add(id);
+    for (const { id } of kind === 'checkIn' ? addedCheckIns : records[kind]) {
+      if (!replacedTombstones.has(id)) unknownIds.add(id);
+    }
   }
   return unknownIds;
 }
 
-async function saveRecords(tx: Transaction, records: ImportRecords, task: Task): Promise<void> {
-  const totalCount = IMPORTED_KINDS.reduce((total, kind) => total + records[kind].length, 0);
-  let savedCount = 0;
-  for (const kind of IMPORTED_KINDS) {
-    for (const batch of chunks<Unstamped<Kind>>(records[kind], SAVE_BATCH_SIZE)) {
-      await tx.saveAll<Kind>(kind, batch);
-      savedCount += batch.length;
-      await task.reportProgress(savedCount / totalCount);
+async function storeItems(
+  services: Services,
+  items: readonly PreviewItem[],
+  context: RecordContext,
+  task: Task,
+): Promise<ImportLog> {
+  const { library } = services;
+  const log = createImportLog();
+  const missingItems = await excludeStoredItems(library, items, task.createSubtask(0, 0));
+  const steps = await planStoreSteps(services, missingItems, context, log);
+
+  async function runOrRollBack(writeStep: WriteStep) {
+    try {
+      await runSteps(steps, writeStep, task);
+    } catch (error) {
+      await rollBackImport(library, log);
+      throw error;
     }
   }
+
+  await library.writeInSteps(runOrRollBack, 'import', /* source */ 'import');
+  return log;
 }
 
-/** Stores `items` in one transaction. A failure or cancellation leaves no records or files. */
+/** Stores `items` in short transactions. A failure or cancellation leaves no records or files. */
 export async function commitImport(
   services: Services,
   file: ImportFile,
   items: readonly PreviewItem[],
   task: Task,
 ): Promise<ImportResult> {
-  const { library, lock, pack, photos, sync, time } = services;
+  const { pack, photos, sync, time } = services;
   const copies = planPhotoCopies(services, file, items);
   const photoIds = copies.map(({ id }) => id);
   const photoShare = copies.length > 0 ? PHOTO_PROGRESS_SHARE : 0;
+  let resumeSync: Stop | undefined;
   try {
     const photoByPath = await copyPhotos(services, copies, task.createSubtask(0, photoShare));
     // Another device may have imported the same items, and edited or archived them since.
-    const wasPulled = (await task.waitFor(sync.pullNow())) === 'pulled';
+    const pull = sync.pullNow();
+    // No step is uploaded before the last, so a rollback has nothing to remove from other devices.
+    resumeSync = sync.pause();
+    const wasPulled = (await task.waitFor(pull)) === 'pulled';
     const isPackOwned = await pack.owned();
     const context = { now: time.now(), today: time.today(), isPackOwned, photoByPath };
-    const storeItems = async (tx: Transaction): Promise<ImportResult> => {
-      const newItems = await excludeStoredItems(
-        tx,
-        items.filter((item) => !isIncomplete(item)),
-      );
-      const newRecords = await excludeStoredEntryParts(
-        tx,
-        await buildRecords(tx, newItems, context),
-      );
-      const additions = await buildAdditions(tx, lock, items.filter(isIncomplete), context);
-      const records = combineRecords(newRecords, additions);
-      const unverifiedIds = wasPulled
-        ? new Set<string>()
-        : await findUnknownIds(tx, records, additions);
-      await saveRecords(tx, records, task.createSubtask(photoShare, 1));
-      await tx.saveAll('entry', additions.extendedEntries);
-      return {
-        records,
-        additions,
-        unverifiedIds,
-        unreadablePhotoCount: copies.length - photoByPath.size,
-      };
+    const log = await storeItems(services, items, context, task.createSubtask(photoShare, 1));
+    return {
+      ...log,
+      unverifiedIds: wasPulled ? new Set() : findUnknownIds(log),
+      unreadablePhotoCount: copies.length - photoByPath.size,
     };
-    return await library.write(storeItems, 'import', /* source */ 'import');
   } finally {
+    resumeSync?.();
     photos.release(photoIds);
     await removeOrphanFiles(services, photoIds);
   }

@@ -1,9 +1,10 @@
-import { chunks } from '@/domain/chunks';
+import { groupBy } from '@/domain/group-by';
 import {
   deriveItemId,
   deriveNewItemId,
   getCandidateContentKey,
   getItemContentKey,
+  isDerivedItemId,
 } from '@/domain/import/identity';
 import type { Candidate } from '@/domain/import/types';
 import {
@@ -14,13 +15,15 @@ import {
   type KindedItem,
 } from '@/domain/records/kinds';
 import type { Core } from '@/services/core';
-import type { Task } from '@/services/task';
+import { processInBatches, type Task } from '@/services/task';
 
 import { countMissingRecords } from './additions';
 import { getIndexKey, readItemIndex, type IndexedItem } from './item-index';
 
 /** Stored items are read in batches, so that their notes are never all in memory. */
-const BATCH_SIZE = 250;
+const BATCH_SIZE = 100;
+/** A candidate can need a dozen hashes. */
+const IDENTIFY_BATCH_SIZE = 20;
 
 /**
  * - `imported`: an earlier import stored it. It may have been edited, archived or trashed since.
@@ -43,6 +46,11 @@ export interface PreviewItem {
   readonly missingCount: number;
 }
 
+interface IdentifiedItem {
+  readonly item: PreviewItem;
+  readonly earlier: IndexedItem | undefined;
+}
+
 interface ComparableItems {
   readonly itemById: ReadonlyMap<string, Item>;
   readonly contentKeys: ReadonlySet<string | null>;
@@ -56,17 +64,25 @@ function createEarlierImportFinder(
   // An item answers for one candidate only, so an alias cannot hide a second record.
   const claimedIds = new Set(candidateByContentId.keys());
   const findItems = (refs: ItemRef[]) => refs.flatMap((ref) => index.get(getIndexKey(ref)) ?? []);
+  // Hashing aliases is most of a preview's cost, and only an item from another import can match one.
+  const unclaimedIds = new Set<string>();
+  for (const { kind, id } of index.values()) {
+    if (kind !== 'entry' && kind !== 'goal' && isDerivedItemId(id) && !claimedIds.has(id))
+      unclaimedIds.add(id);
+  }
 
   return (candidate: Candidate, ownIds: readonly string[]): IndexedItem | undefined => {
     if (index.size === 0) return undefined;
     const matches = findItems(ownIds.map((id) => ({ kind: candidate.kind, id })));
-    if (matches.every(({ isErased }) => isErased)) {
+    if (unclaimedIds.size > 0 && matches.every(({ isErased }) => isErased)) {
       const aliases = candidate.listAliases?.() ?? [];
       const aliasRefs = aliases.map((alias) => ({ kind: alias.kind, id: deriveItemId(alias) }));
       matches.push(...findItems(aliasRefs.filter(({ id }) => !claimedIds.has(id))));
     }
     const match = matches.find(({ isErased }) => !isErased) ?? matches[0];
-    if (match) claimedIds.add(match.id);
+    if (!match) return undefined;
+    claimedIds.add(match.id);
+    unclaimedIds.delete(match.id);
     return match;
   };
 }
@@ -83,6 +99,7 @@ async function readComparableItems(
   kind: ItemKind,
   refs: readonly ItemRef[],
 ): Promise<Map<string, Item>> {
+  if (refs.length === 0) return new Map();
   const ids = refs.map(({ id }) => id);
   const storedItems = await library.getMany(kind, ids);
   return new Map(
@@ -93,16 +110,16 @@ async function readComparableItems(
 async function readContentKeys(
   core: Core,
   kind: ItemKind,
-  index: ReadonlyMap<string, IndexedItem>,
+  storedRefs: readonly ItemRef[],
+  task: Task,
 ) {
-  const storedRefs = [...index.values()].filter((ref) => ref.kind === kind && !ref.isErased);
   const contentKeys = new Set<string | null>();
-  for (const refs of chunks(storedRefs, BATCH_SIZE)) {
+  await processInBatches(storedRefs, BATCH_SIZE, task, async (refs) => {
     const itemById = await readComparableItems(core, kind, refs);
     for (const item of itemById.values()) {
       contentKeys.add(getItemContentKey({ kind, item } as KindedItem));
     }
-  }
+  });
   return contentKeys;
 }
 
@@ -130,18 +147,16 @@ async function resolveStatus(
   return { status: missingCount > 0 ? 'incomplete' : 'imported', id: storedItem.id, missingCount };
 }
 
-/** Compares the candidates with the library. The result is grouped by kind. */
-export async function classifyCandidates(
-  core: Core,
+async function identifyCandidates(
+  index: ReadonlyMap<string, IndexedItem>,
   candidateByContentId: ReadonlyMap<string, Candidate>,
   task: Task,
-): Promise<PreviewItem[]> {
-  const index = await readItemIndex(core.library);
+): Promise<IdentifiedItem[]> {
   const findEarlierImport = createEarlierImportFinder(index, candidateByContentId);
   const assignedIds = new Set<string>();
-  const items: PreviewItem[] = [];
 
-  function identifyCandidate([contentId, candidate]: [string, Candidate]) {
+  function identifyCandidate(contentId: string): IdentifiedItem {
+    const candidate = candidateByContentId.get(contentId)!;
     const preferredId = deriveNewItemId(candidate, contentId);
     // Two calendars in one zip can use the same UID.
     const id = assignedIds.has(preferredId) ? contentId : preferredId;
@@ -151,22 +166,66 @@ export async function classifyCandidates(
     return { item, earlier: findEarlierImport(candidate, ownIds) };
   }
 
-  for (const kind of ITEM_KINDS) {
-    const entries = [...candidateByContentId].filter(([, candidate]) => candidate.kind === kind);
-    if (entries.length === 0) continue;
-    const contentKeys = await readContentKeys(core, kind, index);
-    for (const batch of chunks(entries, BATCH_SIZE)) {
-      const identified = batch.map(identifyCandidate);
-      const earlierRefs = identified.flatMap(({ earlier }) => earlier ?? []);
-      const comparable = {
-        contentKeys,
-        itemById: await readComparableItems(core, kind, earlierRefs),
-      };
-      for (const { item, earlier } of identified) {
-        items.push({ ...item, ...(await resolveStatus(core, item, earlier, comparable)) });
-        await task.reportProgress(items.length / candidateByContentId.size);
+  const idsByKind = groupBy(
+    [...candidateByContentId.keys()],
+    (id) => candidateByContentId.get(id)!.kind,
+  );
+  const contentIds = ITEM_KINDS.flatMap((kind) => idsByKind.get(kind) ?? []);
+  const identifiedItems: IdentifiedItem[] = [];
+  await processInBatches(contentIds, IDENTIFY_BATCH_SIZE, task, (batch) =>
+    identifiedItems.push(...batch.map(identifyCandidate)),
+  );
+  return identifiedItems;
+}
+
+/** Compares the candidates with the library. The result is grouped by kind. */
+export async function classifyCandidates(
+  core: Core,
+  candidateByContentId: ReadonlyMap<string, Candidate>,
+  task: Task,
+): Promise<PreviewItem[]> {
+  const candidates = [...candidateByContentId.values()];
+  const index = await readItemIndex(core.library, candidates, task.createSubtask(0, 0));
+  const identifiedItems = await identifyCandidates(
+    index,
+    candidateByContentId,
+    task.createSubtask(0, 0.6),
+  );
+  const earlierItems = new Set(identifiedItems.map(({ earlier }) => earlier));
+  const items: PreviewItem[] = [];
+
+  async function classifyKind(
+    kind: ItemKind,
+    kindItems: readonly IdentifiedItem[],
+    kindTask: Task,
+  ) {
+    // An item from this file must not make its namesake in the file look like a duplicate.
+    const otherRefs = [...index.values()].filter(
+      (ref) => ref.kind === kind && !ref.isErased && !earlierItems.has(ref),
+    );
+    const contentKeys = await readContentKeys(
+      core,
+      kind,
+      otherRefs,
+      kindTask.createSubtask(0, 0.5),
+    );
+    await processInBatches(kindItems, BATCH_SIZE, kindTask.createSubtask(0.5, 1), async (batch) => {
+      const earlierRefs = batch.flatMap(({ earlier }) => earlier ?? []);
+      const itemById = await readComparableItems(core, kind, earlierRefs);
+      for (const { item, earlier } of batch) {
+        const status = await resolveStatus(core, item, earlier, { contentKeys, itemById });
+        items.push({ ...item, ...status });
       }
-    }
+    });
+  }
+
+  const groups = [...groupBy(identifiedItems, ({ item }) => item.candidate.kind)];
+  for (const [groupIndex, [kind, kindItems]] of groups.entries()) {
+    await classifyKind(
+      kind,
+      kindItems,
+      task.createSubtask(0.6, 1).createStep(groupIndex, groups.length),
+    );
   }
   return items;
 }

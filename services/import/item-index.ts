@@ -1,7 +1,11 @@
 import { getIdFingerprint } from '@/domain/import/identity';
-import { ITEM_KINDS, type ItemRef } from '@/domain/records/kinds';
-import type { Reader } from '@/services/library/reader';
+import type { Candidate } from '@/domain/import/types';
+import { ITEM_KINDS, type ItemKind, type ItemRef } from '@/domain/records/kinds';
+import { selectValues, type Reader } from '@/services/library/reader';
 import { TABLES } from '@/services/library/tables';
+import { processInBatches, type Task } from '@/services/task';
+
+const BATCH_SIZE = 2000;
 
 export interface IndexedItem extends ItemRef {
   /** True when only its tombstone remains. */
@@ -12,19 +16,32 @@ export function getIndexKey({ kind, id }: ItemRef): string {
   return `${kind}|${kind === 'entry' ? getIdFingerprint(id) : id}`;
 }
 
-/** Returns every stored or erased item by its `getIndexKey`. */
-export async function readItemIndex(reader: Reader): Promise<Map<string, IndexedItem>> {
+/**
+ * Returns the stored and erased items that `candidates` can match, by `getIndexKey`. An item that
+ * Undo erased is omitted, as if it was never imported.
+ */
+export async function readItemIndex(
+  reader: Reader,
+  candidates: readonly Candidate[],
+  task: Task,
+): Promise<Map<string, IndexedItem>> {
   const index = new Map<string, IndexedItem>();
+
+  async function addItems(kind: ItemKind, source: string, { isErased }: { isErased: boolean }) {
+    const ids = await selectValues(reader, 'id', source);
+    await processInBatches(ids, BATCH_SIZE, task, (batch) => {
+      for (const id of batch) index.set(getIndexKey({ kind, id }), { kind, id, isErased });
+    });
+  }
+
+  const hasEntries = candidates.some(({ kind }) => kind === 'entry');
   for (const kind of ITEM_KINDS) {
+    if (kind === 'entry' && !hasEntries) continue;
+    const tombstones = `tombstones
+      WHERE kind = '${kind}' AND details ->> '$.history.base.source' IS NOT 'import'`;
+    await addItems(kind, tombstones, { isErased: true });
     // Stored items come last, so that each replaces a tombstone with the same key.
-    const rows = await reader.all<{ id: string; isErased: number }>(
-      `SELECT id, 1 AS isErased FROM tombstones WHERE kind = ?
-       UNION ALL SELECT id, 0 FROM ${TABLES[kind]} ORDER BY isErased DESC`,
-      [kind],
-    );
-    for (const { id, isErased } of rows) {
-      index.set(getIndexKey({ kind, id }), { kind, id, isErased: isErased === 1 });
-    }
+    await addItems(kind, TABLES[kind], { isErased: false });
   }
   return index;
 }

@@ -21,25 +21,15 @@ import {
   getGoalDefaults,
 } from '@/domain/records/defaults';
 import { checkInId, DEFAULT_TIMELINE_ID } from '@/domain/records/ids';
-import type { Unstamped } from '@/domain/records/kinds';
+import type { Kind, Unstamped } from '@/domain/records/kinds';
 import type { Reader } from '@/services/library/reader';
 import { readNextSortIndex, type SortedKind } from '@/services/library/sort-index';
 import type { NewPhoto } from '@/services/photos';
 
 const JOURNAL_ICON = 'notebook-outline';
 
-export const IMPORTED_KINDS = [
-  'category',
-  'timeline',
-  'photo',
-  'day',
-  'moment',
-  'entry',
-  'goal',
-  'checkIn',
-] as const;
-
-export type ImportRecords = { readonly [K in (typeof IMPORTED_KINDS)[number]]: Unstamped<K>[] };
+export type ImportedKind = Exclude<Kind, 'cardStyle' | 'lockRequest'>;
+export type ImportRecords = { readonly [K in ImportedKind]: Unstamped<K>[] };
 
 export interface RecordContext {
   readonly now: number;
@@ -50,6 +40,19 @@ export interface RecordContext {
 
 type ParentKind = 'category' | 'timeline';
 type ParentFields = Pick<Unstamped<ParentKind>, 'id' | 'name' | 'sortIndex'>;
+
+export function createEmptyRecords(): ImportRecords {
+  return {
+    category: [],
+    timeline: [],
+    photo: [],
+    day: [],
+    moment: [],
+    entry: [],
+    goal: [],
+    checkIn: [],
+  };
+}
 
 /** Returns a function that yields increasing sort indexes after those stored for `kind`. */
 async function createSortIndexSequence(reader: Reader, kind: SortedKind) {
@@ -113,23 +116,13 @@ export function buildEntryParts(
     }));
 }
 
-/** Converts candidates to records, adding the categories and timelines that they name. */
-export async function buildRecords(
-  reader: Reader,
-  items: readonly { id: string; candidate: Candidate }[],
-  context: RecordContext,
-): Promise<ImportRecords> {
-  const { now, today, isPackOwned, photoByPath } = context;
-  const records: ImportRecords = {
-    category: [],
-    timeline: [],
-    photo: [...photoByPath.values()],
-    day: [],
-    moment: [],
-    entry: [],
-    goal: [],
-    checkIn: [],
-  };
+/**
+ * Returns a function that converts the next candidates to items, with the categories and timelines
+ * that they are the first to name. It builds no photo or check-in.
+ */
+export async function createRecordBuilder(reader: Reader, context: RecordContext) {
+  const { now, today, isPackOwned } = context;
+  let records = createEmptyRecords();
   const getNextDayIndex = await createSortIndexSequence(reader, 'day');
   const getNextGoalIndex = await createSortIndexSequence(reader, 'goal');
   const resolveCategoryId = await createParentResolver(reader, 'category', (fields) => {
@@ -191,7 +184,6 @@ export async function buildRecords(
       state: isArchived ? 'archived' : 'active',
       sortIndex: getNextGoalIndex(),
     });
-    for (const checkIn of buildCheckIns(id, checkIns, context)) records.checkIn.push(checkIn);
   }
 
   function addEntry(id: string, entry: EntryCandidate) {
@@ -201,11 +193,14 @@ export async function buildRecords(
       records.entry.push({ ...part, timelineId });
   }
 
-  for (const { id, candidate } of items) {
-    if (candidate.kind === 'day') addDay(id, candidate);
-    else if (candidate.kind === 'goal') addGoal(id, candidate);
-    else if (candidate.kind === 'entry') addEntry(id, candidate);
-    else addMoment(id, candidate);
-  }
-  return records;
+  return (items: readonly { id: string; candidate: Candidate }[]): ImportRecords => {
+    records = createEmptyRecords();
+    for (const { id, candidate } of items) {
+      if (candidate.kind === 'day') addDay(id, candidate);
+      else if (candidate.kind === 'goal') addGoal(id, candidate);
+      else if (candidate.kind === 'entry') addEntry(id, candidate);
+      else addMoment(id, candidate);
+    }
+    return records;
+  };
 }

@@ -1,20 +1,16 @@
-import { getHistory, hasManualEdit } from '@/domain/records/history';
-import {
-  ITEM_KINDS,
-  type Item,
-  type ItemKind,
-  type Kind,
-  type RecordOf,
-} from '@/domain/records/kinds';
+import { getHistory } from '@/domain/records/history';
+import { ITEM_KINDS, type Kind } from '@/domain/records/kinds';
 import type { Services } from '@/services';
-import { eraseItems } from '@/services/items/erase';
-import { IN_LIST } from '@/services/library/reader';
+import { authenticateBulkWrite, runBulkWrite } from '@/services/items/bulk-write';
+import { IN_LIST, selectValues, type Reader } from '@/services/library/reader';
+import { BELONGS_TO_ARCHIVE, TABLES } from '@/services/library/tables';
 import type { Transaction } from '@/services/library/transaction';
 import { removeOrphanFiles } from '@/services/photos/orphans';
-import { writeTrashCopy } from '@/services/sync/unseen-work';
+import { createTask, type Task } from '@/services/task';
 
-import { removeAddedPhotos } from './additions';
 import type { ImportResult } from './commit';
+import { planRemovalSteps } from './removal-steps';
+import { runSteps, type Step } from './steps';
 
 /**
  * A tombstone would also erase another device's record with the same id, so a record in
@@ -34,71 +30,71 @@ async function dropUnsyncedRecords(
   await tx.drop(kind, queuedIds);
 }
 
-/** Puts in the Trash a copy of each item that was edited or checked in since its import. */
-async function keepEditedItems(tx: Transaction, kind: ItemKind, items: readonly Item[]) {
-  for (const item of items) {
-    const checkIns =
-      kind === 'goal' ? await tx.select('checkIn', 'WHERE goalId = ?', [item.id]) : [];
-    if ([item, ...checkIns].some(hasManualEdit)) {
-      await writeTrashCopy(tx, kind, item, { includeCheckIns: checkIns.length > 0 });
-    }
-  }
+function planUndoSteps(result: ImportResult): Step[] {
+  const { unverifiedIds } = result;
+  return planRemovalSteps(result, {
+    // It has merged with another device's record.
+    isKept: (tx, record) =>
+      unverifiedIds.has(record.id) &&
+      Object.keys(getHistory(record).seen).some((deviceId) => deviceId !== tx.author.deviceId),
+    async removeRows(tx, kind, ids) {
+      await dropUnsyncedRecords(tx, kind, ids, unverifiedIds);
+      await tx.erase(kind, ids);
+    },
+  });
 }
 
-async function removeImportedRecords(
-  tx: Transaction,
-  { records, additions, unverifiedIds }: ImportResult,
+async function affectsArchive(
+  reader: Reader,
+  { records, addedCheckIns, extendedEntries }: ImportResult,
 ) {
-  const isMergedWithRemote = (item: RecordOf<Kind>) =>
-    unverifiedIds.has(item.id) &&
-    Object.keys(getHistory(item).seen).some((deviceId) => deviceId !== tx.author.deviceId);
-
-  const storedCheckIns = await tx.getMany(
-    'checkIn',
-    additions.checkIns.map(({ id }) => id),
-  );
-  const checkInIds = [...storedCheckIns.values()]
-    .filter((checkIn) => !isMergedWithRemote(checkIn) && !hasManualEdit(checkIn))
-    .map(({ id }) => id);
-  await dropUnsyncedRecords(tx, 'checkIn', checkInIds, unverifiedIds);
-  await tx.erase('checkIn', checkInIds);
-  await removeAddedPhotos(tx, additions.extendedEntries);
-
+  const archivedIds = new Set<string>();
   for (const kind of ITEM_KINDS) {
-    const importedIds = records[kind].map(({ id }) => id);
-    const storedItems = await tx.getMany(kind, importedIds);
-    const items = [...storedItems.values()].filter((item) => !isMergedWithRemote(item));
-    const itemIds = items.map(({ id }) => id);
-    await keepEditedItems(tx, kind, items);
-    await dropUnsyncedRecords(tx, kind, itemIds, unverifiedIds);
-    await eraseItems(tx, kind, items);
+    const source = `${TABLES[kind]} WHERE ${BELONGS_TO_ARCHIVE}`;
+    for (const id of await selectValues(reader, 'id', source)) archivedIds.add(id);
   }
-  for (const { id } of records.category) {
-    const dayCount = await tx.count('day', 'WHERE categoryId = ?', [id]);
-    if (dayCount > 0) continue;
-    await dropUnsyncedRecords(tx, 'category', [id], unverifiedIds);
-    await tx.erase('category', [id]);
-  }
-  for (const { id } of records.timeline) {
-    const entryCount = await tx.count('entry', 'WHERE timelineId = ?', [id]);
-    if (entryCount > 0) continue;
-    await dropUnsyncedRecords(tx, 'timeline', [id], unverifiedIds);
-    await tx.erase('timeline', [id]);
-  }
+  const isArchived = ({ id }: { id: string }) => archivedIds.has(id);
+  return (
+    ITEM_KINDS.some((kind) => records[kind].some(isArchived)) ||
+    extendedEntries.some(isArchived) ||
+    addedCheckIns.some(({ goalId }) => archivedIds.has(goalId))
+  );
 }
 
-/** Permanently deletes the records and photo files that the import added. False on a cancelled prompt. */
-export async function undoImport(services: Services, result: ImportResult): Promise<boolean> {
-  // The pull also waits for a running push, whose records are in the outbox until it ends.
-  if (result.unverifiedIds.size > 0) await services.sync.pullNow();
-  const removeRecords = () =>
-    services.library.write(
-      (tx) => removeImportedRecords(tx, result),
-      'undo',
-      /* source */ 'import',
-    );
-  if ((await services.lock.authenticateOnRefusal(removeRecords)) === 'cancelled') return false;
+async function removeImport(
+  services: Services,
+  result: ImportResult,
+  task: Task,
+): Promise<boolean> {
+  const { library, lock } = services;
+  // Asked before the first step, so that a cancelled prompt leaves the whole import.
+  const needsAuthentication = lock.isLocked() && (await affectsArchive(library, result));
+  if (needsAuthentication && !(await authenticateBulkWrite(services))) return false;
+
+  const steps = planUndoSteps(result);
+  await runBulkWrite(services, (writeStep) => runSteps(steps, writeStep, task), {
+    origin: 'undo',
+    source: 'import',
+    isAuthenticated: needsAuthentication,
+  });
   const photoIds = result.records.photo.map(({ id }) => id);
   await removeOrphanFiles(services, photoIds);
   return true;
+}
+
+/**
+ * Permanently deletes the records and photo files that the import added, in short transactions.
+ * False on a cancelled prompt. After a failure, another call removes the rest.
+ */
+export async function undoImport(
+  services: Services,
+  result: ImportResult,
+  task = createTask(),
+): Promise<boolean> {
+  if (result.unverifiedIds.size === 0) return removeImport(services, result, task);
+  // The outbox tells what was never uploaded only while no push is running.
+  const pull = services.sync.pullNow();
+  const resumeSync = services.sync.pause();
+  await pull;
+  return removeImport(services, result, task).finally(resumeSync);
 }

@@ -1,3 +1,4 @@
+import type { EditSource } from '@/domain/records/history';
 import type { Core } from '@/services/core';
 import type { WriteStep } from '@/services/library';
 import type { Origin } from '@/services/library/changes';
@@ -8,6 +9,7 @@ export const STEP_SIZE = 200;
 
 interface BulkWriteOptions {
   readonly origin?: Origin;
+  readonly source?: EditSource;
   /** The result of `authenticateBulkWrite`. */
   readonly isAuthenticated?: boolean;
 }
@@ -24,11 +26,12 @@ export async function authenticateBulkWrite({ lock }: Core, grant?: AccessGrant)
 export function runBulkWrite<Result>(
   { library, lock }: Core,
   work: (writeStep: WriteStep) => Promise<Result>,
-  { origin, isAuthenticated = false }: BulkWriteOptions = {},
+  { origin, source, isAuthenticated = false }: BulkWriteOptions = {},
 ): Promise<Result> {
-  if (lock.isLocked() && !isAuthenticated) return library.writeInSteps(work, origin);
+  if (lock.isLocked() && !isAuthenticated) return library.writeInSteps(work, origin, source);
   return library.writeInSteps(
     (writeStep) => work((step) => writeStep((tx) => lock.bypassGuard(() => step(tx)))),
     origin,
+    source,
   );
 }

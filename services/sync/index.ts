@@ -31,6 +31,8 @@ export interface Sync {
   syncNow(): Promise<void>;
   /** Applies the cloud's changes without uploading. Never rejects. */
   pullNow(): Promise<'pulled' | 'localOnly' | 'failed'>;
+  /** Lets the runs that are already queued finish, and starts no other until resumed. */
+  pause(): Stop;
   /** Downloads a photo's file. Resolves to false when it is unavailable. */
   fetchPhoto(id: string): Promise<boolean>;
   /** Transfers the current photo backlog even on a metered network. */
@@ -139,6 +141,13 @@ export function createSync(core: Core): Sync {
       return 'pulled';
     });
 
+  function pause(): Stop {
+    let resume!: Stop;
+    const resumed = new Promise<void>((resolve) => (resume = resolve));
+    void enqueue(() => resumed);
+    return resume;
+  }
+
   /** Rejects with the failure of `action`. A run follows either way, to refresh the status. */
   function runAccountAction(action: () => Promise<void>): Promise<void> {
     return enqueueWithPriority(() => {
@@ -165,6 +174,7 @@ export function createSync(core: Core): Sync {
   return {
     syncNow,
     pullNow,
+    pause,
     getStatus: () => status,
     start: () =>
       stopAll(

@@ -26,6 +26,9 @@ export const importing = {
   importing: 'Importing',
   readFailed: "This file can't be imported",
   importFailed: 'Nothing was imported',
+  partlyImported: "The import didn't finish",
+  partlyImportedAdvice:
+    'Some items may have been added. Check that this device has free storage, then import the same file again to add the rest.',
   dateOrderTitle: 'Which date is {{text}}?',
   dateOrderMessage: 'The day and month could be swapped. Your answer applies to the whole file.',
   dateOrders: { dayFirst: 'Day first: {{date}}', monthFirst: 'Month first: {{date}}' },

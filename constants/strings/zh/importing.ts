@@ -28,6 +28,9 @@ export const importing: Translation<typeof english> = {
   importing: '正在导入',
   readFailed: '无法导入此文件',
   importFailed: '没有导入任何内容',
+  partlyImported: '导入未完成',
+  partlyImportedAdvice:
+    '部分内容可能已经添加。请确认此设备还有可用存储空间，然后再次导入同一文件，补齐其余内容。',
   dateOrderTitle: '{{text}} 是哪一天？',
   dateOrderMessage: '日和月的顺序无法确定。你的选择将用于整个文件。',
   dateOrders: { dayFirst: '日在前：{{date}}', monthFirst: '月在前：{{date}}' },
