@@ -4,7 +4,7 @@ import { AppError } from '@/services/errors';
 import { removePreviousExports, withExportFile } from '@/services/export-file';
 import { readPhotoBytes } from '@/services/photos/export-source';
 import type { DirectoryReference } from '@/services/ports/documents';
-import type { FilePath } from '@/services/ports/files';
+import type { ByteSink, FilePath } from '@/services/ports/files';
 import type { FileType } from '@/services/ports/sharing';
 import type { Task } from '@/services/task';
 import { createZipWriter, MAX_ENTRY_COUNT, type ZipWriter } from '@/services/zip';
@@ -55,26 +55,25 @@ async function writeArchive(
   createWriter: (zip: ZipWriter) => BackupEntryWriter,
   task: Task,
 ) {
-  const snapshot = await createSnapshot(services, task.createSubtask(0, 0.1));
+  const snapshot = await createSnapshot(services, task.createSubtask(0, 0.3));
   const { photoIds, invalidRecordCount } = snapshot;
-  if (photoIds.length + MAX_DATA_ENTRY_COUNT > MAX_ENTRY_COUNT) {
-    throw new AppError('backup.export.tooManyPhotos', { limit: MAX_ENTRY_COUNT });
-  }
-
-  const sink = await services.ports.files.openSink(path);
-  const releasePhotos = services.photos.hold(photoIds);
+  let sink: ByteSink | undefined;
   try {
+    if (photoIds.length + MAX_DATA_ENTRY_COUNT > MAX_ENTRY_COUNT) {
+      throw new AppError('backup.export.tooManyPhotos', { limit: MAX_ENTRY_COUNT });
+    }
+    sink = await services.ports.files.openSink(path);
     const zip = createZipWriter(sink);
     const writer = createWriter(zip);
-    const missingIds = await addPhotos(services, writer, photoIds, task.createSubtask(0.1, 0.9));
+    const missingIds = await addPhotos(services, writer, photoIds, task.createSubtask(0.3, 0.9));
     // Written last, because it lists the missing photos.
     const data = encodeBackupData(services, snapshot, missingIds);
     await writer.addData(data, task.createSubtask(0.9, 1));
     await zip.writeDirectory();
     return { missingPhotoCount: missingIds.length, invalidRecordCount };
   } finally {
-    releasePhotos();
-    await sink.close();
+    snapshot.releasePhotos();
+    await sink?.close();
   }
 }
 

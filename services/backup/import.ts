@@ -9,7 +9,13 @@ import type { Task } from '@/services/task';
 import { runAfterAuthentication } from './authentication';
 import { recoverBackupKey, type BackupKey } from './encryption';
 import { applyPendingSettings, journalSettings } from './imported-settings';
-import { createChangeCounts, mergeRecords, previewMerge, type MergePreview } from './merge-records';
+import {
+  createChangeCounts,
+  mergeRecords,
+  prepareMerge,
+  previewMerge,
+  type MergePreview,
+} from './merge-records';
 import { createPhotoStaging, type PhotoStaging } from './photo-staging';
 import { readBackupArchive, type BackupArchive } from './read-archive';
 
@@ -48,9 +54,11 @@ async function commitImport(
   task: Task,
 ) {
   const { library, lock, settings, events } = services;
-  await staging.installNewPhotos(task.createSubtask(0, 0.4).reportProgress);
+  await staging.installNewPhotos(task.createSubtask(0, 0.3).reportProgress);
+  // The preview's plan is not reused, because the library can change while the preview is open.
+  const preparedMerge = await prepareMerge(library, data, task.createSubtask(0.3, 0.45));
   await library.write(async (tx) => {
-    await mergeRecords(tx, data, task.createSubtask(0.4, 1));
+    await mergeRecords(tx, data, task.createSubtask(0.45, 1), preparedMerge);
     await journalSettings(tx, data.settings, settings.current());
   }, 'import');
 

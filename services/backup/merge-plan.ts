@@ -12,7 +12,9 @@ import { isItemKind, type Item, type RecordOf } from '@/domain/records/kinds';
 import type { Reader } from '@/services/library/reader';
 import type { Task } from '@/services/task';
 
-const BATCH_SIZE = 500;
+/** Writing a batch can validate each of its records in one task. */
+const BATCH_SIZE = 100;
+const CHECK_IN_BATCH_SIZE = 500;
 
 type BackupRecord = RecordOf<BackupKind>;
 
@@ -68,7 +70,8 @@ export async function planMerge(
   let plannedCount = 0;
   const plan: PlannedBatch[] = [];
   for (const kind of BACKUP_KINDS) {
-    for (const batch of chunks<BackupRecord>(records[kind], BATCH_SIZE)) {
+    const batchSize = kind === 'checkIn' ? CHECK_IN_BATCH_SIZE : BATCH_SIZE;
+    for (const batch of chunks<BackupRecord>(records[kind], batchSize)) {
       plan.push(await planBatch(reader, kind, batch, version));
       plannedCount += batch.length;
       await task.reportProgress(plannedCount / totalCount);

@@ -9,7 +9,7 @@ import type { Reader } from '@/services/library/reader';
 import type { Transaction } from '@/services/library/transaction';
 import type { Task } from '@/services/task';
 
-import { planMerge, type PlannedBatch } from './merge-plan';
+import { planMerge, type MergePlan, type PlannedBatch } from './merge-plan';
 import { listReplacedItems, writeTrashCopies, type ReplacedItem } from './replaced-items';
 
 export interface ChangeCounts {
@@ -76,6 +76,7 @@ async function writeBatch(tx: Transaction, batch: PlannedBatch, version: number)
     ...replaced.map(({ record }) => record),
     ...unchanged.filter((record) => isTrashedItem(kind, record)),
   ];
+  if (added.length + restamped.length === 0) return;
   const parentIds = [...added, ...restamped].map(({ id }) => getParentId(kind, id));
   const erasedIds = await findErasedItemIds(tx, parentIds);
   const trashedAt = isoInstant(tx.author.now);
@@ -92,11 +93,41 @@ async function writeBatch(tx: Transaction, batch: PlannedBatch, version: number)
   await tx.saveAll(kind, prepareRecords(restamped));
 }
 
-/** Plans again, because the library can change while the preview is open. */
-export async function mergeRecords(tx: Transaction, data: BackupData, task: Task): Promise<void> {
-  const plan = await planMerge(tx, data, task.createSubtask(0, 0.3));
+interface PreparedMerge {
+  readonly plan: MergePlan;
+  /** The plan is valid while `readChangeCount` still returns this. */
+  readonly changeCount: number;
+}
+
+/** The number of rows written since the library was opened. */
+async function readChangeCount(reader: Reader): Promise<number> {
+  const [row] = await reader.all<{ changeCount: number }>('SELECT total_changes() AS changeCount');
+  return row!.changeCount;
+}
+
+/** Plans outside the transaction, so that other access can run meanwhile. */
+export async function prepareMerge(
+  reader: Reader,
+  data: BackupData,
+  task: Task,
+): Promise<PreparedMerge> {
+  const changeCount = await readChangeCount(reader);
+  return { changeCount, plan: await planMerge(reader, data, task) };
+}
+
+/** Plans again if the library has changed since `prepared`. */
+export async function mergeRecords(
+  tx: Transaction,
+  data: BackupData,
+  task: Task,
+  prepared?: PreparedMerge,
+): Promise<void> {
+  const isPlanCurrent = prepared?.changeCount === (await readChangeCount(tx));
+  const plan = isPlanCurrent
+    ? prepared.plan
+    : await planMerge(tx, data, task.createSubtask(0, 0.1));
   await writeTrashCopies(tx, await listReplacedItems(tx, plan));
-  const writeTask = task.createSubtask(0.3, 1);
+  const writeTask = task.createSubtask(0.1, 1);
   for (const [index, batch] of plan.entries()) {
     await writeBatch(tx, batch, data.version);
     await writeTask.reportProgress((index + 1) / plan.length);

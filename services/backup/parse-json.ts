@@ -5,7 +5,7 @@ import type { Task } from '@/services/task';
 
 import { InvalidBackupError } from './errors';
 
-const CHUNK_SIZE = 64 * 1024;
+const CHUNK_SIZE = 32 * 1024;
 const MAX_DEPTH = 1024;
 /** The root object, a collection and a record. */
 const RECORD_DEPTH = 3;

@@ -19,13 +19,17 @@ import { AppError } from '@/services/errors';
 import type { Reader } from '@/services/library/reader';
 import type { Task } from '@/services/task';
 
-const PAGE_SIZE = 250;
+import { readLibraryCopy } from './library-copy';
+
+const PAGE_SIZE = 100;
 
 /** A consistent copy of the library, already serialized. */
 interface Snapshot {
   /** UTF-8 fragments of data.json: `,"days":[…]` for each collection. */
   readonly collectionChunks: readonly Uint8Array[];
   readonly photoIds: readonly string[];
+  /** The photos' files are kept until this is called, even if their items are erased. */
+  readonly releasePhotos: () => void;
   /** Stored records that fail their schema. They are omitted, or import would refuse the file. */
   readonly invalidRecordCount: number;
 }
@@ -74,23 +78,35 @@ async function assertRecordCount(reader: Reader): Promise<void> {
   }
 }
 
-export function createSnapshot({ library }: Core, task: Task): Promise<Snapshot> {
-  return library.read(async (reader) => {
-    await assertRecordCount(reader);
-    const references = await reader.all<{ photoId: string }>(
-      'SELECT photoId FROM photo_references ORDER BY photoId',
-    );
-    const photoIds = new Set(references.map(({ photoId }) => photoId));
-    const collectionChunks: Uint8Array[] = [];
-    let invalidRecordCount = 0;
-    for (const [index, kind] of BACKUP_KINDS.entries()) {
-      const subtask = task.createStep(index, BACKUP_KINDS.length);
-      const { chunks, invalidCount } = await serializeCollection(reader, kind, photoIds, subtask);
-      collectionChunks.push(...chunks);
-      invalidRecordCount += invalidCount;
-    }
-    return { collectionChunks, photoIds: [...photoIds], invalidRecordCount };
-  });
+async function serializeCollections(reader: Reader, photoIds: ReadonlySet<string>, task: Task) {
+  await assertRecordCount(reader);
+  const collectionChunks: Uint8Array[] = [];
+  let invalidRecordCount = 0;
+  for (const [index, kind] of BACKUP_KINDS.entries()) {
+    const subtask = task.createStep(index, BACKUP_KINDS.length);
+    const { chunks, invalidCount } = await serializeCollection(reader, kind, photoIds, subtask);
+    collectionChunks.push(...chunks);
+    invalidRecordCount += invalidCount;
+  }
+  return { collectionChunks, invalidRecordCount };
+}
+
+export async function createSnapshot(core: Core, task: Task): Promise<Snapshot> {
+  let releasePhotos: (() => void) | undefined;
+  try {
+    return await readLibraryCopy(core, async (reader) => {
+      const references = await reader.all<{ photoId: string }>(
+        'SELECT DISTINCT photoId FROM photo_references ORDER BY photoId',
+      );
+      const photoIds = references.map(({ photoId }) => photoId);
+      releasePhotos = core.photos.hold(photoIds);
+      const collections = await serializeCollections(reader, new Set(photoIds), task);
+      return { ...collections, photoIds, releasePhotos };
+    });
+  } catch (error) {
+    releasePhotos?.();
+    throw error;
+  }
 }
 
 /** Builds data.json. Throws if import would reject it for its size. */

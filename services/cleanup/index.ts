@@ -32,5 +32,8 @@ export function startLaunchCleanup(services: Services): Stop {
     events.emit('problem', { title: 'trash.cleanupFailed', error });
   // Not delayed: a file that launched the app is copied to `scratch` right after this listing.
   clearScratchDirectory(ports.files).catch(reportError);
-  return ports.clock.after(CLEANUP_DELAY_MS, () => removeExpiredData(services).catch(reportError));
+  return ports.clock.after(CLEANUP_DELAY_MS, () =>
+    // A kill during a backup leaves its copy of the database.
+    Promise.all([ports.database.remove('export'), removeExpiredData(services)]).catch(reportError),
+  );
 }

@@ -8,8 +8,12 @@ export interface Connection {
   close(): Promise<void>;
 }
 
-/** `unverified` becomes the next `snapshot`, and `replacement` the next `library`. */
-export type DatabaseFile = 'library' | 'snapshot' | 'unverified' | 'replacement' | 'damaged';
+/**
+ * `unverified` becomes the next `snapshot`, and `replacement` the next `library`. `export` exists
+ * while a backup is made from it.
+ */
+export type DatabaseFile =
+  'library' | 'snapshot' | 'unverified' | 'replacement' | 'damaged' | 'export';
 
 export interface Database {
   /** Creates `file` if it is missing. The default is the library. */

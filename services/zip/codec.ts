@@ -5,7 +5,7 @@ import JSZip from 'jszip';
 import { concatBytes } from '@/domain/concat-bytes';
 import type { Task } from '@/services/task';
 
-import { encodeDirectory, encodeLocalHeader } from './headers';
+import { encodeCentralHeader, encodeDirectory, encodeLocalHeader } from './headers';
 import {
   CENTRAL_HEADER,
   END_RECORD,
@@ -20,10 +20,8 @@ import { ZipError } from './zip-error';
 const ENTRY_NAME = 'entry';
 /** An upper bound on the headers of a single-entry archive. */
 const MAX_CONTAINER_OVERHEAD = 256;
-const PROGRESS_INTERVAL_BYTES: Record<Compression, number> = {
-  STORE: 256 * 1024,
-  DEFLATE: 16 * 1024,
-};
+/** jszip reads its input in blocks of 16 KB. A deflated block can expand to megabytes. */
+const BLOCKS_PER_STEP: Record<Compression, number> = { STORE: 16, DEFLATE: 1 };
 
 interface EntryData {
   readonly data: Uint8Array;
@@ -42,43 +40,50 @@ function extractEntryData(archive: Uint8Array): EntryData {
   return { crc32, data: archive.subarray(dataOffset, dataOffset + compressedSize) };
 }
 
-/**
- * Re-encodes the only entry of `zip`, and stops as soon as the output exceeds `maxSize`.
- * jszip schedules with setImmediate, which is a microtask in React Native and would block
- * rendering, so the stream is paused at intervals.
- */
+interface TranscodeOptions {
+  readonly compression: Compression;
+  readonly blocksPerStep: number;
+  readonly maxSize?: number;
+}
+
+/** Re-encodes the only entry of `zip`, and stops as soon as the output exceeds `maxSize`. */
 async function transcodeEntry(
   zip: JSZip,
-  compression: Compression,
-  maxSize: number,
+  { compression, blocksPerStep, maxSize = Infinity }: TranscodeOptions,
   task: Task,
 ): Promise<EntryData> {
   const stream = zip.generateInternalStream({ type: 'uint8array', compression, streamFiles: true });
   const outputChunks: Uint8Array[] = [];
   let outputSize = 0;
-  let reportedSize = 0;
+  let progress = 0;
+  let hasEnded = false;
+  let failure: ZipError | undefined;
 
-  await new Promise<void>((resolve, reject) => {
-    const isOverLimit = () => outputSize > maxSize + MAX_CONTAINER_OVERHEAD;
-    const resumeStream = () => {
-      if (!isOverLimit()) stream.resume();
-    };
-    stream.on('data', (chunk, { percent }) => {
-      outputChunks.push(chunk);
-      outputSize += chunk.length;
-      if (isOverLimit()) {
-        stream.pause();
-        reject(new ZipError('corrupt'));
-      } else if (outputSize - reportedSize >= PROGRESS_INTERVAL_BYTES[compression]) {
-        reportedSize = outputSize;
-        stream.pause();
-        task.reportProgress(percent / 100).then(resumeStream, reject);
-      }
-    });
-    stream.on('error', (cause) => reject(new ZipError('corrupt', { cause })));
-    stream.on('end', resolve);
-    stream.resume();
+  stream.on('data', (chunk, { percent }) => {
+    outputChunks.push(chunk);
+    outputSize += chunk.length;
+    progress = percent / 100;
   });
+  stream.on('error', (cause) => (failure = new ZipError('corrupt', { cause })));
+  stream.on('end', () => (hasEnded = true));
+
+  // jszip takes one setImmediate to resume and one for each block. In React Native that is a
+  // microtask, so a stream that is never paused would block rendering until it ends.
+  function pauseAfterBlocks(blockCount: number, onPause: () => void) {
+    setImmediate(() => {
+      if (blockCount > 0 && !hasEnded) return pauseAfterBlocks(blockCount - 1, onPause);
+      stream.pause();
+      onPause();
+    });
+  }
+
+  while (!hasEnded) {
+    stream.resume();
+    await new Promise<void>((resolve) => pauseAfterBlocks(blocksPerStep, resolve));
+    if (failure) throw failure;
+    if (outputSize > maxSize + MAX_CONTAINER_OVERHEAD) throw new ZipError('corrupt');
+    await task.reportProgress(progress);
+  }
   return extractEntryData(concatBytes(outputChunks));
 }
 
@@ -87,15 +92,26 @@ export function encodeEntryData(
   compression: Compression,
   task: Task,
 ): Promise<EntryData> {
-  return transcodeEntry(new JSZip().file(ENTRY_NAME, content), compression, Infinity, task);
+  const zip = new JSZip().file(ENTRY_NAME, content);
+  return transcodeEntry(zip, { compression, blocksPerStep: BLOCKS_PER_STEP[compression] }, task);
 }
 
-function loadEntry(entry: ZipEntry, data: Uint8Array, checkCRC32: boolean): Promise<JSZip> {
+async function inflateEntry(entry: ZipEntry, data: Uint8Array, task: Task): Promise<EntryData> {
+  if (entry.method !== METHODS.DEFLATE) throw new ZipError('unsupportedMethod');
   const renamedEntry = { ...entry, name: ENTRY_NAME, headerOffset: 0 };
   const header = encodeLocalHeader(renamedEntry);
-  const directory = encodeDirectory([renamedEntry], header.length + data.length);
-  return JSZip.loadAsync(concatBytes([header, data, directory]), { checkCRC32 }).catch(
-    (cause: unknown) => Promise.reject(new ZipError('corrupt', { cause })),
+  const directory = encodeDirectory(
+    [encodeCentralHeader(renamedEntry)],
+    header.length + data.length,
+  );
+  // jszip's own CRC check would inflate without a size limit.
+  const zip = await JSZip.loadAsync(concatBytes([header, data, directory]), {
+    checkCRC32: false,
+  }).catch((cause: unknown) => Promise.reject(new ZipError('corrupt', { cause })));
+  return transcodeEntry(
+    zip,
+    { compression: 'STORE', blocksPerStep: BLOCKS_PER_STEP.DEFLATE, maxSize: entry.size },
+    task,
   );
 }
 
@@ -105,16 +121,12 @@ export async function decodeEntryData(
   data: Uint8Array,
   task: Task,
 ): Promise<Uint8Array> {
-  if (entry.method === METHODS.STORE) {
-    await loadEntry(entry, data, true);
-    return data;
-  }
-  if (entry.method !== METHODS.DEFLATE) throw new ZipError('unsupportedMethod');
-  // jszip's own CRC check would inflate without a size limit.
-  const zip = await loadEntry(entry, data, false);
-  const inflated = await transcodeEntry(zip, 'STORE', entry.size, task);
-  if (inflated.data.length !== entry.size || inflated.crc32 !== entry.crc32) {
+  const content =
+    entry.method === METHODS.STORE
+      ? await encodeEntryData(data, 'STORE', task)
+      : await inflateEntry(entry, data, task);
+  if (content.data.length !== entry.size || content.crc32 !== entry.crc32) {
     throw new ZipError('corrupt');
   }
-  return inflated.data;
+  return content.data;
 }

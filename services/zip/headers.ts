@@ -42,7 +42,7 @@ export function encodeLocalHeader(entry: ZipEntry): Uint8Array {
   return concatBytes([encodeStruct(LOCAL_HEADER, fields), name]);
 }
 
-function encodeCentralHeader(entry: ZipEntry): Uint8Array {
+export function encodeCentralHeader(entry: ZipEntry): Uint8Array {
   const name = new TextEncoder().encode(entry.name);
   const { headerOffset } = entry;
   const isZip64 = headerOffset >= MAX_UINT32;
@@ -81,13 +81,16 @@ function encodeZip64End(entryCount: number, directoryOffset: number, directorySi
 }
 
 /** Encodes everything that follows the last entry's data, which ends at `directoryOffset`. */
-export function encodeDirectory(entries: readonly ZipEntry[], directoryOffset: number): Uint8Array {
-  const directory = concatBytes(entries.map(encodeCentralHeader));
-  const isZip64 = entries.length >= MAX_UINT16 || directoryOffset >= MAX_UINT32;
-  const entryCount = Math.min(entries.length, MAX_UINT16);
+export function encodeDirectory(
+  centralHeaders: readonly Uint8Array[],
+  directoryOffset: number,
+): Uint8Array {
+  const directory = concatBytes(centralHeaders);
+  const isZip64 = centralHeaders.length >= MAX_UINT16 || directoryOffset >= MAX_UINT32;
+  const entryCount = Math.min(centralHeaders.length, MAX_UINT16);
   return concatBytes([
     directory,
-    ...(isZip64 ? encodeZip64End(entries.length, directoryOffset, directory.length) : []),
+    ...(isZip64 ? encodeZip64End(centralHeaders.length, directoryOffset, directory.length) : []),
     encodeStruct(END_RECORD, {
       signature: SIGNATURES.endRecord,
       diskEntryCount: entryCount,

@@ -2,8 +2,8 @@ import type { ByteSink } from '@/services/ports/files';
 import type { Task } from '@/services/task';
 
 import { encodeEntryData } from './codec';
-import { encodeDirectory, encodeLocalHeader } from './headers';
-import { METHODS, type Compression, type ZipEntry } from './layouts';
+import { encodeCentralHeader, encodeDirectory, encodeLocalHeader } from './headers';
+import { METHODS, type Compression } from './layouts';
 
 export interface ZipWriter {
   addEntry(name: string, content: Uint8Array, compression: Compression, task: Task): Promise<void>;
@@ -13,7 +13,7 @@ export interface ZipWriter {
 
 /** Streams entries to `sink`, keeping only their headers in memory. Uses ZIP64 where needed. */
 export function createZipWriter(sink: ByteSink): ZipWriter {
-  const entries: ZipEntry[] = [];
+  const centralHeaders: Uint8Array[] = [];
   let offset = 0;
 
   return {
@@ -31,10 +31,10 @@ export function createZipWriter(sink: ByteSink): ZipWriter {
       const header = encodeLocalHeader(entry);
       await sink.write(header);
       await sink.write(data);
-      entries.push(entry);
+      centralHeaders.push(encodeCentralHeader(entry));
       offset += header.length + data.length;
       await task.reportProgress(1);
     },
-    writeDirectory: () => sink.write(encodeDirectory(entries, offset)),
+    writeDirectory: () => sink.write(encodeDirectory(centralHeaders, offset)),
   };
 }

@@ -2,7 +2,7 @@ import JSZip from 'jszip';
 
 import { CancellationError, createTask } from '@/services/task';
 import { createZipWriter, listZipEntries, readZipEntry } from '@/services/zip';
-import { encodeDirectory } from '@/services/zip/headers';
+import { encodeCentralHeader, encodeDirectory } from '@/services/zip/headers';
 import { createMemorySource, generateBytes, hashBytes } from '@/test/support/bytes';
 import { createTaskCancelledAt } from '@/test/support/tasks';
 
@@ -30,7 +30,7 @@ function setCentralField(archive, field, value) {
 
 /** A source of `directoryOffset` zero bytes followed by the directory of `entries`. */
 function createSparseSource(entries, directoryOffset) {
-  const directory = encodeDirectory(entries, directoryOffset);
+  const directory = encodeDirectory(entries.map(encodeCentralHeader), directoryOffset);
   return {
     size: directoryOffset + directory.length,
     async read(offset, length) {
@@ -100,6 +100,13 @@ test('cancels in the middle of an entry', async () => {
   await expect(writeArchive(generateBytes('content', 600_000), 'DEFLATE', task)).rejects.toThrow(
     CancellationError,
   );
+});
+
+test('reports progress while deflating input that produces no output yet', async () => {
+  const task = createTask();
+  const reportProgress = jest.spyOn(task, 'reportProgress');
+  await writeArchive(new Uint8Array(100 * 16_384), 'DEFLATE', task);
+  expect(reportProgress.mock.calls.length).toBeGreaterThanOrEqual(100);
 });
 
 test('lists content files only, with forward slashes', async () => {
