@@ -1,8 +1,31 @@
 import { isJsonObject } from '@/domain/json';
 import { RECORD_VERSION } from '@/domain/records/upgrade';
 
-/** Leaves space for the envelope within the limit of 700 KB per batch. */
-const MAX_PAYLOAD_BYTES = 690_000;
+/** A batch in the cloud. */
+export interface Batch {
+  readonly ref: string;
+  readonly size: number;
+  /** Not yet validated. */
+  readonly changes: readonly unknown[];
+}
+
+/** Splits `values` in order. Each group but the last is the shortest that reaches `targetBytes`. */
+export function groupBySize<Value extends { readonly size: number }>(
+  values: readonly Value[],
+  targetBytes: number,
+): Value[][] {
+  const groups: Value[][] = [];
+  let groupBytes = Infinity;
+  for (const value of values) {
+    if (groupBytes >= targetBytes) {
+      groups.push([]);
+      groupBytes = 0;
+    }
+    groups.at(-1)?.push(value);
+    groupBytes += value.size;
+  }
+  return groups;
+}
 
 function encodeBatch(serializedChanges: readonly string[]): Uint8Array {
   return new TextEncoder().encode(
@@ -10,22 +33,17 @@ function encodeBatch(serializedChanges: readonly string[]): Uint8Array {
   );
 }
 
-/** Splits `changes` into as few batches as the size limit allows, preserving their order. */
-export function encodeBatches(changes: readonly unknown[]): Uint8Array[] {
+/** Splits `changes` into batches of just over `targetBytes`, preserving their order. */
+export function encodeBatches(changes: readonly unknown[], targetBytes: number) {
   const encoder = new TextEncoder();
-  const batches: string[][] = [];
-  let payloadBytes = 0;
-  for (const change of changes) {
+  const serializedChanges = changes.map((change) => {
     const json = JSON.stringify(change);
-    const changeBytes = encoder.encode(json).length + 1;
-    if (batches.length === 0 || payloadBytes + changeBytes > MAX_PAYLOAD_BYTES) {
-      batches.push([]);
-      payloadBytes = 0;
-    }
-    batches.at(-1)?.push(json);
-    payloadBytes += changeBytes;
-  }
-  return batches.map(encodeBatch);
+    return { change, json, size: encoder.encode(json).length };
+  });
+  return groupBySize(serializedChanges, targetBytes).map((group) => ({
+    changes: group.map(({ change }) => change),
+    bytes: encodeBatch(group.map(({ json }) => json)),
+  }));
 }
 
 /**

@@ -2,14 +2,24 @@ import { groupBy } from '@/domain/group-by';
 import { hasSeenVersion } from '@/domain/records/history';
 import { isItem, photoIdsOf } from '@/domain/records/items';
 import { isItemKind } from '@/domain/records/kinds';
+import type { Tombstone } from '@/domain/records/stamps';
 
+import type { Batch } from './batch';
 import { getParentId, parseChange, readChangeHeader, type Change } from './change';
 import { isSameVersion, mergeVersions } from './merge';
 
-export interface StoredBatch {
-  readonly ref: string;
-  readonly isSmall: boolean;
-  readonly changes: readonly unknown[];
+/**
+ * Compaction writes batches of this size, and merges smaller ones. Erasing a record costs every
+ * device the download of one, and a new device sends a request for each.
+ */
+export const COMPACTED_BATCH_BYTES = 32_000;
+
+/** The erasures that the cloud is known to hold. */
+export interface Erasures {
+  /** By `toRecordKey`. */
+  readonly tombstones: ReadonlyMap<string, Tombstone>;
+  /** The erased items whose child records may leave the cloud. */
+  readonly expiredItemIds: ReadonlySet<string>;
 }
 
 interface CompactionPlan {
@@ -18,14 +28,16 @@ interface CompactionPlan {
   readonly replacedRefs: readonly string[];
 }
 
-function getRecordKey(value: unknown): string {
-  const { kind, id } = readChangeHeader(value);
+export function toRecordKey({ kind, id }: { kind: string; id: string }): string {
   return `${kind} ${id}`;
 }
 
-/** Whether `changes` hold a version of a record in `ids`, or of one of its child records. */
-export function hasAnyRecord(changes: readonly unknown[], ids: ReadonlySet<string>): boolean {
-  return changes.map(readChangeHeader).some(({ kind, id }) => ids.has(getParentId(kind, id) ?? id));
+const getRecordKey = (value: unknown) => toRecordKey(readChangeHeader(value));
+
+/** The changes of `batches`, as one list of versions for each record. */
+export function groupVersions(batches: readonly Batch[]): unknown[][] {
+  const changes = batches.flatMap((batch) => batch.changes);
+  return [...groupBy(changes, getRecordKey).values()];
 }
 
 function hasPhotosOf(change: Change, other: Change): boolean {
@@ -45,56 +57,45 @@ function isSuperset(change: Change, other: Change): boolean {
   return conflicts.length === 0 && isSameVersion(merged, change) && hasPhotosOf(change, other);
 }
 
-/** Changes that this app version cannot validate are never obsolete. */
-function findObsoleteVersions(values: readonly unknown[]): unknown[] {
-  if (values.length === 1) return [];
-  const changes = values.map(parseChange);
+/**
+ * Returns those of one record's `versions` that the cloud can drop. One that this app version
+ * cannot validate leaves only with its expired item.
+ */
+export function findObsoleteVersions(
+  versions: readonly unknown[],
+  { tombstones, expiredItemIds }: Erasures,
+): readonly unknown[] {
+  const header = readChangeHeader(versions[0]);
+  const parentId = getParentId(header.kind, header.id);
+  if (parentId !== null && expiredItemIds.has(parentId)) return versions;
+  const tombstone = tombstones.get(toRecordKey(header));
+  if (versions.length === 1 && !tombstone) return [];
+
+  const isErased = (change: Change) =>
+    tombstone && change.record && isSuperset({ kind: change.kind, tombstone }, change);
+  const changes = versions.map(parseChange);
   let retained: Change[] = [];
   for (const change of changes) {
-    if (!change || retained.some((other) => isSuperset(other, change))) continue;
+    if (!change || isErased(change)) continue;
+    if (retained.some((other) => isSuperset(other, change))) continue;
     retained = [...retained.filter((other) => !isSuperset(change, other)), change];
   }
-  return values.filter((_value, index) => changes[index] && !retained.includes(changes[index]));
+  return versions.filter((_value, index) => changes[index] && !retained.includes(changes[index]));
 }
 
-/** Rechecks `expiredIds` against `changes`, which can hold a restore that the caller has not pulled. */
-function findExpiredChildren(changes: readonly unknown[], expiredIds: ReadonlySet<string>) {
-  const itemChanges = changes.filter((change) => {
-    const { kind, id } = readChangeHeader(change);
-    return isItemKind(kind) && expiredIds.has(id);
-  });
-  const erasedIds = new Set<string | null>();
-  for (const values of groupBy(itemChanges, getRecordKey).values()) {
-    const versions = values.map(parseChange);
-    if (!versions.every((version) => version !== null) || !versions[0]) continue;
-    const { merged } = mergeVersions(versions[0].kind, versions, Infinity);
-    // Until a device has uploaded the merged tombstone, a concurrent restore can still win.
-    const isSettled = versions.some((version) => isSameVersion(version, merged));
-    if (merged.tombstone && isSettled) erasedIds.add(merged.tombstone.id);
-  }
-  return changes.filter((change) => {
-    const { kind, id } = readChangeHeader(change);
-    return erasedIds.has(getParentId(kind, id));
-  });
-}
-
-/** Merges small batches, and drops obsolete versions and the child records of `expiredItemIds`. */
+/** Merges the small ones of `batches`, and rewrites the others without `obsoleteChanges`. */
 export function planCompaction(
-  batches: readonly StoredBatch[],
-  expiredItemIds: ReadonlySet<string>,
+  batches: readonly Batch[],
+  obsoleteChanges: ReadonlySet<unknown>,
 ): CompactionPlan {
-  const changes = batches.flatMap((batch) => batch.changes);
-  const obsoleteChanges = new Set([
-    ...[...groupBy(changes, getRecordKey).values()].flatMap(findObsoleteVersions),
-    ...findExpiredChildren(changes, expiredItemIds),
-  ]);
   // The batch with a record's surviving version is rewritten too. Otherwise two concurrent
   // compactions could each drop the duplicate that the other relies on.
   const affectedKeys = new Set([...obsoleteChanges].map(getRecordKey));
-  const shouldMergeSmall = batches.filter(({ isSmall }) => isSmall).length > 1;
+  const isSmall = ({ size }: Batch) => size < COMPACTED_BATCH_BYTES;
+  const shouldMergeSmall = batches.filter(isSmall).length > 1;
   const replacedBatches = batches.filter(
     (batch) =>
-      (batch.isSmall && shouldMergeSmall) ||
+      (isSmall(batch) && shouldMergeSmall) ||
       batch.changes.some((change) => affectedKeys.has(getRecordKey(change))),
   );
   return {

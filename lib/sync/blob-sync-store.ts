@@ -8,25 +8,25 @@ import {
   parseStoredValue,
   text,
 } from '@/domain/stored-value';
-import { decodeBatch, encodeBatches } from '@/domain/sync/batch';
-import { hasAnyRecord, planCompaction, type StoredBatch } from '@/domain/sync/compaction';
+import { decodeBatch, encodeBatches, groupBySize, type Batch } from '@/domain/sync/batch';
 import {
-  SMALL_BATCH_BYTES,
   SyncError,
+  type BatchDownload,
   type CloudBlob,
-  type CompactionRequest,
+  type FindKnownRefs,
   type ListedBlob,
   type PullPage,
   type SyncStore,
+  type UploadedBatch,
 } from '@/services/ports/sync-store';
 
 import { CursorExpiredError, type BlobDriver, type BlobMetadata } from './blob-driver';
 import { REQUEST_TIMEOUT_MS, TRANSFER_TIMEOUT_MS } from './timeout';
 
 const MAX_CONCURRENT_REQUESTS = 4;
-/** Bounds the memory and the transaction of one pulled page. */
-const MAX_PAGE_BYTES = 1_000_000;
-const BLOB_NAME_PATTERN = /^(batch|photo|marker)-([\w-]{1,64})$/;
+/** Bounds the memory of one pulled page. */
+const PAGE_BYTES = 500_000;
+const BLOB_NAME_PATTERN = /^(batch|part|photo|marker)-([\w-]{1,64})$/;
 /** Markers go first, so that other devices stop uploading even if the deletion is interrupted. */
 const DELETION_ORDER = ['marker', 'batch', 'photo'] as const;
 const MAX_DELETION_PASSES = 4;
@@ -47,30 +47,21 @@ const isCursor = objectOf({
 /** Skips blobs whose names this app version does not recognize. */
 function parseBlobs(blobs: readonly BlobMetadata[]): CloudBlob[] {
   return blobs.flatMap(({ ref, name, size }) => {
-    const [, type, id] = BLOB_NAME_PATTERN.exec(name) ?? [];
-    return id ? [{ ref, type: type as CloudBlob['type'], id, size }] : [];
+    const [, prefix, id] = BLOB_NAME_PATTERN.exec(name) ?? [];
+    const type = prefix === 'part' ? 'batch' : (prefix as CloudBlob['type']);
+    return id ? [{ ref, type, id, size }] : [];
   });
 }
 
-/** Always takes the first batch, whatever its size. */
-function takePage(batches: readonly ListedBlob[]): ListedBlob[] {
-  const page: ListedBlob[] = [];
-  let pageBytes = 0;
-  for (const batch of batches) {
-    pageBytes += batch.size;
-    if (page.length > 0 && pageBytes > MAX_PAGE_BYTES) break;
-    page.push(batch);
-  }
-  return page;
-}
-
-/** Implements batching, paging and compaction once, over any provider's driver. */
+/** Implements batching and paging once, over any provider's driver. */
 export function createBlobSyncStore(driver: BlobDriver, generateId: () => string): SyncStore {
-  // This device already holds the contents of these batches, so incremental pulls skip them.
-  const pushedRefs = new Set<string>();
-
-  async function putBlob(type: CloudBlob['type'], id: string, bytes: Uint8Array) {
-    return { ref: await driver.putBlob(`${type}-${id}`, bytes), type, id, size: bytes.length };
+  async function putBlob(
+    type: CloudBlob['type'],
+    id: string,
+    bytes: Uint8Array,
+    prefix: string = type,
+  ): Promise<CloudBlob> {
+    return { ref: await driver.putBlob(`${prefix}-${id}`, bytes), type, id, size: bytes.length };
   }
 
   /** On Android, expo/fetch reports a truncated body as complete (`NativeResponse.kt`). */
@@ -80,64 +71,83 @@ export function createBlobSyncStore(driver: BlobDriver, generateId: () => string
     return bytes;
   }
 
-  async function uploadBatches(changes: readonly unknown[]): Promise<string[]> {
-    const refs: string[] = [];
-    for (const bytes of encodeBatches(changes)) {
-      refs.push((await putBlob('batch', generateId(), bytes)).ref);
+  /**
+   * App version 1 downloads every small `batch` hourly once there are 64, although it cannot merge
+   * them. It ignores a `part`, and needs only one `batch` to ask for an update.
+   */
+  async function uploadBatches(allChanges: readonly unknown[], batchBytes: number) {
+    const encodedBatches = encodeBatches(allChanges, batchBytes);
+    const batches: UploadedBatch[] = [];
+    for (const [index, { changes, bytes }] of encodedBatches.entries()) {
+      const prefix = index < encodedBatches.length - 1 ? 'part' : 'batch';
+      batches.push({ ...(await putBlob('batch', generateId(), bytes, prefix)), changes });
     }
-    return refs;
+    return batches;
   }
 
-  async function downloadBatches(batches: readonly ListedBlob[]) {
-    const downloads: (ListedBlob & { bytes: Uint8Array | null })[] = [];
-    for (const group of chunks(batches, MAX_CONCURRENT_REQUESTS)) {
-      const requests = group.map(async (batch) => ({
-        ...batch,
-        bytes: await downloadBlob(batch),
-      }));
-      downloads.push(...(await Promise.all(requests)));
+  async function downloadBatch({ ref, size }: ListedBlob) {
+    const bytes = await downloadBlob({ ref, size });
+    return { ref, size, isMissing: bytes === null, changes: bytes && decodeBatch(bytes) };
+  }
+
+  async function downloadBatches(blobs: readonly ListedBlob[]): Promise<BatchDownload> {
+    const batches: Batch[] = [];
+    const missingRefs: string[] = [];
+    for (const group of chunks(blobs, MAX_CONCURRENT_REQUESTS)) {
+      for (const { ref, size, isMissing, changes } of await Promise.all(group.map(downloadBatch))) {
+        if (isMissing) missingRefs.push(ref);
+        if (changes) batches.push({ ref, size, changes });
+      }
     }
-    return downloads;
+    return { batches, missingRefs };
   }
 
   async function readPage(cursor: Cursor): Promise<PullPage> {
-    const page = takePage(cursor.pendingBatches);
+    const [page = []] = groupBySize(cursor.pendingBatches, PAGE_BYTES);
     const pendingBatches = cursor.pendingBatches.slice(page.length);
-    const downloads = await downloadBatches(page);
-    // A missing batch was compacted, and its replacement is also in the change feed.
-    const batches = downloads.map(({ bytes }) => (bytes ? decodeBatch(bytes) : []));
+    const { batches, missingRefs } = await downloadBatches(page);
+    // A missing batch was compacted, and its replacement follows in the change feed.
+    const hasMoreBlobs = cursor.hasMoreBlobs || missingRefs.length > 0;
     return {
-      changes: batches.flatMap((changes) => changes ?? []),
-      hasUnreadableBatch: batches.includes(null),
-      hasMissingBatch: downloads.some(({ bytes }) => bytes === null),
+      batches,
+      hasUnreadableBatch: batches.length + missingRefs.length < page.length,
       isListingStart: false,
       addedBlobs: [],
-      removedRefs: [],
-      cursor: JSON.stringify({ ...cursor, pendingBatches }),
-      hasMore: cursor.hasMoreBlobs || pendingBatches.length > 0,
+      removedRefs: missingRefs,
+      cursor: JSON.stringify({ ...cursor, hasMoreBlobs, pendingBatches }),
+      hasMore: hasMoreBlobs || pendingBatches.length > 0,
     };
   }
 
-  async function listAndReadPage(driverCursor: string | null): Promise<PullPage> {
+  async function listAndReadPage(
+    driverCursor: string | null,
+    findKnownRefs: FindKnownRefs,
+  ): Promise<PullPage> {
     const { added, removedRefs, cursor, hasMore } = await driver.listChanges(driverCursor);
     const isListingStart = driverCursor === null;
-    if (isListingStart) pushedRefs.clear();
     const addedBlobs = parseBlobs(added);
-    const pendingBatches = addedBlobs
-      .filter(({ type, ref }) => type === 'batch' && !pushedRefs.has(ref))
+    const batches = addedBlobs.filter(({ type }) => type === 'batch');
+    const knownRefs = isListingStart ? null : await findKnownRefs(batches.map(({ ref }) => ref));
+    const pendingBatches = batches
+      .filter(({ ref }) => !knownRefs?.has(ref))
       .map(({ ref, size }) => ({ ref, size }));
     const page = await readPage({ driverCursor: cursor, hasMoreBlobs: hasMore, pendingBatches });
-    return { ...page, isListingStart, addedBlobs, removedRefs };
+    return {
+      ...page,
+      isListingStart,
+      addedBlobs,
+      removedRefs: [...removedRefs, ...page.removedRefs],
+    };
   }
 
-  async function pullPage(since: string | null): Promise<PullPage> {
+  async function pullPage(since: string | null, findKnownRefs: FindKnownRefs): Promise<PullPage> {
     const cursor = parseStoredValue<Cursor>(since, isCursor);
-    if (!cursor) return listAndReadPage(null);
+    if (!cursor) return listAndReadPage(null, findKnownRefs);
     if (cursor.pendingBatches.length > 0) return readPage(cursor);
     try {
-      return await listAndReadPage(cursor.driverCursor);
+      return await listAndReadPage(cursor.driverCursor, findKnownRefs);
     } catch (error) {
-      if (error instanceof CursorExpiredError) return listAndReadPage(null);
+      if (error instanceof CursorExpiredError) return listAndReadPage(null, findKnownRefs);
       throw error;
     }
   }
@@ -153,35 +163,6 @@ export function createBlobSyncStore(driver: BlobDriver, generateId: () => string
       ({ cursor, hasMore } = changes);
     }
     return [...blobs.values()];
-  }
-
-  /** Keeps in memory only the small batches and those that mention `erasedIds`. */
-  async function loadCompactionInput(erasedIds: ReadonlySet<string>): Promise<StoredBatch[]> {
-    const candidates = (await listBlobs()).filter(
-      ({ type, size }) => type === 'batch' && (erasedIds.size > 0 || size < SMALL_BATCH_BYTES),
-    );
-    const batches: StoredBatch[] = [];
-    for (const group of chunks(candidates, MAX_CONCURRENT_REQUESTS)) {
-      for (const { ref, size, bytes } of await downloadBatches(group)) {
-        // Another device is compacting, so this listing is incomplete.
-        if (!bytes) throw new SyncError('unavailable');
-        const changes = decodeBatch(bytes);
-        const isSmall = size < SMALL_BATCH_BYTES;
-        if (changes && (isSmall || hasAnyRecord(changes, erasedIds))) {
-          batches.push({ ref, isSmall, changes });
-        }
-      }
-    }
-    return batches;
-  }
-
-  async function compactBatches({ erasedIds, expiredItemIds }: CompactionRequest) {
-    const batches = await loadCompactionInput(new Set(erasedIds));
-    const plan = planCompaction(batches, new Set(expiredItemIds));
-    await uploadBatches(plan.changes);
-    for (const refs of chunks(plan.replacedRefs, MAX_CONCURRENT_REQUESTS)) {
-      await Promise.all(refs.map((ref) => driver.removeBlob(ref)));
-    }
   }
 
   /** Repeats until the listing is empty, because another device may be in the middle of a run. */
@@ -208,22 +189,24 @@ export function createBlobSyncStore(driver: BlobDriver, generateId: () => string
     canDisconnect: driver.revokeConsent !== undefined,
     listBlobs,
     pull: pullPage,
-    compact: compactBatches,
+    push: uploadBatches,
+    downloadBatches,
     status: () => driver.getAccount(),
     connect: async () => driver.requestConsent?.(),
     disconnect: async () => driver.revokeConsent?.(),
     hasMarker: async (ref) => (await driver.getBlob(ref, REQUEST_TIMEOUT_MS)) !== null,
     deleteAll: (onProgress) =>
       driver.deleteContainer ? driver.deleteContainer() : removeAllBlobs(onProgress),
-    async push(changes) {
-      for (const ref of await uploadBatches(changes)) pushedRefs.add(ref);
-    },
     async initialize() {
       await driver.createContainer?.();
       return putBlob('marker', generateId(), new Uint8Array(1));
     },
     uploadPhoto: (id, bytes) => putBlob('photo', id, bytes),
     downloadPhoto: downloadBlob,
-    removePhoto: (ref) => driver.removeBlob(ref),
+    async removeBlobs(refs) {
+      for (const group of chunks(refs, MAX_CONCURRENT_REQUESTS)) {
+        await Promise.all(group.map((ref) => driver.removeBlob(ref)));
+      }
+    },
   };
 }

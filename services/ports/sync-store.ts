@@ -1,7 +1,4 @@
-import type { Change } from '@/domain/sync/change';
-
-/** Compaction merges batches below this size. */
-export const SMALL_BATCH_BYTES = 64_000;
+import type { Batch } from '@/domain/sync/batch';
 
 export type SyncErrorCode = 'offline' | 'unavailable' | 'signedOut' | 'quotaExceeded';
 
@@ -47,25 +44,27 @@ export interface CloudBlob {
 
 export type ListedBlob = Pick<CloudBlob, 'ref' | 'size'>;
 
+export type UploadedBatch = Batch & CloudBlob;
+
+/** Returns those of `refs` whose changes the caller already has. */
+export type FindKnownRefs = (refs: readonly string[]) => Promise<ReadonlySet<string>>;
+
 export interface PullPage {
-  /** Not yet validated. */
-  readonly changes: readonly unknown[];
+  readonly batches: readonly Batch[];
   readonly hasUnreadableBatch: boolean;
-  /** A listed batch no longer exists, normally because it was compacted. */
-  readonly hasMissingBatch: boolean;
   /** True on the first page of a full listing, which replaces all previously listed blobs. */
   readonly isListingStart: boolean;
   readonly addedBlobs: readonly CloudBlob[];
+  /** Includes each listed batch that no longer exists, normally because it was compacted. */
   readonly removedRefs: readonly string[];
   readonly cursor: string;
   readonly hasMore: boolean;
 }
 
-export interface CompactionRequest {
-  /** Records whose old versions must leave every batch, not only the small ones. */
-  readonly erasedIds: readonly string[];
-  /** The items among `erasedIds` whose child records may leave too. */
-  readonly expiredItemIds: readonly string[];
+export interface BatchDownload {
+  /** Leaves out the missing and the corrupt ones. */
+  readonly batches: readonly Batch[];
+  readonly missingRefs: readonly string[];
 }
 
 /** The user's cloud account. Every call is safe to repeat after a failure. */
@@ -79,9 +78,14 @@ export interface SyncStore {
   connect(): Promise<void>;
   /** Revokes the app's access to the account. */
   disconnect(): Promise<void>;
-  /** `since` is the cursor of the last applied page. Null or an expired cursor lists everything. */
-  pull(since: string | null): Promise<PullPage>;
-  push(changes: readonly Change[]): Promise<void>;
+  /**
+   * `since` is the cursor of the last applied page. Null or an expired cursor lists everything,
+   * and downloads the known batches too.
+   */
+  pull(since: string | null, findKnownRefs: FindKnownRefs): Promise<PullPage>;
+  /** Uploads `changes` in batches of just over `batchBytes`. */
+  push(changes: readonly unknown[], batchBytes: number): Promise<UploadedBatch[]>;
+  downloadBatches(blobs: readonly ListedBlob[]): Promise<BatchDownload>;
   /** Prepares an empty account for uploads and returns its new marker. */
   initialize(): Promise<CloudBlob>;
   /** Fetches the marker itself, because a change feed may not report its removal. */
@@ -89,8 +93,7 @@ export interface SyncStore {
   uploadPhoto(id: string, bytes: Uint8Array): Promise<CloudBlob>;
   /** Null when the blob no longer exists. Rejects when fewer than `size` bytes arrive. */
   downloadPhoto(blob: ListedBlob): Promise<Uint8Array | null>;
-  removePhoto(ref: string): Promise<void>;
-  compact(request: CompactionRequest): Promise<void>;
+  removeBlobs(refs: readonly string[]): Promise<void>;
   listBlobs(): Promise<CloudBlob[]>;
   /** Deletes every blob, markers first. A rejection of `onProgress` stops the deletion. */
   deleteAll(onProgress: (fraction: number) => Promise<void>): Promise<void>;

@@ -41,6 +41,7 @@ export function describeStatusDetail(status: SyncStatus, context: DescriptionCon
 
   const { pendingChangeCount, pendingUploadCount, pendingDownloadCount, error } = status;
   const parts = [
+    status.pulledChangeCount > 0 && t('sync.pulledChanges', { count: status.pulledChangeCount }),
     pendingChangeCount > 0 && t('sync.pendingChanges', { count: pendingChangeCount }),
     pendingUploadCount > 0 && t('sync.pendingUploads', { count: pendingUploadCount }),
     pendingDownloadCount > 0 && t('sync.pendingDownloads', { count: pendingDownloadCount }),

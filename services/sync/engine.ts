@@ -49,20 +49,27 @@ export function createEngine(core: Core, reportProgress: ReportProgress) {
   }
 
   /** A page that lacks expected data may come from an account that was just wiped or switched. */
-  async function verifyPageSource({ isListingStart, hasMissingBatch, removedRefs }: PullPage) {
-    if (isListingStart || hasMissingBatch || removedRefs.length > 0) await throwIfLinkLost(core);
+  async function verifyPageSource({ isListingStart, removedRefs }: PullPage) {
+    if (isListingStart || removedRefs.length > 0) await throwIfLinkLost(core);
   }
 
   /** Call only after `checkLink` returned `linked`. `beforePage` rejects to end the pull. */
   async function pullRecords(beforePage: () => Promise<void>) {
-    const { hasNewPhotos } = await pullChanges(core, async (page) => {
-      await beforePage();
-      await verifyPageSource(page);
-    }).catch((error: unknown) => {
+    try {
+      const { hasNewPhotos } = await pullChanges(core, {
+        async verifyPage(page) {
+          await beforePage();
+          await verifyPageSource(page);
+        },
+        onProgress: (pulledChangeCount) => reportProgress({ pulledChangeCount }),
+      });
+      isDownloadScanRequired ||= hasNewPhotos;
+    } catch (error) {
       isDownloadScanRequired = true;
       throw error;
-    });
-    isDownloadScanRequired ||= hasNewPhotos;
+    } finally {
+      reportProgress({ pulledChangeCount: 0 });
+    }
     await library.write(adoptMarker, 'sync');
   }
 
@@ -137,7 +144,7 @@ export function createEngine(core: Core, reportProgress: ReportProgress) {
     async syncAll(isCancelled: () => boolean) {
       if (!(await pullFromAccount())) return;
       reportProgress({ error: null });
-      const steps = [uploadLibrary, downloadPhotos, () => runMaintenance(core)];
+      const steps = [uploadLibrary, downloadPhotos, () => runMaintenance(core, isCancelled)];
       await runEach(steps, (runStep) => runStep(isCancelled));
       if (isCancelled()) return;
       isMeteredAllowed = false;

@@ -21,7 +21,4 @@ export const META_KEYS = {
   hasSkippedRecords: 'sync.hasSkippedRecords',
   lastSyncedAt: 'sync.lastSyncedAt',
   lastCompactedAt: 'sync.lastCompactedAt',
-  lastPurgedAt: 'sync.lastPurgedAt',
-  /** The cloud may still hold the text of an erased record. */
-  purgeRequired: 'sync.purgeRequired',
 } as const;

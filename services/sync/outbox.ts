@@ -7,7 +7,13 @@ import { IN_LIST, type Reader } from '@/services/library/reader';
 import { TABLES } from '@/services/library/tables';
 import type { Transaction } from '@/services/library/transaction';
 
-const PAGE_ROW_COUNT = 2000;
+import { insertUploadedBatches } from './batch-index';
+
+const PAGE_ROW_COUNT = 500;
+/** Large, so that a first upload needs few requests. Compaction splits a batch that it rewrites. */
+const PUSHED_BATCH_BYTES = 250_000;
+const CHILD_KINDS: readonly Kind[] = ['checkIn', 'cardStyle'];
+const TOP_LEVEL_KINDS = KINDS.filter((kind) => !CHILD_KINDS.includes(kind));
 
 interface OutboxRow {
   readonly version: number;
@@ -16,8 +22,9 @@ interface OutboxRow {
 }
 
 export async function countPendingChanges(reader: Reader): Promise<number> {
+  // A count without a condition reads no rows.
   const [row] = await reader.all<{ rowCount: number }>(
-    "SELECT count(*) AS rowCount FROM outbox WHERE kind != 'photo'",
+    `SELECT (SELECT count(*) FROM outbox) - count(*) AS rowCount FROM outbox WHERE kind = 'photo'`,
   );
   return row?.rowCount ?? 0;
 }
@@ -79,13 +86,23 @@ async function readChanges(reader: Reader, kind: Kind, ids: string[]): Promise<C
   });
 }
 
+/** Child records go last: compaction would drop them if they preceded their item's restore. */
+async function selectNextRows(reader: Reader): Promise<OutboxRow[]> {
+  const query = `SELECT version, kind, id FROM outbox WHERE kind ${IN_LIST}`;
+  const rows = await reader.all<OutboxRow>(`${query} ORDER BY version LIMIT ?`, [
+    JSON.stringify(TOP_LEVEL_KINDS),
+    PAGE_ROW_COUNT,
+  ]);
+  const childRows = await reader.all<OutboxRow>(`${query} LIMIT ?`, [
+    JSON.stringify(CHILD_KINDS),
+    PAGE_ROW_COUNT - rows.length,
+  ]);
+  return [...rows, ...childRows];
+}
+
 async function readNextPage(tx: Transaction) {
   await replaceQueuedPhotos(tx);
-  // Child records go last: compaction would drop them if they preceded their item's restore.
-  const rows = await tx.all<OutboxRow>(
-    `SELECT version, kind, id FROM outbox
-     ORDER BY kind IN ('checkIn', 'cardStyle'), version LIMIT ${PAGE_ROW_COUNT}`,
-  );
+  const rows = await selectNextRows(tx);
   const changes: Change[] = [];
   for (const [kind, kindRows] of groupBy(rows, (row) => row.kind)) {
     const ids = kindRows.map(({ id }) => id);
@@ -100,11 +117,11 @@ export async function pushChanges({ library, ports }: Core, onProgress: () => Pr
   while (hasMore) {
     const { changes, versions } = await library.write(readNextPage, 'sync');
     if (versions.length === 0) return;
-    await ports.syncStore.push(changes);
-    await library.write(
-      (tx) => tx.run(`DELETE FROM outbox WHERE version ${IN_LIST}`, [JSON.stringify(versions)]),
-      'sync',
-    );
+    const batches = await ports.syncStore.push(changes, PUSHED_BATCH_BYTES);
+    await library.write(async (tx) => {
+      await tx.run(`DELETE FROM outbox WHERE version ${IN_LIST}`, [JSON.stringify(versions)]);
+      await insertUploadedBatches(tx, batches);
+    }, 'sync');
     await onProgress();
     hasMore = versions.length === PAGE_ROW_COUNT;
   }

@@ -27,6 +27,8 @@ export interface SyncProgress {
   readonly isRunComplete: boolean;
   /** Why the last run failed, or null. */
   readonly error: unknown;
+  /** How many changes the current pull has applied. */
+  readonly pulledChangeCount: number;
   readonly pendingChangeCount: number;
   readonly pendingUploadCount: number;
   readonly pendingDownloadCount: number;
@@ -57,6 +59,7 @@ export const INITIAL_STATUS: SyncStatus = {
   isRunning: false,
   isRunComplete: false,
   error: null,
+  pulledChangeCount: 0,
   pendingChangeCount: 0,
   pendingUploadCount: 0,
   pendingDownloadCount: 0,

@@ -55,7 +55,7 @@ describe('Drive', () => {
   test('replaces an expired token and retries', async () => {
     await store.status();
     drive.state.validToken = 'renewed';
-    await expect(store.pull(null)).resolves.toMatchObject({ changes: [] });
+    await expect(store.pull(null)).resolves.toMatchObject({ batches: [] });
   });
 
   test('retries a 401 only once', async () => {

@@ -39,9 +39,9 @@ test('the queue survives a restart', async () => {
 test('an edit made during a push stays queued', async () => {
   const { phone, tablet } = await createSyncedPair();
   const { push } = phone.ports.syncStore;
-  jest.spyOn(phone.ports.syncStore, 'push').mockImplementationOnce(async (changes) => {
+  jest.spyOn(phone.ports.syncStore, 'push').mockImplementationOnce(async (...args) => {
     await updateItem(phone, DAY, { title: 'Osaka' });
-    await push(changes);
+    return push(...args);
   });
   await updateItem(phone, DAY, { title: 'Kyoto' });
   await syncInOrder(phone, phone, tablet);
@@ -99,7 +99,7 @@ test('a restored database gets a new device id and lists the cloud again', async
   const clone = await phone.relaunch();
   const pull = jest.spyOn(clone.ports.syncStore, 'pull');
   await syncInOrder(clone);
-  expect(pull).toHaveBeenNthCalledWith(1, null);
+  expect(pull).toHaveBeenNthCalledWith(1, null, expect.any(Function));
 });
 
 function failAfterFirstPage({ ports: { syncStore } }) {

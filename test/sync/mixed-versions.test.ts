@@ -1,6 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@/constants/time';
 import { BACKUP_KINDS } from '@/domain/backup/format';
 import { upgradeRecord } from '@/domain/records/upgrade';
+import { COMPACTED_BATCH_BYTES } from '@/domain/sync/compaction';
 import { createServices } from '@/services';
 import { mergeRecords } from '@/services/backup/merge-records';
 import { setCheckIn } from '@/services/goals/check-ins';
@@ -10,15 +11,19 @@ import { updateItem } from '@/test/support/records';
 import { HAS_VERSION_1_SOURCE, loadVersion1 } from '@/test/support/released-version';
 
 import {
+  compactNow,
   createSignedInDevice,
   DAY,
+  eraseItem,
   GOAL,
   LIBRARY,
   listTrashed,
   PHOTO_BYTES,
+  readCloudText,
   readItem,
   syncInOrder,
 } from './support/devices';
+import { meterTraffic } from './support/traffic';
 
 const describeWithHistory = HAS_VERSION_1_SOURCE ? describe : describe.skip;
 
@@ -76,6 +81,33 @@ describeWithHistory('a version 1 device beside a version 2 device', () => {
     await updateItem(newPhone, DAY, { occasion: 'birthday' });
     await syncInOrder(newPhone, oldPhone);
     expect(oldPhone.sync.getStatus().hasSkippedRecords).toBe(true);
+  });
+
+  test('version 1 does not keep downloading the batches that compaction writes', async () => {
+    await newPhone.ports.syncStore.push(
+      Array(100).fill('x'.repeat(COMPACTED_BATCH_BYTES)),
+      COMPACTED_BATCH_BYTES,
+    );
+    await syncInOrder(oldPhone);
+    const traffic = meterTraffic(oldPhone);
+    await advanceClocks(DAY_MS);
+    await syncInOrder(oldPhone);
+    expect(traffic.downloadedBytes).toBe(0);
+  });
+
+  test('version 1 asks for an update after version 2 has compacted its batches', async () => {
+    await updateItem(oldPhone, DAY, { title: 'Kyoto' });
+    await syncInOrder(oldPhone, newPhone);
+    await compactNow(newPhone);
+    await syncInOrder(oldPhone);
+    expect(oldPhone.sync.getStatus().hasSkippedRecords).toBe(true);
+  });
+
+  test('text that version 1 uploaded leaves the cloud after version 2 erases it', async () => {
+    await eraseItem(newPhone, DAY);
+    await advanceClocks(15 * DAY_MS);
+    await syncInOrder(newPhone);
+    expect(readCloudText(newPhone.ports.syncStore.cloud)).not.toContain('Trip');
   });
 
   test('a later edit on version 1 reverts no field that version 2 changed', async () => {

@@ -29,6 +29,8 @@ export const sync = {
   disabled: 'Sync is off',
   disabledHint: 'Nothing is sent or received. Anything already in {{provider}} stays there.',
   dateAndTime: '{{date}}, {{time}}',
+  pulledChanges_one: '{{count, number}} change received',
+  pulledChanges_other: '{{count, number}} changes received',
   pendingChanges_one: '{{count, number}} change',
   pendingChanges_other: '{{count, number}} changes',
   pendingUploads_one: '{{count, number}} photo to upload',

@@ -31,6 +31,7 @@ export const sync: Translation<typeof english> = {
   disabled: '同步已关闭',
   disabledHint: '不会发送或接收任何内容。已存入 {{provider}} 的内容仍会保留。',
   dateAndTime: '{{date}} {{time}}',
+  pulledChanges_other: '已接收 {{count, number}} 项更改',
   pendingChanges_other: '{{count, number}} 项更改',
   pendingUploads_other: '{{count, number}} 张照片待上传',
   pendingDownloads_other: '{{count, number}} 张照片待下载',

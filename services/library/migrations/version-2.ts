@@ -71,6 +71,17 @@ CREATE TRIGGER require_full_pull AFTER DELETE ON tombstones
   WHEN old.kind IN ('day', 'moment', 'entry', 'goal')
   BEGIN REPLACE INTO meta (key, value) VALUES ('sync.fullPullRequired', '1'); END;
 
+CREATE INDEX tombstones_by_sync_time ON tombstones (syncedAt);
+
+-- For each batch in "cloud_blobs", the records whose content it holds, and the items whose child
+-- records it holds.
+CREATE TABLE batch_records (
+  ref TEXT NOT NULL, kind TEXT NOT NULL, id TEXT NOT NULL,
+  PRIMARY KEY (ref, kind, id)) WITHOUT ROWID;
+CREATE TABLE batch_parents (
+  ref TEXT NOT NULL, id TEXT NOT NULL, PRIMARY KEY (ref, id)) WITHOUT ROWID;
+DELETE FROM meta WHERE key IN ('sync.purgeRequired', 'sync.lastPurgedAt');
+
 -- Changes in the cloud that this version could not read.
 CREATE TABLE unreadable_changes (
   kind TEXT NOT NULL, id TEXT NOT NULL, updatedAt TEXT NOT NULL, format INTEGER NOT NULL,

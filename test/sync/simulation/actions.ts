@@ -10,6 +10,7 @@ import { deleteForever } from '@/services/items/trash';
 import { expireTrash } from '@/services/items/trash-periods';
 import { photoPath } from '@/services/photos/paths';
 import { createTask } from '@/services/task';
+import { compactNow } from '@/test/sync/support/devices';
 
 import { listFieldEdits } from './field-edits';
 import { readSnapshot } from './snapshot';
@@ -116,7 +117,9 @@ async function importBackup({ device, random, backups }) {
   const backup = random.pickOne(backups);
   if (!backup) return;
   await device.runWithFaults(({ sync }) => sync.pullNow());
-  const { library, ports } = device.phone;
+  const { library, lock, ports } = device.phone;
+  // An interrupted first pull locks the Archive, and the import then asks to unlock it.
+  await lock.unlock();
   for (const [id, content] of Object.entries(backup.photoFiles)) {
     await ports.files.write(photoPath(id), Buffer.from(content));
   }
@@ -134,11 +137,12 @@ async function runLaunchCleanup({ phone }) {
 
 const syncDevice = (device) => device.runWithFaults(({ sync }) => sync.syncNow());
 
-/** Compacts regardless of the engine's thresholds. A failure leaves it half done. */
-function forceCompaction(device) {
-  return device.runWithFaults(({ ports }) =>
-    ports.syncStore.compact({ erasedIds: [], expiredItemIds: [] }).catch(() => {}),
-  );
+/** Compacts some batches regardless of the engine's thresholds. A failure leaves it half done. */
+function forceCompaction(device, random) {
+  return device.runWithFaults(async (phone) => {
+    if ((await phone.sync.pullNow()) !== 'pulled') return;
+    await compactNow(phone, () => random.nextBoolean(0.8)).catch(() => {});
+  });
 }
 
 async function syncOneDevice({ device }) {
@@ -147,7 +151,7 @@ async function syncOneDevice({ device }) {
 
 async function syncAndCompactConcurrently({ devices, random }) {
   const operations = [syncDevice, syncDevice, forceCompaction, () => {}];
-  await Promise.all(devices.map((device) => random.pickOne(operations)(device)));
+  await Promise.all(devices.map((device) => random.pickOne(operations)(device, random)));
 }
 
 function expireCursors({ cloud }) {

@@ -8,6 +8,9 @@ import { makeScratchFolder } from '@/test/support/scratch';
 
 const DRIVER_METHODS = ['getAccount', 'listChanges', 'putBlob', 'getBlob', 'removeBlob'];
 
+/** The libraries here are too small to fill a batch of the real size. */
+const BATCH_SIZES = [1, 2000, Infinity];
+
 let emptyDatabaseBytes;
 
 /** Copies an empty database, because running the migrations would take a third of each run. */
@@ -53,6 +56,8 @@ export async function createSimulatedDevice({ name, cloud, random, onChange }) {
       return response;
     };
   }
+  const { push } = ports.syncStore;
+  ports.syncStore.push = (changes) => push(changes, random.pickOne(BATCH_SIZES));
   await phone.pack.buy();
   ports.database.beforeStatement = throwIfKilled;
   ports.syncStore.signIn(cloud);

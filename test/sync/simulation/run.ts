@@ -42,12 +42,14 @@ export async function runSimulation(seed) {
   };
   const history = createHistory(clock);
   const devices = [];
-  for (const name of DEVICE_NAMES) {
-    devices.push(
-      await createSimulatedDevice({ name, cloud, random, onChange: history.createListener() }),
-    );
+  async function addDevice(name) {
+    const onChange = history.createListener();
+    const device = await createSimulatedDevice({ name, cloud, random, onChange });
+    devices.push(device);
+    skewClock({ device, random, clock });
+    return device;
   }
-  for (const device of devices) skewClock({ device, random, clock });
+  for (const name of DEVICE_NAMES) await addDevice(name);
   let textCount = 0;
   const sharedContext = {
     random,
@@ -68,6 +70,14 @@ export async function runSimulation(seed) {
     await action({ ...sharedContext, device, phone: device.phone }, ...args);
   }
 
+  async function syncAndFindViolations() {
+    if (!(await syncUntilStable(devices, cloud))) {
+      return { unstableDevices: devices.map(({ phone }) => phone.sync.getStatus()) };
+    }
+    const snapshots = await Promise.all(devices.map(({ phone }) => readSnapshot(phone)));
+    return findViolations(snapshots, history, clock.isCorrect);
+  }
+
   try {
     for (const kind of ITEM_KINDS) await runAction(createItem, devices[0], kind);
     await runAction(({ phone }) => phone.seed({ timelines: [{ name: 'Travel' }] }), devices[0]);
@@ -78,14 +88,11 @@ export async function runSimulation(seed) {
       await runAction(random.pickOne(WEIGHTED_ACTIONS), random.pickOne(devices));
     }
 
-    if (!(await syncUntilStable(devices, cloud))) {
-      return { unstableDevices: devices.map(({ phone }) => phone.sync.getStatus()) };
-    }
-    return findViolations(
-      await Promise.all(devices.map(({ phone }) => readSnapshot(phone))),
-      history,
-      clock.isCorrect,
-    );
+    const violations = await syncAndFindViolations();
+    if (Object.keys(violations).length > 0) return violations;
+    // Only a new device shows whether compaction has left the whole library in the cloud.
+    await runAction(({ phone }) => phone.sync.syncNow(), await addDevice('new phone'));
+    return await syncAndFindViolations();
   } finally {
     for (const { phone } of devices) phone.ports.database.kill();
     removeScratchFolders();

@@ -3,6 +3,8 @@ import { RECORD_VERSION } from '@/domain/records/upgrade';
 import { moveItem } from '@/services/items/move';
 import { deleteForever } from '@/services/items/trash';
 import { photoPath } from '@/services/photos/paths';
+import { listBatches } from '@/services/sync/cloud-blobs';
+import { compactBatches } from '@/services/sync/compaction';
 import { createPhone } from '@/test/support/phone';
 
 export const DAY = { kind: 'day', id: 'trip' };
@@ -50,6 +52,12 @@ export const readPhoto = ({ ports }, id) => ports.files.read(photoPath(id));
 export async function eraseItem(device, ref) {
   await moveItem(device, ref, 'trash');
   await deleteForever(device, [ref]);
+}
+
+/** Compacts the batches that `device` has pulled, whether or not that is due. */
+export async function compactNow(device, isIncluded = () => true) {
+  const batches = (await listBatches(device.library)).filter(isIncluded);
+  await compactBatches(device, batches, { expiredSyncTime: -Infinity, isCancelled: () => false });
 }
 
 export const listBlobNames = (cloud, type) =>

@@ -1,4 +1,3 @@
-const PAGE_SIZE = 3;
 const MAX_MULTIPART_BYTES = 5 * 1024 * 1024;
 
 export const createErrorResponse = (status, reason, headers = {}) => ({
@@ -51,18 +50,18 @@ export function createDriveApi(state) {
   }
 
   function listFiles(offset) {
-    const ids = [...files.keys()].slice(offset, offset + PAGE_SIZE);
-    const hasMore = offset + PAGE_SIZE < files.size;
+    const ids = [...files.keys()].slice(offset, offset + state.pageSize);
+    const hasMore = offset + state.pageSize < files.size;
     return {
       files: ids.map(describeFile),
-      nextPageToken: hasMore ? formatToken(offset + PAGE_SIZE) : undefined,
+      nextPageToken: hasMore ? formatToken(offset + state.pageSize) : undefined,
     };
   }
 
   function listChanges(offset, suffix) {
     // Drive may return an empty page before the end of the list.
     if (!suffix) return { changes: [], nextPageToken: formatToken(offset, 'next') };
-    const end = Math.min(offset + PAGE_SIZE, changedIds.length);
+    const end = Math.min(offset + state.pageSize, changedIds.length);
     const changes = changedIds
       .slice(offset, end)
       .map((fileId) =>

@@ -39,6 +39,8 @@ export function createDriveDouble() {
     validToken: 'token',
     isOffline: false,
     isFull: false,
+    /** Drive may return fewer files than the app asks for. */
+    pageSize: 3,
   };
   const api = createDriveApi(state);
   const queuedResponses = [];
