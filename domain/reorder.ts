@@ -3,7 +3,7 @@ import { SORT_GAP, type Sortable } from './ordering';
 /**
  * The sort indexes to write so that the record at `fromIndex` of `sorted` moves to `toIndex`.
  * Only that record changes, unless no integer lies between its new neighbours: the fewest records
- * before it are then lowered too. Writing only the first of the updates leaves the order unchanged.
+ * before it are then lowered too. The other records keep their order after every update.
  */
 export function planReorder(
   sorted: readonly Sortable[],

@@ -3,6 +3,7 @@ import { normalizeCategoryName } from '@/domain/days/category-form';
 import { groupBy } from '@/domain/group-by';
 import type { Category } from '@/domain/records/kinds';
 import { getReadOnlyCondition } from '@/services/library/read-only';
+import { selectValues } from '@/services/library/reader';
 import type { Transaction } from '@/services/library/transaction';
 
 /** Each group is ordered by id, so every device keeps the same category. */
@@ -21,11 +22,10 @@ async function moveRedirectedDays(tx: Transaction) {
     `SELECT id, targetId FROM category_redirects
      WHERE id NOT IN (SELECT id FROM categories) AND targetId IN (SELECT id FROM categories)`,
   );
-  const clause = `WHERE categoryId = ? AND NOT ${getReadOnlyCondition('day')}`;
+  const source = `days WHERE categoryId = ? AND NOT ${getReadOnlyCondition('day')}`;
   for (const { id, targetId } of redirects) {
-    const days = await tx.select('day', clause, [id]);
-    const movedDays = days.map((day) => ({ ...day, categoryId: targetId }));
-    await tx.saveAll('day', movedDays);
+    const dayIds = await selectValues(tx, 'id', source, [id]);
+    await tx.patchAll('day', dayIds, () => ({ categoryId: targetId }));
   }
 }
 

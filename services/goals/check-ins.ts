@@ -34,7 +34,10 @@ export async function updateCheckIn(
   const before = getCheckInContent(stored);
   const { value = 0, note } = { ...before, ...update(before, getScheduleOn(goal, day)) };
 
-  if (value === 0 && note === null) return tx.erase('checkIn', [id]);
+  if (value === 0 && note === null) {
+    await tx.erase('checkIn', [id]);
+    return;
+  }
   if (value === before.value && note === before.note) return;
   if (day > time.today()) throw new AppError('errors.futureCheckIn');
   const record = stored ?? { id, goalId, day, createdAt: isoInstant(tx.author.now) };

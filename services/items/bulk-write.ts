@@ -5,7 +5,7 @@ import type { Origin } from '@/services/library/changes';
 import type { AccessGrant } from '@/services/lock/session';
 
 /** The records that one step changes, which holds the database queue for a few frames. */
-export const STEP_SIZE = 200;
+export const STEP_SIZE = 150;
 
 interface BulkWriteOptions {
   readonly origin?: Origin;

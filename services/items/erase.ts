@@ -25,8 +25,7 @@ export async function findErasedItemIds<Id extends string | null | undefined>(
 /** Removes the check-ins and card styles of `itemIds` locally, without tombstones. */
 export async function dropChildRecords(tx: Transaction, itemIds: readonly string[]): Promise<void> {
   for (const { kind, itemIdColumn } of CHILD_KINDS) {
-    const source = `${TABLES[kind]} WHERE ${itemIdColumn} ${IN_LIST}`;
-    await tx.drop(kind, await selectValues(tx, 'id', source, [JSON.stringify(itemIds)]));
+    await tx.dropWhere(kind, `${itemIdColumn} ${IN_LIST}`, [JSON.stringify(itemIds)]);
   }
 }
 
@@ -51,4 +50,20 @@ export async function eraseItems(
   const ids = items.map(({ id }) => id);
   await tx.erase(kind, ids);
   await dropDependents(tx, items);
+}
+
+/** Like `eraseItems`, for those of `ids` that match the SQL `condition`. Returns the erased items. */
+export async function eraseMatchingItems(
+  tx: Transaction,
+  kind: ItemKind,
+  ids: readonly string[],
+  condition: string,
+  params: readonly string[] = [],
+): Promise<Item[]> {
+  // The unary plus makes SQLite look up each id, instead of scanning an index for `condition`.
+  const source = `${TABLES[kind]} WHERE id ${IN_LIST} AND +(${condition})`;
+  const matchingIds = await selectValues(tx, 'id', source, [JSON.stringify(ids), ...params]);
+  const items = await tx.erase(kind, matchingIds);
+  await dropDependents(tx, items);
+  return items;
 }

@@ -12,7 +12,7 @@ import { createTask } from '@/services/task';
 import { yieldToScreen } from '@/services/time';
 
 import { runBulkWrite, STEP_SIZE } from './bulk-write';
-import { eraseItems } from './erase';
+import { eraseMatchingItems } from './erase';
 import {
   countItems,
   MOVED_AT,
@@ -23,6 +23,7 @@ import {
 } from './summaries';
 import { IS_IN_TRASH, PERIODS_PER_STEP, readTrashPeriods, recordTrashCheck } from './trash-periods';
 
+const IS_TRASHED = `state = 'trashed'`;
 const IS_TRASHED_FROM_ARCHIVE = `trashedFrom IS 'archived' AND ${IS_IN_TRASH}`;
 const IS_TRASHED_FROM_LIST = `trashedFrom IS NOT 'archived' AND ${IS_IN_TRASH}`;
 
@@ -134,12 +135,7 @@ export function deleteForever(
     const steps = splitIntoSteps(refs);
     for (const [index, { kind, ids }] of steps.entries()) {
       await task.reportProgress(index / steps.length);
-      const erasedItems = await writeStep(async (tx) => {
-        const storedItems = [...(await tx.getMany(kind, ids)).values()];
-        const items = storedItems.filter(({ state }) => state === 'trashed');
-        await eraseItems(tx, kind, items);
-        return items;
-      });
+      const erasedItems = await writeStep((tx) => eraseMatchingItems(tx, kind, ids, IS_TRASHED));
       await removeOrphanFiles(core, erasedItems.flatMap(photoIdsOf));
     }
   });
@@ -157,15 +153,11 @@ export function purgeTrash(
 
   return library.writeInSteps(async (writeStep) => {
     for (const batch of chunks(instants, PERIODS_PER_STEP)) {
-      const instantsJson = JSON.stringify(batch);
-      const isDue = `state = 'trashed' AND ${MOVED_AT} ${IN_LIST}`;
-      const refs = await selectItemRefs(library, isDue, [instantsJson]);
+      const params = [JSON.stringify(batch)];
+      const isDue = `${IS_TRASHED} AND ${MOVED_AT} ${IN_LIST}`;
+      const refs = await selectItemRefs(library, isDue, params);
       for (const { kind, ids } of splitIntoSteps(refs)) {
-        // The unary plus makes SQLite look up each id, instead of scanning the Trash.
-        const clause = `WHERE id ${IN_LIST} AND +(${isDue}) AND NOT ${getReadOnlyCondition(kind)}`;
-        await writeStep(async (tx) =>
-          eraseItems(tx, kind, await tx.select(kind, clause, [JSON.stringify(ids), instantsJson])),
-        );
+        await writeStep((tx) => eraseMatchingItems(tx, kind, ids, isDue, params));
         await yieldToScreen();
       }
     }

@@ -12,7 +12,7 @@ import { createTask, processInBatches, type Task } from '@/services/task';
 
 import { authenticateBulkWrite, runBulkWrite, STEP_SIZE } from './bulk-write';
 
-const LOOKUP_BATCH_SIZE = 2000;
+const LOOKUP_BATCH_SIZE = 1000;
 
 /** False when the user cancels the Archive Lock prompt. */
 export type Undo = (task?: Task) => Promise<boolean>;
@@ -30,10 +30,16 @@ interface UndoOptions {
   readonly firstStep?: (tx: Transaction) => Promise<void>;
 }
 
-async function hasArchivedItem({ library }: Core, kind: ItemKind, ids: readonly string[]) {
+/** Whether one of `ids` is stored and matches the SQL `condition`. */
+async function hasItem(
+  { library }: Core,
+  kind: ItemKind,
+  ids: readonly string[],
+  condition = 'TRUE',
+) {
   // CROSS JOIN makes SQLite look up each id, instead of scanning the Archive and the Trash.
   const query = `SELECT 1 FROM json_each(?) CROSS JOIN ${TABLES[kind]} AS item
-    WHERE item.id = value AND ${BELONGS_TO_ARCHIVE} LIMIT 1`;
+    WHERE item.id = value AND ${condition} LIMIT 1`;
   for (const batch of chunks(ids, LOOKUP_BATCH_SIZE)) {
     if ((await library.all(query, [JSON.stringify(batch)])).length > 0) return true;
   }
@@ -47,7 +53,8 @@ export function createUndo<K extends ItemKind>(
   { grant, firstStep }: UndoOptions,
 ): Undo {
   return async (task = createTask()) => {
-    const isProtected = core.lock.isLocked() && (await hasArchivedItem(core, kind, ids));
+    const isProtected =
+      core.lock.isLocked() && (await hasItem(core, kind, ids, BELONGS_TO_ARCHIVE));
     if (isProtected && !(await authenticateBulkWrite(core, grant))) return false;
     await runBulkWrite(
       core,
@@ -102,11 +109,7 @@ export async function updateItems<K extends ItemKind>(
   if (committedIds.length === 0) throw new AppError('errors.itemGone');
 
   return async (undoTask) => {
-    const [storedCount, isUndone] = await Promise.all([
-      core.library.count(kind, `WHERE id ${IN_LIST}`, [JSON.stringify(committedIds)]),
-      revert(undoTask),
-    ]);
-    if (storedCount === 0) throw new AppError('errors.itemGone');
-    return isUndone;
+    if (!(await hasItem(core, kind, committedIds))) throw new AppError('errors.itemGone');
+    return revert(undoTask);
   };
 }

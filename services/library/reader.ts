@@ -31,7 +31,7 @@ export function decodeTombstone({ details, ...columns }: TombstoneRow): Tombston
 
 /** Selects `expression` from `source` as one JSON array, which is several times faster than rows. */
 export async function selectValues<Value = string>(
-  reader: Reader,
+  reader: Pick<Reader, 'all'>,
   expression: string,
   source: string,
   params?: Params,

@@ -1,11 +1,11 @@
 import { chunks } from '@/domain/chunks';
 import type { Fields } from '@/domain/records/field-groups';
-import type { Kind, RecordOf } from '@/domain/records/kinds';
+import type { ItemKind, Kind, RecordOf } from '@/domain/records/kinds';
 import type { Tombstone } from '@/domain/records/stamps';
 import type { Connection } from '@/services/ports/database';
 
 import { recordChange, type ChangeSet } from './changes';
-import { IN_LIST } from './reader';
+import { IN_LIST, selectValues } from './reader';
 import { encodeRecords, TABLES, writeColumns } from './tables';
 
 const BATCH_SIZE = 1000;
@@ -35,6 +35,12 @@ export interface RowWriter {
   ): Promise<void>;
   /** Removes rows from this device only, without tombstones. */
   drop(kind: Kind, ids: readonly string[]): Promise<void>;
+  /** Like `drop`, for the rows that match the SQL `condition`. Items have guards, so they need `drop`. */
+  dropWhere(
+    kind: Exclude<Kind, ItemKind>,
+    condition: string,
+    params: readonly string[],
+  ): Promise<void>;
 }
 
 export function replaceRows<K extends Kind>(
@@ -111,6 +117,18 @@ export function createRowWriter(sql: Connection, changes: ChangeSet): RowWriter 
         await removeRows(kind, ids);
         if (enqueueUpload) await enqueue(kind, ids);
       }
+    },
+
+    async dropWhere(kind, condition, params) {
+      const source = `${TABLES[kind]} WHERE ${condition}`;
+      const ids = await selectValues(sql, 'id', source, params);
+      if (ids.length === 0) return;
+      await sql.run(
+        `DELETE FROM outbox WHERE kind = '${kind}' AND id IN (SELECT id FROM ${source})`,
+        params,
+      );
+      await sql.run(`DELETE FROM ${source}`, params);
+      for (const id of ids) recordChange(changes, kind, id, null);
     },
 
     async drop(kind, ids) {

@@ -39,8 +39,8 @@ export interface Transaction extends Reader, RowWriter {
   saveAll<K extends Kind>(kind: K, records: readonly Unstamped<K>[]): Promise<void>;
   /** Like `saveAll`, but validates and writes only the patched fields. Ignores absent ids. */
   patchAll<K extends Kind>(kind: K, ids: readonly string[], getPatch: GetPatch<K>): Promise<void>;
-  /** Deletes for good, leaving tombstones. Ids that are not here are passed over. */
-  erase(kind: Kind, ids: readonly string[]): Promise<void>;
+  /** Replaces records with tombstones, and returns those records. Ignores absent ids. */
+  erase<K extends Kind>(kind: K, ids: readonly string[]): Promise<RecordOf<K>[]>;
   setMeta(key: string, value: string | null): Promise<void>;
   /** For the tables that hold no records. */
   run: Connection['run'];
@@ -90,6 +90,7 @@ export function createTransaction(
   }
 
   async function patchAll<K extends Kind>(kind: K, ids: readonly string[], getPatch: GetPatch<K>) {
+    if (ids.length === 0) return;
     await assertWritable(kind, ids);
     const now = isoInstant(author.now);
     const patches: Patch[] = [];
@@ -133,6 +134,7 @@ export function createTransaction(
         tombstones.push(createTombstone(record, author, checkInsSeen));
       }
       await rows.writeTombstones(kind, tombstones, { enqueueUpload: true });
+      return records;
     },
     setMeta: (key, value) =>
       value === null

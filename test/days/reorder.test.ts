@@ -57,3 +57,28 @@ test('any move gives the requested order, even with equal or adjacent sort index
     ),
   );
 });
+
+test('a drag between equal sort indexes renumbers only as many Days as it must', () => {
+  const records = [0, 100, 200, 200, 300].map((sortIndex, index) => ({
+    id: `id${index}`,
+    sortIndex,
+  }));
+  expect(planReorder(records, 4, 3).map(({ id }) => id)).toEqual(['id2', 'id4']);
+});
+
+test('a renumbering that stops before the moved record leaves the order unchanged', () => {
+  const sortIndexLists = fc.array(fc.nat(12), { minLength: 1 });
+  fc.assert(
+    fc.property(sortIndexLists, fc.nat(), fc.nat(12), (sortIndexes, to, writtenCount) => {
+      const records = sortIndexes
+        .map((sortIndex, index) => ({ id: `id${index}`, sortIndex }))
+        .sort(bySortIndex);
+      const updates = planReorder(records, records.length - 1, to % records.length);
+
+      const written = updates.slice(0, -1).slice(0, writtenCount);
+
+      const actual = records.map((record) => written.find(({ id }) => id === record.id) ?? record);
+      expect(actual.sort(bySortIndex).map(({ id }) => id)).toEqual(records.map(({ id }) => id));
+    }),
+  );
+});
