@@ -1,9 +1,12 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { Text } from 'react-native';
 
 import { SIZE } from '@/constants/tokens';
 import { useTheme } from '@/hooks/use-theme';
 
 import type { Tone } from './text';
+
+const FONT_FAMILY = MaterialCommunityIcons.getFontFamily();
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
@@ -19,9 +22,20 @@ export function iconNamed(key: string): IconName {
   return Object.hasOwn(MaterialCommunityIcons.glyphMap, key) ? (key as IconName) : 'star-outline';
 }
 
+export function getIconGlyph(name: IconName): string {
+  return String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[name]));
+}
+
+/** Draws the glyph as text. `useOpening` loads the font, so no icon needs to check for it. */
 export default function Icon({ name, size = SIZE.icon, tone = 'ink', color }: Props) {
   const { colors } = useTheme();
   return (
-    <MaterialCommunityIcons aria-hidden name={name} size={size} color={color ?? colors[tone]} />
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={{ fontFamily: FONT_FAMILY, fontSize: size, color: color ?? colors[tone] }}
+    >
+      {getIconGlyph(name)}
+    </Text>
   );
 }

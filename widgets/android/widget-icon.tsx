@@ -1,9 +1,8 @@
 'use no memo';
 
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { TextWidget, type HexColor } from 'react-native-android-widget';
 
-import { iconNamed } from '@/components/ui/icon';
+import { getIconGlyph, iconNamed } from '@/components/ui/icon';
 
 /** The file name of the font that config/widgets.js copies to the Android assets. */
 export const ICON_FONT = 'MaterialCommunityIcons';
@@ -16,10 +15,9 @@ interface Props {
 
 // The library's IconWidget always scales with the system's font size.
 export default function WidgetIcon({ name, size, color }: Props) {
-  const codePoint = Number(MaterialCommunityIcons.glyphMap[iconNamed(name)]);
   return (
     <TextWidget
-      text={String.fromCodePoint(codePoint)}
+      text={getIconGlyph(iconNamed(name))}
       allowFontScaling={false}
       style={{ fontFamily: ICON_FONT, fontSize: size, color }}
     />
