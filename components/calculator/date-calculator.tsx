@@ -24,7 +24,7 @@ export default function DateCalculator() {
   const resultDate = mode === 'between' ? end : shiftedDate;
 
   return (
-    <ScrollScreen title={t('screens.calculator')}>
+    <ScrollScreen hasTextFields title={t('screens.calculator')}>
       <ChoiceChips
         label={t('calculator.mode')}
         choices={MODES}

@@ -53,6 +53,7 @@ export default function SearchPage() {
 
   return (
     <ScrollScreen
+      hasTextFields
       title={t('screens.search')}
       banner={<SearchField value={query} onChange={setQuery} />}
     >

@@ -1,5 +1,3 @@
-import { useEffect } from 'react';
-
 import { useLeaveGuard } from '@/hooks/navigation/use-leave-guard';
 import { useAction } from '@/hooks/use-action';
 import { useLanguage } from '@/hooks/use-language';
@@ -17,15 +15,11 @@ export function useAddPhotoEntries(hasPhotos: boolean) {
   const showNotice = useNotice();
   const leaveScreen = useLeaveGuard(hasPhotos);
   // Retained, because a save can outlast the Android activity that started it.
-  const [status, setStatus] = useRetainedState<'idle' | 'saving' | 'saved'>('saveStatus', 'idle');
-
-  useEffect(() => {
-    if (status === 'saved') leaveScreen();
-  }, [status, leaveScreen]);
+  const [isSaving, setSaving] = useRetainedState('isSaving', false);
 
   return async (timelineId: string, days: readonly PhotoDay[]) => {
-    if (status !== 'idle') return;
-    setStatus('saving');
+    if (isSaving) return;
+    setSaving(true);
     const isSaved = await runAction(async (services) => {
       const entryIds = await addPhotoEntries(services, timelineId, days);
       const undo = () => runAction(() => undoPhotoEntries(services, entryIds), 'undo');
@@ -34,6 +28,7 @@ export function useAddPhotoEntries(hasPhotos: boolean) {
         action: { label: t('common.undo'), onPress: undo },
       });
     }, 'save');
-    setStatus(isSaved ? 'saved' : 'idle');
+    if (isSaved) leaveScreen();
+    else setSaving(false);
   };
 }

@@ -30,16 +30,11 @@ export default function EditorScreen({ title, unsaved, onSave, onDiscard, childr
   const { t } = useLanguage();
   const { colors } = useTheme();
   const services = useServices();
-  const leave = useLeaveGuard(unsaved, onDiscard);
+  const leaveScreen = useLeaveGuard(unsaved, onDiscard);
   const isUpdateRequired = useContext(UpdateRequiredContext);
   // Retained, because a save can outlast the Android activity that started it.
   const [failure, setFailure] = useRetainedState<string | undefined>('saveFailure', undefined);
-  const [isSaved, setSaved] = useRetainedState('isSaved', false);
   const isSavingRef = useRetainedValue('isSaving', () => ({ current: false }));
-
-  useEffect(() => {
-    if (isSaved) leave();
-  }, [isSaved, leave]);
 
   // Buying the pack resolves a read-only timeline's failure.
   useEffect(() => services.events.on('pack', () => setFailure(undefined)), [services, setFailure]);
@@ -52,12 +47,13 @@ export default function EditorScreen({ title, unsaved, onSave, onDiscard, childr
       setFailure(t('editor.saveFailed', { reason: describeError(t, error) })),
     );
     playCue(services, saved ? 'save' : 'error');
-    if (saved) setSaved(true);
+    if (saved) leaveScreen();
     else isSavingRef.current = false;
   }
 
   return (
     <ScrollScreen
+      hasTextFields
       title={title}
       exit="close"
       actions={
