@@ -23,8 +23,9 @@ export function useEditorForm<Schema extends AnyObjectSchema>(
   initial: InferType<Schema>,
 ) {
   type Values = InferType<Schema> & FieldValues;
+  const getSchema = () => (typeof schema === 'function' ? schema() : schema);
   const resolver: Resolver<Values> = (...args) =>
-    (yupResolver(typeof schema === 'function' ? schema() : schema) as Resolver<Values>)(...args);
+    (yupResolver(getSchema()) as Resolver<Values>)(...args);
   const options = { resolver, mode: 'onChange', shouldFocusError: false } as const;
   const { formControl } = useRetainedValue(`form:${Object.keys(initial).join()}`, () =>
     createFormControl<Values>({ ...options, defaultValues: initial as DefaultValues<Values> }),
@@ -39,13 +40,17 @@ export function useEditorForm<Schema extends AnyObjectSchema>(
   }
 
   async function submit(save: (values: Values) => Promise<unknown>): Promise<boolean> {
-    let isSaved = false;
-    await form.handleSubmit(async (values) => {
+    const values: Values | null = await getSchema()
+      .validate(form.getValues())
+      .catch(() => null);
+    if (values) {
       await save(values);
-      isSaved = true;
-    }, focusOnlyError)();
-    if (!isSaved) reportInvalidSubmit();
-    return isSaved;
+      return true;
+    }
+    // `handleSubmit` renders every field twice, so it runs only to display the errors.
+    await form.handleSubmit(() => undefined, focusOnlyError)();
+    reportInvalidSubmit();
+    return false;
   }
 
   // The React Compiler cannot see `form.formState` or `form.watch` change; their hooks it can.

@@ -11,7 +11,7 @@ export default function Backdrop() {
   const { scheme } = useTheme();
   const { width, height } = useWindowDimensions();
   const background = useSetting('background');
-  const playState = usePlayState();
+  const playState = usePlayState({ isAnimated: background !== 'dawn' });
   return (
     <SizedBackdrop
       background={background}

@@ -8,7 +8,7 @@ import { stopAll } from '@/services/events';
 import type { PlayState } from './scene-props';
 
 /** `running` only on the focused screen of the active app, and only if motion is allowed. */
-export function usePlayState(): PlayState {
+export function usePlayState({ isAnimated = true } = {}): PlayState {
   const { lifecycle } = useServices().ports;
   // Undefined on the database error screen, which renders outside the navigator.
   const navigation = use(NavigationContext);
@@ -22,7 +22,7 @@ export function usePlayState(): PlayState {
   }
 
   function getPlayState(): PlayState {
-    if (isMotionReduced || !navigation) return 'static';
+    if (!isAnimated || isMotionReduced || !navigation) return 'static';
     return navigation.isFocused() && lifecycle.presence() === 'active' ? 'running' : 'paused';
   }
 

@@ -19,7 +19,8 @@ function Placeholder() {
 
 function MeasuredContent() {
   const { t } = useLanguage();
-  const content = useTodayContent();
+  // A saved Day reaches the list first, so that the editor closes without waiting for Today.
+  const content = useDeferredValue(useTodayContent());
   const reportHeight = useAppStore(todayLayoutStore, (layout) => layout.reportContentHeight);
   if (content.status === 'loading') return <Placeholder />;
   return (

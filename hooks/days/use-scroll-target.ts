@@ -12,14 +12,14 @@ export function useScrollTarget(
   listRef: RefObject<FlatList<DaySummary> | null>,
   days: readonly DaySummary[],
 ) {
-  const targetId = useAppStore(daysStore, (state) => state.scrollTargetId);
+  const isVisible = useIsScreenVisible();
+  const targetId = useAppStore(daysStore, (state) => (isVisible ? state.scrollTargetId : null));
   const setScrollTarget = useAppStore(daysStore, (state) => state.setScrollTarget);
   const loadAll = useAppStore(daysStore, (state) => state.loadAll);
-  const isVisible = useIsScreenVisible();
 
   useEffect(() => {
-    if (isVisible && targetId !== null && !days.some(({ id }) => id === targetId)) loadAll();
-  }, [isVisible, days, targetId, loadAll]);
+    if (targetId !== null && !days.some(({ id }) => id === targetId)) loadAll();
+  }, [days, targetId, loadAll]);
 
   return useScrollToItem(listRef, days, targetId, setScrollTarget);
 }

@@ -1,7 +1,9 @@
 import { createContext, use } from 'react';
-import type { CellRendererProps, LayoutChangeEvent } from 'react-native';
+import { StyleSheet, type CellRendererProps, type LayoutChangeEvent } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useStore } from 'zustand';
+
+import { SPACE } from '@/constants/tokens';
 
 import { ROW_MOVE_DURATION_MS, type DragController } from './drag-controller';
 
@@ -38,8 +40,14 @@ export default function DraggableCell(props: CellRendererProps<{ readonly id: st
   }
 
   return (
-    <Animated.View key={moveCounts[item.id]} onLayout={handleLayout} style={getDragStyle()}>
+    <Animated.View
+      key={moveCounts[item.id]}
+      onLayout={handleLayout}
+      style={[styles.cell, getDragStyle()]}
+    >
       <CellItemIdContext value={item.id}>{children}</CellItemIdContext>
     </Animated.View>
   );
 }
+
+const styles = StyleSheet.create({ cell: { paddingBottom: SPACE.md } });

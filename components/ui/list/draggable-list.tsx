@@ -1,6 +1,5 @@
 import { useImperativeHandle, useLayoutEffect, useState, type ReactElement, type Ref } from 'react';
-import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
@@ -11,13 +10,12 @@ import { ADD_BUTTON_ROOM } from './add-button';
 import DragAutoScroll from './drag-auto-scroll';
 import { createDragController } from './drag-controller';
 import DraggableCell, { DragControllerContext } from './draggable-cell';
+import ListGestureDetector from './list-gesture-detector';
+import { MEMOIZED_CELL_PROPS } from './memoized-cells';
 import SwipeArea, { useListScrollHandler } from './swipe-area';
 
 /** In viewport heights. */
 const DEFAULT_WINDOW_SIZE = 7;
-// Otherwise FlatList renders every mounted cell whenever a scroll mounts another. It is spread
-// because React Native's TypeScript types omit this prop.
-const MEMOIZED_CELL_PROPS = { strictMode: true };
 
 const getItemId = ({ id }: { readonly id: string }) => id;
 
@@ -36,7 +34,6 @@ function List<Item extends { readonly id: string }>({
   data,
   header,
   onMove,
-  renderItem,
   windowSize = DEFAULT_WINDOW_SIZE,
   ref,
   ...listProps
@@ -67,7 +64,7 @@ function List<Item extends { readonly id: string }>({
 
   return (
     <DragControllerContext value={controller}>
-      <GestureDetector gesture={controller.gesture} touchAction="pan-y">
+      <ListGestureDetector gesture={controller.gesture}>
         <FlatList
           ListHeaderComponent={header}
           {...listProps}
@@ -77,7 +74,6 @@ function List<Item extends { readonly id: string }>({
           extraData={items}
           keyExtractor={getItemId}
           CellRendererComponent={DraggableCell}
-          renderItem={(info) => <View style={styles.row}>{renderItem?.(info)}</View>}
           scrollEnabled={!isDragging}
           // These two keep the dragged cell rendered while its original position is off screen.
           windowSize={windowSize + 2 * draggedViewportCount}
@@ -92,7 +88,7 @@ function List<Item extends { readonly id: string }>({
           onContentSizeChange={(_width, contentHeight) => metrics.setState({ contentHeight })}
           contentContainerStyle={[styles.content, { paddingBottom }]}
         />
-      </GestureDetector>
+      </ListGestureDetector>
       {isDragging && <DragAutoScroll controller={controller} listRef={listRef} />}
     </DragControllerContext>
   );
@@ -109,5 +105,4 @@ export default function DraggableList<Item extends { readonly id: string }>(prop
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs },
-  row: { paddingBottom: SPACE.md },
 });

@@ -1,9 +1,9 @@
 import { createContext, use, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 
 import { useAddButtonScrollHandler } from '@/hooks/use-add-button';
 
+import ListGestureDetector from './list-gesture-detector';
 import { createSwipeController, type SwipeController } from './swipe-controller';
 
 export const SwipeControllerContext = createContext<SwipeController | null>(null);
@@ -35,7 +35,7 @@ export default function SwipeArea({ children }: { readonly children: ReactNode }
 
   return (
     <SwipeControllerContext value={controller}>
-      <GestureDetector gesture={controller.createGesture(hasOpenRow)} touchAction="pan-y">
+      <ListGestureDetector gesture={controller.createGesture(hasOpenRow)}>
         <View
           collapsable={false}
           onStartShouldSetResponderCapture={resetTouchedRow}
@@ -43,7 +43,7 @@ export default function SwipeArea({ children }: { readonly children: ReactNode }
         >
           {children}
         </View>
-      </GestureDetector>
+      </ListGestureDetector>
     </SwipeControllerContext>
   );
 }
