@@ -15,6 +15,7 @@ type Paths<Tree> = {
 export type TextKey = Paths<typeof en>;
 export type TextValues = Readonly<Record<string, string | number>>;
 export type Translate = (key: TextKey, values?: TextValues) => string;
+type Templates = Partial<Record<TextKey, string>>;
 
 export function createTranslate(code: LanguageCode): Translate {
   const i18n = createInstance();
@@ -26,8 +27,12 @@ export function createTranslate(code: LanguageCode): Translate {
     // Nothing here becomes HTML.
     interpolation: { escapeValue: false },
   });
-  // Every row of a list asks for the same labels, and i18next caches nothing.
-  const constantTexts: Partial<Record<TextKey, string>> = {};
-  return (key, values) =>
-    values ? i18n.t(key, { ...values }) : (constantTexts[key] ??= i18n.t(key));
+  // Every row of a list asks for the same keys, and i18next resolves each of them again.
+  const singularTemplates: Templates = {};
+  const otherTemplates: Templates = {};
+  return (key, values) => {
+    const templates = Math.abs(Number(values?.count)) === 1 ? singularTemplates : otherTemplates;
+    const template = (templates[key] ??= i18n.t(key, { ...values, skipInterpolation: true }));
+    return values ? i18n.services.interpolator.interpolate(template, values, code, {}) : template;
+  };
 }
