@@ -1,5 +1,4 @@
-import { memo, useRef, useState } from 'react';
-import type { FlatList } from 'react-native';
+import { memo } from 'react';
 
 import DraggableList from '@/components/ui/list/draggable-list';
 import Text from '@/components/ui/text';
@@ -7,9 +6,8 @@ import type { GoalHistory } from '@/domain/goals/history';
 import { useGoalSections } from '@/hooks/goals/use-goal-sections';
 import { useRecentDays } from '@/hooks/goals/use-recent-days';
 import { useAction } from '@/hooks/use-action';
-import { useAddedItem } from '@/hooks/use-added-item';
 import { useLanguage } from '@/hooks/use-language';
-import { useScrollToItem } from '@/hooks/use-scroll-to-item';
+import { useScrollToAddedItem } from '@/hooks/use-scroll-to-added-item';
 import { reorderGoal } from '@/services/goals/save';
 
 import GoalRow from './goal-row';
@@ -47,10 +45,7 @@ export default function GoalSections({
     ...notDue.map(createItem),
   ];
 
-  const listRef = useRef<FlatList<ListItem>>(null);
-  const [scrollTargetId, setScrollTargetId] = useState<string | null>(null);
-  const retryScroll = useScrollToItem(listRef, items, scrollTargetId, setScrollTargetId);
-  useAddedItem(histories, getGoalId, (index) => setScrollTargetId(histories[index]!.goal.id));
+  const scrollProps = useScrollToAddedItem(items, histories.map(createItem), ({ id }) => id);
 
   /** A drop outside the Goal's section stops at the section's edge. */
   function moveGoal(id: string, dropId: string) {
@@ -62,11 +57,10 @@ export default function GoalSections({
 
   return (
     <DraggableList
-      ref={listRef}
+      {...scrollProps}
       data={items}
       onMove={moveGoal}
       initialNumToRender={INITIAL_ROW_COUNT}
-      onScrollToIndexFailed={retryScroll}
       renderItem={({ item, index }) =>
         item.history ? (
           <MemoizedGoalRow

@@ -14,7 +14,8 @@ interface Props {
 
 export default function ProgressLine({ fraction, label, thin, color }: Props) {
   const { colors } = useTheme();
-  const percent = Math.min(1, Math.max(0, fraction)) * 100;
+  // Rounded to under a pixel, so that a slow countdown does not update the views each second.
+  const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 1000) / 10;
   return (
     <View
       accessible={Boolean(label)}

@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
 import { useIsScreenVisible } from '@/hooks/navigation/use-split-pane';
-import { useAppStore } from '@/hooks/use-services';
+import { useServices } from '@/hooks/use-services';
 import { tickerStore } from '@/stores/ticker-store';
 
 const skipSubscription = () => () => {};
@@ -13,7 +13,7 @@ const skipSubscription = () => () => {};
 export function useTick<Value extends number | boolean>(
   selectValue: (now: number) => Value,
 ): Value {
-  const ticker = useAppStore(tickerStore, (state) => state);
+  const ticker = tickerStore(useServices()).getState();
   const isVisible = useIsScreenVisible();
   return useSyncExternalStore(isVisible ? ticker.subscribe : skipSubscription, () =>
     selectValue(ticker.getCurrentSecond()),
