@@ -41,8 +41,11 @@ export function splitIntoSteps<Value>(
 /** Puts in the Trash a copy of each item that was edited or checked in since its import. */
 async function keepEditedItems(tx: Transaction, kind: ItemKind, items: readonly Item[]) {
   for (const item of items) {
+    // One check-in stands for all those with its history, which each step of an import shares.
     const checkIns =
-      kind === 'goal' ? await tx.select('checkIn', 'WHERE goalId = ?', [item.id]) : [];
+      kind === 'goal'
+        ? await tx.select('checkIn', 'WHERE goalId = ? GROUP BY history', [item.id])
+        : [];
     if ([item, ...checkIns].some(hasManualEdit)) {
       await writeTrashCopy(tx, kind, item, { includeCheckIns: checkIns.length > 0 });
     }

@@ -22,6 +22,8 @@ const ENTRY_NAME = 'entry';
 const MAX_CONTAINER_OVERHEAD = 256;
 /** jszip reads its input in blocks of 16 KB. A deflated block can expand to megabytes. */
 const BLOCKS_PER_STEP: Record<Compression, number> = { STORE: 16, DEFLATE: 1 };
+/** Several times as fast as the default of 6, for an output about a fifth larger. */
+const DEFLATE_LEVEL = 3;
 
 interface EntryData {
   readonly data: Uint8Array;
@@ -52,7 +54,12 @@ async function transcodeEntry(
   { compression, blocksPerStep, maxSize = Infinity }: TranscodeOptions,
   task: Task,
 ): Promise<EntryData> {
-  const stream = zip.generateInternalStream({ type: 'uint8array', compression, streamFiles: true });
+  const stream = zip.generateInternalStream({
+    type: 'uint8array',
+    compression,
+    compressionOptions: { level: DEFLATE_LEVEL },
+    streamFiles: true,
+  });
   const outputChunks: Uint8Array[] = [];
   let outputSize = 0;
   let progress = 0;
