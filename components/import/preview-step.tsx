@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import Button from '@/components/ui/button';
@@ -23,6 +24,8 @@ import { buildPreviewRows, type PreviewRow } from './preview-rows';
 import PreviewSummary, { type PreviewSummaryProps } from './preview-summary';
 
 const MAX_LABEL_LENGTH = 120;
+/** FlashList lays out all of its rows in one task, so it receives them as the user scrolls. */
+const ROWS_PER_PAGE = 1000;
 
 interface Props extends PreviewSummaryProps {
   readonly onImport: (items: readonly PreviewItem[]) => void;
@@ -36,6 +39,7 @@ export default function PreviewStep({ onImport, ...summaryProps }: Props) {
     'importSelection',
     getDefaultSelection(preview),
   );
+  const [rowLimit, setRowLimit] = useState(ROWS_PER_PAGE);
   const rows = buildPreviewRows(preview);
   const absentIds = preview.items
     .filter(({ status }) => status === 'new' || status === 'incomplete' || status === 'deleted')
@@ -82,7 +86,9 @@ export default function PreviewStep({ onImport, ...summaryProps }: Props) {
     <Screen>
       <TopBar title={t('screens.import')} />
       <FlashList
-        data={rows}
+        data={rows.slice(0, rowLimit)}
+        onEndReached={() => rowLimit < rows.length && setRowLimit(rowLimit + ROWS_PER_PAGE)}
+        onEndReachedThreshold={1}
         renderItem={renderRow}
         getItemType={({ type }) => type}
         ListHeaderComponent={<PreviewSummary {...summaryProps} />}

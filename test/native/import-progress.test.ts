@@ -6,8 +6,8 @@ const BIRTHDAY_COUNT = 400;
 
 const countDays = (app) => app.device.sqlite.query('SELECT count(*) AS total FROM days')[0].total;
 
-function previewBirthdays(app) {
-  app.device.documents.selection = { name: 'export', content: buildBirthdayVCards(BIRTHDAY_COUNT) };
+function previewBirthdays(app, count = BIRTHDAY_COUNT) {
+  app.device.documents.selection = { name: 'export', content: buildBirthdayVCards(count) };
   app.tap('Choose a file');
 }
 
@@ -32,6 +32,14 @@ describeEachPlatform((platform) => {
     app.tap('Import');
     expect(countDays(app)).toBe(BIRTHDAY_COUNT);
   });
+});
+
+test('a long preview scrolls to its last row', async () => {
+  const app = await launchApp('android', 'import');
+  previewBirthdays(app, 1010);
+  for (let swipe = 0; swipe < 4; swipe++) app.scrollBy(500_000);
+
+  expect(app).toShow(/^Contact Number 1009's birthday/);
 });
 
 test('Cancel removes what an import has stored', async () => {
