@@ -2,6 +2,7 @@ import { serializeCalendar, serializeDay, serializeMoment } from '@/domain/expor
 
 import type { Core } from './core';
 import { AppError } from './errors';
+import { selectInBatches } from './library/select-in-batches';
 import type { FilePath } from './ports/files';
 import type { Task } from './task';
 
@@ -24,19 +25,23 @@ export async function shareCalendarEvents(
 /** Shares the active Days and Moments, with their notes. */
 export async function exportCalendar(core: Core, task: Task): Promise<void> {
   const { library, time } = core;
-  const days = await library.select('day', "WHERE state = 'active' ORDER BY sortIndex, id");
-  const moments = await library.select('moment', "WHERE state = 'active' ORDER BY targetAt");
-  if (days.length + moments.length === 0) throw new AppError('importing.export.empty');
+  const where = "state = 'active'";
+  const days = await selectInBatches(library, 'day', { where, orderBy: 'sortIndex, id' });
+  const moments = await selectInBatches(library, 'moment', { where, orderBy: 'targetAt, id' });
+  const itemCount = days.length + moments.length;
+  if (itemCount === 0) throw new AppError('importing.export.empty');
 
   const categories = await library.select('category');
   const categoryNameById = new Map(categories.map(({ id, name }) => [id, name]));
   const context = { now: time.now(), today: time.today(), includesNotes: true, categoryNameById };
   const events: string[] = [];
-  for (const [index, day] of days.entries()) {
+  for (const day of days) {
     events.push(serializeDay(day, context));
-    await task.reportProgress(index / days.length);
+    await task.reportProgress(events.length / itemCount);
   }
-  for (const moment of moments) events.push(serializeMoment(moment, context));
-  await task.reportProgress(1);
+  for (const moment of moments) {
+    events.push(serializeMoment(moment, context));
+    await task.reportProgress(events.length / itemCount);
+  }
   await shareCalendarEvents(core, events, EXPORT_PATH);
 }

@@ -12,6 +12,9 @@ const MAX_VOLUME_PIXEL_COUNT = 100_000_000;
 const MAX_VOLUME_TEXT_LENGTH = 1_000_000;
 const MAX_VOLUME_ENTRY_COUNT = 2000;
 
+const EMPTY_SIZE = { pixelCount: 0, textLength: 0, entryCount: 0 };
+
+type VolumeSize = typeof EMPTY_SIZE;
 type SizedEntry = Pick<Entry, 'date' | 'text' | 'photoIds'>;
 
 /** The size to which each photo of `entry` is reduced. */
@@ -19,17 +22,20 @@ export function getPhotoPixelCount({ photoIds }: SizedEntry): number {
   return photoIds.length === 1 ? FULL_WIDTH_PIXEL_COUNT : GRID_PIXEL_COUNT;
 }
 
-function fitsInVolume(entries: readonly SizedEntry[]): boolean {
-  let pixelCount = 0;
-  let textLength = 0;
+function addSize(size: VolumeSize, entries: readonly SizedEntry[]): VolumeSize {
+  let { pixelCount, textLength } = size;
   for (const entry of entries) {
     pixelCount += entry.photoIds.length * getPhotoPixelCount(entry);
     textLength += entry.text.length;
   }
+  return { pixelCount, textLength, entryCount: size.entryCount + entries.length };
+}
+
+function fitsInVolume({ pixelCount, textLength, entryCount }: VolumeSize): boolean {
   return (
     pixelCount <= MAX_VOLUME_PIXEL_COUNT &&
     textLength <= MAX_VOLUME_TEXT_LENGTH &&
-    entries.length <= MAX_VOLUME_ENTRY_COUNT
+    entryCount <= MAX_VOLUME_ENTRY_COUNT
   );
 }
 
@@ -40,13 +46,17 @@ export function groupByMonth<Value extends SizedEntry>(entries: readonly Value[]
 /** Keeps the order of `entries`, and splits a month only if it exceeds a volume by itself. */
 export function splitIntoVolumes<Value extends SizedEntry>(entries: readonly Value[]): Value[][] {
   const groups = groupByMonth(entries).flatMap((month) =>
-    fitsInVolume(month) ? [month] : month.map((entry) => [entry]),
+    fitsInVolume(addSize(EMPTY_SIZE, month)) ? [month] : month.map((entry) => [entry]),
   );
   const volumes: Value[][] = [];
+  let volumeSize = EMPTY_SIZE;
   for (const group of groups) {
-    const volume = volumes.at(-1);
-    if (volume && fitsInVolume([...volume, ...group])) volume.push(...group);
-    else volumes.push(group);
+    if (volumes.length === 0 || !fitsInVolume(addSize(volumeSize, group))) {
+      volumes.push([]);
+      volumeSize = EMPTY_SIZE;
+    }
+    volumes.at(-1)!.push(...group);
+    volumeSize = addSize(volumeSize, group);
   }
   return volumes;
 }

@@ -81,6 +81,7 @@ export async function readBookSummary(
 async function readBookContent(
   core: Core,
   { timelineId, year }: TimelineYear,
+  task: Task,
 ): Promise<BookContent> {
   const timeline = await core.library.get('timeline', timelineId);
   const volumes = splitIntoVolumes(await readYearEntries(core, year, timelineId));
@@ -89,7 +90,7 @@ async function readBookContent(
     timelineId === DEFAULT_TIMELINE_ID
       ? core.language().t('exporting.book.defaultName')
       : timeline.name;
-  return { year, timelineName, volumes, review: await readYearReview(core, year) };
+  return { year, timelineName, volumes, review: await readYearReview(core, year, task) };
 }
 
 async function loadMemory(
@@ -194,10 +195,11 @@ export async function exportYearBook(
   task: Task,
 ): Promise<MemoryExportResult> {
   await removePreviousExports(services.ports.files, FILE_EXTENSION);
-  const book = await readBookContent(services, selection);
+  const book = await readBookContent(services, selection, task.createSubtask(0, 0.05));
+  const volumesTask = task.createSubtask(0.05, 1);
   let missingPhotoCount = 0;
   for (const index of book.volumes.keys()) {
-    const step = task.createStep(index, book.volumes.length);
+    const step = volumesTask.createStep(index, book.volumes.length);
     missingPhotoCount += await exportVolume(services, book, index, destination, step);
   }
   return { missingPhotoCount };

@@ -3,6 +3,7 @@ import type { Entry } from '@/domain/records/kinds';
 import type { Core } from '@/services/core';
 import { describeLinkedDay } from '@/services/days/memory-wording';
 import type { Reader } from '@/services/library/reader';
+import { selectInBatches } from '@/services/library/select-in-batches';
 import { LISTED_TIMELINE_ID } from '@/services/timeline/entry-previews';
 
 /** One year of one timeline. */
@@ -30,30 +31,25 @@ export function listTimelineYears(reader: Reader): Promise<TimelineYear[]> {
 }
 
 /** The active entries of `year` in date order, from every timeline unless one is given. */
-export function readYearEntries(
+export async function readYearEntries(
   core: Core,
   year: string,
   timelineId?: string,
 ): Promise<ExportedEntry[]> {
   const today = core.time.today();
-  return core.library.read(async (reader) => {
-    const entries = await reader.select(
-      'entry',
-      `WHERE state = 'active' AND date BETWEEN ? AND ? AND coalesce(${LISTED_TIMELINE_ID} = ?, TRUE)
-       ORDER BY date, id`,
-      [...getYearRange(year), timelineId ?? null],
-    );
-    const days = await reader.getMany(
-      'day',
-      entries.flatMap(({ dayId }) => dayId ?? []),
-    );
-    return entries.map((entry) => {
-      const day = entry.dayId ? days.get(entry.dayId) : undefined;
-      const linkedDay =
-        day?.state === 'active'
-          ? describeLinkedDay(core.language(), day, entry.date, today).headline
-          : undefined;
-      return { ...entry, linkedDay };
-    });
+  const entries = await selectInBatches(core.library, 'entry', {
+    where: `state = 'active' AND date BETWEEN ? AND ? AND coalesce(${LISTED_TIMELINE_ID} = ?, TRUE)`,
+    orderBy: 'date, id',
+    params: [...getYearRange(year), timelineId ?? null],
+  });
+  const dayIds = entries.flatMap(({ dayId }) => dayId ?? []);
+  const days = await core.library.getMany('day', dayIds);
+  return entries.map((entry) => {
+    const day = entry.dayId ? days.get(entry.dayId) : undefined;
+    const linkedDay =
+      day?.state === 'active'
+        ? describeLinkedDay(core.language(), day, entry.date, today).headline
+        : undefined;
+    return { ...entry, linkedDay };
   });
 }

@@ -5,14 +5,18 @@ import { nextMilestones } from '@/domain/days/milestones';
 import { listOccurrences } from '@/domain/days/occurrences';
 import { computeStreak } from '@/domain/goals/streak';
 import type { BookRow } from '@/domain/memory-export/book-html';
-import type { Day } from '@/domain/records/kinds';
+import type { Day, Goal } from '@/domain/records/kinds';
 import type { Core } from '@/services/core';
 import { describeOccasion } from '@/services/days/occasion-wording';
 import { readDueHistories } from '@/services/goals/history';
+import { selectInBatches } from '@/services/library/select-in-batches';
+import { processInBatches, type Task } from '@/services/task';
 
 import { getYearRange } from './entries';
 
-const ACTIVE_IN_ORDER = "WHERE state = 'active' ORDER BY sortIndex, id";
+const ACTIVE_IN_ORDER = { where: "state = 'active'", orderBy: 'sortIndex, id' };
+const DAYS_PER_BATCH = 20;
+const GOALS_PER_BATCH = 5;
 /** A lunar date can fall in both January and December. */
 const MAX_YEARLY_OCCURRENCES = 2;
 /** Its whole years, and one round count of days. */
@@ -23,6 +27,12 @@ export interface YearReview {
   readonly dayRows: readonly BookRow[];
   readonly goalRows: readonly BookRow[];
   readonly checkInCount: number;
+}
+
+interface GoalResult {
+  readonly title: string;
+  readonly completedCount: number;
+  readonly bestStreak: number;
 }
 
 /** A Day that repeats more often than yearly gets one row, which counts its occurrences. */
@@ -59,10 +69,13 @@ function listDayRows(core: Core, day: Day, first: IsoDate, last: IsoDate) {
   ];
 }
 
-async function readGoalResults({ library }: Core, first: IsoDate, last: IsoDate) {
-  const histories = await library.read(async (reader) =>
-    readDueHistories(reader, await reader.select('goal', ACTIVE_IN_ORDER), first),
-  );
+async function readGoalResults(
+  { library }: Core,
+  goals: Goal[],
+  first: IsoDate,
+  last: IsoDate,
+): Promise<GoalResult[]> {
+  const histories = await readDueHistories(library, goals, first);
   // Limits the totals and the streak to this year.
   const checkpoint = { ordinal: dayOrdinal(first) - 1, streak: 0 };
   return histories
@@ -73,18 +86,26 @@ async function readGoalResults({ library }: Core, first: IsoDate, last: IsoDate)
     .filter(({ completedCount }) => completedCount > 0);
 }
 
-export async function readYearReview(core: Core, year: string): Promise<YearReview> {
+export async function readYearReview(core: Core, year: string, task: Task): Promise<YearReview> {
   const { t } = core.language();
   const today = core.time.today();
   const [first, yearEnd] = getYearRange(year);
   const last = today < yearEnd ? today : yearEnd;
-  const days = await core.library.select('day', ACTIVE_IN_ORDER);
-  const goalResults = await readGoalResults(core, first, last);
+
+  const days = await selectInBatches(core.library, 'day', ACTIVE_IN_ORDER);
+  const dayRows: BookRow[] = [];
+  await processInBatches(days, DAYS_PER_BATCH, task.createStep(0, 2), (batch) =>
+    dayRows.push(...batch.flatMap((day) => listDayRows(core, day, first, last))),
+  );
+
+  const goals = await selectInBatches(core.library, 'goal', ACTIVE_IN_ORDER);
+  const goalResults: GoalResult[] = [];
+  await processInBatches(goals, GOALS_PER_BATCH, task.createStep(1, 2), async (batch) =>
+    goalResults.push(...(await readGoalResults(core, batch, first, last))),
+  );
+
   return {
-    dayRows: sortBy(
-      days.flatMap((day) => listDayRows(core, day, first, last)),
-      'date',
-    ),
+    dayRows: sortBy(dayRows, 'date'),
     goalRows: goalResults.map(({ title, completedCount, bestStreak }) => ({
       label: title,
       detail: t('exporting.book.goalTotals', { count: completedCount, bestStreak }),
