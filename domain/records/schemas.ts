@@ -174,6 +174,12 @@ export const SCHEMAS = {
   lockRequest: object(stamped),
 };
 
+/** The fields with a rule that reads other fields of the record. */
+export const DEPENDENT_FIELDS: Partial<Record<Kind, readonly string[]>> = {
+  day: ['date', 'isLunar', 'repeatUntil'],
+  checkIn: ['id'],
+};
+
 export function isValidField(kind: Kind, record: Fields, name: string): boolean {
   try {
     SCHEMAS[kind].validateSyncAt(name, record, { strict: true });

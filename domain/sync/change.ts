@@ -1,13 +1,13 @@
-import { object, string, type Schema } from 'yup';
+import { object, string } from 'yup';
 
-import { isJsonObject, isNestedTooDeeply, type JsonObject } from '@/domain/json';
+import { isJsonObject, type JsonObject } from '@/domain/json';
 import * as field from '@/domain/records/fields';
 import { historySchema, sequenceSumsSchema } from '@/domain/records/history-schema';
 import { DEFAULT_TIMELINE_ID, splitCheckInId } from '@/domain/records/ids';
 import { KINDS, type Kind, type Photo, type RecordOf } from '@/domain/records/kinds';
-import { SCHEMAS } from '@/domain/records/schemas';
 import type { Tombstone } from '@/domain/records/stamps';
 import { RECORD_VERSION, upgradeRecord, upgradeTombstone } from '@/domain/records/upgrade';
+import { createValidator, isValidRecord } from '@/domain/records/validator';
 
 export type Version =
   | { readonly record: RecordOf<Kind>; readonly tombstone?: undefined }
@@ -37,21 +37,13 @@ const tombstoneSchema = object({
   checkInsSeen: sequenceSumsSchema,
 });
 
+const isValidTombstone = createValidator(tombstoneSchema);
+
 const toObject = (value: unknown): JsonObject => (isJsonObject(value) ? value : {});
 const toText = (value: unknown): string => (typeof value === 'string' ? value : '');
 
-function matchesSchema(schema: Schema, value: unknown): boolean {
-  if (Object.values(toObject(value)).some((child) => isNestedTooDeeply(child))) return false;
-  try {
-    return schema.isValidSync(value, { strict: true });
-  } catch {
-    // A cross-field rule can throw when the other field is malformed.
-    return false;
-  }
-}
-
 export function isValidVersion(kind: Kind, { record, tombstone }: Version): boolean {
-  return record ? matchesSchema(SCHEMAS[kind], record) : matchesSchema(tombstoneSchema, tombstone);
+  return record ? isValidRecord(kind, record) : isValidTombstone(tombstone);
 }
 
 export function readChangeHeader(value: unknown): ChangeHeader {
@@ -74,7 +66,7 @@ export function parseChange(value: unknown): Change | null {
   const { photos: sourcePhotos = [], ...source } = toObject(value);
   if (source.record === undefined) {
     const tombstone: unknown = upgradeTombstone(kind, format, toObject(source.tombstone));
-    return matchesSchema(tombstoneSchema, tombstone) ? ({ kind, tombstone } as Change) : null;
+    return isValidTombstone(tombstone) ? ({ kind, tombstone } as Change) : null;
   }
   if (source.tombstone !== undefined || !Array.isArray(sourcePhotos)) return null;
   const record: unknown = upgradeRecord(kind, format, toObject(source.record));
@@ -82,8 +74,7 @@ export function parseChange(value: unknown): Change | null {
     upgradeRecord('photo', format, toObject(photo)),
   );
   const isValid =
-    matchesSchema(SCHEMAS[kind], record) &&
-    photos.every((photo) => matchesSchema(SCHEMAS.photo, photo));
+    isValidRecord(kind, record) && photos.every((photo) => isValidRecord('photo', photo));
   return isValid ? ({ kind, record, photos } as Change) : null;
 }
 
