@@ -16,15 +16,17 @@ export async function linkAccount(tx: Transaction, accountId: string): Promise<b
 }
 
 /** Discards all knowledge of the previous cloud data, and queues the whole library for upload. */
-export async function relinkAccount(tx: Transaction, accountId: string): Promise<void> {
-  await tx.setMeta(META_KEYS.accountId, accountId);
-  await tx.setMeta(META_KEYS.markerRef, null);
-  await tx.setMeta(META_KEYS.cursor, null);
-  await tx.setMeta(META_KEYS.firstPullCompleted, null);
-  await tx.setMeta(META_KEYS.declinedAccountId, null);
-  await tx.run('DELETE FROM superseded_tombstones');
-  await tx.run('UPDATE tombstones SET syncedAt = NULL');
-  await enqueueAllRecords(tx);
+export async function relinkAccount({ library }: Core, accountId: string): Promise<void> {
+  // The link changes last, so an interruption leaves the question open.
+  await enqueueAllRecords(library);
+  await library.write(async (tx) => {
+    await tx.setMeta(META_KEYS.accountId, accountId);
+    await tx.setMeta(META_KEYS.markerRef, null);
+    await tx.setMeta(META_KEYS.cursor, null);
+    await tx.setMeta(META_KEYS.firstPullCompleted, null);
+    await tx.setMeta(META_KEYS.declinedAccountId, null);
+    await tx.run('DELETE FROM superseded_tombstones');
+  }, 'sync');
 }
 
 /** Call after a complete pull. A library without a marker adopts an existing one. */

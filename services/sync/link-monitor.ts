@@ -85,7 +85,7 @@ export function createLinkMonitor(core: Core, reportProgress: ReportProgress) {
       }
       const accountId = blockedAccountId;
       if (accountId === null) return;
-      await library.write((tx) => relinkAccount(tx, accountId), 'sync');
+      await relinkAccount(core, accountId);
       await updateLink('linked', accountId);
     },
 

@@ -13,6 +13,7 @@ import { deleteBlobs } from './cloud-blobs';
 import { compactCloud } from './compaction';
 import { META_KEYS } from './meta-keys';
 import { countPendingChanges } from './outbox';
+import { repeatStep, takeThroughFirstGoal } from './steps';
 
 /**
  * How long the cloud keeps an erased item's child records and any unreferenced photo, on the
@@ -49,13 +50,13 @@ async function markTombstonesSynced(tx: Transaction, elapsedMs: number): Promise
     `SELECT kind, id FROM tombstones WHERE syncedAt IS NULL LIMIT ${TOMBSTONES_PER_STEP}`,
   );
   if (tombstones.length === 0 || (await countPendingChanges(tx)) > 0) return false;
-  for (const [kind, rows] of groupBy(tombstones, (row) => row.kind)) {
+  for (const [kind, rows] of groupBy(takeThroughFirstGoal(tombstones), (row) => row.kind)) {
     const ids = rows.map(({ id }) => id);
     if (isItemKind(kind)) await dropChildRecords(tx, ids);
     const query = `UPDATE tombstones SET syncedAt = ? WHERE kind = ? AND id ${IN_LIST}`;
     await tx.run(query, [elapsedMs, kind, JSON.stringify(ids)]);
   }
-  return tombstones.length === TOMBSTONES_PER_STEP;
+  return true;
 }
 
 async function findExpiredPhotos(tx: Transaction, elapsedMs: number) {
@@ -87,9 +88,7 @@ async function removeExpiredPhotos({ library, ports }: Core, elapsedMs: number) 
 export async function runMaintenance(core: Core, isCancelled: () => boolean): Promise<void> {
   const { library, time } = core;
   const elapsedMs = await library.write(advanceRetention, 'sync');
-  let hasMore = true;
-  while (hasMore)
-    hasMore = await library.write((tx) => markTombstonesSynced(tx, elapsedMs), 'sync');
+  await repeatStep(library, (tx) => markTombstonesSynced(tx, elapsedMs));
 
   const lastCompactedAt = await readPastTime(core, META_KEYS.lastCompactedAt);
   if (time.now() - lastCompactedAt < MIN_COMPACTION_INTERVAL_MS) return;

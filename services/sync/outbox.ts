@@ -3,13 +3,16 @@ import { isItem, photoIdsOf } from '@/domain/records/items';
 import { KINDS, type Kind, type RecordOf } from '@/domain/records/kinds';
 import type { Change } from '@/domain/sync/change';
 import type { Core } from '@/services/core';
-import { IN_LIST, type Reader } from '@/services/library/reader';
+import type { Library } from '@/services/library';
+import { IN_LIST, selectValues, type Reader } from '@/services/library/reader';
 import { TABLES } from '@/services/library/tables';
 import type { Transaction } from '@/services/library/transaction';
 
 import { insertUploadedBatches } from './batch-index';
+import { repeatStep, takeThroughFirstGoal } from './steps';
 
 const PAGE_ROW_COUNT = 500;
+const ENQUEUED_IDS_PER_STEP = 1000;
 /** Large, so that a first upload needs few requests. Compaction splits a batch that it rewrites. */
 const PUSHED_BATCH_BYTES = 250_000;
 const CHILD_KINDS: readonly Kind[] = ['checkIn', 'cardStyle'];
@@ -29,31 +32,54 @@ export async function countPendingChanges(reader: Reader): Promise<number> {
   return row?.rowCount ?? 0;
 }
 
-export async function enqueueAllRecords(tx: Transaction): Promise<void> {
-  for (const kind of KINDS) {
-    await tx.run(`INSERT OR IGNORE INTO outbox (kind, id) SELECT ?, id FROM ${TABLES[kind]}`, [
-      kind,
-    ]);
-  }
-  await tx.run('INSERT OR IGNORE INTO outbox (kind, id) SELECT kind, id FROM tombstones');
+/** Queues every row of `table`, which holds the records or the tombstones of `kind`. */
+function enqueueTable(library: Library, kind: Kind, table: string): Promise<void> {
+  const source = `(SELECT id FROM ${table} WHERE id > ? ORDER BY id LIMIT ${ENQUEUED_IDS_PER_STEP})`;
+  let lastId = '';
+  return repeatStep(library, async (tx) => {
+    const ids = await selectValues(tx, 'id', source, [lastId]);
+    const params = [kind, JSON.stringify(ids)];
+    await tx.run(
+      'INSERT OR IGNORE INTO outbox (kind, id) SELECT ?, value FROM json_each(?)',
+      params,
+    );
+    await tx.run(`UPDATE tombstones SET syncedAt = NULL WHERE kind = ? AND id ${IN_LIST}`, params);
+    lastId = ids.at(-1) ?? lastId;
+    return ids.length === ENQUEUED_IDS_PER_STEP;
+  });
 }
 
-/** The cloud may have dropped an item's child records while the item was erased. */
-export async function enqueueChildrenOfRestoredItems(tx: Transaction): Promise<void> {
-  const items = await tx.all<{ id: string }>(
-    'SELECT DISTINCT id FROM superseded_tombstones WHERE NOT isHandled',
-  );
-  for (const { id } of items) {
-    await tx.run(
-      `REPLACE INTO outbox (kind, id)
-       SELECT 'checkIn', id FROM check_ins WHERE goalId = ?1
-       UNION ALL SELECT 'cardStyle', id FROM card_styles WHERE id = ?1
-       UNION ALL SELECT kind, id FROM tombstones
-         WHERE (kind = 'cardStyle' AND id = ?1) OR (kind = 'checkIn' AND id GLOB ?1 || '_*')`,
-      [id],
-    );
-    await tx.run('UPDATE superseded_tombstones SET isHandled = 1 WHERE id = ?', [id]);
+/** Queues every record and tombstone, and marks the tombstones as not synced. */
+export async function enqueueAllRecords(library: Library): Promise<void> {
+  for (const kind of KINDS) await enqueueTable(library, kind, TABLES[kind]);
+  for (const kind of KINDS) {
+    await enqueueTable(library, kind, `(SELECT id FROM tombstones WHERE kind = '${kind}')`);
   }
+}
+
+/**
+ * The cloud may have dropped an item's child records while the item was erased. Returns whether
+ * more items may remain.
+ */
+export async function enqueueChildrenOfRestoredItems(tx: Transaction): Promise<boolean> {
+  const items = await tx.all<{ id: string; kind: 'goal' | null }>(
+    `SELECT id, (SELECT 'goal' FROM goals WHERE goals.id = item.id) AS kind
+     FROM superseded_tombstones AS item WHERE NOT isHandled LIMIT ${PAGE_ROW_COUNT}`,
+  );
+  if (items.length === 0) return false;
+  const params = [JSON.stringify(takeThroughFirstGoal(items).map(({ id }) => id))];
+  await tx.run(
+    `WITH items (id) AS (SELECT value FROM json_each(?))
+     REPLACE INTO outbox (kind, id)
+     SELECT 'checkIn', id FROM check_ins WHERE goalId IN items
+     UNION ALL SELECT 'cardStyle', id FROM card_styles WHERE id IN items
+     UNION ALL SELECT kind, id FROM tombstones WHERE kind = 'cardStyle' AND id IN items
+     UNION ALL SELECT kind, id FROM tombstones
+       WHERE kind = 'checkIn' AND substr(id, 1, length(id) - length('_YYYY-MM-DD')) IN items`,
+    params,
+  );
+  await tx.run(`UPDATE superseded_tombstones SET isHandled = 1 WHERE id ${IN_LIST}`, params);
+  return true;
 }
 
 /** Photo records are embedded in their items' changes, so those items are queued instead. */

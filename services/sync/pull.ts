@@ -21,6 +21,7 @@ import { indexBatches } from './batch-index';
 import { deleteAllBlobs, deleteBlobs, findListedRefs, insertBlobs } from './cloud-blobs';
 import { META_KEYS } from './meta-keys';
 import { enqueueChildrenOfRestoredItems } from './outbox';
+import { repeatStep } from './steps';
 
 const VALIDATION_CHUNK_SIZE = 25;
 const RECORDS_PER_STEP = 150;
@@ -72,7 +73,9 @@ function splitIntoSteps(changes: readonly Change[]): Change[][] {
   const changesByKind = groupBy(changes, ({ kind }) => kind);
   return KINDS.flatMap((kind) => {
     const versionsById = groupBy(changesByKind.get(kind) ?? [], getRecordId);
-    return chunks([...versionsById.values()], RECORDS_PER_STEP).map((step) => step.flat());
+    // Applying a Goal's tombstone reads all its check-ins.
+    const stepSize = kind === 'goal' ? 1 : RECORDS_PER_STEP;
+    return chunks([...versionsById.values()], stepSize).map((step) => step.flat());
   });
 }
 
@@ -118,10 +121,6 @@ async function finishPage(tx: Transaction, page: PullPage, isFirstPull: boolean)
   await tx.setMeta(META_KEYS.cursor, page.cursor);
 
   const isComplete = !page.hasMore && !(await tx.meta(META_KEYS.fullPullRequired));
-  if (isComplete) {
-    await enqueueChildrenOfRestoredItems(tx);
-    await mergeDuplicateCategories(tx);
-  }
   if (isFirstPull) {
     await tx.setMeta(META_KEYS.firstPullPending, isComplete ? null : '1');
     await tx.setMeta(META_KEYS.firstPullCompleted, isComplete ? tx.author.deviceId : null);
@@ -180,5 +179,7 @@ export async function pullChanges(
     hasNewPhotos ||= page.addedBlobs.some(({ type }) => type === 'photo');
   }
   if (isFirstPull) await lock.refresh();
+  await repeatStep(library, enqueueChildrenOfRestoredItems);
+  await repeatStep(library, mergeDuplicateCategories);
   return { hasNewPhotos };
 }

@@ -29,6 +29,23 @@ test('Sync now shows its progress on a slow connection', async () => {
   expect(app).toShow('Syncing…');
 });
 
+test('a long first sync shows how many changes it has received', async () => {
+  const cloudAccount = createCloudAccount('ios');
+  const entries = Array(200).fill({ date: '2026-01-01', text: 'x'.repeat(5000) });
+  const phone = await launchApp('ios', 'cloud', { seed: { entries }, cloudAccount });
+  phone.wait(5000);
+
+  const tablet = await installApp('ios', { cloudAccount });
+  tablet.device.network.latencyMs = 2000;
+  tablet.open('cloud');
+  const shownTexts = [];
+  for (let second = 0; second < 20; second++) {
+    tablet.wait(1000);
+    shownTexts.push(...tablet.readTexts());
+  }
+  expect(shownTexts).toContainEqual(expect.stringMatching(/^\d+ changes received$/));
+});
+
 test('a conflict is announced, and its losing version is in the Trash', async () => {
   const cloudAccount = createCloudAccount('android');
   const phone = await launchApp('android', 'days', { seed, cloudAccount });
