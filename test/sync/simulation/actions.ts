@@ -141,7 +141,10 @@ const syncDevice = (device) => device.runWithFaults(({ sync }) => sync.syncNow()
 function forceCompaction(device, random) {
   return device.runWithFaults(async (phone) => {
     if ((await phone.sync.pullNow()) !== 'pulled') return;
-    await compactNow(phone, () => random.nextBoolean(0.8)).catch(() => {});
+    await compactNow(phone, {
+      isIncluded: () => random.nextBoolean(0.8),
+      expiredSyncTime: random.pickOne([-Infinity, Infinity]),
+    }).catch(() => {});
   });
 }
 

@@ -1,6 +1,7 @@
 import { isSameJson, toCanonicalJson } from '@/domain/canonical-json';
 import { belongsToArchive, photoIdsOf } from '@/domain/records/items';
-import { KINDS } from '@/domain/records/kinds';
+import { isItemKind, KINDS } from '@/domain/records/kinds';
+import { decodeBatch } from '@/domain/sync/batch';
 import { getParentId } from '@/domain/sync/change';
 
 import { listContent } from './history';
@@ -92,4 +93,17 @@ export function findViolations(snapshots, history, hasCorrectClocks) {
       .filter((id) => photoFiles[id] !== `photo ${id}` || !records.has(`photo ${id}`)),
   };
   return Object.fromEntries(Object.entries(violations).filter(([, keys]) => keys.length > 0));
+}
+
+/** The erased records whose content is still in `cloud`. An erased item's child records stay longer. */
+export async function findUnpurgedRecords({ library }, cloud) {
+  const changes: any[] = [...cloud.blobs.values()].flatMap((bytes) => decodeBatch(bytes) ?? []);
+  const keysWithContent = changes
+    .filter(({ kind, record }) => record && (kind !== 'checkIn' || record.note))
+    .map(({ kind, record }) => `${kind} ${record.id}`);
+  const tombstones = await library.all('SELECT kind, id FROM tombstones');
+  const erasedItemIds = tombstones.filter(({ kind }) => isItemKind(kind)).map(({ id }) => id);
+  return tombstones
+    .filter(({ kind, id }) => !erasedItemIds.includes(getParentId(kind, id)))
+    .filter(({ kind, id }) => keysWithContent.includes(`${kind} ${id}`));
 }

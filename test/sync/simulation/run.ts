@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@/constants/time';
+import { DAY_MS, MINUTE_MS } from '@/constants/time';
 import { createMemoryCloud } from '@/dev/cloud/memory-cloud';
 import { isoInstant } from '@/domain/calendar/local-time';
 import { ITEM_KINDS } from '@/domain/records/kinds';
@@ -7,7 +7,7 @@ import { removeScratchFolders } from '@/test/support/scratch';
 import { createItem, skewClock, toggleCheckIn, WEIGHTED_ACTIONS } from './actions';
 import { createSimulatedDevice } from './device';
 import { createHistory } from './history';
-import { findViolations } from './invariants';
+import { findUnpurgedRecords, findViolations } from './invariants';
 import { createRandom } from './random';
 import { readSnapshot } from './snapshot';
 
@@ -90,6 +90,12 @@ export async function runSimulation(seed) {
 
     const violations = await syncAndFindViolations();
     if (Object.keys(violations).length > 0) return violations;
+
+    clock.now += 30 * DAY_MS;
+    await runAction(() => syncUntilStable(devices, cloud), devices[0]);
+    const unpurgedRecords = await findUnpurgedRecords(devices[0].phone, cloud);
+    if (unpurgedRecords.length > 0) return { unpurgedRecords };
+
     // Only a new device shows whether compaction has left the whole library in the cloud.
     await runAction(({ phone }) => phone.sync.syncNow(), await addDevice('new phone'));
     return await syncAndFindViolations();

@@ -55,9 +55,12 @@ export async function eraseItem(device, ref) {
 }
 
 /** Compacts the batches that `device` has pulled, whether or not that is due. */
-export async function compactNow(device, isIncluded = () => true) {
+export async function compactNow(
+  device,
+  { isIncluded = () => true, expiredSyncTime = -Infinity } = {},
+) {
   const batches = (await listBatches(device.library)).filter(isIncluded);
-  await compactBatches(device, batches, { expiredSyncTime: -Infinity, isCancelled: () => false });
+  await compactBatches(device, batches, { expiredSyncTime, isCancelled: () => false });
 }
 
 export const listBlobNames = (cloud, type) =>
