@@ -1,14 +1,12 @@
 import { photoIdsOf } from '@/domain/records/items';
 import { ITEM_KINDS, type Item, type ItemKind } from '@/domain/records/kinds';
+import type { WriteStep } from '@/services/library';
 import { IN_LIST, selectValues } from '@/services/library/reader';
 import { TABLES } from '@/services/library/tables';
 import type { Transaction } from '@/services/library/transaction';
 import { filterUnreferencedPhotos } from '@/services/photos/orphans';
 
-const CHILD_KINDS = [
-  { kind: 'checkIn', itemIdColumn: 'goalId' },
-  { kind: 'cardStyle', itemIdColumn: 'id' },
-] as const;
+const CHECK_INS_PER_STEP = 1000;
 
 /** Returns those of `itemIds` that have an item tombstone. Absent ids are ignored. */
 export async function findErasedItemIds<Id extends string | null | undefined>(
@@ -22,11 +20,40 @@ export async function findErasedItemIds<Id extends string | null | undefined>(
   return new Set(rows.map(({ id }) => id));
 }
 
+function dropCheckIns(tx: Transaction, goalIds: readonly string[]) {
+  return tx.dropWhere('checkIn', `goalId ${IN_LIST}`, [JSON.stringify(goalIds)]);
+}
+
+function dropCardStyles(tx: Transaction, itemIds: readonly string[]) {
+  return tx.dropWhere('cardStyle', `id ${IN_LIST}`, [JSON.stringify(itemIds)]);
+}
+
 /** Removes the check-ins and card styles of `itemIds` locally, without tombstones. */
 export async function dropChildRecords(tx: Transaction, itemIds: readonly string[]): Promise<void> {
-  for (const { kind, itemIdColumn } of CHILD_KINDS) {
-    await tx.dropWhere(kind, `${itemIdColumn} ${IN_LIST}`, [JSON.stringify(itemIds)]);
-  }
+  await dropCheckIns(tx, itemIds);
+  await dropCardStyles(tx, itemIds);
+}
+
+/** Removes the check-ins of the Goals that this device has erased. Sync removes those of others. */
+export async function dropErasedCheckIns(writeStep: WriteStep): Promise<void> {
+  const isInNextStep = `rowid IN (
+    SELECT checkIn.rowid FROM tombstones CROSS JOIN check_ins AS checkIn
+    WHERE kind = 'goal' AND tombstones.updatedBy = ? AND goalId = tombstones.id
+    LIMIT ${CHECK_INS_PER_STEP})`;
+  let droppedCount: number;
+  do {
+    droppedCount = await writeStep((tx) =>
+      tx.dropWhere('checkIn', isInNextStep, [tx.author.deviceId]),
+    );
+  } while (droppedCount === CHECK_INS_PER_STEP);
+}
+
+async function dropStylesDraftsAndPhotos(tx: Transaction, erasedItems: readonly Item[]) {
+  if (erasedItems.length === 0) return;
+  const itemIds = erasedItems.map(({ id }) => id);
+  await dropCardStyles(tx, itemIds);
+  await tx.run(`DELETE FROM drafts WHERE key ${IN_LIST}`, [JSON.stringify(itemIds)]);
+  await tx.drop('photo', await filterUnreferencedPhotos(tx, erasedItems.flatMap(photoIdsOf)));
 }
 
 /**
@@ -34,11 +61,9 @@ export async function dropChildRecords(tx: Transaction, itemIds: readonly string
  * be deleted already. None gets a tombstone, so sync can restore them with their item.
  */
 export async function dropDependents(tx: Transaction, erasedItems: readonly Item[]): Promise<void> {
-  if (erasedItems.length === 0) return;
   const itemIds = erasedItems.map(({ id }) => id);
-  await dropChildRecords(tx, itemIds);
-  await tx.run(`DELETE FROM drafts WHERE key ${IN_LIST}`, [JSON.stringify(itemIds)]);
-  await tx.drop('photo', await filterUnreferencedPhotos(tx, erasedItems.flatMap(photoIdsOf)));
+  await dropCheckIns(tx, itemIds);
+  await dropStylesDraftsAndPhotos(tx, erasedItems);
 }
 
 /** Replaces `items` with tombstones and removes their dependents. */
@@ -52,7 +77,10 @@ export async function eraseItems(
   await dropDependents(tx, items);
 }
 
-/** Like `eraseItems`, for those of `ids` that match the SQL `condition`. Returns the erased items. */
+/**
+ * Like `eraseItems`, for those of `ids` that match the SQL `condition`, but leaves their check-ins to
+ * `dropErasedCheckIns`. Returns the erased items.
+ */
 export async function eraseMatchingItems(
   tx: Transaction,
   kind: ItemKind,
@@ -64,6 +92,6 @@ export async function eraseMatchingItems(
   const source = `${TABLES[kind]} WHERE id ${IN_LIST} AND +(${condition})`;
   const matchingIds = await selectValues(tx, 'id', source, [JSON.stringify(ids), ...params]);
   const items = await tx.erase(kind, matchingIds);
-  await dropDependents(tx, items);
+  await dropStylesDraftsAndPhotos(tx, items);
   return items;
 }

@@ -12,7 +12,7 @@ import { createTask } from '@/services/task';
 import { yieldToScreen } from '@/services/time';
 
 import { runBulkWrite, STEP_SIZE } from './bulk-write';
-import { eraseMatchingItems } from './erase';
+import { dropErasedCheckIns, eraseMatchingItems } from './erase';
 import {
   countItems,
   MOVED_AT,
@@ -111,7 +111,7 @@ async function countCompletedDays(reader: Reader, goal: Goal): Promise<number> {
   return [...history.values.keys()].filter((ordinal) => isCompletedOn(history, ordinal)).length;
 }
 
-/** The ids that each step erases. A Goal has a step to itself, because of its check-ins. */
+/** The ids that each step erases. A Goal has its own, because its tombstone sums its check-ins. */
 function splitIntoSteps(refs: readonly ItemRef[]) {
   const steps: { kind: ItemKind; ids: string[] }[] = [];
   for (const { kind, id } of refs) {
@@ -136,6 +136,7 @@ export function deleteForever(
     for (const [index, { kind, ids }] of steps.entries()) {
       await task.reportProgress(index / steps.length);
       const erasedItems = await writeStep((tx) => eraseMatchingItems(tx, kind, ids, IS_TRASHED));
+      if (kind === 'goal') await dropErasedCheckIns(writeStep);
       await removeOrphanFiles(core, erasedItems.flatMap(photoIdsOf));
     }
   });
@@ -161,6 +162,8 @@ export function purgeTrash(
         await yieldToScreen();
       }
     }
+    // Also finishes a `deleteForever` that a kill interrupted.
+    await dropErasedCheckIns(writeStep);
     await writeStep(recordTrashCheck);
   }, 'upkeep');
 }

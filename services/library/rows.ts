@@ -35,12 +35,12 @@ export interface RowWriter {
   ): Promise<void>;
   /** Removes rows from this device only, without tombstones. */
   drop(kind: Kind, ids: readonly string[]): Promise<void>;
-  /** Like `drop`, for the rows that match the SQL `condition`. Items have guards, so they need `drop`. */
+  /** Like `drop`, for the rows that match the SQL `condition`. Returns their number. */
   dropWhere(
     kind: Exclude<Kind, ItemKind>,
     condition: string,
-    params: readonly string[],
-  ): Promise<void>;
+    params?: readonly string[],
+  ): Promise<number>;
 }
 
 export function replaceRows<K extends Kind>(
@@ -122,13 +122,14 @@ export function createRowWriter(sql: Connection, changes: ChangeSet): RowWriter 
     async dropWhere(kind, condition, params) {
       const source = `${TABLES[kind]} WHERE ${condition}`;
       const ids = await selectValues(sql, 'id', source, params);
-      if (ids.length === 0) return;
+      if (ids.length === 0) return 0;
       await sql.run(
         `DELETE FROM outbox WHERE kind = '${kind}' AND id IN (SELECT id FROM ${source})`,
         params,
       );
       await sql.run(`DELETE FROM ${source}`, params);
       for (const id of ids) recordChange(changes, kind, id, null);
+      return ids.length;
     },
 
     async drop(kind, ids) {

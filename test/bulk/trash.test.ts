@@ -1,4 +1,5 @@
 import { DAY_MS } from '@/constants/time';
+import { addDays } from '@/domain/calendar/iso-date';
 import { isoInstant } from '@/domain/calendar/local-time';
 import { STEP_SIZE } from '@/services/items/bulk-write';
 import { moveItem } from '@/services/items/move';
@@ -13,7 +14,7 @@ import { expireTrash, PERIODS_PER_STEP } from '@/services/items/trash-periods';
 import { CancellationError } from '@/services/task';
 import { createSeededPhone } from '@/test/support/phone';
 import { updateItem } from '@/test/support/records';
-import { DAYS_UNTIL_PURGE, launchWeekly, shiftClock } from '@/test/support/retention';
+import { DAYS_UNTIL_PURGE, launchWeekly, runLaunch, shiftClock } from '@/test/support/retention';
 import { createTaskCancelledAt } from '@/test/support/tasks';
 import { PHOTO_BYTES, TRASHED } from '@/test/trash/support';
 
@@ -83,6 +84,33 @@ describe('a Trash that takes several steps', () => {
       await emptyTrash(createInterruptedTask(phone.lock.relock));
       expect(await countTrash(phone)).toBe(0);
     });
+  });
+});
+
+describe('a Goal with more check-ins than one step holds', () => {
+  beforeEach(async () => {
+    phone = await createSeededPhone({
+      goals: [{ ...TRASHED, id: 'read', title: 'Read' }],
+      checkIns: Array.from({ length: 2001 }, (_, index) => ({
+        goalId: 'read',
+        day: addDays('2027-01-06', -index),
+      })),
+    });
+  });
+
+  test('Empty removes all of them', async () => {
+    await emptyTrash();
+    expect(await phone.library.count('checkIn')).toBe(0);
+  });
+
+  test('the next launch removes those that an interrupted Empty left', async () => {
+    let commitCount = 0;
+    phone.ports.database.beforeStatement = (sql) => {
+      if (sql === 'COMMIT' && ++commitCount === 3) throw new Error('disk I/O error');
+    };
+    await expect(emptyTrash()).rejects.toThrow('disk I/O error');
+    await runLaunch(phone);
+    expect(await phone.library.count('checkIn')).toBe(0);
   });
 });
 
