@@ -158,7 +158,8 @@ export function purgeTrash(
       const isDue = `${IS_TRASHED} AND ${MOVED_AT} ${IN_LIST}`;
       const refs = await selectItemRefs(library, isDue, params);
       for (const { kind, ids } of splitIntoSteps(refs)) {
-        await writeStep((tx) => eraseMatchingItems(tx, kind, ids, isDue, params));
+        const isErasable = `${isDue} AND NOT ${getReadOnlyCondition(kind)}`;
+        await writeStep((tx) => eraseMatchingItems(tx, kind, ids, isErasable, params));
         await yieldToScreen();
       }
     }

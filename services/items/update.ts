@@ -4,7 +4,6 @@ import type { ItemKind } from '@/domain/records/kinds';
 import type { Core } from '@/services/core';
 import { AppError } from '@/services/errors';
 import type { GetPatch, Patch } from '@/services/library/patch';
-import { IN_LIST } from '@/services/library/reader';
 import { BELONGS_TO_ARCHIVE, TABLES } from '@/services/library/tables';
 import type { Transaction } from '@/services/library/transaction';
 import type { AccessGrant } from '@/services/lock/session';

@@ -1,6 +1,7 @@
 import { DAY_MS } from '@/constants/time';
 import { addDays } from '@/domain/calendar/iso-date';
 import { isoInstant } from '@/domain/calendar/local-time';
+import { RECORD_VERSION } from '@/domain/records/upgrade';
 import { STEP_SIZE } from '@/services/items/bulk-write';
 import { moveItem } from '@/services/items/move';
 import {
@@ -63,6 +64,14 @@ describe('a Trash that takes several steps', () => {
     };
     await purgeTrash(phone, periods);
     expect(await listEntryIds()).toEqual([LAST_ID]);
+  });
+
+  test('the purge skips an item that a newer app version has changed', async () => {
+    const query = `INSERT INTO unreadable_changes (kind, id, updatedAt, format)
+      VALUES ('entry', ?, ?, ${RECORD_VERSION + 1})`;
+    await phone.library.write((tx) => tx.run(query, [FIRST_ID, TRASHED.trashedAt]));
+    await launchWeekly(phone, DAYS_UNTIL_PURGE);
+    expect(await listEntryIds()).toEqual([FIRST_ID]);
   });
 
   describe('with unlocked items from the Archive', () => {
