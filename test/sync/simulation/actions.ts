@@ -138,9 +138,10 @@ async function runLaunchCleanup({ phone }) {
 const syncDevice = (device) => device.runWithFaults(({ sync }) => sync.syncNow());
 
 /** Compacts some batches regardless of the engine's thresholds. A failure leaves it half done. */
-function forceCompaction(device, random) {
+function forceCompaction(device, random, afterPull = async () => {}) {
   return device.runWithFaults(async (phone) => {
     if ((await phone.sync.pullNow()) !== 'pulled') return;
+    await afterPull();
     await compactNow(phone, {
       isIncluded: () => random.nextBoolean(0.8),
       expiredSyncTime: random.pickOne([-Infinity, Infinity]),
@@ -155,6 +156,15 @@ async function syncOneDevice({ device }) {
 async function syncAndCompactConcurrently({ devices, random }) {
   const operations = [syncDevice, syncDevice, forceCompaction, () => {}];
   await Promise.all(devices.map((device) => random.pickOne(operations)(device, random)));
+}
+
+/** Between the pull and the compaction of `device`, the others sync and all compact at once. */
+async function compactWithStaleListing({ device, devices, random }) {
+  const others = devices.filter((other) => other !== device);
+  await forceCompaction(device, random, async () => {
+    await Promise.all(others.map(syncDevice));
+    await Promise.all(others.map((other) => forceCompaction(other, random)));
+  });
 }
 
 function expireCursors({ cloud }) {
@@ -188,6 +198,7 @@ const ACTION_WEIGHTS = [
   [runLaunchCleanup, 2],
   [syncOneDevice, 9],
   [syncAndCompactConcurrently, 4],
+  [compactWithStaleListing, 1],
   [expireCursors, 1],
   [discardDeviceId, 1],
   [skewClock, 1],
