@@ -39,7 +39,10 @@ export default function CheckInEditor({ goal, day, content }: Props) {
   const schedule = getScheduleOn(goal, day);
   const snapshot = useRetainedValue('snapshot', () => getCheckInFormValues(content, schedule));
   const noteLimit = getNoteLimit(snapshot.note);
-  const { form, submit, unsaved } = useEditorForm(buildCheckInFormSchema(noteLimit), snapshot);
+  const { form, submit, unsaved } = useEditorForm(
+    () => buildCheckInFormSchema(noteLimit),
+    snapshot,
+  );
 
   function saveValues(values: CheckInFormValues) {
     const changedContent = getChangedContent(snapshot, values, schedule);

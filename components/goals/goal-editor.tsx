@@ -11,10 +11,10 @@ import EditorScreen from '@/components/ui/screen/editor-screen';
 import { SPACE } from '@/constants/tokens';
 import { isSameJson } from '@/domain/canonical-json';
 import {
+  buildGoalFormSchema,
   buildRule,
   getGoalFields,
   getGoalFormValues,
-  GOAL_FORM_SCHEMA,
   type GoalFormValues,
 } from '@/domain/goals/goal-form';
 import { getWeekStart, isPaused, type RuleScope } from '@/domain/goals/schedule';
@@ -44,7 +44,7 @@ export default function GoalEditor({ initialGoal, isNew }: Props) {
   // Save diffs against this snapshot, so it keeps fields that sync changes during the edit.
   const snapshot = useRetainedValue('snapshot', () => initialGoal);
   const initialValues = getGoalFormValues(snapshot, getWeekStart(format.firstWeekday));
-  const { form, submit, unsaved } = useEditorForm(GOAL_FORM_SCHEMA, initialValues);
+  const { form, submit, unsaved } = useEditorForm(buildGoalFormSchema, initialValues);
   const { control } = form;
   const color = useWatch({ control, name: 'color' });
   const [scopeQuestion, setScopeQuestion] = useState<{ answer(scope: RuleScope | null): void }>();

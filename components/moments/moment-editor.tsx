@@ -36,8 +36,9 @@ export default function MomentEditor({ initialMoment, isNew }: Props) {
   const [initialTarget] = useState(() =>
     createTargetInput(initialInstant, resolveTargetZone(snapshot.timeZone, services.time.zone)),
   );
-  const schema = createMomentFormSchema(isNew ? null : initialInstant, services.time.now);
-  const { form, submit, unsaved } = useEditorForm(schema, {
+  const buildSchema = () =>
+    createMomentFormSchema(isNew ? null : initialInstant, services.time.now);
+  const { form, submit, unsaved } = useEditorForm(buildSchema, {
     title,
     sound,
     note,

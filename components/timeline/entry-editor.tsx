@@ -32,13 +32,15 @@ import ReadOnlyNotice from './read-only-notice';
 import RestoredDraftNotice from './restored-draft-notice';
 import TimelineRow from './timeline-row';
 
-const FORM_SCHEMA = SCHEMAS.entry.pick(['timelineId', 'dayId', 'date', 'photoIds']).shape({
-  text: fieldRules
-    .prose(LIMITS.entryText)
-    .test('hasContent', 'emptyEntry', (text, { parent }) =>
-      Boolean(text.trim() || parent.photoIds.length),
-    ),
-});
+function buildFormSchema() {
+  return SCHEMAS.entry.pick(['timelineId', 'dayId', 'date', 'photoIds']).shape({
+    text: fieldRules
+      .prose(LIMITS.entryText)
+      .test('hasContent', 'emptyEntry', (text, { parent }) =>
+        Boolean(text.trim() || parent.photoIds.length),
+      ),
+  });
+}
 
 interface Props {
   /** Read once, on mount. */
@@ -55,7 +57,7 @@ export default function EntryEditor({ target, onSelectDraft, onDraftDeleted }: P
   const confirmDate = useConfirmEntryDate();
   const timelines = useTimelines().data ?? [];
   const session = useRetainedValue('session', () => createEditSession(services, target));
-  const { form, submit, unsaved } = useEditorForm(FORM_SCHEMA, session.initialFields);
+  const { form, submit, unsaved } = useEditorForm(buildFormSchema, session.initialFields);
   const isNewEntry = isNewDraftKey(session.draftKey);
   const initialTimeline = timelines.find(({ id }) => id === session.initialFields.timelineId);
 

@@ -55,7 +55,7 @@ export default function TimelineForm(props: Props) {
   const { t } = useLanguage();
   const ownership = useOwnership().data;
   const [failureMessage, setFailureMessage] = useState<string>();
-  const { form, submit, unsaved } = useEditorForm(buildFormSchema(takenNames), {
+  const { form, submit, unsaved } = useEditorForm(() => buildFormSchema(takenNames), {
     name: initialFields?.name ?? '',
     icon: initialFields?.icon ?? ICONS[0],
   });

@@ -14,9 +14,8 @@ export const MAX_TIMES = { weekly: DAYS_PER_WEEK, monthly: 31 } as const;
 const DEFAULT_TIMES = { weekly: 3, monthly: 4 } as const;
 
 /** A hidden field keeps its value, and is not validated. */
-export const GOAL_FORM_SCHEMA = SCHEMAS.goal
-  .pick(['title', 'icon', 'color', 'reminderTime', 'startDate'])
-  .shape({
+export function buildGoalFormSchema() {
+  return SCHEMAS.goal.pick(['title', 'icon', 'color', 'reminderTime', 'startDate']).shape({
     kind: field.choice(RULE_KINDS),
     weekdays: array(number().defined())
       .defined()
@@ -32,8 +31,9 @@ export const GOAL_FORM_SCHEMA = SCHEMAS.goal
       .defined()
       .when('hasTarget', { is: true, then: () => field.prose(LIMITS.goalUnit).trim() }),
   });
+}
 
-export type GoalFormValues = InferType<typeof GOAL_FORM_SCHEMA>;
+export type GoalFormValues = InferType<ReturnType<typeof buildGoalFormSchema>>;
 
 export function getGoalFormValues(
   goal: Unstamped<'goal'>,
