@@ -12,7 +12,7 @@ import { isCompletedOn } from '@/domain/goals/requirement';
 import type { KindedItem, Moment } from '@/domain/records/kinds';
 
 import type { Core } from './core';
-import { readOccurrences } from './days/list';
+import { readOccurrences, readSortedDays } from './days/list';
 import { readHistories } from './goals/history';
 import { readActiveGoals } from './goals/summaries';
 
@@ -21,7 +21,7 @@ const OF_ACTIVE_GOALS = `FROM check_ins WHERE goalId IN (SELECT id FROM goals ${
 
 export type ItemsByDate = Readonly<Partial<Record<IsoDate, readonly KindedItem[]>>>;
 
-function dateOfMoment({ time }: Core, { targetAt }: Moment): IsoDate {
+function dateOfMoment({ time }: Core, { targetAt }: Pick<Moment, 'targetAt'>): IsoDate {
   return localTime(Date.parse(targetAt), time.zone).date;
 }
 
@@ -70,8 +70,11 @@ export function readMonthItems(core: Core, first: IsoDate): Promise<ItemsByDate>
 export function readYearsWithItems(core: Core): Promise<number[]> {
   const today = core.time.today();
   return core.library.read(async (reader) => {
-    const days = await reader.select('day', ACTIVE);
-    const moments = await reader.select('moment', ACTIVE);
+    const { entries } = await readSortedDays(reader, { sort: 'own', today });
+    const days = entries.map(({ day }) => day);
+    const moments = await reader.all<{ targetAt: string }>(
+      `SELECT targetAt FROM moments ${ACTIVE}`,
+    );
     const written = await reader.all<{ year: string }>(
       `SELECT substr(date, 1, 4) AS year FROM entries ${ACTIVE}
        UNION SELECT substr(day, 1, 4) ${OF_ACTIVE_GOALS}`,

@@ -3,10 +3,11 @@ import { FlatList, StyleSheet } from 'react-native';
 import Section from '@/components/ui/list/section';
 import Text from '@/components/ui/text';
 import { LIMITS } from '@/constants/limits';
-import { SPACE } from '@/constants/tokens';
+import { SIZE, SPACE } from '@/constants/tokens';
 import { localTime, type Zone } from '@/domain/calendar/local-time';
 import { groupBy } from '@/domain/group-by';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
+import { useDeferredRows } from '@/hooks/use-deferred-rows';
 import { useLanguage } from '@/hooks/use-language';
 import { useToday, useZone } from '@/hooks/use-today';
 import type { LocalNotification } from '@/services/ports/notifier';
@@ -15,6 +16,8 @@ import ReminderRow from './reminder-row';
 import SendTestButton from './send-test-button';
 
 const INITIAL_SECTION_COUNT = 6;
+/** The bars, the test button and a date are above the rows. */
+const MIN_ROWS_TOP = 4 * SIZE.touch;
 
 interface Props {
   readonly notifications: readonly LocalNotification[];
@@ -29,9 +32,10 @@ export default function ReminderList({ notifications }: Props) {
   const today = useToday();
   const zone = useZone();
   const bottomInset = useBottomInset();
+  const rows = useDeferredRows(notifications, MIN_ROWS_TOP);
   return (
     <FlatList
-      data={groupByDate(notifications, zone)}
+      data={groupByDate(rows, zone)}
       keyExtractor={([date]) => date}
       initialNumToRender={INITIAL_SECTION_COUNT}
       contentContainerStyle={[styles.list, { paddingBottom: bottomInset + SPACE.xl }]}
