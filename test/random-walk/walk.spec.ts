@@ -3,6 +3,7 @@ import { writeFileSync } from 'node:fs';
 import { expect, test } from '@/test/browser/fixtures';
 
 import { checkInvariants, PRIVATE_RECORDS } from './invariants';
+import { listUnvisitedRoutes } from './routes';
 import { createWalker } from './walker';
 
 const SEED = process.env.SEED ?? '1';
@@ -26,10 +27,10 @@ for (const viewport of VIEWPORTS) {
     const walker = createWalker({ app, page, seed: `${SEED}/${viewport.width}` });
     await page.setViewportSize(viewport);
     await page.addInitScript(hideDeveloperPanel);
-    await app.open('/days', {
+    await app.open('/welcome', {
       sample: 'small',
       seed: PRIVATE_RECORDS,
-      settings: { archiveLock: true },
+      settings: { archiveLock: true, onboarded: false },
       knobs: { cloud: 'online' },
     });
 
@@ -42,7 +43,10 @@ for (const viewport of VIEWPORTS) {
     } finally {
       const logPath = testInfo.outputPath('actions.log');
       writeFileSync(logPath, walker.actionLog.join('\n'));
-      console.log(`Visited ${[...walker.visitedScreens].sort().join(' ')}\nActions: ${logPath}`);
+      const unvisitedRoutes = listUnvisitedRoutes(walker.visitedScreens);
+      console.log(
+        `Routes not visited: ${unvisitedRoutes.join(' ') || 'none'}\nActions: ${logPath}`,
+      );
     }
   });
 }
