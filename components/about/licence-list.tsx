@@ -17,8 +17,8 @@ import { useLanguage } from '@/hooks/use-language';
 
 type LicensedPackage = (typeof licences.packages)[number];
 
-/** Package names have longer unbroken parts than prose has. */
-const MAX_NAME_TEXT_SCALE = 1.6;
+/** Package names and the licences' words in capitals are wider than the words of prose. */
+const MAX_TEXT_SCALE = 1.6;
 
 /** Adds a zero-width space, so that a scoped name can wrap after its scope. */
 function formatPackageName({ name }: LicensedPackage): string {
@@ -44,7 +44,7 @@ export default function LicenceList() {
             </Text>
           }
           renderItem={({ item }) => (
-            <TextScaleLimit maxScale={MAX_NAME_TEXT_SCALE}>
+            <TextScaleLimit maxScale={MAX_TEXT_SCALE}>
               <Row
                 label={formatPackageName(item)}
                 value={item.licence}
@@ -60,7 +60,7 @@ export default function LicenceList() {
             {t('settings.about.licenceName', { licence: selectedPackage.licence })}
           </Text>
           {selectedPackage.paragraphIndexes.map((paragraphIndex, index) => (
-            <Text key={index} variant="small">
+            <Text key={index} variant="small" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
               {licences.paragraphs[paragraphIndex]}
             </Text>
           ))}

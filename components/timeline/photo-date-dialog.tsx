@@ -5,6 +5,7 @@ import DateField from '@/components/ui/calendar/date-field';
 import Dialog from '@/components/ui/dialog/dialog';
 import DialogActions from '@/components/ui/dialog/dialog-actions';
 import Lines from '@/components/ui/page/lines';
+import { SIZE } from '@/constants/tokens';
 import type { IsoDate } from '@/domain/calendar/iso-date';
 import { useConfirmEntryDate } from '@/hooks/timeline/use-confirm-entry-date';
 import { useLanguage } from '@/hooks/use-language';
@@ -43,7 +44,11 @@ function PhotoDateForm({ initialDate, onSelect, onClose }: Props) {
 export default function PhotoDateDialog(props: Props) {
   const { t } = useLanguage();
   return (
-    <Dialog title={t('fromPhotos.dateTitle')} onDismiss={props.onClose}>
+    <Dialog
+      title={t('fromPhotos.dateTitle')}
+      minWidth={SIZE.week + 2 * SIZE.line}
+      onDismiss={props.onClose}
+    >
       <PhotoDateForm {...props} />
     </Dialog>
   );

@@ -2,13 +2,15 @@ import { AxeBuilder } from '@axe-core/playwright';
 
 import { SIZE } from '@/constants/tokens';
 import { EXTREME_LIBRARY, LIBRARY } from '@/test/screenshots/library';
-import { launchApp, openScreen, seedLibrary } from '@/test/screenshots/navigate';
+import { closeScreen, launchApp, openScreen, seedLibrary } from '@/test/screenshots/navigate';
 import { SCREENS, TAB_SCREENS } from '@/test/screenshots/screens';
 
 import { expect, test } from './fixtures';
 import { findAxeViolations, findSmallTargets, findTextFaults } from './page-audits';
 
 const AUDIT_TIMEOUT_MS = 480_000;
+// A phone's keyboard scrolls a native scroll view that has no control, such as the privacy policy.
+const AXE_OPTIONS = { rules: { 'scrollable-region-focusable': { enabled: false } } };
 
 /** Returns what `findFaults` reports on the empty tabs, then on every screen with `library`. */
 async function auditScreens(page, library, findFaults) {
@@ -19,6 +21,7 @@ async function auditScreens(page, library, findFaults) {
   async function auditScreen(screen) {
     await openScreen(page, screen);
     for (const fault of await findFaults()) faults.add(`${screen.name}: ${fault}`);
+    await closeScreen(page, screen);
   }
   for (const screen of TAB_SCREENS) await auditScreen(screen);
   await seedLibrary(page, library);
@@ -39,7 +42,7 @@ test('every screen passes axe and has 44-point targets', async ({ page }) => {
   await injectAxe(page);
 
   const faults = await auditScreens(page, LIBRARY, async () => [
-    ...(await page.evaluate(findAxeViolations, {})),
+    ...(await page.evaluate(findAxeViolations, AXE_OPTIONS)),
     ...(await page.evaluate(findSmallTargets, SIZE.touch)),
   ]);
 

@@ -3,7 +3,9 @@
 declare const axe;
 
 export async function findAxeViolations(options) {
-  const { violations } = await axe.run({ ...options, resultTypes: ['violations'] });
+  // The screen behind a dialog has its own audit, and axe would read its colours through the scrim.
+  const scope = document.querySelector('[role=dialog]') ?? document;
+  const { violations } = await axe.run(scope, { ...options, resultTypes: ['violations'] });
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id} in ${html}`));

@@ -6,7 +6,7 @@ import { chromiumOptions } from '@/test/support/chromium';
 import { servePreview } from '@/test/support/preview-server';
 
 import { EXTREME_LIBRARY, LIBRARY } from './library';
-import { launchApp, openScreen, seedLibrary } from './navigate';
+import { closeScreen, launchApp, openScreen, seedLibrary } from './navigate';
 import { SCREENS, TAB_SCREENS, WIDGET_GALLERY } from './screens';
 
 const OUTPUT_DIRECTORY = 'dist/screenshots';
@@ -54,6 +54,7 @@ async function captureVariant(browser, baseURL, variantName) {
   for (const screen of screens) {
     await openScreen(page, screen);
     await page.screenshot({ path: `${directory}/${screen.name}.png` });
+    await closeScreen(page, screen);
   }
   await page.close();
   console.log(`${directory}: ${screens.length} screenshots`);

@@ -88,6 +88,7 @@ export const LIBRARY = {
       photoIds: ['photo-10', 'photo-11'],
     },
     { date: '2026-11-02', text: 'Rain all day, so we stayed in and made soup.', ...TRASHED },
+    { id: 'snow-copy', date: '2027-01-02', text: 'A very big dog.', ...TRASHED, copyOf: 'snow' },
   ],
   goals: [
     { id: 'read', title: 'Read 20 pages', icon: 'book-open-variant', reminderTime: '21:00' },
@@ -101,6 +102,15 @@ export const LIBRARY = {
     },
     { id: 'piano', title: 'Practise piano', icon: 'piano' },
     { title: 'No sugar', icon: 'candy-off-outline' },
+    {
+      id: 'paused',
+      title: 'Swim',
+      icon: 'swim',
+      schedules: [
+        { from: '2026-12-01', kind: 'daily' },
+        { from: '2027-01-10', kind: 'paused' },
+      ],
+    },
     { title: 'Cycle to work', icon: 'bike', ...ARCHIVED },
   ].map((goal) => ({ startDate: '2026-12-01', ...goal })),
   checkIns: [

@@ -4,6 +4,7 @@ import { DEFAULT_SETTINGS } from '@/domain/settings';
 
 import { NOW } from './library';
 import type { Screen } from './screens';
+import type { Step } from './steps';
 
 declare const dev;
 
@@ -37,7 +38,8 @@ async function waitUntilStable() {
   observer.observe(document.body, { subtree: true, childList: true, attributes: true });
   while (stableFrameCount++ < 3) {
     if (Date.now() > deadline) throw new Error(`${location.pathname} kept changing for 10 s.`);
-    await dev.services.library.select('category', 'LIMIT 1');
+    // Waits for the queued reads. It fails on the recovery screen.
+    await dev.services.library.select('category', 'LIMIT 1').catch(() => {});
     const isImageLoading = [...document.images].some(
       (image) =>
         !image.complete &&
@@ -62,6 +64,13 @@ async function openPath({ path, settings }) {
   dispatchEvent(new PopStateEvent('popstate'));
 }
 
+async function runSteps(page: Page, steps: readonly Step[]) {
+  for (const step of steps) {
+    await step(page);
+    await page.evaluate(waitUntilStable);
+  }
+}
+
 export async function openScreen(page: Page, { path, settings, steps = [] }: Screen) {
   await page.keyboard.press('Escape');
   await page.evaluate(openPath, { path, settings: { ...BASE_SETTINGS, ...settings } });
@@ -69,8 +78,9 @@ export async function openScreen(page: Page, { path, settings, steps = [] }: Scr
   // The previous screen's steps can leave unsaved edits, which hold back the navigation.
   const discardButton = page.locator('[role=dialog] [aria-label=Discard]');
   const discardSteps = (await discardButton.isVisible()) ? [() => discardButton.click()] : [];
-  for (const step of [...discardSteps, ...steps]) {
-    await step(page);
-    await page.evaluate(waitUntilStable);
-  }
+  await runSteps(page, [...discardSteps, ...steps]);
+}
+
+export function closeScreen(page: Page, { exitSteps = [] }: Screen) {
+  return runSteps(page, exitSteps);
 }

@@ -1,9 +1,19 @@
-import type { Page } from '@playwright/test';
-
 import { DEFAULT_TIMELINE_ID } from '@/domain/records/ids';
 import type { Settings } from '@/domain/settings';
+import { IMAGE_FILES } from '@/test/random-walk/inputs';
 
-type Step = (page: Page) => Promise<unknown>;
+import {
+  addConflictNotice,
+  answerDeviceLock,
+  chooseFile,
+  fillField,
+  leaveAndReturn,
+  longPress,
+  openWidgetGallery,
+  press,
+  setDatabaseCondition,
+  type Step,
+} from './steps';
 
 export interface Screen {
   readonly name: string;
@@ -11,44 +21,16 @@ export interface Screen {
   readonly settings?: Partial<Settings>;
   /** Run in order after `path` has opened. */
   readonly steps?: readonly Step[];
+  /** Undo a state that would outlast the navigation to the next screen. */
+  readonly exitSteps?: readonly Step[];
 }
 
 const DEFAULT_TIMELINE_PATH = `/timeline/${DEFAULT_TIMELINE_ID}`;
-const LONG_PRESS_MS = 700;
 const CSV_FILE = {
   name: 'days.csv',
   mimeType: 'text/csv',
   buffer: Buffer.from('Title,Date\nHalf marathon,2027-05-16\nTemple fair,2027-02-20\nPicnic,soon'),
 };
-
-function press(name, role: Parameters<Page['getByRole']>[0] = 'button'): Step {
-  return (page) => page.getByRole(role, { name, exact: true }).first().click();
-}
-
-function longPress(name): Step {
-  return (page) => page.getByRole('button', { name }).first().click({ delay: LONG_PRESS_MS });
-}
-
-function fillField(name, text): Step {
-  return (page) => page.getByRole('textbox', { name, exact: true }).fill(text);
-}
-
-/** `resultText` appears once the file has been read. */
-function chooseFile(buttonName, file, resultText): Step {
-  return async (page) => {
-    const fileChooser = page.waitForEvent('filechooser');
-    await press(buttonName)(page);
-    await (await fileChooser).setFiles(file);
-    await page.getByText(resultText).waitFor();
-  };
-}
-
-async function openWidgetGallery(page: Page) {
-  for (const name of ['Developer panel', 'Open the widget gallery']) {
-    await page.getByRole('button', { name, includeHidden: true }).dispatchEvent('click');
-  }
-  await page.getByRole('figure').first().waitFor();
-}
 
 /** Welcome's steps share one route, so each screen continues from the one listed before it. */
 function buildWelcomeScreen(name, ...steps: Step[]): Screen {
@@ -94,6 +76,16 @@ export const SCREENS: readonly Screen[] = [
   { name: 'moment', path: '/moments/bread' },
   { name: 'moment-new', path: '/moments/new' },
   { name: 'moment-edit', path: '/moments/bread/edit' },
+  {
+    name: 'moment-pickers',
+    path: '/moments/bread/edit',
+    steps: [press(/^Date, /), press(/^Early alerts/)],
+  },
+  {
+    name: 'moment-zone-dialog',
+    path: '/moments/bread/edit',
+    steps: [press(/^Time zone/), fillField('City or country', 'san')],
+  },
   { name: 'timeline-dialog', path: '/timeline', steps: [press('New timeline')] },
   {
     name: 'timeline-delete-dialog',
@@ -104,6 +96,13 @@ export const SCREENS: readonly Screen[] = [
   { name: 'timeline-read-only', path: '/timeline/travels' },
   { name: 'timeline-photos', path: DEFAULT_TIMELINE_PATH, steps: [press('Show as photos')] },
   { name: 'from-photos', path: '/entries/from-photos' },
+  {
+    name: 'from-photos-groups',
+    path: '/entries/from-photos',
+    steps: [chooseFile('Choose photos', IMAGE_FILES[0], 'No date in the photo')],
+  },
+  // Continues with the photo that the previous screen chose.
+  { name: 'from-photos-date-dialog', path: '/entries/from-photos', steps: [press('Pick a date')] },
   { name: 'timeline-month-dialog', path: DEFAULT_TIMELINE_PATH, steps: [press(/jump to a month/)] },
   { name: 'entry', path: '/entries/snow' },
   { name: 'entry-new', path: '/entries/new' },
@@ -111,12 +110,19 @@ export const SCREENS: readonly Screen[] = [
   { name: 'entry-day-dialog', path: '/entries/snow/edit', steps: [press(/^Link to a day/)] },
   { name: 'photo-viewer', path: '/entries/snow/photos/1' },
   { name: 'goal', path: '/goals/read' },
+  { name: 'goal-paused', path: '/goals/paused' },
   { name: 'goal-new', path: '/goals/new' },
   { name: 'goal-edit', path: '/goals/read/edit' },
+  {
+    name: 'goal-scope-dialog',
+    path: '/goals/read/edit',
+    steps: [press('Times a week', 'radio'), press('Save')],
+  },
   { name: 'goal-edit-amount', path: '/goals/run/edit' },
   { name: 'goal-day', path: '/goals/read/days/2027-01-06' },
   { name: 'goal-day-amount', path: '/goals/run/days/2027-01-06' },
   { name: 'studio', path: '/studio/day/trip' },
+  { name: 'studio-message-dialog', path: '/studio/day/trip', steps: [press(/^Add your own line/)] },
   { name: 'calendar', path: '/calendar' },
   { name: 'calendar-month-jump', path: '/calendar', steps: [press(/choose a year and month/)] },
   { name: 'calendar-year', path: '/calendar', steps: [press('Year', 'radio')] },
@@ -138,6 +144,7 @@ export const SCREENS: readonly Screen[] = [
   { name: 'archive-locked', path: '/archive', settings: { archiveLock: true } },
   { name: 'trash', path: '/trash' },
   { name: 'trash-dialog', path: '/trash', steps: [press('Empty')] },
+  { name: 'trash-copy-dialog', path: '/trash', steps: [press(/very big dog/)] },
   { name: 'item-trashed', path: '/items/day/trashed' },
   { name: 'backup', path: '/backup' },
   {
@@ -167,6 +174,18 @@ export const SCREENS: readonly Screen[] = [
   { name: 'import-contacts', path: '/import?source=contacts' },
   { name: 'reminders', path: '/reminders' },
   { name: 'cloud', path: '/cloud' },
+  {
+    name: 'cloud-conflict',
+    path: '/cloud',
+    steps: [press(/^Connect/), addConflictNotice('entry', 'snow-copy')],
+    exitSteps: [(page) => page.getByTestId('notice').click()],
+  },
+  {
+    name: 'cloud-deletion-dialog',
+    path: '/cloud',
+    steps: [press(/^Delete data from/)],
+    exitSteps: [press('Cancel'), press('Sync this device', 'switch')],
+  },
   { name: 'paywall', path: '/paywall' },
   { name: 'settings-minimal', path: '/settings', settings: { minimalDisplay: true } },
   {
@@ -179,14 +198,38 @@ export const SCREENS: readonly Screen[] = [
   { name: 'sounds', path: '/settings/sounds' },
   { name: 'text-size', path: '/settings/text-size' },
   { name: 'about', path: '/about' },
+  { name: 'privacy', path: '/about/privacy' },
   { name: 'licences', path: '/about/licences' },
+  { name: 'licence-dialog', path: '/about/licences', steps: [press(/^@babel/)] },
   { name: 'not-found', path: '/unknown' },
+  {
+    name: 'app-lock-settings',
+    path: '/settings',
+    steps: [press(/^App Lock/, 'switch'), answerDeviceLock('Unlock')],
+  },
+  // App Lock is still on.
+  {
+    name: 'app-lock',
+    path: '/settings',
+    steps: [leaveAndReturn, answerDeviceLock('Cancel')],
+    exitSteps: [press('Unlock'), answerDeviceLock('Unlock')],
+  },
+  {
+    name: 'recovery',
+    path: '/settings',
+    steps: [
+      setDatabaseCondition('damaged'),
+      (page) => page.getByText('Try opening again').waitFor(),
+    ],
+    exitSteps: [setDatabaseCondition('working'), press('Try opening again')],
+  },
   // After the other screens with a Days list, because selection mode stays on.
   {
     name: 'days-selection',
     path: '/days',
     steps: [press('More'), press('Select days'), press('Select all')],
   },
+  { name: 'days-selection-dialog', path: '/days', steps: [press('Reminders')] },
   buildWelcomeScreen('welcome'),
   buildWelcomeScreen('welcome-accent', press('Get started')),
   buildWelcomeScreen('welcome-appearance', press('Continue')),

@@ -20,13 +20,15 @@ const WINDOW_WIDTH_FRACTION = 0.9;
 
 interface Props {
   readonly title: string;
+  /** For content that needs more than the usual share of a narrow window. */
+  readonly minWidth?: number;
   readonly onDismiss: () => void;
   /** Rendered through a portal, so a text field's state must be held inside `children`. */
   readonly children: ReactNode;
 }
 
 /** Open for as long as it is mounted. */
-export default function Dialog({ title, onDismiss, children }: Props) {
+export default function Dialog({ title, minWidth = 0, onDismiss, children }: Props) {
   const { t } = useLanguage();
   const { colors } = useTheme();
   const windowSize = useWindowDimensions();
@@ -43,7 +45,7 @@ export default function Dialog({ title, onDismiss, children }: Props) {
 
   // In points, because on iOS Paper splits relative sizes between two nested views.
   const marginBottom = Math.max(insets.bottom, keyboardHeight);
-  const width = Math.min(windowSize.width * WINDOW_WIDTH_FRACTION, SIZE.dialog);
+  const width = Math.max(minWidth, Math.min(windowSize.width * WINDOW_WIDTH_FRACTION, SIZE.dialog));
   const maxHeight = windowSize.height - insets.top - marginBottom - 2 * SPACE.lg;
 
   return (
