@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 
 import { useIsScreenVisible } from '@/hooks/navigation/use-split-pane';
 import { useServices } from '@/hooks/use-services';
@@ -15,7 +15,12 @@ export function useTick<Value extends number | boolean>(
 ): Value {
   const ticker = tickerStore(useServices()).getState();
   const isVisible = useIsScreenVisible();
+  // Navigation also renders covered screens, whose countdowns must not be redrawn then.
+  const hiddenAt = useMemo(
+    () => (isVisible ? null : ticker.getCurrentSecond()),
+    [isVisible, ticker],
+  );
   return useSyncExternalStore(isVisible ? ticker.subscribe : skipSubscription, () =>
-    selectValue(ticker.getCurrentSecond()),
+    selectValue(hiddenAt ?? ticker.getCurrentSecond()),
   );
 }
