@@ -55,3 +55,16 @@ test('archived and trashed items leave no dot and no year', async () => {
   expect(await wordsByDate(phone, '2020-01-01')).toEqual({});
   expect(await readYearsWithItems(phone)).toEqual([2027, 2028]);
 });
+
+test('a month holds a Moment whose UTC date is in the next month', async () => {
+  const phone = await createPhone({ zone: 'Pacific/Honolulu' });
+  await phone.seed({ moments: [{ title: 'Luau', targetAt: '2027-10-01T09:59:00.000Z' }] });
+  expect(await wordsByDate(phone, '2027-09-01')).toEqual({ '2027-09-30': ['Luau'] });
+});
+
+test('a month holds the one-off Days from its first date to its last', async () => {
+  const phone = await createPhone();
+  const dates = ['2027-08-31', '2027-09-01', '2027-09-30', '2027-10-01'];
+  await phone.seed({ days: dates.map((date) => ({ title: date, date })) });
+  expect(Object.keys(await wordsByDate(phone, '2027-09-01'))).toEqual(dates.slice(1, 3));
+});

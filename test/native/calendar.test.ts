@@ -42,3 +42,20 @@ test('the owner of a lunar Day sees the name of the selected festival', async ()
 
   expect(app).toShow('Lunar month 12, day 8 · Laba Festival');
 });
+
+test('a date lists the items below the window too', async () => {
+  const days = Array.from({ length: 20 }, () => ({ title: 'Party', date: '2027-01-07' }));
+  const app = await launchApp('ios', 'calendar', { seed: { days } });
+
+  expect(app.findAll(/^Party /, { role: 'button' })).toHaveLength(20);
+});
+
+test('a month stays on screen while the next one is read', async () => {
+  const app = await launchApp('ios', 'calendar', { seed });
+  app.device.sqlite.latencyMs = 1000;
+  app.tap('Next month');
+  expect(app).toShow(/^Sunday,? 17 January 2027, Days/);
+
+  app.wait(20_000);
+  expect(app).toShow('February 2027');
+});

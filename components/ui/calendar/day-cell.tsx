@@ -51,35 +51,39 @@ export default function DayCell({
       onPress={() => onPress(date)}
       style={styles.target}
     >
-      <View
-        style={[
-          styles.cell,
-          {
-            backgroundColor: filled ? colors.accent : colors.clear,
-            borderColor: filled || isToday ? colors.accent : colors.clear,
-          },
-        ]}
-      >
-        <CellText variant="label" tone={filled ? 'onAccent' : 'ink'}>
-          {dateParts(date).day}
+      {(filled || isToday) && (
+        <View
+          style={[
+            styles.frame,
+            { backgroundColor: filled ? colors.accent : colors.clear, borderColor: colors.accent },
+          ]}
+        />
+      )}
+      <CellText variant="label" tone={filled ? 'onAccent' : 'ink'}>
+        {dateParts(date).day}
+      </CellText>
+      {lunar && (
+        <CellText variant="tiny" tone={filled ? 'onAccent' : lunarTone}>
+          {lunar.cellLabel}
         </CellText>
-        {lunar && (
-          <CellText variant="tiny" tone={filled ? 'onAccent' : lunarTone}>
-            {lunar.cellLabel}
-          </CellText>
-        )}
-        {children}
-      </View>
+      )}
+      {children}
     </Touch>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { alignSelf: 'stretch', flexGrow: 1, minHeight: SIZE.row, padding: SPACE.xxs },
-  cell: {
+  target: {
+    alignSelf: 'stretch',
     flexGrow: 1,
+    minHeight: SIZE.row,
+    padding: SPACE.xxs + SIZE.line,
     alignItems: 'center',
     justifyContent: 'center',
+  },
+  frame: {
+    position: 'absolute',
+    inset: SPACE.xxs,
     borderRadius: RADIUS.page,
     borderWidth: SIZE.line,
   },
