@@ -1,7 +1,12 @@
+import throttle from 'lodash/throttle';
+
 import { CancellationError, createTask, type Task, type TaskProgress } from '@/services/task';
 
 import { useRetainedRef, useRetainedState } from './use-retained-state';
 import { useServices } from './use-services';
+
+/** Rendering every percent would take longer than a short task's own work. */
+const PROGRESS_INTERVAL_MS = 100;
 
 type TaskResult<Value> =
   | { readonly status: 'completed'; readonly value: Value }
@@ -44,14 +49,17 @@ export function useTask(name: string) {
       controller.abort();
       setProgress((current) => current && { ...current, isCancelling: true });
     }
-    const onProgress = (percent: number) =>
-      setProgress((current) => current && { ...current, percent });
+    const onProgress = throttle(
+      (percent: number) => setProgress((current) => current && { ...current, percent }),
+      PROGRESS_INTERVAL_MS,
+    );
 
     setProgress({ title, percent: 0, isCancelling: false, onCancel });
     const task = createTask({ signal: controller.signal, onProgress });
     const result = await lifecycle.runWithBackgroundTime(() =>
       lifecycle.runWithScreenOn(() => getTaskResult(work, task)),
     );
+    onProgress.cancel();
     if (controllerRef.current === controller) setProgress(null);
     return result;
   }
