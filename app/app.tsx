@@ -4,13 +4,14 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import AppLockGate from '@/components/lock/app-lock-gate';
 import BulkProgressDialog from '@/components/ui/dialog/bulk-progress-dialog';
+import AppProvider from '@/components/ui/app-provider';
 import DialogHost from '@/components/ui/dialog/dialog-host';
 import NoticeBar from '@/components/ui/dialog/notice-bar';
 import QuestionDialog from '@/components/ui/dialog/question-dialog';
 import ThemeProvider from '@/components/ui/theme-provider';
 import TouchRoot from '@/components/ui/touch-root';
 import { preloadLaunchResources } from '@/hooks/start-up/use-opening';
-import { HandoverContext, type Handover } from '@/hooks/use-services';
+import type { Handover } from '@/hooks/use-services';
 
 import Opening from './opening';
 
@@ -20,7 +21,7 @@ export function createApp(handover: Handover) {
   return function App() {
     preloadLaunchResources(handover.services);
     return (
-      <HandoverContext value={handover}>
+      <AppProvider dependencies={handover}>
         <TouchRoot>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
@@ -37,7 +38,7 @@ export function createApp(handover: Handover) {
             </KeyboardProvider>
           </SafeAreaProvider>
         </TouchRoot>
-      </HandoverContext>
+      </AppProvider>
     );
   };
 }

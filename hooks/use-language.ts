@@ -1,8 +1,11 @@
-import type { Language } from '@/services/language';
-import { languageStore } from '@/stores/language-store';
+import { createContext, use } from 'react';
 
-import { useAppStore } from './use-services';
+import type { Language } from '@/services/language';
+
+export const LanguageContext = createContext<Language | null>(null);
 
 export function useLanguage(): Language {
-  return useAppStore(languageStore, (language) => language);
+  const language = use(LanguageContext);
+  if (!language) throw new Error('useLanguage requires an enclosing AppProvider.');
+  return language;
 }

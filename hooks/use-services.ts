@@ -15,7 +15,7 @@ export const HandoverContext = createContext<Handover | null>(null);
 
 export function useHandover(): Handover {
   const handover = use(HandoverContext);
-  if (!handover) throw new Error('The app was mounted without its services.');
+  if (!handover) throw new Error('useHandover requires an enclosing AppProvider.');
   return handover;
 }
 

@@ -2,12 +2,12 @@ import { useEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { useStore } from 'zustand';
 
+import AppProvider from '@/components/ui/app-provider';
 import { DAY_MS, SECOND_MS } from '@/constants/time';
 import TimePicker from '@/dev/stand-ins/time-picker';
 import { getWidgetId } from '@/dev/stand-ins/widget-host';
 import type { Workbench } from '@/dev/workbench';
 import { WIDGET_NAMES, type WidgetName } from '@/domain/widgets/feed';
-import { HandoverContext } from '@/hooks/use-services';
 import { applyWidgetCheckIn } from '@/services/widgets/check-in';
 import ConfigurationScreen from '@/widgets/android/configuration-screen';
 
@@ -35,13 +35,13 @@ export default function Gallery({ services, ports, onClose }: Props) {
   if (configuredName) {
     return createPortal(
       <div id="widget-configuration">
-        <HandoverContext value={{ services, TimePicker }}>
+        <AppProvider dependencies={{ services, TimePicker }}>
           <ConfigurationScreen
             name={configuredName}
             widgetId={getWidgetId(configuredName)}
             onFinish={() => setConfiguredName(null)}
           />
-        </HandoverContext>
+        </AppProvider>
       </div>,
       document.body,
     );

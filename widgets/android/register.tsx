@@ -3,8 +3,9 @@ import {
   registerWidgetTaskHandler,
 } from 'react-native-android-widget';
 
+import AppProvider from '@/components/ui/app-provider';
 import type { WidgetName } from '@/domain/widgets/feed';
-import { HandoverContext, type Handover } from '@/hooks/use-services';
+import type { Handover } from '@/hooks/use-services';
 
 import ConfigurationScreen from './configuration-screen';
 import { handleWidgetTask } from './task-handler';
@@ -12,12 +13,12 @@ import { handleWidgetTask } from './task-handler';
 export function registerAndroidWidgets(dependencies: Handover): void {
   registerWidgetTaskHandler((task) => handleWidgetTask(dependencies.services, task));
   registerWidgetConfigurationScreen(({ widgetInfo, setResult }) => (
-    <HandoverContext value={dependencies}>
+    <AppProvider dependencies={dependencies}>
       <ConfigurationScreen
         name={widgetInfo.widgetName as WidgetName}
         widgetId={widgetInfo.widgetId}
         onFinish={setResult}
       />
-    </HandoverContext>
+    </AppProvider>
   ));
 }
