@@ -22,11 +22,16 @@ import OnThisDay from './on-this-day';
 import TimelineGrid from './timeline-grid';
 import TimelineHeader from './timeline-header';
 
+/** Remounts the list whenever the screen becomes visible, which reads the drafts again. */
+function CurrentDrafts() {
+  const { t } = useLanguage();
+  const openDraft = useOpenDraft();
+  return useIsScreenVisible() && <DraftList label={t('timeline.draft')} onSelect={openDraft} />;
+}
+
 export default function TimelineHome() {
   const { t } = useLanguage();
   const navigator = useNavigator();
-  const openDraft = useOpenDraft();
-  const isVisible = useIsScreenVisible();
   const updateAddButton = useAddButtonScrollHandler();
   const timelines = useTimelines();
   const summaries = useAppStore(timelineSummariesStore, ({ data }) => data);
@@ -44,7 +49,7 @@ export default function TimelineHome() {
             contentContainerStyle={styles.content}
           >
             <TimelineGrid timelines={loadedTimelines} summaries={summaries} />
-            {isVisible && <DraftList label={t('timeline.draft')} onSelect={openDraft} />}
+            <CurrentDrafts />
             {showsOnThisDay && <OnThisDay />}
             {latestEntries && <LatestEntries entries={latestEntries} />}
             {latestEntries?.length === 0 && (

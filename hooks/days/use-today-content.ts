@@ -4,6 +4,7 @@ import type { GoalHistory } from '@/domain/goals/history';
 import { isDueOn } from '@/domain/goals/requirement';
 import type { MomentSummary } from '@/domain/moments/list-order';
 import { bySortIndex } from '@/domain/ordering';
+import { useBatchedStore } from '@/hooks/use-batched-store';
 import { useLastLoaded } from '@/hooks/use-last-loaded';
 import { useAppStore } from '@/hooks/use-services';
 import { useSetting } from '@/hooks/use-setting';
@@ -32,7 +33,7 @@ export interface TodayContent {
 export function useTodayContent(): Loadable<TodayContent> {
   const today = useToday();
   const showsOnThisDay = useSetting('onThisDay');
-  const recent = useAppStore(recentArrivalsStore, (result) => result);
+  const recent = useBatchedStore(recentArrivalsStore, (result) => result);
   const moments = useLastLoaded(useAppStore(imminentMomentsStore, (result) => result));
   const entry = useAppStore(featuredEntryStore, (result) => result);
   const goals = useLastLoaded(useAppStore(goalListStore, (result) => result));

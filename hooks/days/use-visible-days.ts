@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { ALL_CATEGORIES, filterDays, type DayOrder, type DaySummary } from '@/domain/days/list';
+import { useBatchedStore } from '@/hooks/use-batched-store';
 import { useAppStore } from '@/hooks/use-services';
 import { daysStore } from '@/stores/days-store';
 import { LOADING, type Loadable } from '@/stores/query';
@@ -14,7 +15,7 @@ interface VisibleDays {
 
 /** The loaded Days that match `filter`, in display order. */
 export function useVisibleDays(filter: string): Loadable<VisibleDays> {
-  const list = useAppStore(daysStore, (state) => state.list);
+  const list = useBatchedStore(daysStore, (state) => state.list);
   const loadAll = useAppStore(daysStore, (state) => state.loadAll);
   const categories = useCategories();
 

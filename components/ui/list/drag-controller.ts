@@ -8,7 +8,7 @@ import { findDropTarget } from '@/domain/drop-target';
 const ACTIVATION_DISTANCE = 10;
 export const ROW_MOVE_DURATION_MS = 180;
 
-interface Drag {
+export interface Drag {
   readonly fromIndex: number;
   readonly toIndex: number;
   readonly rowHeight: number;

@@ -1,24 +1,17 @@
-import { createContext, use, type ComponentProps, type ReactNode } from 'react';
+import type { ComponentProps } from 'react';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-const ContentContext = createContext<ReactNode>(null);
-
-function Content() {
-  return use(ContentContext);
-}
+import Slot, { SlotContext } from './slot';
 
 type Props = Pick<ComponentProps<typeof GestureDetector>, 'gesture' | 'children'>;
 
-/**
- * `GestureDetector` serializes its worklets on every render. `children` therefore bypass it through
- * a context, and a change of the list's data does not render it.
- */
+/** `GestureDetector` serializes its worklets on every render, so `children` bypass it. */
 export default function ListGestureDetector({ gesture, children }: Props) {
   return (
-    <ContentContext value={children}>
+    <SlotContext value={children}>
       <GestureDetector gesture={gesture} touchAction="pan-y">
-        <Content />
+        <Slot />
       </GestureDetector>
-    </ContentContext>
+    </SlotContext>
   );
 }
