@@ -4,7 +4,7 @@ import type { RootRoutes } from '@/hooks/navigation/routes';
 import { useRetainedNavigation } from '@/hooks/navigation/use-retained-navigation';
 import { useTheme } from '@/hooks/use-theme';
 
-import BackgroundDuties from './background-duties';
+import BackgroundJobs from './background-jobs';
 import { LINKS } from './links';
 import RootStack from './navigators/root-stack';
 
@@ -39,7 +39,7 @@ export default function Navigation({ initialScreen }: Props) {
       initialState={initialState}
     >
       <RootStack />
-      <BackgroundDuties />
+      <BackgroundJobs />
     </NavigationContainer>
   );
 }

@@ -4,6 +4,7 @@ import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
 import { Figtree_700Bold } from '@expo-google-fonts/figtree/700Bold';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { loadAsync } from 'expo-font';
+import type { StoreApi } from 'zustand';
 
 import type { Services } from '@/services';
 import { once } from '@/services/queue';
@@ -24,13 +25,26 @@ const loadFonts = once(() =>
   }).catch(() => undefined),
 );
 
+function waitForState<State>(store: StoreApi<State>, isReached: (state: State) => boolean) {
+  return new Promise<void>((resolve) => {
+    if (isReached(store.getState())) return resolve();
+    const unsubscribe = store.subscribe((state) => {
+      if (!isReached(state)) return;
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
 async function openLibrary(services: Services) {
   // Today's stored height is read while the database opens.
   todayLayoutStore(services);
   await services.open();
-  // Creating a store starts its read, which then overlaps with mounting the navigators.
-  daysStore(services);
-  categoriesStore(services);
+  // The first screen then mounts with its cards, in one commit.
+  await Promise.all([
+    waitForState(daysStore(services), ({ list }) => list.status !== 'loading'),
+    waitForState(categoriesStore(services), ({ status }) => status !== 'loading'),
+  ]);
 }
 
 export const LAUNCH_RESOURCES_QUERY: Query<unknown> = {

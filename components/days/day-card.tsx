@@ -15,6 +15,7 @@ import { useLineHeight } from '@/hooks/use-line-height';
 import { useLongestWordWidth } from '@/hooks/use-longest-word-width';
 import { countParts } from '@/services/language/wording';
 
+export const MIN_CARD_HEIGHT = SIZE.thumbnail + 2 * SPACE.md;
 /** In line heights. When the title would be narrower than this, the count wraps below it. */
 const MIN_TITLE_WIDTH = 4.5;
 
@@ -72,7 +73,7 @@ export default function DayCard({ day, count, subtitle, color, hasDragHandle }: 
 
 const styles = StyleSheet.create({
   page: {
-    minHeight: SIZE.thumbnail + 2 * SPACE.md,
+    minHeight: MIN_CARD_HEIGHT,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -1,17 +1,22 @@
 import { memo, useRef, useState, type ReactElement } from 'react';
-import type { FlatList } from 'react-native';
+import { useWindowDimensions, type FlatList } from 'react-native';
 
 import DraggableList from '@/components/ui/list/draggable-list';
+import { SPACE } from '@/constants/tokens';
 import type { DaySummary } from '@/domain/days/list';
 import { useScrollTarget } from '@/hooks/days/use-scroll-target';
 import { useAction } from '@/hooks/use-action';
-import { useAppStore } from '@/hooks/use-services';
+import { useAppStore, useServices } from '@/hooks/use-services';
 import { reorderDay } from '@/services/days/reorder';
 import { daysStore } from '@/stores/days-store';
+import { todayLayoutStore } from '@/stores/today-layout-store';
 
+import { MIN_CARD_HEIGHT } from './day-card';
 import DayRow from './day-row';
 
-const INITIAL_ROW_COUNT = 8;
+const MIN_ROW_HEIGHT = MIN_CARD_HEIGHT + SPACE.md;
+/** At least this much of the window holds the header, the filter and the tab bar. */
+const BARS_HEIGHT = 200;
 const ROWS_PER_BATCH = 4;
 // In viewport heights. An insertion renders every mounted cell, so few are mounted until a scroll.
 const INITIAL_WINDOW_SIZE = 3;
@@ -25,11 +30,21 @@ interface Props {
   readonly header?: ReactElement;
 }
 
+/** The number of rows that fill the window when the list mounts. */
+function useInitialRowCount(isBelowToday: boolean): number {
+  const services = useServices();
+  const { height } = useWindowDimensions();
+  const [todayHeight] = useState(() => todayLayoutStore(services).getState().reservedHeight);
+  const listHeight = height - BARS_HEIGHT - (isBelowToday ? todayHeight : 0);
+  return Math.max(1, Math.ceil(listHeight / MIN_ROW_HEIGHT));
+}
+
 export default function ManualOrderList({ days, header }: Props) {
   const listRef = useRef<FlatList<DaySummary>>(null);
   const loadAll = useAppStore(daysStore, (state) => state.loadAll);
   const runAction = useAction();
   const [hasScrolled, setHasScrolled] = useState(false);
+  const initialRowCount = useInitialRowCount(header !== undefined);
   const retryScroll = useScrollTarget(listRef, days);
 
   const moveDay = (id: string, targetId: string) =>
@@ -52,7 +67,7 @@ export default function ManualOrderList({ days, header }: Props) {
       data={days}
       header={header}
       onMove={moveDay}
-      initialNumToRender={INITIAL_ROW_COUNT}
+      initialNumToRender={initialRowCount}
       maxToRenderPerBatch={ROWS_PER_BATCH}
       windowSize={hasScrolled ? SCROLLING_WINDOW_SIZE : INITIAL_WINDOW_SIZE}
       onScrollBeginDrag={handleScrollStart}

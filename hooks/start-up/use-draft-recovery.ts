@@ -7,9 +7,6 @@ import { useServices } from '@/hooks/use-services';
 import { readDrafts, recoverDrafts } from '@/services/timeline/drafts';
 import { noticeStore } from '@/stores/notice-store';
 
-// Lets the first screen's reads reach the database queue first.
-const LAUNCH_DELAY_MS = 300;
-
 /** After launch, offers to continue the entry that was being edited when the app was killed. */
 export function useDraftRecovery(): void {
   const { t } = useLanguage();
@@ -44,10 +41,8 @@ export function useDraftRecovery(): void {
       const [latestKey] = (await readDrafts(services)).keys();
       if (latestKey) offerDraft(latestKey);
     }
-    return services.ports.clock.after(LAUNCH_DELAY_MS, () =>
-      checkDrafts().catch((error: unknown) =>
-        services.events.emit('problem', { title: 'timeline.draftFailed', error }),
-      ),
+    checkDrafts().catch((error: unknown) =>
+      services.events.emit('problem', { title: 'timeline.draftFailed', error }),
     );
   }, [services]);
 }

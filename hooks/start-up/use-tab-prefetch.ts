@@ -10,22 +10,15 @@ import {
   timelineSummariesStore,
 } from '@/stores/timelines-store';
 
-// Lets the first screen's reads and paint finish.
-const LAUNCH_DELAY_MS = 600;
-
 /** Reads the other tabs' lists after launch, so that a tab opens with its rows in one render. */
 export function useTabPrefetch(): void {
   const services = useServices();
-  useEffect(
-    () =>
-      services.ports.clock.after(LAUNCH_DELAY_MS, () => {
-        momentListStore(services);
-        timelinesStore(services);
-        timelineSummariesStore(services);
-        latestEntriesStore(services);
-        linkedDaysStore(services);
-        goalListStore(services);
-      }),
-    [services],
-  );
+  useEffect(() => {
+    momentListStore(services);
+    timelinesStore(services);
+    timelineSummariesStore(services);
+    latestEntriesStore(services);
+    linkedDaysStore(services);
+    goalListStore(services);
+  }, [services]);
 }

@@ -1,3 +1,5 @@
+import { useDeferredValue } from 'react';
+
 import { useArchiveWatch } from '@/hooks/start-up/use-archive-watch';
 import { useBackgroundTask } from '@/hooks/start-up/use-background-task';
 import { useCloudSync } from '@/hooks/start-up/use-cloud-sync';
@@ -13,20 +15,26 @@ import { useReminderTaps } from '@/hooks/start-up/use-reminder-taps';
 import { useTabPrefetch } from '@/hooks/start-up/use-tab-prefetch';
 import { useTimeWatch } from '@/hooks/start-up/use-time-watch';
 
-export default function BackgroundDuties() {
+/** The jobs that the first screen does not need, and must not wait for. */
+function DeferredJobs() {
+  useCloudSync();
+  useBackgroundTask();
+  useDraftRecovery();
+  useTabPrefetch();
+  return null;
+}
+
+export default function BackgroundJobs() {
   useLaunchCleanup();
   useTimeWatch();
   usePackWatch();
   useReminderSchedule();
-  useCloudSync();
   useHomeScreenWidgets();
-  useBackgroundTask();
   useReminderTaps();
   useArchiveWatch();
   useIncomingFiles();
   useImportRecovery();
-  useDraftRecovery();
   useDailySnapshots();
-  useTabPrefetch();
-  return null;
+  const isFirstScreenRendered = useDeferredValue(true, false);
+  return isFirstScreenRendered && <DeferredJobs />;
 }
