@@ -13,7 +13,6 @@ import { usePackWatch } from '@/hooks/start-up/use-pack-watch';
 import { useReminderSchedule } from '@/hooks/start-up/use-reminder-schedule';
 import { useReminderTaps } from '@/hooks/start-up/use-reminder-taps';
 import { useTabPrefetch } from '@/hooks/start-up/use-tab-prefetch';
-import { useTimeWatch } from '@/hooks/start-up/use-time-watch';
 
 /** The jobs that the first screen does not need, and must not wait for. */
 function DeferredJobs() {
@@ -26,7 +25,6 @@ function DeferredJobs() {
 
 export default function BackgroundJobs() {
   useLaunchCleanup();
-  useTimeWatch();
   usePackWatch();
   useReminderSchedule();
   useHomeScreenWidgets();

@@ -12,5 +12,7 @@ interface Today {
 export const todayStore = defineStore<Today>(({ events, time }, set) => {
   const read = (): Today => ({ today: time.today(), zone: (instant) => time.zone(instant) });
   events.on('time', () => set(read()));
+  // Never stopped: stores outlive an Android activity, and the next one may start days later.
+  time.watch();
   return read();
 });

@@ -209,6 +209,14 @@ describe('when Android starts a new activity in a running process', () => {
     expect(app.readTexts()).toContain('Next occurrence');
   });
 
+  test('counts follow the days that passed without an activity', async () => {
+    const app = await launchApp('android', 'days', { seed });
+    app.destroyActivity();
+    app.skipTo('2027-01-09T12:00:00Z');
+    app.open();
+    expect(app).toShow(/^Trip, 8 days left/);
+  });
+
   test('its launch file is opened', async () => {
     const app = await launchApp('android');
     app.restartActivity(app.device.documents.provideDocument(BACKUP));

@@ -62,6 +62,7 @@ const DOUBLES = {
 
 /** A phone on which `bundle` is installed and has never run. */
 export function createDevice({ name, platform, bundle, now, meter = DISABLED_METER }) {
+  let surfaceCount = 0;
   const device = {
     name,
     platform,
@@ -88,14 +89,19 @@ export function createDevice({ name, platform, bundle, now, meter = DISABLED_MET
       device.lifecycle.setState('background');
     },
 
+    stopSurface() {
+      const { rootTag, runtime } = device;
+      device.rootTag = null;
+      if (rootTag) runtime.post(() => runtime.realm.global.RN$stopSurface(rootTag));
+    },
+
     /** Mounts the root component. Android replaces the surface when it recreates the activity. */
     startSurface(componentName = 'main', initialProps = {}) {
       const { post, realm } = device.runtime;
-      const previousTag = device.rootTag;
-      const rootTag = previousTag ? previousTag + ROOT_TAG_INCREMENT : FIRST_ROOT_TAG;
+      const rootTag = FIRST_ROOT_TAG + surfaceCount++ * ROOT_TAG_INCREMENT;
       const parameters = realm.copy({ rootTag, initialProps, fabric: true });
+      device.stopSurface();
       device.rootTag = rootTag;
-      if (previousTag) post(() => realm.global.RN$stopSurface(previousTag));
       post(() => realm.global.RN$AppRegistry.runApplication(componentName, parameters), 1);
     },
   };

@@ -84,6 +84,12 @@ export function createDriver(device) {
       linking.launchKind = 'recreated';
       replaceActivity();
     },
+    /** Android can destroy the activity, and with it the React tree, while the process lives on. */
+    destroyActivity() {
+      lifecycle.setState('background');
+      device.stopSurface();
+      settle();
+    },
     /** Finishes the Android activity, then launches a new one at `link` in the same process. */
     restartActivity(link?) {
       setLaunchLink(link);

@@ -1,8 +1,0 @@
-import { useEffect } from 'react';
-
-import { useServices } from '@/hooks/use-services';
-
-export function useTimeWatch(): void {
-  const { time } = useServices();
-  useEffect(() => time.watch(), [time]);
-}
