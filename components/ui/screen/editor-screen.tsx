@@ -12,6 +12,7 @@ import { useServices } from '@/hooks/use-services';
 import { useTheme } from '@/hooks/use-theme';
 import { describeError } from '@/services/errors';
 import { playCue } from '@/services/feedback';
+import { yieldToScreen } from '@/services/time';
 
 import ScrollScreen from './scroll-screen';
 import UpdateRequiredNotice, { UpdateRequiredContext } from './update-required-notice';
@@ -46,9 +47,11 @@ export default function EditorScreen({ title, unsaved, onSave, onDiscard, childr
     const saved = await onSave().catch((error: unknown) =>
       setFailure(t('editor.saveFailed', { reason: describeError(t, error) })),
     );
-    playCue(services, saved ? 'save' : 'error');
     if (saved) leaveScreen();
     else isSavingRef.current = false;
+    // The first cue loads the audio library.
+    await yieldToScreen();
+    playCue(services, saved ? 'save' : 'error');
   }
 
   return (
