@@ -88,3 +88,16 @@ export async function processInBatches<Value>(
     await processBatch(batch);
   }
 }
+
+/** `values.map`, which yields to the UI between batches when a frame is due. */
+export async function mapInBatches<Value, Result>(
+  values: readonly Value[],
+  batchSize: number,
+  mapValue: (value: Value) => Result,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  await processInBatches(values, batchSize, createTask(), (batch) =>
+    results.push(...batch.map(mapValue)),
+  );
+  return results;
+}

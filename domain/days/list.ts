@@ -44,20 +44,16 @@ export function computeSoonestRank(day: OccasionDay, count: DayCount, today: Iso
   return dayOrdinal(LAST_DATE) + daysBetween(count.target, LAST_DATE);
 }
 
-function rankDay(day: DaySummary, { sort, today }: DayOrder): RankedDay {
+export function rankDay(day: DaySummary, { sort, today }: DayOrder): RankedDay {
   return { day, rank: sort === 'own' ? 0 : computeSoonestRank(day, countDay(day, today), today) };
 }
 
-function compareDays(first: RankedDay, second: RankedDay): number {
+export function compareDays(first: RankedDay, second: RankedDay): number {
   return (
     Number(second.day.pinned) - Number(first.day.pinned) ||
     first.rank - second.rank ||
     bySortIndex(first.day, second.day)
   );
-}
-
-export function sortDays(days: readonly DaySummary[], order: DayOrder): RankedDay[] {
-  return days.map((day) => rankDay(day, order)).sort(compareDays);
 }
 
 /** Applies committed changes in memory. A null value in `changedDays` is a deletion. */

@@ -14,7 +14,7 @@ export interface DayTarget {
 /** Returns the Days in widget order. `today` must not decrease between calls. */
 export type DayRanker = (today: IsoDate) => readonly DayTarget[];
 
-function findTarget(day: DaySummary, today: IsoDate): DayTarget {
+export function findTarget(day: DaySummary, today: IsoDate): DayTarget {
   const count = countDay(day, today);
   const rank = computeSoonestRank(day, count, today);
   return { day, target: count.target, isPast: count.direction === 'since', rank };
@@ -29,12 +29,11 @@ function compareTargets(first: DayTarget, second: DayTarget): number {
  * Ranks like the list's `soonest` order. Sorting afresh for each date of a timeline would compute
  * every occurrence 60 times, so a target is recomputed only after it has passed.
  */
-export function createDayRanker(days: readonly DaySummary[]): DayRanker {
-  let ranking: readonly DayTarget[] | undefined;
+export function createDayRanker(currentTargets: readonly DayTarget[]): DayRanker {
+  let ranking = [...currentTargets].sort(compareTargets);
   return (today) => {
     const todayOrdinal = dayOrdinal(today);
     const isExpired = ({ rank }: DayTarget) => rank < todayOrdinal;
-    ranking ??= days.map((day) => findTarget(day, today)).sort(compareTargets);
     if (ranking.some(isExpired)) {
       ranking = ranking
         .map((entry) => (isExpired(entry) ? findTarget(entry.day, today) : entry))

@@ -1,5 +1,4 @@
 import type { IsoDate } from '@/domain/calendar/iso-date';
-import { chunks } from '@/domain/chunks';
 import {
   findDayArrival,
   findRecentArrival,
@@ -8,19 +7,16 @@ import {
   type EntryLink,
 } from '@/domain/days/arrival';
 import type { Core } from '@/services/core';
-import { yieldToScreen } from '@/services/time';
+import { mapInBatches } from '@/services/task';
 
-import { readSortedDays } from './list';
-
-const DAYS_PER_TASK = 100;
+import { DAYS_PER_BATCH, readSortedDays } from './list';
 
 export async function readRecentArrivals({ library }: Core, today: IsoDate): Promise<DayArrival[]> {
   const { entries } = await readSortedDays(library, { sort: 'own', today });
-  const ids: string[] = [];
-  for (const batch of chunks(entries, DAYS_PER_TASK)) {
-    await yieldToScreen();
-    for (const { day } of batch) if (findRecentArrival(day, today)) ids.push(day.id);
-  }
+  const matches = await mapInBatches(entries, DAYS_PER_BATCH, ({ day }) =>
+    findRecentArrival(day, today) ? [day.id] : [],
+  );
+  const ids = matches.flat();
   if (ids.length === 0) return [];
   const days = await library.getMany('day', ids);
   return [...days.values()].flatMap((day) => findDayArrival(day, today) ?? []);

@@ -1,10 +1,19 @@
 import type { IsoDate } from '@/domain/calendar/iso-date';
-import { sortDays, type DayOrder, type DaySummary, type SortedDays } from '@/domain/days/list';
+import {
+  compareDays,
+  rankDay,
+  type DayOrder,
+  type DaySummary,
+  type SortedDays,
+} from '@/domain/days/list';
 import { listOccurrences } from '@/domain/days/occurrences';
 import type { DayOccurrences } from '@/domain/days/year-overview';
 import type { Reader } from '@/services/library/reader';
+import { mapInBatches } from '@/services/task';
 
 const NO_LIMIT = -1;
+/** Finding the next occurrence of this many Days takes a few milliseconds. */
+export const DAYS_PER_BATCH = 150;
 
 // One JSON value crosses from SQLite several times faster than thousands of row objects.
 const SELECT_SUMMARIES = `
@@ -45,7 +54,8 @@ export async function readSortedDays(
 ): Promise<SortedDays> {
   const rowLimit = order.sort === 'own' ? limit : NO_LIMIT;
   const days = await readSummaries(reader, 'TRUE', [rowLimit]);
-  return { order, entries: sortDays(days, order), isComplete: days.length !== rowLimit };
+  const entries = await mapInBatches(days, DAYS_PER_BATCH, (day) => rankDay(day, order));
+  return { order, entries: entries.sort(compareDays), isComplete: days.length !== rowLimit };
 }
 
 /** The active Days that occur from `first` to `last`, in the `own` order, with their dates. */

@@ -60,7 +60,7 @@ export async function reconcileSchedule(
     return;
   }
 
-  const records = await readPlanRecords(core);
+  const records = await readPlanRecords(core, context);
   const language = core.language();
   const testNotifications =
     testFireAt !== null && testFireAt > now ? [buildTestNotification(testFireAt, language)] : [];

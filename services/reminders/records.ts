@@ -1,34 +1,37 @@
+import { LIMITS } from '@/constants/limits';
 import { addDays } from '@/domain/calendar/iso-date';
 import { instantAt, isoInstant } from '@/domain/calendar/local-time';
-import { chunks } from '@/domain/chunks';
 import type { Day } from '@/domain/records/kinds';
+import { omitDistantDays } from '@/domain/reminders/day-reminders';
 import type { PlanRecords } from '@/domain/reminders/plan';
+import type { PlanContext } from '@/domain/reminders/reminder';
 import type { Core } from '@/services/core';
+import { DAYS_PER_BATCH } from '@/services/days/list';
 import { readDueHistories } from '@/services/goals/history';
 import type { Reader } from '@/services/library/reader';
+import { selectInBatches } from '@/services/library/select-in-batches';
+import { createTask, processInBatches } from '@/services/task';
 
-const DAYS_PER_READ = 500;
-
-/** Reads in batches, so that a tap's query can run between them. */
-async function readDaysWithReminders(reader: Reader): Promise<Day[]> {
-  const rows = await reader.all<{ id: string }>(
-    `SELECT id FROM days WHERE state = 'active'
-     AND (reminderOffsets != '[]' OR reminderMonths != '[]' OR remindMilestones)
-     ORDER BY pinned DESC, sortIndex, id`,
-  );
-  const days: Day[] = [];
-  for (const batch of chunks(rows, DAYS_PER_READ)) {
-    const ids = batch.map(({ id }) => id);
-    const daysById = await reader.getMany('day', ids);
-    days.push(...ids.flatMap((id) => daysById.get(id) ?? []));
-  }
-  // A Day can be archived between two reads.
-  return days.filter(({ state }) => state === 'active');
+/** Narrows the Days batch by batch, so that thousands of them cause no long task. */
+async function readNearDays(reader: Reader, context: PlanContext): Promise<readonly Day[]> {
+  const days = await selectInBatches(reader, 'day', {
+    where: `state = 'active'
+      AND (reminderOffsets != '[]' OR reminderMonths != '[]' OR remindMilestones)`,
+    orderBy: 'pinned DESC, sortIndex, id',
+  });
+  let nearDays: readonly Day[] = [];
+  await processInBatches(days, DAYS_PER_BATCH, createTask(), (batch) => {
+    nearDays = omitDistantDays([...nearDays, ...batch], context, LIMITS.pendingReminders);
+  });
+  return nearDays;
 }
 
 /** Reads only the records that can affect the plan. */
-export async function readPlanRecords({ library, time }: Core): Promise<PlanRecords> {
-  const days = await readDaysWithReminders(library);
+export async function readPlanRecords(
+  { library, time }: Core,
+  context: PlanContext,
+): Promise<PlanRecords> {
+  const days = await readNearDays(library, context);
   const yesterday = addDays(time.today(), -1);
   const earliestTarget = isoInstant(instantAt(yesterday, '00:00', time.zone));
   return library.read(async (reader) => ({

@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 
-import { applyDayChanges, filterDays, sortDays, UNCATEGORISED } from '@/domain/days/list';
+import {
+  applyDayChanges,
+  compareDays,
+  filterDays,
+  rankDay,
+  UNCATEGORISED,
+} from '@/domain/days/list';
 import { DEFAULT_DAY } from '@/domain/records/defaults';
 import { readSortedDays } from '@/services/days/list';
 import { setDayPinned } from '@/services/days/save';
@@ -99,10 +105,10 @@ test('a patched list is a prefix of a fresh sort, and all of it when complete', 
       (stored, changed, limit, sort) => {
         const order = { sort, today: TODAY };
         const sortActive = (days) =>
-          sortDays(
-            days.filter((day) => day.state === 'active'),
-            order,
-          );
+          days
+            .filter((day) => day.state === 'active')
+            .map((day) => rankDay(day, order))
+            .sort(compareDays);
         const before = sortActive(stored);
         const list = { order, entries: before.slice(0, limit), isComplete: limit > before.length };
 

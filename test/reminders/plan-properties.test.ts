@@ -5,6 +5,7 @@ import { addDays, dayOrdinal } from '@/domain/calendar/iso-date';
 import { isoInstant, localTime } from '@/domain/calendar/local-time';
 import { createHistory } from '@/domain/goals/history';
 import { DEFAULT_DAY, getGoalDefaults } from '@/domain/records/defaults';
+import { omitDistantDays } from '@/domain/reminders/day-reminders';
 import { buildPlan } from '@/domain/reminders/plan';
 import { anyInstant, anyZoneName, zoneNamed } from '@/test/support/arbitraries';
 
@@ -85,6 +86,16 @@ function toMinutes(time) {
 
 test('a plan never exceeds 60 reminders', () => {
   assertProperty(({ plan }) => expect(plan.length).toBeLessThanOrEqual(60));
+});
+
+test('omitting distant Days does not change a plan', () => {
+  const limit = 4;
+  assertProperty(({ records, ...context }) => {
+    const days = omitDistantDays(records.days, context, limit);
+    expect(buildPlan({ ...records, days }, context, limit)).toEqual(
+      buildPlan(records, context, limit),
+    );
+  });
 });
 
 test('reminder ids are unique', () => {
