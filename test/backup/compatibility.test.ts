@@ -1,12 +1,14 @@
 import { copyFileSync, readdirSync, readFileSync } from 'node:fs';
 
+import { createTask } from '@/services/task';
+import { FIXTURE_PASSWORD } from '@/test/fixtures/records';
 import { createPhone } from '@/test/support/phone';
 import { createTestDatabase } from '@/test/support/ports/database';
 import { makeScratchFolder, writeTempFile } from '@/test/support/scratch';
 import { createSignedInDevice } from '@/test/sync/support/devices';
 
 import { ERASED_RECORDS } from './sample-library';
-import { importFile, readState } from './support';
+import { importFile, prepareFile, readState } from './support';
 
 const VERSIONS = readdirSync('test/fixtures').filter((name) => name.startsWith('version-'));
 /** These fields of version 1 become `history`. */
@@ -30,8 +32,7 @@ describe.each(VERSIONS)('%s', (version) => {
   });
 
   test('the database migrates to the schema of a new installation', async () => {
-    const query = `SELECT object.name, field.name AS columnName FROM sqlite_schema AS object
-      LEFT JOIN pragma_table_info(object.name) AS field ORDER BY 1, 2`;
+    const query = 'SELECT name, sql FROM sqlite_schema ORDER BY name';
     const migratedPhone = await openFixtureDatabase();
     const newPhone = await createPhone();
     expect(await migratedPhone.library.all(query)).toEqual(await newPhone.library.all(query));
@@ -69,4 +70,20 @@ describe.each(VERSIONS)('%s', (version) => {
       expect(phone.settings.current().archiveLock).toBe(true);
     });
   });
+});
+
+test('the encrypted backup of version 2 is restored in full', async () => {
+  const directory = 'test/fixtures/version-2';
+  const phone = await createPhone();
+  const enterPassword = (tryPassword) => tryPassword(FIXTURE_PASSWORD, createTask());
+  const prepared = await prepareFile(
+    phone,
+    `${directory}/encrypted.daymark`,
+    createTask(),
+    enterPassword,
+  );
+  await prepared.commit(createTask());
+  expect(await readState(phone)).toMatchObject(
+    JSON.parse(readFileSync(`${directory}/expected.json`, 'utf8')),
+  );
 });

@@ -4,7 +4,7 @@ import JSZip from 'jszip';
 
 import { BACKUP_KINDS } from '@/domain/backup/format';
 import { shareBackup } from '@/services/backup/export';
-import { prepareImport } from '@/services/backup/import';
+import { prepareImport, type PasswordPrompt } from '@/services/backup/import';
 import { parseBackupJson, validateBackupData } from '@/services/backup/parse-data';
 import { createTask } from '@/services/task';
 import { hashBytes } from '@/test/support/bytes';
@@ -14,13 +14,18 @@ import { writeTempFile } from '@/test/support/scratch';
 const rejectPasswordPrompt = () => Promise.reject(new Error('Unexpected password prompt.'));
 
 /** Returns the path of the shared file. */
-export async function exportToFile(phone, task = createTask()) {
-  await shareBackup(phone, task);
+export async function exportToFile(phone, task = createTask(), password?) {
+  await shareBackup(phone, task, password);
   return phone.ports.sharing.shared.at(-1).path;
 }
 
-export function prepareFile(phone, path, task = createTask()) {
-  return prepareImport(phone, createDocumentReference(path), task, rejectPasswordPrompt);
+export function prepareFile(
+  phone,
+  path,
+  task = createTask(),
+  promptForPassword: PasswordPrompt = rejectPasswordPrompt,
+) {
+  return prepareImport(phone, createDocumentReference(path), task, promptForPassword);
 }
 
 export async function importFile(phone, path) {
