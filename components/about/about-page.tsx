@@ -12,13 +12,19 @@ import { useNavigator } from '@/hooks/navigation/use-navigator';
 import { useLanguage } from '@/hooks/use-language';
 
 const CHANGES = [
+  { name: 'update', icon: 'cellphone-arrow-down' },
+  { name: 'today', icon: 'calendar-star' },
   { name: 'days', icon: KIND_ICONS.day },
+  { name: 'goals', icon: KIND_ICONS.goal },
   { name: 'moments', icon: KIND_ICONS.moment },
   { name: 'timeline', icon: KIND_ICONS.entry },
-  { name: 'goals', icon: KIND_ICONS.goal },
+  { name: 'lock', icon: 'lock-outline' },
   { name: 'widgets', icon: 'widgets-outline' },
   { name: 'studio', icon: 'palette-outline' },
-  { name: 'data', icon: 'cloud-sync-outline' },
+  { name: 'import', icon: 'import' },
+  { name: 'safety', icon: 'shield-check-outline' },
+  { name: 'speed', icon: 'lightning-bolt-outline' },
+  { name: 'sync', icon: 'cloud-sync-outline' },
 ] as const;
 
 const PRIVACY_TOPICS = [

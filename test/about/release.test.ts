@@ -6,7 +6,7 @@ import { settings } from '@/constants/strings/en/settings';
 import manifest from '@/package.json';
 
 function readLatestChangelogEntry() {
-  const [, latestEntry] = readFileSync('CHANGELOG.md', 'utf8').split(/^## (?=\d)/m);
+  const [, latestEntry] = readFileSync('CHANGELOG.md', 'utf8').split(/^#{2,} /m);
   const [version, ...changes] = latestEntry.split(/^- /m).map((text) => text.trim());
   return { version, changes };
 }

@@ -51,13 +51,26 @@ export const settings = {
     versionNumber: 'Version {{version}}',
     whatsNew: "What's new",
     changes: {
-      days: 'Count the days to and since any date, lunar dates too.',
-      moments: 'Count down to the second, with a sound at zero.',
-      timeline: 'Keep memories and photos on a timeline, and meet them again with On This Day.',
-      goals: 'Check in on daily goals and watch your streaks grow.',
-      widgets: 'See it all in widgets, in a calendar or through search.',
-      studio: 'Turn any item into a card to share.',
-      data: 'Sync through your own cloud account, make backups, and import from other apps.',
+      update:
+        'Update every device that syncs. Version 1.0 sees no changes from an updated device, and cannot import its backups.',
+      today:
+        'Today shows what is due on one page, and a Day gathers its memories through the years.',
+      days: 'Days have occasions, custom repeats, holidays, reminders months ahead and a year view.',
+      goals: 'Goals have rest days, times a week or month, amounts, skips, pauses and notes.',
+      moments:
+        'Moments have quick timers, early alerts and time zones, and can ring in Do Not Disturb.',
+      timeline:
+        'Make memories from your photos, and keep them as a year book or as readable files.',
+      lock: 'Lock the whole app, and protect a backup with a password.',
+      widgets:
+        'Widgets show cover photos. On iPhone, they check in too, and a Moment counts down on the Lock Screen.',
+      studio:
+        'Cards take your own line and come in a story size. Send a Day or Moment as a calendar event.',
+      import: 'Import birthdays from Contacts. Importing a file again adds only what is missing.',
+      safety:
+        'A damaged data file can be recovered, and a wrong clock no longer empties the Trash.',
+      speed: 'The app opens and saves faster, even with ten years of memories.',
+      sync: 'Sync keeps both changes when two devices edit different fields, and you can turn it off or delete its data.',
     },
     privacy: 'Privacy',
     privacyStatement: {
@@ -67,7 +80,7 @@ export const settings = {
       tracking:
         'There are no accounts, adverts or trackers. Purchases are handled by your app store.',
       backup:
-        'A backup file holds everything, the Archive too, and is not encrypted. Keep it somewhere safe.',
+        'A backup file holds everything, the Archive too, and is encrypted only if you give it a password.',
     },
     licenceName: 'Used under this licence: {{licence}}',
     licences: 'Open-source licences',
