@@ -1,3 +1,5 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
 import { addDays } from '@/domain/calendar/iso-date';
 import { KINDS } from '@/domain/records/kinds';
 import { PartialImportError } from '@/services/import/rollback';
@@ -233,12 +235,13 @@ describe('Undo', () => {
     await importContent(tablet, CSV);
     phone.ports.syncStore.condition = 'signed out';
     const result = await importContent(phone, CSV);
-    function onProgress() {
+    function reportProgress() {
       phone.ports.syncStore.signIn();
-      void phone.sync.syncNow();
+      // A paused sync does not finish before Undo does.
+      return Promise.race([phone.sync.syncNow(), delay(200)]);
     }
 
-    await undoImport(phone, result, createTask({ onProgress }));
+    await undoImport(phone, result, { ...createTask(), reportProgress });
     await syncInOrder(phone, tablet);
 
     expect(await tablet.library.count('day', "WHERE state = 'active'")).toBe(120);
