@@ -122,16 +122,3 @@ export function planLaterDayReminders(
     .filter(({ dueOrdinal }) => dueOrdinal <= firstOrdinal + LATER_HORIZON_DAYS);
   return resolveNearest(candidates, context, limit);
 }
-
-/** Omits the Days that nearer reminders keep out of any plan of at most `limit`. */
-export function omitDistantDays(
-  days: readonly Day[],
-  context: PlanContext,
-  limit: number,
-): readonly Day[] {
-  if (days.length <= limit) return days;
-  const nearest = planDayReminders(days, context, limit);
-  if (nearest.length < limit) return days;
-  const nearDays = new Set(nearest.map(({ item }) => item));
-  return days.filter((day) => nearDays.has(day));
-}

@@ -54,3 +54,16 @@ export function buildPlan(
   ].sort(compareTimings);
   return markLastGoalReminders([...nearest, ...spare].slice(0, limit).sort(compareTimings));
 }
+
+/** Omits the Days that nearer reminders keep out of any plan of at most `limit`. */
+export function omitDistantDays(
+  days: readonly Day[],
+  context: PlanContext,
+  limit: number,
+): readonly Day[] {
+  if (days.length <= limit) return days;
+  const nearest = planDayReminders(days.filter(isActive), context, limit);
+  if (nearest.length < limit) return days;
+  const nearDays = new Set(nearest.map(({ item }) => item));
+  return days.filter((day) => nearDays.has(day));
+}

@@ -5,8 +5,7 @@ import { addDays, dayOrdinal } from '@/domain/calendar/iso-date';
 import { isoInstant, localTime } from '@/domain/calendar/local-time';
 import { createHistory } from '@/domain/goals/history';
 import { DEFAULT_DAY, getGoalDefaults } from '@/domain/records/defaults';
-import { omitDistantDays } from '@/domain/reminders/day-reminders';
-import { buildPlan } from '@/domain/reminders/plan';
+import { buildPlan, omitDistantDays } from '@/domain/reminders/plan';
 import { anyInstant, anyZoneName, zoneNamed } from '@/test/support/arbitraries';
 
 const anyTime = fc
