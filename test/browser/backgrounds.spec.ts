@@ -1,4 +1,5 @@
 import { en } from '@/constants/strings/en';
+import { waitUntilStable } from '@/test/screenshots/navigate';
 
 import { expect, test } from './fixtures';
 
@@ -38,6 +39,7 @@ test('under Battery Saver, an idle Days list neither animates nor redraws', asyn
   for (const background of Object.keys(en.backgrounds.styles)) {
     await page.evaluate(`dev.services.settings.update({ background: '${background}' })`);
     await page.clock.runFor('00:10');
+    await page.evaluate(waitUntilStable);
     const redrawCounts = await startRedrawCounter(page);
     await page.clock.runFor('05:00');
     expect(await redrawCounts.jsonValue(), background).toEqual({

@@ -31,7 +31,7 @@ export function seedLibrary(page: Page, library) {
 }
 
 /** Runs in the page. Resolves once reads and images have loaded and the DOM has stopped changing. */
-async function waitUntilStable() {
+export async function waitUntilStable() {
   const deadline = Date.now() + 10_000;
   let stableFrameCount = 0;
   const observer = new MutationObserver(() => (stableFrameCount = 0));

@@ -143,7 +143,11 @@ export const SCREENS: readonly Screen[] = [
   { name: 'archive', path: '/archive' },
   { name: 'archive-locked', path: '/archive', settings: { archiveLock: true } },
   { name: 'trash', path: '/trash' },
-  { name: 'trash-dialog', path: '/trash', steps: [press('Empty')] },
+  {
+    name: 'trash-dialog',
+    path: '/trash',
+    steps: [press('Empty'), (page) => page.getByRole('dialog').waitFor()],
+  },
   { name: 'trash-copy-dialog', path: '/trash', steps: [press(/very big dog/)] },
   { name: 'item-trashed', path: '/items/day/trashed' },
   { name: 'backup', path: '/backup' },
