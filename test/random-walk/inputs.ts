@@ -34,15 +34,11 @@ export const TYPED_TEXTS = [
 export const LINK_PATHS = [
   '/archive',
   '/backup',
-  '/holidays',
   '/import',
-  '/trash',
-  '/unknown',
   '/days/missing',
   '/days/private-day',
   '/entries/private-entry/edit',
   '/goals/private-goal',
-  '/goals/private-goal/days/2027-01-07',
   '/studio/moment/private-moment',
 ];
 

@@ -1,6 +1,14 @@
 import { LINKS } from '@/app/links';
+import { DEFAULT_TIMELINE_ID } from '@/domain/records/ids';
 
-const PARAMETER = /:[^/]+/g;
+const PARAMETER = /:(\w+)[^/]*/g;
+/** The id to open, by the first segment of a path. */
+const IDS = {
+  moments: 'private-moment',
+  entries: 'private-entry',
+  goals: 'private-goal',
+  timeline: DEFAULT_TIMELINE_ID,
+};
 
 function listPatterns(screens): string[] {
   return Object.values(screens).flatMap((route: { screens?; path? }) =>
@@ -21,4 +29,10 @@ function findPattern(path: string): string {
 export function listUnvisitedRoutes(visitedPaths: Iterable<string>): string[] {
   const visitedPatterns = [...visitedPaths].map(findPattern);
   return ROUTE_PATTERNS.filter((pattern) => !visitedPatterns.includes(pattern));
+}
+
+export function buildRoutePath(pattern: string): string {
+  const id = IDS[pattern.split('/')[1]] ?? 'private-day';
+  const values = { id, kind: 'day', day: '2027-01-07', index: '0' };
+  return pattern.replace(PARAMETER, (_match, name) => values[name]);
 }

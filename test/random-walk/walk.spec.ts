@@ -12,6 +12,7 @@ const VIEWPORTS = [
   { width: 1024, height: 768 },
 ];
 const TAPS_PER_VIEWPORT = Math.ceil(Number(process.env.TAPS ?? 2000) / VIEWPORTS.length);
+const TAPS_PER_ROUTE = 20;
 
 // The preview opens the panel in place of system Settings, where it would cover the app.
 function hideDeveloperPanel() {
@@ -36,6 +37,7 @@ for (const viewport of VIEWPORTS) {
 
     try {
       for (let tapIndex = 0; tapIndex < TAPS_PER_VIEWPORT; tapIndex++) {
+        if (tapIndex > 0 && tapIndex % TAPS_PER_ROUTE === 0) await walker.openUnvisitedRoute();
         await walker.runStep();
         expect(consoleErrors).toEqual([]);
         await checkInvariants(page);

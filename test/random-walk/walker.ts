@@ -4,6 +4,9 @@ import { createRandom } from '@/test/sync/simulation/random';
 
 import { listControls, locateControl, type Control } from './controls';
 import { DOCUMENT_FILES, IMAGE_FILES, LINK_PATHS, TYPED_TEXTS } from './inputs';
+import { buildRoutePath, listUnvisitedRoutes } from './routes';
+
+declare const dev;
 
 const CANDIDATE_COUNT = 4;
 const LONG_PRESS_MS = 700;
@@ -88,6 +91,16 @@ export function createWalker({ app, page, seed }: { app; page: Page; seed: strin
     await page.keyboard.insertText(text);
   }
 
+  /** Taps alone can stay on Welcome or in an editor for hundreds of steps. */
+  async function openUnvisitedRoute() {
+    const routes = listUnvisitedRoutes(visitedScreens);
+    if (routes.length === 0) return;
+    const path = buildRoutePath(pickOne(routes));
+    actionLog.push(`relaunch from ${path}`);
+    await page.evaluate(() => dev.services.settings.update({ onboarded: true }));
+    await app.relaunch(path);
+  }
+
   async function runStep() {
     if (nextBoolean(DEVICE_EVENT_PROBABILITY)) {
       const [name, runEvent] = pickOne(Object.entries(deviceEvents));
@@ -98,5 +111,5 @@ export function createWalker({ app, page, seed }: { app; page: Page; seed: strin
     await page.waitForTimeout(RENDER_DELAY_MS);
   }
 
-  return { runStep, actionLog, visitedScreens };
+  return { runStep, openUnvisitedRoute, actionLog, visitedScreens };
 }
