@@ -7,20 +7,23 @@ import type { PlanContext } from '@/domain/reminders/reminder';
 import type { Core } from '@/services/core';
 import { DAYS_PER_BATCH } from '@/services/days/list';
 import { readDueHistories } from '@/services/goals/history';
-import type { Reader } from '@/services/library/reader';
+import type { Library } from '@/services/library';
 import { selectInBatches } from '@/services/library/select-in-batches';
 import { createTask, processInBatches } from '@/services/task';
 
 /** Narrows the Days batch by batch, so that thousands of them cause no long task. */
-async function readNearDays(reader: Reader, context: PlanContext): Promise<readonly Day[]> {
-  const days = await selectInBatches(reader, 'day', {
+async function readNearDays(library: Library, context: PlanContext): Promise<readonly Day[]> {
+  const days = await selectInBatches(library, 'day', {
     where: `state = 'active'
       AND (reminderOffsets != '[]' OR reminderMonths != '[]' OR remindMilestones)`,
     orderBy: 'pinned DESC, sortIndex, id',
   });
   let nearDays: readonly Day[] = [];
-  await processInBatches(days, DAYS_PER_BATCH, createTask(), (batch) => {
-    nearDays = omitDistantDays([...nearDays, ...batch], context, LIMITS.pendingReminders);
+  await processInBatches(days, DAYS_PER_BATCH, createTask(), async (batch) => {
+    // Outside the queue, every batch could run between the statements of one transaction.
+    nearDays = await library.read(async () =>
+      omitDistantDays([...nearDays, ...batch], context, LIMITS.pendingReminders),
+    );
   });
   return nearDays;
 }
