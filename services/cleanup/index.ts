@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@/constants/time';
 import type { Services } from '@/services';
+import { replayRestoreJournal } from '@/services/items/restore-journal';
 import { purgeTrash } from '@/services/items/trash';
 import { expireTrash } from '@/services/items/trash-periods';
 import type { Stop } from '@/services/ports/clock';
@@ -15,8 +16,12 @@ async function clearScratchDirectory(files: Files): Promise<void> {
   await Promise.all(fileNames.map((fileName) => files.remove(`scratch/${fileName}`)));
 }
 
-/** Purges expired Trash, then deletes the photo records and files that nothing refers to. */
+/**
+ * Finishes interrupted bulk work, purges expired Trash, and deletes the photo records and files that
+ * nothing refers to.
+ */
 export async function removeExpiredData(services: Services): Promise<void> {
+  await replayRestoreJournal(services);
   const pullResult = await services.sync.pullNow();
   const periods = await expireTrash(services);
   // The cloud may hold a restore of an expired item, or an item that references an orphan file.

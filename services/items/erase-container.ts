@@ -7,6 +7,7 @@ import type { Transaction } from '@/services/library/transaction';
 import { createTask, processInBatches, type Task } from '@/services/task';
 
 import { runBulkWrite, STEP_SIZE } from './bulk-write';
+import type { RestoreJournal } from './restore-journal';
 
 interface Container<K extends ItemKind> {
   readonly kind: 'timeline' | 'category';
@@ -17,6 +18,8 @@ interface Container<K extends ItemKind> {
   /** Makes an item stop matching `itemCondition`. */
   readonly getRemovalPatch: GetPatch<K>;
   readonly getReversePatch: GetPatch<K>;
+  /** For a removal that moves the items to the Trash. */
+  readonly journal?: RestoreJournal;
 }
 
 /**
@@ -26,7 +29,7 @@ interface Container<K extends ItemKind> {
  */
 export async function eraseContainer<K extends ItemKind>(
   core: Core,
-  { kind, id, itemKind, itemCondition, getRemovalPatch, getReversePatch }: Container<K>,
+  { kind, id, itemKind, itemCondition, getRemovalPatch, getReversePatch, journal }: Container<K>,
   task: Task,
   { isAuthenticated = false } = {},
 ): Promise<string[]> {
@@ -35,8 +38,10 @@ export async function eraseContainer<K extends ItemKind>(
   async function removeNextItems(tx: Transaction): Promise<string[]> {
     const query = `SELECT id FROM ${TABLES[itemKind]} WHERE ${itemCondition} LIMIT ${STEP_SIZE}`;
     const ids = (await tx.all<{ id: string }>(query, [id])).map((row) => row.id);
+    const isLast = ids.length < STEP_SIZE;
     await tx.patchAll(itemKind, ids, getRemovalPatch);
-    if (ids.length < STEP_SIZE) await tx.erase(kind, [id]);
+    await journal?.recordStep(tx, { isLast });
+    if (isLast) await tx.erase(kind, [id]);
     return ids;
   }
 

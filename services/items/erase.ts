@@ -1,10 +1,11 @@
 import { photoIdsOf } from '@/domain/records/items';
 import { ITEM_KINDS, type Item, type ItemKind } from '@/domain/records/kinds';
 import type { WriteStep } from '@/services/library';
-import { IN_LIST, selectValues } from '@/services/library/reader';
-import { TABLES } from '@/services/library/tables';
+import { IN_LIST } from '@/services/library/reader';
 import type { Transaction } from '@/services/library/transaction';
 import { filterUnreferencedPhotos } from '@/services/photos/orphans';
+
+import { filterMatchingIds } from './bulk-write';
 
 const CHECK_INS_PER_STEP = 1000;
 
@@ -88,10 +89,7 @@ export async function eraseMatchingItems(
   condition: string,
   params: readonly string[] = [],
 ): Promise<Item[]> {
-  // The unary plus makes SQLite look up each id, instead of scanning an index for `condition`.
-  const source = `${TABLES[kind]} WHERE id ${IN_LIST} AND +(${condition})`;
-  const matchingIds = await selectValues(tx, 'id', source, [JSON.stringify(ids), ...params]);
-  const items = await tx.erase(kind, matchingIds);
+  const items = await tx.erase(kind, await filterMatchingIds(tx, kind, ids, condition, params));
   await dropStylesDraftsAndPhotos(tx, items);
   return items;
 }

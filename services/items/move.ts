@@ -1,11 +1,13 @@
-import { placementAfter, type Move } from '@/domain/records/items';
+import type { Move } from '@/domain/records/items';
 import type { ItemKind, ItemRef, RecordOf } from '@/domain/records/kinds';
 import type { Core } from '@/services/core';
 import { AppError } from '@/services/errors';
-import type { GetPatch } from '@/services/library/patch';
+import { createMovePatch } from '@/services/library/patch';
 import type { Reader } from '@/services/library/reader';
 import type { Task } from '@/services/task';
 
+import { STEP_SIZE } from './bulk-write';
+import { createRestoreJournal } from './restore-journal';
 import { updateItems, type Undo } from './update';
 
 export async function requireItem<K extends ItemKind>(
@@ -15,10 +17,6 @@ export async function requireItem<K extends ItemKind>(
   const item = await reader.get(kind, id);
   if (!item) throw new AppError('errors.itemGone');
   return item;
-}
-
-export function createMovePatch(move: Move): GetPatch<ItemKind> {
-  return (item, now) => placementAfter(item, move, now);
 }
 
 /** Archives, unarchives, trashes or restores items of one kind. */
@@ -31,7 +29,10 @@ export function moveItems(
 ): Promise<Undo> {
   // The user has just seen the items that they archive. Every other Undo is an ordinary edit.
   const undoGrant = move === 'archive' ? core.lock.createGrant() : undefined;
-  return updateItems(core, { kind, ids, getPatch: createMovePatch(move), undoGrant }, task);
+  const isJournalled = move === 'trash' && ids.length > STEP_SIZE;
+  const journal = isJournalled ? createRestoreJournal(kind) : undefined;
+  const getPatch = createMovePatch(move);
+  return updateItems(core, { kind, ids, getPatch, undoGrant, journal }, task);
 }
 
 export function moveItem(core: Core, { kind, id }: ItemRef, move: Move): Promise<Undo> {

@@ -1,7 +1,7 @@
 import { chunks } from '@/domain/chunks';
 import { isCompletedOn } from '@/domain/goals/requirement';
 import { photoIdsOf } from '@/domain/records/items';
-import { type Goal, type Item, type ItemKind, type ItemRef } from '@/domain/records/kinds';
+import type { Goal, Item, ItemRef } from '@/domain/records/kinds';
 import { countRemainingDays, isExpiryConfirmed, type TrashPeriod } from '@/domain/trash-retention';
 import type { Core } from '@/services/core';
 import { readGoalHistory } from '@/services/goals/history';
@@ -11,7 +11,7 @@ import { removeOrphanFiles } from '@/services/photos/orphans';
 import { createTask } from '@/services/task';
 import { yieldToScreen } from '@/services/time';
 
-import { runBulkWrite, STEP_SIZE } from './bulk-write';
+import { groupRefsByStep, runBulkWrite } from './bulk-write';
 import { dropErasedCheckIns, eraseMatchingItems } from './erase';
 import {
   countItems,
@@ -111,17 +111,6 @@ async function countCompletedDays(reader: Reader, goal: Goal): Promise<number> {
   return [...history.values.keys()].filter((ordinal) => isCompletedOn(history, ordinal)).length;
 }
 
-/** The ids that each step erases. A Goal has its own, because its tombstone sums its check-ins. */
-function splitIntoSteps(refs: readonly ItemRef[]) {
-  const steps: { kind: ItemKind; ids: string[] }[] = [];
-  for (const { kind, id } of refs) {
-    const step = steps.at(-1);
-    if (step?.kind === kind && kind !== 'goal' && step.ids.length < STEP_SIZE) step.ids.push(id);
-    else steps.push({ kind, ids: [id] });
-  }
-  return steps;
-}
-
 /**
  * Erases those of `refs` that are still in the Trash, and deletes the photos that only they used. A
  * failure or a cancellation leaves the remaining items in the Trash.
@@ -132,7 +121,7 @@ export function deleteForever(
   task = createTask(),
 ): Promise<void> {
   return runBulkWrite(core, async (writeStep) => {
-    const steps = splitIntoSteps(refs);
+    const steps = groupRefsByStep(refs);
     for (const [index, { kind, ids }] of steps.entries()) {
       await task.reportProgress(index / steps.length);
       const erasedItems = await writeStep((tx) => eraseMatchingItems(tx, kind, ids, IS_TRASHED));
@@ -157,7 +146,7 @@ export function purgeTrash(
       const params = [JSON.stringify(batch)];
       const isDue = `${IS_TRASHED} AND ${MOVED_AT} ${IN_LIST}`;
       const refs = await selectItemRefs(library, isDue, params);
-      for (const { kind, ids } of splitIntoSteps(refs)) {
+      for (const { kind, ids } of groupRefsByStep(refs)) {
         const isErasable = `${isDue} AND NOT ${getReadOnlyCondition(kind)}`;
         await writeStep((tx) => eraseMatchingItems(tx, kind, ids, isErasable, params));
         await yieldToScreen();

@@ -4,12 +4,13 @@ import type { ItemKind } from '@/domain/records/kinds';
 import type { Core } from '@/services/core';
 import { AppError } from '@/services/errors';
 import type { GetPatch, Patch } from '@/services/library/patch';
-import { BELONGS_TO_ARCHIVE, TABLES } from '@/services/library/tables';
+import { BELONGS_TO_ARCHIVE } from '@/services/library/tables';
 import type { Transaction } from '@/services/library/transaction';
 import type { AccessGrant } from '@/services/lock/session';
 import { createTask, processInBatches, type Task } from '@/services/task';
 
-import { authenticateBulkWrite, runBulkWrite, STEP_SIZE } from './bulk-write';
+import { authenticateBulkWrite, filterMatchingIds, runBulkWrite, STEP_SIZE } from './bulk-write';
+import type { RestoreJournal } from './restore-journal';
 
 const LOOKUP_BATCH_SIZE = 1000;
 
@@ -20,6 +21,13 @@ interface ItemsPatch<K extends ItemKind> {
   readonly kind: K;
   readonly ids: readonly string[];
   readonly getPatch: GetPatch<K>;
+}
+
+interface ItemsUpdate<K extends ItemKind> extends ItemsPatch<K> {
+  /** Lets the Undo pass Archive Lock without a prompt. */
+  readonly undoGrant?: AccessGrant;
+  /** For a move to the Trash that takes several steps. */
+  readonly journal?: RestoreJournal;
 }
 
 interface UndoOptions {
@@ -36,11 +44,8 @@ async function hasItem(
   ids: readonly string[],
   condition = 'TRUE',
 ) {
-  // CROSS JOIN makes SQLite look up each id, instead of scanning the Archive and the Trash.
-  const query = `SELECT 1 FROM json_each(?) CROSS JOIN ${TABLES[kind]} AS item
-    WHERE item.id = value AND ${condition} LIMIT 1`;
   for (const batch of chunks(ids, LOOKUP_BATCH_SIZE)) {
-    if ((await library.all(query, [JSON.stringify(batch)])).length > 0) return true;
+    if ((await filterMatchingIds(library, kind, batch, condition)).length > 0) return true;
   }
   return false;
 }
@@ -75,7 +80,7 @@ export function createUndo<K extends ItemKind>(
  */
 export async function updateItems<K extends ItemKind>(
   core: Core,
-  { kind, ids, getPatch, undoGrant }: ItemsPatch<K> & { readonly undoGrant?: AccessGrant },
+  { kind, ids, getPatch, undoGrant, journal }: ItemsUpdate<K>,
   task = createTask(),
 ): Promise<Undo> {
   const reversePatches = new Map<string, Patch>();
@@ -91,13 +96,18 @@ export async function updateItems<K extends ItemKind>(
   const revert = createUndo(
     core,
     { kind, ids: committedIds, getPatch: ({ id }) => reversePatches.get(id)! },
-    { grant: undoGrant },
+    { grant: undoGrant, firstStep: journal?.recordUndo },
   );
+
+  async function patchBatch(tx: Transaction, batch: readonly string[]) {
+    await tx.patchAll(kind, batch, getReversiblePatch);
+    await journal?.recordStep(tx, { isLast: batch.at(-1) === ids.at(-1) });
+  }
 
   try {
     await runBulkWrite(core, (writeStep) =>
       processInBatches(ids, STEP_SIZE, task, async (batch) => {
-        await writeStep((tx) => tx.patchAll(kind, batch, getReversiblePatch));
+        await writeStep((tx) => patchBatch(tx, batch));
         committedIds.push(...batch.filter((id) => reversePatches.has(id)));
       }),
     );

@@ -1,5 +1,5 @@
-import type { Placement } from '@/domain/records/items';
-import type { Day, Kind, RecordOf } from '@/domain/records/kinds';
+import { placementAfter, type Move, type Placement } from '@/domain/records/items';
+import type { Day, ItemKind, Kind, RecordOf } from '@/domain/records/kinds';
 import { SCHEMAS } from '@/domain/records/schemas';
 
 type PatchField =
@@ -16,6 +16,10 @@ export type Patch = Partial<Pick<Day, PatchField>>;
 
 /** `now` is the ISO instant of the write. */
 export type GetPatch<K extends Kind> = (record: RecordOf<K>, now: string) => Patch;
+
+export function createMovePatch(move: Move): GetPatch<ItemKind> {
+  return (item, now) => placementAfter(item, move, now);
+}
 
 /** Throws for an invalid value. A bulk edit repeats its values, so each is checked once. */
 export function validatePatches(kind: Kind, patches: readonly Patch[]): void {

@@ -3,8 +3,10 @@ import type { Core } from '@/services/core';
 import { AppError } from '@/services/errors';
 import { authenticateBulkWrite } from '@/services/items/bulk-write';
 import { eraseContainer } from '@/services/items/erase-container';
-import { createMovePatch } from '@/services/items/move';
+import { createRestoreJournal } from '@/services/items/restore-journal';
 import { createUndo, type Undo } from '@/services/items/update';
+import { createMovePatch } from '@/services/library/patch';
+import type { Transaction } from '@/services/library/transaction';
 import { isArchiveEdit } from '@/services/lock/guard';
 import { createTask } from '@/services/task';
 
@@ -41,6 +43,7 @@ export async function deleteTimeline(
   if (isProtected && !(await authenticateBulkWrite(core))) return null;
 
   const getRestorePatch = createMovePatch('restore');
+  const journal = disposition === 'trash' ? createRestoreJournal(id) : undefined;
   const trashedIds = await eraseContainer(
     core,
     {
@@ -50,13 +53,19 @@ export async function deleteTimeline(
       itemCondition: `${TRASH_CONDITIONS[disposition]} AND timelineId = ?`,
       getRemovalPatch: createMovePatch('trash'),
       getReversePatch: getRestorePatch,
+      journal,
     },
     task,
     { isAuthenticated: isProtected },
   );
+
+  const restoreTimeline = async (tx: Transaction) => {
+    await tx.save('timeline', timeline);
+    await journal?.recordUndo(tx);
+  };
   return createUndo(
     core,
     { kind: 'entry', ids: trashedIds, getPatch: getRestorePatch },
-    { firstStep: (tx) => tx.save('timeline', timeline) },
+    { firstStep: restoreTimeline },
   );
 }

@@ -6,15 +6,18 @@ import { CancellationError } from '@/services/task';
 import { followQuery } from '@/stores/query';
 import { createSeededPhone } from '@/test/support/phone';
 import { updateItem } from '@/test/support/records';
+import { runLaunch } from '@/test/support/retention';
 import { createTaskCancelledAt } from '@/test/support/tasks';
 
 import {
+  advanceClockOnCommit,
   buildItems,
   countInState,
   createInterruptedTask,
   failNextCommit,
   FIRST_ID,
   ITEM_COUNT,
+  killAfterFirstStep,
   LAST_ID,
 } from './support';
 
@@ -69,6 +72,30 @@ describe('an action on many Days', () => {
     followQuery(phone, query, [], jest.fn());
     await archiveAll();
     expect(query.read).toHaveBeenCalledTimes(2);
+  });
+});
+
+describe('after a move of many Days to the Trash, the next launch', () => {
+  const trashAll = (task?) => moveItems(phone, 'day', IDS, 'trash', task);
+
+  beforeEach(() => advanceClockOnCommit(phone));
+
+  test('keeps a finished move', async () => {
+    await trashAll();
+    await runLaunch(phone);
+    expect(await countActiveDays()).toBe(0);
+  });
+
+  test('reverts a move that a kill interrupted', async () => {
+    phone = await killAfterFirstStep(phone, trashAll);
+    await runLaunch(phone);
+    expect(await countActiveDays()).toBe(ITEM_COUNT);
+  });
+
+  test('finishes an Undo that a kill interrupted', async () => {
+    phone = await killAfterFirstStep(phone, await trashAll());
+    await runLaunch(phone);
+    expect(await countActiveDays()).toBe(ITEM_COUNT);
   });
 });
 

@@ -1,3 +1,4 @@
+import { isoInstant } from '@/domain/calendar/local-time';
 import { STEP_SIZE } from '@/services/items/bulk-write';
 import { createTask } from '@/services/task';
 
@@ -35,6 +36,13 @@ export function failNextCommit({ ports: { database } }) {
     if (sql !== 'COMMIT') return;
     database.beforeStatement = () => {};
     throw new Error('database or disk is full');
+  };
+}
+
+/** Gives each step its own instant, as on a phone. */
+export function advanceClockOnCommit({ ports: { clock, database } }) {
+  database.beforeStatement = (sql) => {
+    if (sql === 'COMMIT') clock.set(isoInstant(clock.now() + 1));
   };
 }
 

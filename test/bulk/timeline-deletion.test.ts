@@ -3,9 +3,11 @@ import { CancellationError } from '@/services/task';
 import { deleteTimeline } from '@/services/timeline/delete-timeline';
 import { createPhone } from '@/test/support/phone';
 import { updateItem } from '@/test/support/records';
+import { runLaunch } from '@/test/support/retention';
 import { createTaskCancelledAt } from '@/test/support/tasks';
 
 import {
+  advanceClockOnCommit,
   buildItems,
   countInState,
   createInterruptedTask,
@@ -62,10 +64,36 @@ test('a failed step reverts the finished steps', async () => {
   expect(await readState()).toEqual(UNCHANGED);
 });
 
-test('can be repeated after a kill', async () => {
-  phone = await killAfterFirstStep(phone, deleteTravel);
-  await deleteTravel();
-  expect(await readState()).toEqual(DELETED);
+describe('the next launch', () => {
+  beforeEach(() => advanceClockOnCommit(phone));
+
+  test('reverts a deletion that a kill interrupted', async () => {
+    phone = await killAfterFirstStep(phone, deleteTravel);
+    await runLaunch(phone);
+    expect(await readState()).toEqual(UNCHANGED);
+  });
+
+  test('finishes an Undo that a kill interrupted', async () => {
+    phone = await killAfterFirstStep(phone, await deleteTravel());
+    await runLaunch(phone);
+    expect(await readState()).toEqual(UNCHANGED);
+  });
+
+  test('keeps a deletion that was repeated after a kill', async () => {
+    phone = await killAfterFirstStep(phone, deleteTravel);
+    await deleteTravel();
+    await runLaunch(phone);
+    expect(await readState()).toEqual(DELETED);
+  });
+
+  test('keeps in the Trash an entry that was deleted after an Undo', async () => {
+    await phone.pack.buy();
+    const undo = await deleteTravel();
+    await undo();
+    await moveItem(phone, LAST_ENTRY, 'trash');
+    await runLaunch(phone);
+    expect(await readState()).toEqual({ hasTimeline: true, trashedCount: 1 });
+  });
 });
 
 test('keeps an edit that is made between steps', async () => {
@@ -115,6 +143,12 @@ describe('with an entry behind Archive Lock', () => {
     const unarchiveEntry = () => moveItem(phone, LAST_ENTRY, 'unarchive').catch(() => {});
     await deleteTravel(createInterruptedTask(unarchiveEntry));
     expect(await phone.library.get('entry', LAST_ID)).toMatchObject({ trashedFrom: 'archived' });
+  });
+
+  test('the launch after an interrupted Undo returns it to the Archive', async () => {
+    phone = await killAfterFirstStep(phone, await deleteTravel());
+    await runLaunch(phone);
+    expect(await phone.library.get('entry', LAST_ID)).toMatchObject({ state: 'archived' });
   });
 
   test('Undo restores nothing after a cancelled prompt', async () => {

@@ -3,7 +3,7 @@ import { computeMemoryCount, listMemoryDates } from '@/domain/days/memory-dates'
 import { listUpcomingHolidays } from '@/domain/holidays/schedule';
 import { DEFAULT_DAY } from '@/domain/records/defaults';
 import { readDayMemories } from '@/services/days/memories';
-import { createMovePatch } from '@/services/items/move';
+import { createMovePatch } from '@/services/library/patch';
 import { createSeededPhone } from '@/test/support/phone';
 
 import { TODAY } from './support';
