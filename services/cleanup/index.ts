@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@/constants/time';
 import type { Services } from '@/services';
+import { dropErasedCheckIns } from '@/services/items/erase';
 import { replayRestoreJournal } from '@/services/items/restore-journal';
 import { purgeTrash } from '@/services/items/trash';
 import { expireTrash } from '@/services/items/trash-periods';
@@ -23,6 +24,7 @@ async function clearScratchDirectory(files: Files): Promise<void> {
 export async function removeExpiredData(services: Services): Promise<void> {
   await replayRestoreJournal(services);
   const pullResult = await services.sync.pullNow();
+  await services.library.writeInSteps(dropErasedCheckIns, 'upkeep');
   const periods = await expireTrash(services);
   // The cloud may hold a restore of an expired item, or an item that references an orphan file.
   if (pullResult === 'failed') return;

@@ -149,11 +149,10 @@ export function purgeTrash(
       for (const { kind, ids } of groupRefsByStep(refs)) {
         const isErasable = `${isDue} AND NOT ${getReadOnlyCondition(kind)}`;
         await writeStep((tx) => eraseMatchingItems(tx, kind, ids, isErasable, params));
+        if (kind === 'goal') await dropErasedCheckIns(writeStep);
         await yieldToScreen();
       }
     }
-    // Also finishes a `deleteForever` that a kill interrupted.
-    await dropErasedCheckIns(writeStep);
     await writeStep(recordTrashCheck);
   }, 'upkeep');
 }

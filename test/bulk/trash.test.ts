@@ -2,6 +2,7 @@ import { DAY_MS } from '@/constants/time';
 import { addDays } from '@/domain/calendar/iso-date';
 import { isoInstant } from '@/domain/calendar/local-time';
 import { RECORD_VERSION } from '@/domain/records/upgrade';
+import { removeExpiredData } from '@/services/cleanup';
 import { STEP_SIZE } from '@/services/items/bulk-write';
 import { moveItem } from '@/services/items/move';
 import {
@@ -15,7 +16,7 @@ import { expireTrash, PERIODS_PER_STEP } from '@/services/items/trash-periods';
 import { CancellationError } from '@/services/task';
 import { createSeededPhone } from '@/test/support/phone';
 import { updateItem } from '@/test/support/records';
-import { DAYS_UNTIL_PURGE, launchWeekly, runLaunch, shiftClock } from '@/test/support/retention';
+import { DAYS_UNTIL_PURGE, launchWeekly, shiftClock } from '@/test/support/retention';
 import { createTaskCancelledAt } from '@/test/support/tasks';
 import { PHOTO_BYTES, TRASHED } from '@/test/trash/support';
 
@@ -112,13 +113,13 @@ describe('a Goal with more check-ins than one step holds', () => {
     expect(await phone.library.count('checkIn')).toBe(0);
   });
 
-  test('the next launch removes those that an interrupted Empty left', async () => {
+  test('a launch removes those that an interrupted Empty left, even if its pull fails', async () => {
     let commitCount = 0;
     phone.ports.database.beforeStatement = (sql) => {
       if (sql === 'COMMIT' && ++commitCount === 3) throw new Error('disk I/O error');
     };
     await expect(emptyTrash()).rejects.toThrow('disk I/O error');
-    await runLaunch(phone);
+    await removeExpiredData({ ...phone, sync: { pullNow: async () => 'failed' } });
     expect(await phone.library.count('checkIn')).toBe(0);
   });
 });
