@@ -123,10 +123,11 @@ export function buildEntryParts(
 export async function createRecordBuilder(reader: Reader, context: RecordContext) {
   const { now, today, isPackOwned } = context;
   let records = createEmptyRecords();
+  let categoryCount = 0;
   const getNextDayIndex = await createSortIndexSequence(reader, 'day');
   const getNextGoalIndex = await createSortIndexSequence(reader, 'goal');
   const resolveCategoryId = await createParentResolver(reader, 'category', (fields) => {
-    const accent = ACCENTS[(records.category.length + 1) % ACCENTS.length] ?? ACCENTS[0];
+    const accent = ACCENTS[++categoryCount % ACCENTS.length] ?? ACCENTS[0];
     records.category.push({ ...fields, color: accent.light });
   });
   const resolveTimelineId = await createParentResolver(reader, 'timeline', (fields) => {

@@ -168,6 +168,16 @@ test('a read runs between the steps of an import', async () => {
   expect(await dayCount).toBe(40);
 });
 
+test('categories that different steps create get different colours', async () => {
+  const phone = await createPhone();
+  const rows = listOf(120, (index) => `Day ${index},2027-01-17,Group ${Math.floor(index / 40)}`);
+
+  await importContent(phone, ['title,date,category', ...rows].join('\n'));
+
+  const categories = await phone.library.select('category');
+  expect(new Set(categories.map(({ color }) => color)).size).toBe(3);
+});
+
 describe('with a sync requested after each step', () => {
   let phone, tablet;
   beforeEach(async () => ({ phone, tablet } = await createSyncedPair({})));
