@@ -12,8 +12,16 @@ interface Props {
 }
 
 export default function ImportPage({ startsWithContacts }: Props) {
-  const { state, progress, chooseFile, chooseContacts, applyOptions, importItems, undoResult } =
-    useImport(startsWithContacts);
+  const {
+    state,
+    progress,
+    isUndoing,
+    chooseFile,
+    chooseContacts,
+    applyOptions,
+    importItems,
+    undoResult,
+  } = useImport(startsWithContacts);
   return (
     <>
       {state.step === 'start' && (
@@ -47,6 +55,7 @@ export default function ImportPage({ startsWithContacts }: Props) {
       {state.step === 'committed' && (
         <ResultStep
           result={state.result}
+          isUndoing={isUndoing}
           onUndo={() => undoResult(state.result)}
           onChooseFile={chooseFile}
         />

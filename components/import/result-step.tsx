@@ -20,11 +20,12 @@ const SUMMARY_KINDS = [
 
 interface Props {
   readonly result: ImportResult;
+  readonly isUndoing: boolean;
   readonly onUndo: () => void;
   readonly onChooseFile: () => void;
 }
 
-export default function ResultStep({ result, onUndo, onChooseFile }: Props) {
+export default function ResultStep({ result, isUndoing, onUndo, onChooseFile }: Props) {
   const { t } = useLanguage();
   const navigator = useNavigator();
   const { records, unreadablePhotoCount } = result;
@@ -43,8 +44,19 @@ export default function ResultStep({ result, onUndo, onChooseFile }: Props) {
           <FieldError message={t('importing.unreadablePhotos', { count: unreadablePhotoCount })} />
         )}
         <Button label={t('common.done')} onPress={navigator.goBack} />
-        <Button look="secondary" icon="undo" label={t('common.undo')} onPress={onUndo} />
-        <Button look="quiet" label={t('importing.chooseFile')} onPress={onChooseFile} />
+        <Button
+          look="secondary"
+          icon="undo"
+          label={t('common.undo')}
+          busy={isUndoing}
+          onPress={onUndo}
+        />
+        <Button
+          look="quiet"
+          label={t('importing.chooseFile')}
+          disabled={isUndoing}
+          onPress={onChooseFile}
+        />
       </EmptyState>
     </Screen>
   );

@@ -40,6 +40,7 @@ export function useImport(startsWithContacts: boolean) {
   const { progress, runTask } = useTask('import');
   const [state, setState] = useRetainedState<ImportState>('importState', { step: 'start' });
   const [wasLinkHandled, setWasLinkHandled] = useRetainedState('importLinkHandled', false);
+  const [isUndoing, setIsUndoing] = useRetainedState('importUndoing', false);
   const sourceRef = useRetainedRef<ByteSource>('importSource', (source) =>
     closeDocument(services, source),
   );
@@ -109,22 +110,29 @@ export function useImport(startsWithContacts: boolean) {
     }
   }
 
-  async function undoResult(result: ImportResult, task: Task) {
+  async function undoAndReset(result: ImportResult, task: Task) {
     if (!(await undoImport(services, result, task))) return;
     playCue(services, 'undo');
     showNotice({ message: t('importing.undone') });
     setState({ step: 'start' });
   }
 
+  async function undoResult(result: ImportResult) {
+    // It can wait for a pull before its first progress, and so before the dialog covers the screen.
+    setIsUndoing(true);
+    await runBulkAction((_, task) => undoAndReset(result, task), {
+      title: t('common.undoing'),
+      isCancellable: false,
+    });
+    setIsUndoing(false);
+  }
+
   return {
     state,
     progress,
+    isUndoing,
     importItems,
-    undoResult: (result: ImportResult) =>
-      runBulkAction((_, task) => undoResult(result, task), {
-        title: t('common.undoing'),
-        isCancellable: false,
-      }),
+    undoResult,
     chooseFile: () => runAction(pickAndPreview),
     chooseContacts: () => runAction(previewContacts),
     applyOptions: (file: ImportFile, options: ParseOptions) =>

@@ -1,6 +1,6 @@
 import { buildBirthdayVCards } from '@/test/import/fixtures';
 
-import { describeEachPlatform, launchApp } from './rig';
+import { createCloudAccount, describeEachPlatform, launchApp } from './rig';
 
 const BIRTHDAY_COUNT = 400;
 
@@ -75,4 +75,17 @@ test('a long Undo shows progress and cannot be cancelled', async () => {
   app.device.sqlite.latencyMs = 0;
   app.wait(1000);
   expect(app).toShow(/The import was undone/);
+});
+
+test('no file can be chosen while Undo waits for a slow connection', async () => {
+  const app = await launchApp('android', 'import', { cloudAccount: createCloudAccount('android') });
+  const { network } = app.device;
+  network.isOffline = true;
+  previewBirthdays(app, 2);
+  app.tap('Import');
+  Object.assign(network, { isOffline: false, latencyMs: 10_000 });
+  app.tap('Undo');
+
+  app.tap('Choose a file');
+  expect(app).toShow('Import finished');
 });
