@@ -1,6 +1,6 @@
 import type { AnyObjectSchema, Schema } from 'yup';
 
-import { isJsonObject, isNestedTooDeeply, type JsonObject } from '@/domain/json';
+import { isJsonObject, type JsonObject } from '@/domain/json';
 
 import type { Kind } from './kinds';
 import { DEPENDENT_FIELDS, SCHEMAS } from './schemas';
@@ -8,7 +8,6 @@ import { DEPENDENT_FIELDS, SCHEMAS } from './schemas';
 type Validator = (value: unknown) => boolean;
 
 function matchesSchema(schema: Schema, value: JsonObject): boolean {
-  if (Object.values(value).some((child) => isNestedTooDeeply(child))) return false;
   try {
     return schema.isValidSync(value, { strict: true });
   } catch {

@@ -1,6 +1,6 @@
 import { object, string } from 'yup';
 
-import { isJsonObject, type JsonObject } from '@/domain/json';
+import { isJsonObject, isNestedTooDeeply, type JsonObject } from '@/domain/json';
 import * as field from '@/domain/records/fields';
 import { historySchema, sequenceSumsSchema } from '@/domain/records/history-schema';
 import { DEFAULT_TIMELINE_ID, splitCheckInId } from '@/domain/records/ids';
@@ -37,13 +37,26 @@ const tombstoneSchema = object({
   checkInsSeen: sequenceSumsSchema,
 });
 
-const isValidTombstone = createValidator(tombstoneSchema);
+const matchesTombstoneSchema = createValidator(tombstoneSchema);
 
 const toObject = (value: unknown): JsonObject => (isJsonObject(value) ? value : {});
 const toText = (value: unknown): string => (typeof value === 'string' ? value : '');
 
+/** The schemas ignore unknown fields, which a merge compares recursively. */
+function hasDeepField(value: unknown): boolean {
+  return Object.values(toObject(value)).some((child) => isNestedTooDeeply(child));
+}
+
+function isReadableTombstone(value: unknown): boolean {
+  return !hasDeepField(value) && matchesTombstoneSchema(value);
+}
+
+function isReadableRecord(kind: Kind, value: unknown): boolean {
+  return !hasDeepField(value) && isValidRecord(kind, value);
+}
+
 export function isValidVersion(kind: Kind, { record, tombstone }: Version): boolean {
-  return record ? isValidRecord(kind, record) : isValidTombstone(tombstone);
+  return record ? isReadableRecord(kind, record) : isReadableTombstone(tombstone);
 }
 
 export function readChangeHeader(value: unknown): ChangeHeader {
@@ -66,7 +79,7 @@ export function parseChange(value: unknown): Change | null {
   const { photos: sourcePhotos = [], ...source } = toObject(value);
   if (source.record === undefined) {
     const tombstone: unknown = upgradeTombstone(kind, format, toObject(source.tombstone));
-    return isValidTombstone(tombstone) ? ({ kind, tombstone } as Change) : null;
+    return isReadableTombstone(tombstone) ? ({ kind, tombstone } as Change) : null;
   }
   if (source.tombstone !== undefined || !Array.isArray(sourcePhotos)) return null;
   const record: unknown = upgradeRecord(kind, format, toObject(source.record));
@@ -74,7 +87,7 @@ export function parseChange(value: unknown): Change | null {
     upgradeRecord('photo', format, toObject(photo)),
   );
   const isValid =
-    isValidRecord(kind, record) && photos.every((photo) => isValidRecord('photo', photo));
+    isReadableRecord(kind, record) && photos.every((photo) => isReadableRecord('photo', photo));
   return isValid ? ({ kind, record, photos } as Change) : null;
 }
 

@@ -10,9 +10,8 @@ import {
 import { compactRecord } from '@/domain/backup/record-mapping';
 import { isoInstant } from '@/domain/calendar/local-time';
 import { concatBytes } from '@/domain/concat-bytes';
-import type { RecordOf } from '@/domain/records/kinds';
-import { SCHEMAS } from '@/domain/records/schemas';
 import { RECORD_VERSION } from '@/domain/records/upgrade';
+import { isValidRecord } from '@/domain/records/validator';
 import { pickValidSettings } from '@/domain/settings-schema';
 import type { Core } from '@/services/core';
 import { AppError } from '@/services/errors';
@@ -35,15 +34,6 @@ interface Snapshot {
 }
 
 const encodeUtf8 = (text: string) => new TextEncoder().encode(text);
-
-function isValidRecord(kind: BackupKind, record: RecordOf<BackupKind>): boolean {
-  try {
-    return SCHEMAS[kind].isValidSync(record, { strict: true });
-  } catch {
-    // A cross-field rule can throw when the other field is malformed.
-    return false;
-  }
-}
 
 async function serializeCollection(
   reader: Reader,
