@@ -117,7 +117,7 @@ export async function buildPreview(
 
 /**
  * Returns the ids that start selected. Deleted items stay deleted, unless nothing of the earlier
- * import remains, as after Undo.
+ * import remains.
  */
 export function getDefaultSelection({ items }: ImportPreview): Set<string> {
   const includesDeleted = items.every(({ status }) =>

@@ -1,4 +1,3 @@
-import { chunks } from '@/domain/chunks';
 import { hasManualEdit } from '@/domain/records/history';
 import {
   ITEM_KINDS,
@@ -14,10 +13,9 @@ import type { Transaction } from '@/services/library/transaction';
 import { writeTrashCopy } from '@/services/sync/unseen-work';
 
 import { removeAddedPhotos } from './additions';
-import type { Step } from './steps';
+import { RECORDS_PER_STEP, splitIntoSteps, type Step } from './steps';
 import type { ImportLog } from './store-steps';
 
-const RECORDS_PER_STEP = 100;
 const PARENT_KINDS = [
   { kind: 'category', childKind: 'day', column: 'categoryId' },
   { kind: 'timeline', childKind: 'entry', column: 'timelineId' },
@@ -29,14 +27,6 @@ interface RemovalRules {
 }
 
 const listIds = (records: readonly { id: string }[]) => records.map(({ id }) => id);
-
-export function splitIntoSteps<Value>(
-  values: readonly Value[],
-  writeBatch: (tx: Transaction, batch: Value[]) => Promise<void>,
-  batchSize = RECORDS_PER_STEP,
-): Step[] {
-  return chunks(values, batchSize).map((batch) => (tx) => writeBatch(tx, batch));
-}
 
 /** Puts in the Trash a copy of each item that was edited or checked in since its import. */
 async function keepEditedItems(tx: Transaction, kind: ItemKind, items: readonly Item[]) {

@@ -5,8 +5,8 @@ import type { Library } from '@/services/library';
 import type { Transaction } from '@/services/library/transaction';
 import { createTask } from '@/services/task';
 
-import { planRemovalSteps, splitIntoSteps } from './removal-steps';
-import { runSteps } from './steps';
+import { planRemovalSteps } from './removal-steps';
+import { runSteps, splitIntoSteps } from './steps';
 import type { ImportLog } from './store-steps';
 
 /** An import stopped, and what it had stored could not be removed. */
