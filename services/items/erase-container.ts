@@ -23,9 +23,8 @@ interface Container<K extends ItemKind> {
 }
 
 /**
- * Removes the items of a container in steps, and erases it in the step that finds no more, so a
- * deletion that a kill interrupts can be repeated. A failure or a cancellation reverts the finished
- * steps. Returns the ids of the items.
+ * Removes the items of a container in steps, and erases it in the step that finds no more, so it
+ * survives a kill. A failure or a cancellation reverts the finished steps. Returns the items' ids.
  */
 export async function eraseContainer<K extends ItemKind>(
   core: Core,
