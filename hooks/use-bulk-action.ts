@@ -32,16 +32,19 @@ async function runWithProgress(
   const controller = new AbortController();
   const onCancel = isCancellable ? cancelTask : undefined;
   let progress: TaskProgress = { title, percent: 0, isCancelling: false, onCancel };
-  let isShown = false;
+  let isLongRunning = false;
   let cancelTimers: Stop | undefined;
 
   function updateProgress(changes?: Partial<TaskProgress>) {
+    const shownProgress = store.getState().progress;
+    // Another action keeps the dialog, and with it its Cancel button, until it ends.
+    const isDialogAvailable = shownProgress === null || shownProgress === progress;
     progress = { ...progress, ...changes };
-    if (isShown) store.setState({ progress });
+    if (isLongRunning && isDialogAvailable) store.setState({ progress });
   }
 
   function showProgress() {
-    isShown = true;
+    isLongRunning = true;
     updateProgress();
   }
 

@@ -20,6 +20,13 @@ function finishWork(app) {
   app.wait(SECOND_MS);
 }
 
+/** The returned array gains the texts of every later layout. */
+function recordShownTexts(app) {
+  const shownTexts = [];
+  app.device.runtime.views.on('layout', () => shownTexts.push(...app.readTexts()));
+  return shownTexts;
+}
+
 async function launchAtTimelineDeletion(platform) {
   const timelines = [{ id: 'travel', name: 'Travel' }];
   const entries = buildItems({ timelineId: 'travel' }, 2 * ITEM_COUNT);
@@ -85,12 +92,26 @@ test('a long Undo shows progress that cannot be cancelled', async () => {
   expect(app).toShow(/^Travel, 1,200 memories/);
 });
 
+test('Empty keeps its dialog while an Undo runs too', async () => {
+  const app = await launchAtTimelineDeletion('android');
+  app.tap(/^Delete all entries/);
+  app.open('trash');
+  app.tap('Empty');
+  app.device.sqlite.latencyMs = 2 * SLOW_STATEMENT_MS;
+  app.tap('Empty Trash');
+  app.tap('Undo');
+  const shownTexts = recordShownTexts(app);
+  app.wait(8 * SECOND_MS);
+
+  expect(shownTexts).toContain('Deleting…');
+  expect(shownTexts).not.toContain('Undoing…');
+});
+
 test('work of several steps that ends within a second shows no progress', async () => {
   const days = buildItems({ title: 'Trip' }, ITEM_COUNT);
   const app = await launchApp('android', 'days', { seed: { days } });
   for (const label of ['More', 'Select days', 'Select all']) app.tap(label);
-  const shownTexts = [];
-  app.device.runtime.views.on('layout', () => shownTexts.push(...app.readTexts()));
+  const shownTexts = recordShownTexts(app);
   app.device.sqlite.latencyMs = 30;
   app.tap('Delete');
 
