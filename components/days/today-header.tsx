@@ -19,8 +19,7 @@ function Placeholder() {
 
 function MeasuredContent() {
   const { t } = useLanguage();
-  // A saved Day reaches the list first, so that the editor closes without waiting for Today.
-  const content = useDeferredValue(useTodayContent());
+  const content = useTodayContent();
   const reportHeight = useAppStore(todayLayoutStore, (layout) => layout.reportContentHeight);
   if (content.status === 'loading') return <Placeholder />;
   return (

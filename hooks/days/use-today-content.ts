@@ -1,3 +1,5 @@
+import { useDeferredValue } from 'react';
+
 import { dayOrdinal } from '@/domain/calendar/iso-date';
 import { isCelebratedOn, type DayArrival } from '@/domain/days/arrival';
 import type { GoalHistory } from '@/domain/goals/history';
@@ -33,7 +35,9 @@ export interface TodayContent {
 export function useTodayContent(): Loadable<TodayContent> {
   const today = useToday();
   const showsOnThisDay = useSetting('onThisDay');
-  const recent = useBatchedStore(recentArrivalsStore, (result) => result);
+  // The editor of a saved Day closes without waiting for Today. Goals must not be deferred: a ring
+  // would revert between the end of its pending check-in and the deferred render.
+  const recent = useDeferredValue(useBatchedStore(recentArrivalsStore, (result) => result));
   const moments = useLastLoaded(useAppStore(imminentMomentsStore, (result) => result));
   const entry = useAppStore(featuredEntryStore, (result) => result);
   const goals = useLastLoaded(useAppStore(goalListStore, (result) => result));

@@ -44,6 +44,15 @@ test('a Goal can be checked in Today', async () => {
   expect(app).toShow(/^Read, 1 day streak/);
 });
 
+test('a checked ring does not revert in any later commit', async () => {
+  const app = await launchApp('ios', 'days', { seed });
+  const states = [];
+  app.device.runtime.views.on('layout', () => states.push(app.getState('Check in: Read').checked));
+  app.tap('Check in: Read');
+
+  expect(states.slice(states.indexOf(true))).not.toContain(false);
+});
+
 test('a Moment enters Today 24 hours before its target', async () => {
   const app = await launchApp('ios', 'days', { seed });
   app.skipTo('2027-01-07T13:00:00Z');
