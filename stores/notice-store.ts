@@ -19,6 +19,7 @@ interface Notices {
   readonly hiddenNotice: Notice | null;
   show(notice: Notice): void;
   dismiss(notice: Notice): void;
+  clearNotice(): void;
   /** Hides the current notice if it has an action, and returns a function that reveals it. */
   hideActionNotice(): (() => void) | undefined;
 }
@@ -37,6 +38,7 @@ export const noticeStore = defineStore<Notices>(({ events, language }, set, get)
     hiddenNotice: null,
     show,
     dismiss: (notice) => get().notice === notice && set({ notice: null }),
+    clearNotice: () => set({ notice: null }),
     hideActionNotice() {
       const { notice, hiddenNotice } = get();
       if (!notice?.action || notice === hiddenNotice) return undefined;

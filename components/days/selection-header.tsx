@@ -6,6 +6,7 @@ import TabHeader from '@/components/ui/screen/tab-header';
 import { useDaySelection } from '@/hooks/days/use-day-selection';
 import { useIsScreenVisible } from '@/hooks/navigation/use-split-pane';
 import { useLanguage } from '@/hooks/use-language';
+import { useRetainedValue } from '@/hooks/use-retained-state';
 
 /** Replaces the Days header in selection mode. */
 export default function SelectionHeader() {
@@ -13,6 +14,8 @@ export default function SelectionHeader() {
   const isVisible = useIsScreenVisible();
   const { visibleIds, selectedIds, setSelection, endSelection } = useDaySelection();
   const isAllSelected = selectedIds.length > 0 && selectedIds.length === visibleIds.length;
+  // The selection survives a recreated Android activity, and is disposed of by a new launch.
+  useRetainedValue('selection', () => null, endSelection);
 
   useEffect(() => {
     if (Platform.OS !== 'android' || !isVisible) return;

@@ -17,13 +17,21 @@ export function useUploadPrompt(): void {
     if (!blockedLink) return;
     const { events, ports, sync } = services;
     const { t } = services.language();
+    let isCancelled = false;
     confirm({
       title: t(`sync.${blockedLink}.question`),
       message: t(`sync.${blockedLink}.explanation`, { provider: ports.syncStore.providerName }),
       confirmLabel: t('sync.confirmUpload'),
       cancelLabel: t('sync.declineUpload'),
     })
-      .then((isConfirmed) => (isConfirmed ? sync.confirmUpload() : sync.declineUpload()))
+      .then(async (isConfirmed) => {
+        if (isConfirmed) await sync.confirmUpload();
+        // A question that closes with its Android activity was not declined.
+        else if (!isCancelled) await sync.declineUpload();
+      })
       .catch((error: unknown) => events.emit('problem', { title: 'errors.actionFailed', error }));
+    return () => {
+      isCancelled = true;
+    };
   }, [blockedLink, confirm, services]);
 }

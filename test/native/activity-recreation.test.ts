@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { buildJournal, buildVCard, buildZip } from '@/test/import/fixtures';
 
-import { installApp, launchApp } from './rig';
+import { createCloudAccount, installApp, launchApp } from './rig';
 import { encodeImage } from './rig/doubles/image-file';
 import { listScratchFiles, readPhotoFiles } from './support';
 
@@ -215,6 +215,40 @@ describe('when Android starts a new activity in a running process', () => {
     app.skipTo('2027-01-09T12:00:00Z');
     app.open();
     expect(app).toShow(/^Trip, 8 days left/);
+  });
+
+  test("the previous activity's question cannot discard a draft", async () => {
+    const app = await launchApp('android', 'entries/new');
+    app.type('Memory', 'Lighthouse');
+    app.goBack();
+    app.restartActivity();
+    expect(app).not.toShow('Discard');
+  });
+
+  test("the previous activity's notice is not shown again", async () => {
+    const app = await launchApp('android', 'days/trip', { seed });
+    app.tap('Delete');
+    app.restartActivity();
+    expect(app).not.toShow('Undo');
+  });
+
+  test('an unanswered question about a wiped cloud is asked again', async () => {
+    const app = await launchApp('android', 'cloud', {
+      seed,
+      cloudAccount: createCloudAccount('android'),
+    });
+    app.device.network.account = createCloudAccount('android');
+    app.tap('Sync now');
+    app.restartActivity();
+    expect(app).toShow('Keep local only');
+  });
+
+  test('the Days list is not in selection mode', async () => {
+    const app = await launchApp('android', 'days', { seed });
+    app.tap('More');
+    app.tap('Select days');
+    app.restartActivity();
+    expect(app).toShow('Add a day');
   });
 
   test('its launch file is opened', async () => {

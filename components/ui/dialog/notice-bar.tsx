@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Portal, Snackbar, useTheme as usePaperTheme } from 'react-native-paper';
@@ -93,8 +93,10 @@ function NoticeSnackbar({ notice }: { readonly notice: Notice }) {
 
 /** Shows what `useNotice` says. Mount it once. */
 export default function NoticeBar() {
-  const { notice, shown } = useAppStore(noticeStore, (notices) => notices);
+  const { notice, shown, clearNotice } = useAppStore(noticeStore, (notices) => notices);
   const isAppLocked = useIsAppLocked();
+  // The store outlives an Android activity, and the next one may start days later.
+  useEffect(() => clearNotice, [clearNotice]);
   if (!notice || isAppLocked) return null;
   return (
     <Portal key={shown}>

@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+
 import Button from '@/components/ui/button';
 import Text from '@/components/ui/text';
 import { useLanguage } from '@/hooks/use-language';
@@ -10,7 +12,9 @@ import DialogActions from './dialog-actions';
 /** Shows what `useConfirm` asks. The root mounts it once. */
 export default function QuestionDialog() {
   const { t } = useLanguage();
-  const question = useAppStore(questionStore, ({ open }) => open);
+  const { open: question, cancelQuestion } = useAppStore(questionStore, (state) => state);
+  // The store outlives an Android activity, and the screen that asked does not.
+  useEffect(() => cancelQuestion, [cancelQuestion]);
   if (!question) return null;
   const { title, message, confirmLabel, cancelLabel, destructive, answer } = question;
   return (
