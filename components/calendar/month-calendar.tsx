@@ -48,6 +48,7 @@ export default function MonthCalendar({ selectedDate, onDateChange, onModeChange
             <>
               <MonthPage
                 selectedDate={date}
+                pendingMonth={monthStart(selectedDate)}
                 itemsByDate={itemsByDate}
                 showLunar={showLunar}
                 onDateChange={onDateChange}

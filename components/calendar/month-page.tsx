@@ -18,6 +18,7 @@ import type { CalendarProps } from './calendar-props';
 import KindMarker from './kind-marker';
 
 interface Props extends Pick<CalendarProps, 'selectedDate' | 'onDateChange'> {
+  readonly pendingMonth: IsoDate;
   readonly itemsByDate: ItemsByDate;
   readonly showLunar: boolean;
 }
@@ -27,7 +28,13 @@ function LibraryMonthJump(props: MonthJumpProps) {
   return years && <MonthJump {...props} years={years} />;
 }
 
-export default function MonthPage({ selectedDate, itemsByDate, showLunar, onDateChange }: Props) {
+export default function MonthPage({
+  selectedDate,
+  pendingMonth,
+  itemsByDate,
+  showLunar,
+  onDateChange,
+}: Props) {
   const { t } = useLanguage();
   const today = useToday();
   const selectMonth = (firstDate: IsoDate) =>
@@ -37,6 +44,7 @@ export default function MonthPage({ selectedDate, itemsByDate, showLunar, onDate
     <Page style={styles.page}>
       <MonthView
         month={selectedDate}
+        pendingMonth={pendingMonth}
         Jump={LibraryMonthJump}
         onMonthChange={selectMonth}
         drawDay={(date) => (

@@ -31,7 +31,8 @@ export default function YearCalendar({ selectedDate, onDateChange, onModeChange 
     paddingHorizontal: usePageMargin(),
     paddingBottom: useBottomInset() + SPACE.xl,
   };
-  const result = useQuery(YEAR_OCCURRENCES_QUERY, dateParts(selectedDate).year);
+  const pendingYear = dateParts(selectedDate).year;
+  const result = useQuery(YEAR_OCCURRENCES_QUERY, pendingYear);
   // A year stays until the next one is read, so that each is rendered once, with its marks.
   const occurrences = useLastLoaded(result);
   const { year, month } = dateParts(useLoadedSelection(selectedDate, result));
@@ -54,6 +55,7 @@ export default function YearCalendar({ selectedDate, onDateChange, onModeChange 
       {occurrences.data && (
         <YearPage
           year={year}
+          pendingYear={pendingYear}
           marks={buildDateMarks(occurrences.data)}
           selectedMonth={selectedMonth}
           onYearChange={(nextYear) => moveToMonth(nextYear, month)}

@@ -29,6 +29,8 @@ const MIN_WIDTH_FOR_THREE = { compact: 350, regular: 480 };
 
 interface Props {
   readonly year: number;
+  /** The year that will replace `year` once it is read. The arrows step from it. */
+  readonly pendingYear: number;
   readonly marks: ReadonlyMap<IsoDate, DateMark>;
   readonly selectedMonth: number | null;
   readonly onYearChange: (year: number) => void;
@@ -42,6 +44,7 @@ function YearJump(props: { readonly year: number; readonly onPick: (year: number
 
 export default function YearPage({
   year,
+  pendingYear,
   marks,
   selectedMonth,
   onYearChange,
@@ -75,13 +78,13 @@ export default function YearPage({
         onTitlePress={() => setJumping(!isJumping)}
         previous={{
           label: t('calendar.previousYear'),
-          disabled: year === dateParts(FIRST_DATE).year,
-          onPress: () => selectYear(year - 1),
+          disabled: pendingYear === dateParts(FIRST_DATE).year,
+          onPress: () => selectYear(pendingYear - 1),
         }}
         next={{
           label: t('calendar.nextYear'),
-          disabled: year === dateParts(LAST_DATE).year,
-          onPress: () => selectYear(year + 1),
+          disabled: pendingYear === dateParts(LAST_DATE).year,
+          onPress: () => selectYear(pendingYear + 1),
         }}
       />
       {isJumping ? (

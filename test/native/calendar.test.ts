@@ -59,3 +59,19 @@ test('a month stays on screen while the next one is read', async () => {
   app.wait(20_000);
   expect(app).toShow('February 2027');
 });
+
+test.each([
+  ['Month', 'Next month', 'March 2027'],
+  ['Year', 'Next year', 'Days in 2029'],
+])(
+  'in the %s view, a tap on an arrow counts while a read is pending',
+  async (mode, arrow, title) => {
+    const app = await launchApp('ios', 'calendar');
+    app.tap(mode);
+    app.device.sqlite.latencyMs = 300;
+    app.doubleTap(arrow);
+    app.wait(5000);
+
+    expect(app).toShow(title);
+  },
+);

@@ -14,12 +14,16 @@ import PeriodBar from './period-bar';
 // The calendar library writes a year with as many digits as it has.
 const [FIRST_MONTH, LAST_MONTH] = ['1000-01-01', '9999-12-01'];
 
+const clampMonth = (date: IsoDate) => (date < FIRST_MONTH ? FIRST_MONTH : monthStart(date));
+
 type DrawDay = (date: IsoDate) => ReactNode;
 
 interface Props {
   /** Any date in the month to show. */
   readonly month: IsoDate;
   /** Gets the month's first day. */
+  /** The month that will replace `month` once it is read. The arrows step from it. */
+  readonly pendingMonth?: IsoDate;
   readonly onMonthChange: (month: IsoDate) => void;
   /** The years to offer in the jump; 1900 to 2100 without it. */
   readonly years?: readonly number[];
@@ -70,6 +74,7 @@ function MonthGrid({ firstDate }: { readonly firstDate: IsoDate }) {
 /** A month's grid, with arrows and a jump to any year. */
 export default function MonthView({
   month,
+  pendingMonth = month,
   onMonthChange,
   years,
   Jump = MonthJump,
@@ -77,7 +82,8 @@ export default function MonthView({
 }: Props) {
   const { t, format } = useLanguage();
   const [jumping, setJumping] = useState(false);
-  const shown = month < FIRST_MONTH ? FIRST_MONTH : monthStart(month);
+  const shown = clampMonth(month);
+  const stepOrigin = clampMonth(pendingMonth);
   const title = format.date(shown, 'monthAndYear');
 
   const jumpTo = (next: IsoDate) => {
@@ -94,13 +100,13 @@ export default function MonthView({
         onTitlePress={() => setJumping(!jumping)}
         previous={{
           label: t('picker.previousMonth'),
-          disabled: shown === FIRST_MONTH,
-          onPress: () => jumpTo(addMonths(shown, -1)),
+          disabled: stepOrigin === FIRST_MONTH,
+          onPress: () => jumpTo(addMonths(stepOrigin, -1)),
         }}
         next={{
           label: t('picker.nextMonth'),
-          disabled: shown === LAST_MONTH,
-          onPress: () => jumpTo(addMonths(shown, 1)),
+          disabled: stepOrigin === LAST_MONTH,
+          onPress: () => jumpTo(addMonths(stepOrigin, 1)),
         }}
       />
       {jumping ? (
