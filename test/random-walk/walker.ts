@@ -23,12 +23,19 @@ export function createWalker({ app, page, seed }: { app; page: Page; seed: strin
   const visitedScreens = new Set<string>();
   const tapCounts = new Map<string, number>();
 
-  page.on('filechooser', async (chooser) => {
+  async function chooseFiles(chooser) {
     const acceptedTypes = await chooser.element().getAttribute('accept');
     await chooser.setFiles(
       pickOne(acceptedTypes?.includes('image') ? IMAGE_FILES : DOCUMENT_FILES),
     );
-  });
+  }
+
+  page.on('filechooser', (chooser) =>
+    chooseFiles(chooser).catch((error) => {
+      // The next step can relaunch the app while its picker is open.
+      if (!/context was destroyed/.test(error.message)) throw error;
+    }),
+  );
 
   const deviceEvents = {
     'background and resume': () => app.setVisible(false).then(() => app.setVisible(true)),
