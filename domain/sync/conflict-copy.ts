@@ -1,8 +1,14 @@
 import { v5 as uuidV5 } from 'uuid';
 
 import { isoInstant } from '@/domain/calendar/local-time';
-import { createHistory, getHistory, getStamp, type Stamp } from '@/domain/records/history';
-import { belongsToArchive } from '@/domain/records/items';
+import {
+  createHistory,
+  getHistory,
+  getStamp,
+  isSameStamp,
+  type Stamp,
+} from '@/domain/records/history';
+import { belongsToArchive, CONTENT_FIELDS } from '@/domain/records/items';
 import type { Item } from '@/domain/records/kinds';
 import { WRITERS } from '@/domain/records/version-1';
 
@@ -10,21 +16,27 @@ import type { Conflict } from './merge';
 
 const COPY_ID_NAMESPACE = '6f1d3b52-8c0e-4a47-9d25-b7e4a1c90f38';
 
-/** Derived from the edits that caused it, so every device that makes a copy makes the same one. */
-export function getCopyId(itemId: string, causes: readonly Stamp[]): string {
-  const names = causes.map(({ sequence, writer }) => `${isoInstant(sequence)} ${writer}`);
-  return uuidV5([itemId, ...new Set(names)].join(' '), COPY_ID_NAMESPACE);
+interface CopyCause {
+  readonly edits: readonly Stamp[];
+  /** Separate the copies that have the same `edits` but keep different content. */
+  readonly qualifiers: readonly string[];
+}
+
+/** Derived from its cause, so every device that makes a copy makes the same one. */
+function getCopyId(itemId: string, { edits, qualifiers }: CopyCause): string {
+  const names = edits.map(({ sequence, writer }) => `${isoInstant(sequence)} ${writer}`);
+  return uuidV5([itemId, ...new Set(names), ...qualifiers].join(' '), COPY_ID_NAMESPACE);
 }
 
 /**
  * A copy of `item` for the Trash. Its stamp is the same on every device, so a restore or deletion
  * of it on one wins over the same copy made later on another.
  */
-export function buildTrashedCopy(item: Item, causes: readonly Stamp[], now: number): Item {
-  const stamp: Stamp = { ...causes[0]!, source: 'automatic' };
+export function buildTrashedCopy(item: Item, cause: CopyCause, now: number): Item {
+  const stamp: Stamp = { ...cause.edits[0]!, source: 'automatic' };
   return {
     ...item,
-    id: getCopyId(item.id, causes),
+    id: getCopyId(item.id, cause),
     history: createHistory(stamp),
     state: 'trashed',
     stateAt: isoInstant(now),
@@ -35,8 +47,12 @@ export function buildTrashedCopy(item: Item, causes: readonly Stamp[], now: numb
 }
 
 export function buildConflictCopy({ loser, lostFields }: Conflict, now: number): Item {
-  const lostEdits = lostFields.map((name) => getStamp(loser, name));
-  return buildTrashedCopy(loser, lostEdits, now);
+  const edits = lostFields.map((name) => getStamp(loser, name));
+  // One edit can lose its text in one merge and its photos in a later one, which needs two copies.
+  const fieldsOfOtherEdits = CONTENT_FIELDS.filter(
+    (name) => name in loser && !edits.some((edit) => isSameStamp(edit, getStamp(loser, name))),
+  );
+  return buildTrashedCopy(loser, { edits, qualifiers: fieldsOfOtherEdits }, now);
 }
 
 const getContentStamp = (item: Item) => getStamp(item, 'text' in item ? 'text' : 'title');
@@ -53,6 +69,6 @@ export function isConflictCopy(item: Item): boolean {
 }
 
 export function findVersion1OriginalId(copy: Item, ids: readonly string[]): string | undefined {
-  const causes = [getContentStamp(copy)];
-  return ids.find((id) => getCopyId(id, causes) === copy.id);
+  const cause = { edits: [getContentStamp(copy)], qualifiers: [] };
+  return ids.find((id) => getCopyId(id, cause) === copy.id);
 }

@@ -50,8 +50,8 @@ export async function writeTrashCopy(
   { includeCheckIns }: { includeCheckIns: boolean },
 ): Promise<void> {
   // With the stamp of this write, the id differs from that of any earlier, possibly erased, copy.
-  const cause = getStamp(stampGroups(item, ['state'], tx.author), 'state');
-  const copy = buildTrashedCopy(item, [cause], tx.author.now);
+  const edit = getStamp(stampGroups(item, ['state'], tx.author), 'state');
+  const copy = buildTrashedCopy(item, { edits: [edit], qualifiers: ['replaced'] }, tx.author.now);
   await writeConflictCopies(tx, kind, [copy]);
   if (includeCheckIns) await copyCheckIns(tx, item.id, copy.id);
 }
@@ -61,7 +61,9 @@ async function buildGoalCopy(tx: Transaction, goal: Item, tombstone: Tombstone):
   if (!(await hasUnseenCheckIn(tx, tombstone))) return [];
   const latestClause = 'WHERE goalId = ? ORDER BY updatedAt DESC, id LIMIT 1';
   const [latest] = await tx.select('checkIn', latestClause, [goal.id]);
-  return latest ? [buildTrashedCopy(goal, [getStamp(latest, 'state')], tx.author.now)] : [];
+  if (!latest) return [];
+  const cause = { edits: [getStamp(latest, 'state')], qualifiers: ['checkIns'] };
+  return [buildTrashedCopy(goal, cause, tx.author.now)];
 }
 
 /** Puts in the Trash a copy of the text, photos and check-ins that `resolved` leave out. */

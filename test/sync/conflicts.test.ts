@@ -4,8 +4,10 @@ import { setCheckIn } from '@/services/goals/check-ins';
 import { moveItem } from '@/services/items/move';
 import { saveItem } from '@/services/items/save';
 import { updateItem } from '@/test/support/records';
+import { shiftClock } from '@/test/support/retention';
 
 import {
+  createSignedInDevice,
   createSyncedPair,
   DAY,
   ENTRY,
@@ -34,6 +36,21 @@ test('the later of two concurrent texts wins, and the earlier is in the Trash', 
     expect(await readItem(device, DAY)).toMatchObject({ title: 'Osaka', state: 'active' });
     expect(await listTrashed(device, 'day')).toMatchObject([{ title: 'Kyoto' }]);
   }
+});
+
+test('an edit that loses its title and its note in separate merges keeps both in the Trash', async () => {
+  const { phone, tablet, cloud } = await createSyncedPair();
+  const computer = await createSignedInDevice(cloud);
+  await syncInOrder(computer);
+  await updateItem(phone, DAY, { title: 'Kyoto', note: 'By bus' });
+  for (const device of [tablet, computer]) shiftClock(device, 1);
+  await updateItem(tablet, DAY, { title: 'Osaka' });
+  // Archiving restamps the second copy, so it would replace a first one with the same id.
+  await updateItem(computer, DAY, { note: 'By train', state: 'archived' });
+  await syncInOrder(tablet, phone, computer, phone);
+  expect(await listTrashed(phone, 'day')).toContainEqual(
+    expect.objectContaining({ title: 'Kyoto', note: 'By bus' }),
+  );
 });
 
 test('both devices report the conflict', async () => {

@@ -1,10 +1,12 @@
 import { DAY_MS } from '@/constants/time';
+import { checkInId } from '@/domain/records/ids';
 import { setCheckIn } from '@/services/goals/check-ins';
 import { undoImport } from '@/services/import/undo';
 import { eraseItems } from '@/services/items/erase';
 import { moveItem } from '@/services/items/move';
-import { listTrash } from '@/services/items/trash';
+import { deleteForever, listTrash } from '@/services/items/trash';
 import { SyncError } from '@/services/ports/sync-store';
+import { writeTrashCopy } from '@/services/sync/unseen-work';
 import { buildZip, LOOP_FILES } from '@/test/import/fixtures';
 import { importContent } from '@/test/import/run-import';
 import { updateItem } from '@/test/support/records';
@@ -138,4 +140,22 @@ test('undoing an import keeps a note that has synced in', async () => {
   await syncInOrder(tablet, phone);
   await undoImport(phone, result);
   expect(await listTrashed(phone, 'day')).toMatchObject([{ note: 'Two photos' }]);
+});
+
+test('the erased copy of a replaced Goal does not block a copy for an unseen note', async () => {
+  const checkIn = { kind: 'checkIn', id: checkInId(GOAL.id, '2027-01-01') };
+  await updateItem(tablet, checkIn, { note: 'Sore knee' });
+  await advanceClocks();
+  // As in a backup import, one write copies the Goal and changes its check-in.
+  await phone.library.write(async (tx) => {
+    await writeTrashCopy(tx, 'goal', await tx.get('goal', GOAL.id), { includeCheckIns: true });
+    await tx.save('checkIn', { ...(await tx.get('checkIn', checkIn.id)), amount: 5 });
+  });
+  const [copy] = await listTrashed(phone, 'goal');
+  await deleteForever(phone, [{ kind: 'goal', id: copy.id }]);
+  await syncInOrder(phone);
+  await tablet.sync.pullNow();
+  await eraseItem(phone, GOAL);
+  await syncInOrder(phone, tablet, phone);
+  expect(await phone.library.select('checkIn')).toMatchObject([{ note: 'Sore knee' }]);
 });
