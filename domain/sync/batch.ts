@@ -33,14 +33,15 @@ function encodeBatch(serializedChanges: readonly string[]): Uint8Array {
   );
 }
 
-/** Splits `changes` into batches of just over `targetBytes`, preserving their order. */
+/** Splits `changes` in order into batches of just over `targetBytes`. Returns at least one. */
 export function encodeBatches(changes: readonly unknown[], targetBytes: number) {
   const encoder = new TextEncoder();
   const serializedChanges = changes.map((change) => {
     const json = JSON.stringify(change);
     return { change, json, size: encoder.encode(json).length };
   });
-  return groupBySize(serializedChanges, targetBytes).map((group) => ({
+  const groups = changes.length > 0 ? groupBySize(serializedChanges, targetBytes) : [[]];
+  return groups.map((group) => ({
     changes: group.map(({ change }) => change),
     bytes: encodeBatch(group.map(({ json }) => json)),
   }));

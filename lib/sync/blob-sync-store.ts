@@ -73,7 +73,8 @@ export function createBlobSyncStore(driver: BlobDriver, generateId: () => string
 
   /**
    * App version 1 downloads every small `batch` hourly once there are 64, although it cannot merge
-   * them. It ignores a `part`, and needs only one `batch` to ask for an update.
+   * them. It ignores a `part`. It must find one `batch`, even an empty one, or it would not ask for
+   * an update, and would remove the photos that only records in a `part` reference.
    */
   async function uploadBatches(allChanges: readonly unknown[], batchBytes: number) {
     const encodedBatches = encodeBatches(allChanges, batchBytes);

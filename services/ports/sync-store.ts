@@ -83,7 +83,7 @@ export interface SyncStore {
    * and downloads the known batches too.
    */
   pull(since: string | null, findKnownRefs: FindKnownRefs): Promise<PullPage>;
-  /** Uploads `changes` in batches of just over `batchBytes`. */
+  /** Uploads `changes` in one or more batches of just over `batchBytes`. */
   push(changes: readonly unknown[], batchBytes: number): Promise<UploadedBatch[]>;
   downloadBatches(blobs: readonly ListedBlob[]): Promise<BatchDownload>;
   /** Prepares an empty account for uploads and returns its new marker. */

@@ -22,10 +22,10 @@ import {
 import { deleteBlobs, listBatches } from './cloud-blobs';
 
 /**
- * Lets one rewrite of a batch serve several erasures. With a run every two weeks, erased text
- * leaves within the 30 days that the privacy policy states.
+ * Lets one rewrite of a batch serve several erasures, and a concurrent restore find its item's
+ * child records. With a weekly run, erased text leaves within the privacy policy's 30 days.
  */
-const PURGE_DELAY_MS = 14 * DAY_MS;
+export const PURGE_DELAY_MS = 14 * DAY_MS;
 /** An erasure dated further ahead came from a wrong clock, and does not wait. */
 const MAX_CLOCK_SKEW_MS = DAY_MS;
 const MAX_SMALL_BATCH_COUNT = 64;
@@ -59,7 +59,8 @@ async function rewriteBatches(
   const obsoleteChanges = await findObsoleteChanges(batches, erasures);
   await yieldToScreen();
   const { changes, replacedRefs } = planCompaction(batches, obsoleteChanges);
-  const newBatches = await syncStore.push(changes, COMPACTED_BATCH_BYTES);
+  const newBatches =
+    replacedRefs.length > 0 ? await syncStore.push(changes, COMPACTED_BATCH_BYTES) : [];
   await syncStore.removeBlobs(replacedRefs);
   await library.write(async (tx) => {
     await insertUploadedBatches(tx, newBatches);

@@ -17,6 +17,7 @@ import {
   eraseItem,
   GOAL,
   LIBRARY,
+  listBlobNames,
   listTrashed,
   PHOTO_BYTES,
   readCloudText,
@@ -101,6 +102,55 @@ describeWithHistory('a version 1 device beside a version 2 device', () => {
     await compactNow(newPhone);
     await syncInOrder(oldPhone);
     expect(oldPhone.sync.getStatus().hasSkippedRecords).toBe(true);
+  });
+
+  // Otherwise it would remove the photos that only records in a part reference.
+  test('a new version 1 device asks for an update after a purge has emptied the only batch of format 2', async () => {
+    const { syncStore } = newPhone.ports;
+    const record = await readItem(newPhone, DAY);
+    await eraseItem(newPhone, DAY);
+    const tombstone = (await newPhone.library.tombstones('day', [DAY.id])).get(DAY.id);
+    // The tombstone is only in a part, as after a merge of small batches.
+    await newPhone.library.write((tx) => tx.run('DELETE FROM outbox'));
+    const [, lastBatch] = await syncStore.push(
+      [
+        { kind: 'day', tombstone },
+        { kind: 'day', record },
+      ],
+      1,
+    );
+    await syncInOrder(newPhone);
+    await compactNow(newPhone, { isIncluded: ({ ref }) => ref === lastBatch.ref });
+    const oldTablet = await version1.createPhone({ name: 'old tablet' });
+    oldTablet.ports.syncStore.signIn(syncStore.cloud);
+    await syncInOrder(oldTablet);
+    expect(oldTablet.sync.getStatus().hasSkippedRecords).toBe(true);
+  });
+
+  test('the update pulls the parts that version 1 ignored', async () => {
+    await newPhone.seed({
+      entries: Array(60).fill({ date: '2026-01-01', text: 'x'.repeat(5000) }),
+    });
+    await syncInOrder(newPhone, oldPhone);
+    expect(listBlobNames(newPhone.ports.syncStore.cloud, 'part')).toHaveLength(1);
+    const updatedPhone = await updateOldPhone();
+    await syncInOrder(updatedPhone);
+    expect(await updatedPhone.library.count('entry')).toBe(61);
+  });
+
+  test('text that version 1 erased but had not purged leaves the cloud after the update', async () => {
+    for (const ref of [GOAL, DAY]) {
+      await version1.moveItem(oldPhone, ref, 'trash');
+      await version1.deleteForever(oldPhone, [ref]);
+      // Version 1 purges at most every six days, so only the first erasure is purged.
+      await syncInOrder(oldPhone);
+    }
+    const { cloud } = newPhone.ports.syncStore;
+    expect(readCloudText(cloud)).toContain('Trip');
+    const updatedPhone = await updateOldPhone();
+    await advanceClocks(15 * DAY_MS);
+    await syncInOrder(updatedPhone);
+    expect(readCloudText(cloud)).not.toContain('Trip');
   });
 
   test('text that version 1 uploaded leaves the cloud after version 2 erases it', async () => {
