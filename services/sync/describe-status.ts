@@ -38,10 +38,12 @@ export function describeStatusDetail(status: SyncStatus, context: DescriptionCon
   if (status.state === 'upToDate' && status.lastSyncedAt !== null) {
     return describeSyncTime(status.lastSyncedAt, context);
   }
+  if (status.pulledChangeCount > 0) {
+    return t('sync.pulledChanges', { count: status.pulledChangeCount });
+  }
 
   const { pendingChangeCount, pendingUploadCount, pendingDownloadCount, error } = status;
   const parts = [
-    status.pulledChangeCount > 0 && t('sync.pulledChanges', { count: status.pulledChangeCount }),
     pendingChangeCount > 0 && t('sync.pendingChanges', { count: pendingChangeCount }),
     pendingUploadCount > 0 && t('sync.pendingUploads', { count: pendingUploadCount }),
     pendingDownloadCount > 0 && t('sync.pendingDownloads', { count: pendingDownloadCount }),

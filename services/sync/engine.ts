@@ -61,7 +61,7 @@ export function createEngine(core: Core, reportProgress: ReportProgress) {
           await beforePage();
           await verifyPageSource(page);
         },
-        onProgress: (pulledChangeCount) => reportProgress({ pulledChangeCount }),
+        onProgress: (pulledChangeCount) => reportProgress({ pulledChangeCount, error: null }),
       });
       isDownloadScanRequired ||= hasNewPhotos;
     } catch (error) {

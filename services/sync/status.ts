@@ -80,6 +80,7 @@ export function deriveState(progress: SyncProgress): SyncState {
   if (!progress.isEnabled || link === 'signedOut' || isUploadBlocked(link)) return 'localOnly';
   if (progress.error) return 'waiting';
   if (link === 'unknown') return 'checking';
+  if (progress.pulledChangeCount > 0) return 'syncing';
   if (progress.pendingChangeCount > 0) return 'waiting';
   if (progress.areUploadsDeferred || progress.areDownloadsDeferred) return 'waitingForWifi';
   if (progress.pendingUploadCount > 0) return 'waiting';
