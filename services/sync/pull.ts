@@ -24,7 +24,7 @@ import { enqueueChildrenOfRestoredItems } from './outbox';
 import { repeatStep } from './steps';
 
 const VALIDATION_CHUNK_SIZE = 25;
-const RECORDS_PER_STEP = 150;
+const RECORDS_PER_STEP = 100;
 /** A provider that rejects every cursor must cause a backoff, not an endless loop. */
 const MAX_LISTINGS_PER_PULL = 3;
 
