@@ -10,16 +10,16 @@ import { advanceRetentionClock } from '@/services/library/retention-clock';
 import type { Transaction } from '@/services/library/transaction';
 
 import { deleteBlobs } from './cloud-blobs';
-import { compactCloud } from './compaction';
+import { compactCloud, PURGE_DELAY_MS } from './compaction';
 import { META_KEYS } from './meta-keys';
 import { countPendingChanges } from './outbox';
 import { repeatStep, takeThroughFirstGoal } from './steps';
 
 /**
- * How long the cloud keeps an erased item's child records and any unreferenced photo, on the
- * retention clock. The margin of one step leaves 30 days after a jump of the device clock.
+ * How long the cloud keeps an unreferenced photo, on the retention clock. The margin of one step
+ * leaves 30 days after a jump of the device clock.
  */
-const RETENTION_MS = 30 * DAY_MS + MAX_CLOCK_STEP_MS;
+const PHOTO_RETENTION_MS = 30 * DAY_MS + MAX_CLOCK_STEP_MS;
 const MIN_COMPACTION_INTERVAL_MS = HOUR_MS;
 const TOMBSTONES_PER_STEP = 500;
 
@@ -73,7 +73,7 @@ async function findExpiredPhotos(tx: Transaction, elapsedMs: number) {
     [elapsedMs],
   );
   return tx.all<{ ref: string }>('SELECT ref FROM cloud_blobs WHERE unreferencedAt <= ?', [
-    elapsedMs - RETENTION_MS,
+    elapsedMs - PHOTO_RETENTION_MS,
   ]);
 }
 
@@ -93,7 +93,7 @@ export async function runMaintenance(core: Core, isCancelled: () => boolean): Pr
   const lastCompactedAt = await readPastTime(core, META_KEYS.lastCompactedAt);
   if (time.now() - lastCompactedAt < MIN_COMPACTION_INTERVAL_MS) return;
   await removeExpiredPhotos(core, elapsedMs);
-  await compactCloud(core, { expiredSyncTime: elapsedMs - RETENTION_MS, isCancelled });
+  await compactCloud(core, { expiredSyncTime: elapsedMs - PURGE_DELAY_MS, isCancelled });
   if (isCancelled()) return;
   await library.write((tx) => tx.setMeta(META_KEYS.lastCompactedAt, String(time.now())), 'sync');
 }

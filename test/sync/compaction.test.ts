@@ -89,13 +89,14 @@ describe('the check-ins and photos of purged items', () => {
   }
 
   test.each([
-    [36, true],
-    [43, false],
-  ])('after %d days, are in the cloud: %s', async (dayCount, expected) => {
+    [13, { hasCheckIns: true, hasPhoto: true }],
+    [36, { hasCheckIns: false, hasPhoto: true }],
+    [43, { hasCheckIns: false, hasPhoto: false }],
+  ])('after %d days, the cloud has %j', async (dayCount, { hasCheckIns, hasPhoto }) => {
     const { phone, cloud } = await purgeOnPhone();
     await launchWeekly(phone, dayCount);
-    expect(readCloudText(cloud).includes('"checkIn"')).toBe(expected);
-    expect(cloud.blobs.has('photo-lake')).toBe(expected);
+    expect(readCloudText(cloud).includes('"checkIn"')).toBe(hasCheckIns);
+    expect(cloud.blobs.has('photo-lake')).toBe(hasPhoto);
   });
 
   test.each([1, 45])('return with a restore that syncs %d days later', async (dayCount) => {

@@ -1,4 +1,5 @@
 import { DAY_MS } from '@/constants/time';
+import { DEFAULT_CARD_STYLE } from '@/domain/records/defaults';
 import { checkInId } from '@/domain/records/ids';
 import { updateItem } from '@/test/support/records';
 import { launchWeekly, shiftClock } from '@/test/support/retention';
@@ -18,6 +19,7 @@ import {
 } from './support/devices';
 
 const PROMISED_DAYS = 30;
+const CHECK_IN = { kind: 'checkIn', id: checkInId(GOAL.id, '2027-01-01') };
 
 /** Syncs `device` every `intervalDays`, for no longer than the privacy policy allows. */
 async function syncUntilDeadline(device, intervalDays = 7) {
@@ -66,12 +68,42 @@ describe('erased text leaves the cloud within 30 days', () => {
   });
 
   test('when it is the note of a check-in', async () => {
-    const id = checkInId(GOAL.id, '2027-01-01');
-    await updateItem(phone, { kind: 'checkIn', id }, { note: 'Sore knee' });
+    await updateItem(phone, CHECK_IN, { note: 'Sore knee' });
     await syncInOrder(phone);
-    await phone.library.write((tx) => tx.erase('checkIn', [id]));
+    await phone.library.write((tx) => tx.erase('checkIn', [CHECK_IN.id]));
     await syncUntilDeadline(phone);
     expect(readCloudText(cloud)).not.toContain('Sore knee');
+  });
+
+  test.each([
+    ['the erasing device', () => phone],
+    ['another device', () => tablet],
+  ])(
+    "when it is a note of an erased Goal's check-in, and only %s syncs",
+    async (_name, getDevice) => {
+      await updateItem(phone, CHECK_IN, { note: 'Sore knee' });
+      await syncInOrder(phone);
+      await eraseItem(phone, GOAL);
+      await syncInOrder(phone);
+      await syncUntilDeadline(getDevice());
+      expect(readCloudText(cloud)).not.toContain('Sore knee');
+    },
+  );
+
+  test("when it is the line on an erased item's card", async () => {
+    const style = {
+      ...DEFAULT_CARD_STYLE,
+      id: DAY.id,
+      layout: 'split',
+      textColor: '#FFFFFF',
+      message: 'See you there',
+    };
+    await phone.library.write((tx) => tx.save('cardStyle', style));
+    await syncInOrder(phone);
+    expect(readCloudText(cloud)).toContain('See you there');
+    await eraseItem(phone, DAY);
+    await syncUntilDeadline(phone);
+    expect(readCloudText(cloud)).not.toContain('See you there');
   });
 });
 

@@ -106,10 +106,16 @@ test('an item that is restored and trashed again starts a new period', async () 
   expect(await listRemainingDays(phone)).toEqual([16]);
 });
 
-test('a sync with the clock ahead keeps the check-ins and photos of erased items in the cloud', async () => {
-  for (const ref of [GOAL, ENTRY]) await eraseItem(phone, ref);
-  await launchWeekly(phone, 29);
+test('a sync with the clock ahead keeps the check-ins of an erased Goal in the cloud', async () => {
+  await eraseItem(phone, GOAL);
+  await launchWeekly(phone, 6);
   await launchAfterShift(phone, 60);
   expect(readCloudText(cloud)).toContain('"checkIn"');
+});
+
+test('a sync with the clock ahead keeps the photos of an erased entry in the cloud', async () => {
+  await eraseItem(phone, ENTRY);
+  await launchWeekly(phone, 29);
+  await launchAfterShift(phone, 60);
   expect(cloud.blobs.has('photo-lake')).toBe(true);
 });

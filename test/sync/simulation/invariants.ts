@@ -3,6 +3,7 @@ import { belongsToArchive, photoIdsOf } from '@/domain/records/items';
 import { isItemKind, KINDS } from '@/domain/records/kinds';
 import { decodeBatch } from '@/domain/sync/batch';
 import { getParentId } from '@/domain/sync/change';
+import { toRecordKey } from '@/domain/sync/compaction';
 
 import { listContent } from './history';
 
@@ -95,15 +96,18 @@ export function findViolations(snapshots, history, hasCorrectClocks) {
   return Object.fromEntries(Object.entries(violations).filter(([, keys]) => keys.length > 0));
 }
 
-/** The erased records whose content is still in `cloud`. An erased item's child records stay longer. */
+/** The erased records, and child records of erased items, whose content is still in `cloud`. */
 export async function findUnpurgedRecords({ library }, cloud) {
-  const changes: any[] = [...cloud.blobs.values()].flatMap((bytes) => decodeBatch(bytes) ?? []);
-  const keysWithContent = changes
-    .filter(({ kind, record }) => record && (kind !== 'checkIn' || record.note))
-    .map(({ kind, record }) => `${kind} ${record.id}`);
   const tombstones = await library.all('SELECT kind, id FROM tombstones');
+  const erasedKeys = tombstones.map(toRecordKey);
   const erasedItemIds = tombstones.filter(({ kind }) => isItemKind(kind)).map(({ id }) => id);
-  return tombstones
-    .filter(({ kind, id }) => !erasedItemIds.includes(getParentId(kind, id)))
-    .filter(({ kind, id }) => keysWithContent.includes(`${kind} ${id}`));
+  const changes: any[] = [...cloud.blobs.values()].flatMap((bytes) => decodeBatch(bytes) ?? []);
+  return changes
+    .filter(({ kind, record }) => record && (kind !== 'checkIn' || record.note))
+    .map(({ kind, record }) => ({ kind, id: record.id }))
+    .filter(
+      ({ kind, id }) =>
+        erasedKeys.includes(toRecordKey({ kind, id })) ||
+        erasedItemIds.includes(getParentId(kind, id)),
+    );
 }

@@ -91,8 +91,11 @@ export async function runSimulation(seed) {
     const violations = await syncAndFindViolations();
     if (Object.keys(violations).length > 0) return violations;
 
-    clock.now += 30 * DAY_MS;
-    await runAction(() => syncUntilStable(devices, cloud), devices[0]);
+    // 30 days in three steps, because the retention clock gains at most 7 days per run.
+    for (let step = 0; step < 3; step++) {
+      clock.now += 10 * DAY_MS;
+      await runAction(() => syncUntilStable(devices, cloud), devices[0]);
+    }
     const unpurgedRecords = await findUnpurgedRecords(devices[0].phone, cloud);
     if (unpurgedRecords.length > 0) return { unpurgedRecords };
 
