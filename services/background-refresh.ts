@@ -12,6 +12,7 @@ async function refreshRemindersAndWidgets({ reminders, widgets }: Services): Pro
 /** The periodic work while the app is closed. Rejects if the database cannot be opened. */
 export async function runBackgroundRefresh(services: Services): Promise<void> {
   await services.open();
+  services.refreshLanguage();
   // Also before the sync, because the system can end the task during a slow transfer.
   await refreshRemindersAndWidgets(services);
   await services.sync.syncNow();

@@ -1,5 +1,5 @@
 import { createEvents, type Events } from './events';
-import { followLanguage, type Language } from './language';
+import { followLanguage, type LanguageSource } from './language';
 import { createLibrary, type Library } from './library';
 import { createArchiveLock, type ArchiveLock } from './lock';
 import { createAppLock, type AppLock } from './lock/app-lock';
@@ -11,7 +11,7 @@ import { createSettings, type SettingsKeeper } from './settings';
 import { createTime, type Time } from './time';
 
 /** What every action stands on. Actions are plain functions that take it first. */
-export interface Core {
+export interface Core extends LanguageSource {
   readonly ports: Ports;
   readonly events: Events;
   readonly library: Library;
@@ -20,7 +20,6 @@ export interface Core {
   readonly photos: Photos;
   readonly lock: ArchiveLock;
   readonly appLock: AppLock;
-  language(): Language;
   /** Opens the database and reads the settings. After a failure, calling it again retries. */
   open(): Promise<unknown>;
 }
@@ -29,7 +28,7 @@ export function createCore(ports: Ports): Core {
   const events = createEvents();
   const library = createLibrary(ports, events);
   const settings = createSettings(ports.keyValue, events);
-  const language = followLanguage(ports.device, settings, events);
+  const { language, refreshLanguage } = followLanguage(ports.device, settings, events);
   const security = createDeviceSecurity(ports.deviceLock, language);
   const appLock = createAppLock(ports, events, security);
   const loadSettings = once(settings.load);
@@ -43,6 +42,7 @@ export function createCore(ports: Ports): Core {
     time: createTime(ports, events),
     photos: createPhotos(ports, events),
     language,
+    refreshLanguage,
     appLock,
     open: once(async () => {
       // The recovery screen needs the language and both locks, so a failure waits for them.

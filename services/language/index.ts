@@ -22,24 +22,33 @@ function languageFor(choice: Settings['language'], locale: DeviceLocale): Langua
   return { code, t: createTranslate(code), format: createFormat(tag, locale) };
 }
 
+export interface LanguageSource {
+  language(): Language;
+  /** Rereads the device's locale. Call it where work starts without a `foreground` event. */
+  refreshLanguage(): void;
+}
+
 export function followLanguage(
   device: Device,
   settings: SettingsKeeper,
   events: Events,
-): () => Language {
+): LanguageSource {
   const inputs = () => [settings.current().language, device.locale()] as const;
   let current: { language: Language; madeFrom: string } | undefined;
 
-  function check() {
+  function refreshLanguage() {
     if (!current || current.madeFrom === JSON.stringify(inputs())) return;
     current = undefined;
     events.emit('language');
   }
-  events.on('settings', check);
-  events.on('foreground', check);
+  events.on('settings', refreshLanguage);
+  events.on('foreground', refreshLanguage);
 
-  return () => {
-    current ??= { language: languageFor(...inputs()), madeFrom: JSON.stringify(inputs()) };
-    return current.language;
+  return {
+    refreshLanguage,
+    language() {
+      current ??= { language: languageFor(...inputs()), madeFrom: JSON.stringify(inputs()) };
+      return current.language;
+    },
   };
 }

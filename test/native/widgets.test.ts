@@ -15,6 +15,27 @@ test('Android draws a new widget without the app being open', async () => {
   expect(JSON.stringify(app.device.widgets.drawings.get(widgetId))).toContain('Trip');
 });
 
+describe('when the language changes in a process that a widget started', () => {
+  let app;
+  beforeEach(async () => {
+    app = await installApp('android', { seed });
+    app.device.widgets.add('DaysWidget');
+    app.wait(2000);
+    app.device.system.locale = { languageTag: 'zh-CN', regionCode: 'CN' };
+  });
+
+  test('the next drawing follows it', () => {
+    const widgetId = app.device.widgets.add('DaysWidget');
+    app.wait(2000);
+    expect(JSON.stringify(app.device.widgets.drawings.get(widgetId))).toContain('还有 10 天');
+  });
+
+  test('the first screen follows it', () => {
+    app.open();
+    expect(app).toShow('设置');
+  });
+});
+
 test('a check-in from the Android widget appears in the Goals list', async () => {
   const app = await launchApp('android', 'goals', { seed: { goals: [{ title: 'Read' }] } });
   const { widgets } = app.device;

@@ -10,6 +10,7 @@ export async function handleWidgetTask(
   services: Services,
   { widgetInfo, widgetAction, clickAction, clickActionData }: WidgetTaskHandlerProps,
 ): Promise<void> {
+  services.refreshLanguage();
   if (widgetAction === 'WIDGET_DELETED') {
     await saveSelection(services, widgetInfo.widgetId, null);
   } else if (clickAction === CHECK_IN_ACTION) {
