@@ -1,6 +1,8 @@
 const { version } = require('../package.json');
 
 const APP_ID = 'app.countdownmemory';
+/** Must increase with each upload to a store. */
+const BUILD_NUMBER = 2;
 
 module.exports = {
   name: 'Countdown Memory',
@@ -13,11 +15,13 @@ module.exports = {
   experiments: { reactCompiler: true },
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(BUILD_NUMBER),
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APP_ID,
+    versionCode: BUILD_NUMBER,
     blockedPermissions: [
       'android.permission.CAMERA',
       'android.permission.SYSTEM_ALERT_WINDOW',

@@ -58,7 +58,7 @@ export const settings = {
       days: 'Days have occasions, custom repeats, holidays, reminders months ahead and a year view.',
       goals: 'Goals have rest days, times a week or month, amounts, skips, pauses and notes.',
       moments:
-        'Moments have quick timers, early alerts and time zones, and can ring in Do Not Disturb.',
+        'Moments have quick timers, early alerts and time zones, and can ring in the Do Not Disturb hours set in the app.',
       timeline:
         'Make memories from your photos, and keep them as a year book or as readable files.',
       lock: 'Lock the whole app, and protect a backup with a password.',
