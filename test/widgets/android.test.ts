@@ -42,6 +42,7 @@ jest.mock('@/modules/widget-alarm', () => ({
 }));
 jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => ({
   glyphMap: { 'star-outline': 0xf04d2 },
+  getFontFamily: () => 'material-community',
 }));
 jest.mock('@/widgets/android/configuration-screen', () => jest.fn());
 
