@@ -1,11 +1,11 @@
 // jszip holds a whole archive in memory and cannot write ZIP64, so it only ever receives archives
 // of one entry. It does the compression and the CRC-32; the container is read and written here.
 import JSZip from 'jszip';
+import { Inflate } from 'pako';
 
 import { concatBytes } from '@/domain/concat-bytes';
 import type { Task } from '@/services/task';
 
-import { encodeCentralHeader, encodeDirectory, encodeLocalHeader } from './headers';
 import {
   CENTRAL_HEADER,
   END_RECORD,
@@ -18,9 +18,9 @@ import { decodeStruct, getStructSize } from './structs';
 import { ZipError } from './zip-error';
 
 const ENTRY_NAME = 'entry';
-/** An upper bound on the headers of a single-entry archive. */
-const MAX_CONTAINER_OVERHEAD = 256;
-/** jszip reads its input in blocks of 16 KB. A deflated block can expand to megabytes. */
+/** A deflated byte can expand to a kilobyte. jszip's fixed step is too long, so pako inflates. */
+const INFLATE_STEP_BYTES = 512;
+/** jszip reads its input in blocks of 16 KB. */
 const BLOCKS_PER_STEP: Record<Compression, number> = { STORE: 16, DEFLATE: 1 };
 /** Several times as fast as the default of 6, for an output about a fifth larger. */
 const DEFLATE_LEVEL = 3;
@@ -42,33 +42,24 @@ function extractEntryData(archive: Uint8Array): EntryData {
   return { crc32, data: archive.subarray(dataOffset, dataOffset + compressedSize) };
 }
 
-interface TranscodeOptions {
-  readonly compression: Compression;
-  readonly blocksPerStep: number;
-  readonly maxSize?: number;
-}
-
-/** Re-encodes the only entry of `zip`, and stops as soon as the output exceeds `maxSize`. */
-async function transcodeEntry(
-  zip: JSZip,
-  { compression, blocksPerStep, maxSize = Infinity }: TranscodeOptions,
+export async function encodeEntryData(
+  content: Uint8Array,
+  compression: Compression,
   task: Task,
 ): Promise<EntryData> {
-  const stream = zip.generateInternalStream({
+  const stream = new JSZip().file(ENTRY_NAME, content).generateInternalStream({
     type: 'uint8array',
     compression,
     compressionOptions: { level: DEFLATE_LEVEL },
     streamFiles: true,
   });
   const outputChunks: Uint8Array[] = [];
-  let outputSize = 0;
   let progress = 0;
   let hasEnded = false;
   let failure: ZipError | undefined;
 
   stream.on('data', (chunk, { percent }) => {
     outputChunks.push(chunk);
-    outputSize += chunk.length;
     progress = percent / 100;
   });
   stream.on('error', (cause) => (failure = new ZipError('corrupt', { cause })));
@@ -86,40 +77,31 @@ async function transcodeEntry(
 
   while (!hasEnded) {
     stream.resume();
-    await new Promise<void>((resolve) => pauseAfterBlocks(blocksPerStep, resolve));
+    await new Promise<void>((resolve) => pauseAfterBlocks(BLOCKS_PER_STEP[compression], resolve));
     if (failure) throw failure;
-    if (outputSize > maxSize + MAX_CONTAINER_OVERHEAD) throw new ZipError('corrupt');
     await task.reportProgress(progress);
   }
   return extractEntryData(concatBytes(outputChunks));
 }
 
-export function encodeEntryData(
-  content: Uint8Array,
-  compression: Compression,
-  task: Task,
-): Promise<EntryData> {
-  const zip = new JSZip().file(ENTRY_NAME, content);
-  return transcodeEntry(zip, { compression, blocksPerStep: BLOCKS_PER_STEP[compression] }, task);
-}
-
-async function inflateEntry(entry: ZipEntry, data: Uint8Array, task: Task): Promise<EntryData> {
+/** Stops as soon as the output exceeds the declared size of `entry`. */
+async function inflateEntry(entry: ZipEntry, data: Uint8Array, task: Task): Promise<Uint8Array> {
   if (entry.method !== METHODS.DEFLATE) throw new ZipError('unsupportedMethod');
-  const renamedEntry = { ...entry, name: ENTRY_NAME, headerOffset: 0 };
-  const header = encodeLocalHeader(renamedEntry);
-  const directory = encodeDirectory(
-    [encodeCentralHeader(renamedEntry)],
-    header.length + data.length,
-  );
-  // jszip's own CRC check would inflate without a size limit.
-  const zip = await JSZip.loadAsync(concatBytes([header, data, directory]), {
-    checkCRC32: false,
-  }).catch((cause: unknown) => Promise.reject(new ZipError('corrupt', { cause })));
-  return transcodeEntry(
-    zip,
-    { compression: 'STORE', blocksPerStep: BLOCKS_PER_STEP.DEFLATE, maxSize: entry.size },
-    task,
-  );
+  const content = new Uint8Array(entry.size);
+  let contentSize = 0;
+  const inflater = new Inflate({ raw: true });
+  inflater.onData = (chunk) => {
+    const bytes = chunk as Uint8Array;
+    if (contentSize + bytes.length > entry.size) throw new ZipError('corrupt');
+    content.set(bytes, contentSize);
+    contentSize += bytes.length;
+  };
+  for (let offset = 0; offset < data.length; offset += INFLATE_STEP_BYTES) {
+    inflater.push(data.subarray(offset, offset + INFLATE_STEP_BYTES));
+    if (inflater.err) throw new ZipError('corrupt', { cause: inflater.msg });
+    await task.reportProgress(offset / data.length);
+  }
+  return content.subarray(0, contentSize);
 }
 
 /** Returns the content of `entry` after verifying its declared size and CRC-32. */
@@ -129,11 +111,8 @@ export async function decodeEntryData(
   task: Task,
 ): Promise<Uint8Array> {
   const content =
-    entry.method === METHODS.STORE
-      ? await encodeEntryData(data, 'STORE', task)
-      : await inflateEntry(entry, data, task);
-  if (content.data.length !== entry.size || content.crc32 !== entry.crc32) {
-    throw new ZipError('corrupt');
-  }
-  return content.data;
+    entry.method === METHODS.STORE ? data : await inflateEntry(entry, data, task.createStep(0, 2));
+  const { crc32 } = await encodeEntryData(content, 'STORE', task.createStep(1, 2));
+  if (content.length !== entry.size || crc32 !== entry.crc32) throw new ZipError('corrupt');
+  return content;
 }
