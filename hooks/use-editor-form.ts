@@ -44,7 +44,11 @@ export function useEditorForm<Schema extends AnyObjectSchema>(
       .validate(form.getValues())
       .catch(() => null);
     if (values) {
-      await save(values);
+      await save(values).catch((error: unknown) => {
+        // The form stays open, and may still show an error that another field has corrected.
+        form.clearErrors();
+        throw error;
+      });
       return true;
     }
     // `handleSubmit` renders every field twice, so it runs only to display the errors.
