@@ -57,7 +57,6 @@ export default function MomentRow({ moment, isPast }: Props) {
       id={id}
       title={title}
       label={[title, statusLabel, ...scheduleLines].join(', ')}
-      style={styles.row}
       controls={
         isTimer && (
           <View style={[styles.button, isPast && styles.pastButton]}>
@@ -108,7 +107,6 @@ export default function MomentRow({ moment, isPast }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { marginBottom: SPACE.md },
   page: { paddingVertical: SPACE.md },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   title: { flexGrow: 1, flexShrink: 1 },

@@ -51,3 +51,10 @@ test('a timer that cannot ring says so', async () => {
 
   expect(app).toShow("Notifications are off, so this timer won't ring.");
 });
+
+test('a long list scrolls at once to a timer at its end', async () => {
+  const moments = Array(300).fill({ title: 'Lap', targetAt: '2027-01-07T12:10:00.000Z' });
+  const app = await launchApp('android', 'moments', { seed: { moments } });
+  app.tap('Start a 25 min timer');
+  expect(app.isInViewport(/^25-minute timer,/)).toBe(true);
+});

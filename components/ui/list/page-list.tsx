@@ -1,11 +1,9 @@
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import { useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { SPACE } from '@/constants/tokens';
 import { useAddedItem } from '@/hooks/use-added-item';
 
-import { ADD_BUTTON_ROOM } from './add-button';
+import { PAGE_LIST_LAYOUT } from './page-list-layout';
 import SwipeList from './swipe-list';
 
 // FlashList's default anchoring would hide an item inserted above the first row.
@@ -19,10 +17,6 @@ interface Props<Item> {
   readonly header?: ReactElement;
   /** For a list that loads its rows in pages. */
   readonly onEndReached?: () => void;
-}
-
-function Separator() {
-  return <View style={styles.separator} />;
 }
 
 /** A virtualized list of pages that leaves space for the add button and scrolls to a new key. */
@@ -51,6 +45,7 @@ export default function PageList<Item>({
 
   return (
     <SwipeList
+      {...PAGE_LIST_LAYOUT}
       ref={listRef}
       data={items}
       keyExtractor={getKey}
@@ -58,14 +53,7 @@ export default function PageList<Item>({
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
       ListHeaderComponent={header}
-      ItemSeparatorComponent={Separator}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
-      contentContainerStyle={styles.content}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: ADD_BUTTON_ROOM },
-  separator: { height: SPACE.md },
-});
