@@ -46,6 +46,8 @@ export function createHistory(clock) {
     fieldEdits: new Map(),
     /** By `kind id`: each action that created, moved, imported or erased the record. */
     moves: new Map(),
+    /** By the id of a Trash copy. A restore clears its `copyOf`. */
+    originalIds: new Map(),
   };
 
   function recordMove(key, before, after, origin) {
@@ -92,6 +94,7 @@ export function createHistory(clock) {
             if (origin !== 'sync' && kind !== 'photo') {
               recordAction(key, visibleRecords.get(key), record, origin);
             }
+            if (record?.copyOf) history.originalIds.set(id, record.copyOf);
             visibleRecords.set(key, record);
           }
         }

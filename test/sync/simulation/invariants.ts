@@ -1,4 +1,5 @@
 import { isSameJson, toCanonicalJson } from '@/domain/canonical-json';
+import { checkInId } from '@/domain/records/ids';
 import { belongsToArchive, photoIdsOf } from '@/domain/records/items';
 import { isItemKind, KINDS } from '@/domain/records/kinds';
 import { decodeBatch } from '@/domain/sync/batch';
@@ -28,7 +29,7 @@ export function findViolations(snapshots, history, hasCorrectClocks) {
   const [{ items, photoFiles }] = snapshots;
   const records = indexRecords(snapshots[0]);
   const content = new Set([...records.values()].flatMap(listContent));
-  const { writtenContent, discardedContent, fieldEdits, moves } = history;
+  const { writtenContent, discardedContent, fieldEdits, moves, originalIds } = history;
 
   const erasedIds = [...moves]
     .filter(([, list]) => list.some(({ isErasure }) => isErasure))
@@ -46,6 +47,10 @@ export function findViolations(snapshots, history, hasCorrectClocks) {
       return (hasCorrectClocks && latest.every(isDecisive) ? latest : candidates).every(predicate);
     });
 
+  /** The check-ins of a Goal's copy bring the edits that were made to the original's. */
+  const listCopiedEdits = ({ goalId, day }, name) =>
+    fieldEdits.get(`checkIn ${checkInId(originalIds.get(goalId), day)} ${name}`) ?? [];
+
   /** A record that was erased or created again starts from that version's values. */
   function isEditLost([fieldKey, edits]) {
     const [kind, id, name] = fieldKey.split(' ');
@@ -58,7 +63,10 @@ export function findViolations(snapshots, history, hasCorrectClocks) {
     if (kind === 'checkIn' && name === 'note') return false;
     // Amount 0 does not undo progress that its device had not seen.
     const isCleared = fieldEdits.get(`${key} amount`)?.at(-1).value === 0;
-    const candidates = hasCorrectClocks && !isCleared ? listLatest(edits) : edits;
+    const candidates =
+      hasCorrectClocks && !isCleared
+        ? listLatest(edits)
+        : [...edits, ...listCopiedEdits(record, name)];
     return !candidates.some(({ value }) => isSameJson(value, record[name]));
   }
 
