@@ -1,5 +1,5 @@
 import { memo, useRef, useState, type ReactElement } from 'react';
-import { useWindowDimensions, type FlatList } from 'react-native';
+import type { FlatList } from 'react-native';
 
 import DraggableList from '@/components/ui/list/draggable-list';
 import { SPACE } from '@/constants/tokens';
@@ -7,6 +7,7 @@ import type { DaySummary } from '@/domain/days/list';
 import { useScrollTarget } from '@/hooks/days/use-scroll-target';
 import { useAction } from '@/hooks/use-action';
 import { useAppStore, useServices } from '@/hooks/use-services';
+import { useVisibleRowCount } from '@/hooks/use-visible-row-count';
 import { reorderDay } from '@/services/days/reorder';
 import { daysStore } from '@/stores/days-store';
 import { todayLayoutStore } from '@/stores/today-layout-store';
@@ -15,8 +16,6 @@ import { MIN_CARD_HEIGHT } from './day-card';
 import DayRow from './day-row';
 
 const MIN_ROW_HEIGHT = MIN_CARD_HEIGHT + SPACE.md;
-/** At least this much of the window holds the header, the filter and the tab bar. */
-const BARS_HEIGHT = 200;
 const ROWS_PER_BATCH = 4;
 // In viewport heights. An insertion renders every mounted cell, so few are mounted until a scroll.
 const INITIAL_WINDOW_SIZE = 3;
@@ -33,10 +32,8 @@ interface Props {
 /** The number of rows that fill the window when the list mounts. */
 function useInitialRowCount(isBelowToday: boolean): number {
   const services = useServices();
-  const { height } = useWindowDimensions();
   const [todayHeight] = useState(() => todayLayoutStore(services).getState().reservedHeight);
-  const listHeight = height - BARS_HEIGHT - (isBelowToday ? todayHeight : 0);
-  return Math.max(1, Math.ceil(listHeight / MIN_ROW_HEIGHT));
+  return useVisibleRowCount(MIN_ROW_HEIGHT, isBelowToday ? todayHeight : 0);
 }
 
 export default function ManualOrderList({ days, header }: Props) {

@@ -8,6 +8,7 @@ import { useRecentDays } from '@/hooks/goals/use-recent-days';
 import { useAction } from '@/hooks/use-action';
 import { useLanguage } from '@/hooks/use-language';
 import { useScrollToAddedItem } from '@/hooks/use-scroll-to-added-item';
+import { useVisibleRowCount } from '@/hooks/use-visible-row-count';
 import { reorderGoal } from '@/services/goals/save';
 
 import GoalRow from './goal-row';
@@ -19,7 +20,7 @@ interface ListItem {
   readonly history?: GoalHistory;
 }
 
-const INITIAL_ROW_COUNT = 7;
+const TYPICAL_ROW_HEIGHT = 104;
 const NOT_DUE_HEADING: ListItem = { id: 'not-due-heading' };
 
 // The list creates row elements outside the React Compiler's memoization.
@@ -38,6 +39,7 @@ export default function GoalSections({
   const runAction = useAction();
   const recentDays = useRecentDays();
   const buildMenu = useGoalMenuBuilder();
+  const initialRowCount = useVisibleRowCount(TYPICAL_ROW_HEIGHT);
   const { due, notDue, holdInPlace } = useGoalSections(histories);
   const items = [
     ...due.map(createItem),
@@ -60,7 +62,7 @@ export default function GoalSections({
       {...scrollProps}
       data={items}
       onMove={moveGoal}
-      initialNumToRender={INITIAL_ROW_COUNT}
+      initialNumToRender={initialRowCount}
       renderItem={({ item, index }) =>
         item.history ? (
           <MemoizedGoalRow

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
 import { useScrollToAddedItem } from '@/hooks/use-scroll-to-added-item';
+import { useVisibleRowCount } from '@/hooks/use-visible-row-count';
 
 import { MEMOIZED_CELL_PROPS } from './memoized-cells';
 import { PAGE_LIST_LAYOUT } from './page-list-layout';
@@ -10,7 +11,7 @@ import SwipeArea, { useListScrollHandler } from './swipe-area';
 /** To scroll to a new item, `FlatList` must first render every row before it. */
 export const MAX_SHORT_LIST_LENGTH = 60;
 
-const ROWS_PER_SCREEN = 5;
+const TYPICAL_ROW_HEIGHT = 146;
 /** In viewport heights. */
 const WINDOW_SIZE = 5;
 
@@ -22,6 +23,7 @@ interface Props<Item> {
 
 function List<Item extends { readonly id: string }>({ items, getKey, renderItem }: Props<Item>) {
   const scrollProps = useScrollToAddedItem(items, items, getKey);
+  const visibleRowCount = useVisibleRowCount(TYPICAL_ROW_HEIGHT);
   const handleScroll = useListScrollHandler();
   return (
     <FlatList
@@ -31,8 +33,8 @@ function List<Item extends { readonly id: string }>({ items, getKey, renderItem 
       data={items}
       keyExtractor={getKey}
       renderItem={renderItem}
-      initialNumToRender={ROWS_PER_SCREEN}
-      maxToRenderPerBatch={ROWS_PER_SCREEN}
+      initialNumToRender={visibleRowCount}
+      maxToRenderPerBatch={visibleRowCount}
       windowSize={WINDOW_SIZE}
       onScroll={handleScroll}
     />
