@@ -1,3 +1,5 @@
+import type { Dispatch, SetStateAction } from 'react';
+
 import type { IsoDate } from '@/domain/calendar/iso-date';
 
 export const CALENDAR_MODES = ['month', 'year'] as const;
@@ -5,6 +7,6 @@ export type CalendarMode = (typeof CALENDAR_MODES)[number];
 
 export interface CalendarProps {
   readonly selectedDate: IsoDate;
-  readonly onDateChange: (date: IsoDate) => void;
+  readonly onDateChange: Dispatch<SetStateAction<IsoDate>>;
   readonly onModeChange: (mode: CalendarMode) => void;
 }

@@ -4,7 +4,13 @@ import RingBinding from '@/components/ui/screen/ring-binding';
 import Screen from '@/components/ui/screen/screen';
 import TopBar from '@/components/ui/screen/top-bar';
 import { SPACE } from '@/constants/tokens';
-import { clampedDate, dateParts, monthStart } from '@/domain/calendar/iso-date';
+import {
+  clampedDate,
+  dateParts,
+  FIRST_DATE,
+  LAST_DATE,
+  monthStart,
+} from '@/domain/calendar/iso-date';
 import { buildDateMarks } from '@/domain/days/year-overview';
 import { useIsWideWindow } from '@/hooks/navigation/use-split-pane';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
@@ -31,17 +37,30 @@ export default function YearCalendar({ selectedDate, onDateChange, onModeChange 
     paddingHorizontal: usePageMargin(),
     paddingBottom: useBottomInset() + SPACE.xl,
   };
-  const pendingYear = dateParts(selectedDate).year;
-  const result = useQuery(YEAR_OCCURRENCES_QUERY, pendingYear);
+  const result = useQuery(YEAR_OCCURRENCES_QUERY, dateParts(selectedDate).year);
   // A year stays until the next one is read, so that each is rendered once, with its marks.
   const occurrences = useLastLoaded(result);
   const { year, month } = dateParts(useLoadedSelection(selectedDate, result));
   const [isMonthSelected, setMonthSelected] = useRetainedState('isMonthSelected', false);
   const selectedMonth = isMonthSelected ? month : null;
 
-  function moveToMonth(nextYear: number, nextMonth: number) {
+  function getDefaultDate(nextYear: number, nextMonth: number) {
     const firstDate = clampedDate(nextYear, nextMonth, 1);
-    onDateChange(firstDate === monthStart(today) ? today : firstDate);
+    return firstDate === monthStart(today) ? today : firstDate;
+  }
+
+  function moveToMonth(nextYear: number, nextMonth: number) {
+    onDateChange(getDefaultDate(nextYear, nextMonth));
+  }
+
+  /** Steps from the selected date, which is ahead of `year` while it is being read. */
+  function stepYear(step: number) {
+    onDateChange((date) => {
+      const selected = dateParts(date);
+      const boundary = dateParts(step < 0 ? FIRST_DATE : LAST_DATE);
+      if (selected.year === boundary.year) return date;
+      return getDefaultDate(selected.year + step, selected.month);
+    });
   }
 
   function toggleMonth(nextMonth: number) {
@@ -55,10 +74,10 @@ export default function YearCalendar({ selectedDate, onDateChange, onModeChange 
       {occurrences.data && (
         <YearPage
           year={year}
-          pendingYear={pendingYear}
           marks={buildDateMarks(occurrences.data)}
           selectedMonth={selectedMonth}
           onYearChange={(nextYear) => moveToMonth(nextYear, month)}
+          onYearStep={stepYear}
           onMonthPress={toggleMonth}
         />
       )}

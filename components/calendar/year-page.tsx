@@ -29,11 +29,10 @@ const MIN_WIDTH_FOR_THREE = { compact: 350, regular: 480 };
 
 interface Props {
   readonly year: number;
-  /** The year that will replace `year` once it is read. The arrows step from it. */
-  readonly pendingYear: number;
   readonly marks: ReadonlyMap<IsoDate, DateMark>;
   readonly selectedMonth: number | null;
   readonly onYearChange: (year: number) => void;
+  readonly onYearStep: (step: 1 | -1) => void;
   readonly onMonthPress: (month: number) => void;
 }
 
@@ -44,10 +43,10 @@ function YearJump(props: { readonly year: number; readonly onPick: (year: number
 
 export default function YearPage({
   year,
-  pendingYear,
   marks,
   selectedMonth,
   onYearChange,
+  onYearStep,
   onMonthPress,
 }: Props) {
   const { t } = useLanguage();
@@ -69,6 +68,11 @@ export default function YearPage({
     onYearChange(nextYear);
   }
 
+  function stepYear(step: 1 | -1) {
+    setJumping(false);
+    onYearStep(step);
+  }
+
   return (
     <Page style={styles.page}>
       <PeriodBar
@@ -78,13 +82,13 @@ export default function YearPage({
         onTitlePress={() => setJumping(!isJumping)}
         previous={{
           label: t('calendar.previousYear'),
-          disabled: pendingYear === dateParts(FIRST_DATE).year,
-          onPress: () => selectYear(pendingYear - 1),
+          disabled: year === dateParts(FIRST_DATE).year,
+          onPress: () => stepYear(-1),
         }}
         next={{
           label: t('calendar.nextYear'),
-          disabled: pendingYear === dateParts(LAST_DATE).year,
-          onPress: () => selectYear(pendingYear + 1),
+          disabled: year === dateParts(LAST_DATE).year,
+          onPress: () => stepYear(1),
         }}
       />
       {isJumping ? (

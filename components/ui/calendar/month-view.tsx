@@ -21,9 +21,9 @@ type DrawDay = (date: IsoDate) => ReactNode;
 interface Props {
   /** Any date in the month to show. */
   readonly month: IsoDate;
-  /** Gets the month's first day. */
   /** The month that will replace `month` once it is read. The arrows step from it. */
   readonly pendingMonth?: IsoDate;
+  /** Gets the month's first day. */
   readonly onMonthChange: (month: IsoDate) => void;
   /** The years to offer in the jump; 1900 to 2100 without it. */
   readonly years?: readonly number[];
