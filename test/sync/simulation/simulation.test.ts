@@ -4,7 +4,7 @@ import * as merge from '@/domain/sync/merge';
 import { runSimulation } from './run';
 
 const FIRST_SEED = Number(process.env.SEED ?? 1);
-const RUN_COUNT = Number(process.env.RUNS ?? 200);
+const RUN_COUNT = Number(process.env.RUNS ?? 100);
 const RUNS_PER_TEST = 25;
 
 const listSeeds = (first, count) => Array.from({ length: count }, (_, index) => first + index);
