@@ -17,6 +17,8 @@ export async function launchApp(page: Page, { fontScale = '100%' } = {}) {
     'dev.clockLead': Date.parse(NOW) - Date.now(),
     'dev.fontScale': JSON.stringify(fontScale),
   });
+  // Playwright starts intercepting asynchronously with the first listener, which a click can outrun.
+  page.on('filechooser', () => undefined);
   await page.goto('/days');
   await page.addStyleTag({ content: '#dev-panel { display: none }' });
   await page.getByRole('tab', { name: 'Days' }).waitFor();

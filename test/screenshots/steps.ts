@@ -1,10 +1,11 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 declare const dev;
 
 export type Step = (page: Page) => Promise<unknown>;
 
 const LONG_PRESS_MS = 700;
+const FILE_CHOOSER_TIMEOUT_MS = 8000;
 
 export function press(name, role: Parameters<Page['getByRole']>[0] = 'button'): Step {
   return (page) => page.getByRole(role, { name, exact: true }).first().click();
@@ -21,9 +22,14 @@ export function fillField(name, text): Step {
 /** `resultText` appears once the file has been read. */
 export function chooseFile(buttonName, file, resultText): Step {
   return async (page) => {
-    const fileChooser = page.waitForEvent('filechooser');
-    await press(buttonName)(page);
-    await (await fileChooser).setFiles(file);
+    // A click soon after one at the same position is ignored as a double tap, so it is retried.
+    await expect(async () => {
+      const [fileChooser] = await Promise.all([
+        page.waitForEvent('filechooser', { timeout: FILE_CHOOSER_TIMEOUT_MS }),
+        press(buttonName)(page),
+      ]);
+      await fileChooser.setFiles(file);
+    }).toPass({ timeout: 4 * FILE_CHOOSER_TIMEOUT_MS });
     await page.getByText(resultText).waitFor();
   };
 }
